@@ -1,0 +1,20 @@
+const onNode = (displayName, roots, options = {}) => ({
+  displayName,
+  roots,
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // nanoid ships only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
+  setupFiles: ['<rootDir>/test/seedProperties.ts'],
+  ...options,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    onNode('packages', ['<rootDir>/packages']),
+    onNode('backend', ['<rootDir>/apps/backend']),
+    onNode('browser', ['<rootDir>/e2e']),
+  ],
+};

@@ -1,0 +1,16 @@
+export const DEFAULT_AGEING_EDGES: readonly number[] = [30, 60, 90];
+
+export interface Company {
+  id: string;
+  name: string;
+  /** An ISO 4217 code. */
+  currency: string;
+  /** A fraction: 0.19 is 19%. */
+  taxRate: number;
+  maxDiscountPct: number;
+  blockOutOfStock: boolean;
+  /** Null from a server that names none; the first price list then stands in. */
+  defaultPriceListId: string | null;
+  /** The last day overdue of each ageing bucket but the oldest, ascending. */
+  ageingEdges: readonly number[];
+}

@@ -1,0 +1,52 @@
+import { type Day, type Instant, localNoon } from './days';
+import { type Amount, AMOUNT_DECIMALS, PRICE_DECIMALS, type UnitPrice } from './money';
+
+/** How figures read on screens and on paper. */
+export interface Formats {
+  money: (amount: Amount) => string;
+  price: (price: UnitPrice) => string;
+  number: (value: number) => string;
+  /** Takes a fraction: 0.19 reads "19%". */
+  percent: (fraction: number) => string;
+  day: (day: Day) => string;
+  longDay: (day: Day) => string;
+  time: (instant: Instant) => string;
+  moment: (instant: Instant) => string;
+}
+
+/** Formatters are slow to make, so keep the result. Without a locale, it is the reader's own. */
+export const createFormats = (currency: string, locale?: string): Formats => {
+  const inCurrency = (maximumFractionDigits: number) =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: AMOUNT_DECIMALS,
+      maximumFractionDigits,
+    });
+  const date = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+  const clock = { hour: 'numeric', minute: '2-digit' } as const;
+
+  const money = inCurrency(AMOUNT_DECIMALS);
+  const price = inCurrency(PRICE_DECIMALS);
+  const number = new Intl.NumberFormat(locale, { maximumFractionDigits: PRICE_DECIMALS });
+  const percent = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 });
+  const day = new Intl.DateTimeFormat(locale, date);
+  const longDay = new Intl.DateTimeFormat(locale, { weekday: 'long', month: 'long', day: 'numeric' });
+  const time = new Intl.DateTimeFormat(locale, clock);
+  const moment = new Intl.DateTimeFormat(locale, { ...date, ...clock });
+
+  return {
+    money: (value) => money.format(value),
+    price: (value) => price.format(value),
+    number: (value) => number.format(value),
+    percent: (value) => percent.format(value),
+    day: (value) => day.format(localNoon(value)),
+    longDay: (value) => longDay.format(localNoon(value)),
+    time: (value) => time.format(new Date(value)),
+    moment: (value) => moment.format(new Date(value)),
+  };
+};
+
+/** Reads a small number typed with a decimal point or comma, and no thousands marks. Null when it is not one. */
+export const parseTypedDecimal = (text: string): number | null =>
+  /^(\d+[.,]?\d*|[.,]\d+)$/.test(text.trim()) ? Number(text.trim().replace(',', '.')) : null;

@@ -1,0 +1,65 @@
+/**
+ * A sum of money with at most two decimals, as it appears on the wire. The number only names a decimal: add and
+ * subtract amounts with the functions here, which work in whole cents.
+ */
+export type Amount = number;
+
+/** The price of one unit, with at most four decimals. */
+export type UnitPrice = number;
+
+export const AMOUNT_DECIMALS = 2;
+export const PRICE_DECIMALS = 4;
+export const DISCOUNT_DECIMALS = 2;
+export const TAX_RATE_DECIMALS = 6;
+
+/** The decimal as a whole number of its smallest unit: `toUnits(1.25, 2)` is 125. Never negative zero. */
+export const toUnits = (value: number, decimals: number): number => Math.round(value * 10 ** decimals) + 0;
+
+export const hasAtMostDecimals = (value: number, decimals: number): boolean =>
+  Number.isFinite(value) && toUnits(value, decimals) / 10 ** decimals === value;
+
+export const toCents = (amount: Amount): number => Math.round(amount * 100) + 0;
+
+export const fromCents = (cents: number): Amount => cents / 100;
+
+export const sumOf = <Item>(items: Iterable<Item>, amountOf: (item: Item) => Amount): Amount => {
+  let cents = 0;
+  for (const item of items) cents += toCents(amountOf(item));
+  return fromCents(cents);
+};
+
+export const addAmounts = (...amounts: Amount[]): Amount => sumOf(amounts, (amount) => amount);
+
+export const subtractAmounts = (from: Amount, ...amounts: Amount[]): Amount =>
+  fromCents(toCents(from) - toCents(addAmounts(...amounts)));
+
+/** `a × b ÷ divisor` for whole numbers that are not negative, exact even when the product outgrows a double. */
+export const divideProduct = (a: number, b: number, divisor: number): { quotient: number; remainder: number } => {
+  const product = a * b;
+  if (Number.isSafeInteger(product)) {
+    const remainder = product % divisor;
+    return { quotient: (product - remainder) / divisor, remainder };
+  }
+  const wide = BigInt(a) * BigInt(b);
+  return { quotient: Number(wide / BigInt(divisor)), remainder: Number(wide % BigInt(divisor)) };
+};
+
+/** `value × numerator ÷ denominator` for whole numbers, with halves rounded away from zero. */
+export const scaleRounded = (value: number, numerator: number, denominator: number): number => {
+  const { quotient, remainder } = divideProduct(Math.abs(value), numerator, denominator);
+  const rounded = remainder * 2 >= denominator ? quotient + 1 : quotient;
+  return value < 0 ? 0 - rounded : rounded;
+};
+
+/** Splits an amount in proportion to the weights by largest remainder, so that the parts add up to it exactly. */
+export const shareAmount = (amount: Amount, weights: readonly Amount[]): Amount[] => {
+  const cents = toCents(amount);
+  const totalWeight = toCents(sumOf(weights, (weight) => weight));
+  if (totalWeight === 0) return weights.map(() => 0);
+
+  const parts = weights.map((weight, index) => ({ index, ...divideProduct(cents, toCents(weight), totalWeight) }));
+  const spareCents = parts.reduce((left, part) => left - part.quotient, cents);
+  const byRemainder = [...parts].sort((a, b) => b.remainder - a.remainder || a.index - b.index);
+  for (const part of byRemainder.slice(0, spareCents)) part.quotient += 1;
+  return parts.map((part) => fromCents(part.quotient));
+};

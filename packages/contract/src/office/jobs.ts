@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import { failureSchema } from '../primitives';
+
+import { endpoint } from './endpoint';
+
+/** The answer of a call whose work goes on in the background. */
+export const jobStartedSchema = z.object({ jobId: z.string() });
+
+export const jobProgressSchema = z.object({ step: z.string(), done: z.number(), total: z.number().nullable() });
+
+export const jobSchema = z.object({
+  state: z.enum(['running', 'done', 'failed']),
+  progress: jobProgressSchema.nullable(),
+  result: z.unknown(),
+  failure: failureSchema.extend({ details: z.unknown().optional() }).nullable(),
+});
+
+export const jobsApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/jobs/:jobId',
+    summary: 'The progress of a long import or export, and its result once it is done',
+    access: 'company',
+    params: z.object({ jobId: z.string() }),
+    answer: jobSchema,
+  }),
+};
+
+export type JobProgress = z.infer<typeof jobProgressSchema>;
+export type Job = z.infer<typeof jobSchema>;

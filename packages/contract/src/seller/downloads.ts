@@ -1,0 +1,71 @@
+import * as z from 'zod';
+
+import { daySchema, orNull } from '../primitives';
+
+import {
+  companySchema,
+  customerSchema,
+  historyOrderSchema,
+  invoiceSchema,
+  priceListSchema,
+  priceSchema,
+  productSchema,
+  reasonSchema,
+  reductionSchema,
+  routeSchema,
+  sellerProductSchema,
+  uninvoicedOrderSchema,
+  visitSchema,
+} from './entities';
+
+const portfolioSections = {
+  invoices: z.array(invoiceSchema),
+  reductions: z.array(reductionSchema),
+  uninvoiced: z.array(uninvoicedOrderSchema),
+};
+
+/** Null: no portfolio has been imported. Missing: the server does not date its portfolio. */
+const portfolioAsOf = daySchema.nullable().optional();
+
+const sectionsSchema = z.object({
+  priceLists: z.array(priceListSchema),
+  customers: z.array(customerSchema),
+  products: z.array(productSchema),
+  /** Each product's stock, in the order of `products`. Sent only when `products` is left out. */
+  stock: z.array(z.number()),
+  prices: z.array(priceSchema),
+  sellerProducts: z.array(sellerProductSchema),
+  routes: z.array(routeSchema),
+  visits: z.array(visitSchema),
+  reasons: z.array(reasonSchema),
+  ...portfolioSections,
+});
+
+export const MASTER_SECTIONS = sectionsSchema.keyof().options;
+
+/**
+ * `GET master` sends every section. With `?known=customers.V,products.V`, naming the `versions` that the phone holds,
+ * it leaves out those that have not changed. The version of `products` ignores their stock.
+ */
+export const masterAnswerSchema = sectionsSchema.partial().extend({
+  company: companySchema.optional(),
+  epoch: orNull(z.string()),
+  trackingEnabled: z.boolean().optional(),
+  lastOrderSequence: z.number().default(0),
+  portfolioAsOf,
+  versions: z.partialRecord(z.enum(MASTER_SECTIONS), z.string()).default({}),
+});
+
+export const portfolioAnswerSchema = z.object({ ...portfolioSections, portfolioAsOf });
+
+export const historyAnswerSchema = z.object({
+  history: z.array(historyOrderSchema),
+  visits: z.array(visitSchema).default([]),
+  cancelled: z.array(z.object({ id: z.string(), reason: z.string() })).default([]),
+});
+
+export type MasterSections = z.infer<typeof sectionsSchema>;
+export type MasterSection = keyof MasterSections;
+export type MasterAnswer = z.infer<typeof masterAnswerSchema>;
+export type PortfolioAnswer = z.infer<typeof portfolioAnswerSchema>;
+export type HistoryAnswer = z.infer<typeof historyAnswerSchema>;

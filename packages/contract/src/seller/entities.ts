@@ -1,0 +1,152 @@
+import {
+  type Company,
+  type Customer,
+  DEFAULT_AGEING_EDGES,
+  DOCUMENT_KINDS,
+  type HistoryOrder,
+  type Invoice,
+  type NonSaleReason,
+  type Price,
+  type PriceList,
+  type Product,
+  type Reduction,
+  type Route,
+  type SellerProduct,
+  type UninvoicedOrder,
+} from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema, orNull } from '../primitives';
+
+// Fields beyond the spec's data model have defaults, so that a server with only the spec's fields reads too.
+
+export const companySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  currency: z.string().regex(/^[A-Za-z]{3}$/),
+  taxRate: z.number().min(0).max(1),
+  maxDiscountPct: z.number().min(0).max(100),
+  blockOutOfStock: z.boolean(),
+  defaultPriceListId: orNull(z.string()),
+  ageingEdges: z.array(z.number()).readonly().default(DEFAULT_AGEING_EDGES),
+}) satisfies z.ZodType<Company>;
+
+export const customerSchema = z.object({
+  id: z.string(),
+  serverId: orNull(z.string()),
+  code: z.string().default(''),
+  taxId: z.string().default(''),
+  name: z.string(),
+  contact: z.string().default(''),
+  phone: z.string().default(''),
+  address: z.string().default(''),
+  area: z.string().default(''),
+  priceListId: orNull(z.string()),
+  creditLimit: orNull(z.number()),
+  termsDays: z.number().default(0),
+  lat: orNull(z.number()),
+  lng: orNull(z.number()),
+  syncState: z.enum(['synced', 'new', 'edited']).default('synced'),
+  updatedAt: z.string(),
+}) satisfies z.ZodType<Customer>;
+
+export const productSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  barcode: orNull(z.string()),
+  name: z.string(),
+  supplierId: z.string(),
+  supplierName: z.string(),
+  packContent: z.number(),
+  unit: z.string(),
+  stock: z.number(),
+  active: z.boolean(),
+}) satisfies z.ZodType<Product>;
+
+export const priceListSchema = z.object({ id: z.string(), name: z.string() }) satisfies z.ZodType<PriceList>;
+
+export const priceSchema = z.object({
+  productId: z.string(),
+  priceListId: z.string(),
+  price: z.number(),
+}) satisfies z.ZodType<Price>;
+
+export const sellerProductSchema = z.object({
+  sellerCode: z.string(),
+  productId: z.string(),
+}) satisfies z.ZodType<SellerProduct>;
+
+export const routeSchema = z.object({
+  id: z.string(),
+  sellerCode: z.string(),
+  date: daySchema,
+  name: z.string(),
+}) satisfies z.ZodType<Route>;
+
+/** A Visit, except that the spec's has no date of its own: it then takes its route's. */
+export const visitSchema = z.object({
+  id: z.string(),
+  routeId: orNull(z.string()),
+  customerId: z.string(),
+  date: orNull(daySchema),
+  sequence: z.number().default(0),
+  status: z.enum(['pending', 'ordered', 'no_sale']),
+  nonSaleReasonId: orNull(z.string()),
+  reasonLabel: orNull(z.string()),
+  note: orNull(z.string()),
+  visitedAt: orNull(z.string()),
+  lat: orNull(z.number()),
+  lng: orNull(z.number()),
+  followUpOn: orNull(daySchema),
+});
+
+export const reasonSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  label: z.string(),
+  category: z.string().default(''),
+  position: z.number().default(0),
+  requiresNote: z.boolean(),
+  asksFollowUp: z.boolean().default(false),
+  countsAsVisited: z.boolean().default(true),
+  active: z.boolean().default(true),
+}) satisfies z.ZodType<NonSaleReason>;
+
+export const invoiceSchema = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  number: z.string(),
+  kind: z.enum(DOCUMENT_KINDS).default('invoice'),
+  issueDate: orNull(daySchema),
+  dueDate: orNull(daySchema),
+  amount: orNull(z.number()),
+  balance: z.number(),
+}) satisfies z.ZodType<Invoice>;
+
+export const reductionSchema = z.object({
+  customerId: z.string(),
+  number: z.string(),
+  dueDate: orNull(daySchema),
+  previousBalance: z.number(),
+  balance: z.number(),
+  noticedOn: daySchema,
+}) satisfies z.ZodType<Reduction>;
+
+export const uninvoicedOrderSchema = z.object({
+  orderId: z.string(),
+  customerId: z.string(),
+  total: z.number(),
+}) satisfies z.ZodType<UninvoicedOrder>;
+
+export const historyOrderSchema = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  date: daySchema,
+  productId: z.string(),
+  qty: z.number(),
+  orderId: orNull(z.string()),
+  number: orNull(z.string()),
+  productName: orNull(z.string()),
+  lineTotal: orNull(z.number()),
+  orderTotal: orNull(z.number()),
+}) satisfies z.ZodType<HistoryOrder>;

@@ -1,0 +1,4 @@
+export * from './auth';
+export * from './downloads';
+export * from './entities';
+export * from './uploads';

@@ -1,0 +1,92 @@
+import { CUSTOMER_EDITABLE_FIELDS, LIMITS } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, orNull } from '../primitives';
+
+// These check the shape. The backend parses each record apart and then applies the rules, so a bad one fails alone.
+
+export const customerUploadSchema = z.object({
+  id: idSchema,
+  serverId: orNull(idSchema),
+  /** For an edit, the fields to take; without it, all of them. */
+  changed: z.array(z.enum(CUSTOMER_EDITABLE_FIELDS)).optional(),
+  taxId: z.string().default(''),
+  name: z.string().default(''),
+  contact: z.string().default(''),
+  phone: z.string().default(''),
+  address: z.string().default(''),
+  area: z.string().default(''),
+  priceListId: orNull(z.string().max(LIMITS.idLength)),
+  lat: orNull(z.number()),
+  lng: orNull(z.number()),
+});
+
+export const orderUploadSchema = z.object({
+  id: idSchema,
+  number: idSchema,
+  customerId: idSchema,
+  visitId: orNull(z.string().max(LIMITS.nameLength)),
+  createdAt: instantSchema,
+  date: daySchema.optional(),
+  taxRate: z.number().min(0).max(1).optional(),
+  subtotal: z.number(),
+  tax: z.number(),
+  total: z.number(),
+  lines: z.array(
+    z.object({
+      id: idSchema,
+      productId: idSchema,
+      qty: z.number(),
+      unitPrice: z.number(),
+      discountPct: z.number().default(0),
+      lineTotal: z.number(),
+    }),
+  ),
+});
+
+export const visitUploadSchema = z.object({
+  id: z.string().min(1).max(LIMITS.nameLength),
+  installId: idSchema,
+  revision: z.int().nonnegative(),
+  routeId: orNull(z.string().max(LIMITS.nameLength)),
+  customerId: idSchema,
+  date: daySchema,
+  status: z.enum(['pending', 'ordered', 'no_sale']),
+  nonSaleReasonId: orNull(idSchema),
+  reasonLabel: orNull(z.string().max(LIMITS.nameLength)),
+  note: orNull(z.string().max(LIMITS.noteLength)),
+  visitedAt: orNull(instantSchema),
+  lat: orNull(latitudeSchema),
+  lng: orNull(longitudeSchema),
+  followUpOn: orNull(daySchema),
+});
+
+export const pingUploadSchema = z.object({
+  id: idSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracy: orNull(z.number()),
+  at: instantSchema,
+});
+
+export const uploadResultSchema = z.object({
+  id: z.string(),
+  status: z.enum(['accepted', 'rejected']),
+  reason: orNull(z.string()),
+});
+
+export const uploadAnswerSchema = z.object({ results: z.array(uploadResultSchema) });
+
+export const customersAnswerSchema = z.object({
+  results: z.array(uploadResultSchema.extend({ serverId: orNull(z.string()) })),
+});
+
+export const pingsAnswerSchema = z.object({ accepted: z.number() });
+
+export type CustomerUpload = z.infer<typeof customerUploadSchema>;
+export type OrderUpload = z.infer<typeof orderUploadSchema>;
+export type VisitUpload = z.infer<typeof visitUploadSchema>;
+export type PingUpload = z.infer<typeof pingUploadSchema>;
+export type UploadResult = z.infer<typeof uploadResultSchema>;
+export type UploadAnswer = z.infer<typeof uploadAnswerSchema>;
+export type CustomersAnswer = z.infer<typeof customersAnswerSchema>;

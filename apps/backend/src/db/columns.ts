@@ -1,0 +1,38 @@
+import type { ColumnDefinitionBuilder, CreateTableBuilder, Kysely } from 'kysely';
+
+/** SQLite has no booleans, so both databases store 0 and 1. */
+export type Flag = 0 | 1;
+
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** The types that mean the same in SQLite and PostgreSQL. Days, instants and JSON are text; money is whole cents. */
+const SQL_TYPES = { text: 'text', int: 'bigint', real: 'double precision', bytes: 'bytea' } as const;
+
+type Kind = keyof typeof SQL_TYPES;
+
+/** A column's type; a question mark allows null. */
+type Column = Kind | `${Kind}?`;
+
+interface TableDefinition {
+  columns: Record<string, Column>;
+  key: string[];
+  unique?: string[][];
+  indexes?: string[][];
+}
+
+export const createTable = async (db: Kysely<unknown>, name: string, table: TableDefinition): Promise<void> => {
+  let builder: CreateTableBuilder<string, string> = db.schema.createTable(name);
+  for (const [column, type] of Object.entries(table.columns)) {
+    const constrain = (definition: ColumnDefinitionBuilder) => (type.endsWith('?') ? definition : definition.notNull());
+    builder = builder.addColumn(column, SQL_TYPES[type.replace('?', '') as Kind], constrain);
+  }
+  await builder.addPrimaryKeyConstraint(`${name}_key`, table.key).execute();
+
+  const indexOn = (columns: string[]) =>
+    db.schema
+      .createIndex([name, ...columns].join('_'))
+      .on(name)
+      .columns(columns);
+  for (const columns of table.unique ?? []) await indexOn(columns).unique().execute();
+  for (const columns of table.indexes ?? []) await indexOn(columns).execute();
+};

@@ -1,0 +1,18 @@
+import type { Kysely } from 'kysely';
+
+import type { Tables } from './tables';
+
+/** A connection or an open transaction. Services that only query take one of these. */
+export type Sql = Kysely<Tables>;
+
+/** Inside a callback, use the `sql` that it is given: asking the database for another can wait for ever. */
+export interface Database {
+  dialect: 'sqlite' | 'postgres';
+  /** Reads one snapshot. */
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** One short transaction, in turn with the company's other writers. `position` is its place among them. */
+  write<Result>(companyId: string, work: (sql: Sql, position: number) => Promise<Result>): Promise<Result>;
+  /** A transaction on what belongs to no single company, such as accounts. */
+  writeShared<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

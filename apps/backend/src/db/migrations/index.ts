@@ -1,0 +1,20 @@
+import type { Migration } from 'kysely';
+
+import * as companies from './001-companies';
+import * as access from './002-access';
+import * as masterData from './003-master-data';
+import * as orders from './004-orders';
+import * as imports from './005-imports';
+import * as visits from './006-visits';
+import * as batches from './007-batches';
+
+/** A released migration never changes; a change is a new one at the end. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-companies': companies,
+  '002-access': access,
+  '003-master-data': masterData,
+  '004-orders': orders,
+  '005-imports': imports,
+  '006-visits': visits,
+  '007-batches': batches,
+};

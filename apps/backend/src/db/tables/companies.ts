@@ -1,0 +1,36 @@
+import type { Instant } from '@sfr/domain';
+
+import type { Flag } from '../columns';
+
+export interface CompanyTables {
+  companies: {
+    id: string;
+    name: string;
+    currency: string;
+    taxRate: number;
+    maxDiscountPct: number;
+    blockOutOfStock: Flag;
+    timeZone: string;
+    trackingEnabled: Flag;
+    /** A JSON array of days. */
+    ageingEdges: string;
+    defaultPriceListId: string;
+    /** Raised first by every write. It orders writers, and rows record it as their `position`. */
+    counter: number;
+    lastDocument: number;
+    lastBatch: number;
+    /** The current portfolio; null until one is imported. */
+    portfolioId: string | null;
+    createdAt: Instant;
+  };
+
+  /** A seller's place in one company. */
+  companySellers: {
+    companyId: string;
+    code: string;
+    sellerId: string;
+    name: string;
+    disabled: Flag;
+    lastSyncAt: Instant | null;
+  };
+}

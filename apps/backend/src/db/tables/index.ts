@@ -1,0 +1,10 @@
+import type { AccessTables } from './access';
+import type { BatchTables } from './batches';
+import type { CompanyTables } from './companies';
+import type { ImportTables } from './imports';
+import type { MasterDataTables } from './masterData';
+import type { OrderTables } from './orders';
+import type { VisitTables } from './visits';
+
+export interface Tables
+  extends CompanyTables, AccessTables, MasterDataTables, OrderTables, ImportTables, VisitTables, BatchTables {}

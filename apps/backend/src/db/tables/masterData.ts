@@ -1,0 +1,130 @@
+import type { Day, DocumentKind, Instant, Weekday } from '@sfr/domain';
+
+import type { Flag } from '../columns';
+
+/** A product's, price list's or reason's code never changes, so it is also its id. A customer's can be replaced. */
+export interface MasterDataTables {
+  customers: {
+    companyId: string;
+    id: string;
+    code: string;
+    name: string;
+    taxId: string;
+    contact: string;
+    phone: string;
+    address: string;
+    area: string;
+    priceListId: string | null;
+    creditLimitCents: number | null;
+    termsDays: number;
+    sellerCode: string | null;
+    lat: number | null;
+    lng: number | null;
+    /** The code of the seller who created it on a phone. */
+    createdBy: string | null;
+    /** A JSON array of the fields that sellers changed and no batch has carried yet; imports leave those alone. */
+    unexportedFields: string | null;
+    /** Created on a phone, and no batch has carried it yet. */
+    awaitsAccounting: Flag;
+    updatedAt: Instant;
+    position: number;
+  };
+
+  /** Codes that a customer had before. After a merge, `formerId` is the id of the customer that was absorbed. */
+  customerAliases: { companyId: string; code: string; customerId: string; formerId: string | null };
+
+  products: {
+    companyId: string;
+    code: string;
+    name: string;
+    barcode: string | null;
+    supplier: string;
+    packContent: number;
+    unit: string;
+    active: Flag;
+    /** The imported figure, which already allows for orders up to this export batch. */
+    stock: number;
+    stockSeenBatch: number;
+    /** The company's counter when the stock was imported. */
+    stockPosition: number;
+  };
+
+  /** A price list exists while it has a price. */
+  prices: { companyId: string; priceListId: string; productCode: string; price: number };
+
+  allowedProducts: { companyId: string; sellerCode: string; productCode: string };
+
+  routeStops: {
+    companyId: string;
+    sellerCode: string;
+    /** A day, or a weekday's number as text. A day's stops replace those of its weekday. */
+    slot: Day | `${Weekday}`;
+    customerId: string;
+    sequence: number;
+    routeName: string;
+  };
+
+  reasons: {
+    companyId: string;
+    code: string;
+    label: string;
+    category: string;
+    position: number;
+    requiresNote: Flag;
+    asksFollowUp: Flag;
+    countsAsVisited: Flag;
+    active: Flag;
+  };
+
+  historyLines: {
+    companyId: string;
+    orderNumber: string;
+    line: number;
+    customerId: string;
+    date: Day;
+    productCode: string;
+    qty: number;
+    unitPrice: number | null;
+    discountPct: number;
+  };
+
+  /** One import of the portfolio. The current one, the one before and each month's last are kept. */
+  portfolios: {
+    companyId: string;
+    id: string;
+    asOf: Day;
+    /** Its documents already allow for orders up to this export batch. */
+    seenBatch: number;
+    previousId: string | null;
+    importedAt: Instant;
+    position: number;
+  };
+
+  invoices: {
+    companyId: string;
+    portfolioId: string;
+    line: number;
+    customerId: string;
+    number: string;
+    kind: DocumentKind;
+    issueDate: Day | null;
+    dueDate: Day | null;
+    amountCents: number | null;
+    balanceCents: number;
+    /** Our order, as accounting named it. */
+    orderReference: string | null;
+  };
+
+  reductions: {
+    companyId: string;
+    /** The import that showed it. */
+    portfolioId: string;
+    line: number;
+    customerId: string;
+    number: string;
+    dueDate: Day | null;
+    previousBalanceCents: number;
+    balanceCents: number;
+    noticedOn: Day;
+  };
+}

@@ -1,0 +1,71 @@
+import type { Day, Instant, OrderState } from '@sfr/domain';
+
+import type { Flag } from '../columns';
+
+export interface OrderTables {
+  orders: {
+    companyId: string;
+    /** The company-wide number that accounting knows it by. */
+    document: number;
+    id: string;
+    number: string;
+    sequence: number;
+    sellerCode: string;
+    customerId: string;
+    customerName: string;
+    visitId: string | null;
+    date: Day;
+    createdAt: Instant;
+    receivedAt: Instant;
+    currency: string;
+    taxRate: number;
+    lineCount: number;
+    subtotalCents: number;
+    taxCents: number;
+    totalCents: number;
+    state: OrderState;
+    /** Why it is held or cancelled. */
+    stateReason: string | null;
+    /** The live batch that holds it. */
+    batch: number | null;
+    /** Stays set after a void, since accounting may have the order all the same. */
+    everExported: Flag;
+    priceDiffers: Flag;
+    /** The company's counter when an imported invoice first named it. */
+    invoicedPosition: number | null;
+    position: number;
+  };
+
+  orderLines: {
+    companyId: string;
+    document: number;
+    /** From 1. */
+    line: number;
+    id: string;
+    productCode: string;
+    productName: string;
+    supplier: string;
+    unit: string;
+    qty: number;
+    unitPrice: number;
+    /** The list's price when the order arrived. */
+    listPrice: number | null;
+    discountPct: number;
+    netCents: number;
+    taxCents: number;
+  };
+
+  /** Kept for orders that never arrived too, so that a late upload cannot bring one back. */
+  withdrawals: { companyId: string; orderId: string; sellerCode: string; at: Instant };
+
+  pings: {
+    companyId: string;
+    sellerCode: string;
+    id: string;
+    lat: number;
+    lng: number;
+    accuracy: number | null;
+    /** In UTC, so that it sorts as text. */
+    at: Instant;
+  };
+}

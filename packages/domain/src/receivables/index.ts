@@ -1,1 +1,7 @@
+export * from './ageing';
+export * from './credit';
+export * from './debtors';
+export * from './documents';
+export * from './freshness';
+export * from './reductions';
 export * from './types';

@@ -1,0 +1,107 @@
+import { dayNumber } from '../days';
+import { type Amount, fromCents, sumOf, toCents } from '../money';
+
+import { type AgeingBasis, type Band, bucketOf, dueDateOf, isCredit, isDueSoon } from './documents';
+import type { Invoice } from './types';
+
+/** `notDue`, the `buckets` and `credits` always add up to `total`, and the buckets alone to `overdue`. */
+export interface Ageing {
+  notDue: Amount;
+  /** Youngest first, one more than the company has edges. */
+  buckets: Amount[];
+  overdue: Amount;
+  /** Zero or less. */
+  credits: Amount;
+  total: Amount;
+}
+
+/** What one customer owes. */
+export interface Debt extends Ageing {
+  documentCount: number;
+  /** The part of `notDue` that falls due within `DUE_SOON_DAYS`. */
+  dueSoon: Amount;
+  worstDaysOverdue: number;
+  /** Counted from the issue date. Null when no open invoice has one. */
+  oldestInvoiceDays: number | null;
+}
+
+type OpenDocument = Pick<Invoice, 'issueDate' | 'dueDate' | 'balance'>;
+
+/** One pass in whole cents that builds nothing per document, since a phone does this for a whole portfolio. */
+export const debtOf = (documents: readonly OpenDocument[], termsDays: number, basis: AgeingBasis): Debt => {
+  const today = dayNumber(basis.today);
+  const buckets = new Array<number>(basis.edges.length + 1).fill(0);
+  let [notDue, dueSoon, overdue, credits, worstDaysOverdue] = [0, 0, 0, 0, 0];
+  let oldestIssueDate: string | null = null;
+
+  for (const document of documents) {
+    const cents = toCents(document.balance);
+    if (isCredit(document)) credits += cents;
+    if (cents <= 0) continue;
+
+    const { issueDate } = document;
+    if (issueDate !== null && (oldestIssueDate === null || issueDate < oldestIssueDate)) oldestIssueDate = issueDate;
+
+    const dueDate = dueDateOf(document, termsDays);
+    const daysPastDue = dueDate === null ? -Infinity : today - dayNumber(dueDate);
+    if (daysPastDue > 0) {
+      const bucket = bucketOf(daysPastDue, basis.edges);
+      buckets[bucket] = (buckets[bucket] ?? 0) + cents;
+      overdue += cents;
+      worstDaysOverdue = Math.max(worstDaysOverdue, daysPastDue);
+    } else {
+      notDue += cents;
+      if (isDueSoon(daysPastDue)) dueSoon += cents;
+    }
+  }
+
+  return {
+    notDue: fromCents(notDue),
+    buckets: buckets.map(fromCents),
+    overdue: fromCents(overdue),
+    credits: fromCents(credits),
+    total: fromCents(notDue + overdue + credits),
+    documentCount: documents.length,
+    dueSoon: fromCents(dueSoon),
+    worstDaysOverdue,
+    oldestInvoiceDays: oldestIssueDate === null ? null : Math.max(0, today - dayNumber(oldestIssueDate)),
+  };
+};
+
+export const addAgeings = (ageings: readonly Ageing[], edges: readonly number[]): Ageing => ({
+  notDue: sumOf(ageings, ({ notDue }) => notDue),
+  buckets: Array.from({ length: edges.length + 1 }, (_, bucket) =>
+    sumOf(ageings, ({ buckets }) => buckets[bucket] ?? 0),
+  ),
+  overdue: sumOf(ageings, ({ overdue }) => overdue),
+  credits: sumOf(ageings, ({ credits }) => credits),
+  total: sumOf(ageings, ({ total }) => total),
+});
+
+export type Standing = 'overdue' | 'current' | 'settled' | 'inCredit';
+
+/** A customer whose credits cover the invoices is no debtor, however late those invoices are. */
+export const standingOf = ({ total, overdue }: Pick<Ageing, 'total' | 'overdue'>): Standing => {
+  if (total < 0) return 'inCredit';
+  if (total === 0) return 'settled';
+  return overdue > 0 ? 'overdue' : 'current';
+};
+
+/** "1–30 days", "31–60 days", "Over 60 days". */
+export const bucketLabels = (edges: readonly number[]): string[] => [
+  ...edges.map((edge, index) => `${(edges[index - 1] ?? 0) + 1}–${edge} days`),
+  edges.length === 0 ? 'Overdue' : `Over ${edges[edges.length - 1]} days`,
+];
+
+export interface BandAmount {
+  band: Band;
+  label: string;
+  amount: Amount;
+}
+
+/** An ageing as the columns that every screen and page shows, in their order. */
+export const bandsOf = (ageing: Ageing, edges: readonly number[]): BandAmount[] => [
+  { band: 'notDue', label: 'Not due', amount: ageing.notDue },
+  ...bucketLabels(edges).map((label, band) => ({ band, label, amount: ageing.buckets[band] ?? 0 })),
+  { band: 'credits', label: 'Credits', amount: ageing.credits },
+];

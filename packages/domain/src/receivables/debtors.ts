@@ -1,0 +1,42 @@
+import type { Customer } from '../customers';
+import type { Amount } from '../money';
+
+import { type Debt, standingOf } from './ageing';
+
+/** A row of the Debts list. */
+export interface Debtor {
+  customer: Customer;
+  debt: Debt;
+  creditLeft: Amount | null;
+}
+
+export const DEBT_FILTERS = ['all', 'overdue', 'overLimit', 'dueSoon', 'onRoute', 'inCredit'] as const;
+
+export type DebtFilter = (typeof DEBT_FILTERS)[number];
+
+export type DebtSort = 'amount' | 'age';
+
+type DebtorTest = (debtor: Debtor, onRoute: ReadonlySet<string>) => boolean;
+
+const owes: DebtorTest = ({ debt }) => debt.total > 0;
+
+/** `onRoute` holds the ids of the customers on today's route. */
+export const DEBTOR_TESTS: Record<DebtFilter, DebtorTest> = {
+  all: owes,
+  overdue: ({ debt }) => standingOf(debt) === 'overdue',
+  overLimit: ({ creditLeft }) => creditLeft !== null && creditLeft < 0,
+  dueSoon: (debtor, onRoute) => owes(debtor, onRoute) && debtor.debt.dueSoon > 0,
+  onRoute: (debtor, onRoute) => owes(debtor, onRoute) && onRoute.has(debtor.customer.id),
+  inCredit: ({ debt }) => standingOf(debt) === 'inCredit',
+};
+
+const byAmount = (a: Debtor, b: Debtor) => Math.abs(b.debt.total) - Math.abs(a.debt.total);
+
+const byAge = (a: Debtor, b: Debtor) =>
+  b.debt.worstDaysOverdue - a.debt.worstDaysOverdue ||
+  (b.debt.oldestInvoiceDays ?? 0) - (a.debt.oldestInvoiceDays ?? 0) ||
+  byAmount(a, b);
+
+/** The largest or the latest first. */
+export const sortDebtors = (debtors: readonly Debtor[], sort: DebtSort): Debtor[] =>
+  [...debtors].sort(sort === 'amount' ? byAmount : byAge);

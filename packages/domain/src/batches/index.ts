@@ -1,1 +1,4 @@
-export {};
+export * from './batchStatusOf';
+export * from './documentNumbers';
+export * from './orderActions';
+export * from './postingDateOf';

@@ -1,0 +1,10 @@
+export const BATCH_STATUSES = ['undelivered', 'delivered', 'partly_voided', 'voided'] as const;
+
+export type BatchStatus = (typeof BATCH_STATUSES)[number];
+
+/** Undelivered beats partly voided, because it is the one that needs somebody to act. */
+export const batchStatusOf = (batch: { orders: number; voidedOrders: number; deliveredAt: string | null }) => {
+  if (batch.voidedOrders === batch.orders) return 'voided';
+  if (batch.deliveredAt === null) return 'undelivered';
+  return batch.voidedOrders > 0 ? 'partly_voided' : 'delivered';
+};

@@ -39,3 +39,8 @@ export interface NonSaleReason {
   countsAsVisited: boolean;
   active: boolean;
 }
+
+/** A visit with what the rates need to know: `made` is an order, or a reason that counts as visited. */
+export interface CountedVisit extends Visit {
+  made: boolean;
+}

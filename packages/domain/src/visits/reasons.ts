@@ -1,0 +1,63 @@
+import { groupBy } from '../collections';
+import { compareKeys, foldText } from '../text';
+
+import type { NonSaleReason } from './types';
+
+type Traits = Partial<Pick<NonSaleReason, 'requiresNote' | 'asksFollowUp' | 'countsAsVisited'>>;
+
+const STARTING_SET: [code: string, label: string, category: string, traits?: Traits][] = [
+  ['STOCKED', 'Has enough stock', 'Customer'],
+  ['NO_CASH', 'Short of cash', 'Customer'],
+  ['BUYER_AWAY', 'Buyer not there', 'Customer', { asksFollowUp: true }],
+  ['CLOSED', 'Shop closed', 'Customer'],
+  ['PRICE', 'Price too high', 'Competition'],
+  ['COMPETITOR', 'Bought from a competitor', 'Competition', { requiresNote: true }],
+  ['NO_PRODUCT', 'We lack the product', 'Our service', { requiresNote: true }],
+  ['COMPLAINT', 'Unhappy with a delivery', 'Our service', { requiresNote: true, asksFollowUp: true }],
+  ['DEBT', 'Overdue debt', 'Our service'],
+  ['NO_TIME', 'Ran out of time', 'Not visited', { countsAsVisited: false }],
+  ['NO_ACCESS', 'Could not get there', 'Not visited', { countsAsVisited: false }],
+  ['OTHER', 'Another reason', 'Other', { requiresNote: true }],
+];
+
+/** Positions leave room, so that a new reason fits between two others. */
+export const REASON_POSITION_STEP = 10;
+
+/** What a new company starts with. */
+export const DEFAULT_REASONS: readonly NonSaleReason[] = STARTING_SET.map(([code, label, category, traits], index) => ({
+  id: code,
+  code,
+  label,
+  category,
+  position: (index + 1) * REASON_POSITION_STEP,
+  requiresNote: false,
+  asksFollowUp: false,
+  countsAsVisited: true,
+  active: true,
+  ...traits,
+}));
+
+export const UNCATEGORISED = 'Other';
+
+export const categoryOf = ({ category }: Pick<NonSaleReason, 'category'>): string => category || UNCATEGORISED;
+
+export const compareReasons = (a: NonSaleReason, b: NonSaleReason): number =>
+  a.position - b.position || compareKeys(foldText(a.label), foldText(b.label));
+
+export interface ReasonGroup {
+  category: string;
+  reasons: NonSaleReason[];
+}
+
+/** The active reasons that have every typed word, by category. A category stands where its first reason does. */
+export const groupReasons = (reasons: readonly NonSaleReason[], search = ''): ReasonGroup[] => {
+  const words = foldText(search).split(/\s+/);
+  const offered = reasons.filter(({ active, code, label, category }) => {
+    const text = foldText(`${label} ${category} ${code}`);
+    return active && words.every((word) => text.includes(word));
+  });
+  return [...groupBy(offered.sort(compareReasons), categoryOf)].map(([category, grouped]) => ({
+    category,
+    reasons: grouped,
+  }));
+};

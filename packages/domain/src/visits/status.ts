@@ -1,0 +1,70 @@
+import type { Day } from '../days';
+
+import type { Visit, VisitStatus } from './types';
+
+export const VISIT_STATUSES = ['pending', 'ordered', 'no_sale'] as const satisfies readonly VisitStatus[];
+
+export const VISIT_STATUS_TEXT: Record<VisitStatus, string> = {
+  pending: 'Pending',
+  ordered: 'Ordered',
+  no_sale: 'No sale',
+};
+
+/** The part of a visit that the seller records. */
+export type NoSaleDetails = Pick<
+  Visit,
+  'nonSaleReasonId' | 'reasonLabel' | 'note' | 'visitedAt' | 'lat' | 'lng' | 'followUpOn'
+>;
+
+export const NOTHING_RECORDED: NoSaleDetails = {
+  nonSaleReasonId: null,
+  reasonLabel: null,
+  note: null,
+  visitedAt: null,
+  lat: null,
+  lng: null,
+  followUpOn: null,
+};
+
+export const noSaleDetailsOf = (visit: NoSaleDetails): NoSaleDetails => {
+  const { nonSaleReasonId, reasonLabel, note, visitedAt, lat, lng, followUpOn } = visit;
+  return { nonSaleReasonId, reasonLabel, note, visitedAt, lat, lng, followUpOn };
+};
+
+/** An off-route visit at which nothing has happened yet. */
+export const blankVisit = (id: string, date: Day, customerId: string): Visit => ({
+  id,
+  routeId: null,
+  customerId,
+  date,
+  sequence: 0,
+  status: 'pending',
+  ...NOTHING_RECORDED,
+});
+
+/** An order outranks a no-sale, whose reason and follow-up then no longer apply. */
+export const asOrdered = <Known extends Visit>(visit: Known, orderedAt: Visit['visitedAt']): Known => ({
+  ...visit,
+  ...NOTHING_RECORDED,
+  status: 'ordered',
+  visitedAt: orderedAt,
+});
+
+export const isMade = (status: VisitStatus, reasonCountsAsVisited: boolean): boolean =>
+  status === 'ordered' || (status === 'no_sale' && reasonCountsAsVisited);
+
+export const isPlanned = ({ routeId }: Pick<Visit, 'routeId'>): boolean => routeId !== null;
+
+/** How a visit stands with the office. */
+export const VISIT_RESULTS = ['ordered', 'no_sale', 'missed', 'not_synced'] as const;
+
+export type VisitResult = (typeof VISIT_RESULTS)[number];
+
+/**
+ * A stop with no outcome may still have one on the phone, until its seller has synced on a later day.
+ * `lastSyncDay` is null for a seller who never has.
+ */
+export const resultOf = ({ status, date }: Pick<Visit, 'status' | 'date'>, lastSyncDay: Day | null): VisitResult => {
+  if (status !== 'pending') return status;
+  return lastSyncDay !== null && lastSyncDay > date ? 'missed' : 'not_synced';
+};

@@ -1,0 +1,57 @@
+import { groupBy } from '../collections';
+import type { Day } from '../days';
+
+import { countReasons, newestFirst, type ReasonCount } from './pastVisits';
+import { isPlanned } from './status';
+import type { CountedVisit } from './types';
+
+/** A fraction, or null when there is nothing to divide by. */
+export const rateOf = (part: number, whole: number): number | null => (whole === 0 ? null : part / whole);
+
+export interface VisitTally {
+  planned: number;
+  /** Planned visits that were made on their day. */
+  plannedMade: number;
+  /** On the route or off it. */
+  made: number;
+  ordered: number;
+  /** Every visit that has a reason, also one that does not count as visited. */
+  noSale: number;
+  /** Visits with an order over visits made. */
+  strikeRate: number | null;
+  /** Planned visits made on their day over visits planned. */
+  compliance: number | null;
+}
+
+export const tallyVisits = (visits: Iterable<Pick<CountedVisit, 'routeId' | 'status' | 'made'>>): VisitTally => {
+  const counts = { planned: 0, plannedMade: 0, made: 0, ordered: 0, noSale: 0 };
+  for (const visit of visits) {
+    if (isPlanned(visit)) counts.planned += 1;
+    if (isPlanned(visit) && visit.made) counts.plannedMade += 1;
+    if (visit.made) counts.made += 1;
+    if (visit.status === 'ordered') counts.ordered += 1;
+    if (visit.status === 'no_sale') counts.noSale += 1;
+  }
+  return {
+    ...counts,
+    strikeRate: rateOf(counts.ordered, counts.made),
+    compliance: rateOf(counts.plannedMade, counts.planned),
+  };
+};
+
+export interface DaySummary extends VisitTally {
+  date: Day;
+  reasons: ReasonCount[];
+}
+
+/** A summary of each day that had a plan or an outcome, newest first. */
+export const dailySummaries = (visits: readonly CountedVisit[]): DaySummary[] => {
+  const counted = visits.filter((visit) => isPlanned(visit) || visit.status !== 'pending');
+  return newestFirst(
+    [...groupBy(counted, (visit) => visit.date)].map(([date, ofDay]) => ({
+      date,
+      ...tallyVisits(ofDay),
+      reasons: countReasons(ofDay),
+    })),
+  );
+};

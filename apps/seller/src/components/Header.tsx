@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../theme';
+
+import { type IconAction, IconButton } from './IconButton';
+import { type Search, SearchField } from './SearchField';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Icons at the right; `false` entries are left out. */
+  actions?: readonly (IconAction | false)[];
+  /** Adds a magnifier that turns the header into a search field. */
+  search?: Search;
+}
+
+export const Header = ({ title, subtitle, onBack, actions = [], search }: HeaderProps) => {
+  const [searchOpened, setSearchOpened] = useState(false);
+
+  if (search && (searchOpened || search.value !== '')) {
+    const closeSearch = () => {
+      Keyboard.dismiss();
+      search.onChange('');
+      setSearchOpened(false);
+    };
+    return (
+      <View style={styles.bar}>
+        <IconButton icon="arrow-left" label="Close search" onPress={closeSearch} />
+        <SearchField {...search} autoFocus />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.bar}>
+      {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={1} variant="title" tone="primary" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {search && <IconButton icon="magnify" label={search.label} onPress={() => setSearchOpened(true)} />}
+      {actions.map((action) => action && <IconButton key={action.label} {...action} />)}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xs },
+  titles: { flex: 1, paddingHorizontal: SPACE.sm },
+});

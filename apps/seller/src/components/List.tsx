@@ -1,0 +1,54 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
+
+export type ListHandle<Item> = FlashListRef<Item>;
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'onLoad' | 'testID'> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so they hold no text inputs and no state. */
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement | null;
+  /** The list returns to its top when this changes: pass the query and the filter. */
+  resetKey?: string;
+  ref?: Ref<ListHandle<Item> | null>;
+}
+
+const FOLLOW_DATA = { disabled: true };
+
+export const List = <Item,>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  resetKey,
+  ref,
+  ...props
+}: Props<Item>) => {
+  const list = useRef<ListHandle<Item>>(null);
+  useImperativeHandle(ref, () => list.current);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={FOLLOW_DATA}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      {...props}
+    />
+  );
+};

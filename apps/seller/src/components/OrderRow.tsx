@@ -1,0 +1,43 @@
+import { countOf, type Order } from '@sfr/domain';
+
+import { useAppNavigation, useFormats } from '../hooks';
+
+import { Badge } from './Badge';
+import { ListRow } from './ListRow';
+import { orderLook } from './statusLooks';
+import { Text } from './Text';
+
+interface Props {
+  order: Order;
+  /** On a customer's own screen the number leads, since the name is known. */
+  titledBy?: 'customer' | 'number';
+}
+
+export const OrderRow = ({ order, titledBy = 'customer' }: Props) => {
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const look = orderLook(order);
+  const summary = `${formats.day(order.date)} · ${countOf(order.lines.length, 'line')}`;
+  const reason = order.cancelReason ?? order.rejectReason;
+
+  return (
+    <ListRow
+      mark={{ icon: look.icon, tone: look.tone }}
+      title={titledBy === 'customer' ? order.customerName : order.number}
+      detail={titledBy === 'customer' ? `${order.number} · ${summary}` : summary}
+      right={
+        <>
+          <Text variant="name">{formats.money(order.total)}</Text>
+          <Badge label={look.label} tone={look.tone} />
+        </>
+      }
+      onPress={() => navigation.navigate('OrderEditor', { orderId: order.id })}
+    >
+      {reason ? (
+        <Text variant="detail" tone="danger">
+          {reason}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+};

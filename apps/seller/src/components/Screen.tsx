@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { useAppNavigation } from '../hooks/useAppNavigation';
+
+import { Frame, type FrameProps } from './Frame';
+import { Header, type HeaderProps } from './Header';
+import type { IconAction } from './IconButton';
+import { SnackbarOutlet } from './Snackbar';
+
+type Props = HeaderProps & Pick<FrameProps, 'top' | 'footer' | 'scroll' | 'children'>;
+
+const SnackbarWhenFocused = () => (useIsFocused() ? <SnackbarOutlet /> : null);
+
+/** A screen of the app: a tab gets the Settings icon, a stacked screen the back arrow. */
+export const Screen = ({ title, subtitle, onBack, actions = [], search, ...frame }: Props) => {
+  const navigation = useAppNavigation();
+  const isTab = String(navigation.getState().type) === 'tab';
+  const settings: IconAction = {
+    icon: 'cog-outline',
+    label: 'Settings',
+    onPress: () => navigation.navigate('Settings'),
+  };
+
+  return (
+    <Frame
+      header={
+        <Header
+          title={title}
+          subtitle={subtitle}
+          search={search}
+          onBack={isTab ? undefined : (onBack ?? (() => navigation.goBack()))}
+          actions={[...actions, isTab && settings]}
+        />
+      }
+      overlay={<SnackbarWhenFocused />}
+      aboveTabs={isTab}
+      {...frame}
+    />
+  );
+};

@@ -1,0 +1,28 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { type Tone, TYPE, useColors } from '../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  /** Detail lines and captions are muted unless told otherwise. */
+  tone?: Tone | 'onFill';
+  align?: 'center' | 'right';
+}
+
+export const Text = ({ variant = 'body', tone, align, style, ...props }: Props) => {
+  const colors = useColors();
+  const usualTone = variant === 'detail' || variant === 'caption' ? 'muted' : 'text';
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      style={[styles.figures, styles[variant], { color: colors[tone ?? usualTone], textAlign: align }, style]}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  figures: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,5 @@
+export * from './store';
+export * from './useAppNavigation';
+export * from './useFormats';
+export * from './useTask';
+export * from './useToday';

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+// React Navigation needs type aliases here: an interface has no index signature.
+/* eslint-disable @typescript-eslint/consistent-type-definitions */
+
+export type TabParams = {
+  Route: undefined;
+  Customers: undefined;
+  Products: undefined;
+  Reports: undefined;
+  Sync: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Visit: { customerId: string };
+  NoSale: { customerId: string };
+  Portfolio: { customerId: string };
+  History: { customerId: string };
+  CloseDay: undefined;
+  OrderEditor: { customerId: string } | { orderId: string };
+  Orders: undefined;
+  Scanner: { orderId: string } | undefined;
+  ProductDetail: { productId: string; priceListId?: string | null };
+  CustomerForm: { customerId?: string } | undefined;
+  Settings: undefined;
+  Password: undefined;
+};
+
+export interface ScreenProps<Name extends keyof (StackParams & TabParams)> {
+  route: { params: (StackParams & TabParams)[Name] };
+}

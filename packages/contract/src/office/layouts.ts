@@ -1,1 +1,143 @@
-export {};
+import { LIMITS } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema } from '../primitives';
+
+import { endpoint } from './endpoint';
+import { BUILT_IN_FORMATS, layoutSchema } from './layoutSchema';
+
+export * from './layoutSchema';
+
+const MAX_LAYOUTS = 50;
+const MAX_ACCOUNTING_NAMES = 50_000;
+
+const nameSchema = z
+  .string()
+  .trim()
+  .max(LIMITS.nameLength)
+  .regex(/^\P{Cc}*$/u, 'Tabs and line breaks are not allowed');
+
+export const ACCOUNTS = ['receivableAccount', 'salesAccount', 'discountAccount', 'taxAccount'] as const;
+
+/** The codes that a company has confirmed for one format. A format without an entry works on its defaults. */
+export const formatCodesSchema = z.object({
+  format: nameSchema.min(1),
+  receivableAccount: nameSchema.default(''),
+  salesAccount: nameSchema.default(''),
+  discountAccount: nameSchema.default(''),
+  taxAccount: nameSchema.default(''),
+  /** One for each rate, since an order keeps the rate that it was taken at. */
+  taxCodes: z
+    .array(z.object({ rate: z.number().min(0).max(1), code: nameSchema }))
+    .max(100)
+    .default([]),
+  unitCodes: z
+    .array(z.object({ unit: nameSchema, code: nameSchema.min(1) }))
+    .max(500)
+    .default([]),
+});
+
+/** What accounting calls a customer or product with our `code`. A blank keeps ours. */
+export const accountingNameSchema = z.object({
+  code: nameSchema.min(1),
+  accountingCode: nameSchema.default(''),
+  accountingName: nameSchema.default(''),
+});
+
+export const exportProfileSchema = z.object({
+  /** A built-in format, or the name of one of `layouts`. */
+  format: nameSchema.min(1).default('csv'),
+  documentPrefix: z
+    .string()
+    .regex(/^([A-Za-z0-9][A-Za-z0-9._/-]{0,15})?$/, 'Use up to 16 letters, digits and . _ / -, from a letter or digit')
+    .default(''),
+  firstDocument: z.number().int().min(1).max(999_999_999_999).default(1),
+  closedThrough: daySchema.nullable().default(null),
+  /** For Xero and QuickBooks Online, whose editions differ. */
+  dateOrder: z.enum(['dmy', 'mdy']).default('dmy'),
+  codes: z
+    .array(formatCodesSchema)
+    .max(MAX_LAYOUTS + BUILT_IN_FORMATS.length)
+    .default([]),
+  customers: z.array(accountingNameSchema).max(MAX_ACCOUNTING_NAMES).default([]),
+  products: z.array(accountingNameSchema).max(MAX_ACCOUNTING_NAMES).default([]),
+  layouts: z.array(layoutSchema).max(MAX_LAYOUTS).default([]),
+});
+
+/** One thing that a format would refuse or distort. */
+export const formatFindingSchema = z.object({
+  kind: z.enum([
+    'default_codes',
+    'missing_value',
+    'too_long',
+    'too_many_rows',
+    'not_allowed',
+    'encoding',
+    'formula',
+    'rounding',
+  ]),
+  /** The order waits until this is fixed. Otherwise it is a note. */
+  blocking: z.boolean(),
+  message: z.string(),
+  /** Where it is put right. `key` is our own code of the customer or product, or the format's name. */
+  fix: z.object({ place: z.enum(['customer', 'product', 'codes', 'numbering', 'layout']), key: z.string() }).nullable(),
+  /** For `rounding`: the target's figure less ours. */
+  difference: z.object({ net: z.number(), tax: z.number(), total: z.number() }).optional(),
+});
+
+const layoutParams = z.object({ name: nameSchema.min(1) });
+
+export const layoutsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/layouts',
+    summary: "The company's own layouts, and the built-in ones that a new layout can start from",
+    access: 'company',
+    answer: z.object({ own: z.array(layoutSchema), builtIn: z.array(layoutSchema) }),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/layouts',
+    summary: 'Add a layout',
+    access: 'desk',
+    body: layoutSchema,
+    answer: layoutSchema,
+  }),
+  update: endpoint({
+    method: 'PUT',
+    path: '/layouts/:name',
+    summary: 'Change or rename a layout. Batches already made keep their files',
+    access: 'desk',
+    params: layoutParams,
+    body: layoutSchema,
+    answer: layoutSchema,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/layouts/:name',
+    summary: 'Remove a layout that the profile does not use',
+    access: 'desk',
+    params: layoutParams,
+  }),
+  preview: endpoint({
+    method: 'POST',
+    path: '/layout-previews',
+    summary: 'Show the latest orders in a layout, with what its check finds. Nothing is saved',
+    access: 'desk',
+    body: layoutSchema,
+    answer: z.object({
+      /** The company has no orders yet, so these are made up. */
+      isExample: z.boolean(),
+      rows: z.array(z.array(z.string())),
+      /** Null for a workbook. */
+      text: z.string().nullable(),
+      findings: z.array(formatFindingSchema),
+    }),
+  }),
+};
+
+export type Account = (typeof ACCOUNTS)[number];
+export type FormatCodes = z.infer<typeof formatCodesSchema>;
+export type AccountingName = z.infer<typeof accountingNameSchema>;
+export type ExportProfile = z.infer<typeof exportProfileSchema>;
+export type FormatFinding = z.infer<typeof formatFindingSchema>;

@@ -1,1 +1,69 @@
-export {};
+import { LIMITS, REPORT_CELL_KINDS } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema } from '../primitives';
+
+import { endpoint, FILE } from './endpoint';
+
+const reportCellsSchema = z.array(z.union([z.string(), z.number(), z.null()]));
+
+export const reportTableSchema = z.object({
+  title: z.string(),
+  subtitle: z.string(),
+  columns: z.array(z.object({ heading: z.string(), kind: z.enum(REPORT_CELL_KINDS) })),
+  rows: z.array(reportCellsSchema),
+  totals: reportCellsSchema.nullable(),
+});
+
+export const reportSummarySchema = z.object({
+  name: z.string(),
+  title: z.string(),
+  description: z.string(),
+  /** The first is the default. */
+  groupings: z.array(z.string()),
+  /** Whether it takes `from` and `to`, or `asOf`. */
+  period: z.enum(['range', 'as-of']),
+});
+
+export const reportQuerySchema = z.object({
+  by: z.string().max(LIMITS.codeLength).optional(),
+  from: daySchema.optional(),
+  to: daySchema.optional(),
+  asOf: daySchema.optional(),
+});
+
+export const REPORT_FILE_TYPES = ['csv', 'xlsx', 'html'] as const;
+
+const reportParams = z.object({ name: z.string().max(LIMITS.codeLength) });
+
+export const reportsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/reports',
+    summary: 'The reports, and how each can be grouped',
+    access: 'company',
+    answer: z.array(reportSummarySchema),
+  }),
+  run: endpoint({
+    method: 'GET',
+    path: '/reports/:name',
+    summary: "A report's rows and totals, and the same figures as a table",
+    access: 'company',
+    params: reportParams,
+    query: reportQuerySchema,
+    answer: z.object({ rows: z.array(z.unknown()), totals: z.unknown(), table: reportTableSchema }),
+  }),
+  download: endpoint({
+    method: 'GET',
+    path: '/reports/:name/file',
+    summary: 'A report as CSV, as a workbook, or as a page to print',
+    access: 'company',
+    params: reportParams,
+    query: reportQuerySchema.extend({ type: z.enum(REPORT_FILE_TYPES).default('csv') }),
+    answer: FILE,
+  }),
+};
+
+export type ReportSummary = z.infer<typeof reportSummarySchema>;
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
+export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];

@@ -1,1 +1,2 @@
-export {};
+export * from './sales';
+export * from './table';

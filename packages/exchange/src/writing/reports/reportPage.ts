@@ -1,0 +1,52 @@
+import {
+  type Formats,
+  isFigure,
+  type ReportCell,
+  type ReportColumn,
+  type ReportTable,
+  showReportCell,
+} from '@sfr/domain';
+
+import { type Html, html } from '../text/html';
+import { printPage } from '../text/printPage';
+
+const classOf = (column: ReportColumn) => (isFigure(column) ? 'figure' : column.kind);
+
+/** The totals are a last row and not a footer, which would repeat on every sheet of paper. */
+export const reportTableHtml = ({ columns, rows, totals }: ReportTable, formats: Formats): Html => {
+  const cellsOf = (row: readonly ReportCell[]) =>
+    columns.map(
+      (column, index) =>
+        html`<td class="${classOf(column)}">${showReportCell(row[index] ?? null, column.kind, formats)}</td>`,
+    );
+  const rowOf = (row: readonly ReportCell[], className = '') =>
+    html`<tr class="${className}">
+      ${cellsOf(row)}
+    </tr>`;
+
+  return html`<table>
+    <thead>
+      <tr>
+        ${columns.map((column) => html`<th class="${classOf(column)}">${column.heading}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map((row) => rowOf(row))}${totals && rowOf(totals, 'total')}
+    </tbody>
+  </table>`;
+};
+
+/** One or more reports as a document to print. */
+export const reportPage = (tables: readonly ReportTable[], companyName: string, formats: Formats): string => {
+  const sections = tables.map(
+    (table) =>
+      html`<h2>${table.title}</h2>
+        <p class="muted">${table.subtitle}</p>
+        ${reportTableHtml(table, formats)}`,
+  );
+  return printPage(
+    tables[0]?.title ?? companyName,
+    html`<h1>${companyName}</h1>
+      ${sections}`,
+  );
+};

@@ -1,7 +1,13 @@
 import type { Database } from './db/database';
+import { type DatabaseLocation, openDatabase } from './db/openDatabase';
 
 /** What services work with. Tests hand in their own database and clock. */
 export interface Backend {
   db: Database;
   now: () => Date;
 }
+
+export const openBackend = async (location: DatabaseLocation, now = () => new Date()): Promise<Backend> => ({
+  db: await openDatabase(location),
+  now,
+});

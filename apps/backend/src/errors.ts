@@ -21,3 +21,5 @@ export const notFound = (message: string) => new Refusal(404, 'not_found', messa
 export const conflict = (code: string, message: string, details?: unknown) => new Refusal(409, code, message, details);
 
 export const tooLarge = (message: string) => new Refusal(413, 'too_large', message);
+
+export const busy = (message: string) => new Refusal(503, 'busy', message);

@@ -1,4 +1,6 @@
-import type { ColumnDefinitionBuilder, CreateTableBuilder, Kysely } from 'kysely';
+import { type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely, sql } from 'kysely';
+
+import { dialectOf } from './dialectOf';
 
 /** SQLite has no booleans, so both databases store 0 and 1. */
 export type Flag = 0 | 1;
@@ -20,11 +22,15 @@ interface TableDefinition {
   indexes?: string[][];
 }
 
+/** Text sorts by code point in both databases, whatever the locale of the PostgreSQL server. */
+const sqlTypeOf = (db: Kysely<unknown>, kind: Kind) =>
+  kind === 'text' && dialectOf(db) === 'postgres' ? sql`text collate "C"` : SQL_TYPES[kind];
+
 export const createTable = async (db: Kysely<unknown>, name: string, table: TableDefinition): Promise<void> => {
   let builder: CreateTableBuilder<string, string> = db.schema.createTable(name);
   for (const [column, type] of Object.entries(table.columns)) {
     const constrain = (definition: ColumnDefinitionBuilder) => (type.endsWith('?') ? definition : definition.notNull());
-    builder = builder.addColumn(column, SQL_TYPES[type.replace('?', '') as Kind], constrain);
+    builder = builder.addColumn(column, sqlTypeOf(db, type.replace('?', '') as Kind), constrain);
   }
   await builder.addPrimaryKeyConstraint(`${name}_key`, table.key).execute();
 

@@ -1,13 +1,19 @@
 import type { Kysely } from 'kysely';
 
+import type { DialectName } from './dialectOf';
 import type { Tables } from './tables';
 
 /** A connection or an open transaction. Services that only query take one of these. */
 export type Sql = Kysely<Tables>;
 
+export interface Connections {
+  reader: Sql;
+  writer: Sql;
+}
+
 /** Inside a callback, use the `sql` that it is given: asking the database for another can wait for ever. */
 export interface Database {
-  dialect: 'sqlite' | 'postgres';
+  dialect: DialectName;
   /** Reads one snapshot. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One short transaction, in turn with the company's other writers. `position` is its place among them. */

@@ -1,57 +1,62 @@
-import SQLite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
+import { sql as fragment } from 'kysely';
 
 import { notFound } from '../errors';
 
-import type { Database, Sql } from './database';
-import { MIGRATIONS } from './migrations';
+import { connectPostgres } from './connectPostgres';
+import { connectSqlite } from './connectSqlite';
+import { createQueues } from './createQueues';
+import type { Connections, Database, Sql } from './database';
+import { dialectOf } from './dialectOf';
+import { migrate } from './migrate';
 
 export type DatabaseLocation = { file: string } | { url: string };
 
-const BUSY_TIMEOUT_MS = 30_000;
+const SHARED_QUEUE = '';
 
-const connectSqlite = (file: string): Sql => {
-  const database = new SQLite(file, { timeout: BUSY_TIMEOUT_MS });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+const raiseCounter = async (sql: Sql, companyId: string): Promise<number> => {
+  const raised = await sql
+    .updateTable('companies')
+    .set((eb) => ({ counter: eb('counter', '+', 1) }))
+    .where('id', '=', companyId)
+    .returning('counter')
+    .executeTakeFirst();
+  if (!raised) throw notFound(`There is no company "${companyId}"`);
+  return raised.counter;
 };
 
-const connectPostgres = (connectionString: string): Sql => {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  return new Kysely({ dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString, types }) }) });
-};
+const databaseOver = ({ reader, writer }: Connections): Database => {
+  const dialect = dialectOf(writer);
+  const inTurn = createQueues();
 
-export const openDatabase = async (location: DatabaseLocation): Promise<Database> => {
-  const writer = 'url' in location ? connectPostgres(location.url) : connectSqlite(location.file);
-  const reader = 'url' in location ? writer : connectSqlite(location.file);
-
-  const { error } = await new Migrator({
-    db: writer,
-    provider: { getMigrations: async () => MIGRATIONS },
-  }).migrateToLatest();
-  if (error) throw error;
+  // Writers queue here, where waiting costs no connection. SQLite has one writer for the whole file.
+  const transact = <Result>(queue: string, work: (sql: Sql) => Promise<Result>) =>
+    inTurn(dialect === 'sqlite' ? SHARED_QUEUE : queue, () => writer.transaction().execute(work));
 
   return {
-    dialect: 'url' in location ? 'postgres' : 'sqlite',
-    read: (work) => reader.transaction().setIsolationLevel('repeatable read').execute(work),
-    write: (companyId, work) =>
-      writer.transaction().execute(async (sql) => {
-        const raised = await sql
-          .updateTable('companies')
-          .set((eb) => ({ counter: eb('counter', '+', 1) }))
-          .where('id', '=', companyId)
-          .returning('counter')
-          .executeTakeFirst();
-        if (!raised) throw notFound(`There is no company "${companyId}"`);
-        return work(sql, raised.counter);
+    dialect,
+    read: (work) => reader.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    write: (companyId, work) => transact(companyId, async (sql) => work(sql, await raiseCounter(sql, companyId))),
+    writeShared: (work) =>
+      transact(SHARED_QUEUE, async (sql) => {
+        if (dialect === 'postgres')
+          await fragment`select pg_advisory_xact_lock(hashtext(current_schema()))`.execute(sql);
+        return work(sql);
       }),
-    writeShared: (work) => writer.transaction().execute(work),
     close: async () => {
-      await Promise.all([...new Set([writer, reader])].map((connection) => connection.destroy()));
+      await reader.destroy();
+      await writer.destroy();
     },
   };
+};
+
+/** Opens the database, creating or migrating it as needed. */
+export const openDatabase = async (location: DatabaseLocation): Promise<Database> => {
+  const db = databaseOver('url' in location ? connectPostgres(location.url) : connectSqlite(location.file));
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
 };

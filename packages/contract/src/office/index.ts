@@ -8,4 +8,5 @@ export * from './layouts';
 export * from './receivables';
 export * from './reports';
 export * from './session';
+export * from './settings';
 export * from './visits';

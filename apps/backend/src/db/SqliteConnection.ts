@@ -1,0 +1,77 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import SQLite from 'better-sqlite3';
+import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
+
+import { busy } from '../errors';
+
+const STATEMENTS_KEPT = 500;
+const LOCK_PATIENCE_MS = 120_000;
+const LOCK_RETRY_MS = 8;
+
+const isLocked = (error: unknown) => (error as { code?: string }).code?.startsWith('SQLITE_BUSY') === true;
+
+/** One handle on the file, which keeps its prepared statements and waits for locks without blocking the process. */
+export class SqliteConnection implements DatabaseConnection {
+  private readonly handle: SQLite.Database;
+  private readonly statements = new Map<string, SQLite.Statement>();
+
+  constructor(file: string) {
+    // SQLite's own wait would sleep on the event loop's thread, so it is switched off.
+    this.handle = new SQLite(file, { timeout: 0 });
+  }
+
+  /** Runs a script that needs a lock, trying again while another process holds it. */
+  async runWhenUnlocked(script: string): Promise<void> {
+    const deadline = performance.now() + LOCK_PATIENCE_MS;
+    while (performance.now() < deadline) {
+      try {
+        this.handle.exec(script);
+        return;
+      } catch (error) {
+        this.rollBack();
+        if (!isLocked(error)) throw error;
+      }
+      await sleep(Math.random() * LOCK_RETRY_MS);
+    }
+    throw busy('Another program has kept the database locked for two minutes. Try again when it has finished.');
+  }
+
+  commit(): void {
+    this.handle.exec('commit');
+  }
+
+  /** After some failures, a full disk among them, SQLite has rolled back by itself. */
+  rollBack(): void {
+    if (this.handle.inTransaction) this.handle.exec('rollback');
+  }
+
+  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    const statement = this.prepared(sql);
+    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+
+  async *streamQuery<Row>({ sql, parameters }: CompiledQuery, chunkSize = 100): AsyncGenerator<QueryResult<Row>> {
+    let rows: Row[] = [];
+    for (const row of this.handle.prepare(sql).iterate(parameters)) {
+      if (rows.push(row as Row) < chunkSize) continue;
+      yield { rows };
+      rows = [];
+    }
+    yield { rows };
+  }
+
+  close(): void {
+    this.handle.close();
+  }
+
+  private prepared(sql: string): SQLite.Statement {
+    const kept = this.statements.get(sql);
+    if (kept) return kept;
+    if (this.statements.size >= STATEMENTS_KEPT) this.statements.clear();
+    const statement = this.handle.prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
+  }
+}

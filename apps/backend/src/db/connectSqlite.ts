@@ -1,0 +1,73 @@
+import { type Driver, Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+
+import type { Connections, Sql } from './database';
+import { SqliteConnection } from './SqliteConnection';
+import { storable } from './storable';
+
+const IDLE_CONNECTIONS = 4;
+
+const ROLES = {
+  reader: {
+    setUp: 'pragma query_only = on',
+    // A deferred transaction takes its snapshot at its first read.
+    begin: 'begin; pragma schema_version',
+  },
+  writer: {
+    setUp: 'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000',
+    begin: 'begin immediate',
+  },
+};
+
+class Compiler extends SqliteQueryCompiler {
+  protected override addParameter(parameter: unknown): void {
+    super.addParameter(storable(parameter));
+  }
+}
+
+/** Gives each transaction a connection of its own, so that a long read holds up nobody. */
+const createDriver = (file: string, { setUp, begin }: (typeof ROLES)[keyof typeof ROLES]): Driver => {
+  const idle: SqliteConnection[] = [];
+  let isDestroyed = false;
+
+  const connect = async () => {
+    const connection = new SqliteConnection(file);
+    try {
+      await connection.runWhenUnlocked(setUp);
+      return connection;
+    } catch (error) {
+      connection.close();
+      throw error;
+    }
+  };
+
+  return {
+    init: () => Promise.resolve(),
+    acquireConnection: async () => idle.pop() ?? connect(),
+    beginTransaction: (connection: SqliteConnection) => connection.runWhenUnlocked(begin),
+    commitTransaction: async (connection: SqliteConnection) => connection.commit(),
+    rollbackTransaction: async (connection: SqliteConnection) => connection.rollBack(),
+    releaseConnection: async (connection: SqliteConnection) => {
+      if (isDestroyed || idle.length >= IDLE_CONNECTIONS) connection.close();
+      else idle.push(connection);
+    },
+    destroy: async () => {
+      isDestroyed = true;
+      for (const connection of idle.splice(0)) connection.close();
+    },
+  };
+};
+
+const kyselyOver = (driver: Driver): Sql =>
+  new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new Compiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+
+export const connectSqlite = (file: string): Connections => ({
+  reader: kyselyOver(createDriver(file, ROLES.reader)),
+  writer: kyselyOver(createDriver(file, ROLES.writer)),
+});

@@ -1,0 +1,4 @@
+export * from './addCompany';
+export * from './changeCompany';
+export * from './companyToday';
+export * from './getCompany';

@@ -1,0 +1,10 @@
+import type { OfficeCompany } from '@sfr/contract';
+
+import { toFlag } from '../../db/columns';
+
+export const settingsColumns = (company: OfficeCompany) => ({
+  ...company,
+  blockOutOfStock: toFlag(company.blockOutOfStock),
+  trackingEnabled: toFlag(company.trackingEnabled),
+  ageingEdges: JSON.stringify(company.ageingEdges),
+});

@@ -1,0 +1,61 @@
+import { fromCents, type Price, type PriceList, type Product, scaleRounded, toCents } from '@sfr/domain';
+
+import type { Random } from './random';
+import { BRANDS, GOODS, type Trade, VARIETIES } from './vocabulary';
+
+export const DEFAULT_PRICE_LIST = 'default';
+
+const PERCENT_OF_DEFAULT = { [DEFAULT_PRICE_LIST]: 100, wholesale: 94, catering: 97 };
+
+export const PRICE_LISTS: PriceList[] = Object.keys(PERCENT_OF_DEFAULT).map((id) => ({ id, name: id }));
+
+/** An EAN-13 in the range that is reserved for use inside one company. */
+const barcodeOf = (serial: number): string => {
+  const digits = `200${String(serial).padStart(9, '0')}`;
+  const weighted = [...digits].reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 1 : 3), 0);
+  return digits + ((10 - (weighted % 10)) % 10);
+};
+
+/** Every twelfth product is sold out and the one after it runs low, so that even a small sample has both. */
+const stockOf = (random: Random, index: number): number => {
+  if (index % 12 === 10) return 0;
+  return index % 12 === 11 ? random.between(2, 8) : random.between(60, 900);
+};
+
+export const generateCatalogue = (random: Random, trade: Trade, count: number) => {
+  const kinds = GOODS[trade].flatMap(({ name, sizes, cents }) =>
+    sizes.map((size, step) => ({ name, size, cents: cents + scaleRounded(cents, step * 7, 10) })),
+  );
+  const products: Product[] = [];
+  const prices: Price[] = [];
+  const taken = new Set<string>();
+
+  for (let index = 0; index < count; index += 1) {
+    const kind = random.pick(kinds);
+    const brand = random.pick(BRANDS);
+    const variety = taken.size < kinds.length * 2 ? '' : random.pick(VARIETIES);
+    const plainName = [kind.name, variety, brand, kind.size].filter(Boolean).join(' ');
+    const code = `P${String(index + 1).padStart(4, '0')}`;
+    const supplier = `${brand} ${trade === 'drinks' ? 'Bottling' : 'Foods'}`;
+
+    products.push({
+      id: code,
+      code,
+      barcode: barcodeOf(index + 1),
+      name: taken.has(plainName) ? `${plainName}, lot ${index + 1}` : plainName,
+      supplierId: supplier,
+      supplierName: supplier,
+      packContent: random.pick([6, 12, 24]),
+      unit: 'case',
+      stock: stockOf(random, index),
+      active: true,
+    });
+    taken.add(plainName);
+
+    const listed = fromCents(kind.cents + random.between(-15, 30) * 5);
+    for (const [priceListId, percent] of Object.entries(PERCENT_OF_DEFAULT)) {
+      prices.push({ productId: code, priceListId, price: fromCents(scaleRounded(toCents(listed), percent, 100)) });
+    }
+  }
+  return { products, prices };
+};

@@ -1,0 +1,94 @@
+import { addDays, type Company, createPriceLookup, type Day, DEFAULT_AGEING_EDGES, DEFAULT_REASONS } from '@sfr/domain';
+
+import { DEFAULT_PRICE_LIST, generateCatalogue, PRICE_LISTS } from './catalogue';
+import { generateCustomers, generateSellers, generateStops } from './customers';
+import { generatePortfolio } from './portfolio';
+import { createRandom, type Random } from './random';
+import type { SampleCompany, SamplePastOrder, SampleSize } from './types';
+import type { Trade } from './vocabulary';
+
+export const SMALL: SampleSize = { products: 96, customers: 112, documents: 260, sellers: 2, pastOrders: 4 };
+export const LARGE: SampleSize = { products: 20_000, customers: 5_000, documents: 50_000, sellers: 1, pastOrders: 3 };
+export const TENTH_OF_LARGE: SampleSize = { ...LARGE, products: 2_000, customers: 500, documents: 5_000 };
+
+export interface SampleOptions {
+  seed: number;
+  today: Day;
+  size?: Partial<SampleSize>;
+  company?: Partial<Company>;
+  trade?: Trade;
+  /** How many products the first seller may sell; without it, all of them. */
+  allowedProducts?: number;
+  /** Days between today and the latest past order. */
+  historyEndsDaysAgo?: number;
+}
+
+/** Each customer reorders from a few favourites every week or so. Every tenth is new and has no history. */
+const generatePastOrders = (
+  random: Random,
+  { customers, products, prices }: Pick<SampleCompany, 'customers' | 'products' | 'prices'>,
+  count: number,
+  lastDay: Day,
+): SamplePastOrder[] => {
+  const priceOf = createPriceLookup(prices, DEFAULT_PRICE_LIST);
+  return customers
+    .filter((_, index) => index % 10 !== 9)
+    .flatMap((customer) => {
+      const favourites = random.several(products, 5);
+      return Array.from({ length: count }, (_, weeksAgo) => ({
+        customerId: customer.id,
+        date: addDays(lastDay, -weeksAgo * 7 - random.between(0, 5)),
+        lines: random.several(favourites, random.between(3, 4)).map(({ id }) => ({
+          productId: id,
+          qty: random.between(1, 9),
+          unitPrice: priceOf(id, customer.priceListId) ?? 0,
+          discountPct: 0,
+        })),
+      }));
+    })
+    .map((order, index) => ({ number: `H-${50_001 + index}`, ...order }));
+};
+
+/** A believable wholesaler, the same for the same options. */
+export const generateCompany = (options: SampleOptions): SampleCompany => {
+  const { seed, today, trade = 'grocery', allowedProducts = 0, historyEndsDaysAgo = 2 } = options;
+  const size = { ...SMALL, ...options.size };
+  const random = createRandom(seed);
+
+  const sellers = generateSellers(size.sellers);
+  const { products, prices } = generateCatalogue(random, trade, size.products);
+  const customers = generateCustomers(random, sellers, size.customers, today);
+  const allowedEvery = products.length / allowedProducts;
+
+  return {
+    today,
+    company: {
+      id: 'andina',
+      name: 'Andina Wholesale',
+      currency: 'USD',
+      taxRate: 0.19,
+      maxDiscountPct: 15,
+      blockOutOfStock: false,
+      defaultPriceListId: DEFAULT_PRICE_LIST,
+      ageingEdges: DEFAULT_AGEING_EDGES,
+      ...options.company,
+    },
+    sellers,
+    priceLists: PRICE_LISTS,
+    products,
+    prices,
+    sellerProducts: products
+      .filter((_, index) => allowedProducts > 0 && index % allowedEvery < 1)
+      .map(({ id }) => ({ sellerCode: sellers[0]?.code ?? '', productId: id })),
+    customers,
+    stops: generateStops(customers),
+    reasons: DEFAULT_REASONS,
+    invoices: generatePortfolio(random, customers, size.documents, today),
+    pastOrders: generatePastOrders(
+      random,
+      { customers, products, prices },
+      size.pastOrders,
+      addDays(today, -historyEndsDaysAgo),
+    ),
+  };
+};

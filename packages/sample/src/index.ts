@@ -1,0 +1,7 @@
+export * from './demo';
+export * from './downloads';
+export * from './files';
+export * from './generateCompany';
+export * from './orders';
+export * from './random';
+export * from './types';

@@ -1,0 +1,2 @@
+export * from './hooks';
+export { failureOf, type InputOf, type OfficeFailure } from './request';

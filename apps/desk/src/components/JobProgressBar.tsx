@@ -1,0 +1,23 @@
+import { Box, LinearProgress, Typography } from '@mui/material';
+import type { JobProgress } from '@sfr/contract';
+
+import { useFormats } from '../hooks';
+
+export const JobProgressBar = ({ progress }: { progress: JobProgress | null }) => {
+  const formats = useFormats();
+  if (!progress) return null;
+
+  const { step, done, total } = progress;
+  return (
+    <Box role="status">
+      <Typography variant="body2" color="textSecondary" sx={{ mb: 0.5 }}>
+        {total ? `${step}: ${formats.number(done)} of ${formats.number(total)}` : `${step}…`}
+      </Typography>
+      <LinearProgress
+        aria-label={step}
+        variant={total ? 'determinate' : 'indeterminate'}
+        value={total ? Math.min(100, (done / total) * 100) : undefined}
+      />
+    </Box>
+  );
+};

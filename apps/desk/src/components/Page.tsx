@@ -1,0 +1,26 @@
+import { Box, Stack, Typography } from '@mui/material';
+import type { ReactNode } from 'react';
+
+interface Props {
+  title: string;
+  /** One line on what the page is for. */
+  purpose: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export const Page = ({ title, purpose, actions, children }: Props) => (
+  <Stack spacing={2}>
+    <title>{`${title} · Sales Force Route`}</title>
+    <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
+      <Box sx={{ flex: '1 1 320px' }}>
+        <Typography variant="h1">{title}</Typography>
+        <Typography variant="body2" color="textSecondary" sx={{ mt: 0.5 }}>
+          {purpose}
+        </Typography>
+      </Box>
+      {actions}
+    </Box>
+    {children}
+  </Stack>
+);

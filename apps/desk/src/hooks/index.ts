@@ -1,0 +1,4 @@
+export * from './useCompany';
+export * from './useFilters';
+export * from './useNotify';
+export * from './usePaging';

@@ -1,0 +1,3 @@
+export * from './ChangePasswordDialog';
+export * from './ChoosePasswordPage';
+export * from './SignInPage';

@@ -1,0 +1,41 @@
+import { Alert, Box, Toolbar } from '@mui/material';
+import type { DeskSession } from '@sfr/contract';
+import { useState } from 'react';
+import { Outlet } from 'react-router';
+
+import { CompanyContext } from '../hooks';
+
+import { NoticeBar } from './NoticeBar';
+import { Sidebar } from './Sidebar';
+import { TopBar } from './TopBar';
+
+const LAST_COMPANY_KEY = 'sfr.desk.company';
+
+export const Shell = ({ session }: { session: DeskSession }) => {
+  const [companyId, setCompanyId] = useState(() => localStorage.getItem(LAST_COMPANY_KEY));
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const company = session.companies.find(({ id }) => id === companyId) ?? session.companies[0];
+
+  const pickCompany = (id: string) => {
+    localStorage.setItem(LAST_COMPANY_KEY, id);
+    setCompanyId(id);
+  };
+
+  return (
+    <Box sx={{ display: 'flex' }}>
+      <TopBar session={session} companyId={company?.id} onCompany={pickCompany} onMenu={() => setMenuOpen(true)} />
+      <Sidebar isOpen={isMenuOpen} onClose={() => setMenuOpen(false)} />
+      <Box component="main" sx={{ flex: 1, minWidth: 0, p: { xs: 2, md: 3 } }}>
+        <Toolbar variant="dense" />
+        {company ? (
+          <CompanyContext key={company.id} value={company}>
+            <Outlet />
+          </CompanyContext>
+        ) : (
+          <Alert severity="info">Your account belongs to no company. Ask a colleague to add you again.</Alert>
+        )}
+      </Box>
+      <NoticeBar />
+    </Box>
+  );
+};

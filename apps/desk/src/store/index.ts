@@ -1,0 +1,15 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { officeApi } from '../api/officeApi';
+
+import { noticeSlice } from './noticeSlice';
+
+export const store = configureStore({
+  reducer: combineSlices(officeApi, noticeSlice),
+  // Uploads carry files, which are not serialisable.
+  middleware: (defaults) => defaults({ serializableCheck: false }).concat(officeApi.middleware),
+});
+
+export const useDeskDispatch = useDispatch.withTypes<typeof store.dispatch>();
+export const useDeskSelector = useSelector.withTypes<ReturnType<typeof store.getState>>();

@@ -9,7 +9,6 @@ import { BUILT_IN_FORMATS, layoutSchema } from './layoutSchema';
 export * from './layoutSchema';
 
 const MAX_LAYOUTS = 50;
-const MAX_ACCOUNTING_NAMES = 50_000;
 
 const nameSchema = z
   .string()
@@ -37,13 +36,6 @@ export const formatCodesSchema = z.object({
     .default([]),
 });
 
-/** What accounting calls a customer or product with our `code`. A blank keeps ours. */
-export const accountingNameSchema = z.object({
-  code: nameSchema.min(1),
-  accountingCode: nameSchema.default(''),
-  accountingName: nameSchema.default(''),
-});
-
 export const exportProfileSchema = z.object({
   /** A built-in format, or the name of one of `layouts`. */
   format: nameSchema.min(1).default('csv'),
@@ -51,7 +43,6 @@ export const exportProfileSchema = z.object({
     .string()
     .regex(/^([A-Za-z0-9][A-Za-z0-9._/-]{0,15})?$/, 'Use up to 16 letters, digits and . _ / -, from a letter or digit')
     .default(''),
-  firstDocument: z.number().int().min(1).max(999_999_999_999).default(1),
   closedThrough: daySchema.nullable().default(null),
   /** For Xero and QuickBooks Online, whose editions differ. */
   dateOrder: z.enum(['dmy', 'mdy']).default('dmy'),
@@ -59,8 +50,6 @@ export const exportProfileSchema = z.object({
     .array(formatCodesSchema)
     .max(MAX_LAYOUTS + BUILT_IN_FORMATS.length)
     .default([]),
-  customers: z.array(accountingNameSchema).max(MAX_ACCOUNTING_NAMES).default([]),
-  products: z.array(accountingNameSchema).max(MAX_ACCOUNTING_NAMES).default([]),
   layouts: z.array(layoutSchema).max(MAX_LAYOUTS).default([]),
 });
 
@@ -138,6 +127,5 @@ export const layoutsApi = {
 
 export type Account = (typeof ACCOUNTS)[number];
 export type FormatCodes = z.infer<typeof formatCodesSchema>;
-export type AccountingName = z.infer<typeof accountingNameSchema>;
 export type ExportProfile = z.infer<typeof exportProfileSchema>;
 export type FormatFinding = z.infer<typeof formatFindingSchema>;

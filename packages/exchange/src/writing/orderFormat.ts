@@ -27,6 +27,8 @@ export interface FormatWriter {
   mediaType: string;
   /** Without them, one file holds a whole batch. */
   limits?: FileLimits;
+  /** False when the format takes any order, so that the check need not read them. */
+  needsCheck: boolean;
   /** What the target would refuse or distort in one order. Most orders give nothing. */
   check: (order: FrozenOrder) => FormatFinding[];
   openFile: () => FileWriter;

@@ -1,5 +1,7 @@
 import type { CliCommand } from '../createCli';
 
 import { companyCommands } from './company';
+import { exportCommands } from './export';
+import { orderCommands } from './order';
 
-export const COMMANDS: CliCommand[] = [companyCommands];
+export const COMMANDS: CliCommand[] = [companyCommands, exportCommands, orderCommands];

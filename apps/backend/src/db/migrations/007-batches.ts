@@ -34,6 +34,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
       voidedOrders: 'int',
       voidedCents: 'int',
       settings: 'text',
+      checkItems: 'text',
     },
     key: ['companyId', 'number'],
   });

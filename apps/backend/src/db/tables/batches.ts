@@ -17,8 +17,10 @@ export interface BatchTables {
     createdAt: Instant;
     createdBy: string;
     format: string;
-    /** JSON: the company, profile and accounting's product names as they were at the claim. */
+    /** JSON: the company, profile and products as they were at the claim. */
     settings: string;
+    /** JSON: what the check said about the orders that went. */
+    checkItems: string;
     currency: string;
     orders: number;
     lines: number;

@@ -1,0 +1,73 @@
+import type { Batch, CheckItem } from '@sfr/contract';
+import { batchStatusOf, fromCents } from '@sfr/domain';
+import type { FormatContext } from '@sfr/exchange';
+
+import type { Sql } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { notFound } from '../../errors';
+import { toControlTotals } from '../orders/controlTotals';
+
+import type { BatchProduct } from './parties';
+
+/** A batch without its large columns. */
+export type BatchRow = Omit<Tables['batches'], 'settings' | 'checkItems'>;
+
+export interface BatchSettings extends FormatContext {
+  products: [ownCode: string, BatchProduct][];
+}
+
+export const selectBatches = (sql: Sql, companyId: string) =>
+  sql
+    .selectFrom('batches')
+    .select(['companyId', 'number', 'day', 'createdAt', 'createdBy', 'format', 'currency', 'firstDate', 'lastDate'])
+    .select(['orders', 'lines', 'subtotalCents', 'taxCents', 'totalCents', 'voidedOrders', 'voidedCents'])
+    .select(['renderingId', 'deliveredAt', 'deliveredBy', 'leaseId', 'leasedUntil'])
+    .where('companyId', '=', companyId);
+
+export const getBatchRow = async (sql: Sql, companyId: string, number: number): Promise<BatchRow> => {
+  const row = await selectBatches(sql, companyId).where('number', '=', number).executeTakeFirst();
+  if (!row) throw notFound(`There is no batch ${number}`);
+  return row;
+};
+
+/** Batches that stand and were never written, downloaded or acknowledged, oldest first. */
+export const undeliveredBatches = (sql: Sql, companyId: string): Promise<BatchRow[]> =>
+  selectBatches(sql, companyId)
+    .where('deliveredAt', 'is', null)
+    .whereRef('voidedOrders', '<', 'orders')
+    .orderBy('number')
+    .execute();
+
+const readJson = async (sql: Sql, { companyId, number }: BatchRow, column: 'settings' | 'checkItems') => {
+  const row = await sql
+    .selectFrom('batches')
+    .select(column)
+    .where((eb) => eb.and({ companyId, number }))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(row[column]);
+};
+
+export const readBatchSettings = (sql: Sql, batch: BatchRow): Promise<BatchSettings> =>
+  readJson(sql, batch, 'settings');
+
+export const readCheckItems = (sql: Sql, batch: BatchRow): Promise<CheckItem[]> => readJson(sql, batch, 'checkItems');
+
+export const toBatch = (row: BatchRow): Batch => ({
+  number: row.number,
+  status: batchStatusOf(row),
+  createdAt: row.createdAt,
+  createdBy: row.createdBy,
+  format: row.format,
+  currency: row.currency,
+  ...toControlTotals(row),
+  firstDate: row.firstDate,
+  lastDate: row.lastDate,
+  deliveredAt: row.deliveredAt,
+  deliveredBy: row.deliveredBy,
+  voidedOrders: row.voidedOrders,
+  voidedTotal: fromCents(row.voidedCents),
+});
+
+/** What the names of a batch's files start with. */
+export const baseNameOf = ({ companyId, number }: BatchRow): string =>
+  `${companyId}-batch-${String(number).padStart(5, '0')}`;

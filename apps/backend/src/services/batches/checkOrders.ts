@@ -1,0 +1,72 @@
+import type { CheckItem, FormatFinding } from '@sfr/contract';
+import { type Amount, postingDateOf } from '@sfr/domain';
+import type { OrderFormat } from '@sfr/exchange';
+
+import type { Sql } from '../../db/database';
+import type { Tables } from '../../db/tables';
+
+import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, type OrderToFreeze } from './freezeOrders';
+
+export interface Finding extends Pick<CheckItem, 'kind' | 'level' | 'message' | 'fix'> {
+  /** What the target's own rounding adds to the order's total. */
+  difference?: Amount;
+}
+
+const STANDING_COLUMNS = ['customerId', 'lineCount', 'priceDiffers', 'everExported', 'invoicedPosition'] as const;
+
+export const CHECKED_ORDER_COLUMNS = [...FIXED_ORDER_COLUMNS, ...STANDING_COLUMNS] as const;
+
+export type OrderToCheck = OrderToFreeze & Pick<Tables['orders'], (typeof STANDING_COLUMNS)[number]>;
+
+export interface CheckingContext extends FreezingContext {
+  format: OrderFormat;
+}
+
+export const toFinding = ({ kind, blocking, message, fix, difference }: FormatFinding): Finding => ({
+  kind,
+  level: blocking ? 'blocking' : 'warning',
+  message,
+  fix,
+  difference: difference?.total,
+});
+
+/** What holds for an order whatever the format. */
+const officeFindings = (order: OrderToCheck, { profile, customers, format }: CheckingContext): Finding[] => {
+  const findings: Finding[] = [];
+  if (order.invoicedPosition !== null) {
+    const message = 'An imported invoice already names the order. Exporting it may bill it twice.';
+    findings.push({ kind: 'invoiced', level: 'warning', message, fix: null });
+  } else if (order.everExported) {
+    const message = `Accounting may have the order from an earlier batch. ${format.secondImport}`;
+    findings.push({ kind: 'exported_before', level: 'warning', message, fix: null });
+  }
+
+  const postingDate = postingDateOf(order.date, profile.closedThrough);
+  if (postingDate !== order.date) {
+    const message = `The books are closed through ${profile.closedThrough}. The order keeps its date and is posted on ${postingDate}.`;
+    findings.push({ kind: 'closed_books', level: 'note', message, fix: { place: 'books', key: '' } });
+  }
+
+  if (order.priceDiffers) {
+    const message = 'A price differs from the list price on the day that the order arrived.';
+    findings.push({ kind: 'price_differs', level: 'note', message, fix: null });
+  }
+
+  const customer = customers.get(order.customerId);
+  if (customer?.inCustomersFile?.change === 'new') {
+    const { ownCode, code, name } = customer.inOrders;
+    const message = `${name} (${code}) is a new customer. Import the customers file first, or give it the code that it has in accounting.`;
+    findings.push({ kind: 'new_customer', level: 'note', message, fix: { place: 'customer', key: ownCode } });
+  }
+  return findings;
+};
+
+/** Each order of a page with its findings. Lines are read only for a format that can find fault with them. */
+export const checkOrders = async (sql: Sql, orders: readonly OrderToCheck[], context: CheckingContext) => {
+  const frozen = context.format.needsCheck ? await freezeOrders(sql, orders, context) : [];
+  const formatFindings = frozen.map((order) => context.format.check(order).map(toFinding));
+  return orders.map((order, index) => ({
+    order,
+    findings: [...(formatFindings[index] ?? []), ...officeFindings(order, context)],
+  }));
+};

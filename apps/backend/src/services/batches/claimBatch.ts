@@ -1,0 +1,123 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
+import type { OfficeCompany } from '@sfr/contract';
+import { chunksOf, type Day } from '@sfr/domain';
+
+import type { Backend } from '../../backend';
+import { toFlag } from '../../db/columns';
+import type { Sql } from '../../db/database';
+import { insertRows } from '../../db/insertRows';
+import { isAnyOf } from '../../db/isAnyOf';
+import { companyToday } from '../companies';
+import { NO_ORDERS, plusOrder, TOTALLED_COLUMNS } from '../orders/controlTotals';
+
+import type { BatchSettings } from './batchRows';
+import { type Lease, newLeaseColumns } from './lease';
+import { changedCustomerIds } from './parties';
+import type { ExportPlan } from './planExport';
+
+const ORDERS_PER_STATEMENT = 2_000;
+
+interface Claim {
+  companyId: string;
+  batch: number;
+  position: number;
+}
+
+/** Takes the planned orders that nobody has touched since the check: not withdrawn, held or taken by another export. */
+const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan: ExportPlan) => {
+  let totals = NO_ORDERS;
+  const days = new Set<Day>();
+  const customerIds = new Set<string>();
+
+  for (const documents of chunksOf(plan.documents, ORDERS_PER_STATEMENT)) {
+    const claimed = await sql
+      .updateTable('orders')
+      .set({ state: 'exported', batch, everExported: 1, position })
+      .where('companyId', '=', companyId)
+      .where('state', '=', 'waiting')
+      .where(isAnyOf(sql, 'document', documents))
+      .where('position', '<=', plan.position)
+      .returning(['document', 'customerId', 'date', ...TOTALLED_COLUMNS])
+      .execute();
+    const rows = claimed.map(({ document, customerId }) => ({ companyId, batch, document, customerId, voiding: null }));
+    await insertRows(sql, 'batchOrders', rows);
+    for (const order of claimed) {
+      totals = plusOrder(totals, order);
+      days.add(order.date);
+      customerIds.add(order.customerId);
+    }
+    await letOthersRun();
+  }
+  return { totals, days: [...days].sort(), customerIds };
+};
+
+/** A customer who was edited again since the check stays marked, so that the next batch carries that edit. */
+const claimCustomers = async (sql: Sql, claim: Claim, plan: ExportPlan, ordering: ReadonlySet<string>) => {
+  const { companyId, batch } = claim;
+  const stillChanged = await changedCustomerIds(sql, companyId);
+  const carried = new Set(stillChanged.filter((id) => plan.customers.get(id)?.inCustomersFile));
+  const rows = [...plan.customers]
+    .filter(([id]) => ordering.has(id) || carried.has(id))
+    .map(([customerId, customer]) => {
+      const kept = carried.has(customerId) ? customer : { ...customer, inCustomersFile: null };
+      return { companyId, batch, customerId, customer: JSON.stringify(kept), carried: toFlag(carried.has(customerId)) };
+    });
+  await insertRows(sql, 'batchCustomers', rows);
+  await sql
+    .updateTable('customers')
+    .set({ awaitsAccounting: 0, unexportedFields: null })
+    .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'id', carried))
+    .where('position', '<=', plan.position)
+    .execute();
+};
+
+/**
+ * Makes the batch in one transaction, with all that its files are made from, and leases it to the caller. Null when
+ * none of the planned orders is left.
+ */
+export const claimBatch = (backend: Backend, company: OfficeCompany, plan: ExportPlan, by: string) => {
+  const settings: BatchSettings = { ...plan.context, products: [...plan.products] };
+  const frozen = {
+    settings: JSON.stringify(settings),
+    checkItems: JSON.stringify(plan.check.items.filter((item) => item.level !== 'blocking')),
+  };
+
+  return backend.db.write(company.id, async (sql, position): Promise<Lease | null> => {
+    const companyId = company.id;
+    const { lastBatch } = await sql
+      .selectFrom('companies')
+      .select('lastBatch')
+      .where('id', '=', companyId)
+      .executeTakeFirstOrThrow();
+    const claim = { companyId, batch: lastBatch + 1, position };
+    const { totals, days, customerIds } = await claimOrders(sql, claim, plan);
+    const [firstDate] = days;
+    if (firstDate === undefined) return null;
+
+    await claimCustomers(sql, claim, plan, customerIds);
+    await sql.updateTable('companies').set({ lastBatch: claim.batch }).where('id', '=', companyId).execute();
+    const lease = newLeaseColumns(backend);
+    await sql
+      .insertInto('batches')
+      .values({
+        companyId,
+        number: claim.batch,
+        day: companyToday(backend, company),
+        createdAt: backend.now().toISOString(),
+        createdBy: by,
+        format: plan.check.format,
+        currency: plan.currency,
+        firstDate,
+        lastDate: days.at(-1) ?? firstDate,
+        voidedOrders: 0,
+        voidedCents: 0,
+        ...totals,
+        ...frozen,
+        ...lease,
+      })
+      .execute();
+    return { companyId, number: claim.batch, leaseId: lease.leaseId };
+  });
+};

@@ -1,0 +1,52 @@
+import type { ExportOutcome, JobProgress, OfficeCompany } from '@sfr/contract';
+
+import type { Backend } from '../../backend';
+
+import { getBatchRow, toBatch } from './batchRows';
+import { claimBatch } from './claimBatch';
+import { type Lease, whileLeased } from './lease';
+import { leaseUndelivered } from './leaseUndelivered';
+import { planExport, type PlanRequest } from './planExport';
+import { readExportSetup } from './readExportSetup';
+import { renderBatch, type RenderedBatch } from './renderBatch';
+
+export interface Export extends PlanRequest {
+  /** Who asked, for the record. */
+  by: string;
+  onProgress?: (progress: JobProgress) => void;
+  /** Hands the batch over while no other export can. Without it, the batch waits to be downloaded or acknowledged. */
+  handOver?: (batch: RenderedBatch, lease: Lease) => Promise<void>;
+}
+
+/** The plan is let go of here, so that it is not held in memory while the files are made. */
+const leaseNewBatch = async (backend: Backend, company: OfficeCompany, request: Export) => {
+  const plan = await backend.db.read((sql) => planExport(sql, company, request, request.onProgress));
+  const lease = plan.documents.length > 0 ? await claimBatch(backend, company, plan, request.by) : null;
+  return { lease, blocked: plan.check.blocked };
+};
+
+/**
+ * Gives the oldest undelivered batch if there is one, and else makes a batch of the waiting orders that pass the check.
+ * The claim is the only step that changes orders. Whatever fails after it, the batch is whole and is offered again.
+ */
+export const exportOrders = async (
+  backend: Backend,
+  company: OfficeCompany,
+  request: Export,
+): Promise<ExportOutcome> => {
+  const { db } = backend;
+  await db.read((sql) => readExportSetup(sql, company, request));
+
+  const undelivered = await leaseUndelivered(backend, company.id, request.onProgress);
+  const { lease, blocked } = undelivered
+    ? { lease: undelivered, blocked: [] }
+    : await leaseNewBatch(backend, company, request);
+  if (!lease) return { batch: null, resumed: false, blocked };
+
+  await whileLeased(backend, lease, async () => {
+    const batch = await renderBatch(db, lease, request.onProgress);
+    await request.handOver?.(batch, lease);
+  });
+  const batch = await db.read((sql) => getBatchRow(sql, company.id, lease.number));
+  return { batch: toBatch(batch), resumed: undelivered !== null, blocked };
+};

@@ -1,0 +1,77 @@
+import path from 'node:path';
+
+import type { CheckItem, ExportOutcome, OfficeCompany } from '@sfr/contract';
+
+import type { Backend } from '../../backend';
+import { conflict } from '../../errors';
+
+import { getBatchRow, readCheckItems, toBatch } from './batchRows';
+import { markDelivered } from './delivery';
+import { type Export, exportOrders } from './exportOrders';
+import { renewLease } from './lease';
+import { renderBatch, type RenderedBatch } from './renderBatch';
+import { storedFiles } from './storedFiles';
+import { writeToFolder } from './writeToFolder';
+
+export interface Destination {
+  folder: string;
+  by: string;
+}
+
+export interface Written {
+  /** The order files. */
+  files: string[];
+  customersFile: string | null;
+  /** What the check said about the orders in them. */
+  checkItems: CheckItem[];
+}
+
+export type FolderOutcome = ExportOutcome & Written;
+
+export const NOTHING_WRITTEN: Written = { files: [], customersFile: null, checkItems: [] };
+
+const deliverToFolder = async (
+  backend: Backend,
+  batch: RenderedBatch,
+  { folder, by }: Destination,
+  beforeShowing?: () => Promise<void>,
+): Promise<Written> => {
+  const files = await storedFiles(backend.db, batch);
+  await writeToFolder(folder, files, beforeShowing).catch((error: Error) => {
+    const next = batch.deliveredAt === null ? ' The batch is kept, and the next export gives it first.' : '';
+    throw conflict('not_written', `Batch ${batch.number} could not be written: ${error.message}.${next}`);
+  });
+  await markDelivered(backend, batch, by);
+  const pathsOf = (kind: string) =>
+    files.filter((file) => file.kind === kind).map((file) => path.resolve(folder, file.name));
+  const checkItems = await backend.db.read((sql) => readCheckItems(sql, batch));
+  return { files: pathsOf('orders'), customersFile: pathsOf('customers')[0] ?? null, checkItems };
+};
+
+export const exportToFolder = async (
+  backend: Backend,
+  company: OfficeCompany,
+  request: Omit<Export, 'handOver'> & Destination,
+): Promise<FolderOutcome> => {
+  let written = NOTHING_WRITTEN;
+  const outcome = await exportOrders(backend, company, {
+    ...request,
+    handOver: async (batch, lease) => {
+      written = await deliverToFolder(backend, batch, request, () => renewLease(backend, lease));
+    },
+  });
+  return { ...outcome, ...written };
+};
+
+/** Writes an earlier batch again, byte for byte. */
+export const writeBatchAgain = async (
+  backend: Backend,
+  company: OfficeCompany,
+  number: number,
+  destination: Destination,
+): Promise<FolderOutcome> => {
+  const rendered = await renderBatch(backend.db, { companyId: company.id, number });
+  const written = await deliverToFolder(backend, rendered, destination);
+  const batch = await backend.db.read((sql) => getBatchRow(sql, company.id, number));
+  return { batch: toBatch(batch), resumed: false, blocked: [], ...written };
+};

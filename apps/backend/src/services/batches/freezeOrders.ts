@@ -1,0 +1,101 @@
+import type { ExportProfile } from '@sfr/contract';
+import { addDays, documentLabel, fromCents, groupBy, postingDateOf } from '@sfr/domain';
+import type { FrozenLine, FrozenOrder } from '@sfr/exchange';
+
+import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
+import type { Tables } from '../../db/tables';
+
+import type { Parties } from './parties';
+
+/** Orders are read this many at a time, which is all that an export holds in memory. */
+export const ORDERS_PER_PAGE = 100;
+
+/** The columns of an order that never change. */
+export const FIXED_ORDER_COLUMNS = [
+  'orders.document',
+  'orders.id',
+  'orders.number',
+  'orders.date',
+  'orders.sellerCode',
+  'orders.currency',
+  'orders.taxRate',
+  'orders.subtotalCents',
+  'orders.taxCents',
+  'orders.totalCents',
+] as const;
+
+type ColumnName<Reference> = Reference extends `orders.${infer Name}` ? Name : never;
+
+export type OrderToFreeze = Pick<Tables['orders'], ColumnName<(typeof FIXED_ORDER_COLUMNS)[number]> | 'customerId'>;
+
+export interface FreezingContext extends Parties {
+  companyId: string;
+  profile: ExportProfile;
+}
+
+const readLines = (sql: Sql, companyId: string, documents: number[]) =>
+  sql
+    .selectFrom('orderLines')
+    .select(['document', 'line', 'productCode', 'productName', 'supplier', 'unit'])
+    .select(['qty', 'unitPrice', 'discountPct', 'netCents', 'taxCents'])
+    .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'document', documents))
+    .orderBy('document')
+    .orderBy('line')
+    .execute();
+
+type LineRow = Awaited<ReturnType<typeof readLines>>[number];
+
+const freezeLine = (row: LineRow, { products }: Parties): FrozenLine => {
+  const product = products.get(row.productCode);
+  return {
+    line: row.line,
+    ownCode: row.productCode,
+    productCode: product?.code ?? row.productCode,
+    productName: product?.name || row.productName,
+    barcode: product?.barcode ?? null,
+    supplier: row.supplier,
+    unit: row.unit,
+    qty: row.qty,
+    unitPrice: row.unitPrice,
+    discountPct: row.discountPct,
+    net: fromCents(row.netCents),
+    tax: fromCents(row.taxCents),
+  };
+};
+
+const freezeOrder = (row: OrderToFreeze, lines: readonly LineRow[], context: FreezingContext): FrozenOrder => {
+  const customer = context.customers.get(row.customerId);
+  if (!customer) throw new Error(`Order ${row.document} names the unknown customer ${row.customerId}`);
+  const postingDate = postingDateOf(row.date, context.profile.closedThrough);
+  return {
+    document: row.document,
+    documentName: documentLabel(row.document, context.profile.documentPrefix),
+    id: row.id,
+    number: row.number,
+    date: row.date,
+    postingDate,
+    dueDate: addDays(postingDate, customer.termsDays),
+    termsDays: customer.termsDays,
+    sellerCode: row.sellerCode,
+    currency: row.currency,
+    taxRate: row.taxRate,
+    subtotal: fromCents(row.subtotalCents),
+    tax: fromCents(row.taxCents),
+    total: fromCents(row.totalCents),
+    customer: customer.inOrders,
+    lines: lines.map((line) => freezeLine(line, context)),
+  };
+};
+
+/** Turns a page of stored orders into the model that every format is written from. */
+export const freezeOrders = async (
+  sql: Sql,
+  orders: readonly OrderToFreeze[],
+  context: FreezingContext,
+): Promise<FrozenOrder[]> => {
+  const documents = orders.map((order) => order.document);
+  const lines = groupBy(await readLines(sql, context.companyId, documents), (line) => line.document);
+  return orders.map((order) => freezeOrder(order, lines.get(order.document) ?? [], context));
+};

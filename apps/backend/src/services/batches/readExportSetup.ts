@@ -1,0 +1,29 @@
+import type { ExportRequest, OfficeCompany } from '@sfr/contract';
+import type { FormatContext } from '@sfr/exchange';
+
+import type { Sql } from '../../db/database';
+import { notFound } from '../../errors';
+
+import { getProfile } from './profile';
+import { requireFormat } from './requireFormat';
+
+const requireSeller = async (sql: Sql, companyId: string, code: string) => {
+  const seller = await sql
+    .selectFrom('companySellers')
+    .select('code')
+    .where((eb) => eb.and({ companyId, code }))
+    .executeTakeFirst();
+  if (!seller) throw notFound(`There is no seller "${code}"`);
+};
+
+/** The format that a request means, set up for the company. A mistyped format or seller is refused. */
+export const readExportSetup = async (sql: Sql, company: OfficeCompany, request: ExportRequest) => {
+  if (request.seller !== undefined) await requireSeller(sql, company.id, request.seller);
+  const { counter, ...details } = await sql
+    .selectFrom('companies')
+    .select(['id', 'name', 'currency', 'taxRate', 'counter'])
+    .where('id', '=', company.id)
+    .executeTakeFirstOrThrow();
+  const context: FormatContext = { company: details, profile: await getProfile(sql, company.id) };
+  return { context, format: requireFormat(request.format ?? context.profile.format, context), position: counter };
+};

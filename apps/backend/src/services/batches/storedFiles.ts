@@ -1,0 +1,21 @@
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
+
+import { createChunkReader } from './chunks';
+import type { RenderedBatch } from './renderBatch';
+
+export type StoredFile = Tables['batchFiles'] & { read: () => AsyncIterable<Buffer> };
+
+export const storedFiles = async (db: Database, batch: RenderedBatch): Promise<StoredFile[]> => {
+  const ofBatch = { companyId: batch.companyId, batch: batch.number };
+  const readBytes = createChunkReader(db, { ...ofBatch, renderingId: batch.renderingId });
+  const rows = await db.read((sql) =>
+    sql
+      .selectFrom('batchFiles')
+      .selectAll()
+      .where((eb) => eb.and(ofBatch))
+      .orderBy('number')
+      .execute(),
+  );
+  return rows.map((row) => ({ ...row, read: () => readBytes(row.start, row.size) }));
+};

@@ -1,0 +1,115 @@
+import { type OfficeCompany, type VoidRequest, voidRequestSchema } from '@sfr/contract';
+import { batchStatusOf, indexBy } from '@sfr/domain';
+
+import type { Backend } from '../../backend';
+import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
+import { conflict, notFound } from '../../errors';
+import { parseInput } from '../../parseInput';
+import { NO_ORDERS, plusOrder, toControlTotals, TOTALLED_COLUMNS } from '../orders/controlTotals';
+
+import { type BatchRow, getBatchRow, readBatchSettings } from './batchRows';
+import { handBackCustomers } from './handBackCustomers';
+import { isLeased } from './lease';
+import { requireFormat } from './requireFormat';
+
+const standingOrders = (sql: Sql, { companyId, number }: BatchRow) =>
+  sql
+    .selectFrom('batchOrders')
+    .select('document')
+    .where((eb) => eb.and({ companyId, batch: number }))
+    .where('voiding', 'is', null);
+
+const chosenFiles = async (sql: Sql, batch: BatchRow, numbers: readonly number[]) => {
+  const rows = await sql
+    .selectFrom('batchFiles')
+    .select(['number', 'kind', 'firstDocument', 'lastDocument'])
+    .where((eb) => eb.and({ companyId: batch.companyId, batch: batch.number }))
+    .execute();
+  const files = indexBy(rows, (file) => file.number);
+  return numbers.map((number) => {
+    const file = files.get(number);
+    if (!file) throw notFound(`Batch ${batch.number} has no file ${number}`);
+    return file;
+  });
+};
+
+/** What the request frees: orders that still stand in the batch, and whether the customers file too. */
+const chooseParts = async (sql: Sql, batch: BatchRow, request: VoidRequest) => {
+  const standing = new Set((await standingOrders(sql, batch).execute()).map((order) => order.document));
+  if (!request.files && !request.documents) return { documents: standing, customers: true };
+
+  // Its files would still go out whole, with orders that the next batch has too.
+  if (batch.deliveredAt === null) {
+    throw conflict('not_delivered', `Batch ${batch.number} has not been delivered, so it can only be voided whole`);
+  }
+  const documents = new Set(request.documents);
+  for (const document of documents) {
+    if (!standing.has(document)) throw conflict('not_in_batch', `Order ${document} is not in batch ${batch.number}`);
+  }
+  const files = await chosenFiles(sql, batch, request.files ?? []);
+  for (const { firstDocument, lastDocument } of files) {
+    const inFile = await standingOrders(sql, batch)
+      .where((eb) => eb.between('document', firstDocument ?? 0, lastDocument ?? 0))
+      .execute();
+    for (const order of inFile) documents.add(order.document);
+  }
+  return { documents, customers: files.some((file) => file.kind === 'customers') };
+};
+
+const refuseUnlessVoidable = (backend: Backend, batch: BatchRow) => {
+  if (batchStatusOf(batch) === 'voided') throw conflict('batch_voided', `Batch ${batch.number} is already voided`);
+  if (isLeased(backend, batch)) {
+    throw conflict('batch_in_use', `An export is working on batch ${batch.number}. Try again when it has finished`);
+  }
+};
+
+/** Frees orders to be exported anew. The batch, its files and the void all stay on record. */
+export const voidBatch = (backend: Backend, company: OfficeCompany, number: number, input: VoidRequest, by: string) =>
+  backend.db.write(company.id, async (sql, position) => {
+    const request = parseInput(voidRequestSchema, input);
+    const companyId = company.id;
+    const ofBatch = { companyId, batch: number };
+    const batch = await getBatchRow(sql, companyId, number);
+    refuseUnlessVoidable(backend, batch);
+
+    const { documents, customers } = await chooseParts(sql, batch, request);
+    const handedBack = customers ? await handBackCustomers(sql, batch) : 0;
+    if (documents.size + handedBack === 0) throw conflict('batch_voided', 'Those files are already voided');
+
+    const orders = await sql
+      .updateTable('orders')
+      .set({ state: 'waiting', batch: null, position })
+      .where('companyId', '=', companyId)
+      .where(isAnyOf(sql, 'document', documents))
+      .returning(TOTALLED_COLUMNS)
+      .execute();
+    const freed = orders.reduce(plusOrder, NO_ORDERS);
+
+    const earlier = await sql
+      .selectFrom('batchVoids')
+      .select('number')
+      .where((eb) => eb.and(ofBatch))
+      .execute();
+    const voiding = earlier.length + 1;
+    const record = { at: backend.now().toISOString(), by, reason: request.reason };
+    await sql
+      .insertInto('batchVoids')
+      .values({ ...ofBatch, number: voiding, ...record, orders: freed.orders, totalCents: freed.totalCents })
+      .execute();
+    await sql
+      .updateTable('batchOrders')
+      .set({ voiding })
+      .where((eb) => eb.and(ofBatch))
+      .where(isAnyOf(sql, 'document', documents))
+      .execute();
+    await sql
+      .updateTable('batches')
+      .set({ voidedOrders: batch.voidedOrders + freed.orders, voidedCents: batch.voidedCents + freed.totalCents })
+      .set({ leaseId: null, leasedUntil: null })
+      .where((eb) => eb.and({ companyId, number }))
+      .execute();
+
+    const format = requireFormat(batch.format, await readBatchSettings(sql, batch));
+    return { freed: toControlTotals(freed), warning: format.secondImport };
+  });

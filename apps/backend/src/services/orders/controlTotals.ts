@@ -1,0 +1,28 @@
+import type { ControlTotals } from '@sfr/contract';
+import { fromCents } from '@sfr/domain';
+
+import type { Tables } from '../../db/tables';
+
+export type CentTotals = Pick<Tables['batches'], 'orders' | 'lines' | 'subtotalCents' | 'taxCents' | 'totalCents'>;
+
+export const TOTALLED_COLUMNS = ['lineCount', 'subtotalCents', 'taxCents', 'totalCents'] as const;
+
+type TotalledOrder = Pick<Tables['orders'], (typeof TOTALLED_COLUMNS)[number]>;
+
+export const NO_ORDERS: CentTotals = { orders: 0, lines: 0, subtotalCents: 0, taxCents: 0, totalCents: 0 };
+
+export const plusOrder = (totals: CentTotals, order: TotalledOrder): CentTotals => ({
+  orders: totals.orders + 1,
+  lines: totals.lines + order.lineCount,
+  subtotalCents: totals.subtotalCents + order.subtotalCents,
+  taxCents: totals.taxCents + order.taxCents,
+  totalCents: totals.totalCents + order.totalCents,
+});
+
+export const toControlTotals = (totals: CentTotals): ControlTotals => ({
+  orders: totals.orders,
+  lines: totals.lines,
+  subtotal: fromCents(totals.subtotalCents),
+  tax: fromCents(totals.taxCents),
+  total: fromCents(totals.totalCents),
+});

@@ -1,0 +1,60 @@
+import type { OfficeOrder } from '@sfr/contract';
+import { documentLabel, documentsNamedBy, fromCents } from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
+import { notFound } from '../../errors';
+import { getProfile } from '../batches/profile';
+
+/** The orders with these document numbers, newest first. */
+export const readOfficeOrders = async (
+  sql: Sql,
+  companyId: string,
+  documents: Iterable<number>,
+): Promise<OfficeOrder[]> => {
+  const { documentPrefix } = await getProfile(sql, companyId);
+  const rows = await sql
+    .selectFrom('orders')
+    .leftJoin('customers', (join) =>
+      join.onRef('customers.companyId', '=', 'orders.companyId').onRef('customers.id', '=', 'orders.customerId'),
+    )
+    .selectAll('orders')
+    .select('customers.code as customerCode')
+    .where('orders.companyId', '=', companyId)
+    .where(isAnyOf(sql, 'orders.document', documents))
+    .orderBy('orders.document', 'desc')
+    .execute();
+
+  return rows.map((row) => ({
+    document: row.document,
+    documentLabel: documentLabel(row.document, documentPrefix),
+    id: row.id,
+    number: row.number,
+    date: row.date,
+    receivedAt: row.receivedAt,
+    sellerCode: row.sellerCode,
+    customerCode: row.customerCode ?? '',
+    customerName: row.customerName,
+    currency: row.currency,
+    taxRate: row.taxRate,
+    lineCount: row.lineCount,
+    subtotal: fromCents(row.subtotalCents),
+    tax: fromCents(row.taxCents),
+    total: fromCents(row.totalCents),
+    state: row.state,
+    stateReason: row.stateReason,
+    batch: row.batch,
+    everExported: row.everExported === 1,
+    priceDiffers: row.priceDiffers === 1,
+    invoiced: row.invoicedPosition !== null,
+  }));
+};
+
+/** The document number that a person typed, with the profile's prefix or without. */
+export const findDocument = async (sql: Sql, companyId: string, text: string): Promise<number> => {
+  const readings = documentsNamedBy(text, (await getProfile(sql, companyId)).documentPrefix);
+  const existing = await readOfficeOrders(sql, companyId, readings);
+  const document = readings.find((reading) => existing.some((order) => order.document === reading));
+  if (document === undefined) throw notFound(`There is no order with the document number "${text}"`);
+  return document;
+};

@@ -1,0 +1,113 @@
+import { LIMITS, ORDER_ACTIONS, ORDER_STATES } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema, instantSchema } from '../primitives';
+
+import { endpoint, flagParam, MAX_PAGE_SIZE, pageOf, pageQuery, wholeNumberParam } from './endpoint';
+import { checkItemSchema, controlTotalsSchema } from './exportCheck';
+
+export const officeOrderSchema = z.object({
+  document: z.number(),
+  /** With the profile's prefix. */
+  documentLabel: z.string(),
+  id: z.string(),
+  number: z.string(),
+  date: daySchema,
+  receivedAt: instantSchema,
+  sellerCode: z.string(),
+  customerCode: z.string(),
+  customerName: z.string(),
+  currency: z.string(),
+  taxRate: z.number(),
+  lineCount: z.number(),
+  subtotal: z.number(),
+  tax: z.number(),
+  total: z.number(),
+  state: z.enum(ORDER_STATES),
+  /** Why it is held or cancelled. */
+  stateReason: z.string().nullable(),
+  batch: z.number().nullable(),
+  everExported: z.boolean(),
+  priceDiffers: z.boolean(),
+  /** An imported invoice has named it. */
+  invoiced: z.boolean(),
+});
+
+const officeOrderLineSchema = z.object({
+  line: z.number(),
+  productCode: z.string(),
+  productName: z.string(),
+  qty: z.number(),
+  unitPrice: z.number(),
+  listPrice: z.number().nullable(),
+  discountPct: z.number(),
+  net: z.number(),
+  tax: z.number(),
+});
+
+const orderEventSchema = z.object({
+  action: z.enum([...ORDER_ACTIONS, 'receive', 'withdraw', 'export', 'void']),
+  at: instantSchema,
+  by: z.string(),
+  reason: z.string().nullable(),
+  batch: z.number().nullable(),
+});
+
+export const orderDetailSchema = officeOrderSchema.extend({
+  lines: z.array(officeOrderLineSchema),
+  /** Oldest first. */
+  events: z.array(orderEventSchema),
+  /** What the check before export says about it, while it can still be exported. */
+  checkItems: z.array(checkItemSchema),
+});
+
+export const orderFilterSchema = z.object({
+  search: z.string().max(LIMITS.nameLength).optional(),
+  state: z.enum(ORDER_STATES).optional(),
+  seller: z.string().max(LIMITS.codeLength).optional(),
+  from: daySchema.optional(),
+  to: daySchema.optional(),
+  batch: wholeNumberParam.optional(),
+  /** Only exported orders that no imported invoice has named. */
+  uninvoiced: flagParam.optional(),
+});
+
+export const orderActionSchema = z.object({
+  action: z.enum(ORDER_ACTIONS),
+  documents: z.array(z.int().nonnegative()).min(1).max(MAX_PAGE_SIZE),
+  reason: z.string().max(LIMITS.noteLength).optional(),
+});
+
+export const ordersApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/orders',
+    summary:
+      'Find orders, newest first; the totals leave out withdrawn and cancelled ones unless that state is asked for',
+    access: 'company',
+    query: orderFilterSchema.extend(pageQuery),
+    answer: pageOf(officeOrderSchema).extend({ totals: controlTotalsSchema }),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/orders/:document',
+    summary: 'An order with its lines and what has happened to it',
+    access: 'company',
+    params: z.object({ document: wholeNumberParam }),
+    answer: orderDetailSchema,
+  }),
+  act: endpoint({
+    method: 'POST',
+    path: '/orders/actions',
+    summary: 'Hold, release or cancel orders, all of them or none; cancelling needs a reason, which the seller sees',
+    access: 'company',
+    body: orderActionSchema,
+    answer: z.object({ orders: z.array(officeOrderSchema) }),
+  }),
+};
+
+export type OfficeOrder = z.infer<typeof officeOrderSchema>;
+export type OrderDetail = z.infer<typeof orderDetailSchema>;
+export type OrderEvent = z.infer<typeof orderEventSchema>;
+export type OrderFilter = z.infer<typeof orderFilterSchema>;
+export type OrderActionRequest = z.infer<typeof orderActionSchema>;

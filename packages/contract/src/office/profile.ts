@@ -1,0 +1,119 @@
+import { LIMITS, MAX_DOCUMENT_START } from '@sfr/domain';
+import * as z from 'zod';
+
+import { endpoint, flagParam, pageOf, pageQuery } from './endpoint';
+import { exportProfileSchema, formatCodesSchema } from './layouts';
+
+const { format, documentPrefix, closedThrough, dateOrder } = exportProfileSchema.shape;
+
+const oneLine = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .regex(/^\P{Cc}*$/u, 'Tabs and line breaks are not allowed');
+
+/** What is left out stays as it is. */
+export const profileChangeSchema = z
+  .object({
+    format: format.unwrap(),
+    documentPrefix: documentPrefix.unwrap(),
+    closedThrough: closedThrough.unwrap(),
+    dateOrder: dateOrder.unwrap(),
+    /** The number that the next accepted order gets. It can only be raised. */
+    nextDocument: z.int().min(1).max(MAX_DOCUMENT_START),
+    /** Confirms one format's account and tax codes. */
+    codes: formatCodesSchema,
+  })
+  .partial();
+
+export const savedProfileSchema = z.object({
+  profile: exportProfileSchema,
+  nextDocument: z.number(),
+  /** The company's rate and those of its unexported orders, each of which needs a tax code. */
+  taxRates: z.array(z.number()),
+  units: z.array(z.string()),
+});
+
+export const ACCOUNTING_NAME_KINDS = ['customer', 'product'] as const;
+
+const ownCodeSchema = z.string().min(1).max(LIMITS.codeLength);
+
+/** What accounting calls the customer or product with our `code`. A blank keeps ours. */
+export const accountingNameChangeSchema = z.object({
+  kind: z.enum(ACCOUNTING_NAME_KINDS),
+  code: ownCodeSchema,
+  accountingCode: oneLine(LIMITS.codeLength),
+  accountingName: oneLine(LIMITS.nameLength),
+});
+
+const accountingRecordSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  accountingCode: z.string(),
+  accountingName: z.string(),
+  /** The seller who created a customer on a phone. */
+  createdBy: z.string().nullable(),
+  /** The codes that a customer had before. */
+  aliases: z.array(z.string()),
+});
+
+export const codeReplacementSchema = z.object({
+  code: ownCodeSchema,
+  newCode: oneLine(LIMITS.codeLength).min(1, 'Enter the new code'),
+  /** Confirms a merge. Without it, a code that another customer has answers 409 `code_in_use`. */
+  merge: z.boolean().default(false),
+});
+
+export const profileApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/profile',
+    summary: 'The export profile',
+    access: 'company',
+    answer: savedProfileSchema,
+  }),
+  change: endpoint({
+    method: 'PATCH',
+    path: '/profile',
+    summary: 'Change the export profile. Batches already made keep their files',
+    access: 'desk',
+    body: profileChangeSchema,
+    answer: savedProfileSchema,
+  }),
+  names: endpoint({
+    method: 'GET',
+    path: '/accounting-names',
+    summary: 'Customers or products, with the codes and names that they have in accounting',
+    access: 'company',
+    query: z.object({
+      kind: z.enum(ACCOUNTING_NAME_KINDS),
+      search: z.string().max(LIMITS.nameLength).default(''),
+      onlyDiffering: flagParam.default(false),
+      ...pageQuery,
+    }),
+    answer: pageOf(accountingRecordSchema),
+  }),
+  setName: endpoint({
+    method: 'PUT',
+    path: '/accounting-names',
+    summary: 'Set the code and name that a customer or product has in accounting',
+    access: 'company',
+    body: accountingNameChangeSchema,
+  }),
+  replaceCustomerCode: endpoint({
+    method: 'POST',
+    path: '/customer-code-replacements',
+    summary: "Replace a customer's code, keeping the old one as an alias. An existing code merges the two customers",
+    access: 'desk',
+    body: codeReplacementSchema,
+    answer: z.object({ code: z.string(), merged: z.boolean() }),
+  }),
+};
+
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+export type SavedProfile = z.infer<typeof savedProfileSchema>;
+export type AccountingNameKind = (typeof ACCOUNTING_NAME_KINDS)[number];
+export type AccountingNameChange = z.infer<typeof accountingNameChangeSchema>;
+export type AccountingRecord = z.infer<typeof accountingRecordSchema>;
+export type CodeReplacement = z.infer<typeof codeReplacementSchema>;

@@ -1,87 +1,69 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
 
-import { CORNER, SPACE, TARGET, TYPE, useColors } from '../theme';
+import { SPACE, TARGET, useColors } from '../theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export interface FieldProps extends Omit<TextInputProps, 'style'> {
+type ThemedProps = 'style' | 'selectionColor' | 'cursorColor';
+
+export interface FieldProps extends Omit<TextInputProps, ThemedProps> {
   label: string;
   error?: string | null;
   /** Shown under the field while it has no error. */
   hint?: string;
 }
 
-/** The label stays above the field, where it can be read in sunlight and at any text size. */
-export const Field = ({ label, error, hint, secureTextEntry, onFocus, onBlur, ...input }: FieldProps) => {
+export const Field = ({ label, error, hint, secureTextEntry, ...input }: FieldProps) => {
   const colors = useColors();
-  const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const restingBorder = input.readOnly ? colors.line : colors.muted;
-  const border = focused ? colors.primary : restingBorder;
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="label" tone={error ? 'danger' : 'primary'}>
-        {label}
-      </Text>
-      <View
-        style={[
-          styles.box,
-          focused && styles.focused,
-          { borderColor: error ? colors.danger : border, backgroundColor: colors[input.readOnly ? 'page' : 'surface'] },
-        ]}
-      >
+      <View>
         <TextInput
+          mode="outlined"
+          label={label}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={1.6}
+          error={Boolean(error)}
+          outlineColor={input.readOnly ? colors.line : colors.muted}
           secureTextEntry={secureTextEntry && !revealed}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, input.multiline && styles.multiline, { color: colors.text }]}
+          contentStyle={[input.multiline && styles.multiline, secureTextEntry && styles.besideEye]}
           {...input}
         />
         {secureTextEntry && (
-          <IconButton
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={revealed ? 'Hide what is typed' : 'Show what is typed'}
-            tone="muted"
-            onPress={() => setRevealed(!revealed)}
-          />
+          <View style={styles.eye}>
+            <IconButton
+              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+              label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+              tone="muted"
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
         )}
       </View>
       {error ? (
-        <Text role="alert" variant="detail" tone="danger">
+        <Text role="alert" variant="detail" tone="danger" style={styles.under}>
           {error}
         </Text>
       ) : null}
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      {hint && !error ? (
+        <Text variant="caption" style={styles.under}>
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
-  box: { flexDirection: 'row', padding: 1, borderWidth: 1, borderRadius: CORNER },
-  focused: { padding: 0, borderWidth: 2 },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TARGET,
-    paddingHorizontal: SPACE.md,
-    fontSize: TYPE.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 2 * TARGET, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 2 * TARGET },
+  besideEye: { paddingRight: TARGET },
+  eye: { position: 'absolute', right: 0, bottom: 0, zIndex: 1 },
+  under: { paddingHorizontal: SPACE.lg },
 });

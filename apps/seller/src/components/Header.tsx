@@ -14,16 +14,17 @@ export interface HeaderProps {
   /** Icons at the right; `false` entries are left out. */
   actions?: readonly (IconAction | false)[];
   /** Adds a magnifier that turns the header into a search field. */
-  search?: Search;
+  search?: Search & { opened?: boolean; onClose?: () => void };
 }
 
 export const Header = ({ title, subtitle, onBack, actions = [], search }: HeaderProps) => {
   const [searchOpened, setSearchOpened] = useState(false);
 
-  if (search && (searchOpened || search.value !== '')) {
+  if (search && (searchOpened || search.opened || search.value !== '')) {
     const closeSearch = () => {
       Keyboard.dismiss();
       search.onChange('');
+      search.onClose?.();
       setSearchOpened(false);
     };
     return (

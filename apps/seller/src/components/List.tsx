@@ -30,7 +30,7 @@ export const List = <Item,>({
   ...props
 }: Props<Item>) => {
   const list = useRef<ListHandle<Item>>(null);
-  useImperativeHandle(ref, () => list.current);
+  useImperativeHandle<ListHandle<Item> | null, ListHandle<Item> | null>(ref, () => list.current);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,33 +1,27 @@
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { type Tone, useColors } from '../theme';
 
 interface Props {
   label: string;
-  /** From 0 to 1. */
-  fraction: number;
+  /** From 0 to 1, or null while the length of the work is unknown. */
+  fraction: number | null;
   tone?: Tone;
 }
 
-export const Progress = ({ label, fraction, tone = 'primary' }: Props) => {
-  const colors = useColors();
-  const percent = Math.round(fraction * 100);
-
-  return (
-    <View
-      accessible
-      role="progressbar"
+export const Progress = ({ label, fraction, tone = 'primary' }: Props) => (
+  <View style={styles.track}>
+    <ProgressBar
       aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.line }]}
-    >
-      <View style={{ width: `${percent}%`, backgroundColor: colors[tone] }} />
-    </View>
-  );
-};
+      progress={fraction ?? 0}
+      indeterminate={fraction === null}
+      color={useColors()[tone]}
+    />
+  </View>
+);
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', height: 4 },
+  // In a browser the bar takes all the height that it is given.
+  track: { height: 4 },
 });

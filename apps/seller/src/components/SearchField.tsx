@@ -30,6 +30,8 @@ export const SearchField = ({ label, value, onChange, onSubmit, autoFocus }: Sea
         onChangeText={onChange}
         onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
         autoFocus={autoFocus}
+        blurOnSubmit={!onSubmit}
+        selectTextOnFocus
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

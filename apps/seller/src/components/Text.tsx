@@ -1,4 +1,6 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 
 import { type Tone, TYPE, useColors } from '../theme';
 
@@ -7,6 +9,7 @@ interface Props extends TextProps {
   /** Detail lines and captions are muted unless told otherwise. */
   tone?: Tone | 'onFill';
   align?: 'center' | 'right';
+  children: ReactNode;
 }
 
 export const Text = ({ variant = 'body', tone, align, style, ...props }: Props) => {
@@ -14,7 +17,7 @@ export const Text = ({ variant = 'body', tone, align, style, ...props }: Props) 
   const usualTone = variant === 'detail' || variant === 'caption' ? 'muted' : 'text';
 
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={1.6}
       style={[styles.figures, styles[variant], { color: colors[tone ?? usualTone], textAlign: align }, style]}
       {...props}

@@ -6,7 +6,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParams = {
   Route: undefined;
   Customers: undefined;
-  Products: undefined;
+  Products: { search: boolean } | undefined;
   Reports: undefined;
   Sync: undefined;
 };
@@ -19,12 +19,15 @@ export type StackParams = {
   History: { customerId: string };
   CloseDay: undefined;
   OrderEditor: { customerId: string } | { orderId: string };
+  OrderLine: { orderId: string; productId: string };
   Orders: undefined;
-  Scanner: { orderId: string } | undefined;
+  Scanner: { orderId: string } | { priceListId: string | null };
   ProductDetail: { productId: string; priceListId?: string | null };
   CustomerForm: { customerId?: string } | undefined;
   Settings: undefined;
+  Purge: undefined;
   Password: undefined;
+  SignInAgain: undefined;
 };
 
 export interface ScreenProps<Name extends keyof (StackParams & TabParams)> {

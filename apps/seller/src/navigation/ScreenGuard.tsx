@@ -1,0 +1,29 @@
+import { selectIsLoadingCache } from '@sfr/offline';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { Loading } from '../components';
+import { useAppNavigation, useAppSelector } from '../hooks';
+import { CrashScreen } from '../screens/Failure';
+
+/** These open at once after a cold start, while the catalogue is still being read. */
+const NEED_NO_CATALOGUE: ReadonlySet<string> = new Set(['Tabs', 'Route', 'Sync', 'Settings']);
+
+/** Wraps every screen: it waits for the stored download, and a crash stays within its screen. */
+export const ScreenGuard = ({ route, children }: { route: { name: string }; children: ReactNode }) => {
+  const navigation = useAppNavigation();
+  const waiting = useAppSelector((state) => selectIsLoadingCache(state) && !NEED_NO_CATALOGUE.has(route.name));
+
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <CrashScreen
+          onRetry={resetErrorBoundary}
+          onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
+        />
+      )}
+    >
+      {waiting ? <Loading label="Opening the catalogue" /> : children}
+    </ErrorBoundary>
+  );
+};

@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { selectHasMasterData, selectPendingCounts } from '@sfr/offline';
+import { type ComponentType, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components';
+import { useAppSelector, useAppStore } from '../hooks';
+import { TYPE, useColors } from '../theme';
+
+import type { TabParams } from './params';
+import { ScreenGuard } from './ScreenGuard';
+import { TABS } from './screens';
+
+const BAR_HEIGHT = 56;
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export const TabNavigator = () => {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const store = useAppStore();
+  const [firstTab] = useState<keyof TabParams>(() => (selectHasMasterData(store.getState()) ? 'Route' : 'Sync'));
+  const unsentOrders = useAppSelector((state) => {
+    const { orders, rejected } = selectPendingCounts(state);
+    return orders + rejected;
+  });
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab}
+      screenLayout={({ route, children }) => <ScreenGuard route={route}>{children}</ScreenGuard>}
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarActiveTintColor: colors.mark,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: { backgroundColor: colors.info, color: colors.onFill },
+      }}
+    >
+      {Object.entries(TABS).map(([name, { screen, icon }]) => (
+        <Tabs.Screen
+          key={name}
+          name={name as keyof TabParams}
+          component={screen as ComponentType}
+          options={{
+            tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+            tabBarBadge: name === 'Sync' && unsentOrders > 0 ? unsentOrders : undefined,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: { ...TYPE.caption, fontWeight: '500' },
+});

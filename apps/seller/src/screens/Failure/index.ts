@@ -1,0 +1,2 @@
+export * from './CrashScreen';
+export * from './StorageFailureScreen';

@@ -1,0 +1,5 @@
+export * from './ChangePasswordScreen';
+export * from './CompanyPickScreen';
+export * from './FirstPasswordScreen';
+export * from './SignInAgainScreen';
+export * from './SignInScreen';

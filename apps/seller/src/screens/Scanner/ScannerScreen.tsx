@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { addByBarcode, selectProductByBarcode } from '@sfr/offline';
+import { useState } from 'react';
+
+import { Button, Notice, Screen } from '../../components';
+import { BarcodeCamera } from '../../device';
+import { useAppDispatch, useAppNavigation, useAppStore } from '../../hooks';
+import type { ScreenProps } from '../../navigation/params';
+
+interface Outcome {
+  tone: 'info' | 'success' | 'danger';
+  title: string;
+  text: string;
+}
+
+const WAITING: Outcome = { tone: 'info', title: 'Point at a barcode', text: 'Hold it steady inside the frame.' };
+
+/** For an order it keeps adding; from the catalogue it opens the first product that it finds. */
+export const ScannerScreen = ({ route: { params } }: ScreenProps<'Scanner'>) => {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const isFocused = useIsFocused();
+  const [outcome, setOutcome] = useState(WAITING);
+
+  const refuse = (barcode: string, title: string) => setOutcome({ tone: 'danger', title, text: `Barcode ${barcode}` });
+
+  const addToOrder = async (orderId: string, barcode: string) => {
+    const result = await dispatch(addByBarcode({ orderId, barcode }));
+    if (!result.ok) return refuse(barcode, result.error.message);
+    setOutcome({ tone: 'success', title: result.value.productName, text: `${result.value.qty} in this order` });
+  };
+
+  const lookUp = (priceListId: string | null, barcode: string) => {
+    const product = selectProductByBarcode(store.getState(), barcode);
+    if (product) navigation.replace('ProductDetail', { productId: product.id, priceListId });
+    else refuse(barcode, 'Product not in catalogue');
+  };
+
+  const handleScan = (barcode: string) =>
+    'orderId' in params ? void addToOrder(params.orderId, barcode) : lookUp(params.priceListId, barcode);
+
+  // The editor's search field is always in view; the catalogue's opens on request.
+  const searchInstead = () =>
+    'orderId' in params
+      ? navigation.goBack()
+      : navigation.popTo('Tabs', { screen: 'Products', params: { search: true } });
+
+  return (
+    <Screen
+      title="Scan"
+      footer={
+        <>
+          <Notice icon="barcode-scan" {...outcome} />
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        </>
+      }
+    >
+      <BarcodeCamera active={isFocused} onScan={handleScan} onSearch={searchInstead} />
+    </Screen>
+  );
+};

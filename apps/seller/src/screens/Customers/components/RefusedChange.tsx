@@ -1,0 +1,42 @@
+import { discardCustomerChange, selectCustomerRejection } from '@sfr/offline';
+import { useState } from 'react';
+
+import { Dialog, Notice, ProblemNotice } from '../../../components';
+import { useAppDispatch, useAppSelector, useTask } from '../../../hooks';
+
+interface Props {
+  customerId: string;
+  onDiscarded: () => void;
+}
+
+/** Why the server refused the seller's last change, with a way to give it up. */
+export const RefusedChange = ({ customerId, onDiscarded }: Props) => {
+  const dispatch = useAppDispatch();
+  const reason = useAppSelector((state) => selectCustomerRejection(state, customerId));
+  const { run, busy, problem } = useTask();
+  const [asking, setAsking] = useState(false);
+  if (reason === null) return null;
+
+  const discard = () => void run(() => dispatch(discardCustomerChange(customerId)), onDiscarded);
+
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title="Rejected by the server"
+        text={reason}
+        action={{ label: 'Give up', onPress: () => setAsking(true) }}
+      />
+      {asking && (
+        <Dialog
+          title="Give up this change?"
+          message="An edit goes back to what the office has. A new customer is removed from this phone."
+          confirm={{ label: 'Give up', tone: 'danger', busy, onPress: discard }}
+          onDismiss={() => setAsking(false)}
+        >
+          <ProblemNotice problem={problem} />
+        </Dialog>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,2 @@
+export * from './CustomerFormScreen';
+export * from './CustomersScreen';

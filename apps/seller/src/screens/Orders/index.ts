@@ -1,0 +1,3 @@
+export * from './OrderEditorScreen';
+export * from './OrderLineScreen';
+export * from './OrdersScreen';

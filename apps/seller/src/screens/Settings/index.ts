@@ -1,0 +1,2 @@
+export * from './PurgeScreen';
+export * from './SettingsScreen';

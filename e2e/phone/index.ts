@@ -1,0 +1,4 @@
+export * from './camera';
+export * from './controls';
+export * from './ordering';
+export * from './session';

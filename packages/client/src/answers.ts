@@ -1,0 +1,50 @@
+import { indexBy } from '@sfr/domain';
+import type { AxiosResponse } from 'axios';
+import * as z from 'zod';
+
+import { ApiError, type ApiFailure } from './ApiError';
+
+type Response = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
+
+const failureBodySchema = z.object({ code: z.string(), message: z.string().nullable().default(null) });
+
+const failureOf = (status: number, isFromApi: boolean): ApiFailure => {
+  if (status === 401) return 'unauthorised';
+  if (status === 404) return 'not_supported';
+  // 511 is how a Wi-Fi network asks for its own login.
+  if (status >= 500 && status !== 511) return 'server_error';
+  if (!isFromApi) return 'unreadable_answer';
+  return status === 403 ? 'forbidden' : 'refused';
+};
+
+export const expectSuccess = ({ status, data }: Response): void => {
+  if (status >= 200 && status < 300) return;
+  const body = failureBodySchema.safeParse(data).data ?? null;
+  throw new ApiError(failureOf(status, body !== null), body);
+};
+
+/** A Wi-Fi login page answers 200 to anything, so only a 204 counts as done. */
+export const expectNoContent = (response: Response): void => {
+  expectSuccess(response);
+  if (response.status !== 204) throw new ApiError('unreadable_answer');
+};
+
+export const readAnswer = <Answer>(response: Response, schema: z.ZodType<Answer>): Answer => {
+  expectSuccess(response);
+  const answer = schema.safeParse(response.data);
+  if (!answer.success) throw new ApiError('unreadable_answer');
+  return answer.data;
+};
+
+/** The result of each record that was sent, in the order of sending. */
+export const resultsFor = <Result extends { id: string }>(
+  sent: readonly { id: string }[],
+  { results }: { results: Result[] },
+): Result[] => {
+  const byId = indexBy(results, (result) => result.id);
+  return sent.map(({ id }) => {
+    const result = byId.get(id);
+    if (!result) throw new ApiError('unreadable_answer');
+    return result;
+  });
+};

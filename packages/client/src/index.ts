@@ -1,0 +1,4 @@
+export * from './ApiError';
+export * from './createSellerClient';
+export * from './parseServerAddress';
+export * from './types';

@@ -1,1 +1,3 @@
-export {};
+export * from './createBarcodeLookup';
+export * from './createSearch';
+export * from './searches';

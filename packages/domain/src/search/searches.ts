@@ -1,0 +1,24 @@
+import type { Product } from '../catalogue';
+import { indexBy } from '../collections';
+import { type Customer, taxIdKey } from '../customers';
+
+import { createBarcodeLookup } from './createBarcodeLookup';
+import { createSearch, type Search } from './createSearch';
+
+/** By name or code. A whole barcode finds its product too, since hardware scanners type into the search field. */
+export const createProductSearch = (products: readonly Product[]): Search<Product> => {
+  const byCode = indexBy(products, (product) => product.code.toLowerCase());
+  const byBarcode = createBarcodeLookup(products);
+  return createSearch(products, {
+    name: (product) => product.name,
+    details: (product) => product.code,
+    exact: (query) => byCode.get(query.toLowerCase()) ?? byBarcode(query),
+  });
+};
+
+export const createCustomerSearch = (customers: readonly Customer[]): Search<Customer> =>
+  createSearch(customers, {
+    name: (customer) => customer.name,
+    details: ({ code, taxId, area, contact, address }) =>
+      `${code} ${taxId} ${taxIdKey(taxId)} ${area} ${contact} ${address}`,
+  });

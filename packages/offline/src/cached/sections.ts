@@ -1,0 +1,34 @@
+import type { SectionName, Sections } from './types';
+
+export const EMPTY_SECTIONS: Sections = {
+  priceLists: [],
+  customers: [],
+  products: [],
+  stock: [],
+  prices: [],
+  sellerProducts: [],
+  routes: [],
+  visits: [],
+  reasons: [],
+  invoices: [],
+  routeInvoices: [],
+  reductions: [],
+  uninvoiced: [],
+  invoiced: [],
+  history: [],
+  pastVisits: [],
+};
+
+/** The large sections, which are read once Route is on screen. */
+export const LATE_SECTIONS: readonly SectionName[] = [
+  'products',
+  'stock',
+  'prices',
+  'sellerProducts',
+  'invoices',
+  'history',
+];
+
+export const EARLY_SECTIONS = (Object.keys(EMPTY_SECTIONS) as SectionName[]).filter(
+  (name) => !LATE_SECTIONS.includes(name),
+);

@@ -1,0 +1,46 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createSellerClient } from '@sfr/client';
+
+import { cachedReducer } from './cached/slice';
+import { createQueue } from './createQueue';
+import { ownedReducer } from './owned/slice';
+import type { Device, Runtime } from './runtime';
+import { sessionSlice } from './session/slice';
+import { syncSlice } from './sync/slice';
+
+export type SellerStoreOptions = Pick<Device, 'storage' | 'secrets' | 'randomBytes'> & Partial<Device>;
+
+/** About half a second on a phone, where it runs in JavaScript. */
+const HASH_ROUNDS = 10_000;
+
+/** Dispatch `start()` on it once. */
+export const createSellerStore = ({
+  now = () => new Date(),
+  connect = createSellerClient,
+  pause = () => new Promise((resolve) => setTimeout(resolve, 0)),
+  hashRounds = HASH_ROUNDS,
+  defaultServerAddress = '',
+  ...device
+}: SellerStoreOptions) => {
+  const runtime: Runtime = {
+    ...device,
+    now,
+    connect,
+    pause,
+    hashRounds,
+    defaultServerAddress,
+    token: null,
+    workspace: null,
+    sessionQueue: createQueue(),
+  };
+  return configureStore({
+    reducer: { session: sessionSlice.reducer, owned: ownedReducer, cached: cachedReducer, sync: syncSlice.reducer },
+    // The development checks would walk the whole catalogue at every action.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+};
+
+export type SellerStore = ReturnType<typeof createSellerStore>;
+export type SellerDispatch = SellerStore['dispatch'];

@@ -1,0 +1,77 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { createCustomerSearch, type Customer, groupBy, indexBy, taxIdKey } from '@sfr/domain';
+
+import type { SellerState } from '../state';
+
+import type { CustomerChange } from './types';
+
+export const selectCustomerChanges = (state: SellerState) => state.owned.customers;
+
+const selectDownloadedCustomers = (state: SellerState) => state.cached.sections.customers;
+
+const selectMasterDownload = (state: SellerState) => state.cached.stamps.master?.download ?? 0;
+
+/** A download that began after the server accepted the change has it, or something newer. */
+export const isInDownload = ({ acknowledgedAtDownload }: CustomerChange, download: number) =>
+  acknowledgedAtDownload !== null && download > acknowledgedAtDownload;
+
+const laidOver = (downloaded: Customer | undefined, { customer, changed }: CustomerChange): Customer => {
+  if (!downloaded) return customer;
+  const { syncState, updatedAt } = customer;
+  return {
+    ...downloaded,
+    ...Object.fromEntries(changed.map((field) => [field, customer[field]])),
+    syncState,
+    updatedAt,
+  };
+};
+
+/** The downloaded customers, with the seller's own changes laid over them. */
+export const selectCustomersById = createSelector(
+  [selectDownloadedCustomers, selectCustomerChanges, selectMasterDownload],
+  (downloaded, changes, download): ReadonlyMap<string, Customer> => {
+    const customers = indexBy(downloaded, (customer) => customer.id);
+    for (const change of changes.values()) {
+      if (isInDownload(change, download)) continue;
+      const { id, serverId } = change.customer;
+      // After a lost answer, a download can bring a new customer back under an id that the phone only learns later.
+      if (serverId !== null && serverId !== id) customers.delete(serverId);
+      customers.set(id, laidOver(customers.get(id), change));
+    }
+    return customers;
+  },
+);
+
+export const selectCustomer = (state: SellerState, customerId: string) => selectCustomersById(state).get(customerId);
+
+export const selectCustomerSearch = createSelector([selectCustomersById], (customers) =>
+  createCustomerSearch([...customers.values()]),
+);
+
+export const selectCustomerMatches = (state: SellerState, query: string) => selectCustomerSearch(state)(query);
+
+const selectCustomersByTaxId = createSelector([selectCustomersById], (customers) =>
+  groupBy(customers.values(), (customer) => taxIdKey(customer.taxId)),
+);
+
+/** Another customer with this tax ID. It only warns, since branches share one. */
+export const selectCustomerWithTaxId = (state: SellerState, taxId: string, exceptId?: string) => {
+  const key = taxIdKey(taxId);
+  if (key === '') return undefined;
+  return selectCustomersByTaxId(state)
+    .get(key)
+    ?.find((customer) => customer.id !== exceptId);
+};
+
+export const selectCustomerRejection = (state: SellerState, customerId: string) =>
+  selectCustomerChanges(state).get(customerId)?.rejectReason ?? null;
+
+export const selectUnsentCustomers = createSelector([selectCustomerChanges], (changes) =>
+  [...changes.values()].filter((change) => change.acknowledgedAtDownload === null),
+);
+
+/** The id by which the server knows the customer, or null while it does not. */
+export const selectServerCustomerId = (state: SellerState, customerId: string): string | null => {
+  const change = selectCustomerChanges(state).get(customerId);
+  return change ? change.customer.serverId : (selectCustomer(state, customerId)?.serverId ?? customerId);
+};

@@ -1,0 +1,16 @@
+import type { Customer, CustomerField } from '@sfr/domain';
+
+/** A customer that the seller created or edited. It stays after its upload, to link the phone's id to the server's. */
+export interface CustomerChange {
+  id: string;
+  /** As last saved. Its `serverId` is null until the server has accepted a new customer. */
+  customer: Customer;
+  wasCreatedHere: boolean;
+  /** The fields that the download does not show yet. */
+  changed: CustomerField[];
+  /** The fields that the server has not accepted yet. */
+  unsent: CustomerField[];
+  rejectReason: string | null;
+  /** The download counter when the server accepted it; null while something is unsent. */
+  acknowledgedAtDownload: number | null;
+}

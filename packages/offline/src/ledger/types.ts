@@ -1,0 +1,30 @@
+import type { Day, Instant } from '@sfr/domain';
+
+export interface SyncLog {
+  id: string;
+  kind: 'master' | 'upload' | 'history' | 'debts';
+  startedAt: Instant;
+  finishedAt: Instant;
+  result: 'ok' | 'partial' | 'failed';
+  message: string;
+}
+
+/** A workspace's counters and notes about itself, kept as one owned record. */
+export interface Ledger {
+  id: string;
+  /** Revisions of a visit compare only within one install. */
+  installId: string;
+  /** Raised when a download begins. It tells before from after, which a phone's clock cannot be trusted to do. */
+  downloadCounter: number;
+  /** The highest order sequence among orders that are no longer on the phone. */
+  retiredSequence: number;
+  /** The server's epoch at the last download. */
+  epoch: string | null;
+  /** The days that have lost orders to a purge or a reset. */
+  purgedDays: Day[];
+  /** The uploads that this server answered with 404 when last tried. */
+  unsupported: string[];
+  lastUploadAt: Instant | null;
+  /** Newest first. */
+  log: SyncLog[];
+}

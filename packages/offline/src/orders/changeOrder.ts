@@ -1,0 +1,28 @@
+import { Refusal } from '../problems';
+import type { SellerState } from '../state';
+import type { Workspace } from '../workspace/types';
+import { workspaceThunk } from '../workspace/workspaceThunk';
+
+import type { LocalOrder } from './types';
+
+/** Waits for the catalogue, and for the taps before it: each tap on an order sees what the last one did. */
+export const orderThunk = <Inputs extends unknown[], Value>(
+  run: (workspace: Workspace, ...inputs: Inputs) => Promise<Value>,
+) =>
+  workspaceThunk((workspace, ...inputs: Inputs) =>
+    workspace.inTurn(async () => {
+      await workspace.whenLoaded();
+      return run(workspace, ...inputs);
+    }),
+  );
+
+export const existing = (order: LocalOrder | undefined): LocalOrder => {
+  if (order?.withdrawal !== null) throw new Refusal('order_gone', 'This order has been deleted.');
+  return order;
+};
+
+export const changeOrder = (
+  workspace: Workspace,
+  orderId: string,
+  update: (order: LocalOrder, state: SellerState) => LocalOrder,
+) => workspace.change('orders', orderId, (order) => update(existing(order), workspace.getState()));

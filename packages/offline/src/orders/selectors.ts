@@ -1,0 +1,46 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { compareKeys, isConfirmed, sequenceOf } from '@sfr/domain';
+
+import type { SellerState } from '../state';
+
+import type { LocalOrder } from './types';
+
+const areSameOrders = (a: readonly LocalOrder[], b: readonly LocalOrder[]) =>
+  a.length === b.length && a.every((order, index) => order === b[index]);
+
+const newestFirst = (a: LocalOrder, b: LocalOrder) =>
+  compareKeys(b.createdAt, a.createdAt) || sequenceOf(b.number) - sequenceOf(a.number);
+
+/** Every stored order by id, with those that the seller deleted after an upload. */
+export const selectOrderRecords = (state: SellerState) => state.owned.orders;
+
+/** The orders that pass a test, newest first. An edit to any other order neither sorts them again nor changes the list. */
+const ordersWhere = (test: (order: LocalOrder) => boolean) => {
+  const sorted = lruMemoize((orders: LocalOrder[]) => [...orders].sort(newestFirst), areSameOrders);
+  return createSelector([selectOrderRecords], (records) => sorted([...records.values()].filter(test)));
+};
+
+const isKept = (order: LocalOrder) => order.withdrawal === null;
+
+export const selectOrders = ordersWhere(isKept);
+
+export const selectConfirmedOrders = ordersWhere((order) => isKept(order) && isConfirmed(order));
+
+export const selectUnsentOrders = ordersWhere((order) => isKept(order) && order.status !== 'sent');
+
+export const selectPendingWithdrawals = ordersWhere((order) => order.withdrawal === 'pending');
+
+export const awaitsUpload = (order: LocalOrder) => isKept(order) && (order.status === 'ready' || order.resend);
+
+export const selectOrdersToUpload = ordersWhere(awaitsUpload);
+
+export const selectOrder = (state: SellerState, orderId: string): LocalOrder | undefined => {
+  const order = selectOrderRecords(state).get(orderId);
+  return order && isKept(order) ? order : undefined;
+};
+
+export const selectCustomerOrders = createSelector(
+  [selectOrderRecords, (_: SellerState, customerId: string) => customerId],
+  (records, customerId) =>
+    [...records.values()].filter((order) => order.customerId === customerId && isKept(order)).sort(newestFirst),
+);

@@ -1,0 +1,35 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { workspaceClosed, workspaceOpened } from '../workspace/actions';
+
+import type { Collection, OwnedRecords, OwnedState } from './types';
+
+export const NOTHING_OWNED: OwnedState = {
+  orders: new Map(),
+  customers: new Map(),
+  visits: new Map(),
+  noteDrafts: new Map(),
+  dayPlans: new Map(),
+  pings: new Map(),
+  ledger: new Map(),
+};
+
+/** Dispatched once the storage holds the change. No record means that it was removed. */
+export const recordWritten = createAction<{
+  collection: Collection;
+  id: string;
+  record: OwnedRecords[Collection] | undefined;
+}>('owned/recordWritten');
+
+// A plain reducer: Immer would walk every order at each line edit.
+export const ownedReducer = (state = NOTHING_OWNED, action: UnknownAction): OwnedState => {
+  if (workspaceOpened.match(action)) return action.payload.owned;
+  if (workspaceClosed.match(action)) return NOTHING_OWNED;
+  if (!recordWritten.match(action)) return state;
+
+  const { collection, id, record } = action.payload;
+  const records = new Map<string, OwnedRecords[Collection]>(state[collection]);
+  if (record) records.set(id, record);
+  else records.delete(id);
+  return { ...state, [collection]: records };
+};

@@ -1,0 +1,21 @@
+import type { LocationPing } from '@sfr/domain';
+
+import type { CustomerChange } from '../customers/types';
+import type { Ledger } from '../ledger/types';
+import type { LocalOrder } from '../orders/types';
+import type { DayPlan, NoteDraft, Outcome } from '../visits/types';
+
+/** The record type of each owned collection. Every record has an `id` and is stored under a key of its own. */
+export interface OwnedRecords {
+  orders: LocalOrder;
+  customers: CustomerChange;
+  visits: Outcome;
+  noteDrafts: NoteDraft;
+  dayPlans: DayPlan;
+  pings: LocationPing;
+  ledger: Ledger;
+}
+
+export type Collection = keyof OwnedRecords;
+
+export type OwnedState = { [Name in Collection]: ReadonlyMap<string, OwnedRecords[Name]> };

@@ -1,0 +1,41 @@
+import { pingUploadSchema } from '@sfr/contract';
+import { chunksOf, LIMITS, type LocationPing } from '@sfr/domain';
+
+import { Refusal } from '../problems';
+import { selectTrackingEnabled } from '../session/selectors';
+import type { SyncRun } from '../sync/types';
+import { workspaceThunk } from '../workspace/workspaceThunk';
+
+import { selectPings } from './selectors';
+
+/** About a week of driving with no connection. Past it the oldest go, so that pings never crowd out orders. */
+export const PINGS_KEPT = 3_000;
+
+export const recordPing = workspaceThunk(async (workspace, fix: Pick<LocationPing, 'lat' | 'lng' | 'accuracy'>) => {
+  if (!selectTrackingEnabled(workspace.getState())) return null;
+  const { data: ping } = pingUploadSchema.safeParse({
+    ...fix,
+    id: workspace.newId(),
+    at: workspace.now().toISOString(),
+  });
+  if (!ping) throw new Refusal('invalid_position', 'The phone gave a position that is not on the map.');
+
+  await workspace.change('pings', ping.id, () => ping);
+  for (const { id } of selectPings(workspace.getState()).slice(0, -PINGS_KEPT)) {
+    await workspace.change('pings', id, () => undefined);
+  }
+  return ping;
+});
+
+export const uploadPings = async ({ workspace, api, accepted }: Pick<SyncRun, 'workspace' | 'api' | 'accepted'>) => {
+  for (const batch of chunksOf(selectPings(workspace.getState()), LIMITS.pingsPerBatch)) {
+    await api.uploadPings(batch);
+    for (const { id } of batch) await workspace.change('pings', id, () => undefined);
+    accepted(batch.length);
+  }
+};
+
+/** Sends the queue outside a sync, with no progress and no log. */
+export const sendPings = workspaceThunk((workspace) =>
+  workspace.online((api) => uploadPings({ workspace, api, accepted: () => undefined })),
+);

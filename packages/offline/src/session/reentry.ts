@@ -1,0 +1,73 @@
+import { pbkdf2Async } from '@noble/hashes/pbkdf2';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { countOf } from '@sfr/domain';
+
+import { Refusal } from '../problems';
+import type { Device } from '../runtime';
+import { readDeviceRecord } from '../storage/deviceRecord';
+
+import { type CredentialCheck, readSecret, writeSecret } from './secrets';
+import type { Account } from './types';
+
+/** They share one keychain value, which has to stay under 2 KB. */
+const CHECKS_KEPT = 4;
+const FREE_TRIES = 3;
+const FIRST_WAIT_SECONDS = 15;
+const LONGEST_WAIT_SECONDS = 3_600;
+
+export interface Credentials {
+  serverAddress: string;
+  accessCode: string;
+  secret: string;
+}
+
+const plainCode = (accessCode: string) => accessCode.replace(/[\s-]/g, '').toUpperCase();
+
+const hashOf = async (password: string, { salt, rounds }: Pick<CredentialCheck, 'salt' | 'rounds'>) =>
+  bytesToHex(await pbkdf2Async(sha256, password, salt, { c: rounds, dkLen: 32 }));
+
+const replaceCheck = async ({ secrets }: Device, accountId: string, check: CredentialCheck | null) => {
+  const others = (await readSecret(secrets, 'checks'))?.filter((other) => other.accountId !== accountId) ?? [];
+  await writeSecret(secrets, 'checks', (check ? [check, ...others] : others).slice(0, CHECKS_KEPT));
+};
+
+export const rememberPassword = async (device: Device, accountId: string, accessCode: string, password: string) => {
+  const settings = { salt: bytesToHex(device.randomBytes(16)), rounds: device.hashRounds };
+  const hash = await hashOf(password, settings);
+  const check = { accountId, accessCode: plainCode(accessCode), ...settings, hash, failures: 0, lastFailureAt: 0 };
+  await replaceCheck(device, accountId, check);
+};
+
+export const forgetPassword = (device: Device, accountId: string) => replaceCheck(device, accountId, null);
+
+/** The wait doubles with each wrong try. Moving the clock back does not shorten it, nor make it endless. */
+const secondsToWait = ({ failures, lastFailureAt }: CredentialCheck, now: Date) => {
+  if (failures < FREE_TRIES) return 0;
+  const wait = Math.min(LONGEST_WAIT_SECONDS, FIRST_WAIT_SECONDS * 2 ** (failures - FREE_TRIES));
+  return Math.ceil(wait - Math.abs(now.getTime() - lastFailureAt) / 1_000);
+};
+
+const waitInWords = (seconds: number) =>
+  seconds > 90 ? countOf(Math.ceil(seconds / 60), 'minute') : countOf(seconds, 'second');
+
+/** The account that these credentials opened on this phone before, or null when they never did. */
+export const reenter = async (device: Device, credentials: Credentials): Promise<Account | null> => {
+  const accounts = (await readDeviceRecord(device.storage))?.accounts ?? [];
+  const accountOf = ({ accountId }: CredentialCheck) =>
+    accounts.find(({ id, serverAddress }) => id === accountId && serverAddress === credentials.serverAddress);
+  const check = (await readSecret(device.secrets, 'checks'))?.find(
+    (candidate) => candidate.accessCode === plainCode(credentials.accessCode) && accountOf(candidate),
+  );
+  if (!check) return null;
+
+  const wait = secondsToWait(check, device.now());
+  if (wait > 0) throw new Refusal('too_many_attempts', `Too many attempts. Try again in ${waitInWords(wait)}.`);
+
+  // Counted before it is checked, so that closing the app meanwhile does not take the try back.
+  const tried = { ...check, failures: check.failures + 1, lastFailureAt: device.now().getTime() };
+  await replaceCheck(device, check.accountId, tried);
+  if ((await hashOf(credentials.secret, check)) !== check.hash) throw new Refusal('wrong_credentials');
+  await replaceCheck(device, check.accountId, { ...check, failures: 0 });
+  return accountOf(check) ?? null;
+};

@@ -1,0 +1,86 @@
+import { changeLedger } from '../ledger/changeLedger';
+import type { Ledger, SyncLog } from '../ledger/types';
+import { type Problem, Refusal } from '../problems';
+import type { Workspace } from '../workspace/types';
+
+import { runStep, type StepReport } from './runStep';
+import { stepEnded, syncBegan, syncEnded } from './slice';
+import type { SyncJob, SyncResult } from './types';
+
+const LOG_ENTRIES_KEPT = 30;
+
+/** After one of these, every later step would fail in the same way. */
+const FATAL_CODES = ['no_answer', 'unreadable_answer', 'session_expired', 'forbidden', 'no_company'];
+
+const isFatal = ({ error }: SyncResult) => error !== null && FATAL_CODES.includes(error.code);
+
+/** A call that the server lacks blocks nothing. */
+const failureOf = (results: readonly SyncResult[]): Problem | null =>
+  results.find(({ error, outcome }) => error && outcome !== 'unsupported')?.error ?? null;
+
+/** Syncs and resets of one company never overlap. */
+export const exclusively = async <Value>(workspace: Workspace, work: () => Promise<Value>) => {
+  if (workspace.getState().sync.progress) throw new Refusal('sync_running');
+  workspace.dispatch(syncBegan());
+  try {
+    await workspace.whenLoaded();
+    return await work();
+  } finally {
+    workspace.dispatch(syncEnded());
+  }
+};
+
+const overallResult = (results: readonly SyncResult[]): SyncLog['result'] => {
+  const outcomes = results.map(({ outcome }) => outcome);
+  if (!outcomes.includes('failed')) return outcomes.includes('partial') ? 'partial' : 'ok';
+  return outcomes.includes('ok') || outcomes.includes('partial') ? 'partial' : 'failed';
+};
+
+const withEntry = (ledger: Ledger, entry: SyncLog, results: readonly SyncResult[]): Partial<Ledger> => {
+  const answered = results.filter(({ error }) => !error).map(({ part }): string => part);
+  const lacking = results.filter(({ outcome }) => outcome === 'unsupported').map(({ part }) => part);
+  const hasUploaded = entry.kind === 'upload' && !failureOf(results);
+  return {
+    log: [entry, ...ledger.log].slice(0, LOG_ENTRIES_KEPT),
+    unsupported: [...new Set([...ledger.unsupported.filter((part) => !answered.includes(part)), ...lacking])],
+    lastUploadAt: hasUploaded ? entry.finishedAt : ledger.lastUploadAt,
+  };
+};
+
+const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<SyncResult[]> => {
+  const startedAt = workspace.now().toISOString();
+  const results: SyncResult[] = [];
+  for (const step of steps) {
+    const { wasIdle, ...result }: StepReport = await runStep(workspace, step);
+    // "Upload orders" always answers about orders, and about the rest only when there was some.
+    if (wasIdle && step.part !== 'orders') continue;
+    results.push(result);
+    workspace.dispatch(stepEnded(result));
+    if (isFatal(result)) break;
+  }
+
+  const entry: SyncLog = {
+    id: workspace.newId(),
+    kind,
+    startedAt,
+    finishedAt: workspace.now().toISOString(),
+    result: overallResult(results),
+    message: results.map(({ label, message }) => `${label}: ${message}`).join('\n'),
+  };
+  // A log that cannot be written does not undo a sync, whose results are on the screen.
+  await changeLedger(workspace, (ledger) => withEntry(ledger, entry, results)).catch(() => undefined);
+  return results;
+};
+
+export const runSync = (workspace: Workspace, jobs: readonly SyncJob[]) =>
+  exclusively(workspace, async () => {
+    const results: SyncResult[] = [];
+    for (const job of jobs) {
+      if (results.some(isFatal)) break;
+      if (job.isNeeded?.(workspace.getState()) ?? true) results.push(...(await runJob(workspace, job)));
+    }
+
+    const failure = failureOf(results) ?? (results.every(({ error }) => error) ? results[0]?.error : null);
+    if (failure) throw new Refusal(failure.code, failure.message);
+    return results;
+  });

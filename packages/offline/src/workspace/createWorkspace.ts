@@ -1,0 +1,101 @@
+import { ApiError } from '@sfr/client';
+import { localDay } from '@sfr/domain';
+
+import { createQueue } from '../createQueue';
+import { newId, newUuid } from '../ids';
+import { recordWritten } from '../owned/slice';
+import { Refusal } from '../problems';
+import type { StoreContext } from '../runtime';
+import { sessionChanged } from '../session/slice';
+import type { Account } from '../session/types';
+import { createCacheStorage } from '../storage/createCacheStorage';
+import { workspaceKeys } from '../storage/keys';
+import { writeRecord, writing } from '../storage/records';
+import type { KeyValueStorage } from '../storage/types';
+
+import type { Workspace } from './types';
+
+export const createWorkspace = (
+  context: StoreContext,
+  account: Account,
+  companyId: string,
+  whenLoaded: () => Promise<void>,
+): Workspace => {
+  const { runtime } = context;
+  const { storage } = runtime;
+  const keys = workspaceKeys(account.id, companyId);
+  const requests = new AbortController();
+  const turns = createQueue();
+  const writes = createQueue();
+  let isOpen = true;
+
+  const whileOpen = <Value>(work: () => Value): Value => {
+    if (!isOpen) throw new Refusal('no_company');
+    return work();
+  };
+  const getState = () => whileOpen(context.getState);
+  const dispatch: Workspace['dispatch'] = (action) => {
+    if (isOpen) context.dispatch(action);
+  };
+
+  // A download's chunks share the queue of the owned records, so that closing can wait for the last write of either.
+  const queuedStorage: KeyValueStorage = {
+    getItem: (key) => whileOpen(() => storage.getItem(key)),
+    getAllKeys: () => storage.getAllKeys(),
+    multiGet: (storedKeys) => storage.multiGet(storedKeys),
+    setItem: (key, value) => writes(() => whileOpen(() => storage.setItem(key, value))),
+    removeItem: (key) => writes(() => whileOpen(() => storage.removeItem(key))),
+    multiRemove: (storedKeys) => writes(() => whileOpen(() => storage.multiRemove(storedKeys))),
+  };
+
+  const change: Workspace['change'] = (collection, id, update) =>
+    writes(async () => {
+      const current = getState().owned[collection].get(id);
+      const record = update(current);
+      if (record === current) return record;
+
+      const key = keys.collection(collection) + id;
+      await (record ? writeRecord(storage, key, record) : writing(storage.removeItem(key)));
+      dispatch(recordWritten({ collection, id, record }));
+      return record;
+    });
+
+  const online: Workspace['online'] = async (work) => {
+    const { token } = runtime;
+    if (token === null || getState().session.isExpired) throw new Refusal('session_expired');
+    try {
+      return await work(
+        runtime.connect(account.serverAddress).forCompany({ token, companyId, signal: requests.signal }),
+      );
+    } catch (error) {
+      const hasExpired = error instanceof ApiError && error.failure === 'unauthorised' && token === runtime.token;
+      if (hasExpired) dispatch(sessionChanged({ isExpired: true }));
+      throw error;
+    }
+  };
+
+  return {
+    companyId,
+    sellerCode: account.sellerCode,
+    getState,
+    dispatch,
+    now: runtime.now,
+    today: () => localDay(runtime.now()),
+    newId: () => newId(runtime),
+    newUuid: () => newUuid(runtime),
+    change,
+    inTurn: turns,
+    cache: createCacheStorage(queuedStorage, keys),
+    pause: runtime.pause,
+    whenLoaded,
+    online,
+    close: () => {
+      requests.abort();
+      return turns(() =>
+        writes(async () => {
+          isOpen = false;
+        }),
+      );
+    },
+  };
+};

@@ -78,6 +78,16 @@ export const addAgeings = (ageings: readonly Ageing[], edges: readonly number[])
   total: sumOf(ageings, ({ total }) => total),
 });
 
+export const AGEING_GROUPINGS = ['customer', 'seller', 'area'] as const;
+
+export type AgeingGrouping = (typeof AGEING_GROUPINGS)[number];
+
+export const AGEING_GROUPING_LABELS: Record<AgeingGrouping, string> = {
+  customer: 'Customer',
+  seller: 'Seller',
+  area: 'Area',
+};
+
 export type Standing = 'overdue' | 'current' | 'settled' | 'inCredit';
 
 /** A customer whose credits cover the invoices is no debtor, however late those invoices are. */

@@ -1,7 +1,10 @@
-import type { Customer } from '../customers';
+import { type Customer, taxIdKey } from '../customers';
 import type { Amount } from '../money';
+import { createSearch, type Search } from '../search';
 
 import { type Debt, standingOf } from './ageing';
+import { referenceKey } from './documents';
+import type { Invoice } from './types';
 
 /** A row of the Debts list. */
 export interface Debtor {
@@ -40,3 +43,16 @@ const byAge = (a: Debtor, b: Debtor) =>
 /** The largest or the latest first. */
 export const sortDebtors = (debtors: readonly Debtor[], sort: DebtSort): Debtor[] =>
   [...debtors].sort(sort === 'amount' ? byAmount : byAge);
+
+/** By name, code, tax ID or the number of any open document, with or without its punctuation. */
+export const createDebtorSearch = (
+  customers: readonly Customer[],
+  invoicesByCustomer: ReadonlyMap<string, readonly Invoice[]>,
+): Search<Customer> =>
+  createSearch(customers, {
+    name: (customer) => customer.name,
+    details: ({ id, code, taxId }) => {
+      const numbers = (invoicesByCustomer.get(id) ?? []).map(({ number }) => number).join('|');
+      return `${code} ${taxId} ${taxIdKey(taxId)} ${numbers} ${referenceKey(numbers)}`;
+    },
+  });

@@ -82,7 +82,7 @@ const DOCUMENT_ORDERS: Record<DocumentSort, (a: AgedDocument, b: AgedDocument) =
   balance: (a, b) => b.balance - a.balance,
 };
 
-export const sortDocuments = (documents: readonly AgedDocument[], sort: DocumentSort): AgedDocument[] =>
+export const sortDocuments = <Aged extends AgedDocument>(documents: readonly Aged[], sort: DocumentSort): Aged[] =>
   [...documents].sort((a, b) => DOCUMENT_ORDERS[sort](a, b) || compareKeys(a.number, b.number));
 
 /** People read a number out without its dashes, dots and spaces, so they are ignored on both sides. */

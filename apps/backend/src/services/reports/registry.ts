@@ -1,4 +1,8 @@
+import { ageingReport } from '../receivables/ageingReport';
+
 import type { ReportDefinition } from './definition';
+import { salesReport } from './salesReport';
+import { taxReport } from './taxReport';
 
 /** In the order that the desk lists them. */
-export const REPORTS: readonly ReportDefinition[] = [];
+export const REPORTS: readonly ReportDefinition[] = [salesReport, taxReport, ageingReport];

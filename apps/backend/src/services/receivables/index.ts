@@ -1,0 +1,4 @@
+export * from './ageing';
+export * from './customerDebts';
+export * from './portfolioForDownload';
+export * from './portfolios';

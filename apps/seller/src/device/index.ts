@@ -1,0 +1,13 @@
+export { BarcodeCamera } from './camera/BarcodeCamera';
+export { DateField } from './date/DateField';
+export { capturePosition } from './location/capturePosition';
+export { LocationTracker } from './location/LocationTracker';
+export { positionIfAllowed } from './location/positionIfAllowed';
+export { useDevicePosition } from './location/useDevicePosition';
+export { RouteMap } from './map/RouteMap';
+export type { MapStop } from './map/types';
+export { canChoosePrinter, choosePrinter, chosenPrinter, forgetPrinter, type Printer, printHtml } from './print';
+export { newUuid, randomBytes } from './randomness';
+export { secrets } from './secrets';
+export { shareCsv, sharePdf } from './share';
+export { useIsConnected } from './useIsConnected';

@@ -1,0 +1,123 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import {
+  addAgeings,
+  createDebtorSearch,
+  creditLeftOf,
+  type Day,
+  DEBT_FILTERS,
+  type DebtFilter,
+  debtOf,
+  type Debtor,
+  DEBTOR_TESTS,
+  type DebtSort,
+  sortDebtors,
+  sumOf,
+} from '@sfr/domain';
+
+import { selectDownloadedVisits, selectInvoicesByCustomer } from '../cached/selectors';
+import { selectCustomersById } from '../customers/selectors';
+import type { SellerState } from '../state';
+
+import { selectUnseenOrdersByCustomer } from './creditSelectors';
+import { selectAgeingEdges } from './portfolioSelectors';
+
+// Each step is remembered by itself. Documents are aged once for a download and a day; a new order only changes the
+// credit left; and a filter, a sort or a search only goes over the debtors.
+
+export interface DebtView {
+  today: Day;
+  filter: DebtFilter;
+  sort: DebtSort;
+  query: string;
+}
+
+const dayOf = (_: SellerState, today: Day) => today;
+
+const selectDebts = createSelector(
+  [selectCustomersById, selectInvoicesByCustomer, selectAgeingEdges, dayOf],
+  (customers, invoices, edges, today) => {
+    const basis = { today, edges };
+    return [...customers.values()].map((customer) => ({
+      customer,
+      debt: debtOf(invoices.get(customer.id) ?? [], customer.termsDays, basis),
+    }));
+  },
+);
+
+/** Every customer with an open document, or with orders that use up credit. */
+const selectDebtors = createSelector([selectDebts, selectUnseenOrdersByCustomer], (debts, unseen): Debtor[] =>
+  debts
+    .filter(({ customer, debt }) => debt.documentCount > 0 || unseen.has(customer.id))
+    .map(({ customer, debt }) => {
+      const unseenOrders = sumOf(unseen.get(customer.id) ?? [], ({ total }) => total);
+      const creditLeft = creditLeftOf({ creditLimit: customer.creditLimit, totalDue: debt.total, unseenOrders });
+      return { customer, debt, creditLeft };
+    }),
+);
+
+const selectSortedDebtors = createSelector(
+  [selectDebtors, (_: SellerState, _today: Day, sort: DebtSort) => sort],
+  (debtors, sort) => sortDebtors(debtors, sort),
+);
+
+const selectRouteCustomerIds = createSelector([selectDownloadedVisits, dayOf], (visits, today) => {
+  const planned = visits.filter(({ date, routeId }) => date === today && routeId !== null);
+  return new Set(planned.map(({ customerId }) => customerId));
+});
+
+const selectSearch = createSelector([selectCustomersById, selectInvoicesByCustomer], (customers, invoices) =>
+  createDebtorSearch([...customers.values()], invoices),
+);
+
+const selectFoundIds = createSelector(
+  [selectSearch, (_: SellerState, query: string) => query],
+  (search, query) => new Set(search(query).map(({ id }) => id)),
+  { memoize: lruMemoize },
+);
+
+/** Null without a query, so that the search index is only built for a seller who searches. */
+const selectFound = (state: SellerState, { query }: DebtView) =>
+  query.trim() === '' ? null : selectFoundIds(state, query);
+
+const selectOnRoute = (state: SellerState, { today }: DebtView) => selectRouteCustomerIds(state, today);
+
+const selectAllDebtors = (state: SellerState, { today }: DebtView) => selectDebtors(state, today);
+
+const filterOf = (_: SellerState, { filter }: DebtView) => filter;
+
+const narrow = (
+  debtors: readonly Debtor[],
+  filter: DebtFilter,
+  onRoute: ReadonlySet<string>,
+  found: ReadonlySet<string> | null,
+): Debtor[] => {
+  const passes = DEBTOR_TESTS[filter];
+  if (found === null) return debtors.filter((debtor) => passes(debtor, onRoute));
+  // A search for an invoice must find it even when its customer is in credit.
+  return debtors.filter((debtor) => found.has(debtor.customer.id) && (filter === 'all' || passes(debtor, onRoute)));
+};
+
+export const selectDebtList = createSelector(
+  [
+    (state: SellerState, { today, sort }: DebtView) => selectSortedDebtors(state, today, sort),
+    filterOf,
+    selectOnRoute,
+    selectFound,
+  ],
+  narrow,
+);
+
+const selectDebtorsByFilter = createSelector(
+  [selectAllDebtors, selectOnRoute, selectFound],
+  (debtors, onRoute, found) => new Map(DEBT_FILTERS.map((filter) => [filter, narrow(debtors, filter, onRoute, found)])),
+);
+
+export const selectDebtCounts = createSelector(
+  [selectDebtorsByFilter],
+  (groups): ReadonlyMap<DebtFilter, number> => new Map([...groups].map(([filter, { length }]) => [filter, length])),
+);
+
+export const selectDebtTotals = createSelector(
+  [(state: SellerState, view: DebtView) => selectDebtorsByFilter(state, view).get(view.filter), selectAgeingEdges],
+  (debtors, edges) => addAgeings(debtors?.map(({ debt }) => debt) ?? [], edges),
+);

@@ -1,0 +1,4 @@
+export * from './creditSelectors';
+export * from './debtListSelectors';
+export * from './portfolioSelectors';
+export * from './selectOverdueOf';

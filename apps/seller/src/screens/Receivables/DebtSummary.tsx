@@ -1,0 +1,69 @@
+import { type Standing, standingOf } from '@sfr/domain';
+import { selectCustomerDebt } from '@sfr/offline';
+
+import { Card, Column, Icon, Notice, Row } from '../../components';
+import { useAppNavigation, useAppSelector, useToday } from '../../hooks';
+import type { Tone } from '../../theme';
+
+import { AgeingBar } from './components/AgeingBar';
+import { AgeingLegend } from './components/AgeingLegend';
+import { DataAge, StaleNotice } from './components/DataAge';
+import { DebtAges } from './components/DebtAges';
+import { DebtFigures } from './components/DebtFigures';
+import { useFreshness } from './useFreshness';
+import { useRefreshDebts } from './useRefreshDebts';
+import { NO_PORTFOLIO } from './wording';
+
+const EDGES: Record<Standing, Tone> = {
+  overdue: 'danger',
+  current: 'primary',
+  settled: 'success',
+  inCredit: 'success',
+};
+
+/** What the customer owes, since when, and how much more can be sold. A tap opens the invoices. */
+export const DebtSummary = ({ customerId }: { customerId: string }) => {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const debt = useAppSelector((state) => selectCustomerDebt(state, customerId, today));
+  const freshness = useFreshness();
+  const { onPress: refresh } = useRefreshDebts();
+
+  if (!debt || !freshness) {
+    return (
+      <Notice
+        tone="warning"
+        icon="file-question-outline"
+        title={NO_PORTFOLIO}
+        text="What this customer owes is unknown."
+        action={{ label: 'Refresh', onPress: refresh }}
+      />
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      <Card
+        testID="debt-summary"
+        tone={EDGES[standingOf(debt)]}
+        onPress={() => navigation.navigate('Portfolio', { customerId })}
+      >
+        <Column gap="sm">
+          <Row gap="xs">
+            <DebtFigures ageing={debt} />
+            <Icon name="chevron-right" tone="muted" />
+          </Row>
+          {debt.total > 0 && (
+            <Column gap="xs">
+              <AgeingBar ageing={debt} />
+              <AgeingLegend ageing={debt} />
+            </Column>
+          )}
+          <DebtAges customerId={customerId} debt={debt} />
+          <DataAge freshness={freshness} />
+        </Column>
+      </Card>
+      <StaleNotice freshness={freshness} />
+    </Column>
+  );
+};

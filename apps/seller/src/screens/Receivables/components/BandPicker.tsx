@@ -1,0 +1,72 @@
+import { type Ageing, type Band, bandsOf } from '@sfr/domain';
+import { selectAgeingEdges } from '@sfr/offline';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Row, Text, Touchable } from '../../../components';
+import { useAppSelector, useFormats } from '../../../hooks';
+import { CORNER, SPACE, tintOf, useColors } from '../../../theme';
+
+import { Swatch } from './Swatch';
+
+/** The characters of an amount that a third of a small phone's width holds. */
+const NARROW_TILE_LENGTH = 11;
+
+interface Props {
+  ageing: Ageing;
+  chosen: Band | null;
+  onChoose: (band: Band | null) => void;
+}
+
+/** Each band with its amount. A tap shows only its documents, and a second tap all of them again. */
+export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
+  const colors = useColors();
+  const { money } = useFormats();
+  const { fontScale } = useWindowDimensions();
+  const bands = bandsOf(ageing, useAppSelector(selectAgeingEdges));
+  const isWide = bands.some(({ amount }) => money(amount).length * fontScale > NARROW_TILE_LENGTH);
+
+  return (
+    <View role="group" aria-label="Filter by age" style={styles.grid}>
+      {bands.map(({ band, label, amount }) => {
+        const isChosen = band === chosen;
+        const isEmpty = amount === 0;
+        return (
+          <Touchable
+            key={band}
+            role="checkbox"
+            aria-checked={isChosen}
+            aria-label={`${label}: ${money(amount)}`}
+            onPress={() => onChoose(isChosen ? null : band)}
+            style={[
+              styles.tile,
+              isWide && styles.wide,
+              { borderColor: colors.line },
+              isChosen && { borderColor: colors.primary, backgroundColor: tintOf(colors.primary) },
+            ]}
+          >
+            <Row gap="xs">
+              <Swatch band={band} />
+              <Text variant="caption" numberOfLines={1}>
+                {label}
+              </Text>
+            </Row>
+            <Text variant={isEmpty ? 'detail' : 'label'}>{isEmpty ? '–' : money(amount)}</Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: CORNER,
+  },
+  wide: { flexBasis: '45%' },
+});

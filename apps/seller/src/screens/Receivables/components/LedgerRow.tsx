@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row, Text } from '../../../components';
+import { SPACE, type Tone, useColors } from '../../../theme';
+
+interface Props {
+  /** Before the number. */
+  lead: ReactNode;
+  number: string;
+  amount: string;
+  amountTone?: Tone;
+  when: string;
+  status: ReactNode;
+  story: string;
+  testID: string;
+}
+
+/** One document on three lines: its number and amount, when it is due and how that stands, and the rest in words. */
+export const LedgerRow = ({ lead, number, amount, amountTone, when, status, story, testID }: Props) => {
+  const colors = useColors();
+
+  return (
+    <View accessible testID={testID} style={[styles.row, { borderBottomColor: colors.line }]}>
+      <Row>
+        {lead}
+        <Text variant="name" numberOfLines={2} style={styles.number}>
+          {number || 'No number'}
+        </Text>
+        <Text variant="name" tone={amountTone}>
+          {amount}
+        </Text>
+      </Row>
+      <View style={styles.details}>
+        <Row spread wrap style={styles.when}>
+          <Text variant="detail" tone="text">
+            {when}
+          </Text>
+          {status}
+        </Row>
+        <Text variant="caption">{story}</Text>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  number: { flex: 1 },
+  details: { gap: 2, paddingLeft: 18 },
+  when: { rowGap: 0 },
+});

@@ -78,6 +78,16 @@ export const orderActionSchema = z.object({
   reason: z.string().max(LIMITS.noteLength).optional(),
 });
 
+export const reconciliationSchema = z.object({
+  received: controlTotalsSchema,
+  /** They add up to what was received. */
+  states: z.array(controlTotalsSchema.extend({ state: z.enum(ORDER_STATES) })),
+  /** The period's part of each batch, from the batches' own records. They add up to the exported state. */
+  batches: z.array(controlTotalsSchema.extend({ batch: z.number() })),
+  /** Exported orders that no imported invoice has named. Null while no portfolio has carried order numbers. */
+  uninvoiced: controlTotalsSchema.nullable(),
+});
+
 export const ordersApi = {
   list: endpoint({
     method: 'GET',
@@ -104,6 +114,14 @@ export const ordersApi = {
     body: orderActionSchema,
     answer: z.object({ orders: z.array(officeOrderSchema) }),
   }),
+  reconcile: endpoint({
+    method: 'GET',
+    path: '/reconciliation',
+    summary: 'What became of the orders dated in a period, in count and money',
+    access: 'company',
+    query: orderFilterSchema.pick({ from: true, to: true }),
+    answer: reconciliationSchema,
+  }),
 };
 
 export type OfficeOrder = z.infer<typeof officeOrderSchema>;
@@ -111,3 +129,4 @@ export type OrderDetail = z.infer<typeof orderDetailSchema>;
 export type OrderEvent = z.infer<typeof orderEventSchema>;
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 export type OrderActionRequest = z.infer<typeof orderActionSchema>;
+export type Reconciliation = z.infer<typeof reconciliationSchema>;

@@ -1,4 +1,5 @@
 export * from './batchStatusOf';
 export * from './documentNumbers';
 export * from './orderActions';
+export * from './orderStateLabels';
 export * from './postingDateOf';

@@ -1,9 +1,14 @@
+import { openApiEndpoint } from '@sfr/contract';
+
 import { adminHandlers } from './admin';
 import { batchHandlers } from './batches';
 import { feedHandlers } from './feeds';
-import type { Handler } from './handle';
+import { handle, type Handler } from './handle';
 import { importHandlers } from './imports';
 import { layoutHandlers } from './layouts';
+import { openApiDocument } from './openApiDocument';
+import { orderHandlers } from './orders';
+import { profileHandlers } from './profile';
 import { receivableHandlers } from './receivables';
 import { reportHandlers } from './reports';
 import { sessionHandlers } from './session';
@@ -15,8 +20,11 @@ export const OFFICE_HANDLERS: Handler[] = [
   ...importHandlers,
   ...receivableHandlers,
   ...visitHandlers,
+  ...orderHandlers,
   ...batchHandlers,
+  ...profileHandlers,
   ...layoutHandlers,
   ...reportHandlers,
   ...feedHandlers,
+  handle(openApiEndpoint, async () => ({ ...openApiDocument(OFFICE_HANDLERS.map(({ endpoint }) => endpoint)) })),
 ];

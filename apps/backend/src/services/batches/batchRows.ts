@@ -12,6 +12,8 @@ import type { BatchProduct } from './parties';
 /** A batch without its large columns. */
 export type BatchRow = Omit<Tables['batches'], 'settings' | 'checkItems'>;
 
+export type BatchKey = Pick<BatchRow, 'companyId' | 'number'>;
+
 export interface BatchSettings extends FormatContext {
   products: [ownCode: string, BatchProduct][];
 }

@@ -5,9 +5,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { conflict } from '../../errors';
 
-import { type BatchRow, getBatchRow, toBatch } from './batchRows';
-
-type BatchKey = Pick<BatchRow, 'companyId' | 'number'>;
+import { type BatchKey, getBatchRow, toBatch } from './batchRows';
 
 const recordDelivery = (sql: Sql, backend: Backend, { companyId, number }: BatchKey, by: string) =>
   sql

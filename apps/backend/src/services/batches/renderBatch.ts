@@ -7,7 +7,7 @@ import type { Database } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 
-import { baseNameOf, type BatchRow, getBatchRow } from './batchRows';
+import { baseNameOf, type BatchKey, type BatchRow, getBatchRow } from './batchRows';
 import { createChunkWriter, type Rendering } from './chunks';
 import { openFrozenBatch } from './openFrozenBatch';
 import { requireFormat } from './requireFormat';
@@ -98,7 +98,7 @@ const seal = (db: Database, rendering: Rendering, files: readonly FileRow[]): Pr
 /** Makes and stores a batch's files, unless it has them already. */
 export const renderBatch = async (
   db: Database,
-  { companyId, number }: Pick<BatchRow, 'companyId' | 'number'>,
+  { companyId, number }: BatchKey,
   onProgress?: (progress: JobProgress) => void,
 ): Promise<RenderedBatch> => {
   const batch = await db.read((sql) => getBatchRow(sql, companyId, number));

@@ -6,14 +6,15 @@ import type { RenderedBatch } from './renderBatch';
 
 export type StoredFile = Tables['batchFiles'] & { read: () => AsyncIterable<Buffer> };
 
-export const storedFiles = async (db: Database, batch: RenderedBatch): Promise<StoredFile[]> => {
+/** A batch's files in order, or only the one with the given number. */
+export const storedFiles = async (db: Database, batch: RenderedBatch, number?: number): Promise<StoredFile[]> => {
   const ofBatch = { companyId: batch.companyId, batch: batch.number };
   const readBytes = createChunkReader(db, { ...ofBatch, renderingId: batch.renderingId });
   const rows = await db.read((sql) =>
     sql
       .selectFrom('batchFiles')
       .selectAll()
-      .where((eb) => eb.and(ofBatch))
+      .where((eb) => eb.and({ ...ofBatch, number }))
       .orderBy('number')
       .execute(),
   );

@@ -1,5 +1,6 @@
 import type { ControlTotals } from '@sfr/contract';
 import { fromCents } from '@sfr/domain';
+import { sql as fragment } from 'kysely';
 
 import type { Tables } from '../../db/tables';
 
@@ -18,6 +19,18 @@ export const plusOrder = (totals: CentTotals, order: TotalledOrder): CentTotals 
   taxCents: totals.taxCents + order.taxCents,
   totalCents: totals.totalCents + order.totalCents,
 });
+
+const sumOfColumn = (column: (typeof TOTALLED_COLUMNS)[number]) =>
+  fragment<number>`coalesce(sum(${fragment.ref(`orders.${column}`)}), 0)`;
+
+/** The same totals, for a select from `orders`. */
+export const SUMMED_ORDERS = [
+  fragment<number>`count(*)`.as('orders'),
+  sumOfColumn('lineCount').as('lines'),
+  sumOfColumn('subtotalCents').as('subtotalCents'),
+  sumOfColumn('taxCents').as('taxCents'),
+  sumOfColumn('totalCents').as('totalCents'),
+] as const;
 
 export const toControlTotals = (totals: CentTotals): ControlTotals => ({
   orders: totals.orders,

@@ -1,3 +1,4 @@
+import { reconciliationReport } from '../orders/reconciliationReport';
 import { ageingReport } from '../receivables/ageingReport';
 
 import type { ReportDefinition } from './definition';
@@ -5,4 +6,4 @@ import { salesReport } from './salesReport';
 import { taxReport } from './taxReport';
 
 /** In the order that the desk lists them. */
-export const REPORTS: readonly ReportDefinition[] = [salesReport, taxReport, ageingReport];
+export const REPORTS: readonly ReportDefinition[] = [salesReport, taxReport, ageingReport, reconciliationReport];

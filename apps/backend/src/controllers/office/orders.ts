@@ -1,0 +1,21 @@
+import { ordersApi } from '@sfr/contract';
+
+import { actOnOrders } from '../../services/orders/actOnOrders';
+import { getOrderDetail } from '../../services/orders/getOrderDetail';
+import { listOrders } from '../../services/orders/listOrders';
+import { reconcile } from '../../services/orders/reconcile';
+
+import { handle, type Handler } from './handle';
+
+export const orderHandlers: Handler[] = [
+  handle(ordersApi.list, ({ backend, company, query }) => backend.db.read((sql) => listOrders(sql, company.id, query))),
+  handle(ordersApi.get, ({ backend, company, params }) =>
+    backend.db.read((sql) => getOrderDetail(sql, company, params.document)),
+  ),
+  handle(ordersApi.act, async ({ backend, company, body, actor }) => ({
+    orders: await actOnOrders(backend, company, body, actor.name),
+  })),
+  handle(ordersApi.reconcile, ({ backend, company, query }) =>
+    backend.db.read((sql) => reconcile(sql, company.id, query)),
+  ),
+];

@@ -1,0 +1,17 @@
+import { profileApi } from '@sfr/contract';
+
+import { listAccountingNames, setAccountingName } from '../../services/batches/accountingNames';
+import { replaceCustomerCode } from '../../services/batches/replaceCustomerCode';
+import { changeProfile, getSavedProfile } from '../../services/batches/savedProfile';
+
+import { handle, type Handler } from './handle';
+
+export const profileHandlers: Handler[] = [
+  handle(profileApi.get, ({ backend, company }) => backend.db.read((sql) => getSavedProfile(sql, company.id))),
+  handle(profileApi.change, ({ backend, company, body }) => changeProfile(backend, company, body)),
+  handle(profileApi.names, ({ backend, company, query }) =>
+    backend.db.read((sql) => listAccountingNames(sql, company.id, query)),
+  ),
+  handle(profileApi.setName, ({ backend, company, body }) => setAccountingName(backend, company, body)),
+  handle(profileApi.replaceCustomerCode, ({ backend, company, body }) => replaceCustomerCode(backend, company, body)),
+];

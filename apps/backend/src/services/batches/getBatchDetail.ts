@@ -1,0 +1,73 @@
+import type { BatchDetail, BatchFile } from '@sfr/contract';
+import { fromCents } from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+
+import { type BatchRow, getBatchRow, readBatchSettings, readCheckItems, toBatch } from './batchRows';
+import { DOCUMENTS_NAMED } from './createCheckList';
+import { requireFormat } from './requireFormat';
+
+const filesOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promise<BatchFile[]> => {
+  const carried = await sql
+    .selectFrom('batchCustomers')
+    .select('customerId')
+    .where((eb) => eb.and({ companyId, batch, carried: 1 }))
+    .limit(1)
+    .executeTakeFirst();
+  const rows = await sql
+    .selectFrom('batchFiles as file')
+    .select(['number', 'kind', 'name', 'size', 'sha256', 'orders', 'firstDocument', 'lastDocument'])
+    .select((eb) =>
+      eb
+        .selectFrom('batchOrders')
+        .select((inner) => inner.fn.countAll<number>().as('count'))
+        .where((inner) => inner.and({ 'batchOrders.companyId': companyId, 'batchOrders.batch': batch }))
+        .whereRef('batchOrders.document', '>=', 'file.firstDocument')
+        .whereRef('batchOrders.document', '<=', 'file.lastDocument')
+        .where('batchOrders.voiding', 'is', null)
+        .as('standing'),
+    )
+    .where((eb) => eb.and({ companyId, batch }))
+    .orderBy('number')
+    .execute();
+  return rows.map(({ standing, ...file }) => ({
+    ...file,
+    isVoided: file.kind === 'customers' ? carried === undefined : standing === 0,
+  }));
+};
+
+const voidsOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promise<BatchDetail['voids']> => {
+  const rows = await sql
+    .selectFrom('batchVoids')
+    .select(['number', 'at', 'by', 'reason', 'orders', 'totalCents'])
+    .where((eb) => eb.and({ companyId, batch }))
+    .orderBy('number')
+    .execute();
+  const voids: BatchDetail['voids'] = [];
+  for (const { totalCents, ...row } of rows) {
+    const freed = await sql
+      .selectFrom('batchOrders')
+      .select('document')
+      .where((eb) => eb.and({ companyId, batch, voiding: row.number }))
+      .orderBy('document')
+      .limit(DOCUMENTS_NAMED)
+      .execute();
+    voids.push({ ...row, total: fromCents(totalCents), documents: freed.map((order) => order.document) });
+  }
+  return voids;
+};
+
+export const getBatchDetail = async (sql: Sql, companyId: string, number: number): Promise<BatchDetail> => {
+  const batch = await getBatchRow(sql, companyId, number);
+  const settings = await readBatchSettings(sql, batch);
+  const { label, secondImport } = requireFormat(batch.format, settings);
+  return {
+    ...toBatch(batch),
+    formatLabel: label,
+    documentPrefix: settings.profile.documentPrefix,
+    secondImport,
+    files: await filesOf(sql, batch),
+    voids: await voidsOf(sql, batch),
+    checkItems: await readCheckItems(sql, batch),
+  };
+};

@@ -1,0 +1,69 @@
+import type { OfficeCompany, ProfileChange, SavedProfile } from '@sfr/contract';
+
+import type { Backend } from '../../backend';
+import type { Sql } from '../../db/database';
+import { conflict, invalid } from '../../errors';
+import { companyToday } from '../companies';
+
+import { getProfile, saveProfile } from './profile';
+import { requireFormat } from './requireFormat';
+
+export const getSavedProfile = async (sql: Sql, companyId: string): Promise<SavedProfile> => {
+  const { lastDocument, taxRate } = await sql
+    .selectFrom('companies')
+    .select(['lastDocument', 'taxRate'])
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  const unexported = await sql
+    .selectFrom('orders')
+    .select('taxRate')
+    .distinct()
+    .where('companyId', '=', companyId)
+    .where('state', 'in', ['waiting', 'held'])
+    .execute();
+  const products = await sql
+    .selectFrom('products')
+    .select('unit')
+    .distinct()
+    .where('companyId', '=', companyId)
+    .orderBy('unit')
+    .execute();
+  return {
+    profile: await getProfile(sql, companyId),
+    nextDocument: lastDocument + 1,
+    taxRates: [...new Set([taxRate, ...unexported.map((order) => order.taxRate)])],
+    units: products.map((product) => product.unit),
+  };
+};
+
+const startDocumentsAt = async (sql: Sql, companyId: string, nextDocument: number) => {
+  const { numUpdatedRows } = await sql
+    .updateTable('companies')
+    .set({ lastDocument: nextDocument - 1 })
+    .where('id', '=', companyId)
+    .where('lastDocument', '<', nextDocument)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) {
+    throw conflict(
+      'document_used',
+      `The numbering has passed ${nextDocument}. It can only be raised, so that no number is used twice`,
+    );
+  }
+};
+
+export const changeProfile = (backend: Backend, company: OfficeCompany, change: ProfileChange): Promise<SavedProfile> =>
+  backend.db.write(company.id, async (sql) => {
+    const { nextDocument, codes, ...settings } = change;
+    const profile = { ...(await getProfile(sql, company.id)), ...settings };
+    requireFormat(profile.format, { company, profile });
+    if (settings.closedThrough && settings.closedThrough > companyToday(backend, company)) {
+      throw invalid('The books cannot be closed through a day that has not come yet');
+    }
+    if (codes) {
+      requireFormat(codes.format, { company, profile });
+      profile.codes = [...profile.codes.filter((confirmed) => confirmed.format !== codes.format), codes];
+    }
+    if (nextDocument !== undefined) await startDocumentsAt(sql, company.id, nextDocument);
+    await saveProfile(sql, company.id, profile);
+    return getSavedProfile(sql, company.id);
+  });

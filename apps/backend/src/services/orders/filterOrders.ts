@@ -1,0 +1,61 @@
+import type { OrderFilter } from '@sfr/contract';
+import { createSearch, documentsNamedBy } from '@sfr/domain';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+
+import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
+import type { Tables } from '../../db/tables';
+import { getProfile } from '../batches/profile';
+
+type Condition = (eb: ExpressionBuilder<Tables, 'orders'>) => Expression<SqlBool>;
+
+/** Neither database folds accents, so customers are matched here. */
+const matchingSearch = async (sql: Sql, companyId: string, text: string): Promise<Condition> => {
+  const customers = await sql
+    .selectFrom('customers')
+    .select(['id', 'code', 'name', 'taxId'])
+    .where('companyId', '=', companyId)
+    .execute();
+  const search = createSearch(customers, {
+    name: ({ name }) => name,
+    details: ({ code, taxId }) => `${code} ${taxId}`,
+  });
+  const documents = documentsNamedBy(text, (await getProfile(sql, companyId)).documentPrefix);
+  // Digits turn up in most codes and tax IDs, so a number finds only the customers who have exactly that one.
+  const found =
+    documents.length > 0 ? customers.filter(({ code, taxId }) => [code, taxId].includes(text)) : search(text);
+  const customerIds = found.map((customer) => customer.id);
+
+  return (eb) =>
+    eb.or([
+      isAnyOf(sql, 'orders.document', documents),
+      isAnyOf(sql, 'orders.customerId', customerIds),
+      eb(eb.fn('lower', ['orders.number']), '=', eb.fn('lower', [eb.val(text)])),
+      eb('orders.id', '=', text),
+    ]);
+};
+
+/** The condition that a filter puts on `orders`. */
+export const filterOrders = async (sql: Sql, companyId: string, filter: OrderFilter): Promise<Condition> => {
+  const { state, seller, from, to, batch, uninvoiced } = filter;
+  const text = filter.search?.trim();
+  const matches = text ? await matchingSearch(sql, companyId, text) : undefined;
+
+  return (eb) => {
+    const conditions: Expression<SqlBool>[] = [eb('orders.companyId', '=', companyId)];
+    if (state) conditions.push(eb('orders.state', '=', state));
+    if (seller) conditions.push(eb('orders.sellerCode', '=', seller));
+    if (from) conditions.push(eb('orders.date', '>=', from));
+    if (to) conditions.push(eb('orders.date', '<=', to));
+    if (uninvoiced) conditions.push(eb('orders.state', '=', 'exported'), eb('orders.invoicedPosition', 'is', null));
+    if (batch !== undefined) {
+      const taken = sql
+        .selectFrom('batchOrders')
+        .select('document')
+        .where((inner) => inner.and({ companyId, batch }));
+      conditions.push(eb('orders.document', 'in', taken));
+    }
+    if (matches) conditions.push(matches(eb));
+    return eb.and(conditions);
+  };
+};

@@ -1,0 +1,13 @@
+import { createFormats, parseTypedDecimal } from './formats';
+
+test("shows money in the reader's locale and the company's currency, always with its cents", () => {
+  expect(createFormats('USD', 'en-US').money(1234.5)).toBe('$1,234.50');
+  expect(createFormats('EUR', 'de-DE').money(1234.5)).toBe('1.234,50\u00a0€');
+  expect(createFormats('JPY', 'en-US').money(0.5)).toBe('¥0.50');
+  expect(createFormats('USD', 'en-US').price(0.1234)).toBe('$0.1234');
+});
+
+test('reads a typed decimal point or comma, and nothing else', () => {
+  expect(['2.5', '2,5', ' 7 ', ',5', '3.'].map(parseTypedDecimal)).toEqual([2.5, 2.5, 7, 0.5, 3]);
+  expect(['', '-1', '1e3', '1.2.3', 'five'].map(parseTypedDecimal)).toEqual([null, null, null, null, null]);
+});

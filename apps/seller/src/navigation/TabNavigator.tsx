@@ -1,10 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { selectHasMasterData, selectPendingCounts } from '@sfr/offline';
 import { type ComponentType, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components';
+import { LocationTracker } from '../device';
 import { useAppSelector, useAppStore } from '../hooks';
 import { TYPE, useColors } from '../theme';
 
@@ -15,6 +16,14 @@ import { TABS } from './screens';
 const BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+// The tab bar stays mounted for as long as a company is open, which is when positions are recorded.
+const renderTabBar = (props: BottomTabBarProps) => (
+  <>
+    <LocationTracker />
+    <BottomTabBar {...props} />
+  </>
+);
 
 export const TabNavigator = () => {
   const colors = useColors();
@@ -29,6 +38,7 @@ export const TabNavigator = () => {
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
+      tabBar={renderTabBar}
       screenLayout={({ route, children }) => <ScreenGuard route={route}>{children}</ScreenGuard>}
       screenOptions={{
         headerShown: false,

@@ -14,9 +14,10 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Visit: { customerId: string };
-  NoSale: { customerId: string };
-  Portfolio: { customerId: string };
-  History: { customerId: string };
+  /** `editing` opens today's no-sale at its note; `closingDay` returns to Close the day instead of Route. */
+  NoSale: { customerId: string; editing?: boolean; closingDay?: boolean };
+  Portfolio: { customerId: string; find?: string };
+  History: { customerId: string; orderId?: string };
   CloseDay: undefined;
   OrderEditor: { customerId: string } | { orderId: string };
   OrderLine: { orderId: string; productId: string };

@@ -2,32 +2,45 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../components';
 import { CustomerFormScreen, CustomersScreen } from '../screens/Customers';
+import { HistoryScreen } from '../screens/History';
+import { CloseDayScreen, NoSaleScreen } from '../screens/NoSale';
 import { OrderEditorScreen, OrderLineScreen, OrdersScreen } from '../screens/Orders';
 import { ProductDetailScreen, ProductsScreen } from '../screens/Products';
+import { PortfolioScreen } from '../screens/Receivables';
+import { ReportsScreen } from '../screens/Reports';
+import { RouteScreen } from '../screens/Route';
 import { ScannerScreen } from '../screens/Scanner';
 import { PurgeScreen, SettingsScreen } from '../screens/Settings';
 import { ChangePasswordScreen, SignInAgainScreen } from '../screens/SignIn';
 import { SyncScreen } from '../screens/Sync';
+import { VisitScreen } from '../screens/Visit';
 
 import type { ScreenProps, StackParams, TabParams } from './params';
 
 export type StackName = Exclude<keyof StackParams, 'Tabs'>;
 
 export const TABS: { [Name in keyof TabParams]?: { screen: ComponentType<ScreenProps<Name>>; icon: IconName } } = {
+  Route: { screen: RouteScreen, icon: 'map-marker-path' },
   Customers: { screen: CustomersScreen, icon: 'storefront-outline' },
   Products: { screen: ProductsScreen, icon: 'package-variant-closed' },
+  Reports: { screen: ReportsScreen, icon: 'chart-box-outline' },
   Sync: { screen: SyncScreen, icon: 'sync' },
 };
 
 export const STACKED: { [Name in StackName]?: ComponentType<ScreenProps<Name>> } = {
+  CloseDay: CloseDayScreen,
   CustomerForm: CustomerFormScreen,
+  History: HistoryScreen,
+  NoSale: NoSaleScreen,
   OrderEditor: OrderEditorScreen,
   OrderLine: OrderLineScreen,
   Orders: OrdersScreen,
   Password: ChangePasswordScreen,
+  Portfolio: PortfolioScreen,
   ProductDetail: ProductDetailScreen,
   Purge: PurgeScreen,
   Scanner: ScannerScreen,
   Settings: SettingsScreen,
   SignInAgain: SignInAgainScreen,
+  Visit: VisitScreen,
 };

@@ -40,3 +40,13 @@ export const periodBefore = ({ from, to }: DayRange): DayRange => ({
   from: addDays(from, -daysBetween(from, to) - 1),
   to: addDays(from, -1),
 });
+
+export const NO_SALE_GROUPINGS = ['reason', 'category', 'seller', 'customer', 'area', 'date'] as const;
+
+export const VISIT_GROUPINGS = ['seller', 'date'] as const;
+
+export type NoSaleGrouping = (typeof NO_SALE_GROUPINGS)[number];
+export type VisitGrouping = (typeof VISIT_GROUPINGS)[number];
+
+/** The no-sales in a row from which a customer counts as at risk. */
+export const AT_RISK_STREAK = 3;

@@ -61,3 +61,6 @@ export const groupReasons = (reasons: readonly NonSaleReason[], search = ''): Re
     reasons: grouped,
   }));
 };
+
+/** Any other reason is saved by the tap that chooses it. */
+export const asksForMore = ({ requiresNote, asksFollowUp }: NonSaleReason): boolean => requiresNote || asksFollowUp;

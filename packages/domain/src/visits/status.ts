@@ -55,6 +55,10 @@ export const isMade = (status: VisitStatus, reasonCountsAsVisited: boolean): boo
 
 export const isPlanned = ({ routeId }: Pick<Visit, 'routeId'>): boolean => routeId !== null;
 
+/** An off-route no-sale that was taken back leaves a pending visit, which counts nowhere. */
+export const isOnRecord = (visit: Pick<Visit, 'routeId' | 'status'>): boolean =>
+  isPlanned(visit) || visit.status !== 'pending';
+
 /** How a visit stands with the office. */
 export const VISIT_RESULTS = ['ordered', 'no_sale', 'missed', 'not_synced'] as const;
 

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import type { Day } from '../days';
 
 import { countReasons, newestFirst, type ReasonCount } from './pastVisits';
-import { isPlanned } from './status';
+import { isOnRecord, isPlanned } from './status';
 import type { CountedVisit } from './types';
 
 /** A fraction, or null when there is nothing to divide by. */
@@ -46,7 +46,7 @@ export interface DaySummary extends VisitTally {
 
 /** A summary of each day that had a plan or an outcome, newest first. */
 export const dailySummaries = (visits: readonly CountedVisit[]): DaySummary[] => {
-  const counted = visits.filter((visit) => isPlanned(visit) || visit.status !== 'pending');
+  const counted = visits.filter(isOnRecord);
   return newestFirst(
     [...groupBy(counted, (visit) => visit.date)].map(([date, ofDay]) => ({
       date,

@@ -1,12 +1,13 @@
-import type { Day } from '../days';
+import type { Day, Instant } from '../days';
 import { LIMITS } from '../limits';
 
-import type { NonSaleReason, Visit } from './types';
-
-// Each check returns what is wrong in words that a seller can act on, or null.
+import type { NoSaleDetails } from './status';
+import type { CountedVisit, NonSaleReason, Visit } from './types';
 
 /** A note of only spaces is no note. */
 export const cleanNote = (typed: string | null): string | null => typed?.trim() || null;
+
+// Each check returns what is wrong in words that a seller can act on, or null.
 
 export const noteProblem = (note: string | null, { requiresNote }: Pick<NonSaleReason, 'requiresNote'>) => {
   const cleaned = cleanNote(note);
@@ -26,4 +27,27 @@ export interface NoSaleChoice {
 export const noSaleProblem = (visit: Visit, { reason, note, followUpOn }: NoSaleChoice): string | null => {
   if (visit.status === 'ordered') return 'This visit has a confirmed order, so it cannot take a no-sale';
   return noteProblem(note, reason) ?? followUpProblem(followUpOn, visit.date);
+};
+
+/**
+ * The no-sale to record. Correcting a visit that was made keeps its time and place, since the seller has moved on by
+ * then; a reason that does not count as visited has no place at all.
+ */
+export const noSaleFor = (
+  visit: CountedVisit,
+  { reason, note, followUpOn }: NoSaleChoice,
+  now: Instant,
+): NoSaleDetails => {
+  const { visitedAt, lat, lng } =
+    visit.made && reason.countsAsVisited ? visit : { visitedAt: now, lat: null, lng: null };
+  const isSameReason = visit.nonSaleReasonId === reason.id;
+  return {
+    nonSaleReasonId: reason.id,
+    reasonLabel: (isSameReason ? visit.reasonLabel : null) ?? reason.label,
+    note: cleanNote(note),
+    visitedAt,
+    lat,
+    lng,
+    followUpOn,
+  };
 };

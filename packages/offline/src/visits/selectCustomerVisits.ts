@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { asOrdered, blankVisit, type CountedVisit, groupBy, indexBy, newestFirst } from '@sfr/domain';
+
+import { selectHistoryByCustomer, selectPastVisits } from '../cached/selectors';
+import type { SellerState } from '../state';
+
+import { selectOwnVisits, selectVisitCounter } from './selectors';
+
+const byCustomer = <Owned extends { customerId: string }>(items: readonly Owned[]) =>
+  groupBy(items, (item) => item.customerId);
+
+const selectOwnByCustomer = createSelector(selectOwnVisits, byCustomer);
+
+const selectPastByCustomer = createSelector(selectPastVisits, byCustomer);
+
+/** Looks up what came of a customer's visits, by this seller or another: one a day, newest first. */
+export const selectCustomerVisitLookup = createSelector(
+  [selectOwnByCustomer, selectPastByCustomer, selectHistoryByCustomer, selectVisitCounter],
+  (ownByCustomer, pastByCustomer, historyByCustomer, counted) =>
+    (customerId: string): CountedVisit[] => {
+      const own = ownByCustomer.get(customerId) ?? [];
+      // The phone knows its own visits better than a history that may be older than an undo.
+      const ownIds = new Set(own.map((visit) => visit.id));
+      const past = (pastByCustomer.get(customerId) ?? []).filter((visit) => !ownIds.has(visit.id));
+      const ordered = (historyByCustomer.get(customerId) ?? []).map(({ id, date }) =>
+        asOrdered(blankVisit(id, date, customerId), null),
+      );
+      const outcomes = [...past, ...own, ...ordered].filter((visit) => visit.status !== 'pending');
+      return newestFirst([...indexBy(outcomes, (visit) => visit.date).values()].map(counted));
+    },
+);
+
+export const selectCustomerVisits = createSelector(
+  [selectCustomerVisitLookup, (_state: SellerState, customerId: string) => customerId],
+  (visitsOf, customerId) => visitsOf(customerId),
+);

@@ -1,0 +1,30 @@
+import type { Day, NoSaleDetails } from '@sfr/domain';
+
+/** Which visit: the seller has one a day with each customer. */
+export interface VisitRef {
+  customerId: string;
+  date: Day;
+}
+
+/** What the seller recorded at a visit. With no reason, it says that an earlier no-sale was taken back. */
+export interface Outcome extends VisitRef, NoSaleDetails {
+  id: string;
+  /** Raised by every change, so that the backend can tell a late or repeated upload from a new one. */
+  revision: number;
+  /** The download counter when the backend took this revision; null while it has not. */
+  acknowledgedAtDownload: number | null;
+  rejectReason: string | null;
+}
+
+/** A note that was typed and not saved yet. */
+export interface NoteDraft extends VisitRef {
+  id: string;
+  text: string;
+}
+
+/** A day's planned stops, kept for the daily summary after downloads have moved on. Its id is the day. */
+export interface DayPlan {
+  id: Day;
+  routeId: string;
+  customerIds: string[];
+}

@@ -5,3 +5,4 @@ export * from './generateCompany';
 export * from './orders';
 export * from './random';
 export * from './types';
+export * from './workdays';

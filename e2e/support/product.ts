@@ -15,13 +15,9 @@ export const startProduct = async (command: 'demo' | 'serve' = 'demo') => {
   const { DATABASE_URL, ...inherited } = process.env;
   const env = { ...inherited, SFR_DATA: data };
 
-  const server = spawn(
-    process.execPath,
-    [SFR, command, '--port', '0', ...(command === 'demo' ? ['--data', data] : [])],
-    {
-      env,
-    },
-  );
+  const server = spawn(process.execPath, [SFR, command, '--port', '0'], {
+    env,
+  });
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
     const listen = (chunk: Buffer) => {

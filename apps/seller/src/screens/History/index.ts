@@ -1,0 +1,3 @@
+export { NoSaleRow } from './components/NoSaleRow';
+export { PastOrderRow } from './components/PastOrderRow';
+export { HistoryScreen } from './HistoryScreen';

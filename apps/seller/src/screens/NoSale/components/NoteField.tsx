@@ -1,0 +1,34 @@
+import { LIMITS, noteProblem } from '@sfr/domain';
+
+import { Field } from '../../../components';
+
+interface Props {
+  value: string;
+  onChange: (note: string) => void;
+  hint: string;
+  /** Says that the note is missing, once the seller has tried to save without it. */
+  isDemanded?: boolean;
+  autoFocus?: boolean;
+}
+
+const VISIBLE_LINES = 4;
+
+/** A long paste is not cut short: the field says how far over it is, and the seller chooses what goes. */
+export const NoteField = ({ value, onChange, hint, isDemanded = false, autoFocus }: Props) => {
+  const { length } = value.trim();
+  const counter = `${length}/${LIMITS.noteLength}`;
+  const problem = noteProblem(value, { requiresNote: isDemanded });
+
+  return (
+    <Field
+      label="Note"
+      multiline
+      numberOfLines={VISIBLE_LINES}
+      autoFocus={autoFocus}
+      value={value}
+      onChangeText={onChange}
+      hint={`${counter} · ${hint}`}
+      error={problem && length > 0 ? `${counter} · ${problem}` : problem}
+    />
+  );
+};

@@ -1,0 +1,49 @@
+import { asksForMore, type NonSaleReason } from '@sfr/domain';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Icon, Text, Touchable } from '../../../components';
+import { SPACE, useColors } from '../../../theme';
+
+interface Props {
+  reason: NonSaleReason;
+  isCurrent?: boolean;
+  onPress: () => void;
+}
+
+const traitsOf = (reason: NonSaleReason): string =>
+  [
+    reason.requiresNote && 'Needs a note',
+    reason.asksFollowUp && 'Offers a follow-up',
+    !reason.countsAsVisited && 'Does not count as a visit',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** The label is never cut short, since two reasons may differ only at their end. */
+export const ReasonRow = ({ reason, isCurrent, onPress }: Props) => {
+  const colors = useColors();
+  const traits = traitsOf(reason);
+
+  return (
+    <Touchable onPress={onPress} style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+      <View style={styles.words}>
+        <Text>{reason.label}</Text>
+        {traits !== '' && <Text variant="caption">{traits}</Text>}
+      </View>
+      {isCurrent && <Badge label="Current" tone="warning" icon="check" />}
+      {asksForMore(reason) && <Icon name="chevron-right" tone="muted" />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  words: { flex: 1 },
+});

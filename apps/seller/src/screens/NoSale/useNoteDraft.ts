@@ -1,0 +1,32 @@
+import type { Visit } from '@sfr/domain';
+import { saveNoteDraft, selectNoteDraft } from '@sfr/offline';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useAppDispatch, useAppStore } from '../../hooks';
+
+const TYPING_PAUSE_MS = 400;
+
+/** The visit's note as it is being typed. It is stored at each pause and on leaving, so that none of it is lost. */
+export const useNoteDraft = ({ customerId, date, note: savedNote }: Visit) => {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const [note, setNote] = useState(() => selectNoteDraft(store.getState(), { customerId, date }) ?? savedNote ?? '');
+  const unstored = useRef<string | null>(null);
+
+  const flush = useCallback(() => {
+    if (unstored.current !== null) void dispatch(saveNoteDraft({ customerId, date, text: unstored.current }));
+    unstored.current = null;
+  }, [dispatch, customerId, date]);
+
+  useEffect(() => {
+    const timer = setTimeout(flush, TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [note, flush]);
+  useEffect(() => flush, [flush]);
+
+  const type = (text: string) => {
+    unstored.current = text;
+    setNote(text);
+  };
+  return [note, type] as const;
+};

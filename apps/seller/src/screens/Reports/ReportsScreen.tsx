@@ -1,0 +1,98 @@
+import {
+  dailySummaryTable,
+  type DayRange,
+  LOCAL_SALES_GROUPINGS,
+  type LocalSalesGrouping,
+  salesOfOrders,
+  salesTable,
+} from '@sfr/domain';
+import { reportPage } from '@sfr/exchange/portable';
+import { selectCompany, selectConfirmedOrders, selectDailySummaries, selectWasPurged } from '@sfr/offline';
+import { useMemo, useState } from 'react';
+
+import { Column, EmptyState, Figure, List, Notice, Row, Screen, Segments } from '../../components';
+import { useAppSelector, useFormats, useToday } from '../../hooks';
+import { usePrinting } from '../../printing';
+
+import { DailySummary } from './components/DailySummary';
+import { type Period, PeriodChoice, rangeOf } from './components/PeriodChoice';
+import { SalesLine } from './components/SalesLine';
+import { ShareDialog } from './components/ShareDialog';
+
+const PURGE_TEXT = 'Some orders of this period were purged from this phone, so these figures are incomplete.';
+
+const GROUPING_LABELS: Record<LocalSalesGrouping, string> = { product: 'Product', supplier: 'Supplier', date: 'Date' };
+const GROUPINGS = LOCAL_SALES_GROUPINGS.map((value) => ({ value, label: GROUPING_LABELS[value] }));
+
+export const ReportsScreen = () => {
+  const formats = useFormats();
+  const today = useToday();
+  const { print } = usePrinting();
+  const [period, setPeriod] = useState<Period>('today');
+  const [by, setBy] = useState<LocalSalesGrouping>('product');
+  const [withSummary, setWithSummary] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
+
+  const range: DayRange = useMemo(() => rangeOf(period, today), [period, today]);
+  const companyName = useAppSelector((state) => selectCompany(state).name);
+  const orders = useAppSelector(selectConfirmedOrders);
+  const summaries = useAppSelector((state) => (withSummary ? selectDailySummaries(state, range) : null));
+  const wasPurged = useAppSelector((state) => selectWasPurged(state, range));
+  const sales = useMemo(() => salesOfOrders(orders, range, by), [orders, range, by]);
+  const { totals } = sales;
+
+  const tablesOnScreen = () => {
+    const tables = [salesTable(sales, range, by), ...(summaries ? [dailySummaryTable(summaries, range)] : [])];
+    return wasPurged ? tables.map((table) => ({ ...table, subtitle: `${table.subtitle}. ${PURGE_TEXT}` })) : tables;
+  };
+
+  return (
+    <Screen
+      title="Reports"
+      subtitle="Confirmed orders on this phone"
+      actions={[
+        {
+          icon: 'printer-outline',
+          label: 'Print',
+          onPress: () => void print(reportPage(tablesOnScreen(), companyName, formats)),
+        },
+        { icon: 'share-variant-outline', label: 'Share', onPress: () => setIsSharing(true) },
+      ]}
+      top={<PeriodChoice period={period} today={today} onChange={setPeriod} />}
+      footer={
+        <Row spread wrap>
+          <Figure label="Quantity" value={formats.number(totals.qty)} />
+          <Figure label="Net" value={formats.money(totals.net)} align="right" />
+          <Figure label="Tax" value={formats.money(totals.tax)} align="right" />
+          <Figure label="Amount" value={formats.money(totals.amount)} align="right" total />
+        </Row>
+      }
+    >
+      <List
+        items={sales.rows}
+        keyOf={(row) => row.key}
+        resetKey={`${range.from} ${range.to}`}
+        renderItem={(row) => <SalesLine row={row} by={by} />}
+        header={
+          <>
+            {wasPurged && (
+              <Column padded>
+                <Notice tone="warning" text={PURGE_TEXT} />
+              </Column>
+            )}
+            <DailySummary days={summaries} onToggle={setWithSummary} />
+            <Segments label="Group by" options={GROUPINGS} value={by} onChange={setBy} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="chart-box-outline"
+            title="No confirmed orders in this period"
+            text="Drafts and rejected orders are not counted. Choose another period, or confirm an order."
+          />
+        }
+      />
+      {isSharing && <ShareDialog tables={tablesOnScreen()} range={range} onDismiss={() => setIsSharing(false)} />}
+    </Screen>
+  );
+};

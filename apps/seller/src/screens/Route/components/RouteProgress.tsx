@@ -1,0 +1,30 @@
+import type { RouteDay } from '@sfr/offline';
+import { StyleSheet } from 'react-native';
+
+import { Column, Progress, Row, Text } from '../../../components';
+import { SPACE } from '../../../theme';
+
+export const RouteProgress = ({ day: { routeName, planned } }: { day: RouteDay }) => {
+  const done = planned.filter(({ visit }) => visit.status !== 'pending').length;
+
+  return (
+    <Column gap="xs" style={styles.block}>
+      <Row spread>
+        <Text variant="name" numberOfLines={1} style={styles.name}>
+          {routeName || 'Today’s route'}
+        </Text>
+        <Text variant="detail">{`${done} of ${planned.length} done`}</Text>
+      </Row>
+      <Progress
+        label="Stops done"
+        fraction={done / planned.length}
+        tone={done === planned.length ? 'success' : 'primary'}
+      />
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+  name: { flex: 1 },
+});

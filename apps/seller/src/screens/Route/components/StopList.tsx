@@ -1,0 +1,86 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { nextStopOf } from '@sfr/domain';
+import type { RouteDay } from '@sfr/offline';
+import { useCallback, useMemo, useRef } from 'react';
+
+import { Button, Column, EmptyState, List, type ListHandle, Notice, SectionTitle } from '../../../components';
+import { useAppNavigation } from '../../../hooks';
+import { RouteOverdue } from '../../Receivables';
+import { type RouteItem, routeItems, type StatusFilter } from '../routeItems';
+
+import { NO_ROUTE_TEXT } from './NoRoute';
+import { StopRow } from './StopRow';
+
+interface Props {
+  day: RouteDay;
+  filter: StatusFilter;
+  onOpen: (customerId: string) => void;
+}
+
+/** The stop just dealt with stays in sight above the next one. */
+const NEXT_STOP_POSITION = 0.4;
+
+const NOTHING_TO_SHOW: Record<StatusFilter, string> = {
+  all: 'No stops',
+  pending: 'Every stop has an outcome',
+  ordered: 'No orders yet today',
+  no_sale: 'No no-sales today',
+};
+
+export const StopList = ({ day, filter, onOpen }: Props) => {
+  const navigation = useAppNavigation();
+  const list = useRef<ListHandle<RouteItem>>(null);
+  const items = useMemo(() => routeItems(day, filter), [day, filter]);
+  const customerIds = useMemo(() => day.planned.map(({ customer }) => customer.id), [day.planned]);
+
+  const nextId = nextStopOf([...day.planned, ...day.followUps].map(({ visit }) => visit))?.id;
+  const nextIndex = items.findIndex((item) => item.key === nextId);
+  const showNextStop = useCallback(() => {
+    if (nextIndex <= 0) return;
+    void list.current?.scrollToIndex({ index: nextIndex, viewPosition: NEXT_STOP_POSITION, animated: false });
+  }, [nextIndex]);
+  useFocusEffect(showNextStop);
+
+  const renderItem = (item: RouteItem) =>
+    item.kind === 'title' ? (
+      <SectionTitle title={item.title} />
+    ) : (
+      <StopRow stop={item.stop} number={item.number} isNext={item.key === nextId} onOpen={onOpen} />
+    );
+
+  return (
+    <List
+      ref={list}
+      items={items}
+      keyOf={(item) => item.key}
+      getItemType={(item) => item.kind}
+      renderItem={renderItem}
+      onLoad={showNextStop}
+      resetKey={filter}
+      header={
+        customerIds.length > 0 ? (
+          <RouteOverdue customerIds={customerIds} />
+        ) : (
+          <Column padded>
+            <Notice text={NO_ROUTE_TEXT} />
+          </Column>
+        )
+      }
+      footer={
+        day.planned.some(({ visit }) => visit.status === 'pending') ? (
+          <Column padded>
+            <Button
+              mode="outlined"
+              icon="flag-checkered"
+              label="Close the day"
+              onPress={() => navigation.navigate('CloseDay')}
+            />
+          </Column>
+        ) : null
+      }
+      empty={
+        <EmptyState icon="filter-check-outline" title={NOTHING_TO_SHOW[filter]} text="Choose All to see every stop." />
+      }
+    />
+  );
+};

@@ -1,0 +1,42 @@
+import type { Customer, Visit } from '@sfr/domain';
+import { selectCustomerRejection, selectCustomerTimeline } from '@sfr/offline';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Card, Fact, Row, STATUS_LOOKS, Text } from '../../../components';
+import { useAppSelector, useFormats } from '../../../hooks';
+
+const joined = (...parts: string[]) => parts.filter(Boolean).join(' · ');
+
+export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: Visit }) => {
+  const formats = useFormats();
+  const rejection = useAppSelector((state) => selectCustomerRejection(state, customer.id));
+  const lastOrder = useAppSelector((state) =>
+    selectCustomerTimeline(state, customer.id).find((entry) => entry.kind === 'order'),
+  );
+  const look = STATUS_LOOKS[visit.status];
+  const terms = customer.termsDays > 0 ? `${customer.termsDays}-day terms` : '';
+  const details = [
+    joined(customer.address, customer.area),
+    joined(customer.contact, customer.phone),
+    joined(customer.code, terms),
+  ];
+
+  return (
+    <Card tone={visit.status === 'pending' ? 'primary' : look.tone}>
+      <Row spread style={styles.head}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.name}>
+          {customer.name}
+        </Text>
+        <Badge {...look} />
+      </Row>
+      <Text variant="detail">{details.filter(Boolean).join('\n')}</Text>
+      {rejection !== null && <Text variant="detail" tone="danger">{`Not accepted by the office: ${rejection}`}</Text>}
+      <Fact label="Last order" value={lastOrder ? formats.day(lastOrder.date) : 'None on this phone'} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: { alignItems: 'flex-start' },
+  name: { flex: 1 },
+});

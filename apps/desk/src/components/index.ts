@@ -10,3 +10,5 @@ export * from './Page';
 export * from './Section';
 export * from './Stat';
 export * from './useColumns';
+export * from './SecretsDialog';
+export * from './validateWith';

@@ -1,1 +1,198 @@
-export {};
+import { LIMITS } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema, idSchema, instantSchema } from '../primitives';
+
+import { endpoint } from './endpoint';
+import { officeCompanySchema } from './session';
+import { apiKeyNameSchema, companySettingsSchema, emailSchema, newSellerSchema } from './settings';
+
+const byCode = z.object({ code: z.string().max(LIMITS.codeLength) });
+const byId = z.object({ id: idSchema });
+
+const sellerSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  disabled: z.boolean(),
+  lastSyncAt: instantSchema.nullable(),
+  companyIds: z.array(z.string()),
+  hasPassword: z.boolean(),
+  signIns: z.number(),
+});
+const sellerCodesSchema = z.object({ accessCode: z.string(), oneTimeCode: z.string().nullable() });
+const userCodeSchema = z.object({ email: z.string(), oneTimeCode: z.string().nullable() });
+const userSchema = z.object({ id: z.string(), email: z.string(), hasPassword: z.boolean() });
+const apiKeySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  prefix: z.string(),
+  createdAt: instantSchema,
+  createdBy: z.string(),
+});
+
+const tallySchema = z.object({ orders: z.number(), total: z.number() });
+const overviewSchema = z.object({
+  loaded: z.object({
+    customers: z.boolean(),
+    products: z.boolean(),
+    prices: z.boolean(),
+    sellers: z.boolean(),
+    routes: z.boolean(),
+    portfolio: z.boolean(),
+  }),
+  today: tallySchema,
+  waiting: tallySchema,
+  held: tallySchema,
+  undeliveredBatches: z.number(),
+  portfolioAsOf: daySchema.nullable(),
+  unsyncedSellers: z.array(sellerSchema.pick({ code: true, name: true, lastSyncAt: true })),
+  /** Seller codes that customers or routes name, and that no seller has. */
+  missingSellers: z.array(z.string()),
+  newCustomers: z.number(),
+});
+
+export const companyApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '',
+    summary: "The company's settings",
+    access: 'company',
+    answer: officeCompanySchema,
+  }),
+  change: endpoint({
+    method: 'PATCH',
+    path: '',
+    summary: "Change the company's settings",
+    access: 'desk',
+    body: companySettingsSchema.partial(),
+    answer: officeCompanySchema,
+  }),
+  overview: endpoint({
+    method: 'GET',
+    path: '/overview',
+    summary: 'What is still to be loaded, and what needs attention',
+    access: 'company',
+    answer: overviewSchema,
+  }),
+};
+
+export const sellersApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/sellers',
+    summary: 'The sellers, with their last sync',
+    access: 'company',
+    answer: z.array(sellerSchema),
+  }),
+  add: endpoint({
+    method: 'POST',
+    path: '/sellers',
+    summary: 'Add a seller; the codes are shown only in this answer',
+    access: 'desk',
+    body: newSellerSchema,
+    answer: sellerCodesSchema,
+  }),
+  change: endpoint({
+    method: 'PATCH',
+    path: '/sellers/:code',
+    summary: 'Rename, disable or enable a seller in this company',
+    access: 'desk',
+    params: byCode,
+    body: z.object({ name: newSellerSchema.shape.name, disabled: z.boolean() }).partial(),
+  }),
+  link: endpoint({
+    method: 'POST',
+    path: '/sellers/:code/companies',
+    summary: 'Let a seller work for another of your companies',
+    access: 'desk',
+    params: byCode,
+    body: z.object({ companyId: idSchema }),
+  }),
+  issueCode: endpoint({
+    method: 'POST',
+    path: '/sellers/:code/one-time-code',
+    summary: 'Issue a new one-time code',
+    access: 'desk',
+    params: byCode,
+    answer: sellerCodesSchema,
+  }),
+  endSignIns: endpoint({
+    method: 'DELETE',
+    path: '/sellers/:code/sign-ins',
+    summary: "End a seller's sign-in on every phone",
+    access: 'desk',
+    params: byCode,
+  }),
+};
+
+export const usersApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/users',
+    summary: 'The desk users',
+    access: 'desk',
+    answer: z.array(userSchema),
+  }),
+  add: endpoint({
+    method: 'POST',
+    path: '/users',
+    summary: 'Add a desk user',
+    access: 'desk',
+    body: z.object({ email: emailSchema }),
+    answer: userCodeSchema,
+  }),
+  issueCode: endpoint({
+    method: 'POST',
+    path: '/users/:id/one-time-code',
+    summary: 'Issue a one-time code for a forgotten password',
+    access: 'desk',
+    params: byId,
+    answer: userCodeSchema,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/users/:id',
+    summary: 'Remove a desk user from this company',
+    access: 'desk',
+    params: byId,
+  }),
+};
+
+export const apiKeysApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api-keys',
+    summary: 'The API keys',
+    access: 'desk',
+    answer: z.array(apiKeySchema),
+  }),
+  add: endpoint({
+    method: 'POST',
+    path: '/api-keys',
+    summary: 'Make an API key; it is shown only in this answer',
+    access: 'desk',
+    body: z.object({ name: apiKeyNameSchema }),
+    answer: apiKeySchema.extend({ key: z.string() }),
+  }),
+  revoke: endpoint({
+    method: 'DELETE',
+    path: '/api-keys/:id',
+    summary: 'Revoke an API key',
+    access: 'desk',
+    params: byId,
+  }),
+};
+
+export const openApiEndpoint = endpoint({
+  method: 'GET',
+  path: '/openapi.json',
+  summary: 'This document',
+  access: 'anyone',
+  answer: z.looseObject({}),
+});
+
+export type OfficeSeller = z.infer<typeof sellerSchema>;
+export type SellerCodes = z.infer<typeof sellerCodesSchema>;
+export type OfficeUser = z.infer<typeof userSchema>;
+export type OfficeApiKey = z.infer<typeof apiKeySchema>;
+export type CompanyOverview = z.infer<typeof overviewSchema>;

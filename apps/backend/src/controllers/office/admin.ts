@@ -1,3 +1,57 @@
-import type { Handler } from './handle';
+import { apiKeysApi, companyApi, sellersApi, usersApi } from '@sfr/contract';
 
-export const adminHandlers: Handler[] = [];
+import {
+  addApiKey,
+  addDeskUser,
+  issueDeskUserCode,
+  listApiKeys,
+  listDeskUsers,
+  removeDeskUser,
+  revokeApiKey,
+} from '../../services/access';
+import { changeCompany, companyToday } from '../../services/companies';
+import { companyOverview } from '../../services/home/companyOverview';
+import {
+  addSeller,
+  changeSeller,
+  endSellerSignIns,
+  issueSellerCode,
+  linkSeller,
+  listSellers,
+} from '../../services/sellers';
+
+import { handle, type Handler } from './handle';
+
+export const adminHandlers: Handler[] = [
+  handle(companyApi.get, async ({ company }) => company),
+  handle(companyApi.change, ({ backend, company, body }) => changeCompany(backend, company, body)),
+  handle(companyApi.overview, ({ backend, company }) =>
+    backend.db.read((sql) => companyOverview(sql, company, companyToday(backend, company))),
+  ),
+
+  handle(sellersApi.list, ({ backend, company }) => listSellers(backend, company)),
+  handle(sellersApi.add, ({ backend, company, body }) => addSeller(backend, [company], body)),
+  handle(sellersApi.change, ({ backend, company, params, body }) => changeSeller(backend, company, params.code, body)),
+  handle(sellersApi.link, ({ backend, company, actor, params, body }) =>
+    linkSeller(backend, company, params.code, { id: body.companyId }, { userId: actor.id }),
+  ),
+  handle(sellersApi.issueCode, ({ backend, company, actor, params }) =>
+    issueSellerCode(backend, company, params.code, { userId: actor.id }),
+  ),
+  handle(sellersApi.endSignIns, ({ backend, company, actor, params }) =>
+    endSellerSignIns(backend, company, params.code, { userId: actor.id }),
+  ),
+
+  handle(usersApi.list, ({ backend, company }) => backend.db.read((sql) => listDeskUsers(sql, company.id))),
+  handle(usersApi.add, ({ backend, company, actor, body }) =>
+    addDeskUser(backend, [company], body.email, { userId: actor.id }),
+  ),
+  handle(usersApi.issueCode, ({ backend, company, actor, params }) =>
+    issueDeskUserCode(backend, company, params.id, { userId: actor.id }),
+  ),
+  handle(usersApi.remove, ({ backend, company, params }) => removeDeskUser(backend, company, params.id)),
+
+  handle(apiKeysApi.list, ({ backend, company }) => backend.db.read((sql) => listApiKeys(sql, company.id))),
+  handle(apiKeysApi.add, ({ backend, company, actor, body }) => addApiKey(backend, company, body.name, actor.name)),
+  handle(apiKeysApi.revoke, ({ backend, company, params }) => revokeApiKey(backend, company, params.id)),
+];

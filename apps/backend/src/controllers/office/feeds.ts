@@ -1,3 +1,29 @@
-import type { Handler } from './handle';
+import { feedsApi } from '@sfr/contract';
 
-export const feedHandlers: Handler[] = [];
+import { companyToday } from '../../services/companies';
+import { changedCustomers, changedOrders, latestPositions, readCursor, tracksOn } from '../../services/feeds';
+import { visitChanges } from '../../services/visits';
+
+import { handle, type Handler } from './handle';
+
+export const feedHandlers: Handler[] = [
+  handle(feedsApi.orders, ({ backend, company, query }) =>
+    backend.db.read((sql) => changedOrders(sql, company.id, query)),
+  ),
+
+  handle(feedsApi.customers, ({ backend, company, query }) =>
+    backend.db.read((sql) => changedCustomers(sql, company.id, query)),
+  ),
+
+  handle(feedsApi.visits, async ({ backend, company, query: { cursor, limit } }) => {
+    const after = readCursor(cursor).position;
+    const { visits, position } = await backend.db.read((sql) => visitChanges(sql, company.id, { after, limit }));
+    return { rows: visits, cursor: String(position) };
+  }),
+
+  handle(feedsApi.positions, ({ backend, company }) => backend.db.read((sql) => latestPositions(sql, company.id))),
+
+  handle(feedsApi.tracks, ({ backend, company, query: { day = companyToday(backend, company), seller } }) =>
+    backend.db.read((sql) => tracksOn(sql, company, day, seller)),
+  ),
+];

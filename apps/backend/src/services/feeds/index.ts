@@ -1,0 +1,4 @@
+export * from './changedCustomers';
+export * from './changedOrders';
+export * from './cursor';
+export * from './positions';

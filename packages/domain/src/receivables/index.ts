@@ -1,4 +1,5 @@
 export * from './ageing';
+export * from './bandColor';
 export * from './credit';
 export * from './debtors';
 export * from './documents';

@@ -3,7 +3,7 @@ import { selectAgeingEdges } from '@sfr/offline';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector, useFormats } from '../../../hooks';
-import { useBandColors } from '../../../theme/useBandColors';
+import { useBandColors } from '../useBandColors';
 
 interface Props {
   ageing: Ageing;
@@ -15,7 +15,7 @@ interface Props {
 /** What is owed, from not due at the left to the oldest at the right. Credits have no length, so they are not in it. */
 export const AgeingBar = ({ ageing, chosen = null, thin }: Props) => {
   const edges = useAppSelector(selectAgeingEdges);
-  const colorOf = useBandColors(edges);
+  const colorOf = useBandColors();
   const { money } = useFormats();
   const owed = bandsOf(ageing, edges).filter(({ amount }) => amount > 0);
   if (owed.length === 0) return null;

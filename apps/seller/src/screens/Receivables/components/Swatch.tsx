@@ -1,13 +1,11 @@
 import type { Band } from '@sfr/domain';
-import { selectAgeingEdges } from '@sfr/offline';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../../hooks';
-import { useBandColors } from '../../../theme/useBandColors';
+import { useBandColors } from '../useBandColors';
 
 /** Ties a label or a document to its part of the ageing bar. */
 export const Swatch = ({ band }: { band: Band }) => {
-  const colorOf = useBandColors(useAppSelector(selectAgeingEdges));
+  const colorOf = useBandColors();
   return <View style={[styles.swatch, { backgroundColor: colorOf(band) }]} />;
 };
 

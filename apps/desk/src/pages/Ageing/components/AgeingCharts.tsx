@@ -1,0 +1,73 @@
+import { Box } from '@mui/material';
+import { BarChart } from '@mui/x-charts/BarChart';
+import type { AgeingAnswer } from '@sfr/contract';
+import { type AgeingGrouping, bandColor, bandsOf } from '@sfr/domain';
+
+import { Section } from '../../../components';
+import { useFormats } from '../../../hooks';
+import type { Selection } from '../selection';
+
+const HEIGHT = 240;
+const LARGEST_ROWS = 8;
+const SHORT = new Intl.NumberFormat(undefined, { notation: 'compact', maximumFractionDigits: 1 });
+
+interface Props {
+  ageing: AgeingAnswer;
+  by: AgeingGrouping;
+  onOpen: (selection: Selection) => void;
+}
+
+/** Pictures of figures that the table also has, which is where a keyboard or a screen reader finds them. */
+export const AgeingCharts = ({ ageing: { rows, totals, edges }, by, onOpen }: Props) => {
+  const { money } = useFormats();
+  const showAmount = (amount: number | null) => money(amount ?? 0);
+  const amountAxis = { valueFormatter: (amount: number) => SHORT.format(amount), tickNumber: 5 };
+
+  const bands = bandsOf(totals, edges);
+  const labels = bands.map(({ label }) => label.replace(' days', ''));
+  const colors = bands.map(({ band }) => bandColor(band, edges, 'light'));
+  const largest = rows.filter(({ total }) => total > 0).slice(0, LARGEST_ROWS);
+  const nameOf = (key: string) => largest.find((row) => row.key === key)?.label ?? key;
+
+  return (
+    <Box
+      sx={{ display: 'grid', gap: 2, gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'repeat(2, minmax(0, 1fr))' } }}
+    >
+      <Section title="By days overdue">
+        <BarChart
+          height={HEIGHT}
+          skipAnimation
+          grid={{ horizontal: true }}
+          margin={{ left: 0, right: 0, bottom: 0, top: 8 }}
+          xAxis={[{ data: labels, colorMap: { type: 'ordinal', values: labels, colors } }]}
+          yAxis={[{ ...amountAxis, width: 52 }]}
+          series={[{ data: bands.map(({ amount }) => amount), valueFormatter: showAmount }]}
+          onItemClick={(_, { dataIndex }) => onOpen({ band: bands[dataIndex]?.band })}
+        />
+      </Section>
+      <Section title={`Largest debts by ${by}`}>
+        <BarChart
+          height={HEIGHT}
+          layout="horizontal"
+          skipAnimation
+          hideLegend
+          grid={{ vertical: true }}
+          margin={{ left: 0, right: 16, bottom: 0, top: 8 }}
+          xAxis={[amountAxis]}
+          yAxis={[{ data: largest.map(({ key }) => key), valueFormatter: nameOf, width: 150 }]}
+          series={bands.map(({ label }, index) => ({
+            id: String(index),
+            label,
+            stack: 'total',
+            color: colors[index],
+            data: largest.map((row) => bandsOf(row, edges)[index]?.amount ?? 0),
+            valueFormatter: showAmount,
+          }))}
+          onItemClick={(_, { dataIndex, seriesId }) =>
+            onOpen({ row: largest[dataIndex], band: bands[Number(seriesId)]?.band })
+          }
+        />
+      </Section>
+    </Box>
+  );
+};

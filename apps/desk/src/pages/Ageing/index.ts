@@ -1,0 +1,1 @@
+export { AgeingPage } from './AgeingPage';

@@ -5,6 +5,8 @@ import { type DatabaseLocation, openDatabase } from './db/openDatabase';
 export interface Backend {
   db: Database;
   now: () => Date;
+  /** The bcrypt cost of new passwords, when it is not the standard one. */
+  passwordCost?: number;
 }
 
 export const openBackend = async (location: DatabaseLocation, now = () => new Date()): Promise<Backend> => ({

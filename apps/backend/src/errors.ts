@@ -14,6 +14,8 @@ export const invalid = (message: string, details?: unknown) => new Refusal(400, 
 
 export const unauthorised = (code: string, message: string) => new Refusal(401, code, message);
 
+export const sessionExpired = () => unauthorised('session_expired', 'Your sign-in has ended. Sign in again.');
+
 export const forbidden = (message: string) => new Refusal(403, 'forbidden', message);
 
 export const notFound = (message: string) => new Refusal(404, 'not_found', message);

@@ -11,13 +11,22 @@ export interface Connections {
   writer: Sql;
 }
 
+export interface WriteOptions {
+  /** The write changes no product, no price and no order that is already stored, as with a seller's uploads. */
+  routine?: boolean;
+}
+
 /** Inside a callback, use the `sql` that it is given: asking the database for another can wait for ever. */
 export interface Database {
   dialect: DialectName;
   /** Reads one snapshot. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One short transaction, in turn with the company's other writers. `position` is its place among them. */
-  write<Result>(companyId: string, work: (sql: Sql, position: number) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    companyId: string,
+    work: (sql: Sql, position: number) => Promise<Result>,
+    options?: WriteOptions,
+  ): Promise<Result>;
   /** A transaction on what belongs to no single company, such as accounts. */
   writeShared<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

@@ -5,7 +5,7 @@ import { notFound } from '../errors';
 import { connectPostgres } from './connectPostgres';
 import { connectSqlite } from './connectSqlite';
 import { createQueues } from './createQueues';
-import type { Connections, Database, Sql } from './database';
+import type { Connections, Database, Sql, WriteOptions } from './database';
 import { dialectOf } from './dialectOf';
 import { migrate } from './migrate';
 
@@ -13,10 +13,10 @@ export type DatabaseLocation = { file: string } | { url: string };
 
 const SHARED_QUEUE = '';
 
-const raiseCounter = async (sql: Sql, companyId: string): Promise<number> => {
+const raiseCounter = async (sql: Sql, companyId: string, { routine }: WriteOptions = {}): Promise<number> => {
   const raised = await sql
     .updateTable('companies')
-    .set((eb) => ({ counter: eb('counter', '+', 1) }))
+    .set((eb) => ({ counter: eb('counter', '+', 1), revision: eb('revision', '+', routine ? 0 : 1) }))
     .where('id', '=', companyId)
     .returning('counter')
     .executeTakeFirst();
@@ -35,7 +35,8 @@ const databaseOver = ({ reader, writer }: Connections): Database => {
   return {
     dialect,
     read: (work) => reader.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
-    write: (companyId, work) => transact(companyId, async (sql) => work(sql, await raiseCounter(sql, companyId))),
+    write: (companyId, work, options) =>
+      transact(companyId, async (sql) => work(sql, await raiseCounter(sql, companyId, options))),
     writeShared: (work) =>
       transact(SHARED_QUEUE, async (sql) => {
         if (dialect === 'postgres')

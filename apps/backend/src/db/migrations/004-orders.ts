@@ -64,7 +64,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
 
   await createTable(db, 'withdrawals', {
     columns: { companyId: 'text', orderId: 'text', sellerCode: 'text', at: 'text' },
-    key: ['companyId', 'orderId'],
+    key: ['companyId', 'sellerCode', 'orderId'],
   });
 
   await createTable(db, 'pings', {

@@ -1,1 +1,51 @@
-export interface AccessTables {}
+import type { Instant } from '@sfr/domain';
+
+import type { Flag } from '../columns';
+
+export type AccountKind = 'seller' | 'user';
+
+export interface AccessTables {
+  /** Somebody who can sign in: a seller on a phone, or a user of the desk. */
+  accounts: {
+    id: string;
+    kind: AccountKind;
+    /** A seller's access code in its plain form, or a user's email in lower case. */
+    login: string;
+    passwordHash: string | null;
+    oneTimeCodeHash: string | null;
+    oneTimeCodeExpiresAt: Instant | null;
+    createdAt: Instant;
+  };
+
+  companyUsers: { companyId: string; userId: string };
+
+  sessions: {
+    tokenHash: string;
+    accountId: string;
+    /** It began with a one-time code, so it may choose a password without knowing the last one. */
+    mustSetPassword: Flag;
+    expiresAt: Instant;
+  };
+
+  apiKeys: {
+    companyId: string;
+    id: string;
+    name: string;
+    keyHash: string;
+    /** The key's first characters, by which people tell keys apart. */
+    prefix: string;
+    createdAt: Instant;
+    createdBy: string;
+  };
+
+  signInAttempts: { key: string; points: number; expiresAt: Instant };
+
+  jobs: {
+    companyId: string;
+    id: string;
+    /** The job as JSON, as the jobs endpoint answers it. */
+    status: string;
+    /** The process that runs it renews this; when it stops doing so, the job has died with it. */
+    updatedAt: Instant;
+  };
+}

@@ -17,6 +17,11 @@ export interface CompanyTables {
     defaultPriceListId: string;
     /** Raised first by every write. It orders writers, and rows record it as their `position`. */
     counter: number;
+    /** Raised by every write that is not routine, so that what was worked out from the catalogue can be kept. */
+    revision: number;
+    /** Changes when the data is restored from a backup, on which phones upload again all that they hold. */
+    epoch: string;
+    restoredAt: Instant | null;
     lastDocument: number;
     lastBatch: number;
     /** The current portfolio; null until one is imported. */

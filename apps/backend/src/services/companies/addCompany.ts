@@ -1,13 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
 import { type NewCompany, newCompanySchema, type OfficeCompany } from '@sfr/contract';
-import { DEFAULT_AGEING_EDGES } from '@sfr/domain';
+import { DEFAULT_AGEING_EDGES, DEFAULT_REASONS } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
+import { toFlag } from '../../db/columns';
+import { insertRows } from '../../db/insertRows';
 import { conflict } from '../../errors';
 import { parseInput } from '../../parseInput';
 
 import { settingsColumns } from './settingsColumns';
 
 const DEFAULT_PRICE_LIST = 'default';
+
+const startingReasons = (companyId: string) =>
+  DEFAULT_REASONS.map((reason) => ({
+    companyId,
+    code: reason.code,
+    label: reason.label,
+    category: reason.category,
+    position: reason.position,
+    requiresNote: toFlag(reason.requiresNote),
+    asksFollowUp: toFlag(reason.asksFollowUp),
+    countsAsVisited: toFlag(reason.countsAsVisited),
+    active: toFlag(reason.active),
+  }));
 
 export const addCompany = async (backend: Backend, input: NewCompany): Promise<OfficeCompany> => {
   const settings = parseInput(newCompanySchema, input);
@@ -25,6 +42,9 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
       .values({
         ...settingsColumns(company),
         counter: 0,
+        revision: 0,
+        epoch: randomUUID(),
+        restoredAt: null,
         lastDocument: 0,
         lastBatch: 0,
         portfolioId: null,
@@ -34,6 +54,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
       .returning('id')
       .executeTakeFirst();
     if (!added) throw conflict('company_exists', `There is already a company "${company.id}"`);
+    await insertRows(sql, 'reasons', startingReasons(company.id));
   });
   return company;
 };

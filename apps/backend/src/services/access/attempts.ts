@@ -1,0 +1,55 @@
+import { countOf } from '@sfr/domain';
+import { RateLimiterRes } from 'rate-limiter-flexible';
+
+import type { Backend } from '../../backend';
+import { Refusal } from '../../errors';
+
+import { AttemptLimiter } from './AttemptLimiter';
+import { tokenHash } from './codes';
+
+const QUARTER_HOUR = 900;
+
+/**
+ * An office shares one address, so no limit on an address ever stops a right sign-in to another account. The wider limit
+ * on an account is out of reach of a single address, so one person cannot lock its owner out from elsewhere.
+ */
+export const ATTEMPT_LIMITS = {
+  accountAtAddress: { keyPrefix: 'pair', points: 10, duration: QUARTER_HOUR },
+  account: { keyPrefix: 'account', points: 50, duration: QUARTER_HOUR },
+  unknownCodesAtAddress: { keyPrefix: 'address', points: 20, duration: QUARTER_HOUR },
+};
+
+type Limit = keyof typeof ATTEMPT_LIMITS;
+
+/** People type passwords into the wrong field, so what they typed is not stored. */
+const keyOf = (...parts: string[]) => tokenHash(JSON.stringify(parts));
+
+const limiter = (backend: Backend, limit: Limit) => new AttemptLimiter(backend, ATTEMPT_LIMITS[limit]);
+
+const count = async (backend: Backend, limit: Limit, key: string) => {
+  try {
+    await limiter(backend, limit).consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    const retryAfter = Math.ceil(error.msBeforeNext / 1_000);
+    const wait = countOf(Math.ceil(retryAfter / 60), 'minute');
+    throw new Refusal(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`, { retryAfter });
+  }
+};
+
+export const countUnknownCode = (backend: Backend, address: string): Promise<void> =>
+  count(backend, 'unknownCodesAtAddress', keyOf(address));
+
+/** Counts the attempt before it is judged, so that guesses sent all at once are limited too. A right one clears the count. */
+export const limitAttempts = async <Result>(
+  backend: Backend,
+  { login, address }: { login: string; address: string },
+  attempt: () => Promise<Result>,
+): Promise<Result> => {
+  await count(backend, 'accountAtAddress', keyOf(login, address));
+  await count(backend, 'account', keyOf(login));
+  const result = await attempt();
+  await limiter(backend, 'accountAtAddress').delete(keyOf(login, address));
+  await limiter(backend, 'account').delete(keyOf(login));
+  return result;
+};

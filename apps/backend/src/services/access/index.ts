@@ -1,0 +1,10 @@
+export * from './apiKeys';
+export * from './authority';
+export * from './codes';
+export * from './deskUsers';
+export * from './newAccount';
+export { newOneTimeCode } from './secrets';
+export * from './sessions';
+export * from './setPassword';
+export * from './signInDeskUser';
+export * from './signInSeller';

@@ -1,0 +1,71 @@
+import { type NewSeller, newSellerSchema } from '@sfr/contract';
+
+import type { Backend } from '../../backend';
+import type { Sql } from '../../db/database';
+import { insertRows } from '../../db/insertRows';
+import { conflict } from '../../errors';
+import { parseInput } from '../../parseInput';
+import {
+  type Authority,
+  type CompanyRef,
+  type KnownSecrets,
+  newAccount,
+  plainCode,
+  randomCode,
+  requireAuthority,
+} from '../access';
+import { getCompany } from '../companies';
+
+import { getSellerUnder } from './getSeller';
+
+export interface SellerCodes {
+  accessCode: string;
+  oneTimeCode: string;
+}
+
+const addToCompany = async (
+  sql: Sql,
+  companyId: string,
+  { sellerId, code, name }: NewSeller & { sellerId: string },
+) => {
+  await getCompany(sql, companyId);
+  const added = await sql
+    .insertInto('companySellers')
+    .values({ companyId, sellerId, code, name, disabled: 0, lastSyncAt: null })
+    .onConflict((existing) => existing.doNothing())
+    .returning('code')
+    .executeTakeFirst();
+  if (!added) throw conflict('seller_exists', `Company "${companyId}" already has a seller "${code}"`);
+};
+
+export const addSeller = async (
+  backend: Backend,
+  companies: CompanyRef[],
+  input: NewSeller,
+  known?: KnownSecrets,
+): Promise<SellerCodes> => {
+  const seller = parseInput(newSellerSchema, input);
+  const accessCode = known?.accessCode ?? randomCode();
+  const { account, oneTimeCode } = await newAccount(backend, { kind: 'seller', login: plainCode(accessCode) }, known);
+
+  await backend.db.writeShared(async (sql) => {
+    await insertRows(sql, 'accounts', [account]);
+    for (const companyId of new Set(companies.map(({ id }) => id))) {
+      await addToCompany(sql, companyId, { ...seller, sellerId: account.id });
+    }
+  });
+  return { accessCode, oneTimeCode };
+};
+
+/** Lets a seller of one company work for another too, with the same code and sign-in. */
+export const linkSeller = (
+  backend: Backend,
+  company: CompanyRef,
+  code: string,
+  toCompany: CompanyRef,
+  authority: Authority,
+): Promise<void> =>
+  backend.db.writeShared(async (sql) => {
+    await requireAuthority(sql, authority, [toCompany.id], `Linked there, seller ${code}`);
+    await addToCompany(sql, toCompany.id, await getSellerUnder(sql, company.id, code, authority));
+  });

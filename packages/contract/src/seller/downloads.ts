@@ -22,6 +22,8 @@ const portfolioSections = {
   invoices: z.array(invoiceSchema),
   reductions: z.array(reductionSchema),
   uninvoiced: z.array(uninvoicedOrderSchema),
+  /** The ids of the seller's recent orders that the portfolio already reflects. */
+  invoiced: z.array(z.string()),
 };
 
 /** Null: no portfolio has been imported. Missing: the server does not date its portfolio. */
@@ -56,7 +58,12 @@ export const masterAnswerSchema = sectionsSchema.partial().extend({
   versions: z.partialRecord(z.enum(MASTER_SECTIONS), z.string()).default({}),
 });
 
-export const portfolioAnswerSchema = z.object({ ...portfolioSections, portfolioAsOf });
+export const portfolioAnswerSchema = z.object({
+  ...portfolioSections,
+  reductions: portfolioSections.reductions.default([]),
+  invoiced: portfolioSections.invoiced.default([]),
+  portfolioAsOf,
+});
 
 export const historyAnswerSchema = z.object({
   history: z.array(historyOrderSchema),

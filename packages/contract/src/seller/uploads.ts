@@ -5,11 +5,15 @@ import { daySchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, or
 
 // These check the shape. The backend parses each record apart and then applies the rules, so a bad one fails alone.
 
+/** The length is checked before the items are, so that an endless list is refused at once. */
+const listOf = <Item extends z.ZodType>(most: number, tooMany: string, item: Item) =>
+  z.array(z.unknown()).max(most, tooMany).pipe(z.array(item));
+
 export const customerUploadSchema = z.object({
   id: idSchema,
   serverId: orNull(idSchema),
   /** For an edit, the fields to take; without it, all of them. */
-  changed: z.array(z.enum(CUSTOMER_EDITABLE_FIELDS)).optional(),
+  changed: listOf(LIMITS.codeLength, 'Too many fields', z.enum(CUSTOMER_EDITABLE_FIELDS)).optional(),
   taxId: z.string().default(''),
   name: z.string().default(''),
   contact: z.string().default(''),
@@ -29,10 +33,14 @@ export const orderUploadSchema = z.object({
   createdAt: instantSchema,
   date: daySchema.optional(),
   taxRate: z.number().min(0).max(1).optional(),
+  /** A server once accepted it, and it goes up again because the `epoch` changed. */
+  resent: z.boolean().optional(),
   subtotal: z.number(),
   tax: z.number(),
   total: z.number(),
-  lines: z.array(
+  lines: listOf(
+    LIMITS.linesPerOrder,
+    `An order holds ${LIMITS.linesPerOrder} lines at most; split it`,
     z.object({
       id: idSchema,
       productId: idSchema,

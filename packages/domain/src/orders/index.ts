@@ -1,3 +1,4 @@
+export * from './acceptance';
 export * from './checks';
 export * from './editing';
 export * from './history';

@@ -1,0 +1,3 @@
+export * from './allowedProductIds';
+export type { Catalogue } from './loadCatalogue';
+export * from './sellingState';

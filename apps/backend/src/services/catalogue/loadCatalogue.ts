@@ -1,0 +1,37 @@
+import { createPriceLookup, indexBy, type Price, type PriceLookup, type Product } from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+import { toPrice, toProduct } from '../../db/entities';
+
+export interface Catalogue {
+  /** By code, with the imported stock. */
+  products: ReadonlyMap<string, Product>;
+  prices: Price[];
+  priceListIds: ReadonlySet<string>;
+  priceOf: PriceLookup;
+}
+
+export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceListId: string): Promise<Catalogue> => {
+  const productRows = await sql
+    .selectFrom('products')
+    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock'])
+    .where('companyId', '=', companyId)
+    .orderBy('code')
+    .execute();
+  const priceRows = await sql
+    .selectFrom('prices')
+    .select(['productCode', 'priceListId', 'price'])
+    .where('companyId', '=', companyId)
+    .orderBy('productCode')
+    .orderBy('priceListId')
+    .execute();
+
+  const prices = priceRows.map(toPrice);
+  const listsWithPrices = [...new Set(prices.map((price) => price.priceListId))].sort();
+  return {
+    products: indexBy(productRows.map(toProduct), (product) => product.code),
+    prices,
+    priceListIds: new Set([defaultPriceListId, ...listsWithPrices]),
+    priceOf: createPriceLookup(prices, defaultPriceListId),
+  };
+};

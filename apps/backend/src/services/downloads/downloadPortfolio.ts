@@ -1,0 +1,18 @@
+import type { OfficeCompany, PortfolioAnswer } from '@sfr/contract';
+
+import type { Backend } from '../../backend';
+import { companyToday } from '../companies';
+import { portfolioForDownload } from '../receivables/portfolioForDownload';
+
+import { sellerCustomerIds } from './sellerCustomers';
+
+export const downloadPortfolio = (
+  backend: Backend,
+  company: OfficeCompany,
+  sellerCode: string,
+): Promise<PortfolioAnswer> =>
+  backend.db.read(async (sql) => {
+    const today = companyToday(backend, company);
+    const customerIds = await sellerCustomerIds(sql, { companyId: company.id, sellerCode, today });
+    return portfolioForDownload(sql, company.id, { sellerCode, customerIds, today });
+  });

@@ -1,0 +1,4 @@
+export * from './downloadHistory';
+export * from './downloadMaster';
+export * from './downloadPortfolio';
+export * from './sellerCustomers';

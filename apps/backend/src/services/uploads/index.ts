@@ -1,0 +1,4 @@
+export * from './acceptCustomers';
+export * from './acceptOrders';
+export * from './acceptPings';
+export * from './withdrawOrder';

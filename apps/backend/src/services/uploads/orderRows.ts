@@ -1,0 +1,72 @@
+import type { OrderUpload } from '@sfr/contract';
+import { type Day, type Instant, lineTaxesOf, sequenceOf, toCents } from '@sfr/domain';
+
+import { toFlag } from '../../db/columns';
+import type { Tables } from '../../db/tables';
+import type { SellingState } from '../catalogue';
+
+export type CompleteOrder = OrderUpload & { date: Day; taxRate: number };
+
+export interface Receipt {
+  document: number;
+  sellerCode: string;
+  customer: Tables['customers'];
+  heldBecause: string | null;
+  receivedAt: Instant;
+  position: number;
+}
+
+/** An accepted order as it is stored: with its names, its lines' taxes and the list's prices as they are now. */
+export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, catalogue }: SellingState) => {
+  const { document, customer, heldBecause } = receipt;
+  const taxes = lineTaxesOf(order);
+
+  const lines = order.lines.map((line, index): Tables['orderLines'] => {
+    const product = catalogue.products.get(line.productId);
+    return {
+      companyId: company.id,
+      document,
+      line: index + 1,
+      id: line.id,
+      productCode: line.productId,
+      productName: product?.name ?? line.productId,
+      supplier: product?.supplierName ?? '',
+      unit: product?.unit ?? '',
+      qty: line.qty,
+      unitPrice: line.unitPrice,
+      listPrice: catalogue.priceOf(line.productId, customer.priceListId),
+      discountPct: line.discountPct,
+      netCents: toCents(line.lineTotal),
+      taxCents: toCents(taxes[index] ?? 0),
+    };
+  });
+
+  const header: Tables['orders'] = {
+    companyId: company.id,
+    document,
+    id: order.id,
+    number: order.number,
+    sequence: sequenceOf(order.number),
+    sellerCode: receipt.sellerCode,
+    customerId: customer.id,
+    customerName: customer.name,
+    visitId: order.visitId,
+    date: order.date,
+    createdAt: new Date(order.createdAt).toISOString(),
+    receivedAt: receipt.receivedAt,
+    currency: company.currency,
+    taxRate: order.taxRate,
+    lineCount: lines.length,
+    subtotalCents: toCents(order.subtotal),
+    taxCents: toCents(order.tax),
+    totalCents: toCents(order.total),
+    state: heldBecause === null ? 'waiting' : 'held',
+    stateReason: heldBecause,
+    batch: null,
+    everExported: 0,
+    priceDiffers: toFlag(lines.some((line) => line.unitPrice !== line.listPrice)),
+    invoicedPosition: null,
+    position: receipt.position,
+  };
+  return { header, lines };
+};

@@ -1,0 +1,32 @@
+import type { Backend } from '../../backend';
+import { insertRows } from '../../db/insertRows';
+import { conflict, forbidden } from '../../errors';
+import type { CompanyRef } from '../access';
+
+/** Also for an order that has not arrived, so that an upload still on its way cannot bring it back. */
+export const withdrawOrder = (
+  backend: Backend,
+  { id: companyId }: CompanyRef,
+  sellerCode: string,
+  orderId: string,
+): Promise<void> =>
+  backend.db.write(companyId, async (sql, position) => {
+    const order = await sql
+      .selectFrom('orders')
+      .select(['sellerCode', 'everExported'])
+      .where((eb) => eb.and({ companyId, id: orderId }))
+      .executeTakeFirst();
+    if (order && order.sellerCode !== sellerCode) throw forbidden("This is another seller's order");
+    if (order?.everExported) {
+      throw conflict('already_exported', 'This order has already gone to accounting. Ask the office to cancel it.');
+    }
+
+    const withdrawal = { companyId, sellerCode, orderId, at: backend.now().toISOString() };
+    await insertRows(sql, 'withdrawals', [withdrawal], { key: ['companyId', 'sellerCode', 'orderId'] });
+    await sql
+      .updateTable('orders')
+      .set({ state: 'withdrawn', stateReason: null, position })
+      .where((eb) => eb.and({ companyId, id: orderId }))
+      .where('state', 'in', ['waiting', 'held'])
+      .execute();
+  });

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { runCli } from './runCli';
 
 void runCli(process.argv.slice(2), {

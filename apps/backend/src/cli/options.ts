@@ -7,6 +7,18 @@ export const withJson = (command: Command): Command => command.option('--json', 
 export const companyCommand = (parent: Command, usage: string, description: string): Command =>
   withJson(parent.command(usage).description(description).requiredOption('--company <id>', 'the company'));
 
+export interface CompaniesOptions {
+  company: { id: string }[];
+  json?: boolean;
+}
+
+/** As `companyCommand`, but `--company` may be repeated. */
+export const companiesCommand = (parent: Command, usage: string, description: string): Command => {
+  const collect = (id: string, earlier: { id: string }[] = []) => [...earlier, { id }];
+  const command = parent.command(usage).description(description);
+  return withJson(command.requiredOption('--company <id>', 'a company; repeat it for more', collect));
+};
+
 /** Collects an option that may be given several times. */
 export const repeated = (value: string, earlier: string[] = []): string[] => [...earlier, value];
 

@@ -1,7 +1,19 @@
 import type { CliCommand } from '../createCli';
 
 import { companyCommands } from './company';
+import { sellerCommands } from './seller';
+import { serveCommand } from './serve';
+import { userCommands } from './user';
 import { exportCommands } from './export';
 import { orderCommands } from './order';
+import { reportCommand } from './report';
 
-export const COMMANDS: CliCommand[] = [companyCommands, exportCommands, orderCommands];
+export const COMMANDS: CliCommand[] = [
+  serveCommand,
+  companyCommands,
+  sellerCommands,
+  userCommands,
+  exportCommands,
+  orderCommands,
+  reportCommand,
+];

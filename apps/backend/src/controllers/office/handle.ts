@@ -10,6 +10,8 @@ export interface Download {
   name: string;
   mediaType: string;
   content: Buffer | Readable | string;
+  /** The browser shows it, where it would otherwise save it. */
+  inline?: boolean;
 }
 
 export interface Actor {

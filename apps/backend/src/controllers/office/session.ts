@@ -1,3 +1,44 @@
-import type { Handler } from './handle';
+import { type DeskSession, sessionApi } from '@sfr/contract';
 
-export const sessionHandlers: Handler[] = [];
+import type { Sql } from '../../db/database';
+import { setDeskToken } from '../../middleware/deskCookie';
+import { deskSession, findDeskSession } from '../../middleware/identifyOffice';
+import { refuseCrossSite } from '../../middleware/refuseCrossSite';
+import { companiesOfUser, type Session, setPassword, signInDeskUser, signOut } from '../../services/access';
+
+import { handle, type Handler } from './handle';
+
+const describeSession = async (
+  sql: Sql,
+  { account, mustSetPassword }: Pick<Session, 'account' | 'mustSetPassword'>,
+): Promise<DeskSession> => ({
+  email: account.login,
+  mustSetPassword,
+  companies: await companiesOfUser(sql, account.id),
+});
+
+export const sessionHandlers: Handler[] = [
+  handle(sessionApi.signIn, async ({ backend, body, ctx }) => {
+    refuseCrossSite(ctx);
+    const session = await signInDeskUser(backend, body, ctx.ip);
+    setDeskToken(ctx, session.token);
+    return backend.db.read((sql) => describeSession(sql, session));
+  }),
+
+  handle(sessionApi.current, ({ backend, ctx }) =>
+    backend.db.read(async (sql) => {
+      const session = await findDeskSession(backend, sql, ctx);
+      return { session: session ? await describeSession(sql, session) : null };
+    }),
+  ),
+
+  handle(sessionApi.setPassword, async ({ backend, body, ctx }) => {
+    const session = await backend.db.read((sql) => deskSession(backend, sql, ctx));
+    await setPassword(backend, session, body, ctx.ip);
+  }),
+
+  handle(sessionApi.signOut, async ({ backend, ctx }) => {
+    await signOut(backend, await backend.db.read((sql) => deskSession(backend, sql, ctx)));
+    setDeskToken(ctx, null);
+  }),
+];

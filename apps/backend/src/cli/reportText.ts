@@ -1,0 +1,29 @@
+import { type Formats, isFigure, type ReportCell, type ReportTable, showReportCell } from '@sfr/domain';
+
+const GAP = '  ';
+
+/** A report in aligned columns, for a terminal. Control characters in users' text are not passed on to it. */
+export const reportText = ({ title, subtitle, columns, rows, totals }: ReportTable, formats: Formats): string => {
+  const heading = `${title} (${subtitle})`;
+  if (rows.length === 0) return `${heading}\nNothing to report.`;
+
+  const show = (row: readonly ReportCell[]) =>
+    columns.map(({ kind }, index) => showReportCell(row[index] ?? null, kind, formats).replace(/\p{Cc}/gu, ' '));
+  const headings = columns.map((column) => column.heading);
+  const body = rows.map(show);
+  const foot = totals ? [show(totals)] : [];
+
+  const everyRow = [headings, ...body, ...foot];
+  const widths = columns.map((_, index) => everyRow.reduce((most, row) => Math.max(most, row[index]?.length ?? 0), 0));
+  const rule = widths.map((width) => '-'.repeat(width));
+  const lineOf = (cells: string[]) =>
+    columns
+      .map((column, index) => {
+        const [cell = '', width = 0] = [cells[index], widths[index]];
+        return isFigure(column) ? cell.padStart(width) : cell.padEnd(width);
+      })
+      .join(GAP)
+      .trimEnd();
+
+  return [heading, '', ...[headings, rule, ...body, rule, ...foot].map(lineOf)].join('\n');
+};

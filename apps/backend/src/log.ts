@@ -1,0 +1,28 @@
+import winston from 'winston';
+
+import { busy, Refusal } from './errors';
+import type { Settings } from './settings';
+
+export type Log = winston.Logger;
+
+/** One JSON object a line, on standard error. Nothing from a header, a body or a query string goes into it. */
+export const createLog = (level: Settings['logLevel'], stream: NodeJS.WritableStream = process.stderr): Log =>
+  winston.createLogger({
+    level,
+    silent: level === 'silent',
+    format: winston.format.combine(winston.format.timestamp(), winston.format.json()),
+    transports: [new winston.transports.Stream({ stream })],
+  });
+
+/** A lost connection, a database that is restarting, a full disk: SQLite's, PostgreSQL's and the system's codes. */
+const UNAVAILABLE = /^(SQLITE_(FULL|IOERR|BUSY)|08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
+
+/** What to tell the caller about an error. One that nobody meant is logged, and its text stays here. */
+export const refusalFor = (error: unknown, log: Log): Refusal => {
+  if (error instanceof Refusal) return error;
+  const { message, stack, code = '' } = error as NodeJS.ErrnoException;
+  log.error(message, { code, stack });
+  return UNAVAILABLE.test(code)
+    ? busy('The server cannot use its database just now. Try again shortly.')
+    : new Refusal(500, 'internal', 'Something went wrong on the server. Its log has the cause.');
+};

@@ -1,0 +1,21 @@
+import type { Middleware } from 'koa';
+
+import { notFound } from '../errors';
+import { type Log, refusalFor } from '../log';
+
+/** The one place where an error becomes `{ code, message }` with a real status. */
+export const answerFailures =
+  (log: Log): Middleware =>
+  async (ctx, next) => {
+    try {
+      await next();
+      if (ctx.status === 404 && ctx.body === undefined) throw notFound('There is nothing at this address');
+    } catch (error) {
+      const { status, code, message, details } = refusalFor(error, log);
+      ctx.remove('Content-Disposition');
+      if (status === 429) ctx.set('Retry-After', String((details as { retryAfter: number }).retryAfter));
+      ctx.status = status;
+      ctx.type = 'json';
+      ctx.body = { code, message, details };
+    }
+  };

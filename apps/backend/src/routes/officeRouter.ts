@@ -1,0 +1,59 @@
+import Router, { type RouterContext } from '@koa/router';
+import { type Endpoint, FILE, fullPathOf, isCompanyScoped, jobsApi } from '@sfr/contract';
+
+import { OFFICE_HANDLERS } from '../controllers/office';
+import { type Download, handle, type Handler } from '../controllers/office/handle';
+import { identifyOffice } from '../middleware/identifyOffice';
+import { BODY_LIMITS, readFile, readJson } from '../middleware/readBody';
+import { parseInput } from '../parseInput';
+import type { JobWork } from '../services/jobs/createJobs';
+import type { Serving } from '../serving';
+
+import { sendDownload } from './sendDownload';
+
+const bodyOf = async (ctx: RouterContext, endpoint: Endpoint): Promise<unknown> => {
+  if (endpoint.body === undefined) return undefined;
+  if (endpoint.body === FILE) return readFile(ctx);
+  const limit = isCompanyScoped(endpoint) ? BODY_LIMITS.office : BODY_LIMITS.account;
+  return parseInput(endpoint.body, await readJson(ctx, limit));
+};
+
+const sendAnswer = (ctx: RouterContext, endpoint: Endpoint, answer: unknown) => {
+  if (endpoint.answer === undefined) {
+    ctx.status = 204;
+  } else if (endpoint.answer === FILE) {
+    sendDownload(ctx, answer as Download);
+  } else {
+    ctx.type = 'json';
+    ctx.body = JSON.stringify(answer);
+  }
+};
+
+/** Access comes first, so that a stranger's body is never read. */
+const serve =
+  ({ backend, jobs }: Serving, { endpoint, run }: Handler) =>
+  async (ctx: RouterContext) => {
+    const { companyId = '' } = ctx.params;
+    const call = {
+      backend,
+      ctx,
+      ...(await identifyOffice(backend, ctx, endpoint.access, companyId)),
+      params: endpoint.params && parseInput(endpoint.params, ctx.params),
+      query: endpoint.query && parseInput(endpoint.query, ctx.query),
+      body: await bodyOf(ctx, endpoint),
+      startJob: (work: JobWork) => {
+        ctx.status = 202;
+        return jobs.start(companyId, work);
+      },
+    };
+    sendAnswer(ctx, endpoint, await run(call as never));
+  };
+
+export const officeRouter = (serving: Serving): Router => {
+  const jobHandler = handle(jobsApi.get, ({ company, params }) => serving.jobs.get(company.id, params.jobId));
+  const router = new Router();
+  for (const handler of [...OFFICE_HANDLERS, jobHandler]) {
+    router.register(fullPathOf(handler.endpoint), [handler.endpoint.method], serve(serving, handler));
+  }
+  return router;
+};

@@ -1,0 +1,77 @@
+import type { OfficeCompany } from '@sfr/contract';
+
+import type { Backend } from '../src/backend';
+import { insertRows } from '../src/db/insertRows';
+import type { Tables } from '../src/db/tables';
+
+type Given<Table extends keyof Tables> = Partial<Tables[Table]> & { code: string };
+
+export interface Seed {
+  /** A customer's id is its code, unless one is given. */
+  customers?: Given<'customers'>[];
+  /** `price` is for the default list; null leaves the product without one. */
+  products?: (Given<'products'> & { price?: number | null })[];
+  prices?: Omit<Tables['prices'], 'companyId'>[];
+  allowedProducts?: Omit<Tables['allowedProducts'], 'companyId'>[];
+  routeStops?: Omit<Tables['routeStops'], 'companyId'>[];
+  historyLines?: Omit<Tables['historyLines'], 'companyId'>[];
+}
+
+const BLANK_CUSTOMER = {
+  taxId: '',
+  contact: '',
+  phone: '',
+  address: '',
+  area: '',
+  priceListId: null,
+  creditLimitCents: null,
+  termsDays: 0,
+  sellerCode: null,
+  lat: null,
+  lng: null,
+  createdBy: null,
+  unexportedFields: null,
+  awaitsAccounting: 0,
+} as const;
+
+const BLANK_PRODUCT = {
+  barcode: null,
+  supplier: 'Supplier',
+  packContent: 1,
+  unit: 'unit',
+  active: 1,
+  stock: 1_000,
+  stockSeenBatch: 0,
+} as const;
+
+/** Writes master data straight into the tables, with plain values for whatever a test does not care about. */
+export const seed = (backend: Backend, company: OfficeCompany, given: Seed) =>
+  backend.db.write(company.id, async (sql, position) => {
+    const ofCompany = <Row>(rows: Row[] = []) => rows.map((row) => ({ companyId: company.id, ...row }));
+    const updatedAt = backend.now().toISOString();
+
+    const customers = ofCompany(given.customers).map((customer) => ({
+      ...BLANK_CUSTOMER,
+      id: customer.code,
+      name: `Customer ${customer.code}`,
+      updatedAt,
+      position,
+      ...customer,
+    }));
+    const products = ofCompany(given.products).map(({ price, ...product }) => ({
+      ...BLANK_PRODUCT,
+      name: `Product ${product.code}`,
+      stockPosition: position,
+      ...product,
+    }));
+    const defaultPrices = (given.products ?? []).flatMap(({ code, price = 10 }) =>
+      price === null ? [] : [{ productCode: code, priceListId: company.defaultPriceListId, price }],
+    );
+
+    await insertRows(sql, 'customers', customers);
+    await insertRows(sql, 'products', products);
+    await insertRows(sql, 'prices', ofCompany([...defaultPrices, ...(given.prices ?? [])]));
+    await insertRows(sql, 'allowedProducts', ofCompany(given.allowedProducts));
+    await insertRows(sql, 'routeStops', ofCompany(given.routeStops));
+    await insertRows(sql, 'historyLines', ofCompany(given.historyLines));
+  });

@@ -1,7 +1,7 @@
 // What the phone and the desk can use: nothing here needs Node.
 export { FIELDS as LAYOUT_FIELDS } from './writing/layouts/fields';
 export { builtInLayout } from './writing/layouts/builtInLayouts';
-export { codesOf, type FormatSummary, listFormats } from './writing/listFormats';
+export { codesOf, formatLabel, type FormatSummary, listFormats } from './writing/listFormats';
 export * from './writing/ordersCopyCsv';
 export * from './writing/reports/reportCsv';
 export * from './writing/reports/reportPage';
@@ -9,3 +9,4 @@ export * from './writing/text/csv';
 export * from './writing/text/html';
 export * from './writing/text/printPage';
 export { ENCODING_LABELS } from './writing/text/repertoire';
+export { percentText } from './writing/text/decimalText';

@@ -1,5 +1,6 @@
 export * from '../portable';
 export * from './customersFile';
+export * from './exampleOrders';
 export { findFormat } from './findFormat';
 export * from './frozenOrder';
 export * from './orderFormat';

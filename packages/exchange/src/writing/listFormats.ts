@@ -76,6 +76,8 @@ export const findSource = (name: string, profile: ExportProfile): FormatSource |
   return layout && ownSource(layout);
 };
 
+export const formatLabel = (format: BuiltInFormat): string => TARGETS[format].label;
+
 /** The built-in formats, then the company's own layouts. */
 export const listFormats = (profile: ExportProfile): FormatSummary[] =>
   [...BUILT_IN_FORMATS.map((name) => builtInSource(name, profile)), ...profile.layouts.map(ownSource)].map(

@@ -1,6 +1,7 @@
 import type { CliCommand } from '../createCli';
 
 import { companyCommands } from './company';
+import { importCommands } from './import';
 import { sellerCommands } from './seller';
 import { serveCommand } from './serve';
 import { userCommands } from './user';
@@ -13,6 +14,7 @@ export const COMMANDS: CliCommand[] = [
   companyCommands,
   sellerCommands,
   userCommands,
+  importCommands,
   exportCommands,
   orderCommands,
   reportCommand,

@@ -1,3 +1,15 @@
-import type { Handler } from './handle';
+import { reportsApi } from '@sfr/contract';
 
-export const reportHandlers: Handler[] = [];
+import { reportFile } from '../../services/reports/reportFile';
+import { listReports, runReport } from '../../services/reports/runReport';
+
+import { handle, type Handler } from './handle';
+
+export const reportHandlers: Handler[] = [
+  handle(reportsApi.list, async () => listReports()),
+  handle(reportsApi.run, ({ backend, company, params, query }) => runReport(backend, company, params.name, query)),
+  handle(reportsApi.download, async ({ backend, company, params, query }) => {
+    const { table } = await runReport(backend, company, params.name, query);
+    return reportFile(table, company, query.type);
+  }),
+];

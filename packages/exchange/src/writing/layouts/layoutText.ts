@@ -24,8 +24,10 @@ export const layoutText = (layout: Layout, codes: Codes) => {
   const headings = headingsOf(columns, style).map((heading, index) =>
     layout.file === 'fixed-width' ? heading.slice(0, columns[index]?.width ?? undefined) : heading,
   );
+  const headingRows = layout.headingRow ? [headings] : [];
   return {
-    start: (layout.encoding === 'utf-8-bom' ? BYTE_ORDER_MARK : '') + join(layout.headingRow ? [headings] : []),
+    headingRows,
+    start: (layout.encoding === 'utf-8-bom' ? BYTE_ORDER_MARK : '') + join(headingRows),
     rowsOf,
     textOf: (orders: readonly FrozenOrder[]) => join(orders.flatMap(rowsOf)),
   };

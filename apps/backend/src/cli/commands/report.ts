@@ -1,0 +1,51 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { REPORT_FILE_TYPES, type ReportFileType, type ReportQuery } from '@sfr/contract';
+import { countOf, createFormats } from '@sfr/domain';
+import { InvalidArgumentError } from 'commander';
+
+import { reportFile } from '../../services/reports/reportFile';
+import { listReports, runReport } from '../../services/reports/runReport';
+import type { CliCommand, CompanyOptions } from '../createCli';
+import { companyCommand, dayArgument } from '../options';
+import { reportText } from '../reportText';
+
+interface OutFile {
+  file: string;
+  type: ReportFileType;
+}
+
+const outArgument = (file: string): OutFile => {
+  const type = REPORT_FILE_TYPES.find((known) => file.toLowerCase().endsWith(`.${known}`));
+  if (!type) throw new InvalidArgumentError('End the name in .csv, .xlsx or .html.');
+  return { file, type };
+};
+
+const reportsHelp = () =>
+  ['', 'Reports, and their groupings with the default first:']
+    .concat(listReports().map(({ name, groupings }) => `  ${name.padEnd(16)}${groupings.join(', ')}`))
+    .join('\n');
+
+export const reportCommand: CliCommand = (program, cli) => {
+  companyCommand(program, 'report <name>', 'show a report, or write it to a file')
+    .option('--from <day>', 'the first day', dayArgument)
+    .option('--to <day>', 'the last day', dayArgument)
+    .option('--by <key>', 'the grouping')
+    .option('--as-of <day>', 'the day to age debts to', dayArgument)
+    .option('--out <file>', 'write a .csv, an .xlsx workbook or an .html page to print', outArgument)
+    .addHelpText('after', reportsHelp)
+    .action((name: string, options: CompanyOptions & ReportQuery & { out?: OutFile }) =>
+      cli.withCompany(options, async (backend, company) => {
+        const { table, ...figures } = await runReport(backend, company, name, options);
+        if (!options.out) {
+          return cli.print(options, figures, options.json ? '' : reportText(table, createFormats(company.currency)));
+        }
+        const { file, type } = options.out;
+        const { content } = await reportFile(table, company, type);
+        await mkdir(path.dirname(file), { recursive: true });
+        await writeFile(file, content);
+        cli.print(options, figures, `Wrote ${countOf(table.rows.length, 'row')} to ${file}`);
+      }),
+    );
+};

@@ -1,0 +1,70 @@
+import {
+  type DayRange,
+  fromCents,
+  indexBy,
+  type Sale,
+  SALES_GROUPINGS,
+  type SalesGrouping,
+  salesTable,
+  summariseSales,
+} from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+
+import type { ReportDefinition } from './definition';
+import { liveOrders } from './liveOrders';
+
+const GROUPED_BY = {
+  product: 'orderLines.productCode',
+  supplier: 'orderLines.supplier',
+  date: 'orders.date',
+  seller: 'orders.sellerCode',
+  customer: 'orders.customerId',
+} as const;
+
+/** Today's code and name of whatever the lines are grouped by, so that a renamed record stays one row. */
+const recordsOf = async (sql: Sql, companyId: string, by: SalesGrouping) => {
+  if (by === 'supplier' || by === 'date') return [];
+  if (by === 'customer') {
+    return sql.selectFrom('customers').select(['id', 'code', 'name']).where('companyId', '=', companyId).execute();
+  }
+  return sql
+    .selectFrom(by === 'product' ? 'products' : 'companySellers')
+    .select(['code as id', 'code', 'name'])
+    .where('companyId', '=', companyId)
+    .execute();
+};
+
+const loadSales = async (sql: Sql, companyId: string, period: Partial<DayRange>, by: SalesGrouping) => {
+  const groups = await liveOrders(sql, companyId, period)
+    .innerJoin('orderLines', (join) =>
+      join.onRef('orderLines.companyId', '=', 'orders.companyId').onRef('orderLines.document', '=', 'orders.document'),
+    )
+    .select(({ fn, ref }) => [
+      ref(GROUPED_BY[by]).as('id'),
+      fn.sum<number>('orderLines.qty').as('qty'),
+      fn.sum<number>('orderLines.netCents').as('netCents'),
+      fn.sum<number>('orderLines.taxCents').as('taxCents'),
+    ])
+    .groupBy(GROUPED_BY[by])
+    .execute();
+  const records = indexBy(await recordsOf(sql, companyId, by), (record) => record.id);
+
+  return groups.map(({ id, qty, netCents, taxCents }): Sale => {
+    const { code = id, name = id } = records.get(id) ?? {};
+    return { key: code, label: name, qty, net: fromCents(netCents), tax: fromCents(taxCents) };
+  });
+};
+
+export const salesReport: ReportDefinition<SalesGrouping> = {
+  name: 'sales',
+  title: 'Sales',
+  description: 'What was sold. Withdrawn and cancelled orders are left out.',
+  groupings: SALES_GROUPINGS,
+  period: 'range',
+
+  async run(backend, company, { by, ...period }) {
+    const report = summariseSales(await backend.db.read((sql) => loadSales(sql, company.id, period, by)), by);
+    return { ...report, table: salesTable(report, period, by) };
+  },
+};

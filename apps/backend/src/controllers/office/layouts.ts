@@ -1,3 +1,14 @@
-import type { Handler } from './handle';
+import { layoutsApi } from '@sfr/contract';
 
-export const layoutHandlers: Handler[] = [];
+import { addLayout, changeLayout, listLayouts, removeLayout } from '../../services/layouts/ownLayouts';
+import { tryLayout } from '../../services/layouts/tryLayout';
+
+import { handle, type Handler } from './handle';
+
+export const layoutHandlers: Handler[] = [
+  handle(layoutsApi.list, ({ backend, company }) => listLayouts(backend, company)),
+  handle(layoutsApi.create, ({ backend, company, body }) => addLayout(backend, company, body)),
+  handle(layoutsApi.update, ({ backend, company, params, body }) => changeLayout(backend, company, params.name, body)),
+  handle(layoutsApi.remove, ({ backend, company, params }) => removeLayout(backend, company, params.name)),
+  handle(layoutsApi.preview, ({ backend, company, body }) => tryLayout(backend, company, body)),
+];

@@ -1,0 +1,57 @@
+import { Button } from '@mui/material';
+import { type Layout, layoutsApi } from '@sfr/contract';
+import { formatLabel } from '@sfr/exchange/portable';
+import { Link, useNavigate } from 'react-router';
+
+import { useOfficeAction } from '../../../api';
+import { FormFailure, OfficeForm, Page, SubmitButton } from '../../../components';
+import { useNotify } from '../../../hooks';
+import { layoutOf, type LayoutValues, validateLayout, valuesOf } from '../layoutForm';
+
+import { ColumnsEditor } from './ColumnsEditor';
+import { FileSettings } from './FileSettings';
+import { LayoutPreview } from './LayoutPreview';
+import { LeaveGuard } from './LeaveGuard';
+
+interface Props {
+  initial: Layout;
+  /** Left out for a new layout. */
+  savedName?: string;
+}
+
+export const LayoutEditor = ({ initial, savedName }: Props) => {
+  const create = useOfficeAction(layoutsApi.create);
+  const update = useOfficeAction(layoutsApi.update);
+  const notify = useNotify();
+  const navigate = useNavigate();
+
+  const save = async (values: LayoutValues) => {
+    const body = layoutOf(values);
+    const { name } = await (savedName ? update({ params: { name: savedName }, body }) : create({ body }));
+    notify.success(`Saved ${name}`);
+    await navigate('/layouts');
+  };
+
+  return (
+    <OfficeForm initialValues={valuesOf(initial)} validate={validateLayout} onSubmit={save}>
+      <Page
+        title={savedName ?? 'New layout'}
+        purpose={`Based on ${formatLabel(initial.basedOn)}. The preview follows every change.`}
+        actions={
+          <>
+            <Button component={Link} to="/layouts">
+              Cancel
+            </Button>
+            <SubmitButton>Save layout</SubmitButton>
+          </>
+        }
+      >
+        <FormFailure />
+        <FileSettings />
+        <ColumnsEditor />
+        <LayoutPreview />
+      </Page>
+      <LeaveGuard />
+    </OfficeForm>
+  );
+};

@@ -1,0 +1,45 @@
+import { type ReportQuery, reportsApi } from '@sfr/contract';
+import { reportPage } from '@sfr/exchange/portable';
+import { type SyntheticEvent, useEffect, useEffectEvent } from 'react';
+
+import { useOfficeQuery } from '../../../api';
+import { useCompany, useFormats, useNotify } from '../../../hooks';
+
+interface Props {
+  name: string;
+  query: ReportQuery;
+  onDone: () => void;
+}
+
+/** Prints once, when it is mounted. The page is made here so that figures follow the reader's locale. */
+export const ReportPrintFrame = ({ name, query, onDone }: Props) => {
+  const company = useCompany();
+  const formats = useFormats();
+  const notify = useNotify();
+  const { data, failure, isFetching } = useOfficeQuery(reportsApi.run, { params: { name }, query });
+
+  const giveUp = useEffectEvent(() => {
+    notify.failure(failure);
+    onDone();
+  });
+  useEffect(() => {
+    if (failure && !isFetching) giveUp();
+  }, [failure, isFetching]);
+
+  if (!data || isFetching) return null;
+
+  const print = ({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) => {
+    contentWindow?.addEventListener('afterprint', onDone);
+    contentWindow?.print();
+  };
+  return (
+    <iframe
+      title="Report to print"
+      aria-hidden
+      tabIndex={-1}
+      srcDoc={reportPage([data.table], company.name, formats)}
+      onLoad={print}
+      style={{ position: 'fixed', width: 0, height: 0, border: 0 }}
+    />
+  );
+};

@@ -1,1 +1,167 @@
-export {};
+import { LIMITS } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema } from '../primitives';
+
+import { endpoint, FILE, flagParam, pageOf, pageQuery, wholeNumberParam } from './endpoint';
+import { importKindSchema, importLogEntrySchema, importResultSchema, recordSchema } from './importResults';
+import { jobStartedSchema } from './jobs';
+
+export * from './importColumns';
+export * from './importResults';
+
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  fileBytes: 50 * MEGABYTE,
+  unpackedBytes: 250 * MEGABYTE,
+  rows: 500_000,
+  columns: 200,
+  pushedRows: 50_000,
+} as const;
+
+/** The kinds whose single records the desk can add and correct, and those that it can also remove. */
+export const EDITABLE_KINDS = ['customers', 'products', 'prices', 'stock', 'allowed', 'routes'] as const;
+export const REMOVABLE_KINDS = ['prices', 'allowed', 'routes'] as const;
+
+export const importSettingsSchema = z.object({
+  dateOrder: z.enum(['dmy', 'mdy']).optional(),
+  decimalMark: z.enum(['point', 'comma']).optional(),
+  asOf: daySchema.optional(),
+  throughBatch: wholeNumberParam.optional(),
+  force: flagParam.optional(),
+});
+
+export const fileSettingsSchema = importSettingsSchema.extend({
+  separator: z.enum(['comma', 'semicolon', 'tab', 'bar']).optional(),
+  sheet: z.string().max(LIMITS.nameLength).optional(),
+  map: z
+    .union([z.string(), z.array(z.string())])
+    .optional()
+    .describe('COLUMN=HEADING, once for each column. With no heading, the column is not read.'),
+});
+
+const accountChoiceSchema = z.object({
+  account: z.string().trim().min(1).max(LIMITS.nameLength),
+  action: z.enum(['match', 'create', 'ignore']),
+  customer: z.string().max(LIMITS.codeLength).optional().describe('The code of the customer to match'),
+});
+
+const kindParams = z.object({ kind: importKindSchema });
+const fileQuery = fileSettingsSchema.extend({ name: z.string().max(LIMITS.addressLength).default('A file') });
+const downloadQuery = z.object({ format: z.enum(['csv', 'xlsx']).default('csv') });
+
+export const importsApi = {
+  preview: endpoint({
+    method: 'POST',
+    path: '/imports/:kind/preview',
+    summary: "Start reading a CSV or XLSX file, changing nothing. The job's result says what importing it would do",
+    access: 'company',
+    params: kindParams,
+    query: fileQuery,
+    body: FILE,
+    answer: jobStartedSchema,
+  }),
+  importFile: endpoint({
+    method: 'POST',
+    path: '/imports/:kind/file',
+    summary: 'Start importing a CSV or XLSX file, all of it or nothing',
+    access: 'company',
+    params: kindParams,
+    query: fileQuery,
+    body: FILE,
+    answer: jobStartedSchema,
+  }),
+  push: endpoint({
+    method: 'POST',
+    path: '/imports/:kind',
+    summary: 'Import master data as JSON rows under the names of the import columns, all of them or none',
+    access: 'company',
+    params: kindParams,
+    body: importSettingsSchema.extend({
+      rows: z.array(recordSchema).max(IMPORT_LIMITS.pushedRows),
+      accounts: z.array(accountChoiceSchema).optional(),
+      dryRun: z.boolean().optional(),
+    }),
+    answer: importResultSchema,
+  }),
+  template: endpoint({
+    method: 'GET',
+    path: '/imports/:kind/template',
+    summary: 'An empty file with the columns of one kind',
+    access: 'company',
+    params: kindParams,
+    query: downloadQuery,
+    answer: FILE,
+  }),
+  log: endpoint({
+    method: 'GET',
+    path: '/imports',
+    summary: 'The log of imports, newest first',
+    access: 'company',
+    query: z.object(pageQuery),
+    answer: pageOf(importLogEntrySchema),
+  }),
+  chooseAccounts: endpoint({
+    method: 'PUT',
+    path: '/portfolio-accounts',
+    summary: 'Say what portfolio imports do with accounts that name no single customer',
+    access: 'company',
+    body: z.object({ accounts: z.array(accountChoiceSchema).max(IMPORT_LIMITS.pushedRows) }),
+  }),
+  undoPortfolio: endpoint({
+    method: 'DELETE',
+    path: '/imports/portfolio/:position',
+    summary: 'Undo the last portfolio import, named by its position in the log',
+    access: 'company',
+    params: z.object({ position: wholeNumberParam }),
+  }),
+};
+
+export const masterDataApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/data/:kind',
+    summary: 'A page of master data, under the names of the import columns',
+    access: 'company',
+    params: kindParams,
+    query: z.object({
+      ...pageQuery,
+      search: z.string().max(LIMITS.nameLength).default(''),
+      createdBySellers: flagParam.default(false),
+    }),
+    answer: pageOf(recordSchema),
+  }),
+  download: endpoint({
+    method: 'GET',
+    path: '/data/:kind/file',
+    summary: 'All of one kind of master data, in the shape that its import reads',
+    access: 'company',
+    params: kindParams,
+    query: downloadQuery,
+    answer: FILE,
+  }),
+  save: endpoint({
+    method: 'PUT',
+    path: '/data/:kind',
+    summary: 'Add or correct one record, leaving the rest of its list or route as it is',
+    access: 'desk',
+    params: z.object({ kind: z.enum(EDITABLE_KINDS) }),
+    body: z.object({ record: recordSchema, isNew: z.boolean() }),
+    answer: importResultSchema,
+  }),
+  remove: endpoint({
+    method: 'POST',
+    path: '/data/:kind/removals',
+    summary: 'Remove one price, allowed product or route stop',
+    access: 'company',
+    params: z.object({ kind: z.enum(REMOVABLE_KINDS) }),
+    body: z.object({ record: recordSchema }),
+  }),
+};
+
+export type EditableKind = (typeof EDITABLE_KINDS)[number];
+export type RemovableKind = (typeof REMOVABLE_KINDS)[number];
+export type ImportSettings = z.output<typeof importSettingsSchema>;
+export type FileSettings = z.output<typeof fileSettingsSchema>;
+export type AccountChoice = z.output<typeof accountChoiceSchema>;

@@ -1,0 +1,98 @@
+import * as z from 'zod';
+
+import { daySchema, instantSchema } from '../primitives';
+
+import { IMPORT_KINDS } from './importColumns';
+
+export const importKindSchema = z.enum(IMPORT_KINDS);
+
+export const cellSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+
+/** A record under the names of its import columns. */
+export const recordSchema = z.record(z.string(), cellSchema);
+
+const importProblemSchema = z.object({
+  /** As the spreadsheet counts them; null when the whole file is at fault. */
+  row: z.number().nullable(),
+  column: z.string().nullable(),
+  value: z.string().nullable(),
+  message: z.string(),
+  /** The setting that would settle it. */
+  setting: z.enum(['mapping', 'separator', 'dateOrder', 'decimalMark', 'accounts']).optional(),
+});
+
+const importChangeSchema = z.object({
+  action: z.enum(['added', 'changed', 'removed']),
+  subject: z.string(),
+  fields: z.array(z.object({ column: z.string(), before: cellSchema, after: cellSchema })),
+});
+
+const fileLayoutSchema = z.object({
+  headingRow: z.number(),
+  headings: z.array(z.string()),
+  /** Each heading's first value, to recognise it by. */
+  examples: z.array(z.string()),
+  /** The heading that each column was read from. */
+  mapping: z.record(z.string(), z.string()),
+});
+
+const accountSchema = z.object({
+  /** As the file names it. */
+  account: z.string(),
+  state: z.enum(['unknown', 'ambiguous', 'match', 'create', 'ignore']),
+  /** The customer that it was matched to, or those that it could be. */
+  customers: z.array(z.object({ code: z.string(), name: z.string() })),
+  documents: z.number(),
+  balance: z.number(),
+});
+
+const portfolioSummarySchema = z.object({
+  asOf: daySchema,
+  throughBatch: z.number(),
+  /** Of every document in the file, ignored accounts included. */
+  totalRead: z.number(),
+  fileTotal: z.number().nullable(),
+  ignored: z.number(),
+  /** What the portfolio comes to after the import, and came to before. */
+  total: z.number(),
+  previousTotal: z.number().nullable(),
+  /** Those that do not simply name one customer. */
+  accounts: z.array(accountSchema),
+});
+
+const countsSchema = z.object({ rows: z.number(), added: z.number(), changed: z.number(), removed: z.number() });
+
+export const importResultSchema = countsSchema.extend({
+  kind: importKindSchema,
+  /** The first of the changes. */
+  changes: z.array(importChangeSchema),
+  /** The first of the problems. Any problem stops the whole import. */
+  problems: z.array(importProblemSchema),
+  problemCount: z.number(),
+  /** Doubts that stop the import unless it is forced. */
+  doubts: z.array(z.string()),
+  notices: z.array(z.string()),
+  layout: fileLayoutSchema.nullable(),
+  portfolio: portfolioSummarySchema.nullable(),
+});
+
+export const importLogEntrySchema = countsSchema.extend({
+  position: z.number(),
+  kind: importKindSchema,
+  source: z.string(),
+  importedBy: z.string(),
+  importedAt: instantSchema,
+  forced: z.boolean(),
+  undoneAt: instantSchema.nullable(),
+  canUndo: z.boolean(),
+});
+
+export type Cell = z.infer<typeof cellSchema>;
+export type MasterRecord = z.infer<typeof recordSchema>;
+export type ImportProblem = z.infer<typeof importProblemSchema>;
+export type ImportChange = z.infer<typeof importChangeSchema>;
+export type FileLayout = z.infer<typeof fileLayoutSchema>;
+export type PortfolioAccount = z.infer<typeof accountSchema>;
+export type PortfolioImportSummary = z.infer<typeof portfolioSummarySchema>;
+export type ImportResult = z.infer<typeof importResultSchema>;
+export type ImportLogEntry = z.infer<typeof importLogEntrySchema>;

@@ -11,7 +11,7 @@ import { type CellStyle, cellWriter, isTextKind } from './cellText';
 import type { Column } from './columns';
 import { type Field, FIELDS, type FieldValue } from './fields';
 
-const ADVICE: Record<NonNullable<Fix>['place'], string> = {
+const ADVICE: Record<Fix['place'], string> = {
   customer: 'Give the customer an accounting code or name',
   product: 'Give the product an accounting code or name',
   codes: 'Change it in the profile',
@@ -19,8 +19,7 @@ const ADVICE: Record<NonNullable<Fix>['place'], string> = {
   layout: 'Change the layout',
 };
 
-const fixOf = ({ place }: Field, codes: Codes, order: FrozenOrder, line?: FrozenLine): Fix => {
-  if (!place) return null;
+const fixOf = ({ place = 'layout' }: Field, codes: Codes, order: FrozenOrder, line?: FrozenLine): Fix => {
   if (place === 'customer') return { place, key: order.customer.ownCode };
   return { place, key: place === 'product' && line ? line.ownCode : codes.format };
 };
@@ -89,9 +88,7 @@ export const columnChecks = (columns: readonly Column[], style: CellStyle, codes
         return faultsOf(value).map(({ kind, blocking, says }) => {
           const fix = fixOf(field, codes, order, line);
           const message = `${field.label} "${value}" ${says}`;
-          return blocking
-            ? problem(kind, fix ? `${message}. ${ADVICE[fix.place]}` : message, fix)
-            : note(kind, message, fix);
+          return blocking ? problem(kind, `${message}. ${ADVICE[fix.place]}`, fix) : note(kind, message, fix);
         });
       };
 

@@ -15,8 +15,8 @@ export type FieldValue = string | number;
 interface Described {
   label: string;
   kind: FieldKind;
-  /** Where the office can change the value. */
-  place?: NonNullable<Fix>['place'];
+  /** Where the office can change the value. For any other, it can only change the layout. */
+  place?: Fix['place'];
 }
 
 /** Something that a column can hold. An `order` cell can be left blank after the order's first row; a `row` cell not. */
@@ -60,7 +60,7 @@ export const FIELDS: Record<LayoutField, Field> = {
   due_date: orderField('Due date', 'day', (order) => order.dueDate),
   terms_days: orderField('Terms in days', 'count', (order) => order.termsDays),
   customer_code: orderField('Customer code', 'code', (order) => order.customer.code, 'customer'),
-  customer_tax_id: orderField('Customer tax ID', 'code', (order) => order.customer.taxId, 'customer'),
+  customer_tax_id: orderField('Customer tax ID', 'code', (order) => order.customer.taxId),
   customer_name: orderField('Customer name', 'text', (order) => order.customer.name, 'customer'),
   customer_contact: orderField('Customer contact', 'text', (order) => order.customer.contact),
   customer_phone: orderField('Customer phone', 'text', (order) => order.customer.phone),
@@ -73,14 +73,14 @@ export const FIELDS: Record<LayoutField, Field> = {
   order_tax: orderField('Order tax', 'amount', (order) => order.tax),
   order_total: orderField('Order total', 'amount', (order) => order.total),
   receivable_account: orderField('Receivable account', 'code', (_order, codes) => codes.receivableAccount, 'codes'),
-  order_constant: orderField('Constant of the order', 'code', () => '', 'layout'),
+  order_constant: orderField('Constant of the order', 'code', () => ''),
 
   sales_account: rowField('Sales account', 'code', (_order, codes) => codes.salesAccount, 'codes'),
   discount_account: rowField('Discount account', 'code', (_order, codes) => codes.discountAccount, 'codes'),
   tax_account: rowField('Tax account', 'code', (_order, codes) => codes.taxAccount, 'codes'),
   tax_code: rowField('Tax code', 'code', (order, codes) => codes.taxCodeOf(order.taxRate), 'codes'),
   tax_pct: rowField('Tax rate in percent', 'percent', (order) => Number(percentText(order.taxRate))),
-  constant: rowField('Constant', 'code', () => '', 'layout'),
+  constant: rowField('Constant', 'code', () => ''),
 
   line: lineField('Line number', 'count', (line) => line.line),
   line_external_id: lineField(

@@ -1,0 +1,86 @@
+import { columnsOf, IMPORT_LIMITS, type ImportKind } from '@sfr/contract';
+import { foldText } from '@sfr/domain';
+
+import { type Sheet, textOf } from './sheet';
+import { LEADING_HEADINGS, NEGATED_HEADINGS, USUAL_HEADINGS } from './usualHeadings';
+
+const ROWS_SEARCHED = 50;
+
+/** A heading for each column that the user chose one for; an empty heading leaves the column out. */
+export type HeadingChoices = ReadonlyMap<string, string>;
+
+export interface Headings {
+  /** The index of their row. */
+  index: number;
+  /** Each is unique and none is empty, so that any can be chosen by name. */
+  names: string[];
+  /** The same for every file with these headings. */
+  signature: string;
+  /** Where each column that was found is. */
+  positions: Map<string, number>;
+  choices: HeadingChoices;
+}
+
+export const headingKey = (heading: string): string => foldText(heading).replace(/[^\p{L}\p{N}]|[ºª]/gu, '');
+
+export const isNegatedHeading = (heading: string): boolean => NEGATED_HEADINGS.includes(headingKey(heading));
+
+/** "Balance (USD)" is a balance. */
+const withoutRemark = (heading: string): string => heading.replace(/[([][^()[\]]*[)\]]$/, '');
+
+const namesOf = (cells: Sheet[number]): string[] => {
+  const taken = new Set<string>();
+  return cells.slice(0, IMPORT_LIMITS.columns).map((cell, position) => {
+    const heading = textOf(cell).slice(0, 100);
+    const isUsable = heading !== '' && !taken.has(headingKey(heading));
+    taken.add(headingKey(heading));
+    return isUsable ? heading : `${heading} [column ${position + 1}]`.trim();
+  });
+};
+
+const positionsOf = (kind: ImportKind, names: string[], choices: HeadingChoices): Map<string, number> => {
+  const keys = names.map(headingKey);
+  const looseKeys = names.map((name) => headingKey(withoutRemark(name)));
+  const usual: Partial<Record<string, string[]>> = USUAL_HEADINGS[kind];
+  const positions = new Map<string, number>();
+
+  for (const [column, heading] of choices) {
+    const position = names.includes(heading) ? names.indexOf(heading) : keys.indexOf(headingKey(heading));
+    if (heading !== '' && position >= 0) positions.set(column, position);
+  }
+  for (const [column, { label }] of columnsOf(kind).filter(([name]) => !choices.has(name))) {
+    const taken = new Set(positions.values());
+    const position = [...(LEADING_HEADINGS[`${kind}.${column}`] ?? []), column, label, ...(usual[column] ?? [])]
+      .map(headingKey)
+      .flatMap((key) => [keys.indexOf(key), looseKeys.indexOf(key)])
+      .find((candidate) => candidate >= 0 && !taken.has(candidate));
+    if (position !== undefined) positions.set(column, position);
+  }
+  return positions;
+};
+
+/**
+ * The headings are the row near the top that names the most columns; with none named, the first of the fullest rows.
+ * `remembered` holds earlier choices by signature, and gives way to `chosen`.
+ */
+export const findHeadings = (
+  kind: ImportKind,
+  sheet: Sheet,
+  chosen: HeadingChoices,
+  remembered: ReadonlyMap<string, HeadingChoices>,
+): Headings => {
+  const candidates = sheet.slice(0, ROWS_SEARCHED).map((cells, index) => {
+    const names = namesOf(cells);
+    const signature = names.map(headingKey).join();
+    const choices = new Map([...(remembered.get(signature) ?? []), ...chosen]);
+    const positions = positionsOf(kind, names, choices);
+    const filled = cells.filter((cell) => textOf(cell) !== '').length;
+    // A lone word is a title, even when it reads like a heading.
+    const score = filled > 1 ? positions.size : 0;
+    return { index, names, signature, positions, choices, score, filled };
+  });
+  return candidates.reduce((best, candidate) => {
+    const isFuller = best.score === 0 && candidate.filled > best.filled;
+    return candidate.score > best.score || isFuller ? candidate : best;
+  });
+};

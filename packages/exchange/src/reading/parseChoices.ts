@@ -1,0 +1,38 @@
+import type { DocumentKind, Weekday } from '@sfr/domain';
+
+import { weekdayNamed } from './calendarWords';
+import { headingKey } from './findHeadings';
+import { BadCell } from './reading';
+
+const meaningsOf = <Meaning>(...groups: [Meaning, string][]) =>
+  new Map(groups.flatMap(([meaning, words]) => words.split(', ').map((word) => [headingKey(word), meaning] as const)));
+
+const FLAGS = meaningsOf<0 | 1>(
+  [1, '1, yes, y, true, t, on, x, active, sí, s, verdadero, activo, sim, ja, wahr, oui, vrai'],
+  [0, '0, no, n, false, f, off, inactive, falso, inactivo, não, nein, falsch, non, faux'],
+);
+
+/** Null is a kind that can go either way, which the sign then decides. */
+const DOCUMENT_KINDS = meaningsOf<DocumentKind | null>(
+  ['invoice', 'invoice, inv, sales invoice, si, debit note, debit memo, finance charge, statement charge'],
+  ['invoice', 'factura, factura de venta, fv, fac, nota débito, nota de débito, nd'],
+  ['credit_note', 'credit note, credit memo, credit, sales credit, sc, cn, nota crédito, nota de crédito, nc'],
+  ['payment', 'payment, payment on account, receipt, sales receipt, prepayment, overpayment, sa, sr'],
+  ['payment', 'pago, anticipo, recibo, recibo de caja, rc'],
+  [null, 'journal, journal entry, general journal, adjustment, opening balance, deposit, refund, check, cheque'],
+  [null, 'abono, ajuste, asiento, saldo inicial'],
+);
+
+export const parseFlag = (text: string): 0 | 1 | BadCell =>
+  FLAGS.get(headingKey(text.replace(/^([01])[.,]0+$/, '$1'))) ?? new BadCell('Write yes or no');
+
+export const parseWeekday = (text: string): Weekday | BadCell => {
+  if (/^[1-7]$/.test(text)) return Number(text) as Weekday;
+  return weekdayNamed(text) ?? new BadCell("Write the weekday's name, or 1 for Monday to 7 for Sunday");
+};
+
+export const parseDocumentKind = (text: string): DocumentKind | null | BadCell => {
+  const kind = DOCUMENT_KINDS.get(headingKey(text));
+  if (kind !== undefined) return kind;
+  return new BadCell('Write invoice, credit_note or payment, or leave this column unread to let the sign decide');
+};

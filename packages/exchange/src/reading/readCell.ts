@@ -1,0 +1,83 @@
+import type { Cell, ImportColumn, NumberColumn, TextColumn } from '@sfr/contract';
+import { countOf, toUnits } from '@sfr/domain';
+
+import { parseDocumentKind, parseFlag, parseWeekday } from './parseChoices';
+import { parseDay } from './parseDay';
+import { parseNumber } from './parseNumber';
+import { BadCell, type Spelled } from './reading';
+
+export type Value = string | number | null;
+export type Reading = Value | Spelled<string | number> | BadCell;
+
+const SHORTENED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
+const NEEDS_CLEANING = /[^ -~]/;
+const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/u;
+const DIGITS_LOST = new BadCell(
+  'A spreadsheet has shortened this code and lost its digits. Format the column as text and enter it again',
+);
+
+/** A workbook's number keeps 15 digits, and its sums are off by about this much. */
+const LARGEST_EXACT_CODE = 1e15;
+const FLOAT_NOISE = 1e-7;
+
+const readText = (column: TextColumn, cell: Cell, written: string): Reading => {
+  const isShortened = typeof cell === 'number' ? Math.abs(cell) >= LARGEST_EXACT_CODE : SHORTENED_CODE.test(written);
+  if (column.type === 'code' && isShortened) return DIGITS_LOST;
+
+  const isPlain = !NEEDS_CLEANING.test(written);
+  const text = isPlain ? written : written.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').normalize();
+  if (!isPlain && CONTROL_CHARACTERS.test(text)) return new BadCell('This has a control character in it');
+  return text.length > column.maxLength ? new BadCell(`Use at most ${column.maxLength} characters`) : text;
+};
+
+export const checkNumber = ({ min, max, decimals }: NumberColumn, value: number): number | BadCell => {
+  if (value < min) return new BadCell(`The least allowed is ${min.toLocaleString('en')}`);
+  if (value > max) return new BadCell(`The most allowed is ${max.toLocaleString('en')}`);
+  if (decimals === null) return value;
+
+  const rounded = toUnits(value, decimals) / 10 ** decimals;
+  if (Math.abs(rounded - value) < FLOAT_NOISE) return rounded;
+  return new BadCell(decimals === 0 ? 'Write a whole number' : `Use at most ${countOf(decimals, 'decimal')}`);
+};
+
+const readNumber = (column: NumberColumn, cell: Cell, written: string): Reading => {
+  const number = typeof cell === 'number' ? cell : parseNumber(written);
+  if (typeof number === 'number') return checkNumber(column, number);
+  if (number instanceof BadCell || column.max >= 1_000) return number;
+
+  // Coordinates and percentages never reach a thousand, so their mark is a decimal one, and says nothing of the file.
+  const [smallest = 0] = Object.values(number.values)
+    .filter((value) => value !== undefined)
+    .sort((a, b) => Math.abs(a) - Math.abs(b));
+  return checkNumber(column, smallest);
+};
+
+/** A column has few different dates, and reading one is slow. */
+const remembering = (parse: (written: string) => Reading) => {
+  const readings = new Map<string, Reading>();
+  return (_cell: Cell, written: string): Reading => {
+    if (!readings.has(written)) readings.set(written, parse(written));
+    return readings.get(written) ?? null;
+  };
+};
+
+const negated = (flag: Reading): Reading => (typeof flag === 'number' ? 1 - flag : flag);
+
+/** The reader of a column's filled cells. It takes the cell and its trimmed text. */
+export const cellReaderOf = (column: ImportColumn, isNegated: boolean): ((cell: Cell, written: string) => Reading) => {
+  switch (column.type) {
+    case 'code':
+    case 'text':
+      return (cell, written) => readText(column, cell, written);
+    case 'number':
+      return (cell, written) => readNumber(column, cell, written);
+    case 'day':
+      return remembering(parseDay);
+    case 'weekday':
+      return remembering(parseWeekday);
+    case 'flag':
+      return remembering((written) => (isNegated ? negated(parseFlag(written)) : parseFlag(written)));
+    case 'documentKind':
+      return remembering(parseDocumentKind);
+  }
+};

@@ -1,0 +1,32 @@
+import { columnsOf, type ImportKind, type ImportSettings, type MasterRecord } from '@sfr/contract';
+
+import { ProblemList } from './ProblemList';
+import { readLines } from './readLines';
+import { textOf } from './sheet';
+import { rowsOf, type Table } from './table';
+
+/** Reads records pushed as JSON, numbered from 1. A key that a record lacks leaves the stored value alone. */
+export const readRecords = async <Kind extends ImportKind>(
+  kind: Kind,
+  records: readonly Partial<MasterRecord>[],
+  settings: ImportSettings,
+): Promise<Table<Kind>> => {
+  const problems = new ProblemList();
+  const fields = columnsOf(kind).map(([name, column], position) => ({ name, column, position }));
+  const names = fields.map(({ name }) => name);
+
+  const lines = records.map((record, index) => {
+    const row = index + 1;
+    for (const key of Object.keys(record).filter((name) => !names.includes(name))) {
+      problems.add({ row, value: key, message: `There is no such column. The columns are ${names.join(', ')}` });
+    }
+    return { row, cells: names.map((name) => record[name]) };
+  });
+
+  const read = await readLines(lines, fields, {
+    settings,
+    problems,
+    writtenIn: (cell) => (cell === undefined ? undefined : textOf(cell)),
+  });
+  return { ...rowsOf<Kind>(read), problems, notices: [] };
+};

@@ -1,0 +1,26 @@
+import { type FileSettings, IMPORT_LIMITS } from '@sfr/contract';
+
+import { readCsv } from './readCsv';
+import { readWorkbook } from './readWorkbook';
+import { isEmptyRow, megabytesOf, type Sheet } from './sheet';
+import { UnreadableFile } from './UnreadableFile';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+const emptyFile = () => new UnreadableFile('The file is empty.');
+
+export const refuseLargeFile = (byteLength: number): void => {
+  if (byteLength <= IMPORT_LIMITS.fileBytes) return;
+  throw new UnreadableFile(`The file is larger than ${megabytesOf(IMPORT_LIMITS.fileBytes)}. Split it.`, true);
+};
+
+/** The cells of a CSV file or an XLSX workbook, whatever the file is called. */
+export const readSheet = async (bytes: Buffer, settings: Pick<FileSettings, 'separator' | 'sheet'> = {}) => {
+  refuseLargeFile(bytes.length);
+  if (bytes.length === 0) throw emptyFile();
+
+  const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+  const sheet: Sheet = await (isWorkbook ? readWorkbook(bytes, settings.sheet) : readCsv(bytes, settings.separator));
+  if (sheet.every(isEmptyRow)) throw emptyFile();
+  return sheet;
+};

@@ -1,0 +1,99 @@
+import { type Cell, columnsOf, type FileLayout, type FileSettings, type ImportKind } from '@sfr/contract';
+
+import { unguardFormula } from '../writing/text/csv';
+
+import { findHeadings, type HeadingChoices, type Headings, isNegatedHeading } from './findHeadings';
+import { headingProblems } from './headingProblems';
+import { ProblemList } from './ProblemList';
+import { type Line, type LineReading, readLines } from './readLines';
+import { readReport } from './report/readReport';
+import { filledTextsOf, isEmptyRow, type Sheet, textOf } from './sheet';
+import { rowsOf, type Table } from './table';
+import { withoutFooter } from './withoutFooter';
+
+const ROWS_SAMPLED = 50;
+
+/** `="007"` is how exports stop a spreadsheet from dropping zeros. */
+const QUOTED_AS_FORMULA = /^="([^"]*)"$/;
+
+const writtenIn = (cell: Cell | undefined): string => {
+  const text = textOf(cell);
+  if (text === 'NULL') return '';
+  if (text.startsWith("'")) return unguardFormula(text).trim();
+  return text.startsWith('=') ? text.replace(QUOTED_AS_FORMULA, '$1').trim() : text;
+};
+
+/** The choices in a list of `COLUMN=HEADING`. */
+export const headingChoicesOf = (map: FileSettings['map'] = []): HeadingChoices =>
+  new Map(
+    [map].flat().map((pair) => {
+      const [column = '', ...heading] = pair.split('=');
+      return [column.trim(), heading.join('=').trim()];
+    }),
+  );
+
+const layoutOf = (sheet: Sheet, { index, names, positions }: Headings): FileLayout => {
+  const sample = sheet.slice(index + 1, index + 1 + ROWS_SAMPLED).filter((cells) => filledTextsOf(cells).length > 1);
+  return {
+    headingRow: index + 1,
+    headings: names,
+    examples: names.map((_, at) => sample.map((cells) => writtenIn(cells[at]).slice(0, 60)).find(Boolean) ?? ''),
+    mapping: Object.fromEntries([...positions].map(([name, position]) => [name, names[position] ?? ''])),
+  };
+};
+
+const linesUnder = (sheet: Sheet, headings: Headings, problems: ProblemList): Line[] => {
+  const headingCells = sheet[headings.index] ?? [];
+  const isHeadingRow = (cells: Cell[]) => cells.every((cell, position) => cell === headingCells[position]);
+  const lines: Line[] = [];
+
+  for (let index = headings.index + 1; index < sheet.length; index += 1) {
+    const cells = sheet[index] ?? [];
+    if (isEmptyRow(cells) || (cells.length === headingCells.length && isHeadingRow(cells))) continue;
+
+    const [stray] = cells.length > headingCells.length ? filledTextsOf(cells.slice(headingCells.length)) : [];
+    if (stray === undefined) lines.push({ row: index + 1, cells });
+    else {
+      const message =
+        'This row has more cells than there are headings. Put quotes round a value that has the separator';
+      problems.add({ row: index + 1, value: stray, message });
+    }
+  }
+  return lines;
+};
+
+export interface TableReading {
+  settings: FileSettings;
+  /** Earlier heading choices, by the signature of the headings that they were made for. */
+  remembered?: ReadonlyMap<string, HeadingChoices>;
+  onProgress?: LineReading['onProgress'];
+}
+
+/** Finds the table in a sheet and reads it as one kind, collecting every problem on the way. */
+export const readTable = async <Kind extends ImportKind>(
+  kind: Kind,
+  sheet: Sheet,
+  { settings, remembered = new Map(), onProgress }: TableReading,
+): Promise<Table<Kind>> => {
+  const headings = findHeadings(kind, sheet, headingChoicesOf(settings.map), remembered);
+  const problems = new ProblemList();
+  const table = { problems, notices: [], layout: layoutOf(sheet, headings), signature: headings.signature };
+
+  const setting = /[,;\t|]/.test(headings.names[0] ?? '') || headings.names.length === 1 ? 'separator' : 'mapping';
+  for (const message of headingProblems(kind, headings)) problems.add({ row: headings.index + 1, message, setting });
+  if (problems.count > 0) return { ...table, rows: [], faultyRows: [] };
+
+  const fields = columnsOf(kind).flatMap(([name, column]) => {
+    const position = headings.positions.get(name);
+    if (position === undefined) return [];
+    return [{ name, column, position, isNegated: isNegatedHeading(headings.names[position] ?? '') }];
+  });
+  const lines = linesUnder(sheet, headings, problems);
+  const reading = { settings, problems, writtenIn, onProgress };
+
+  if (kind === 'portfolio') {
+    const { report, ...read } = await readReport(sheet.slice(0, headings.index), lines, fields, reading);
+    return { ...table, ...rowsOf<Kind>(read), report };
+  }
+  return { ...table, ...rowsOf<Kind>(await readLines(withoutFooter(lines, fields, table.notices), fields, reading)) };
+};

@@ -1,0 +1,56 @@
+import { foldText } from '@sfr/domain';
+
+import { parseDay } from '../parseDay';
+import { parseNumber } from '../parseNumber';
+import { BadCell } from '../reading';
+import type { Field, Line, LineReading } from '../readLines';
+import { filledTextsOf, type Sheet } from '../sheet';
+import { mentionsTotal } from '../totalWords';
+
+const PAGE_NUMBER = /\b(page|pagina|pag)\b\.? ?\d/;
+const CUSTOMER_PREFIX = /^(customer|client|cliente|account|tercero)\s*:\s*/i;
+
+/**
+ * A `document` is an open item. A `label` has no balance: it names a group, or is a note. A `sum` has a balance with no
+ * date or number: it is a total if the documents next to it bear that out, and otherwise a document that lacks its date.
+ */
+export interface ReportLine extends Line {
+  role: 'document' | 'label' | 'sum';
+  label: string;
+}
+
+const isFigure = (text: string) => !(parseNumber(text) instanceof BadCell);
+
+export const classifyLines = (titles: Sheet, lines: Line[], fields: Field[], { writtenIn }: LineReading) => {
+  const titleTexts = new Set(titles.map((cells) => filledTextsOf(cells).join()));
+  const positions = new Map(fields.map(({ name, position }) => [name, position]));
+  const textIn = ({ cells }: Line, name: string) => writtenIn(cells[positions.get(name) ?? -1]) ?? '';
+
+  const knownDates = new Set<string>();
+  const isDate = (text: string) =>
+    knownDates.has(text) || (text !== '' && !(parseDay(text) instanceof BadCell) && Boolean(knownDates.add(text)));
+
+  const classify = (line: Line): ReportLine[] => {
+    const balance = textIn(line, 'balance');
+    const dates = [textIn(line, 'issue_date'), textIn(line, 'due_date')];
+    const isDated = dates.some(isDate);
+    if (isDated && balance !== '') return [{ ...line, role: 'document', label: '' }];
+
+    const texts = filledTextsOf(line.cells);
+    const names = new Set([textIn(line, 'customer'), textIn(line, 'number'), ...dates].filter(Boolean));
+    const label = textIn(line, 'customer') || ([...names][0] ?? texts.find((text) => !isFigure(text)) ?? '');
+    const as = (role: ReportLine['role']) => [{ ...line, role, label: label.replace(CUSTOMER_PREFIX, '') }];
+
+    const isPageFurniture =
+      titleTexts.has(texts.join()) ||
+      balance.endsWith('%') ||
+      (!isFigure(balance) &&
+        (PAGE_NUMBER.test(foldText(texts.join(' '))) || (texts.length === 1 && label === balance)));
+    if (isPageFurniture || (isDated && texts.length === 1)) return [];
+    if (isDated) return as('document');
+    if (balance === '') return as(textIn(line, 'amount') === '' || mentionsTotal(label) ? 'label' : 'document');
+    return as(names.size > 1 ? 'document' : 'sum');
+  };
+
+  return lines.flatMap(classify);
+};

@@ -1,0 +1,46 @@
+import { type Field, type Line, type LineReading, type ReadLines, readLines } from '../readLines';
+import type { Sheet } from '../sheet';
+import type { ReportFacts } from '../table';
+
+import { asOfInTitles } from './asOfInTitles';
+import { classifyLines, type ReportLine } from './classifyLines';
+import { followGroups } from './followGroups';
+import { signCredits } from './signCredits';
+
+/** Reads an accounting package's report of open documents, with its titles, groups, subtotals and footer. */
+export const readReport = async (
+  titles: Sheet,
+  lines: Line[],
+  fields: Field[],
+  reading: LineReading,
+): Promise<ReadLines & { report: ReportFacts }> => {
+  const reportLines = classifyLines(titles, lines, fields, reading);
+  const balancePosition = fields.find(({ name }) => name === 'balance')?.position;
+  const figuresOf = (line: ReportLine): Line =>
+    line.role === 'document'
+      ? line
+      : { row: line.row, cells: line.cells.map((cell, position) => (position === balancePosition ? cell : null)) };
+
+  const customerMayBeBlank = fields.map((field) =>
+    field.name === 'customer' ? { ...field, column: { ...field.column, required: false } } : field,
+  );
+  const withFigures = reportLines.filter(({ role }) => role !== 'label').map(figuresOf);
+  const { rows, faulty } = await readLines(withFigures, customerMayBeBlank, reading);
+
+  const valuesInTurn = rows.values();
+  const entries = reportLines.map(({ row, role, label }) => {
+    const values = role === 'label' ? undefined : valuesInTurn.next().value;
+    return { role, label, values: values ?? { row } };
+  });
+  const documents = entries.filter(({ role }) => role === 'document').map(({ values }) => values);
+  signCredits(documents);
+  const { undated, ...totals } = followGroups(entries);
+
+  const all = documents.concat(undated);
+  for (const document of all.filter((values) => !values.customer && !faulty.has(values))) {
+    const message = 'This names no customer, in a column or on a line above it';
+    reading.problems.add({ row: document.row, column: 'customer', value: '', message, setting: 'mapping' });
+    faulty.add(document);
+  }
+  return { rows: all, faulty, report: { ...totals, asOf: asOfInTitles(titles, reading.settings.dateOrder) } };
+};

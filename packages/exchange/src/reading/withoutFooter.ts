@@ -1,0 +1,30 @@
+import type { Field, Line } from './readLines';
+import { filledTextsOf, textOf } from './sheet';
+import { isBareTotal, isGrandTotal } from './totalWords';
+
+const LONGEST_FOOTER = 10;
+
+const isTotal = ({ cells }: Line, fields: Field[]): boolean => {
+  const [label = '', ...rest] = filledTextsOf(cells);
+  const isNamed = fields.some(({ column, position }) => column.type === 'text' && textOf(cells[position]) !== '');
+  return (isBareTotal(label) || isGrandTotal(label)) && (!isNamed || rest.every((text) => !/\p{L}/u.test(text)));
+};
+
+/** One cell of several words cannot be a record, since every kind needs two. One word may be a code that lost its row. */
+const isNote = ({ cells }: Line): boolean => {
+  const texts = filledTextsOf(cells);
+  return texts.length === 1 && /\s/.test(texts[0] ?? '');
+};
+
+/** Leaves out the total and notes at the foot of a plain table, and says that it did. */
+export const withoutFooter = (lines: Line[], fields: Field[], notices: string[]): Line[] => {
+  const footer: Line[] = [];
+  for (const line of lines.slice(-LONGEST_FOOTER).reverse()) {
+    if (!isTotal(line, fields) && !isNote(line)) break;
+    footer.unshift(line);
+  }
+  for (const { row, cells } of footer) {
+    notices.push(`Row ${row} ("${filledTextsOf(cells)[0]?.slice(0, 60)}") was taken for a footer and left out.`);
+  }
+  return lines.slice(0, lines.length - footer.length);
+};

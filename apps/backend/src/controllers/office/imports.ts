@@ -1,3 +1,78 @@
-import type { Handler } from './handle';
+import { importsApi, masterDataApi } from '@sfr/contract';
+import { CSV_MEDIA_TYPE, writeTable, XLSX_MEDIA_TYPE } from '@sfr/exchange';
 
-export const importHandlers: Handler[] = [];
+import {
+  checkedChoices,
+  downloadRecords,
+  importFile,
+  importRows,
+  listImports,
+  listRecords,
+  previewFile,
+  removeRecord,
+  saveChoices,
+  saveRecord,
+  undoPortfolio,
+} from '../../services/imports';
+
+import { type Download, handle, type Handler, type OfficeCall } from './handle';
+
+const fileOf = (name: string, format: 'csv' | 'xlsx', content: Buffer): Download => ({
+  name: `${name}.${format}`,
+  mediaType: format === 'csv' ? CSV_MEDIA_TYPE : XLSX_MEDIA_TYPE,
+  content,
+});
+
+const asJob =
+  (work: typeof importFile) =>
+  ({
+    backend,
+    company,
+    params,
+    query,
+    body,
+    actor,
+    startJob,
+  }: OfficeCall<typeof importsApi.preview | typeof importsApi.importFile>) =>
+    startJob((onProgress) =>
+      work(backend, company, params.kind, body, { ...query, by: actor.name, source: query.name, onProgress }),
+    );
+
+export const importHandlers: Handler[] = [
+  handle(importsApi.preview, asJob(previewFile)),
+  handle(importsApi.importFile, asJob(importFile)),
+
+  handle(importsApi.push, ({ backend, company, params, body: { rows, ...settings }, actor }) =>
+    importRows(backend, company, params.kind, rows, { ...settings, by: actor.name, source: 'Office API' }),
+  ),
+
+  handle(importsApi.template, async ({ params: { kind }, query: { format } }) =>
+    fileOf(`${kind}-template`, format, await writeTable(kind, [], format)),
+  ),
+
+  handle(importsApi.log, ({ backend, company, query }) =>
+    backend.db.read((sql) => listImports(sql, company.id, query)),
+  ),
+
+  handle(importsApi.chooseAccounts, ({ backend, company, body }) =>
+    backend.db.write(company.id, async (sql) => saveChoices(sql, await checkedChoices(sql, company.id, body.accounts))),
+  ),
+
+  handle(importsApi.undoPortfolio, ({ backend, company, params }) => undoPortfolio(backend, company, params.position)),
+
+  handle(masterDataApi.list, ({ backend, company, params, query }) =>
+    backend.db.read((sql) => listRecords(sql, company, params.kind, query)),
+  ),
+
+  handle(masterDataApi.download, async ({ backend, company, params: { kind }, query: { format } }) =>
+    fileOf(kind, format, await downloadRecords(backend, company, kind, format)),
+  ),
+
+  handle(masterDataApi.save, ({ backend, company, params, body, actor }) =>
+    saveRecord(backend, company, params.kind, { ...body, by: actor.name }),
+  ),
+
+  handle(masterDataApi.remove, ({ backend, company, params, body, actor }) =>
+    removeRecord(backend, company, params.kind, { ...body, by: actor.name }),
+  ),
+];

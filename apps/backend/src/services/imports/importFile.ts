@@ -1,0 +1,53 @@
+import type { FileSettings, ImportKind, ImportResult, OfficeCompany } from '@sfr/contract';
+import { headingChoicesOf, readSheet, readTable, UnreadableFile } from '@sfr/exchange';
+
+import type { Backend } from '../../backend';
+import { invalid, tooLarge } from '../../errors';
+
+import { rememberedMappings, rememberMapping } from './mappings';
+import { previewImport, runImport } from './runImport';
+import type { ImportOptions } from './types';
+
+export type FileImportOptions = ImportOptions & FileSettings;
+
+type FileImport = (
+  backend: Backend,
+  company: OfficeCompany,
+  kind: ImportKind,
+  bytes: Buffer,
+  options: FileImportOptions,
+) => Promise<ImportResult>;
+
+const refuseUnreadable = (error: unknown): never => {
+  if (!(error instanceof UnreadableFile)) throw error;
+  throw error.isTooLarge ? tooLarge(error.message) : invalid(error.message);
+};
+
+const readFile = async (...[backend, company, kind, bytes, options]: Parameters<FileImport>) => {
+  options.onProgress?.({ step: 'Opening the file', done: 0, total: null });
+  const sheet = await readSheet(bytes, options).catch(refuseUnreadable);
+  const remembered = await backend.db.read((sql) => rememberedMappings(sql, company.id, kind));
+  const table = await readTable(kind, sheet, {
+    settings: options,
+    remembered,
+    onProgress: (done, total) => options.onProgress?.({ step: 'Reading rows', done, total }),
+  });
+  return { given: { backend, company, kind, table, options }, remembered };
+};
+
+/** What importing the file would do. Problems in its rows are part of the answer, not thrown. */
+export const previewFile: FileImport = async (...call) => previewImport((await readFile(...call)).given);
+
+/** Imports a CSV or XLSX file whole, or throws a refusal whose details are the result. */
+export const importFile: FileImport = async (...call) => {
+  const { given, remembered } = await readFile(...call);
+  const { company, kind, table, options } = given;
+  const chosen = headingChoicesOf(options.map);
+
+  return runImport(given, async (sql) => {
+    const { signature } = table;
+    if (chosen.size === 0 || signature === undefined) return;
+    const choices = new Map([...(remembered.get(signature) ?? []), ...chosen]);
+    await rememberMapping(sql, { companyId: company.id, kind, signature }, choices);
+  });
+};

@@ -1,0 +1,10 @@
+export { importFile, previewFile } from './importFile';
+export { importRows } from './importRows';
+export { listImports } from './listImports';
+export { checkedChoices, saveChoices } from './portfolio/accountChoices';
+export { undoPortfolio } from './portfolio/undoPortfolio';
+export { downloadRecords } from './records/downloadRecords';
+export { listRecords } from './records/listRecords';
+export { removeRecord } from './records/removeRecord';
+export { saveRecord } from './records/saveRecord';
+export { describeProblems } from './refusalOf';

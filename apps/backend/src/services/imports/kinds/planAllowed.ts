@@ -1,0 +1,40 @@
+import { insertRows } from '../../../db/insertRows';
+import { isAnyOf } from '../../../db/isAnyOf';
+import { namedProducts, noticeUnknownSellers } from '../planning/references';
+import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
+import { withoutRepeats } from '../planning/withoutRepeats';
+import { type RecordOf, selectAllowed } from '../records/selectRecords';
+import type { Planner } from '../types';
+
+const REPLACING: Replacing<RecordOf<typeof selectAllowed>> = {
+  columns: [],
+  subjectOf: ({ seller, product }) => `${product} for ${seller}`,
+  listOf: ({ seller }) => seller,
+  keyOf: ({ seller, product }) => seller + KEY_GAP + product,
+};
+
+export const planAllowed: Planner<'allowed'> = async (planning, table) => {
+  const { sql, company } = planning;
+  await namedProducts(planning, table);
+  await noticeUnknownSellers(planning, table.rows);
+  const rows = await withoutRepeats(planning, table.rows, REPLACING.keyOf);
+  const stored = await selectAllowed(sql, company)
+    .where(isAnyOf(sql, 'sellerCode', new Set(table.rows.map(REPLACING.listOf))))
+    .execute();
+  const { lists, items } = await replaceLists(planning, [...rows.values()], stored, REPLACING);
+
+  const write = async () => {
+    await sql
+      .deleteFrom('allowedProducts')
+      .where('companyId', '=', company.id)
+      .where(isAnyOf(sql, 'sellerCode', lists))
+      .execute();
+    const allowed = items.map(({ seller, product }) => ({
+      companyId: company.id,
+      sellerCode: seller,
+      productCode: product,
+    }));
+    await insertRows(sql, 'allowedProducts', allowed);
+  };
+  return { write };
+};

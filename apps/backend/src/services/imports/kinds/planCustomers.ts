@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ImportRow } from '@sfr/contract';
+import { countOf, CUSTOMER_EDITABLE_FIELDS, type CustomerField, indexBy, toCents } from '@sfr/domain';
+
+import { insertRows } from '../../../db/insertRows';
+import { isAnyOf } from '../../../db/isAnyOf';
+import { loadInSteps } from '../planning/loadInSteps';
+import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
+import { customersByCode, listed, noticeUnknownSellers } from '../planning/references';
+import { withoutRepeats } from '../planning/withoutRepeats';
+import { type RecordOf, selectCustomers } from '../records/selectRecords';
+import type { Planner, Planning } from '../types';
+
+type Row = ImportRow<'customers'>;
+type Stored = RecordOf<typeof selectCustomers> & {
+  id?: string;
+  unexportedFields: string | null;
+  awaitsAccounting: 0 | 1;
+};
+
+const COLUMN_OF_FIELD = {
+  taxId: 'tax_id',
+  name: 'name',
+  contact: 'contact',
+  phone: 'phone',
+  address: 'address',
+  area: 'area',
+  priceListId: 'price_list',
+  lat: 'lat',
+  lng: 'lng',
+} as const satisfies Record<CustomerField, keyof Row>;
+
+const BLANKS = {
+  tax_id: '',
+  contact: '',
+  phone: '',
+  address: '',
+  area: '',
+  price_list: null,
+  credit_limit: null,
+  terms_days: 0,
+  seller: null,
+  lat: null,
+  lng: null,
+};
+
+const MERGING: Merging<Stored> = {
+  columns: ['code', 'name', ...(Object.keys(BLANKS) as (keyof typeof BLANKS)[])],
+  subjectOf: ({ code, name }) => `${code} ${name}`,
+  blanks: BLANKS,
+  defaults: {},
+};
+
+/** A row under an earlier code is about the customer who has it now, unless the file lists that customer too. */
+const underCurrentCodes = async ({ sql, company, notices }: Planning, rows: Row[]): Promise<Row[]> => {
+  const aliases = await customersByCode(sql, company.id, new Set());
+  if (aliases.size === 0) return rows;
+
+  const codes = new Set(rows.map(({ code }) => code));
+  const current = await customersByCode(sql, company.id, new Set([...aliases.keys()]));
+  return rows.flatMap((row) => {
+    const code = current.get(row.code)?.code ?? row.code;
+    if (code === row.code) return [row];
+    if (!codes.has(code)) return [{ ...row, code }];
+    notices.push(`Row ${row.row} was left out: ${row.code} is an earlier code of ${code}, which has its own row.`);
+    return [];
+  });
+};
+
+/** Accounting has not had these edits yet, so its file cannot be meant to undo them. */
+const keepSellersEdits = ({ notices }: Planning, rows: Map<string, Row>, stored: Stored[]) => {
+  const keptFor = stored.filter((customer) => {
+    const row = rows.get(customer.code);
+    const edited = JSON.parse(customer.unexportedFields ?? '[]') as CustomerField[];
+    const overwritten = (customer.awaitsAccounting ? CUSTOMER_EDITABLE_FIELDS : edited)
+      .map((field) => COLUMN_OF_FIELD[field])
+      .filter((column) => row?.[column] !== undefined && (row[column] ?? '') !== (customer[column] ?? ''));
+    for (const column of overwritten) Object.assign(row ?? {}, { [column]: customer[column] });
+    return overwritten.length > 0;
+  });
+  if (keptFor.length === 0) return;
+  const customers = `${countOf(keptFor.length, 'customer')} (${listed(keptFor.map(({ code }) => code))})`;
+  notices.push(`Sellers' edits to ${customers} have not been exported yet, and were kept.`);
+};
+
+const noticeEmptyPriceLists = async ({ sql, company, notices }: Planning, rows: Row[]) => {
+  const empty = new Set(rows.map((row) => row.price_list ?? company.defaultPriceListId));
+  empty.delete(company.defaultPriceListId);
+  if (empty.size === 0) return;
+  const lists = sql.selectFrom('prices').select('priceListId').distinct().where('companyId', '=', company.id);
+  for (const { priceListId } of await lists.execute()) empty.delete(priceListId);
+  if (empty.size > 0) notices.push(`The default prices apply until these lists have their own: ${listed([...empty])}.`);
+};
+
+export const toCustomerRow = (
+  { company, now }: Planning,
+  position: number,
+  customer: Pick<Stored, 'id' | 'code' | 'name'> & Partial<Stored>,
+) => {
+  const creditLimit = customer.credit_limit ?? null;
+  return {
+    companyId: company.id,
+    id: customer.id ?? randomUUID(),
+    code: customer.code,
+    name: customer.name,
+    taxId: customer.tax_id ?? '',
+    contact: customer.contact ?? '',
+    phone: customer.phone ?? '',
+    address: customer.address ?? '',
+    area: customer.area ?? '',
+    priceListId: customer.price_list ?? null,
+    creditLimitCents: creditLimit === null ? null : toCents(creditLimit),
+    termsDays: customer.terms_days ?? 0,
+    sellerCode: customer.seller ?? null,
+    lat: customer.lat ?? null,
+    lng: customer.lng ?? null,
+    awaitsAccounting: 0 as const,
+    updatedAt: now,
+    position,
+  };
+};
+
+export const planCustomers: Planner<'customers'> = async (planning, table) => {
+  const { sql, company, options } = planning;
+  const rows = await withoutRepeats(planning, await underCurrentCodes(planning, table.rows), ({ code }) => code);
+  const stored: Stored[] = await loadInSteps(rows.keys(), (codes) =>
+    selectCustomers(sql, company)
+      .select(['id', 'unexportedFields', 'awaitsAccounting'])
+      .where(isAnyOf(sql, 'code', codes))
+      .execute(),
+  );
+  if (!options.isCorrection) keepSellersEdits(planning, rows, stored);
+  await noticeUnknownSellers(planning, table.rows);
+  await noticeEmptyPriceLists(planning, table.rows);
+  const byCode = indexBy(stored, ({ code }) => code);
+  const changed = changedOf(await mergeRows(planning, rows, byCode, MERGING));
+
+  return {
+    write: (position) =>
+      insertRows(
+        sql,
+        'customers',
+        changed.map((customer) => toCustomerRow(planning, position, customer)),
+        {
+          key: ['companyId', 'id'],
+          update: [...CUSTOMER_EDITABLE_FIELDS, 'creditLimitCents', 'termsDays', 'sellerCode', 'updatedAt', 'position'],
+        },
+      ),
+  };
+};

@@ -1,0 +1,78 @@
+import { indexBy } from '@sfr/domain';
+
+import { insertRows } from '../../../db/insertRows';
+import { isAnyOf } from '../../../db/isAnyOf';
+import { loadInSteps } from '../planning/loadInSteps';
+import { mergeRows, type Merging } from '../planning/mergeRows';
+import { seenBatchOf } from '../planning/seenBatchOf';
+import { withoutRepeats } from '../planning/withoutRepeats';
+import { type RecordOf, selectProducts } from '../records/selectRecords';
+import type { Planner } from '../types';
+
+import { isNewCount } from './isNewCount';
+import { writePrices } from './planPrices';
+
+type Stored = RecordOf<typeof selectProducts> & { stockPosition: number };
+
+const MERGING: Merging<Stored> = {
+  columns: ['code', 'name', 'barcode', 'supplier', 'pack_content', 'unit', 'stock', 'price', 'active'],
+  subjectOf: ({ code, name }) => `${code} ${name}`,
+  blanks: { barcode: null, supplier: '', unit: '' },
+  defaults: { pack_content: 1, stock: 0, active: 1 },
+};
+
+export const planProducts: Planner<'products'> = async (planning, table) => {
+  const { sql, company, options, today } = planning;
+  const rows = await withoutRepeats(planning, table.rows, ({ code }) => code);
+  const stored = await loadInSteps(rows.keys(), (codes) =>
+    selectProducts(sql, company)
+      .select('stockPosition')
+      .where(isAnyOf(sql, 'code', codes))
+      .execute(),
+  );
+  const byCode = indexBy(stored, ({ code }) => code);
+  const merged = await mergeRows(planning, rows, byCode, MERGING);
+  const seenBatch = await seenBatchOf(planning, options.asOf ?? today);
+
+  const write = async (position: number) => {
+    const products = merged
+      .filter((product) => product.isChanged || isNewCount(product))
+      .map((product) => {
+        const { before, after } = product;
+        const lastCount = isNewCount(product) ? undefined : before;
+        return {
+          companyId: company.id,
+          code: after.code,
+          name: after.name,
+          barcode: after.barcode,
+          supplier: after.supplier,
+          packContent: after.pack_content,
+          unit: after.unit,
+          active: after.active,
+          stock: after.stock,
+          stockSeenBatch: lastCount?.seen_batch ?? seenBatch,
+          stockPosition: lastCount?.stockPosition ?? position,
+        };
+      });
+    await insertRows(sql, 'products', products, {
+      key: ['companyId', 'code'],
+      update: [
+        'name',
+        'barcode',
+        'supplier',
+        'packContent',
+        'unit',
+        'active',
+        'stock',
+        'stockSeenBatch',
+        'stockPosition',
+      ],
+    });
+
+    const prices = merged.flatMap(({ before, after: { code, price } }) =>
+      price === null || price === before?.price ? [] : { product: code, price_list: company.defaultPriceListId, price },
+    );
+    await writePrices(planning, prices);
+  };
+  return { write };
+};

@@ -1,0 +1,54 @@
+import { indexBy } from '@sfr/domain';
+
+import { insertRows } from '../../../db/insertRows';
+import { isAnyOf } from '../../../db/isAnyOf';
+import { loadInSteps } from '../planning/loadInSteps';
+import { mergeRows, type Merging } from '../planning/mergeRows';
+import { namedProducts } from '../planning/references';
+import { seenBatchOf } from '../planning/seenBatchOf';
+import { withoutRepeats } from '../planning/withoutRepeats';
+import { type RecordOf, selectStock } from '../records/selectRecords';
+import type { Planner } from '../types';
+
+import { isNewCount } from './isNewCount';
+
+const MERGING: Merging<RecordOf<typeof selectStock>> = {
+  columns: ['product', 'stock'],
+  subjectOf: ({ product }) => product,
+  blanks: {},
+  defaults: {},
+};
+
+/** An insert that meets its row is the quickest bulk update. Every product exists, so these are never stored. */
+const UNUSED_COLUMNS = { name: '', supplier: '', packContent: 1, unit: '', active: 1 } as const;
+
+export const planStock: Planner<'stock'> = async (planning, table) => {
+  const { sql, company, options, today } = planning;
+  const products = await namedProducts(planning, table);
+  const rows = await withoutRepeats(planning, table.rows, ({ product }) => product);
+  const stored = await loadInSteps(products.keys(), (codes) =>
+    selectStock(sql, company)
+      .where(isAnyOf(sql, 'code', codes))
+      .execute(),
+  );
+  const byCode = indexBy(stored, ({ product }) => product);
+  const counts = (await mergeRows(planning, rows, byCode, MERGING)).filter(isNewCount);
+  const stockSeenBatch = await seenBatchOf(planning, options.asOf ?? today);
+
+  return {
+    write: (stockPosition) =>
+      insertRows(
+        sql,
+        'products',
+        counts.map(({ after }) => ({
+          companyId: company.id,
+          code: after.product,
+          stock: after.stock,
+          stockSeenBatch,
+          stockPosition,
+          ...UNUSED_COLUMNS,
+        })),
+        { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockPosition'] },
+      ),
+  };
+};

@@ -1,0 +1,26 @@
+import type { ImportLogEntry } from '@sfr/contract';
+
+import type { Sql } from '../../db/database';
+
+import { undoablePortfolio } from './portfolio/undoPortfolio';
+
+export const listImports = async (
+  sql: Sql,
+  companyId: string,
+  { page, pageSize }: { page: number; pageSize: number },
+) => {
+  const imports = sql.selectFrom('imports').where('companyId', '=', companyId);
+  const { count } = await imports.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  const entries = await imports
+    .selectAll()
+    .orderBy('position', 'desc')
+    .limit(pageSize)
+    .offset(page * pageSize)
+    .execute();
+  const undoable = await undoablePortfolio(sql, companyId);
+
+  const rows = entries.map(({ companyId: _companyId, forced, ...entry }): ImportLogEntry => {
+    return { ...entry, forced: forced === 1, canUndo: entry.position === undoable?.position };
+  });
+  return { rows, count };
+};

@@ -1,0 +1,83 @@
+import { countOf } from '@sfr/domain';
+
+import type { Sql } from '../../../db/database';
+import { isAnyOf } from '../../../db/isAnyOf';
+import type { Planning } from '../types';
+
+const CODES_LISTED = 10;
+
+interface Rows<Row> {
+  rows: Row[];
+  faultyRows: (Partial<Row> & { row: number })[];
+}
+
+export const listed = (codes: string[]): string => {
+  const more = codes.length > CODES_LISTED ? ` and ${codes.length - CODES_LISTED} more` : '';
+  return codes.slice(0, CODES_LISTED).join(', ') + more;
+};
+
+/** Customers by their code or an earlier one. Without `codes`, all of them. */
+export const customersByCode = async (sql: Sql, companyId: string, codes?: Set<string>) => {
+  let current = sql.selectFrom('customers').select(['id', 'code']).where('companyId', '=', companyId);
+  if (codes) current = current.where(isAnyOf(sql, 'code', codes));
+  const earlier = await sql
+    .selectFrom('customerAliases as aliases')
+    .innerJoin('customers', (join) =>
+      join.onRef('customers.companyId', '=', 'aliases.companyId').onRef('customers.id', '=', 'aliases.customerId'),
+    )
+    .select(['aliases.code as alias', 'customers.id', 'customers.code'])
+    .where('aliases.companyId', '=', companyId)
+    .execute();
+
+  const customers = new Map(earlier.map(({ alias, id, code }) => [alias, { id, code }]));
+  for (const customer of await current.execute()) customers.set(customer.code, customer);
+  return customers;
+};
+
+const check = async <Column extends string, Row extends Record<Column, string> & { row: number }, Known>(
+  { problems }: Planning,
+  { rows, faultyRows }: Rows<Row>,
+  column: Column,
+  lookUp: (codes: Set<string>) => Promise<Map<string, Known>>,
+): Promise<Map<string, Known>> => {
+  const all = faultyRows.concat(rows);
+  const codes = new Set<string>();
+  for (const row of all) if (row[column] !== undefined) codes.add(row[column]);
+
+  const known = await lookUp(codes);
+  for (const row of all) {
+    const value = row[column];
+    if (value === undefined || known.has(value)) continue;
+    problems.add({ row: row.row, column, value, message: `No ${column} has this code. Import ${column}s first` });
+  }
+  return known;
+};
+
+/** The customers that the rows name. Each row that names none is a problem. */
+export const namedCustomers = <Row extends { row: number; customer: string }>(planning: Planning, table: Rows<Row>) =>
+  check(planning, table, 'customer', (codes) => customersByCode(planning.sql, planning.company.id, codes));
+
+/** The products that the rows name. Each row that names none is a problem. */
+export const namedProducts = <Row extends { row: number; product: string }>(planning: Planning, table: Rows<Row>) =>
+  check(planning, table, 'product', async (codes) => {
+    const { sql, company } = planning;
+    const products = await sql
+      .selectFrom('products')
+      .select('code')
+      .where('companyId', '=', company.id)
+      .where(isAnyOf(sql, 'code', codes))
+      .execute();
+    return new Map(products.map((product) => [product.code, product]));
+  });
+
+/** Data is often loaded before sellers are added, so an unknown seller is worth a notice but stops nothing. */
+export const noticeUnknownSellers = async (planning: Planning, rows: readonly { seller?: string | null }[]) => {
+  const { sql, company, notices } = planning;
+  const unknown = new Set(rows.map(({ seller }) => seller ?? ''));
+  unknown.delete('');
+  const sellers = await sql.selectFrom('companySellers').select('code').where('companyId', '=', company.id).execute();
+  for (const { code } of sellers) unknown.delete(code);
+  if (unknown.size === 0) return;
+  const codes = `${countOf(unknown.size, 'seller code')} not added yet: ${listed([...unknown])}`;
+  notices.push(`This names ${codes}. Those rows reach no phone until the seller is added.`);
+};

@@ -1,0 +1,25 @@
+import type { Planning } from '../types';
+
+import type { Fields } from './ChangeList';
+import { forEachPaced } from './forEachPaced';
+
+/** A row that repeats an earlier one exactly is dropped. One that contradicts it is a problem. */
+export const withoutRepeats = async <Row extends { row: number }>(
+  { problems }: Planning,
+  rows: readonly Row[],
+  keyOf: (row: Row) => string,
+): Promise<Map<string, Row>> => {
+  const firsts = new Map<string, Row>();
+  await forEachPaced(rows, (row) => {
+    const key = keyOf(row);
+    const first = firsts.get(key);
+    if (!first) return void firsts.set(key, row);
+
+    const [column, value] =
+      Object.entries(row).find(([name, cell]) => name !== 'row' && cell !== (first as Fields)[name]) ?? [];
+    if (column === undefined) return;
+    const message = `Row ${first.row} is the same record, with another ${column}. Keep one of the two`;
+    problems.add({ row: row.row, column, value: String(value ?? ''), message });
+  });
+  return firsts;
+};

@@ -1,0 +1,43 @@
+import type { AccountChoice } from '@sfr/contract';
+import { foldText, indexBy } from '@sfr/domain';
+
+import type { Sql } from '../../../db/database';
+import { insertRows } from '../../../db/insertRows';
+import type { Tables } from '../../../db/tables';
+import { invalid } from '../../../errors';
+import { customersByCode } from '../planning/references';
+
+export type StoredChoice = Tables['portfolioAccounts'];
+
+/** Names are the same whatever their case, accents and punctuation. */
+export const accountKeyOf = (account: string): string =>
+  foldText(account)
+    .replace(/[.,'’"]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** The choices as they are stored. A match must name a customer. */
+export const checkedChoices = async (
+  sql: Sql,
+  companyId: string,
+  choices: AccountChoice[],
+): Promise<StoredChoice[]> => {
+  if (choices.length === 0) return [];
+  const customers = await customersByCode(sql, companyId, new Set(choices.map(({ customer }) => customer ?? '')));
+  const rows = choices.map(({ account, action, customer = '' }) => {
+    if (action === 'match' && !customers.has(customer)) {
+      throw invalid(`"${account}" cannot be matched: no customer has the code "${customer}"`);
+    }
+    return { companyId, accountKey: accountKeyOf(account), action, customerCode: action === 'match' ? customer : null };
+  });
+  return [...indexBy(rows, ({ accountKey }) => accountKey).values()];
+};
+
+export const saveChoices = (sql: Sql, choices: StoredChoice[]): Promise<void> =>
+  insertRows(sql, 'portfolioAccounts', choices, {
+    key: ['companyId', 'accountKey'],
+    update: ['action', 'customerCode'],
+  });
+
+export const storedChoices = (sql: Sql, companyId: string): Promise<StoredChoice[]> =>
+  sql.selectFrom('portfolioAccounts').selectAll().where('companyId', '=', companyId).execute();

@@ -1,0 +1,82 @@
+import { type Day, sumOf } from '@sfr/domain';
+import type { Table } from '@sfr/exchange';
+
+import { insertRows } from '../../../db/insertRows';
+import { currentPortfolio } from '../../receivables/portfolios';
+import { toCustomerRow } from '../kinds/planCustomers';
+import { listed } from '../planning/references';
+import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
+import { seenBatchOf } from '../planning/seenBatchOf';
+import { selectPortfolio } from '../records/selectRecords';
+import type { Planner, Planning } from '../types';
+
+import { checkedChoices, saveChoices } from './accountChoices';
+import { createAccountFinder } from './createAccountFinder';
+import { doubtsAbout } from './doubtsAbout';
+import { newlyInvoicedOrders } from './newlyInvoicedOrders';
+import { type Document, placeDocuments } from './placeDocuments';
+import { writePortfolio } from './writePortfolio';
+
+const REPLACING: Replacing<Document> = {
+  columns: ['balance', 'issue_date', 'due_date', 'amount', 'kind', 'order'],
+  subjectOf: ({ customer, number }) => `${number || 'No number'} of ${customer}`,
+  listOf: () => 'portfolio',
+  keyOf: (document) => document.customerId + KEY_GAP + document.number + KEY_GAP + document.due_date,
+};
+
+const totalOf = (documents: { balance?: number }[]) => sumOf(documents, ({ balance }) => balance ?? 0);
+
+const asOfDay = ({ options, today, notices }: Planning, { rows, report }: Table<'portfolio'>): Day => {
+  const stated = rows[0]?.as_of ?? report?.asOf ?? today;
+  // A report run to the month's end is still today's books.
+  const asOf = options.asOf ?? (stated < today ? stated : today);
+  if (asOf > today) notices.push(`${asOf} is in the future. Until then, ageing reports use the portfolio before.`);
+  return asOf;
+};
+
+export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
+  const { sql, company, options, problems, notices, doubts } = planning;
+  const choices = await checkedChoices(sql, company.id, options.accounts ?? []);
+  const { place, created } = await createAccountFinder(planning, choices);
+  const placed = await placeDocuments(planning, table, place);
+  const documents = placed.documents.filter(({ balance }) => balance !== 0);
+  const invoicedOrders = await newlyInvoicedOrders(planning, placed.documents);
+
+  const current = await currentPortfolio(sql, company.id);
+  const currentDocuments = await selectPortfolio(sql, company).orderBy('line').execute();
+  const { lists } = await replaceLists<Document>(planning, documents, currentDocuments, REPLACING);
+
+  const asOf = asOfDay(planning, table);
+  const isSameBooks = current?.asOf === asOf && lists.size === 0;
+  const keepsBatch = isSameBooks && options.throughBatch === undefined;
+  const seenBatch = keepsBatch ? current.seenBatch : await seenBatchOf(planning, asOf);
+  const ignored = placed.accounts.filter(({ state }) => state === 'ignore');
+  const summary = {
+    asOf,
+    throughBatch: seenBatch,
+    totalRead: totalOf(table.faultyRows.concat(table.rows)),
+    fileTotal: table.report?.total ?? null,
+    ignored: totalOf(ignored),
+    total: totalOf(documents),
+    previousTotal: current ? totalOf(currentDocuments) : null,
+    accounts: placed.accounts,
+  };
+
+  if (ignored.length > 0) {
+    notices.push(`Ignored: ${listed(ignored.map(({ account, balance }) => `${account} (${balance.toFixed(2)})`))}.`);
+  }
+  // With rows unread or unplaced, the totals and counts would raise false doubts.
+  if (problems.count === 0) {
+    const compared = current && { asOf: current.asOf, documents: currentDocuments.length };
+    doubts.push(...doubtsAbout({ summary, report: table.report, documents: documents.length, current: compared }));
+  }
+
+  const write = async (position: number) => {
+    await saveChoices(sql, choices);
+    if (isSameBooks && seenBatch === current.seenBatch && invoicedOrders.length === 0) return;
+    const customers = [...created.values()].map((customer) => toCustomerRow(planning, position, customer));
+    await insertRows(sql, 'customers', customers);
+    await writePortfolio(planning, { asOf, seenBatch, documents, current, currentDocuments, invoicedOrders }, position);
+  };
+  return { write, portfolio: summary };
+};

@@ -1,0 +1,85 @@
+import type { MasterRecord, OfficeCompany, RemovableKind } from '@sfr/contract';
+import { readRecords } from '@sfr/exchange';
+
+import type { Backend } from '../../../backend';
+import type { Sql } from '../../../db/database';
+import { invalid, notFound } from '../../../errors';
+import { companyToday } from '../../companies';
+import { fixPlans } from '../../visits/fixPlans';
+import { slotOf } from '../kinds/planRoutes';
+import { customersByCode } from '../planning/references';
+import { describeProblem } from '../refusalOf';
+
+const readOne = async <Kind extends RemovableKind>(kind: Kind, record: Partial<MasterRecord>) => {
+  const { rows, problems } = await readRecords(kind, [record], {});
+  if (!rows[0] || problems.count > 0) throw invalid(problems.byRow().map(describeProblem).join('\n'));
+  return rows[0];
+};
+
+interface Removing {
+  sql: Sql;
+  companyId: string;
+  today: string;
+  position: number;
+}
+
+const REMOVERS = {
+  prices: async ({ sql, companyId }, record) => {
+    const price = await readOne('prices', { price: 0, ...record });
+    return sql
+      .deleteFrom('prices')
+      .where('companyId', '=', companyId)
+      .where('productCode', '=', price.product)
+      .where('priceListId', '=', price.price_list)
+      .executeTakeFirstOrThrow();
+  },
+  allowed: async ({ sql, companyId }, record) => {
+    const { seller, product } = await readOne('allowed', record);
+    return sql
+      .deleteFrom('allowedProducts')
+      .where('companyId', '=', companyId)
+      .where('sellerCode', '=', seller)
+      .where('productCode', '=', product)
+      .executeTakeFirstOrThrow();
+  },
+  routes: async ({ sql, ...write }, record) => {
+    const stop = await readOne('routes', record);
+    const customers = await customersByCode(sql, write.companyId, new Set([stop.customer]));
+    await fixPlans(sql, write);
+    return sql
+      .deleteFrom('routeStops')
+      .where('companyId', '=', write.companyId)
+      .where('sellerCode', '=', stop.seller)
+      .where('slot', '=', slotOf(stop) ?? '')
+      .where('customerId', '=', customers.get(stop.customer)?.id ?? '')
+      .executeTakeFirstOrThrow();
+  },
+} satisfies Record<RemovableKind, (removing: Removing, record: MasterRecord) => Promise<{ numDeletedRows: bigint }>>;
+
+export const removeRecord = (
+  backend: Backend,
+  company: OfficeCompany,
+  kind: RemovableKind,
+  { record, by }: { record: MasterRecord; by: string },
+): Promise<void> =>
+  backend.db.write(company.id, async (sql, position) => {
+    const removing = { sql, companyId: company.id, today: companyToday(backend, company), position };
+    const { numDeletedRows } = await REMOVERS[kind](removing, record);
+    if (numDeletedRows === 0n) throw notFound('There is no such record. It may have been removed already.');
+    await sql
+      .insertInto('imports')
+      .values({
+        companyId: company.id,
+        position,
+        kind,
+        source: 'Removed by hand',
+        importedBy: by,
+        importedAt: backend.now().toISOString(),
+        rows: 1,
+        added: 0,
+        changed: 0,
+        removed: 1,
+        forced: 0,
+      })
+      .execute();
+  });

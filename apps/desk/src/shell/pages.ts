@@ -1,9 +1,16 @@
 import type { SvgIconComponent } from '@mui/icons-material';
 import ReportsIcon from '@mui/icons-material/AssessmentOutlined';
 import SellersIcon from '@mui/icons-material/BadgeOutlined';
-import AgeingIcon from '@mui/icons-material/HourglassBottomOutlined';
+import ReconciliationIcon from '@mui/icons-material/BalanceOutlined';
+import ExportIcon from '@mui/icons-material/FileDownloadOutlined';
 import HomeIcon from '@mui/icons-material/HomeOutlined';
+import AgeingIcon from '@mui/icons-material/HourglassBottomOutlined';
+import BatchesIcon from '@mui/icons-material/Inventory2Outlined';
+import OrdersIcon from '@mui/icons-material/ReceiptLongOutlined';
+import ReasonsIcon from '@mui/icons-material/RemoveShoppingCartOutlined';
+import VisitsIcon from '@mui/icons-material/RouteOutlined';
 import SettingsIcon from '@mui/icons-material/SettingsOutlined';
+import ProfileIcon from '@mui/icons-material/TuneOutlined';
 import LayoutsIcon from '@mui/icons-material/ViewColumnOutlined';
 import type { ComponentType } from 'react';
 
@@ -22,6 +29,41 @@ export interface DeskPage {
 /** The sidebar and the router both read this table. Each page loads on first use. */
 export const PAGES: DeskPage[] = [
   { path: '/', title: 'Home', group: '', icon: HomeIcon, load: async () => (await import('../pages/Home')).HomePage },
+  {
+    path: '/orders',
+    title: 'Orders',
+    group: 'Accounting',
+    icon: OrdersIcon,
+    load: async () => (await import('../pages/Orders')).OrdersPage,
+  },
+  {
+    path: '/export',
+    title: 'Export',
+    group: 'Accounting',
+    icon: ExportIcon,
+    load: async () => (await import('../pages/Export')).ExportPage,
+  },
+  {
+    path: '/batches',
+    title: 'Batches',
+    group: 'Accounting',
+    icon: BatchesIcon,
+    load: async () => (await import('../pages/Batches')).BatchesPage,
+  },
+  {
+    path: '/reconciliation',
+    title: 'Reconciliation',
+    group: 'Accounting',
+    icon: ReconciliationIcon,
+    load: async () => (await import('../pages/Reconciliation')).ReconciliationPage,
+  },
+  {
+    path: '/profile',
+    title: 'Export profile',
+    group: 'Accounting',
+    icon: ProfileIcon,
+    load: async () => (await import('../pages/Profile')).ProfilePage,
+  },
   {
     path: '/ageing',
     title: 'Ageing',
@@ -56,5 +98,19 @@ export const PAGES: DeskPage[] = [
     group: 'Analysis',
     icon: ReportsIcon,
     load: async () => (await import('../pages/Reports')).ReportsPage,
+  },
+  {
+    path: '/visits',
+    title: 'Visits',
+    group: 'Analysis',
+    icon: VisitsIcon,
+    load: async () => (await import('../pages/Visits')).VisitsPage,
+  },
+  {
+    path: '/reasons',
+    title: 'Reasons',
+    group: 'Data',
+    icon: ReasonsIcon,
+    load: async () => (await import('../pages/Reasons')).ReasonsPage,
   },
 ];

@@ -39,7 +39,7 @@ export const orderEvents = async (sql: Sql, companyId: string, order: OfficeOrde
   const withdrawals = await sql
     .selectFrom('withdrawals')
     .select('at')
-    .where((eb) => eb.and({ companyId, orderId: order.id }))
+    .where((eb) => eb.and({ companyId, sellerCode: order.sellerCode, orderId: order.id }))
     .execute();
 
   const events: OrderEvent[] = [

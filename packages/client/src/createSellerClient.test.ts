@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { OrderUpload } from '@sfr/contract';
+
+import { createSellerClient, DEADLINES, parseServerAddress } from '.';
+
+const ORDERS = [{ id: 'a' }, { id: 'b' }] as OrderUpload[];
+const accepted = (id: string) => ({ id, status: 'accepted', reason: null });
+
+let answer: { status: number; body?: unknown } | null;
+let received: IncomingMessage;
+const server = createServer((request, response) => {
+  received = request;
+  if (!answer) return;
+  response.writeHead(answer.status);
+  response.end(typeof answer.body === 'string' ? answer.body : JSON.stringify(answer.body));
+});
+
+const api = (deadlines = DEADLINES) =>
+  createSellerClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, { deadlines }).forCompany({
+    token: 'token',
+    companyId: 'a/b',
+  });
+
+beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+afterAll(() => {
+  server.closeAllConnections();
+  return once(server.close(), 'close');
+});
+
+test('a call carries the token and the company, and its results follow the order of the records', async () => {
+  answer = { status: 200, body: { results: ['b', 'stranger', 'a'].map(accepted) } };
+
+  expect(await api().uploadOrders(ORDERS)).toEqual(['a', 'b'].map(accepted));
+  expect(received.url).toBe('/companies/a%2Fb/orders');
+  expect(received.headers).toMatchObject({ authorization: 'Bearer token', 'x-company-id': 'a/b' });
+});
+
+test.each([
+  ['a Wi-Fi login page', 200, '<html></html>', 'unreadable_answer'],
+  ['a Wi-Fi network that asks for its login', 511, '<html></html>', 'unreadable_answer'],
+  ["a proxy's refusal", 403, '<html></html>', 'unreadable_answer'],
+  ['an answer that leaves a record out', 200, { results: [accepted('a')] }, 'unreadable_answer'],
+  ['an unknown status', 200, { results: [accepted('a'), { id: 'b', status: 'maybe' }] }, 'unreadable_answer'],
+  ['an expired token', 401, { code: 'session_expired' }, 'unauthorised'],
+  ['another company', 403, { code: 'forbidden', message: 'No' }, 'forbidden'],
+  ['a missing call', 404, 'Not Found', 'not_supported'],
+  ['a batch that is too large', 413, { code: 'too_large', message: 'No' }, 'refused'],
+  ['a gateway error', 502, '', 'server_error'],
+])('%s is a failure', async (_, status, body, failure) => {
+  answer = { status, body };
+  await expect(api().uploadOrders(ORDERS)).rejects.toMatchObject({ failure });
+});
+
+test('a server that never answers meets the deadline', async () => {
+  answer = null;
+  await expect(api({ ...DEADLINES, upload: 20 }).uploadOrders(ORDERS)).rejects.toMatchObject({ failure: 'no_answer' });
+});
+
+test('a withdrawal is done only on a 204', async () => {
+  answer = { status: 204 };
+  expect(await api().withdrawOrder('a')).toBe('withdrawn');
+  answer = { status: 409, body: { code: 'already_exported', message: 'Too late' } };
+  expect(await api().withdrawOrder('a')).toBe('already_exported');
+  answer = { status: 200, body: '<html></html>' };
+  await expect(api().withdrawOrder('a')).rejects.toMatchObject({ failure: 'unreadable_answer' });
+});
+
+test.each([
+  [' Sales.Example.com ', 'https://sales.example.com'],
+  ['HTTP://192.168.1.20:4000/', 'http://192.168.1.20:4000'],
+  ['https://example.com/Sales//', 'https://example.com/Sales'],
+  ['', null],
+  ['ftp://example.com', null],
+  ['https://user:secret@example.com', null],
+  ['two words', null],
+])('the address %p reads as %p', (typed, address) => {
+  expect(parseServerAddress(typed)).toBe(address);
+});

@@ -1,0 +1,27 @@
+import type { Product } from '../catalogue';
+
+import { newLine, withLines } from './editing';
+import { type RepriceableOrder, repriced } from './repricing';
+
+const lines = ['A', 'B'].map((id) => newLine(id, { id } as Product, 5, 2));
+const draft = withLines({ taxRate: 0.1, priceChanges: [] } as unknown as RepriceableOrder, lines);
+
+const withPriceOfA = (order: RepriceableOrder, price: number | null) =>
+  repriced(order, (id) => (id === 'A' ? price : 5), 0.1);
+
+test('a draft is the same object when nothing changed, or when a price has gone', () => {
+  expect(withPriceOfA(draft, 5)).toBe(draft);
+  expect(withPriceOfA(draft, null)).toBe(draft);
+});
+
+test('after two changes a line still names the price at which it was taken', () => {
+  expect(withPriceOfA(withPriceOfA(draft, 6), 10)).toMatchObject({
+    subtotal: 30,
+    total: 33,
+    priceChanges: [{ productId: 'A', previousPrice: 5 }],
+  });
+});
+
+test('a price that goes back is no change', () => {
+  expect(withPriceOfA(withPriceOfA(draft, 6), 5).priceChanges).toEqual([]);
+});

@@ -14,8 +14,8 @@ export const createLog = (level: Settings['logLevel'], stream: NodeJS.WritableSt
     transports: [new winston.transports.Stream({ stream })],
   });
 
-/** A lost connection, a database that is restarting, a full disk: SQLite's, PostgreSQL's and the system's codes. */
-const UNAVAILABLE = /^(SQLITE_(FULL|IOERR|BUSY)|08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
+/** A lost connection, a database that is restarting, a full disk, data that has moved: SQLite's, PostgreSQL's and the system's codes. */
+const UNAVAILABLE = /^(SQLITE_(FULL|IOERR|BUSY|CONSTRAINT_TRIGGER)|08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
 
 /** What to tell the caller about an error. One that nobody meant is logged, and its text stays here. */
 export const refusalFor = (error: unknown, log: Log): Refusal => {

@@ -9,7 +9,7 @@ import { parseInput } from './parseInput';
 const wholeNumber = (least: number, most: number) => z.coerce.number().int().min(least).max(most);
 
 const environmentSchema = z.object({
-  SFR_DATA: z.string().default('sfr-data'),
+  SFR_DATA: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address, or leave it unset for SQLite')
@@ -27,7 +27,8 @@ export const readSettings = (environment: Environment) => {
   const given = Object.entries(environment).filter(([, value]) => value !== '');
   const variables = parseInput(environmentSchema, Object.fromEntries(given));
   return {
-    dataFolder: path.resolve(variables.SFR_DATA),
+    dataFolder: path.resolve(variables.SFR_DATA ?? 'sfr-data'),
+    demoFolder: path.resolve(variables.SFR_DATA ?? 'sfr-demo'),
     databaseUrl: variables.DATABASE_URL,
     /** How many reverse proxies stand in front, whose forwarded address and protocol can be trusted. */
     proxies: variables.SFR_PROXIES,

@@ -3,7 +3,6 @@ import { orderNumber } from '@sfr/domain';
 import supertest from 'supertest';
 
 import { openBackend } from '../src/backend';
-import { runCli } from '../src/cli/runCli';
 import type { Log } from '../src/log';
 import { addApiKey, addDeskUser } from '../src/services/access';
 import { addCompany } from '../src/services/companies';
@@ -14,6 +13,7 @@ import { startServer } from '../src/startServer';
 import { callerOf, officeCallerOf } from './callers';
 import { freshDatabase } from './freshDatabase';
 import { type GivenOrder, orderOf } from './orderOf';
+import { runSfr } from './runSfr';
 import { seed, type Seed } from './seed';
 
 export const PASSWORD = 'correct horse';
@@ -55,12 +55,14 @@ export const openWorld = async (options: WorldOptions = {}) => {
   const request = supertest(server.url);
 
   const seller = async (code: string, companies: OfficeCompany[] = [company]) => {
-    const [{ id, taxRate } = company] = companies;
     const codes = await addSeller(backend, companies, { code, name: `Seller ${code}` }, { password: PASSWORD });
-    const { body } = await request
-      .post('/auth/login')
-      .send({ accessCode: codes.accessCode, secret: PASSWORD })
-      .expect(200);
+    return { ...codes, ...(await signIn(codes.accessCode, companies[0])) };
+  };
+
+  /** Signs in a seller who exists already. */
+  const signIn = async (accessCode: string, { id, taxRate } = company) => {
+    const { body } = await request.post('/auth/login').send({ accessCode, secret: PASSWORD }).expect(200);
+    const code: string = body.sellerCode;
     const caller = callerOf(server.url, `/companies/${id}`, {
       Authorization: `Bearer ${body.token}`,
       'X-Company-Id': id,
@@ -75,7 +77,7 @@ export const openWorld = async (options: WorldOptions = {}) => {
       if (result.status !== 'accepted') throw new Error(`The order was rejected: ${result.reason}`);
       return sent;
     };
-    return { ...caller, ...codes, code, token: body.token as string, order };
+    return { ...caller, code, token: body.token as string, order };
   };
 
   const desk = async (email = 'office@example.com', companies: OfficeCompany[] = [company]) => {
@@ -88,22 +90,6 @@ export const openWorld = async (options: WorldOptions = {}) => {
   const apiKey = async (owner = company) => {
     const { key } = await addApiKey(backend, owner, 'Portal', 'sfr');
     return officeCallerOf(server.url, owner.id, { Authorization: `Bearer ${key}` });
-  };
-
-  /** Runs `sfr` in this process, on the same database and clock. */
-  const sfr = async (...args: string[]) => {
-    const written = { stdout: '', stderr: '' };
-    const exitCode = await runCli(args, {
-      environment,
-      now,
-      writeOut: (text) => (written.stdout += text),
-      writeError: (text) => (written.stderr += text),
-    });
-    return {
-      exitCode,
-      ...written,
-      json: args.includes('--json') && written.stdout ? JSON.parse(written.stdout) : undefined,
-    };
   };
 
   return {
@@ -119,9 +105,10 @@ export const openWorld = async (options: WorldOptions = {}) => {
       addCompany(backend, { ...ACME, id, name: id, ...given }),
     seed: (given: Seed, owner = company) => seed(backend, owner, given),
     seller,
+    signIn,
     desk,
     apiKey,
-    sfr,
+    sfr: (...args: string[]) => runSfr(environment, args, now),
     close: async () => {
       await server.stop();
       await backend.db.close();

@@ -25,6 +25,7 @@ export interface CompanyOptions extends JsonOption {
 
 export interface Cli {
   settings: () => Settings;
+  now: () => Date;
   /** Opens the database for the length of the work. */
   withBackend: <Result>(work: (backend: Backend) => Promise<Result>) => Promise<Result>;
   withCompany: <Result>(
@@ -41,7 +42,7 @@ export interface Cli {
 /** Adds one command, with its subcommands, to the program. */
 export type CliCommand = (program: Command, cli: Cli) => void;
 
-export const createCli = ({ environment, writeOut, writeError, now }: Terminal): Cli => {
+export const createCli = ({ environment, writeOut, writeError, now = () => new Date() }: Terminal): Cli => {
   const settings = () => readSettings(environment);
 
   const withBackend: Cli['withBackend'] = async (work) => {
@@ -55,6 +56,7 @@ export const createCli = ({ environment, writeOut, writeError, now }: Terminal):
 
   return {
     settings,
+    now,
     withBackend,
     withCompany: (options, work) =>
       withBackend(async (backend) => work(backend, await backend.db.read((sql) => getCompany(sql, options.company)))),

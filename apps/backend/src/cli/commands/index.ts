@@ -1,15 +1,18 @@
 import type { CliCommand } from '../createCli';
 
+import { backupCommands } from './backup';
 import { companyCommands } from './company';
+import { demoCommand } from './demo';
+import { exportCommands } from './export';
 import { importCommands } from './import';
+import { orderCommands } from './order';
+import { reportCommand } from './report';
 import { sellerCommands } from './seller';
 import { serveCommand } from './serve';
 import { userCommands } from './user';
-import { exportCommands } from './export';
-import { orderCommands } from './order';
-import { reportCommand } from './report';
 
 export const COMMANDS: CliCommand[] = [
+  demoCommand,
   serveCommand,
   companyCommands,
   sellerCommands,
@@ -18,4 +21,5 @@ export const COMMANDS: CliCommand[] = [
   exportCommands,
   orderCommands,
   reportCommand,
+  backupCommands,
 ];

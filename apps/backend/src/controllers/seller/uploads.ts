@@ -6,6 +6,7 @@ import { storable } from '../../db/storable';
 import { invalid, tooLarge } from '../../errors';
 import { BODY_LIMITS, readJson } from '../../middleware/readBody';
 import { parseInput } from '../../parseInput';
+import { markSynced } from '../../services/sellers';
 import { acceptCustomers, acceptOrders, acceptPings, withdrawOrder } from '../../services/uploads';
 import { acceptVisits } from '../../services/visits';
 
@@ -40,9 +41,13 @@ export const uploadsController = {
   withdrawal: ({ backend, company, sellerCode, ctx }: SellerCall) =>
     withdrawOrder(backend, company, sellerCode, parseInput(idSchema, storable(ctx.params.orderId))),
 
-  visits: async ({ backend, company, sellerCode, ctx }: SellerCall) => ({
-    results: await acceptVisits(backend, company, sellerCode, await readBatch(ctx, 'visits')),
-  }),
+  visits: async ({ backend, company, sellerCode, ctx }: SellerCall) => {
+    const results = await acceptVisits(backend, company, sellerCode, await readBatch(ctx, 'visits'));
+    await backend.db.write(company.id, (sql) => markSynced(sql, company.id, sellerCode, backend.now()), {
+      routine: true,
+    });
+    return { results };
+  },
 
   locations: async ({ backend, company, sellerCode, ctx }: SellerCall) => ({
     accepted: await acceptPings(backend, company, sellerCode, await readBatch(ctx, 'pings')),

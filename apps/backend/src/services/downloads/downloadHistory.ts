@@ -16,7 +16,11 @@ import { sellerCustomerIds } from './sellerCustomers';
 const ORDERS_COMPARED = HISTORY_ORDERS_KEPT + 5;
 
 /** Accounting's history names an order of ours by its number, its UUID or its document number. Our copy stays. */
-const lastOrders = async (sql: Sql, state: SellingState, customerIds: ReadonlySet<string>): Promise<HistoryOrder[]> => {
+export const lastOrders = async (
+  sql: Sql,
+  state: SellingState,
+  customerIds: ReadonlySet<string>,
+): Promise<HistoryOrder[]> => {
   const { documentPrefix } = await getProfile(sql, state.company.id);
   const accepted = await acceptedHistory(sql, state.company.id, customerIds, ORDERS_COMPARED);
   const imported = await importedHistory(sql, state, customerIds, ORDERS_COMPARED);

@@ -1,0 +1,4 @@
+export * from './backUp';
+export * from './moveToPostgres';
+export * from './removeExpired';
+export * from './restore';

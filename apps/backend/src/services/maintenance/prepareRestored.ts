@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import type { OfficeCompany } from '@sfr/contract';
+import { RESTORE_HOLD_REASON } from '@sfr/domain';
+import { sql as fragment } from 'kysely';
+
+import type { Backend } from '../../backend';
+import type { Sql } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { undeliveredBatches } from '../batches/batchRows';
+import { voidBatch } from '../batches/voidBatch';
+import { listCompanies } from '../companies';
+
+export type Numbering = Pick<Tables['companies'], 'lastDocument' | 'lastBatch' | 'counter'>;
+
+/**
+ * The numbers used since the backup may be lost with the database, so each series skips more than a company could have
+ * used: a fixed amount, and so many for each second since the backup's last order.
+ */
+const SKIPS: Record<keyof Numbering, { atLeast: number; perSecond: number }> = {
+  lastDocument: { atLeast: 10_000, perSecond: 1 },
+  lastBatch: { atLeast: 100, perSecond: 1 / 600 },
+  counter: { atLeast: 1_000_000, perSecond: 1_000 },
+};
+
+/** Such a batch would be offered again by the next export, though it may have been delivered since the backup. */
+const voidUndelivered = async (backup: Backend, company: OfficeCompany) => {
+  const reason = 'Not delivered when the backup was made. Its orders are held, since it may have been since';
+  for (const { number } of await backup.db.read((sql) => undeliveredBatches(sql, company.id))) {
+    await voidBatch(backup, company, number, { reason }, 'sfr restore');
+  }
+};
+
+const skipNumbers = async (sql: Sql, companyId: string, now: Date, replaced?: Numbering): Promise<Numbering> => {
+  const company = await sql.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
+  const lastOrder = await sql
+    .selectFrom('orders')
+    .select('receivedAt')
+    .where('companyId', '=', companyId)
+    .orderBy('document', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const seconds = Math.max(0, now.getTime() - Date.parse(lastOrder?.receivedAt ?? company.createdAt)) / 1_000;
+
+  const skip = (series: keyof Numbering) => {
+    const { atLeast, perSecond } = SKIPS[series];
+    return Math.max(company[series] + atLeast + Math.ceil(seconds * perSecond), replaced?.[series] ?? 0);
+  };
+  return { lastDocument: skip('lastDocument'), lastBatch: skip('lastBatch'), counter: skip('counter') + 1 };
+};
+
+const holdUnexported = async (sql: Sql, companyId: string, position: number): Promise<number> => {
+  const { numUpdatedRows } = await sql
+    .updateTable('orders')
+    .set({ state: 'held', everExported: 1, position })
+    .set(
+      'stateReason',
+      fragment<string>`${RESTORE_HOLD_REASON} || coalesce('. ' || nullif("stateReason", ${RESTORE_HOLD_REASON}), '')`,
+    )
+    .where('companyId', '=', companyId)
+    .where('state', 'in', ['waiting', 'held'])
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+};
+
+/** Makes the copy of a backup safe to go live, and returns how many orders it held for the accountant. */
+export const prepareRestored = async (backup: Backend, replaced: ReadonlyMap<string, Numbering>): Promise<number> => {
+  await backup.db.writeShared(async (sql) => {
+    await sql.deleteFrom('sessions').execute();
+    await sql.deleteFrom('jobs').execute();
+    // A code that was spent since the backup must not work a second time.
+    await sql.updateTable('accounts').set({ oneTimeCodeHash: null, oneTimeCodeExpiresAt: null }).execute();
+    await sql.updateTable('batches').set({ leaseId: null, leasedUntil: null }).execute();
+  });
+
+  let held = 0;
+  for (const company of await backup.db.read(listCompanies)) {
+    await voidUndelivered(backup, company);
+    held += await backup.db.write(company.id, async (sql) => {
+      const numbering = await skipNumbers(sql, company.id, backup.now(), replaced.get(company.id));
+      await sql
+        .updateTable('companies')
+        .set({ ...numbering, epoch: randomUUID(), restoredAt: backup.now().toISOString() })
+        .where('id', '=', company.id)
+        .execute();
+      return holdUnexported(sql, company.id, numbering.counter);
+    });
+  }
+  return held;
+};

@@ -3,6 +3,7 @@ export * from './downloads';
 export * from './files';
 export * from './generateCompany';
 export * from './orders';
+export * from './portfolioOfLastWeek';
 export * from './random';
 export * from './types';
 export * from './workdays';

@@ -7,7 +7,7 @@ export { useDevicePosition } from './location/useDevicePosition';
 export { RouteMap } from './map/RouteMap';
 export type { MapStop } from './map/types';
 export { canChoosePrinter, choosePrinter, chosenPrinter, forgetPrinter, type Printer, printHtml } from './print';
-export { newUuid, randomBytes } from './randomness';
+export { randomBytes } from './randomness';
 export { secrets } from './secrets';
 export { shareCsv, sharePdf } from './share';
 export { useIsConnected } from './useIsConnected';

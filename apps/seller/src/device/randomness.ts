@@ -1,12 +1,7 @@
-import { getRandomValues, randomUUID } from 'expo-crypto';
-import { customRandom, urlAlphabet } from 'nanoid';
+import { getRandomValues } from 'expo-crypto';
 
-const ID_LENGTH = 21;
-
-// Not expo-crypto's getRandomBytes, which turns to Math.random in a development build.
+/**
+ * The source of every id and salt, since Hermes has no `crypto` global. It is not expo-crypto's `getRandomBytes`,
+ * which turns to Math.random in a development build.
+ */
 export const randomBytes = (count: number): Uint8Array => getRandomValues(new Uint8Array(count));
-
-export const newUuid = (): string => randomUUID();
-
-/** nanoid's own source is the `crypto` global, which Hermes lacks. */
-export const newId: () => string = customRandom(urlAlphabet, ID_LENGTH, randomBytes);

@@ -1,0 +1,12 @@
+/* eslint-disable @typescript-eslint/no-require-imports */
+// No phone runs these tests. Each double repeats the awkward habits of its library, as read from the library's source.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-camera', () => require('./doubles/camera'));
+jest.mock('expo-location', () => require('./doubles/location'));
+jest.mock('expo-print', () => require('./doubles/print'));
+jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
+jest.mock('react-native-maps', () => require('./doubles/maps'));
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');

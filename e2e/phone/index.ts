@@ -1,4 +1,5 @@
 export * from './camera';
 export * from './controls';
+export * from './exportedLines';
 export * from './ordering';
 export * from './session';

@@ -3,7 +3,7 @@ import type { BrowserContextOptions, Page } from 'playwright-core';
 
 import { type Browser, PHONE } from '../support/browser';
 
-import { button, expectScreen, field, openTab, tap, tapRow } from './controls';
+import { button, choose, expectScreen, field, openTab, tap, tapRow } from './controls';
 
 export const signIn = async (page: Page, accessCode: string, secret: string) => {
   await field(page, 'Access code').fill(accessCode);
@@ -55,4 +55,10 @@ export const openPhone = async (browser: Browser, { url }: { url: string }, open
 export const pickCompany = async (page: Page, name: string) => {
   await expectScreen(page, /^(Choose a company|Sync)$/);
   if (await page.getByRole('heading', { name: 'Choose a company' }).isVisible()) await tapRow(page, name);
+};
+
+export const switchCompany = async (page: Page, name: string) => {
+  await tap(page, 'Settings');
+  await choose(page, name);
+  await page.getByRole('tablist').waitFor();
 };

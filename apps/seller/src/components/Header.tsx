@@ -19,6 +19,7 @@ export interface HeaderProps {
 
 export const Header = ({ title, subtitle, onBack, actions = [], search }: HeaderProps) => {
   const [searchOpened, setSearchOpened] = useState(false);
+  const icons = actions.map((action) => action && <IconButton key={action.label} {...action} />);
 
   if (search && (searchOpened || search.opened || search.value !== '')) {
     const closeSearch = () => {
@@ -31,6 +32,7 @@ export const Header = ({ title, subtitle, onBack, actions = [], search }: Header
       <View style={styles.bar}>
         <IconButton icon="arrow-left" label="Close search" onPress={closeSearch} />
         <SearchField {...search} autoFocus />
+        {icons}
       </View>
     );
   }
@@ -49,7 +51,7 @@ export const Header = ({ title, subtitle, onBack, actions = [], search }: Header
         ) : null}
       </View>
       {search && <IconButton icon="magnify" label={search.label} onPress={() => setSearchOpened(true)} />}
-      {actions.map((action) => action && <IconButton key={action.label} {...action} />)}
+      {icons}
     </View>
   );
 };

@@ -19,7 +19,7 @@ import type { ScreenProps, StackParams, TabParams } from './params';
 
 export type StackName = Exclude<keyof StackParams, 'Tabs'>;
 
-export const TABS: { [Name in keyof TabParams]?: { screen: ComponentType<ScreenProps<Name>>; icon: IconName } } = {
+export const TABS: { [Name in keyof TabParams]: { screen: ComponentType<ScreenProps<Name>>; icon: IconName } } = {
   Route: { screen: RouteScreen, icon: 'map-marker-path' },
   Customers: { screen: CustomersScreen, icon: 'storefront-outline' },
   Products: { screen: ProductsScreen, icon: 'package-variant-closed' },
@@ -27,7 +27,7 @@ export const TABS: { [Name in keyof TabParams]?: { screen: ComponentType<ScreenP
   Sync: { screen: SyncScreen, icon: 'sync' },
 };
 
-export const STACKED: { [Name in StackName]?: ComponentType<ScreenProps<Name>> } = {
+export const STACKED: { [Name in StackName]: ComponentType<ScreenProps<Name>> } = {
   CloseDay: CloseDayScreen,
   CustomerForm: CustomerFormScreen,
   History: HistoryScreen,

@@ -57,6 +57,11 @@ export const expectNoText = (within: Page | Locator, text: string | RegExp) =>
 
 /** The page's WCAG 2.1 A and AA failures, as axe-core finds them. */
 export const accessibilityProblems = async (page: Page): Promise<string[]> => {
+  // A colour caught in the middle of a transition would read as poor contrast.
+  await page.evaluate(() => {
+    const transitions = document.getAnimations().filter((running) => running instanceof CSSTransition);
+    return Promise.allSettled(transitions.map(({ finished }) => finished));
+  });
   await page.evaluate(readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8'));
   return page.evaluate(`
     axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }).then(({ violations }) =>

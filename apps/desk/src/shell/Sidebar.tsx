@@ -30,7 +30,7 @@ export const Sidebar = ({ isOpen, onClose }: { isOpen: boolean; onClose: () => v
       <Box component="nav" aria-label="Pages" sx={{ p: 1 }}>
         {PAGE_GROUPS.map((group) => (
           <Box key={group} sx={{ mb: 1 }}>
-            <Typography variant="overline" color="textSecondary" sx={{ px: 1.5 }}>
+            <Typography component="div" variant="overline" color="textSecondary" sx={{ px: 1.5 }}>
               {group}
             </Typography>
             {PAGES.filter((page) => page.group === group).map(({ path, link = path, title, icon: Icon }) => {

@@ -10,7 +10,9 @@ import OrdersIcon from '@mui/icons-material/ReceiptLongOutlined';
 import ReasonsIcon from '@mui/icons-material/RemoveShoppingCartOutlined';
 import VisitsIcon from '@mui/icons-material/RouteOutlined';
 import SettingsIcon from '@mui/icons-material/SettingsOutlined';
+import MasterDataIcon from '@mui/icons-material/StorageOutlined';
 import ProfileIcon from '@mui/icons-material/TuneOutlined';
+import ImportsIcon from '@mui/icons-material/UploadFileOutlined';
 import LayoutsIcon from '@mui/icons-material/ViewColumnOutlined';
 import type { ComponentType } from 'react';
 
@@ -105,6 +107,21 @@ export const PAGES: DeskPage[] = [
     group: 'Analysis',
     icon: VisitsIcon,
     load: async () => (await import('../pages/Visits')).VisitsPage,
+  },
+  {
+    path: '/imports',
+    title: 'Imports',
+    group: 'Data',
+    icon: ImportsIcon,
+    load: async () => (await import('../pages/Imports')).ImportsPage,
+  },
+  {
+    path: '/data/:kind',
+    link: '/data/customers',
+    title: 'Master data',
+    group: 'Data',
+    icon: MasterDataIcon,
+    load: async () => (await import('../pages/MasterData')).MasterDataPage,
   },
   {
     path: '/reasons',

@@ -1,1 +1,155 @@
-export {};
+import { AT_RISK_STREAK, daysBetween, LIMITS, NO_SALE_GROUPINGS, VISIT_GROUPINGS, VISIT_RESULTS } from '@sfr/domain';
+import * as z from 'zod';
+
+import { daySchema } from '../primitives';
+import { reasonSchema } from '../seller/entities';
+
+import { endpoint, pageOf, pageQuery, wholeNumberParam } from './endpoint';
+
+export const MAX_ANALYSIS_DAYS = 366;
+const MAX_REASONS_PER_CALL = 1_000;
+
+const periodQuery = z
+  .object({ from: daySchema, to: daySchema, seller: z.string().max(LIMITS.codeLength).optional() })
+  .refine(({ from, to }) => from <= to, 'The first day must not be after the last')
+  .refine(({ from, to }) => daysBetween(from, to) < MAX_ANALYSIS_DAYS, `Choose ${MAX_ANALYSIS_DAYS} days at most`);
+
+const named = { key: z.string(), label: z.string() };
+const rate = z.number().nullable();
+
+export const reasonInputSchema = z.object({
+  code: z.string().trim().min(1, 'Enter a code').max(LIMITS.codeLength),
+  label: z.string().trim().min(1, 'Enter the words that sellers see').max(LIMITS.nameLength),
+  category: z.string().trim().max(LIMITS.nameLength),
+  position: z.int('Enter a whole number').nonnegative('Enter 0 or more'),
+  requiresNote: z.boolean(),
+  asksFollowUp: z.boolean(),
+  countsAsVisited: z.boolean(),
+  active: z.boolean(),
+});
+
+const reasonUseSchema = reasonSchema.extend({ uses: z.number(), lastUsedOn: daySchema.nullable() });
+
+const noSaleTrendSchema = z.object({
+  before: z.object({ from: daySchema, to: daySchema }),
+  rows: z.array(z.object({ ...named, count: z.number(), share: rate, countBefore: z.number() })),
+  totals: z.object({ count: z.number(), countBefore: z.number() }),
+  /** Each day of the period, beside the day that stood in its place in the period before. */
+  days: z.array(z.object({ date: daySchema, count: z.number(), countBefore: z.number() })),
+});
+
+const visitRatesSchema = z.object({
+  planned: z.number(),
+  plannedMade: z.number(),
+  made: z.number(),
+  ordered: z.number(),
+  noSale: z.number(),
+  missed: z.number(),
+  notSynced: z.number(),
+  assigned: z.number(),
+  assignedVisited: z.number(),
+  strikeRate: rate,
+  compliance: rate,
+  coverage: rate,
+});
+
+const listedVisitSchema = z.object({
+  id: z.string(),
+  date: daySchema,
+  sellerCode: z.string(),
+  sellerName: z.string(),
+  customerCode: z.string(),
+  customerName: z.string(),
+  area: z.string(),
+  planned: z.boolean(),
+  made: z.boolean(),
+  result: z.enum(VISIT_RESULTS),
+  reasonLabel: z.string().nullable(),
+  note: z.string().nullable(),
+  visitedAt: z.string().nullable(),
+  /** In metres from the customer. */
+  distance: z.number().nullable(),
+  followUpOn: daySchema.nullable(),
+});
+
+const customerAtRiskSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  area: z.string(),
+  sellerName: z.string(),
+  noSales: z.number(),
+  since: daySchema,
+  reasons: z.array(z.object({ label: z.string(), count: z.number() })),
+  lastOrderOn: daySchema.nullable(),
+  /** The average of its last ten orders, tax included; null when none has a value. */
+  usualOrder: z.number().nullable(),
+  /** Null while no portfolio has been imported. */
+  overdue: z.number().nullable(),
+});
+
+const visitListQuery = periodQuery.safeExtend({
+  result: z.enum(VISIT_RESULTS).optional(),
+  /** With `key`, keeps the visits of one row of that grouping. */
+  by: z.enum(NO_SALE_GROUPINGS).optional(),
+  key: z.string().max(LIMITS.nameLength).default(''),
+  ...pageQuery,
+});
+
+export const visitsApi = {
+  reasons: endpoint({
+    method: 'GET',
+    path: '/reasons',
+    summary: 'The non-sale reasons in their order, retired ones included, and how often each was used',
+    access: 'company',
+    answer: z.array(reasonUseSchema),
+  }),
+  saveReasons: endpoint({
+    method: 'PUT',
+    path: '/reasons',
+    summary: 'Add or change reasons by code; a reason is retired, never deleted',
+    access: 'company',
+    body: z.object({ reasons: z.array(reasonInputSchema).min(1).max(MAX_REASONS_PER_CALL) }),
+  }),
+  noSales: endpoint({
+    method: 'GET',
+    path: '/analysis/no-sales',
+    summary: "A period's no-sales by one grouping and by day, beside those of the period before",
+    access: 'company',
+    query: periodQuery.safeExtend({ by: z.enum(NO_SALE_GROUPINGS).default('reason') }),
+    answer: noSaleTrendSchema,
+  }),
+  rates: endpoint({
+    method: 'GET',
+    path: '/analysis/rates',
+    summary: "A period's strike rate, compliance and coverage, with the counts that they divide",
+    access: 'company',
+    query: periodQuery.safeExtend({ by: z.enum(VISIT_GROUPINGS).default('seller') }),
+    answer: z.object({ rows: z.array(visitRatesSchema.extend(named)), totals: visitRatesSchema }),
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/analysis/visits',
+    summary: 'The visits behind a figure, newest first, with their notes and distance',
+    access: 'company',
+    query: visitListQuery,
+    answer: pageOf(listedVisitSchema),
+  }),
+  atRisk: endpoint({
+    method: 'GET',
+    path: '/analysis/customers-at-risk',
+    summary: 'Customers with several no-sales in a row, the largest usual order first',
+    access: 'company',
+    query: z.object({
+      inARow: wholeNumberParam.min(2).max(100).default(AT_RISK_STREAK),
+      seller: z.string().max(LIMITS.codeLength).optional(),
+    }),
+    answer: z.array(customerAtRiskSchema),
+  }),
+};
+
+export type ReasonInput = z.infer<typeof reasonInputSchema>;
+export type ReasonUse = z.infer<typeof reasonUseSchema>;
+export type NoSaleTrend = z.infer<typeof noSaleTrendSchema>;
+export type VisitListQuery = z.infer<typeof visitListQuery>;
+export type ListedVisit = z.infer<typeof listedVisitSchema>;
+export type CustomerAtRisk = z.infer<typeof customerAtRiskSchema>;

@@ -1,4 +1,5 @@
 import { addDays, type DayRange, daysBetween } from '../days';
+import { addAmounts, type Amount, fromCents, scaleRounded, toCents } from '../money';
 
 import { isPlanned, type VisitResult } from './status';
 import { rateOf, tallyVisits, type VisitTally } from './tally';
@@ -50,3 +51,9 @@ export type VisitGrouping = (typeof VISIT_GROUPINGS)[number];
 
 /** The no-sales in a row from which a customer counts as at risk. */
 export const AT_RISK_STREAK = 3;
+
+/** The average of the orders that have a total, or null when none has. */
+export const usualOrderValue = (orders: readonly { total: Amount | null }[]): Amount | null => {
+  const totals = orders.flatMap((order) => order.total ?? []);
+  return totals.length === 0 ? null : fromCents(scaleRounded(toCents(addAmounts(...totals)), 1, totals.length));
+};

@@ -44,13 +44,16 @@ export const categoryOf = ({ category }: Pick<NonSaleReason, 'category'>): strin
 export const compareReasons = (a: NonSaleReason, b: NonSaleReason): number =>
   a.position - b.position || compareKeys(foldText(a.label), foldText(b.label));
 
-export interface ReasonGroup {
+export interface ReasonGroup<Reason = NonSaleReason> {
   category: string;
-  reasons: NonSaleReason[];
+  reasons: Reason[];
 }
 
 /** The active reasons that have every typed word, by category. A category stands where its first reason does. */
-export const groupReasons = (reasons: readonly NonSaleReason[], search = ''): ReasonGroup[] => {
+export const groupReasons = <Reason extends NonSaleReason>(
+  reasons: readonly Reason[],
+  search = '',
+): ReasonGroup<Reason>[] => {
   const words = foldText(search).split(/\s+/);
   const offered = reasons.filter(({ active, code, label, category }) => {
     const text = foldText(`${label} ${category} ${code}`);
@@ -64,3 +67,14 @@ export const groupReasons = (reasons: readonly NonSaleReason[], search = ''): Re
 
 /** Any other reason is saved by the tap that chooses it. */
 export const asksForMore = ({ requiresNote, asksFollowUp }: NonSaleReason): boolean => requiresNote || asksFollowUp;
+
+/** What is particular about a reason, in words. */
+export const reasonTraits = (reason: NonSaleReason): string[] => [
+  ...(reason.requiresNote ? ['Needs a note'] : []),
+  ...(reason.asksFollowUp ? ['Offers a follow-up'] : []),
+  ...(reason.countsAsVisited ? [] : ['Does not count as a visit']),
+];
+
+/** The reasons in the given order, renumbered so that no two share a position. */
+export const renumberReasons = <Reason extends NonSaleReason>(ordered: readonly Reason[]): Reason[] =>
+  ordered.map((reason, index) => ({ ...reason, position: (index + 1) * REASON_POSITION_STEP }));

@@ -1,1 +1,40 @@
-export interface VisitTables {}
+import type { Day, Instant } from '@sfr/domain';
+
+import type { Flag } from '../columns';
+
+export interface VisitTables {
+  /** A stop of a fixed plan, a no-sale, or both. That a visit brought an order is read from `orders`. */
+  visits: {
+    companyId: string;
+    sellerCode: string;
+    date: Day;
+    customerId: string;
+    /** Null off the route. */
+    routeName: string | null;
+    sequence: number;
+    /** Null while there is no no-sale. */
+    reasonCode: string | null;
+    reasonLabel: string | null;
+    /** As the reason stood when the no-sale arrived, so that editing a reason leaves past figures alone. */
+    countsAsVisited: Flag;
+    note: string | null;
+    visitedAt: Instant | null;
+    lat: number | null;
+    lng: number | null;
+    /** Whole metres from where the customer was then recorded to be. */
+    distance: number | null;
+    followUpOn: Day | null;
+    /** A JSON array of `[installId, revision]`: the highest that each phone has sent. */
+    revisions: string;
+    position: number;
+  };
+
+  sellerPlans: {
+    companyId: string;
+    sellerCode: string;
+    /** Days up to this one have their plan in `visits`. Later days still follow `routeStops`. */
+    fixedThrough: Day;
+    /** A JSON array with a fingerprint of each coming day's plan, as last sent to the seller's phone. */
+    delivered: string;
+  };
+}

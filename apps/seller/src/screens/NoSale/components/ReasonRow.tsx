@@ -1,4 +1,4 @@
-import { asksForMore, type NonSaleReason } from '@sfr/domain';
+import { asksForMore, type NonSaleReason, reasonTraits } from '@sfr/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '../../../components';
@@ -10,19 +10,10 @@ interface Props {
   onPress: () => void;
 }
 
-const traitsOf = (reason: NonSaleReason): string =>
-  [
-    reason.requiresNote && 'Needs a note',
-    reason.asksFollowUp && 'Offers a follow-up',
-    !reason.countsAsVisited && 'Does not count as a visit',
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
 /** The label is never cut short, since two reasons may differ only at their end. */
 export const ReasonRow = ({ reason, isCurrent, onPress }: Props) => {
   const colors = useColors();
-  const traits = traitsOf(reason);
+  const traits = reasonTraits(reason).join(' · ');
 
   return (
     <Touchable onPress={onPress} style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.line }]}>

@@ -1,0 +1,73 @@
+import type { Visit } from '@sfr/domain';
+
+import { createVisitsWorld, TODAY, type VisitsWorld, WEDNESDAY } from '../../../test/visitsWorld';
+
+const WEEKLY = { weekday: WEDNESDAY };
+const NEXT_WEEK = '2027-01-13';
+
+let world: VisitsWorld;
+beforeEach(async () => {
+  world = await createVisitsWorld();
+});
+
+const stopsOn = async (day: string) =>
+  (await world.north.master()).visits
+    .filter((visit: Visit) => visit.date === day)
+    .map((visit: Visit) => visit.customerId);
+
+const plannedByDay = async () =>
+  Object.fromEntries(
+    (await world.report('visits', '--by', 'date')).rows.map((row: { key: string; planned: number }) => [
+      row.key,
+      row.planned,
+    ]),
+  );
+
+test('a download has today and seven more days, a date beats a weekday, and ids stay the same', async () => {
+  await world.planRoute(WEEKLY, ['C2', 'C1']);
+  await world.planRoute({ date: NEXT_WEEK }, ['C3']);
+  await world.planRoute({ date: '2027-01-14' }, ['C4']);
+  const { routes, visits } = await world.north.master();
+
+  expect(routes).toMatchObject([
+    { date: TODAY, name: 'Town' },
+    { date: NEXT_WEEK, name: 'Town' },
+  ]);
+  expect(visits.map((visit: Visit) => [visit.routeId, visit.customerId])).toEqual([
+    [routes[0].id, 'C2'],
+    [routes[0].id, 'C1'],
+    [routes[1].id, 'C3'],
+  ]);
+  world.setDay(NEXT_WEEK);
+  expect((await world.north.master()).visits[0].id).toBe(visits[2].id);
+});
+
+test("today's plan can change until a phone has it, and not after", async () => {
+  expect(await stopsOn(TODAY)).toEqual([]);
+  await world.planRoute(WEEKLY, ['C1']);
+  await world.planRoute(WEEKLY, ['C2', 'C5']);
+  expect(await stopsOn(TODAY)).toEqual(['C2', 'C5']);
+
+  await world.planRoute(WEEKLY, ['C3']);
+  expect(await stopsOn(TODAY)).toEqual(['C2', 'C5']);
+  expect(await stopsOn(NEXT_WEEK)).toEqual(['C3']);
+});
+
+test('a plan that a phone got in advance is fixed when its day begins', async () => {
+  await world.planRoute(WEEKLY, ['C1', 'C2']);
+  await world.north.master();
+  world.setDay(NEXT_WEEK);
+  await world.planRoute(WEEKLY, ['C3']);
+  expect(await stopsOn(NEXT_WEEK)).toEqual(['C1', 'C2']);
+});
+
+test("changing a route never changes a past day's figures, even if no phone ever had them", async () => {
+  await world.planRoute(WEEKLY, ['C1', 'C2', 'C3']);
+  world.setDay('2027-01-15');
+  expect(await plannedByDay()).toEqual({ [TODAY]: 3, [NEXT_WEEK]: 3 });
+
+  await world.planRoute(WEEKLY, ['C1']);
+  await world.planRoute({ date: '2027-01-14' }, ['C4']);
+  world.setDay('2027-01-20');
+  expect(await plannedByDay()).toEqual({ [TODAY]: 3, [NEXT_WEEK]: 3, '2027-01-20': 1 });
+});

@@ -1,0 +1,51 @@
+import type { ListedVisit, OfficeCompany, VisitListQuery } from '@sfr/contract';
+import { compareKeys, isOnRecord, isPlanned, type VisitResult } from '@sfr/domain';
+
+import type { Backend } from '../../backend';
+
+import { type Directory, loadDirectory } from './directory';
+import { loadVisits } from './loadVisits';
+import { scopeOf } from './period';
+import type { OfficeVisit } from './visitRows';
+
+const latestFirst = (a: OfficeVisit, b: OfficeVisit) =>
+  compareKeys(b.date, a.date) || compareKeys(b.visitedAt ?? '', a.visitedAt ?? '') || compareKeys(a.id, b.id);
+
+/** A planned stop with a reason that does not count as visited is both a no-sale and missed, as in the rates. */
+const hasResult = (visit: OfficeVisit, actual: VisitResult, wanted: VisitResult) =>
+  actual === wanted || (wanted === 'missed' && actual === 'no_sale' && isPlanned(visit) && !visit.made);
+
+const toListed = (visit: OfficeVisit, directory: Directory): ListedVisit => {
+  const { id, date, sellerCode, made, reasonLabel, note, visitedAt, distance, followUpOn } = visit;
+  const customer = directory.customerOf(visit.customerId);
+  return {
+    id,
+    date,
+    sellerCode,
+    sellerName: directory.sellerName(sellerCode),
+    customerCode: customer.code,
+    customerName: customer.name,
+    area: customer.area,
+    planned: isPlanned(visit),
+    made,
+    result: directory.resultOf(visit),
+    reasonLabel,
+    note,
+    visitedAt,
+    distance,
+    followUpOn,
+  };
+};
+
+export const listVisits = (backend: Backend, company: OfficeCompany, query: VisitListQuery) =>
+  backend.db.read(async (sql) => {
+    const { result, by, key, page, pageSize } = query;
+    const directory = await loadDirectory(sql, company);
+    const visits = (await loadVisits(sql, scopeOf(backend, company, query)))
+      .filter(isOnRecord)
+      .filter((visit) => result === undefined || hasResult(visit, directory.resultOf(visit), result))
+      .filter((visit) => by === undefined || directory.groupOf[by](visit).key === key)
+      .sort(latestFirst);
+    const rows = visits.slice(page * pageSize, (page + 1) * pageSize).map((visit) => toListed(visit, directory));
+    return { rows, count: visits.length };
+  });

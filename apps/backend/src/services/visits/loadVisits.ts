@@ -1,0 +1,89 @@
+import { asOrdered, type Day, type DayRange, indexBy, type Instant, LIVE_ORDER_STATES } from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+
+import { loadPlanners, unfixedStops } from './planners';
+import {
+  blankRow,
+  idOf,
+  type OfficeVisit,
+  type PlannedStop,
+  toOfficeVisit,
+  type VisitKey,
+  type VisitRow,
+} from './visitRows';
+
+export interface VisitScope extends DayRange {
+  companyId: string;
+  today: Day;
+  sellerCode?: string;
+}
+
+interface VisitSources {
+  rows: readonly VisitRow[];
+  stops?: readonly PlannedStop[];
+  /** Visits that have a live order, and when the first was taken. */
+  ordered: readonly (VisitKey & { orderedAt: Instant })[];
+}
+
+/** Puts stored rows, stops that are still only in the routes, and live orders together into one visit each. */
+export const combineVisits = (companyId: string, { rows, stops = [], ordered }: VisitSources): OfficeVisit[] => {
+  const rowById = indexBy(rows, idOf);
+  const rowAt = (key: VisitKey) => rowById.get(idOf(key)) ?? blankRow(companyId, key);
+  for (const stop of stops) rowById.set(idOf(stop), { ...rowAt(stop), ...stop });
+  for (const order of ordered) rowById.set(idOf(order), rowAt(order));
+
+  const orderById = indexBy(ordered, idOf);
+  return [...rowById].map(([id, row]) => {
+    const order = orderById.get(id);
+    const visit = toOfficeVisit(row);
+    return order ? { ...asOrdered(visit, order.orderedAt), made: true, distance: null } : visit;
+  });
+};
+
+export const orderedVisits = (sql: Sql, companyId: string) =>
+  sql
+    .selectFrom('orders')
+    .select(['sellerCode', 'date', 'customerId', (eb) => eb.fn.min('createdAt').as('orderedAt')])
+    .where('companyId', '=', companyId)
+    .where('state', 'in', LIVE_ORDER_STATES)
+    .groupBy(['date', 'sellerCode', 'customerId']);
+
+/** Every visit of the range: planned, recorded or ordered. Stops are planned no further than `plannedThrough`. */
+export const loadVisits = async (sql: Sql, scope: VisitScope, plannedThrough = scope.today): Promise<OfficeVisit[]> => {
+  const { companyId, sellerCode, from, to } = scope;
+  const ofSeller = sellerCode === undefined ? {} : { sellerCode };
+  const rows = await sql
+    .selectFrom('visits')
+    .selectAll()
+    .where((eb) => eb.and({ companyId, ...ofSeller }))
+    .where((eb) => eb.between('date', from, to))
+    .execute();
+  const ordered = await orderedVisits(sql, companyId)
+    .where((eb) => eb.and(ofSeller))
+    .where((eb) => eb.between('date', from, to))
+    .execute();
+  const plannedDays = { from, to: to < plannedThrough ? to : plannedThrough };
+  const stops = (await loadPlanners(sql, scope)).flatMap((planner) => unfixedStops(planner, plannedDays));
+  return combineVisits(companyId, { rows, stops, ordered });
+};
+
+/** Rows whose no-sale stands: no live order outranks it. */
+export const standingNoSales = (sql: Sql, companyId: string) =>
+  sql
+    .selectFrom('visits')
+    .where('visits.companyId', '=', companyId)
+    .where('visits.reasonCode', 'is not', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('orders')
+            .select('orders.document')
+            .whereRef('orders.companyId', '=', 'visits.companyId')
+            .whereRef('orders.customerId', '=', 'visits.customerId')
+            .whereRef('orders.date', '=', 'visits.date')
+            .whereRef('orders.sellerCode', '=', 'visits.sellerCode')
+            .where('orders.state', 'in', LIVE_ORDER_STATES),
+        ),
+      ),
+    );

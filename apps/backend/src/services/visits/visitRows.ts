@@ -1,0 +1,82 @@
+import { type CountedVisit, type Day, isMade, routeIdFor, visitIdFor } from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+import { insertRows } from '../../db/insertRows';
+import type { Tables } from '../../db/tables';
+
+export type VisitRow = Tables['visits'];
+
+export interface VisitKey {
+  sellerCode: string;
+  date: Day;
+  customerId: string;
+}
+
+export type PlannedStop = VisitKey & { routeName: string; sequence: number };
+
+/** A visit as the office knows it. */
+export interface OfficeVisit extends CountedVisit {
+  sellerCode: string;
+  routeName: string | null;
+  distance: number | null;
+}
+
+export const NO_OUTCOME = {
+  reasonCode: null,
+  reasonLabel: null,
+  countsAsVisited: 0,
+  note: null,
+  visitedAt: null,
+  lat: null,
+  lng: null,
+  distance: null,
+  followUpOn: null,
+} as const satisfies Partial<VisitRow>;
+
+export const OUTCOME_COLUMNS = [...(Object.keys(NO_OUTCOME) as (keyof typeof NO_OUTCOME)[]), 'revisions'] as const;
+
+export const PLAN_COLUMNS = ['routeName', 'sequence'] as const;
+
+export const idOf = ({ sellerCode, date, customerId }: VisitKey): string => visitIdFor(sellerCode, date, customerId);
+
+export const blankRow = (companyId: string, { sellerCode, date, customerId }: VisitKey): VisitRow => ({
+  companyId,
+  sellerCode,
+  date,
+  customerId,
+  routeName: null,
+  sequence: 0,
+  ...NO_OUTCOME,
+  revisions: '[]',
+  position: 0,
+});
+
+export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
+  const status = row.reasonCode === null ? 'pending' : 'no_sale';
+  return {
+    id: idOf(row),
+    sellerCode: row.sellerCode,
+    routeId: row.routeName === null ? null : routeIdFor(row.sellerCode, row.date),
+    routeName: row.routeName,
+    customerId: row.customerId,
+    date: row.date,
+    sequence: row.sequence,
+    status,
+    made: isMade(status, row.countsAsVisited === 1),
+    nonSaleReasonId: row.reasonCode,
+    reasonLabel: row.reasonLabel,
+    note: row.note,
+    visitedAt: row.visitedAt,
+    lat: row.lat,
+    lng: row.lng,
+    distance: row.distance,
+    followUpOn: row.followUpOn,
+  };
+};
+
+/** Adds the rows. Where the visit is there already, only the named columns and the position change. */
+export const saveVisitRows = (sql: Sql, rows: readonly VisitRow[], columns: readonly (keyof VisitRow)[]) =>
+  insertRows(sql, 'visits', rows, {
+    key: ['companyId', 'sellerCode', 'date', 'customerId'],
+    update: [...columns, 'position'],
+  });

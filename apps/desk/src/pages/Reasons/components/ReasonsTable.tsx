@@ -1,0 +1,65 @@
+import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow } from '@mui/material';
+import type { ReasonUse } from '@sfr/contract';
+import type { ReasonGroup } from '@sfr/domain';
+
+import { MoveButtons } from './MoveButtons';
+import { type ReasonActions, ReasonRow } from './ReasonRow';
+
+type Group = ReasonGroup<ReasonUse>;
+
+interface Props extends ReasonActions {
+  label: string;
+  groups: Group[];
+  /** Without it, the table is one plain list. */
+  onReorder?: (groups: Group[]) => void;
+}
+
+export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) => {
+  const moveButtonsFor = (group: Group, reason: ReasonUse) =>
+    onReorder && (
+      <MoveButtons
+        name={reason.label}
+        item={reason}
+        among={group.reasons}
+        onReorder={(reasons) => onReorder(groups.map((other) => (other === group ? { ...group, reasons } : other)))}
+      />
+    );
+
+  return (
+    <TableContainer>
+      <Table size="small" aria-label={label} sx={{ tableLayout: 'fixed', minWidth: 900 }}>
+        <TableHead>
+          <TableRow>
+            <TableCell>Reason</TableCell>
+            <TableCell width={140}>Code</TableCell>
+            <TableCell width={200}>On the phone</TableCell>
+            <TableCell width={70} align="right">
+              Used
+            </TableCell>
+            <TableCell width={124}>Last used</TableCell>
+            <TableCell width={220} align="right">
+              Actions
+            </TableCell>
+          </TableRow>
+        </TableHead>
+        {groups.map((group) => (
+          <TableBody key={group.category}>
+            {onReorder && (
+              <TableRow sx={{ bgcolor: 'background.default' }}>
+                <TableCell component="th" scope="rowgroup" colSpan={5} sx={{ fontWeight: 700, color: 'primary.main' }}>
+                  {group.category}
+                </TableCell>
+                <TableCell align="right">
+                  <MoveButtons name={`category ${group.category}`} item={group} among={groups} onReorder={onReorder} />
+                </TableCell>
+              </TableRow>
+            )}
+            {group.reasons.map((reason) => (
+              <ReasonRow key={reason.code} reason={reason} moveButtons={moveButtonsFor(group, reason)} {...actions} />
+            ))}
+          </TableBody>
+        ))}
+      </Table>
+    </TableContainer>
+  );
+};

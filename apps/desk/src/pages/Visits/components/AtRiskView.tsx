@@ -1,0 +1,60 @@
+import { type CustomerAtRisk, MAX_ANALYSIS_DAYS, visitsApi } from '@sfr/contract';
+import { addDays, AT_RISK_STREAK, describeReasons, type ReasonCount } from '@sfr/domain';
+
+import { useOfficeQuery } from '../../../api';
+import { ChoiceFilter, DataTable, Loaded, Section, useColumns } from '../../../components';
+import { useFilters, useToday } from '../../../hooks';
+import type { ViewProps } from '../selection';
+
+const STREAKS = [2, 3, 4, 5].map((count) => ({ value: String(count), label: `${count} or more` }));
+
+export const AtRiskView = ({ period: { seller }, onOpen }: ViewProps) => {
+  const today = useToday();
+  const column = useColumns<CustomerAtRisk>();
+  const [{ inARow }, setFilters] = useFilters({ inARow: String(AT_RISK_STREAK) });
+  const query = useOfficeQuery(visitsApi.atRisk, { query: { inARow, seller } });
+  const lastYear = { from: addDays(today, 1 - MAX_ANALYSIS_DAYS), to: today };
+
+  const columns = [
+    column.text('name', 'Customer', { flex: 1.2 }),
+    column.text('sellerName', 'Last visited by', { flex: 0.7, minWidth: 125 }),
+    column.number('noSales', 'In a row', { width: 85 }),
+    column.text('reasons', 'Reasons', { flex: 1.8, valueGetter: (reasons: ReasonCount[]) => describeReasons(reasons) }),
+    column.day('lastOrderOn', 'Last order'),
+    column.money('usualOrder', 'Usual order', {
+      width: 115,
+      description: 'The average of the last ten orders, with tax',
+    }),
+    column.money('overdue', 'Overdue', { width: 115, description: 'A dash while no portfolio is imported' }),
+  ];
+
+  return (
+    <Loaded query={query}>
+      {(customers) => (
+        <Section
+          title="Customers at risk"
+          hint="Visited several times since their last order. The largest usual order comes first."
+          flush
+          actions={
+            <ChoiceFilter
+              label="No-sales in a row"
+              value={inARow}
+              choices={STREAKS}
+              onChange={(value) => setFilters({ inARow: value })}
+            />
+          }
+        >
+          <DataTable
+            label="Customers at risk"
+            columns={columns}
+            rows={customers}
+            idOf={(customer) => customer.code}
+            loading={query.isFetching}
+            empty={`No customer has had ${inARow} no-sales in a row.`}
+            onOpen={({ name, code }) => onOpen({ ...lastYear, title: name, by: 'customer', key: code })}
+          />
+        </Section>
+      )}
+    </Loaded>
+  );
+};

@@ -1,3 +1,5 @@
+const seller = require('./apps/seller/jest.config');
+
 const onNode = (displayName, roots, options = {}) => ({
   displayName,
   roots,
@@ -15,6 +17,7 @@ module.exports = {
   projects: [
     onNode('packages', ['<rootDir>/packages']),
     onNode('backend', ['<rootDir>/apps/backend']),
+    ...seller.projects,
     onNode('browser', ['<rootDir>/e2e']),
   ],
 };

@@ -25,7 +25,9 @@ export const createChunkWriter = (db: Database, rendering: Rendering) => {
 
   const store = async (number: number, content: Buffer) => {
     const row = { ...rendering, number, bytes: await pack(content) };
-    await db.write(rendering.companyId, (sql) => sql.insertInto('batchChunks').values(row).execute());
+    await db.write(rendering.companyId, (sql) => sql.insertInto('batchChunks').values(row).execute(), {
+      routine: true,
+    });
   };
 
   // One chunk is packed and stored while the next one fills. Its failure surfaces when it is awaited.

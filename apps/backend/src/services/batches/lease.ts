@@ -25,15 +25,19 @@ export const newLeaseColumns = (backend: Backend) => ({ leaseId: randomUUID(), l
 export const isLeased = (backend: Backend, batch: { leasedUntil: Instant | null }): boolean =>
   batch.leasedUntil !== null && batch.leasedUntil > backend.now().toISOString();
 
-const leasedBatch = (sql: Sql, lease: Lease) => sql.updateTable('batches').where((eb) => eb.and({ ...lease }));
+const updateLease = (backend: Backend, lease: Lease, columns: { leaseId?: null; leasedUntil: Instant | null }) => {
+  const update = (sql: Sql) =>
+    sql
+      .updateTable('batches')
+      .set(columns)
+      .where((eb) => eb.and({ ...lease }))
+      .executeTakeFirstOrThrow();
+  return backend.db.write(lease.companyId, update, { routine: true });
+};
 
 /** Refuses when this export stalled for so long that another took the batch over, or the office voided it. */
 export const renewLease = async (backend: Backend, lease: Lease): Promise<void> => {
-  const { numUpdatedRows } = await backend.db.write(lease.companyId, (sql) =>
-    leasedBatch(sql, lease)
-      .set({ leasedUntil: endOfLease(backend) })
-      .executeTakeFirstOrThrow(),
-  );
+  const { numUpdatedRows } = await updateLease(backend, lease, { leasedUntil: endOfLease(backend) });
   if (numUpdatedRows === 0n) {
     throw conflict('batch_taken_over', `Batch ${lease.number} was taken over or voided while this export was stalled`);
   }
@@ -46,8 +50,6 @@ export const whileLeased = async <Result>(backend: Backend, lease: Lease, work: 
     return await work();
   } finally {
     clearInterval(timer);
-    await backend.db.write(lease.companyId, (sql) =>
-      leasedBatch(sql, lease).set({ leaseId: null, leasedUntil: null }).execute(),
-    );
+    await updateLease(backend, lease, { leaseId: null, leasedUntil: null });
   }
 };

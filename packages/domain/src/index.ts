@@ -14,3 +14,4 @@ export * from './search';
 export * from './text';
 export * from './tracking';
 export * from './visits';
+export * from './weekdayNames';

@@ -36,6 +36,7 @@ export interface NumberColumn extends Described {
   max: number;
   /** Null allows any. */
   decimals: number | null;
+  isMoney?: boolean;
 }
 
 export interface ChoiceColumn extends Described {
@@ -51,8 +52,11 @@ const code = (label: string) => ({ type: 'code', label, maxLength: LIMITS.codeLe
 const text = (label: string, maxLength: number = LIMITS.nameLength) => ({ type: 'text', label, maxLength }) as const;
 const number = (label: string, min: number, max: number, decimals: number | null) =>
   ({ type: 'number', label, min, max, decimals }) as const;
-const amount = (label: string, min: number = -LIMITS.amount) => number(label, min, LIMITS.amount, AMOUNT_DECIMALS);
-const price = (label: string) => number(label, 0, LIMITS.unitPrice, PRICE_DECIMALS);
+const amount = (label: string, min: number = -LIMITS.amount) => ({
+  ...number(label, min, LIMITS.amount, AMOUNT_DECIMALS),
+  isMoney: true,
+});
+const price = (label: string) => ({ ...number(label, 0, LIMITS.unitPrice, PRICE_DECIMALS), isMoney: true });
 const quantity = (label: string, min = -MAX_QUANTITY) => number(label, min, MAX_QUANTITY, QUANTITY_DECIMALS);
 const whole = (label: string, max = MAX_QUANTITY) => number(label, 0, max, 0);
 const day = (label: string) => ({ type: 'day', label }) as const;

@@ -1,5 +1,5 @@
 import type { ImportRow } from '@sfr/contract';
-import { groupBy } from '@sfr/domain';
+import { groupBy, type Weekday, WEEKDAY_NAMES } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
@@ -13,14 +13,13 @@ import type { Planner } from '../types';
 type Stop = Omit<RecordOf<typeof selectRoutes>, 'date' | 'weekday'>;
 type Row = ImportRow<'routes'> & Pick<Stop, 'slot' | 'customerId'>;
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-
 const dayOf = ({ seller, slot }: Pick<Stop, 'seller' | 'slot'>) => seller + KEY_GAP + slot;
 const keyOf = (stop: Pick<Stop, 'seller' | 'slot' | 'customerId'>) => dayOf(stop) + KEY_GAP + stop.customerId;
 
 const REPLACING: Replacing<Stop> = {
   columns: ['sequence', 'name'],
-  subjectOf: ({ seller, slot, customer }) => `${customer} on ${seller}'s ${WEEKDAYS[Number(slot) - 1] ?? slot}`,
+  subjectOf: ({ seller, slot, customer }) =>
+    `${customer} on ${seller}'s ${WEEKDAY_NAMES[Number(slot) as Weekday] ?? slot}`,
   listOf: dayOf,
   keyOf,
 };
@@ -31,12 +30,13 @@ export const slotOf = ({ date, weekday }: Pick<ImportRow<'routes'>, 'date' | 'we
 
 /** One day's rows as stops. The day has one name, and stops without a sequence go last, in the file's order. */
 const stopsOf = (rows: Row[], stored: Stop[], isCorrection: boolean): Stop[] => {
-  const isNameGiven = rows.some(({ name }) => name !== undefined && (name !== null || !isCorrection));
+  const isNameGiven = rows.some(({ name }) => name !== undefined);
   const name = (isNameGiven ? rows.find((row) => row.name)?.name : stored[0]?.name) ?? '';
   const keys = new Set(rows.map(keyOf));
   const others = isCorrection ? stored.filter((stop) => !keys.has(keyOf(stop))) : [];
 
-  const all = [...others, ...rows];
+  const storedSequenceOf = (row: Row) => stored.find((stop) => keyOf(stop) === keyOf(row))?.sequence;
+  const all = [...others, ...(isCorrection ? rows.map((row) => ({ sequence: storedSequenceOf(row), ...row })) : rows)];
   let last = all.reduce((most, { sequence }) => Math.max(most, sequence ?? 0), 0);
   return all.map(({ seller, customer, customerId, slot, sequence }) => {
     return { seller, customer, customerId, slot, name, sequence: sequence ?? ++last };

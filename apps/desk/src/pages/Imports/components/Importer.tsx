@@ -1,0 +1,55 @@
+import { Alert, AlertTitle } from '@mui/material';
+import type { ImportKind } from '@sfr/contract';
+
+import { JobProgressBar } from '../../../components';
+import { useFormats } from '../../../hooks';
+import { KINDS } from '../kinds';
+import { useImportDraft } from '../useImportDraft';
+
+import { Accounts } from './Accounts';
+import { Changes } from './Changes';
+import { FileChooser } from './FileChooser';
+import { PortfolioTotals } from './PortfolioTotals';
+import { Problems } from './Problems';
+import { Reading } from './Reading';
+import { Verdict } from './Verdict';
+
+export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: string) => void }) => {
+  const { draft, imported, progress, isImporting, choose, change, confirm, discard } = useImportDraft(kind);
+  const { number } = useFormats();
+  const preview = draft?.preview;
+  const isBusy = isImporting || Boolean(draft?.isReading);
+
+  return (
+    <>
+      <FileChooser kind={kind} onKind={onKind} file={draft?.file} onFile={choose} disabled={isImporting} />
+      <JobProgressBar progress={progress} />
+      {imported && (
+        <Alert severity="success">
+          <AlertTitle>{KINDS[kind].title} imported</AlertTitle>
+          {number(imported.added)} added, {number(imported.changed)} changed, {number(imported.removed)} removed. Phones
+          get this at their next download.
+        </Alert>
+      )}
+      {draft?.failure && <Alert severity="error">{draft.failure}</Alert>}
+      {preview && (
+        <>
+          <Verdict
+            key={preview.doubts.join()}
+            preview={preview}
+            isBusy={isBusy}
+            onImport={confirm}
+            onCancel={discard}
+          />
+          {preview.portfolio && <PortfolioTotals summary={preview.portfolio} />}
+          {preview.portfolio && <Accounts accounts={preview.portfolio.accounts} onChosen={() => change({})} />}
+          <Problems preview={preview} />
+        </>
+      )}
+      {draft && (preview || Object.keys(draft.settings).length > 0) && (
+        <Reading kind={kind} draft={draft} onChange={change} disabled={isImporting} />
+      )}
+      {preview?.problemCount === 0 && <Changes preview={preview} />}
+    </>
+  );
+};

@@ -1,0 +1,68 @@
+import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
+import { Box, Button, Checkbox, FormControlLabel } from '@mui/material';
+import { masterDataApi, type MasterRecord, REMOVABLE_KINDS } from '@sfr/contract';
+import { useState } from 'react';
+
+import { useDownloadUrl, useOfficeQuery } from '../../../api';
+import { DataTable, Loaded, SearchFilter } from '../../../components';
+import { useFilters, usePaging } from '../../../hooks';
+import { isAmong, type ViewKind, VIEWS } from '../views';
+
+import { RemoveDialog } from './RemoveDialog';
+import { useRecordColumns } from './useRecordColumns';
+
+export const RecordTable = ({ kind, onOpen }: { kind: ViewKind; onOpen?: (record: MasterRecord) => void }) => {
+  const [filters, setFilters] = useFilters({ search: '', createdBySellers: 'false' });
+  const [paging, setPaging] = usePaging(filters);
+  const records = useOfficeQuery(masterDataApi.list, { params: { kind }, query: { ...filters, ...paging } });
+  const [removing, setRemoving] = useState<MasterRecord | null>(null);
+  const isRemovable = isAmong(REMOVABLE_KINDS, kind);
+  const columns = useRecordColumns(kind, isRemovable ? setRemoving : undefined);
+  const downloadUrl = useDownloadUrl();
+  const onlySellers = filters.createdBySellers === 'true';
+
+  const toolbar = (
+    <>
+      <SearchFilter label="Search" value={filters.search} onChange={(search) => setFilters({ search })} />
+      {kind === 'customers' && (
+        <FormControlLabel
+          label="Created by sellers"
+          control={
+            <Checkbox checked={onlySellers} onChange={(_event, on) => setFilters({ createdBySellers: String(on) })} />
+          }
+        />
+      )}
+      <Box sx={{ flex: 1 }} />
+      {(['csv', 'xlsx'] as const).map((format) => (
+        <Button
+          key={format}
+          startIcon={<DownloadIcon />}
+          href={downloadUrl(masterDataApi.download, { params: { kind }, query: { format } })}
+        >
+          {format.toUpperCase()}
+        </Button>
+      ))}
+    </>
+  );
+
+  return (
+    <Loaded query={records}>
+      {({ rows, count }) => (
+        <>
+          <DataTable
+            label="Records"
+            columns={columns}
+            rows={rows.map((record, index) => ({ id: index, record }))}
+            idOf={({ id }) => id}
+            loading={records.isFetching}
+            toolbar={toolbar}
+            server={{ count, paging, onPaging: setPaging }}
+            onOpen={onOpen && (({ record }) => onOpen(record))}
+            empty={filters.search || onlySellers ? 'Nothing matches.' : `${VIEWS[kind].empty} Import a file to start.`}
+          />
+          {isRemovable && removing && <RemoveDialog kind={kind} record={removing} onClose={() => setRemoving(null)} />}
+        </>
+      )}
+    </Loaded>
+  );
+};

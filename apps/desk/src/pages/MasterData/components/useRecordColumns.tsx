@@ -1,0 +1,73 @@
+import DeleteIcon from '@mui/icons-material/DeleteOutlined';
+import { Chip, IconButton } from '@mui/material';
+import type { GridColDef } from '@mui/x-data-grid';
+import { columnsOf, type MasterRecord } from '@sfr/contract';
+
+import { useCellText } from '../useCellText';
+import { type ViewKind, VIEWS } from '../views';
+
+interface Row {
+  id: number;
+  record: MasterRecord;
+}
+
+const NAME_HEADINGS = new Map([
+  ['product_name', 'Product'],
+  ['customer_name', 'Customer'],
+]);
+
+const ORIGIN: GridColDef<Row> = {
+  field: 'created_by',
+  headerName: 'Created by',
+  width: 180,
+  renderCell: ({ row: { record } }) => {
+    if (!record.created_by) return '';
+    if (!record.likely_duplicates) return <Chip size="small" label={record.created_by} />;
+    const label = `${record.created_by} · likely duplicate`;
+    return (
+      <Chip size="small" color="warning" variant="outlined" label={label} title={String(record.likely_duplicates)} />
+    );
+  },
+};
+
+export const useRecordColumns = (kind: ViewKind, onRemove?: (record: MasterRecord) => void): GridColDef<Row>[] => {
+  const cellText = useCellText();
+  const declared = new Map(columnsOf(kind));
+
+  const columns = VIEWS[kind].shown.map((field): GridColDef<Row> => {
+    const column = declared.get(field);
+    const align = column?.type === 'number' ? 'right' : 'left';
+    const isName = field.endsWith('name');
+    return {
+      field,
+      headerName: NAME_HEADINGS.get(field) ?? column?.label,
+      valueGetter: (_value, { record }) => cellText(column, record[field]),
+      align,
+      headerAlign: align,
+      flex: isName ? 2 : 1,
+      minWidth: isName ? 160 : 80,
+    };
+  });
+
+  if (kind === 'customers') columns.push(ORIGIN);
+  if (onRemove) {
+    columns.push({
+      field: 'remove',
+      headerName: 'Remove',
+      width: 90,
+      align: 'center',
+      renderCell: ({ row: { record } }) => (
+        <IconButton
+          aria-label={`Remove ${record.customer ?? record.product}`}
+          onClick={(event) => {
+            event.stopPropagation();
+            onRemove(record);
+          }}
+        >
+          <DeleteIcon fontSize="small" />
+        </IconButton>
+      ),
+    });
+  }
+  return columns;
+};

@@ -1,0 +1,28 @@
+import type { Cell, ImportColumn } from '@sfr/contract';
+import { DOCUMENT_KIND_LABELS, type DocumentKind, WEEKDAY_NAMES, type Weekday } from '@sfr/domain';
+
+import { useFormats } from '../../hooks';
+
+/** How a value of an import column reads. A blank is the empty text. */
+export const useCellText = () => {
+  const formats = useFormats();
+
+  return (column: ImportColumn | undefined, cell: Cell | undefined): string => {
+    if (cell === null || cell === undefined) return '';
+    switch (column?.type) {
+      case 'number':
+        if (column.decimals === null) return String(cell);
+        return column.isMoney ? formats.price(Number(cell)) : formats.number(Number(cell));
+      case 'day':
+        return formats.day(String(cell));
+      case 'weekday':
+        return WEEKDAY_NAMES[cell as Weekday];
+      case 'flag':
+        return cell ? 'Yes' : 'No';
+      case 'documentKind':
+        return DOCUMENT_KIND_LABELS[cell as DocumentKind];
+      default:
+        return String(cell);
+    }
+  };
+};

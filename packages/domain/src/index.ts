@@ -8,6 +8,7 @@ export * from './formats';
 export * from './limits';
 export * from './money';
 export * from './orders';
+export * from './plainCode';
 export * from './receivables';
 export * from './reports';
 export * from './search';

@@ -1,7 +1,7 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
-import { countOf } from '@sfr/domain';
+import { countOf, plainCode } from '@sfr/domain';
 
 import { Refusal } from '../problems';
 import type { Device } from '../runtime';
@@ -21,8 +21,6 @@ export interface Credentials {
   accessCode: string;
   secret: string;
 }
-
-const plainCode = (accessCode: string) => accessCode.replace(/[\s-]/g, '').toUpperCase();
 
 const hashOf = async (password: string, { salt, rounds }: Pick<CredentialCheck, 'salt' | 'rounds'>) =>
   bytesToHex(await pbkdf2Async(sha256, password, salt, { c: rounds, dkLen: 32 }));

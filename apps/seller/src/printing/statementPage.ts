@@ -12,18 +12,28 @@ import type { Statement } from '@sfr/offline';
 
 import { letterhead } from './letterhead';
 
-// Eight columns must fit a portrait page even with nine-digit amounts.
+// Seven columns must fit a portrait page even with nine-digit amounts.
 const STYLE = html`<style>
+  @page {
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font:
+        8pt system-ui,
+        sans-serif;
+    }
+  }
   .ageing {
-    table-layout: fixed;
-    font-size: 9pt;
+    font-size: 8.5pt;
   }
   .documents {
     margin-top: 16pt;
     font-size: 8.5pt;
   }
-  .documents td:first-child {
-    min-width: 52pt;
+  .documents th {
+    width: 12%;
+  }
+  .documents th:first-child {
+    width: 28%;
   }
   .documents th,
   .documents td {
@@ -59,8 +69,7 @@ const ageingTable = ({ debt, company }: Statement, { money }: Formats) => {
 
 const documentRow = (document: AgedDocument, { day, money }: Formats) =>
   html`<tr>
-    <td>${document.number}</td>
-    <td>${DOCUMENT_KIND_LABELS[document.kind]}</td>
+    <td><span class="muted">${DOCUMENT_KIND_LABELS[document.kind]}</span> ${document.number}</td>
     <td class="day">${document.issueDate !== null && day(document.issueDate)}</td>
     <td class="day">${document.dueDate !== null && day(document.dueDate)}</td>
     <td class="figure danger">${document.daysOverdue > 0 && document.daysOverdue}</td>
@@ -73,8 +82,7 @@ const documentTable = ({ documents, debt }: Statement, formats: Formats) =>
   html`<table class="documents">
     <thead>
       <tr>
-        <th>Number</th>
-        <th>Kind</th>
+        <th>Document</th>
         <th>Issued</th>
         <th>Due</th>
         <th class="figure">Days overdue</th>
@@ -86,7 +94,7 @@ const documentTable = ({ documents, debt }: Statement, formats: Formats) =>
     <tbody>
       ${sortDocuments(documents, 'due').map((document) => documentRow(document, formats))}
       <tr class="total">
-        <td colspan="7">Balance of the account</td>
+        <td colspan="6">Balance of the account</td>
         <td class="figure">${formats.money(debt.total)}</td>
       </tr>
     </tbody>

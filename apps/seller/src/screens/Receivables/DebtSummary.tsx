@@ -49,10 +49,7 @@ export const DebtSummary = ({ customerId }: { customerId: string }) => {
         onPress={() => navigation.navigate('Portfolio', { customerId })}
       >
         <Column gap="sm">
-          <Row gap="xs">
-            <DebtFigures ageing={debt} />
-            <Icon name="chevron-right" tone="muted" />
-          </Row>
+          <DebtFigures ageing={debt} />
           {debt.total > 0 && (
             <Column gap="xs">
               <AgeingBar ageing={debt} />
@@ -60,7 +57,10 @@ export const DebtSummary = ({ customerId }: { customerId: string }) => {
             </Column>
           )}
           <DebtAges customerId={customerId} debt={debt} />
-          <DataAge freshness={freshness} />
+          <Row spread gap="xs">
+            <DataAge freshness={freshness} />
+            <Icon name="chevron-right" size={20} />
+          </Row>
         </Column>
       </Card>
       <StaleNotice freshness={freshness} />

@@ -4,18 +4,18 @@ import { selectCustomerDebt } from '@sfr/offline';
 import { Text } from '../../components';
 import { useAppSelector, useFormats, useToday } from '../../hooks';
 
-import { days } from './wording';
+import { overdueText } from './wording';
 
 /** A line for a customer's row. It draws nothing unless the customer is overdue. */
 export const OverdueLine = ({ customerId }: { customerId: string }) => {
   const today = useToday();
-  const { money } = useFormats();
+  const formats = useFormats();
   const debt = useAppSelector((state) => selectCustomerDebt(state, customerId, today));
   if (!debt || standingOf(debt) !== 'overdue') return null;
 
   return (
     <Text variant="detail" tone="danger">
-      {money(debt.overdue)} overdue · {days(debt.worstDaysOverdue)}
+      {overdueText(debt, formats)}
     </Text>
   );
 };

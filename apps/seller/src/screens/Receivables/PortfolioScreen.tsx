@@ -2,7 +2,7 @@ import { findByNumber } from '@sfr/domain';
 import { selectCustomer, selectCustomerReductions, selectStatement } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 
-import { Button, EmptyState, Row, Screen, Segments } from '../../components';
+import { Button, EmptyState, Notice, Row, Screen, Segments } from '../../components';
 import { useAppSelector, useFormats, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 import { statementPage, statementTitle, usePrinting } from '../../printing';
@@ -18,7 +18,10 @@ export const PortfolioScreen = ({ route }: ScreenProps<'Portfolio'>) => {
   const formats = useFormats();
   const refresh = useRefreshDebts();
   const { print, sharePdf } = usePrinting();
-  const [query, setQuery] = useState(find);
+  const [typed, setTyped] = useState('');
+  // A number searched for in Debts stays out of the header, which would hide the customer and open the keyboard.
+  const [handedOver, setHandedOver] = useState(find);
+  const query = typed || handedOver;
   const [view, setView] = useState<'open' | 'reduced'>('open');
 
   const customer = useAppSelector((state) => selectCustomer(state, customerId));
@@ -49,7 +52,7 @@ export const PortfolioScreen = ({ route }: ScreenProps<'Portfolio'>) => {
     <Screen
       title="Portfolio"
       subtitle={statement.customer.name}
-      search={{ label: 'Find an invoice', value: query, onChange: setQuery }}
+      search={{ label: 'Find an invoice', value: typed, onChange: setTyped }}
       actions={[refresh]}
       top={<Segments label="Documents" options={views} value={view} onChange={setView} />}
       footer={
@@ -64,6 +67,13 @@ export const PortfolioScreen = ({ route }: ScreenProps<'Portfolio'>) => {
         </Row>
       }
     >
+      {typed === '' && handedOver !== '' && (
+        <Notice
+          icon="magnify"
+          text={`Only numbers with “${handedOver.trim()}”`}
+          action={{ label: 'Show all', onPress: () => setHandedOver('') }}
+        />
+      )}
       {view === 'open' ? (
         <OpenDocuments statement={statement} found={foundDocuments} query={query} />
       ) : (

@@ -1,9 +1,10 @@
 import { countOf } from '@sfr/domain';
 import { selectOverdueOf } from '@sfr/offline';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
 import { useAppSelector, useFormats, useToday } from '../../hooks';
+import { SPACE, useColors } from '../../theme';
 
 import { DataAge } from './components/DataAge';
 import { useFreshness } from './useFreshness';
@@ -11,25 +12,31 @@ import { NO_PORTFOLIO } from './wording';
 
 /** What is overdue on the route, and how old that figure is. Keep `customerIds` the same array between renders. */
 export const RouteOverdue = ({ customerIds }: { customerIds: readonly string[] }) => {
+  const colors = useColors();
   const today = useToday();
   const { money } = useFormats();
   const freshness = useFreshness();
   const { amount, customers } = useAppSelector((state) => selectOverdueOf(state, customerIds, today));
-
-  if (!freshness) {
-    return (
-      <Text variant="label" tone="warning">
-        {NO_PORTFOLIO}: debts are unknown
-      </Text>
-    );
-  }
+  const isOverdue = customers > 0;
 
   return (
-    <View testID="route-overdue">
-      <Text variant="label" tone={customers > 0 ? 'danger' : 'success'}>
-        {customers > 0 ? `${money(amount)} overdue at ${countOf(customers, 'stop')}` : 'Nothing overdue on this route'}
-      </Text>
-      <DataAge freshness={freshness} flagStale />
+    <View testID="route-overdue" style={[styles.strip, { borderBottomColor: colors.line }]}>
+      {freshness ? (
+        <>
+          <Text variant="label" tone={isOverdue ? 'danger' : 'success'}>
+            {isOverdue ? `${money(amount)} overdue at ${countOf(customers, 'stop')}` : 'Nothing overdue on this route'}
+          </Text>
+          <DataAge freshness={freshness} flagStale />
+        </>
+      ) : (
+        <Text variant="label" tone="warning">
+          {NO_PORTFOLIO}: debts are unknown
+        </Text>
+      )}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+});

@@ -1,4 +1,4 @@
-import { type Ageing, countOf, type Formats, type Freshness, standingOf } from '@sfr/domain';
+import { type Ageing, countOf, type Debt, type Formats, type Freshness, standingOf } from '@sfr/domain';
 
 import type { Tone } from '../../theme';
 
@@ -14,6 +14,9 @@ export const creditLeftLook = (left: number, { money }: Formats): { label: strin
   left < 0
     ? { label: 'Over the limit', value: money(Math.abs(left)), tone: 'warning' }
     : { label: 'Credit left', value: money(left), tone: 'text' };
+
+export const overdueText = (debt: Debt, { money }: Formats): string =>
+  `${money(debt.overdue)} overdue · ${days(debt.worstDaysOverdue)}`;
 
 export const ageText = ({ asOf, syncedAt }: Freshness, { day, moment }: Formats): string =>
   asOf === null ? `Synced ${moment(syncedAt)}` : `Books of ${day(asOf)} · synced ${moment(syncedAt)}`;

@@ -8,6 +8,7 @@ import { useFormats } from '../../../hooks';
 import type { Selection } from '../selection';
 
 const HEIGHT = 240;
+const THICKEST_BAR = 48;
 const LARGEST_ROWS = 8;
 const SHORT = new Intl.NumberFormat(undefined, { notation: 'compact', maximumFractionDigits: 1 });
 
@@ -47,7 +48,7 @@ export const AgeingCharts = ({ ageing: { rows, totals, edges }, by, onOpen }: Pr
       </Section>
       <Section title={`Largest debts by ${by}`}>
         <BarChart
-          height={HEIGHT}
+          height={Math.min(HEIGHT, (largest.length + 1) * THICKEST_BAR)}
           layout="horizontal"
           skipAnimation
           hideLegend

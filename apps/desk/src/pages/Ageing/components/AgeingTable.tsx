@@ -61,7 +61,7 @@ export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOp
       <DataTable
         label={`Ageing by ${by}`}
         columns={[
-          column.text('label', AGEING_GROUPING_LABELS[by], { minWidth: 160 }),
+          column.text('label', AGEING_GROUPING_LABELS[by], { minWidth: 140 }),
           ...(by === 'area' ? [] : [column.code('key', 'Code', { width: 80 })]),
           ...bandColumns,
           column.money('total', 'Total due', { width, renderCell: ({ row }) => <strong>{money(row.total)}</strong> }),

@@ -1,4 +1,5 @@
 import type { Freshness } from '@sfr/domain';
+import { StyleSheet } from 'react-native';
 
 import { Notice, Text } from '../../../components';
 import { useFormats } from '../../../hooks';
@@ -11,7 +12,7 @@ export const DataAge = ({ freshness, flagStale }: { freshness: Freshness; flagSt
   const isFlagged = flagStale && freshness.staleBecause !== null;
 
   return (
-    <Text variant="caption" tone={isFlagged ? 'warning' : 'muted'}>
+    <Text variant="caption" tone={isFlagged ? 'warning' : 'muted'} style={styles.age}>
       {isFlagged ? `${days(freshness.daysOld)} old. ${text}` : text}
     </Text>
   );
@@ -36,3 +37,7 @@ export const StaleNotice = ({ freshness }: { freshness: Freshness }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  age: { flexShrink: 1 },
+});

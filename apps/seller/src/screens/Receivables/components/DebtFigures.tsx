@@ -1,5 +1,5 @@
 import type { Ageing } from '@sfr/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Figure, Row } from '../../../components';
 import { useFormats } from '../../../hooks';
@@ -15,18 +15,21 @@ export const DebtFigures = ({ ageing }: { ageing: Ageing }) => {
     <Row spread wrap style={styles.figures}>
       <Figure total {...totalLook(ageing, formats)} />
       {owes && (
-        <Figure
-          total
-          label="Overdue"
-          value={formats.money(ageing.overdue)}
-          tone={ageing.overdue > 0 ? 'danger' : 'muted'}
-          align="right"
-        />
+        <View style={styles.overdue}>
+          <Figure
+            total
+            label="Overdue"
+            value={formats.money(ageing.overdue)}
+            tone={ageing.overdue > 0 ? 'danger' : 'muted'}
+            align="right"
+          />
+        </View>
       )}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  figures: { flexGrow: 1, flexShrink: 1, rowGap: SPACE.xs },
+  figures: { rowGap: SPACE.xs },
+  overdue: { flexGrow: 1 },
 });

@@ -13,7 +13,7 @@ const storyOf = (document: AgedDocument, { day, money }: Formats): string => {
   return [
     amount === null ? label : `${label} of ${money(Math.abs(amount))}`,
     issueDate !== null && `issued ${day(issueDate)}`,
-    paid && `${money(paid)} ${isCredit(document) ? 'used' : 'paid'}`,
+    paid && `${money(paid)}\u00a0${isCredit(document) ? 'used' : 'paid'}`,
   ]
     .filter(Boolean)
     .join(' · ');

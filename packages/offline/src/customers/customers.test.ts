@@ -1,3 +1,5 @@
+import type { AxiosResponse } from 'axios';
+
 import { ONLINE } from '../../test/createTestPhone';
 import { draftOrder, failure, newCustomer, readyOrder, smallCompany, syncedPhone } from '../../test/fakeSetUp';
 import {
@@ -63,7 +65,6 @@ test("a new customer keeps its id when the server gives another, and gets that i
   const id = await phone.run(saveCustomer({ details: newCustomer() }));
   api.plan('customers', 'loseAnswer');
   await phone.attempt(uploadWork());
-  await phone.run(downloadMaster());
   await phone.run(uploadWork());
   expect(selectCustomerMatches(phone.state, 'cafe corner')).toMatchObject([{ id }]);
 
@@ -71,6 +72,20 @@ test("a new customer keeps its id when the server gives another, and gets that i
   await phone.run(syncAll());
   expect(selectCustomerMatches(phone.state, 'cafe corner')).toMatchObject([{ id, serverId: 'server-1' }]);
   expect(selectInvoicesByCustomer(phone.state).get(id)).toHaveLength(1);
+});
+
+test('a new customer that the server takes as a known one leaves that one as it is, and its order goes there', async () => {
+  const { phone, server, customerId } = await setUp();
+  const id = await phone.run(saveCustomer({ details: newCustomer() }));
+  const orderId = await readyOrder(phone, id);
+  const data = { results: [{ id, status: 'accepted', serverId: customerId }] };
+  phone.network = async (request, send) =>
+    request.url?.endsWith('customers') ? ({ status: 200, data } as AxiosResponse) : send();
+  await phone.run(syncAll());
+
+  expect(server.orders.get(orderId)?.customerId).toBe(customerId);
+  expect(selectCustomer(phone.state, customerId)).toBeDefined();
+  expect(selectCustomer(phone.state, id)).toBeUndefined();
 });
 
 test('a tax ID that exists warns, however it is typed, and does not block', async () => {

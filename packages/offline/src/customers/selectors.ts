@@ -32,11 +32,7 @@ export const selectCustomersById = createSelector(
   (downloaded, changes, download): ReadonlyMap<string, Customer> => {
     const customers = indexBy(downloaded, (customer) => customer.id);
     for (const change of changes.values()) {
-      if (isInDownload(change, download)) continue;
-      const { id, serverId } = change.customer;
-      // After a lost answer, a download can bring a new customer back under an id that the phone only learns later.
-      if (serverId !== null && serverId !== id) customers.delete(serverId);
-      customers.set(id, laidOver(customers.get(id), change));
+      if (!isInDownload(change, download)) customers.set(change.id, laidOver(customers.get(change.id), change));
     }
     return customers;
   },

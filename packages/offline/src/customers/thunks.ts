@@ -45,7 +45,7 @@ const created = (workspace: Workspace, id: string, details: CustomerDetails): Cu
     syncState: 'new',
     updatedAt: workspace.now().toISOString(),
   };
-  return { id, customer, wasCreatedHere: true, changed: [...CUSTOMER_EDITABLE_FIELDS], unsent: [], ...UNSENT };
+  return { id, customer, hasServerAlias: false, changed: [...CUSTOMER_EDITABLE_FIELDS], unsent: [], ...UNSENT };
 };
 
 const edited = (workspace: Workspace, id: string, details: CustomerDetails, earlier: CustomerChange | undefined) => {
@@ -61,7 +61,7 @@ const edited = (workspace: Workspace, id: string, details: CustomerDetails, earl
   return {
     id,
     customer: { ...shown, ...details, serverId, syncState, updatedAt: workspace.now().toISOString() },
-    wasCreatedHere: earlier?.wasCreatedHere ?? false,
+    hasServerAlias: earlier?.hasServerAlias ?? false,
     changed: union(isEarlierShown ? earlier.changed : [], fields),
     unsent: union(earlier?.unsent ?? [], fields),
     ...UNSENT,

@@ -5,7 +5,8 @@ export interface CustomerChange {
   id: string;
   /** As last saved. Its `serverId` is null until the server has accepted a new customer. */
   customer: Customer;
-  wasCreatedHere: boolean;
+  /** Downloads name it by an id of the server's making, which is translated to this one. */
+  hasServerAlias: boolean;
   /** The fields that the download does not show yet. */
   changed: CustomerField[];
   /** The fields that the server has not accepted yet. */

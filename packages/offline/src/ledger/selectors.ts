@@ -9,6 +9,7 @@ export const BLANK_LEDGER: Ledger = {
   installId: '',
   downloadCounter: 0,
   retiredSequence: 0,
+  retiredRevision: 0,
   epoch: null,
   purgedDays: [],
   unsupported: [],
@@ -21,6 +22,9 @@ export const selectLedger = (state: SellerState) => state.owned.ledger.get(BLANK
 export const selectInstallId = (state: SellerState) => selectLedger(state).installId;
 
 export const selectDownloadCounter = (state: SellerState) => selectLedger(state).downloadCounter;
+
+/** A visit with no record may once have had one, so its revisions go on from here. */
+export const selectRetiredRevision = (state: SellerState) => selectLedger(state).retiredRevision;
 
 export const selectSyncLog = (state: SellerState) => selectLedger(state).log;
 

@@ -18,6 +18,8 @@ export interface Ledger {
   downloadCounter: number;
   /** The highest order sequence among orders that are no longer on the phone. */
   retiredSequence: number;
+  /** The highest revision among visit outcomes that are no longer on the phone. */
+  retiredRevision: number;
   /** The server's epoch at the last download. */
   epoch: string | null;
   /** The days that have lost orders to a purge or a reset. */

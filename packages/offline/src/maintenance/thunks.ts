@@ -20,11 +20,15 @@ import { selectResetBlockers } from './selectors';
 export const DEFAULT_PURGE_DAYS = 30;
 const MAX_PURGE_DAYS = 3_650;
 
-/** The ledger is written first: the sequence must never restart, and reports must know which days are incomplete. */
+/** The ledger is written first: sequences and revisions must never restart, and reports must know which days are incomplete. */
 const removeOrders = async (workspace: Workspace, orders: readonly LocalOrder[]) => {
   const days = orders.filter((order) => order.withdrawal === null && isConfirmed(order)).map((order) => order.date);
   await changeLedger(workspace, (ledger) => ({
     retiredSequence: selectLastSequence(workspace.getState()),
+    retiredRevision: [...workspace.getState().owned.visits.values()].reduce(
+      (highest, { revision }) => Math.max(highest, revision),
+      ledger.retiredRevision,
+    ),
     purgedDays: [...new Set([...ledger.purgedDays, ...days])].sort(),
   }));
   for (const { id } of orders) await workspace.change('orders', id, () => undefined);
@@ -72,8 +76,7 @@ const reset = async (workspace: Workspace) => {
   if (blockers.length > 0) throw new Refusal('reset_blocked', `Reset would lose work: ${blockers.join(', ')}.`);
 
   await removeOrders(workspace, [...selectOrderRecords(state).values()]);
-  // Before the visits go: their revisions start again, which only a new install may do.
-  await changeLedger(workspace, () => ({ installId: workspace.newId(), log: [], lastUploadAt: null }));
+  await changeLedger(workspace, () => ({ log: [], lastUploadAt: null }));
   await workspace.cache.clear();
   workspace.dispatch(cacheDropped(null));
   await workspace.cache.sweep();

@@ -18,7 +18,20 @@ export const orderProblem = (order: LocalOrder, reason: string): SyncProblem => 
 const uploadOf = (order: LocalOrder, customerId: string): OrderUpload => {
   const { id, number, visitId, createdAt, date, taxRate, subtotal, tax, total } = order;
   const lines = order.lines.map(({ productCode, productName, supplierName, ...line }) => line);
-  return { id, number, customerId, visitId, createdAt, date, taxRate, subtotal, tax, total, lines };
+  return {
+    id,
+    number,
+    customerId,
+    visitId,
+    createdAt,
+    date,
+    taxRate,
+    subtotal,
+    tax,
+    total,
+    lines,
+    resent: order.resend,
+  };
 };
 
 const answered = (order: LocalOrder, { status, reason }: UploadResult, download: number): LocalOrder =>

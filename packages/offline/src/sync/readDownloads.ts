@@ -65,9 +65,7 @@ const NAMING_CUSTOMERS = ['visits', 'pastVisits', 'invoices', 'reductions', 'uni
 
 /** A customer created here keeps its id for good, so that no order or visit has to be rewritten when it is uploaded. */
 export const withPhoneIds = (sections: Partial<Sections>, state: SellerState): Partial<Sections> => {
-  const renamed = [...selectCustomerChanges(state).values()].filter(
-    ({ id, customer }) => (customer.serverId ?? id) !== id,
-  );
+  const renamed = [...selectCustomerChanges(state).values()].filter((change) => change.hasServerAlias);
   if (renamed.length === 0) return sections;
   const phoneIds = new Map(renamed.map(({ id, customer }) => [customer.serverId, id]));
   const phoneIdOf = (serverId: string) => phoneIds.get(serverId) ?? serverId;

@@ -10,12 +10,9 @@ const orderToResend = (order: LocalOrder): LocalOrder => {
   return order.status === 'sent' && order.cancelReason === null ? { ...order, resend: true } : order;
 };
 
-/** A customer created here goes up as new again, which the server takes as an update if it still has it. */
 const customerToResend = (change: CustomerChange): CustomerChange => {
-  if (!change.wasCreatedHere && change.changed.length === 0) return change;
-  const customer: CustomerChange['customer'] = change.wasCreatedHere
-    ? { ...change.customer, serverId: null, syncState: 'new' }
-    : { ...change.customer, syncState: 'edited' };
+  if (change.customer.serverId === null) return change;
+  const customer = { ...change.customer, syncState: 'edited' } as const;
   return { ...change, customer, unsent: change.changed, acknowledgedAtDownload: null };
 };
 

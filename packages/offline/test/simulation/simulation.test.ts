@@ -1,0 +1,43 @@
+import { createWorld } from '../../../../apps/backend/test/createWorld';
+
+import { runHistory } from './runHistory';
+import { breakIdempotency, breakPointerSwitch, type Sabotage } from './sabotage';
+
+const FIRST_SEED = Number(process.env.SEED ?? 1);
+const HISTORIES = 40;
+
+const playAll = async (sabotage: () => Sabotage = () => ({})) => {
+  const world = await createWorld();
+  const events = new Set<string>();
+  for (let seed = FIRST_SEED; seed < FIRST_SEED + HISTORIES; seed += 1) {
+    for (const event of (await runHistory(world, seed, sabotage())).keys()) events.add(event);
+  }
+  return [...events];
+};
+
+test('nothing is lost or doubled, whatever fails', async () => {
+  expect(await playAll()).toEqual(
+    expect.arrayContaining([
+      'request dropped',
+      'answer lost',
+      '5xx',
+      'Wi-Fi login page',
+      'late request arrives',
+      'clock set',
+      'told session_expired',
+      'told not_saved',
+      'told killed',
+      'seller acts during a sync',
+      'withdrawal queued',
+      'histories with a rejection',
+    ]),
+  );
+});
+
+test('the simulation fails, with its seed, when uploads are not idempotent', async () => {
+  await expect(playAll(breakIdempotency)).rejects.toThrow(/Seed \d+ failed: Order \S+ is doubled/);
+});
+
+test('the simulation fails, with its seed, when a download is written in place', async () => {
+  await expect(playAll(breakPointerSwitch)).rejects.toThrow(/Seed \d+ failed: Half a download/);
+});

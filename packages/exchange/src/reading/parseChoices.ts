@@ -23,11 +23,13 @@ const DOCUMENT_KINDS = meaningsOf<DocumentKind | null>(
   [null, 'abono, ajuste, asiento, saldo inicial'],
 );
 
+const isWholeDigit = (text: string) => /^\d([.,]0+)?$/.test(text);
+
 export const parseFlag = (text: string): 0 | 1 | BadCell =>
-  FLAGS.get(headingKey(text.replace(/^([01])[.,]0+$/, '$1'))) ?? new BadCell('Write yes or no');
+  FLAGS.get(isWholeDigit(text) ? text.charAt(0) : headingKey(text)) ?? new BadCell('Write yes or no');
 
 export const parseWeekday = (text: string): Weekday | BadCell => {
-  if (/^[1-7]$/.test(text)) return Number(text) as Weekday;
+  if (isWholeDigit(text) && /^[1-7]/.test(text)) return Number(text.charAt(0)) as Weekday;
   return weekdayNamed(text) ?? new BadCell("Write the weekday's name, or 1 for Monday to 7 for Sunday");
 };
 

@@ -2,8 +2,9 @@ import { BadCell, type DecimalMark, Spelled } from './reading';
 
 const WHOLE = /^-?\d+$/;
 const PLAIN_DECIMAL = /^-?\d+\.(\d{1,2}|\d{4,})$/;
-const SCIENTIFIC = /^-?\d(\.\d+)?e-\d+$/i;
-const CURRENCY = /[A-Z]{0,3}\p{Sc}|^[A-Z]{3}(?![A-Z])|(?<![A-Z])[A-Z]{3}$|^S\/\.?|^Bs\.?/gu;
+/** From E+11 up, this is a spreadsheet's shortening of a longer number. */
+const SCIENTIFIC = /^-?\d(\.\d+)?e(-\d+|\+?(0?\d|10))$/i;
+const CURRENCY = /[A-Z]{0,3}\p{Sc}(?:[A-Z]{2}$(?<!CR|DR))?|^[A-Z]{3}(?![A-Z])|(?<![A-Z])[A-Z]{3}$|^S\/\.?|^Bs\.?/gu;
 const SIGNED = /^(?:\((?<inBrackets>.+)\)|-(?<afterMinus>.+)|(?<beforeMinus>.+?)(?:-|CR)|\+?(?<plain>.+?)(?:DR)?)$/i;
 const LONGEST_NUMBER = 40;
 

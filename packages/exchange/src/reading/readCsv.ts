@@ -3,12 +3,14 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
-import { refuseTooManyRows, type Sheet } from './sheet';
+import { isEmptyRow, refuseTooManyRows, type Sheet } from './sheet';
 import { UnreadableFile } from './UnreadableFile';
 
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const SEPARATORS = { comma: ',', semicolon: ';', tab: '\t', bar: '|' } as const;
 const CHUNK_LENGTH = 512 * 1024;
+const SPREADSHEET_ROWS = 1_048_576;
+const NO_CELLS: string[] = [];
 
 const decode = (bytes: Buffer): string => {
   const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
@@ -29,22 +31,30 @@ const separatorOf = (text: string): string =>
 /** Parses a chunk at a time, so that the server answers sellers in between. */
 export const readCsv = (bytes: Buffer, separator: FileSettings['separator']): Promise<Sheet> =>
   new Promise((resolve, reject) => {
-    const text = decode(bytes);
+    const text = decode(bytes).replace(/\r\n?/g, '\n');
     const sheet: Sheet = [];
+    let filledRows = 0;
 
     const take = ({ data, errors }: Papa.ParseResult<string[]>) => {
       // An error on the row that the chunk cut short says nothing: that row is parsed again with the next chunk.
       const broken = errors.find(({ row }) => row !== undefined && row < data.length);
-      if (broken) {
-        const row = sheet.length + (broken.row ?? 0) + 1;
-        throw new UnreadableFile(`Row ${row} has a quotation mark that is not closed where its cell ends.`);
+      const isEndless = data.length === 0 && text.length > CHUNK_LENGTH;
+      if (broken || isEndless) {
+        const row = sheet.length + (broken?.row ?? 0) + 1;
+        throw new UnreadableFile(`Row ${row} does not end properly. Look for a quotation mark that is not closed.`);
       }
-      for (const cells of data) sheet.push(cells);
-      refuseTooManyRows(sheet.length);
+      for (const cells of data) {
+        const isFilled = !isEmptyRow(cells);
+        sheet.push(isFilled ? cells : NO_CELLS);
+        if (isFilled) filledRows += 1;
+      }
+      // A spreadsheet can save a million empty rows under the table.
+      refuseTooManyRows(Math.max(filledRows, sheet.length - SPREADSHEET_ROWS));
     };
 
     Papa.parse<string[]>(text, {
       delimiter: separator ? SEPARATORS[separator] : separatorOf(text),
+      newline: '\n',
       chunkSize: CHUNK_LENGTH,
       chunk: (results: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
         parser.pause();

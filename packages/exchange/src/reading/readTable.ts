@@ -1,27 +1,16 @@
 import { type Cell, columnsOf, type FileLayout, type FileSettings, type ImportKind } from '@sfr/contract';
 
-import { unguardFormula } from '../writing/text/csv';
-
+import { writtenIn } from './cellText';
 import { findHeadings, type HeadingChoices, type Headings, isNegatedHeading } from './findHeadings';
 import { headingProblems } from './headingProblems';
 import { ProblemList } from './ProblemList';
 import { type Line, type LineReading, readLines } from './readLines';
 import { readReport } from './report/readReport';
-import { filledTextsOf, isEmptyRow, type Sheet, textOf } from './sheet';
+import { filledTextsOf, isEmptyRow, type Sheet } from './sheet';
 import { rowsOf, type Table } from './table';
 import { withoutFooter } from './withoutFooter';
 
 const ROWS_SAMPLED = 50;
-
-/** `="007"` is how exports stop a spreadsheet from dropping zeros. */
-const QUOTED_AS_FORMULA = /^="([^"]*)"$/;
-
-const writtenIn = (cell: Cell | undefined): string => {
-  const text = textOf(cell);
-  if (text === 'NULL') return '';
-  if (text.startsWith("'")) return unguardFormula(text).trim();
-  return text.startsWith('=') ? text.replace(QUOTED_AS_FORMULA, '$1').trim() : text;
-};
 
 /** The choices in a list of `COLUMN=HEADING`. */
 export const headingChoicesOf = (map: FileSettings['map'] = []): HeadingChoices =>

@@ -1,13 +1,22 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
 import { type Cell, IMPORT_LIMITS } from '@sfr/contract';
-import { unzip, unzipSync, zipSync } from 'fflate';
+import { type AsyncUnzipOptions, unzip, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 
 import { megabytesOf, refuseTooManyRows, type Sheet } from './sheet';
 import { UnreadableFile } from './UnreadableFile';
 
+const LARGEST_AREA = 30_000_000;
+const CELLS_BETWEEN_PAUSES = 100_000;
+const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+const IMPOSSIBLE_ROW = /\br=["'][A-Z]*\d{8}/;
+
 const isPartOfTheTable = ({ name }: { name: string }) => name.endsWith('.xml') || name.endsWith('.rels');
 
-const unpackedSizeOf = (bytes: Buffer): number => {
+/** fflate unpacks no more than the sizes that the archive declares, so a workbook gains nothing by lying about them. */
+const unpack = (bytes: Buffer): Promise<Unzipped> => {
   let size = 0;
   unzipSync(bytes, {
     filter: (entry) => {
@@ -15,32 +24,45 @@ const unpackedSizeOf = (bytes: Buffer): number => {
       return false;
     },
   });
-  return size;
+  if (size > IMPORT_LIMITS.unpackedBytes) {
+    const limit = megabytesOf(IMPORT_LIMITS.unpackedBytes);
+    throw new UnreadableFile(`The workbook unpacks to more than ${limit}. Save the one sheet as CSV.`, true);
+  }
+  return promisify<Buffer, AsyncUnzipOptions, Unzipped>(unzip)(bytes, { filter: isPartOfTheTable });
 };
 
-/** fflate unpacks no more than the sizes that the archive declares, so a workbook that lies about them gains nothing. */
-const repack = (bytes: Buffer): Promise<Buffer> =>
-  new Promise((resolve, reject) => {
-    unzip(bytes, { filter: isPartOfTheTable }, (error, parts) =>
-      error ? reject(error) : resolve(Buffer.from(zipSync(parts, { level: 0 }))),
-    );
-  });
+const columnNumberOf = (letters: string): number =>
+  [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+
+/** The reader fills in every cell up to the farthest one, so a stray value in a sheet's last corner would take all memory. */
+const refuseFarCells = async (part: Uint8Array): Promise<void> => {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
+  if (IMPOSSIBLE_ROW.test(xml)) throw new Error('it has more rows than a sheet can');
+
+  let [columns, rows, cells] = [0, 0, 0];
+  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
+    columns = Math.max(columns, columnNumberOf(letters));
+    rows = Math.max(rows, Number(row));
+    if (columns * rows > LARGEST_AREA) {
+      throw new UnreadableFile(`A sheet reaches to cell ${letters}${row}. Clear what lies outside the table.`, true);
+    }
+    if (++cells % CELLS_BETWEEN_PAUSES === 0) await letOthersRun();
+  }
+};
 
 const cellOf = (value: unknown): Cell => (value instanceof Date ? value.toISOString().slice(0, 10) : (value as Cell));
 
 /** Reads the named sheet, or else the first. */
 export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined): Promise<Sheet> => {
   try {
-    if (unpackedSizeOf(bytes) > IMPORT_LIMITS.unpackedBytes) {
-      const limit = megabytesOf(IMPORT_LIMITS.unpackedBytes);
-      throw new UnreadableFile(`The workbook unpacks to more than ${limit}. Save the one sheet as CSV.`, true);
-    }
-    const rows = await readSheet(await repack(bytes), sheetName ?? 1);
+    const parts = await unpack(bytes);
+    for (const part of Object.values(parts)) await refuseFarCells(part);
+    // The reader gets the parts that were checked, not the sender's archive.
+    const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })), sheetName ?? 1);
     refuseTooManyRows(rows.length);
     return rows.map((cells) => cells.map(cellOf));
   } catch (error) {
     if (error instanceof UnreadableFile) throw error;
-    const cause = (error as Error).message;
-    throw new UnreadableFile(`The file cannot be read as an XLSX workbook (${cause}). Save it again as XLSX or CSV.`);
+    throw new UnreadableFile(`The file cannot be read as an XLSX workbook: ${(error as Error).message}`);
   }
 };

@@ -4,10 +4,11 @@ import { isBareTotal, isGrandTotal } from './totalWords';
 
 const LONGEST_FOOTER = 10;
 
+/** A label and figures, with none of the other codes or names that a record has. */
 const isTotal = ({ cells }: Line, fields: Field[]): boolean => {
-  const [label = '', ...rest] = filledTextsOf(cells);
-  const isNamed = fields.some(({ column, position }) => column.type === 'text' && textOf(cells[position]) !== '');
-  return (isBareTotal(label) || isGrandTotal(label)) && (!isNamed || rest.every((text) => !/\p{L}/u.test(text)));
+  const [label = ''] = filledTextsOf(cells);
+  const named = fields.filter(({ column, position }) => column.type !== 'number' && textOf(cells[position]) !== '');
+  return (isBareTotal(label) || isGrandTotal(label)) && named.length <= 1;
 };
 
 /** One cell of several words cannot be a record, since every kind needs two. One word may be a code that lost its row. */

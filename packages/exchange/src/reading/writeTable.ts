@@ -1,7 +1,9 @@
 import { type Cell, columnsOf, type ImportColumn, type ImportKind, type MasterRecord } from '@sfr/contract';
 import writeWorkbook from 'write-excel-file/node';
 
-import { BYTE_ORDER_MARK, type CsvCell, delimitedText, guardFormula } from '../writing/text/csv';
+import { BYTE_ORDER_MARK, type CsvCell, delimitedText } from '../writing/text/csv';
+
+import { guardedForCsv, guardedForWorkbook } from './cellText';
 
 const COLUMN_WIDTH = 18;
 const TEXT_FORMAT = '@';
@@ -14,10 +16,12 @@ const plainCellOf = (cell: Cell | undefined): CsvCell => {
 /** 1.234 could be a thousand and more; 1.2340 cannot. */
 const unmistakable = (value: number): string => String(value).replace(/\.\d{3}$/, '$&0');
 
-const csvCellOf = (cell: CsvCell): string => (typeof cell === 'number' ? unmistakable(cell) : guardFormula(cell ?? ''));
+const csvCellOf = (cell: CsvCell): string =>
+  typeof cell === 'number' ? unmistakable(cell) : guardedForCsv(cell ?? '');
 
-const workbookCellOf = (column: ImportColumn, value: CsvCell) => {
-  if (value === null) return null;
+const workbookCellOf = (column: ImportColumn, cell: CsvCell) => {
+  if (cell === null) return null;
+  const value = typeof cell === 'string' ? guardedForWorkbook(cell) : cell;
   return column.type === 'code' ? { value, format: TEXT_FORMAT } : { value };
 };
 

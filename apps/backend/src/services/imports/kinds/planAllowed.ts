@@ -1,9 +1,10 @@
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { namedProducts, noticeUnknownSellers } from '../planning/references';
+import { namedProducts } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectAllowed } from '../records/selectRecords';
+import { matchSellers } from '../planning/knownSpellings';
 import type { Planner } from '../types';
 
 const REPLACING: Replacing<RecordOf<typeof selectAllowed>> = {
@@ -16,7 +17,7 @@ const REPLACING: Replacing<RecordOf<typeof selectAllowed>> = {
 export const planAllowed: Planner<'allowed'> = async (planning, table) => {
   const { sql, company } = planning;
   await namedProducts(planning, table);
-  await noticeUnknownSellers(planning, table.rows);
+  await matchSellers(planning, table.rows);
   const rows = await withoutRepeats(planning, table.rows, REPLACING.keyOf);
   const stored = await selectAllowed(sql, company)
     .where(isAnyOf(sql, 'sellerCode', new Set(table.rows.map(REPLACING.listOf))))

@@ -7,9 +7,10 @@ import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
-import { customersByCode, listed, noticeUnknownSellers } from '../planning/references';
+import { customersByCode, listed } from '../planning/references';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
+import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import type { Planner, Planning } from '../types';
 
 type Row = ImportRow<'customers'>;
@@ -84,15 +85,6 @@ const keepSellersEdits = ({ notices }: Planning, rows: Map<string, Row>, stored:
   notices.push(`Sellers' edits to ${customers} have not been exported yet, and were kept.`);
 };
 
-const noticeEmptyPriceLists = async ({ sql, company, notices }: Planning, rows: Row[]) => {
-  const empty = new Set(rows.map((row) => row.price_list ?? company.defaultPriceListId));
-  empty.delete(company.defaultPriceListId);
-  if (empty.size === 0) return;
-  const lists = sql.selectFrom('prices').select('priceListId').distinct().where('companyId', '=', company.id);
-  for (const { priceListId } of await lists.execute()) empty.delete(priceListId);
-  if (empty.size > 0) notices.push(`The default prices apply until these lists have their own: ${listed([...empty])}.`);
-};
-
 export const toCustomerRow = (
   { company, now }: Planning,
   position: number,
@@ -122,7 +114,11 @@ export const toCustomerRow = (
 };
 
 export const planCustomers: Planner<'customers'> = async (planning, table) => {
-  const { sql, company, options } = planning;
+  const { sql, company, options, notices } = planning;
+  await matchSellers(planning, table.rows);
+  const unpriced = await matchPriceLists(planning, table.rows);
+  if (unpriced.length > 0) notices.push(`Default prices apply until these lists have their own: ${listed(unpriced)}.`);
+
   const rows = await withoutRepeats(planning, await underCurrentCodes(planning, table.rows), ({ code }) => code);
   const stored: Stored[] = await loadInSteps(rows.keys(), (codes) =>
     selectCustomers(sql, company)
@@ -131,8 +127,6 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
       .execute(),
   );
   if (!options.isCorrection) keepSellersEdits(planning, rows, stored);
-  await noticeUnknownSellers(planning, table.rows);
-  await noticeEmptyPriceLists(planning, table.rows);
   const byCode = indexBy(stored, ({ code }) => code);
   const changed = changedOf(await mergeRows(planning, rows, byCode, MERGING));
 

@@ -8,6 +8,7 @@ import { namedProducts } from '../planning/references';
 import { KEY_GAP } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectPrices } from '../records/selectRecords';
+import { matchPriceLists } from '../planning/knownSpellings';
 import type { Planner, Planning } from '../types';
 
 type Stored = RecordOf<typeof selectPrices>;
@@ -37,6 +38,7 @@ export const writePrices = ({ sql, company }: Planning, prices: Stored[]): Promi
 export const planPrices: Planner<'prices'> = async (planning, table) => {
   const { sql, company } = planning;
   const products = await namedProducts(planning, table);
+  await matchPriceLists(planning, table.rows);
   const rows = await withoutRepeats(planning, table.rows, keyOf);
   const stored = await loadInSteps(products.keys(), (codes) =>
     selectPrices(sql, company)

@@ -4,10 +4,11 @@ import { groupBy, type Weekday, WEEKDAY_NAMES } from '@sfr/domain';
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { fixPlans } from '../../visits/fixPlans';
-import { namedCustomers, noticeUnknownSellers } from '../planning/references';
+import { namedCustomers } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectRoutes } from '../records/selectRecords';
+import { matchSellers } from '../planning/knownSpellings';
 import type { Planner } from '../types';
 
 type Stop = Omit<RecordOf<typeof selectRoutes>, 'date' | 'weekday'>;
@@ -46,7 +47,7 @@ const stopsOf = (rows: Row[], stored: Stop[], isCorrection: boolean): Stop[] => 
 export const planRoutes: Planner<'routes'> = async (planning, table) => {
   const { sql, company, today, options, problems } = planning;
   const customers = await namedCustomers(planning, table);
-  await noticeUnknownSellers(planning, table.rows);
+  await matchSellers(planning, table.rows);
 
   const placed = table.rows.flatMap((row): Row[] => {
     const slot = slotOf(row);

@@ -1,5 +1,3 @@
-import { countOf } from '@sfr/domain';
-
 import type { Sql } from '../../../db/database';
 import { isAnyOf } from '../../../db/isAnyOf';
 import type { Planning } from '../types';
@@ -69,15 +67,3 @@ export const namedProducts = <Row extends { row: number; product: string }>(plan
       .execute();
     return new Map(products.map((product) => [product.code, product]));
   });
-
-/** Data is often loaded before sellers are added, so an unknown seller is worth a notice but stops nothing. */
-export const noticeUnknownSellers = async (planning: Planning, rows: readonly { seller?: string | null }[]) => {
-  const { sql, company, notices } = planning;
-  const unknown = new Set(rows.map(({ seller }) => seller ?? ''));
-  unknown.delete('');
-  const sellers = await sql.selectFrom('companySellers').select('code').where('companyId', '=', company.id).execute();
-  for (const { code } of sellers) unknown.delete(code);
-  if (unknown.size === 0) return;
-  const codes = `${countOf(unknown.size, 'seller code')} not added yet: ${listed([...unknown])}`;
-  notices.push(`This names ${codes}. Those rows reach no phone until the seller is added.`);
-};

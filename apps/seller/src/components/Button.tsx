@@ -38,7 +38,7 @@ export const Button = ({ label, onPress, mode = 'contained', icon, tone = 'prima
       maxFontSizeMultiplier={1.4}
       style={[styles.button, grow && styles.grow, !disabled && !busy && { borderColor: colors[tone] }]}
       contentStyle={styles.content}
-      labelStyle={styles.label}
+      labelStyle={[styles.label, { marginHorizontal: icon || busy ? SPACE.xl : SPACE.lg }]}
     >
       {label}
     </PaperButton>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: CORNER },
   grow: { flexGrow: 1 },
   content: { minHeight: TARGET },
-  label: { fontSize: 16, marginHorizontal: SPACE.lg + SPACE.xs },
+  label: { fontSize: 16 },
 });

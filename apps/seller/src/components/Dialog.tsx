@@ -25,7 +25,7 @@ export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, child
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <View style={[styles.backdrop, { backgroundColor: paper.colors.backdrop }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.line }]}>
           <Text role="heading" aria-level={2} variant="title" tone="primary" style={styles.title}>
             {title}
           </Text>
@@ -45,7 +45,14 @@ export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, child
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
-  dialog: { width: '100%', maxWidth: 420, maxHeight: '85%', borderRadius: CORNER, boxShadow: '0 8px 24px #0000004D' },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    borderWidth: 1,
+    borderRadius: CORNER,
+    boxShadow: '0 8px 24px #0000004D',
+  },
   title: { padding: SPACE.lg, paddingBottom: SPACE.sm },
   scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },

@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 
+import { ListCell } from './ListCell';
+
 export type ListHandle<Item> = FlashListRef<Item>;
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'onLoad' | 'testID'> {
@@ -42,6 +44,7 @@ export const List = <Item,>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}

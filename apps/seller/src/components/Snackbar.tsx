@@ -7,7 +7,7 @@ import type { Action } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const READING_MS = 4_000;
+const READING_MS = 5_000;
 const DECIDING_MS = 8_000;
 
 interface Message {
@@ -33,9 +33,19 @@ export const SnackbarProvider = ({ children }: { children: ReactNode }) => {
     return () => clearTimeout(timer);
   }, [message]);
 
+  // The next touch clears a plain message out of the way. One with an action waits for its time to run out.
+  const noticeTouch = () => {
+    if (message && !message.action) setMessage(null);
+    return false;
+  };
+
   return (
     <ShowContext value={show}>
-      <MessageContext value={message}>{children}</MessageContext>
+      <MessageContext value={message}>
+        <View style={styles.app} onStartShouldSetResponderCapture={noticeTouch}>
+          {children}
+        </View>
+      </MessageContext>
     </ShowContext>
   );
 };
@@ -72,6 +82,7 @@ export const SnackbarOutlet = () => {
 };
 
 const styles = StyleSheet.create({
+  app: { flex: 1 },
   bar: {
     position: 'absolute',
     left: SPACE.sm,

@@ -18,7 +18,7 @@ const useNavigationTheme = (): Theme => {
   return useMemo(
     () => ({
       dark: paper.dark,
-      fonts: DefaultTheme.fonts,
+      fonts: { ...DefaultTheme.fonts, medium: { fontFamily: paper.fonts.labelLarge.fontFamily, fontWeight: '500' } },
       colors: {
         primary: colors.primary,
         background: colors.page,

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { selectIsLoadingCache } from '@sfr/offline';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
 
 import { Loading } from '../components';
 import { useAppNavigation, useAppSelector } from '../hooks';
@@ -13,6 +15,8 @@ const NEED_NO_CATALOGUE: ReadonlySet<string> = new Set(['Tabs', 'Route', 'Sync',
 export const ScreenGuard = ({ route, children }: { route: { name: string }; children: ReactNode }) => {
   const navigation = useAppNavigation();
   const waiting = useAppSelector((state) => selectIsLoadingCache(state) && !NEED_NO_CATALOGUE.has(route.name));
+  // A browser keeps covered tabs in the page, where the Tab key would still find their controls.
+  const outOfReach = { inert: !useIsFocused() };
 
   return (
     <ErrorBoundary
@@ -23,7 +27,13 @@ export const ScreenGuard = ({ route, children }: { route: { name: string }; chil
         />
       )}
     >
-      {waiting ? <Loading label="Opening the catalogue" /> : children}
+      <View style={styles.screen} {...outOfReach}>
+        {waiting ? <Loading label="Opening the catalogue" /> : children}
+      </View>
     </ErrorBoundary>
   );
 };
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -74,7 +74,7 @@ const paperThemeOf = (base: MD3Theme, colors: Colors): MD3Theme => ({
     inverseSurface: colors.text,
     inverseOnSurface: colors.page,
     inversePrimary: base.dark ? LIGHT.primary : DARK.primary,
-    backdrop: '#0F1A2299',
+    backdrop: base.dark ? '#000000B3' : '#0F1A2299',
   },
 });
 

@@ -52,7 +52,7 @@ export const ProductDetailScreen = ({ route: { params } }: ScreenProps<'ProductD
             <Fact label="Code" value={product.code} />
             <Fact label="Barcode" value={product.barcode ?? 'None'} />
             <Fact label="Supplier" value={product.supplierName || 'None'} />
-            <Fact label="Sold by the" value={product.unit || 'pack'} />
+            <Fact label="Unit" value={product.unit || 'pack'} />
             <Fact label="Content per pack" value={formats.number(product.packContent)} />
           </Column>
         </Card>

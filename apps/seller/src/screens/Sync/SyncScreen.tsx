@@ -6,11 +6,13 @@ import {
   selectLastSync,
   selectSessionExpired,
   selectSyncProgress,
+  selectSyncResults,
   syncAll,
+  type SyncResult,
   uploadWork,
 } from '@sfr/offline';
 
-import { Button, Column, Group, ListRow, Notice, ProblemNotice, Screen, useSnackbar } from '../../components';
+import { Button, Column, Group, Icon, ListRow, Notice, ProblemNotice, Screen, useSnackbar } from '../../components';
 import { useAppDispatch, useAppNavigation, useAppSelector, useFormats } from '../../hooks';
 
 import { SyncProgress } from './components/SyncProgress';
@@ -23,6 +25,8 @@ const PARTS = [
   { part: 'history', title: 'Fetch history', icon: 'history', sync: fetchHistory },
 ] as const;
 
+const hasProblems = ({ problems }: SyncResult) => problems.length > 0;
+
 export const SyncScreen = () => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -33,11 +37,13 @@ export const SyncScreen = () => {
   const expired = useAppSelector(selectSessionExpired);
   const cacheProblem = useAppSelector(selectCacheProblem);
   const syncing = useAppSelector((state) => selectSyncProgress(state) !== null);
+  // Results that need the seller move up, where a small screen shows them.
+  const needsAttention = useAppSelector((state) => selectSyncResults(state).some(hasProblems));
 
   const start = async (sync: typeof syncAll) => {
-    showMessage(null);
     const result = await dispatch(sync());
-    showMessage(result.ok ? 'Sync finished' : result.error.message);
+    if (!result.ok) return showMessage(result.error.message);
+    showMessage(result.value.some(hasProblems) ? 'Some records did not go up. See the results.' : 'Sync finished');
   };
 
   return (
@@ -64,6 +70,7 @@ export const SyncScreen = () => {
         <ProblemNotice problem={cacheProblem} />
         <SyncStatus />
       </Column>
+      {needsAttention && <SyncResults />}
       <Group title="One part at a time">
         {PARTS.map(({ part, title, icon, sync }) => (
           <ListRow
@@ -72,12 +79,12 @@ export const SyncScreen = () => {
             title={title}
             detail={lastSync[part] ? `Last: ${formats.moment(lastSync[part])}` : 'Never done'}
             disabled={syncing}
-            chevron
+            right={<Icon name="play-circle-outline" />}
             onPress={() => void start(sync)}
           />
         ))}
       </Group>
-      <SyncResults />
+      {!needsAttention && <SyncResults />}
     </Screen>
   );
 };

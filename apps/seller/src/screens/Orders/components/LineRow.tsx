@@ -16,9 +16,9 @@ export const LineRow = memo(({ line, flag = null, stockLeft = null, previousPric
 
   return (
     <ListRow
-      mark={{ text: line.qty, tone: flag ? 'danger' : 'mark' }}
+      mark={{ text: `${line.qty}×`, tone: flag ? 'danger' : 'mark' }}
       title={line.productName}
-      detail={`${line.qty} × ${formats.price(line.unitPrice)}${discount} · ${line.productCode}`}
+      detail={`${formats.price(line.unitPrice)} each${discount} · ${line.productCode}`}
       right={<Text variant="name">{formats.money(line.lineTotal)}</Text>}
       onPress={onPress && (() => onPress(line.productId))}
     >

@@ -1,7 +1,5 @@
 import type { AxiosResponse } from 'axios';
 
-import { ONLINE } from '../../test/createTestPhone';
-import { draftOrder, failure, newCustomer, readyOrder, smallCompany, syncedPhone } from '../../test/fakeSetUp';
 import {
   deleteOrder,
   discardCustomerChange,
@@ -17,6 +15,8 @@ import {
   syncAll,
   uploadWork,
 } from '..';
+import { ONLINE } from '../../test/createTestPhone';
+import { draftOrder, failure, newCustomer, readyOrder, smallCompany, syncedPhone } from '../../test/fakeSetUp';
 
 const setUp = async (sample = smallCompany()) => {
   const world = await syncedPhone(sample);

@@ -1,7 +1,5 @@
 import { addDays, localNoon } from '@sfr/domain';
 
-import { OFFLINE } from '../../test/createTestPhone';
-import { draftOrder, failure, newCustomer, readyOrder, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 import {
   clearCache,
   deleteOrder,
@@ -17,6 +15,8 @@ import {
   syncAll,
   uploadWork,
 } from '..';
+import { OFFLINE } from '../../test/createTestPhone';
+import { draftOrder, failure, newCustomer, readyOrder, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 
 test('a purge takes only sent orders older than N days, and remembers their days and numbers', async () => {
   const { phone, customerId } = await syncedPhone();

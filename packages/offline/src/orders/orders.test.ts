@@ -1,5 +1,3 @@
-import { OFFLINE } from '../../test/createTestPhone';
-import { draftOrder, failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 import {
   addByBarcode,
   applySuggestion,
@@ -20,6 +18,8 @@ import {
   syncAll,
   uploadWork,
 } from '..';
+import { OFFLINE } from '../../test/createTestPhone';
+import { draftOrder, failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 
 describe('taking an order', () => {
   test('with no connection, a draft has the totals of the formula and survives a restart', async () => {

@@ -2,8 +2,6 @@ import { localNoon } from '@sfr/domain';
 import { FAKE_SELLER } from '@sfr/sample/fake-api';
 import type { AxiosResponse } from 'axios';
 
-import { createTestPhone, OFFLINE, ONLINE } from '../../test/createTestPhone';
-import { failure, readyOrder, syncedPhone, TODAY } from '../../test/fakeSetUp';
 import {
   chooseCompany,
   selectHasMasterData,
@@ -15,6 +13,8 @@ import {
   signOut,
   uploadWork,
 } from '..';
+import { createTestPhone, OFFLINE, ONLINE } from '../../test/createTestPhone';
+import { failure, readyOrder, syncedPhone, TODAY } from '../../test/fakeSetUp';
 
 const setUp = async () => {
   const world = await syncedPhone();

@@ -3,9 +3,6 @@ import path from 'node:path';
 
 import { localNoon } from '@sfr/domain';
 
-import { createDeviceStorage } from '../../test/createDeviceStorage';
-import { createTestPhone, KILLED, OFFLINE } from '../../test/createTestPhone';
-import { draftOrder, failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 import {
   downloadMaster,
   removeLine,
@@ -25,6 +22,9 @@ import {
   start,
   uploadWork,
 } from '..';
+import { createDeviceStorage } from '../../test/createDeviceStorage';
+import { createTestPhone, KILLED, OFFLINE } from '../../test/createTestPhone';
+import { draftOrder, failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 
 import { jsonChunks } from './jsonChunks';
 import { DEVICE_KEY } from './keys';

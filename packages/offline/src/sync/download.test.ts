@@ -1,8 +1,6 @@
 import { historyOf, masterOf } from '@sfr/sample';
 import type { AxiosResponse } from 'axios';
 
-import type { TestPhone } from '../../test/createTestPhone';
-import { failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 import {
   clearCache,
   downloadMaster,
@@ -21,6 +19,8 @@ import {
   syncAll,
   uploadWork,
 } from '..';
+import type { TestPhone } from '../../test/createTestPhone';
+import { failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 
 const MASTER = {
   ...masterOf(smallCompany()),
@@ -80,6 +80,13 @@ test.each([{}, { status: 'ok' }, { ...MASTER, products: [{ id: 1 }] }])(
     expect(phone.state.cached).toBe(cached);
   },
 );
+
+test('a 404 on one of the six calls is a failure', async () => {
+  const { phone } = await syncedPhone();
+  phone.network = async () => ({ status: 404, data: '' }) as AxiosResponse;
+
+  expect(await phone.attempt(syncAll())).toEqual(failure('not_supported'));
+});
 
 test('debts are refreshed alone, without touching the local stock', async () => {
   const { phone, customerId } = await syncedPhone();

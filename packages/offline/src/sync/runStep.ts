@@ -7,7 +7,6 @@ import { syncProgressed } from './slice';
 import type { SyncProblem, SyncResult, SyncStep } from './types';
 
 const outcomeOf = (error: Problem | null, accepted: number, problems: SyncProblem[]): SyncResult['outcome'] => {
-  if (error?.code === 'not_supported') return 'unsupported';
   if (error) return accepted > 0 ? 'partial' : 'failed';
   return problems.length > 0 ? 'partial' : 'ok';
 };
@@ -24,7 +23,8 @@ export interface StepReport extends SyncResult {
   wasIdle: boolean;
 }
 
-export const runStep = async (workspace: Workspace, { part, label, activity, run }: SyncStep): Promise<StepReport> => {
+export const runStep = async (workspace: Workspace, step: SyncStep): Promise<StepReport> => {
+  const { part, label, activity, isOptional, run } = step;
   const problems: SyncProblem[] = [];
   let accepted = 0;
   const progress = (done: number, total: number) =>
@@ -48,7 +48,7 @@ export const runStep = async (workspace: Workspace, { part, label, activity, run
   return {
     part,
     label,
-    outcome: outcomeOf(error, accepted, problems),
+    outcome: isOptional && error?.code === 'not_supported' ? 'unsupported' : outcomeOf(error, accepted, problems),
     message: summary ?? uploadSummary(error, accepted, problems),
     problems,
     error,

@@ -16,9 +16,15 @@ const UPLOAD: SyncJob = {
   kind: 'upload',
   steps: [
     { part: 'customers', label: 'Customers', activity: 'Uploading customers', run: uploadCustomers },
-    { part: 'withdrawals', label: 'Deleted orders', activity: 'Withdrawing deleted orders', run: uploadWithdrawals },
+    {
+      part: 'withdrawals',
+      label: 'Deleted orders',
+      activity: 'Withdrawing deleted orders',
+      isOptional: true,
+      run: uploadWithdrawals,
+    },
     { part: 'orders', label: 'Orders', activity: 'Uploading orders', run: uploadOrders },
-    { part: 'visits', label: 'Visits', activity: 'Uploading visits', run: uploadVisits },
+    { part: 'visits', label: 'Visits', activity: 'Uploading visits', isOptional: true, run: uploadVisits },
     { part: 'pings', label: 'Positions', activity: 'Uploading positions', run: uploadPings },
   ],
 };
@@ -42,7 +48,7 @@ const HISTORY: SyncJob = {
 
 const DEBTS: SyncJob = {
   kind: 'debts',
-  steps: [{ part: 'debts', label: 'Debts', activity: 'Refreshing debts', run: downloadDebts }],
+  steps: [{ part: 'debts', label: 'Debts', activity: 'Refreshing debts', isOptional: true, run: downloadDebts }],
 };
 
 export const uploadWork = workspaceThunk((workspace) => runSync(workspace, [UPLOAD]));

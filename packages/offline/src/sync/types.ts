@@ -52,6 +52,8 @@ export interface SyncStep {
   label: string;
   /** What the progress bar says meanwhile. */
   activity: string;
+  /** Its call is not one of the spec's six, so a server may lack it. */
+  isOptional?: boolean;
   /** A download resolves to its own summary. An upload is summed up from what it reported. */
   run: (run: SyncRun) => Promise<unknown>;
 }

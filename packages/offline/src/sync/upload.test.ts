@@ -1,7 +1,5 @@
 import { FAKE_SELLER } from '@sfr/sample/fake-api';
 
-import { ONLINE } from '../../test/createTestPhone';
-import { draftOrder, failure, newCustomer, readyOrder, smallCompany, stockOf, syncedPhone } from '../../test/fakeSetUp';
 import {
   chooseCompany,
   clearCache,
@@ -26,6 +24,8 @@ import {
   syncAll,
   uploadWork,
 } from '..';
+import { ONLINE } from '../../test/createTestPhone';
+import { draftOrder, failure, newCustomer, readyOrder, smallCompany, stockOf, syncedPhone } from '../../test/fakeSetUp';
 
 const statusesOf = (phone: Parameters<typeof stockOf>[0]) =>
   selectOrders(phone.state)

@@ -18,6 +18,7 @@ const WORDING = {
   refused: 'The server refused the request.',
   unknown_access_code: 'Access code not recognised',
   wrong_credentials: 'Wrong password or one-time code',
+  seller_disabled: 'Your access has been turned off. Ask the office.',
   too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
   bad_server_address: 'Enter the address that your office gave you, such as sales.example.com',
   needs_connection: 'The server did not answer. Your first sign-in on this phone needs a connection.',
@@ -50,7 +51,7 @@ export class Refusal extends Error {
 
 const problemFor = (code: KnownCode): Problem => ({ code, message: WORDING[code] });
 
-const CARRY_SERVER_CODE: readonly ApiFailure[] = ['unauthorised', 'refused'];
+const CARRY_SERVER_CODE: readonly ApiFailure[] = ['unauthorised', 'forbidden', 'refused'];
 
 const apiProblem = ({ failure, body }: ApiError): Problem => {
   if (body && CARRY_SERVER_CODE.includes(failure) && isKnown(body.code)) return problemFor(body.code);

@@ -61,9 +61,9 @@ test('a one-time code, then a password that also works offline and can be change
   expect(selectStage(phone.state)).toBe('choosingPassword');
   await phone.run(setPassword({ password: 'first password' }));
   await phone.run(chooseCompany('acme'));
-  expect(await phone.attempt(setPassword({ password: 'second password', current: 'wrong' }))).toMatchObject({
-    ok: false,
-  });
+  expect(await phone.attempt(setPassword({ password: 'second password', current: 'wrong' }))).toEqual(
+    failure('wrong_credentials'),
+  );
   await phone.run(setPassword({ password: 'second password', current: 'first password' }));
   await phone.run(syncAll());
 

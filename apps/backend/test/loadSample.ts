@@ -23,8 +23,16 @@ export const loadSample = async (
     sql.selectFrom('customers').select(['code', 'id']).where('companyId', '=', company.id).execute(),
   );
   const ids = new Map(stored.map(({ code, id }) => [code, id]));
+  const storedIds = new Map(sample.customers.map(({ id, code }) => [id, ids.get(code)]));
+  const storedId = (id: string) => storedIds.get(id) ?? id;
+  const repointed = <Row extends { customerId: string }>(rows: Row[]) =>
+    rows.map((row) => ({ ...row, customerId: storedId(row.customerId) }));
+
   return {
     ...sample,
-    customers: sample.customers.map((customer) => ({ ...customer, id: ids.get(customer.code) ?? customer.id })),
+    customers: sample.customers.map((customer) => ({ ...customer, id: storedId(customer.id) })),
+    stops: repointed(sample.stops),
+    invoices: repointed(sample.invoices),
+    pastOrders: repointed(sample.pastOrders),
   };
 };

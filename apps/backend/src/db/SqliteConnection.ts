@@ -11,10 +11,24 @@ const LOCK_RETRY_MS = 8;
 
 const isLocked = (error: unknown) => (error as { code?: string }).code?.startsWith('SQLITE_BUSY') === true;
 
+interface Prepared {
+  statement: SQLite.Statement;
+  /** Null for a statement that returns no rows. */
+  columns: string[] | null;
+}
+
+/** Naming the values here is almost twice as fast as letting the native code do it. */
+const toRow = (columns: string[], values: unknown[]) => {
+  const row: Record<string, unknown> = {};
+  let index = 0;
+  for (const column of columns) row[column] = values[index++];
+  return row;
+};
+
 /** One handle on the file, which keeps its prepared statements and waits for locks without blocking the process. */
 export class SqliteConnection implements DatabaseConnection {
   private readonly handle: SQLite.Database;
-  private readonly statements = new Map<string, SQLite.Statement>();
+  private readonly statements = new Map<string, Prepared>();
 
   constructor(file: string) {
     // SQLite's own wait would sleep on the event loop's thread, so it is switched off.
@@ -47,9 +61,11 @@ export class SqliteConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const statement = this.prepared(sql);
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    const { statement, columns } = this.prepared(sql);
+    // A migration can change which columns a kept `select *` has.
+    if (/^(alter|drop) /.test(sql)) this.statements.clear();
+    if (columns === null) return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return { rows: (statement.all(parameters) as unknown[][]).map((values) => toRow(columns, values) as Row) };
   }
 
   async *streamQuery<Row>({ sql, parameters }: CompiledQuery, chunkSize = 100): AsyncGenerator<QueryResult<Row>> {
@@ -66,12 +82,18 @@ export class SqliteConnection implements DatabaseConnection {
     this.handle.close();
   }
 
-  private prepared(sql: string): SQLite.Statement {
+  private prepared(sql: string): Prepared {
     const kept = this.statements.get(sql);
     if (kept) return kept;
     if (this.statements.size >= STATEMENTS_KEPT) this.statements.clear();
     const statement = this.handle.prepare(sql);
-    this.statements.set(sql, statement);
-    return statement;
+    const columns = statement.reader
+      ? statement
+          .raw()
+          .columns()
+          .map(({ name }) => name)
+      : null;
+    this.statements.set(sql, { statement, columns });
+    return { statement, columns };
   }
 }

@@ -9,14 +9,6 @@ const TOKEN_BYTES = 32;
 export const spell = (bytes: Uint8Array): string =>
   Array.from(bytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 
-/** A code as it is stored and compared: any letter case, dashes, spaces and look-alike letters read the same. */
-export const plainCode = (typed: string): string =>
-  typed
-    .toUpperCase()
-    .replace(/[\s\p{Dash}]/gu, '')
-    .replaceAll('O', '0')
-    .replace(/[IL]/g, '1');
-
 export const dashedCode = (plain: string): string => plain.replace(/(.{5})(?=.)/g, '$1-');
 
 /** Fifty random bits, for a person to type. */

@@ -1,4 +1,4 @@
-import { type Instant, LIMITS } from '@sfr/domain';
+import { type Instant, LIMITS, plainCode } from '@sfr/domain';
 import bcrypt from 'bcrypt';
 
 import type { Backend } from '../../backend';
@@ -6,7 +6,7 @@ import type { Tables } from '../../db/tables';
 import { invalid } from '../../errors';
 import { daysFromNow } from '../daysFromNow';
 
-import { plainCode, randomCode } from './codes';
+import { randomCode } from './codes';
 
 const STANDARD_COST = 10;
 const ONE_TIME_CODE_DAYS = 7;

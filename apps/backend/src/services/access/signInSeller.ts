@@ -1,4 +1,5 @@
 import type { LoginAnswer, LoginRequest } from '@sfr/contract';
+import { plainCode } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -6,7 +7,6 @@ import { toCompany } from '../../db/entities';
 import { Refusal, unauthorised } from '../../errors';
 
 import { countUnknownCode, limitAttempts } from './attempts';
-import { plainCode } from './codes';
 import { findAccount } from './sessions';
 import { startSession } from './startSession';
 

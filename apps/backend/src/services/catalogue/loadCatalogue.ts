@@ -6,6 +6,8 @@ import { toPrice, toProduct } from '../../db/entities';
 export interface Catalogue {
   /** By code, with the imported stock. */
   products: ReadonlyMap<string, Product>;
+  /** Each product's place among them. */
+  places: ReadonlyMap<string, number>;
   prices: Price[];
   priceListIds: ReadonlySet<string>;
   priceOf: PriceLookup;
@@ -30,6 +32,7 @@ export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceLis
   const listsWithPrices = [...new Set(prices.map((price) => price.priceListId))].sort();
   return {
     products: indexBy(productRows.map(toProduct), (product) => product.code),
+    places: new Map(productRows.map(({ code }, place) => [code, place])),
     prices,
     priceListIds: new Set([defaultPriceListId, ...listsWithPrices]),
     priceOf: createPriceLookup(prices, defaultPriceListId),

@@ -1,27 +1,33 @@
 import type { OfficeCompany } from '@sfr/contract';
-import { type Instant, PRICE_DECIMALS, type Product, toUnits } from '@sfr/domain';
+import type { Instant } from '@sfr/domain';
 
 import type { Database, Sql } from '../../db/database';
 import { toCompany } from '../../db/entities';
 
 import { type Catalogue, loadCatalogue } from './loadCatalogue';
+import { Tally } from './Tally';
 import { unseenQuantities } from './unseenQuantities';
 
 const COMPANIES_KEPT = 20;
 
-interface Tally {
-  lastDocument: number;
-  unseen: ReadonlyMap<string, number>;
-}
-
-/** What was worked out at one revision of a company. Between revisions, orders are only ever added. */
+/** What was worked out at one revision of a company. Within a revision, orders are only ever added. */
 interface Kept {
   revision: string;
   catalogue: Catalogue;
   tally: Tally;
 }
 
-const NO_ORDERS: Tally = { lastDocument: 0, unseen: new Map() };
+export interface SellingState {
+  company: OfficeCompany;
+  epoch: string;
+  restoredAt: Instant | null;
+  lastDocument: number;
+  catalogue: Catalogue;
+  /** Reads only the orders that arrived since the last count. */
+  countStock: () => Promise<Tally>;
+  /** Saves the next count its work. Only for a tally of orders that are committed. */
+  keepTally: (tally: Tally) => void;
+}
 
 const keptByDatabase = new WeakMap<Database, Map<string, Kept>>();
 
@@ -33,58 +39,38 @@ const keep = (db: Database, companyId: string, kept: Kept) => {
   if (companies.size > COMPANIES_KEPT) companies.delete(leastRecent);
 };
 
-const tallyUpTo = async (sql: Sql, companyId: string, earlier: Tally, lastDocument: number): Promise<Tally> => {
-  if (earlier.lastDocument === lastDocument) return earlier;
-  const start = earlier.lastDocument < lastDocument ? earlier : NO_ORDERS;
-  const unseen = new Map(start.unseen);
-  for (const { productCode, qty } of await unseenQuantities(sql, companyId, start.lastDocument)) {
-    unseen.set(productCode, (unseen.get(productCode) ?? 0) + qty);
-  }
-  return { lastDocument, unseen };
-};
-
-/** Stock can be fractional, and 0.3 must not come out as 0.2999999999999998. */
-const less = (stock: number, qty: number) =>
-  qty === 0 ? stock : toUnits(stock - qty, PRICE_DECIMALS) / 10 ** PRICE_DECIMALS;
-
-export interface SellingState {
-  company: OfficeCompany;
-  epoch: string;
-  restoredAt: Instant | null;
-  lastDocument: number;
-  catalogue: Catalogue;
-  /** Counts the orders, and then gives a product's imported stock less those that its import has not seen. */
-  countStock: () => Promise<(product: Product) => number>;
-}
-
 /**
  * The company and its catalogue as this transaction sees them. Every sync needs these and they seldom change, so they are
- * kept in memory until the company's revision moves. Call it first in a read or in a routine write.
+ * kept in memory until the company's revision moves. Call it first in a read, or in a routine write.
  */
 export const sellingState = async (db: Database, sql: Sql, companyId: string): Promise<SellingState> => {
-  // Taken before the snapshot is, so that it is never ahead of it.
+  // Looked up before the first query takes the snapshot, so that this tally is not ahead of it.
   const earlier = keptByDatabase.get(db)?.get(companyId);
   const earlierTally = earlier?.tally;
 
   const row = await sql.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
-  const revision = `${row.epoch} ${row.revision}`;
-  const kept =
-    earlier?.revision === revision
-      ? earlier
-      : { revision, catalogue: await loadCatalogue(sql, companyId, row.defaultPriceListId), tally: NO_ORDERS };
-  keep(db, companyId, kept);
-  const start = kept === earlier && earlierTally ? earlierTally : NO_ORDERS;
-
-  return {
-    company: toCompany(row),
-    epoch: row.epoch,
-    restoredAt: row.restoredAt,
-    lastDocument: row.lastDocument,
-    catalogue: kept.catalogue,
-    countStock: async () => {
-      const tally = await tallyUpTo(sql, companyId, start, row.lastDocument);
-      if (tally.lastDocument > kept.tally.lastDocument) kept.tally = tally;
-      return (product) => less(product.stock, tally.unseen.get(product.code) ?? 0);
-    },
+  const { epoch, restoredAt, lastDocument } = row;
+  const revision = `${epoch} ${row.revision}`;
+  const loadAfresh = async (): Promise<Kept> => {
+    const catalogue = await loadCatalogue(sql, companyId, row.defaultPriceListId);
+    return { revision, catalogue, tally: Tally.empty(catalogue) };
   };
+  const kept = earlier?.revision === revision ? earlier : await loadAfresh();
+  keep(db, companyId, kept);
+
+  const keepTally = (tally: Tally) => {
+    if (tally.lastDocument > kept.tally.lastDocument) kept.tally = tally;
+  };
+
+  const countStock = async () => {
+    const candidates = kept === earlier ? [kept.tally, earlierTally] : [kept.tally];
+    const start =
+      candidates.find((tally) => tally && tally.lastDocument <= lastDocument) ?? Tally.empty(kept.catalogue);
+    if (start.lastDocument === lastDocument) return start;
+    const tally = start.plus(await unseenQuantities(sql, companyId, start.lastDocument), lastDocument);
+    keepTally(tally);
+    return tally;
+  };
+
+  return { company: toCompany(row), epoch, restoredAt, lastDocument, catalogue: kept.catalogue, countStock, keepTally };
 };

@@ -6,8 +6,8 @@ import type { Sql } from '../../db/database';
  * For each product, the quantity in live orders after `afterDocument` that its imported stock does not allow for: those
  * in no batch that the import had seen, and on no invoice that was known by then.
  */
-export const unseenQuantities = (sql: Sql, companyId: string, afterDocument: number) =>
-  sql
+export const unseenQuantities = async (sql: Sql, companyId: string, afterDocument: number) => {
+  const rows = await sql
     .selectFrom('orderLines as lines')
     .innerJoin('orders', (join) =>
       join.onRef('orders.companyId', '=', 'lines.companyId').onRef('orders.document', '=', 'lines.document'),
@@ -26,3 +26,5 @@ export const unseenQuantities = (sql: Sql, companyId: string, afterDocument: num
     )
     .groupBy('lines.productCode')
     .execute();
+  return rows.map(({ productCode, qty }) => [productCode, qty] as const);
+};

@@ -82,14 +82,14 @@ export const downloadMaster = async (
 
   return backend.db.read(async (sql) => {
     const { catalogue, ...state } = await sellingState(backend.db, sql, companyId);
-    const stockOf = await state.countStock();
+    const tally = await state.countStock();
     const { portfolioAsOf, ...sellerSections } = await readSellerSections(sql, scope);
     const products = [...catalogue.products.values()];
     const sections: MasterSections = {
       ...sellerSections,
       priceLists: [...catalogue.priceListIds].map((id) => ({ id, name: id })),
       products,
-      stock: products.map(stockOf),
+      stock: products.map((product) => tally.stockOf(product)),
       prices: catalogue.prices,
     };
 
@@ -101,7 +101,7 @@ export const downloadMaster = async (
       MASTER_SECTIONS.filter((section) => !isKnown(section)).map((section) => [section, sections[section]]),
     );
     if (sent.products) {
-      sent.products = products.map((product) => ({ ...product, companyId, stock: stockOf(product) }));
+      sent.products = products.map((product) => ({ ...product, companyId, stock: tally.stockOf(product) }));
       delete sent.stock;
     }
 

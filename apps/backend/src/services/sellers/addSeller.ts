@@ -1,4 +1,5 @@
 import { type NewSeller, newSellerSchema } from '@sfr/contract';
+import { plainCode } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -10,7 +11,6 @@ import {
   type CompanyRef,
   type KnownSecrets,
   newAccount,
-  plainCode,
   randomCode,
   requireAuthority,
 } from '../access';

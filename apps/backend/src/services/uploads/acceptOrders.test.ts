@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createWorld, orderOf, type World } from '../../../test/createWorld';
+import { busy } from '../../errors';
 
 const ONE_UNIT = { customerId: 'C1', lines: [{ productId: 'P1' }] };
 
@@ -239,4 +240,19 @@ describe('withdrawing an order', () => {
     await seller.order({ ...ONE_UNIT, id: laterId });
     expect(await storedOrders(world)).toMatchObject(Array(2).fill({ state: 'waiting', sellerCode: 'S1' }));
   });
+});
+
+test('a batch whose commit fails leaves stock as it was', async () => {
+  const { world, seller, upload, stockOf } = await setUp({ blockOutOfStock: true });
+  const { db } = world.backend;
+  const { write } = db;
+  jest.spyOn(db, 'write').mockImplementationOnce((companyId, work, options) => {
+    const thenFail = (...given: Parameters<typeof work>) =>
+      work(...given).then(() => Promise.reject(busy('The disk is full')));
+    return write(companyId, thenFail, options);
+  });
+
+  await seller.post('/orders', { orders: [orderOf({ customerId: 'C1', lines: [{ productId: 'LAST' }] })] }).expect(503);
+  await upload(orderOf(ONE_UNIT));
+  expect([await stockOf('LAST'), await stockOf('P1')]).toEqual([1, 9]);
 });

@@ -34,7 +34,7 @@ const settledAnswers = async (sql: Sql, companyId: string, sellerCode: string, i
 };
 
 /** The UUID is looked up before any check, so a repeated upload is accepted whatever has changed since. */
-export const acceptOrders = (
+export const acceptOrders = async (
   backend: Backend,
   { id: companyId }: CompanyRef,
   sellerCode: string,
@@ -60,7 +60,10 @@ export const acceptOrders = (
 
     await intake.store();
     await markSynced(sql, companyId, sellerCode, backend.now());
-    return results;
+    return { results, intake };
   };
-  return backend.db.write(companyId, takeAll, { routine: true });
+
+  const { results, intake } = await backend.db.write(companyId, takeAll, { routine: true });
+  intake.afterCommit();
+  return results;
 };

@@ -32,7 +32,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
   const customerIds = upload.orders.map((order) => order.customerId);
   const { customerOf, isSellers } = await findCustomers(sql, { companyId, sellerCode, today }, customerIds);
   const allowedIds = new Set(await allowedProductIds(sql, companyId, sellerCode));
-  const stockOf = company.blockOutOfStock ? await state.countStock() : () => Infinity;
+  const tally = company.blockOutOfStock ? await state.countStock() : undefined;
 
   const takenHere = new Map<string, number>();
   const accepted: ReturnType<typeof orderRows>[] = [];
@@ -42,7 +42,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
     allowedIds,
     offerOf: (productId: string) => {
       const product = catalogue.products.get(productId);
-      const stock = product ? stockOf(product) - (takenHere.get(productId) ?? 0) : 0;
+      const stock = product && tally ? tally.stockOf(product) - (takenHere.get(productId) ?? 0) : 0;
       return { product, name: product?.name ?? productId, price: catalogue.priceOf(productId, priceListId), stock };
     },
   });
@@ -85,6 +85,10 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
       await insertRows(sql, 'orderLines', lines);
       const lastDocument = state.lastDocument + accepted.length;
       await sql.updateTable('companies').set({ lastDocument }).where('id', '=', companyId).execute();
+    },
+
+    afterCommit: (): void => {
+      if (tally) state.keepTally(tally.plus(takenHere, state.lastDocument + accepted.length));
     },
   };
 };

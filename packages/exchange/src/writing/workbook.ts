@@ -5,8 +5,17 @@ export const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.sp
 
 export const AMOUNT_FORMAT = '#,##0.00';
 
+/** What Excel would read as an escape, and the control characters that XML cannot hold. */
+const NEEDS_ESCAPE = /_(?=x[\dA-Fa-f]{4}_)|[^\P{Cc}\t\n]/gu;
+
+const escaped = (character: string) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+
+/** The library indexes text in a plain object, so a name such as "constructor" would spoil the whole workbook. */
+const storedText = (text: string) =>
+  text in Object.prototype ? text.replace(/^./, escaped) : text.replace(NEEDS_ESCAPE, escaped);
+
 /** The text format stops Excel from turning a code into a number, even after someone edits the cell. */
-export const textCell = (value: string): CellObject => ({ type: String, value, format: '@' });
+export const textCell = (text: string): CellObject => ({ type: String, value: storedText(text), format: '@' });
 
 export const numberCell = (value: number, format: string): CellObject => ({ type: Number, value, format });
 

@@ -52,6 +52,14 @@ describe('xlsx', () => {
   });
 });
 
+test.each(['constructor', '__proto__', ' padded ', 'R&D; <b>', '_x0041_', '1e5', 'a\u0001b', '😀'])(
+  'a workbook keeps the text %j',
+  async (name) => {
+    const [file] = await filesOf(formatOf('xlsx'), [frozen({ customer: { name } })]);
+    expect((await readSheet(file.bytes, { trim: false }))[1][6]).toBe(name);
+  },
+);
+
 describe('xero', () => {
   test('keeps every column of the template', async () => {
     expect((await rowsIn('xero')).slice(0, 2)).toEqual([

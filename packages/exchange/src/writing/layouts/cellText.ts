@@ -64,8 +64,7 @@ export const cellWriter = (column: Column, style: CellStyle): ((value: FieldValu
   return (value) => (typeof value === 'number' ? textOf(value) : value);
 };
 
-export const headingsOf = (columns: readonly Column[], style: CellStyle): string[] =>
-  columns.map(({ heading }) => {
-    const { text } = respell(heading, style.encoding);
-    return style.guardsFormulas ? guardFormula(text) : text;
-  });
+export const headingText = (heading: string, style: CellStyle): string => {
+  const { text } = respell(heading, style.encoding);
+  return style.guardsFormulas ? guardFormula(text) : text;
+};

@@ -2,33 +2,46 @@ import type { Layout } from '@sfr/contract';
 
 import type { FrozenOrder } from '../frozenOrder';
 import type { Codes } from '../targets/target';
-import { BYTE_ORDER_MARK, CRLF, delimitedText } from '../text/csv';
+import { BYTE_ORDER_MARK, cellQuoter, joinRows } from '../text/csv';
 
-import { cellStyleOf, cellWriter, headingsOf, isTextKind } from './cellText';
+import { cellStyleOf, cellWriter, headingText, isTextKind } from './cellText';
 import { type Column, columnOf, rowMaker } from './columns';
 
-/** Figures stand to the right of their column, and everything else to the left. */
-const pad = (text: string, { field, width }: Column): string =>
-  isTextKind(field.kind) || field.kind === 'day' ? text.padEnd(width ?? 0) : text.padStart(width ?? 0);
+const asItIs = (text: string) => text;
+
+/** Makes a column's text ready for its place in a row: padded, with figures to the right, or quoted. */
+const fitterFor = ({ file, delimiter, decimalMark }: Layout, { field, width }: Column) => {
+  const isFigure = !isTextKind(field.kind) && field.kind !== 'day';
+  if (file === 'fixed-width') {
+    return (text: string) => (isFigure ? text.padStart(width ?? 0) : text.padEnd(width ?? 0));
+  }
+  return file === 'workbook' || (isFigure && decimalMark !== delimiter) ? asItIs : cellQuoter(delimiter);
+};
 
 /** A layout as text: how a file starts, and what each run of orders adds. */
 export const layoutText = (layout: Layout, codes: Codes) => {
   const style = cellStyleOf(layout);
   const columns = layout.columns.map(columnOf);
-  const rowsOf = rowMaker({ ...layout, columns }, codes, (column) => cellWriter(column, style));
+  const isFixed = layout.file === 'fixed-width';
+  const separator = isFixed ? '' : layout.delimiter;
 
-  const fixedLine = (row: string[]) => columns.map((column, index) => pad(row[index] ?? '', column)).join('') + CRLF;
-  const join = (rows: string[][]) =>
-    layout.file === 'fixed-width' ? rows.map(fixedLine).join('') : delimitedText(rows, layout.delimiter);
+  const rowsOf = rowMaker({ ...layout, columns }, codes, (column) => {
+    const write = cellWriter(column, style);
+    const fit = fitterFor(layout, column);
+    return (value) => fit(write(value));
+  });
 
-  const headings = headingsOf(columns, style).map((heading, index) =>
-    layout.file === 'fixed-width' ? heading.slice(0, columns[index]?.width ?? undefined) : heading,
-  );
+  const headings = columns.map((column) => {
+    const text = headingText(column.heading, style);
+    if (isFixed) return fitterFor(layout, column)(text.slice(0, column.width ?? 0));
+    return layout.file === 'workbook' ? text : cellQuoter(separator)(text);
+  });
   const headingRows = layout.headingRow ? [headings] : [];
+
   return {
     headingRows,
-    start: (layout.encoding === 'utf-8-bom' ? BYTE_ORDER_MARK : '') + join(headingRows),
     rowsOf,
-    textOf: (orders: readonly FrozenOrder[]) => join(orders.flatMap(rowsOf)),
+    start: (layout.encoding === 'utf-8-bom' ? BYTE_ORDER_MARK : '') + joinRows(headingRows, separator),
+    textOf: (orders: readonly FrozenOrder[]) => orders.map((order) => joinRows(rowsOf(order), separator)).join(''),
   };
 };

@@ -44,12 +44,16 @@ export const ColumnRow = memo(({ column, index, count, errors, changeColumns }: 
     value: column[name] ?? '',
     error: errors?.[name] !== undefined,
     helperText: errors?.[name],
-    slotProps: { htmlInput: { 'aria-label': `${label} of ${which}` }, select: { native: true } },
+    slotProps: {
+      htmlInput: { 'aria-label': `${label} of ${which}` },
+      select: { native: true },
+      formHelperText: { sx: { width: '1px', mx: 0, whiteSpace: 'nowrap' } },
+    },
   });
 
   return (
-    <TableRow>
-      <TableCell sx={{ color: 'text.secondary' }}>{index + 1}</TableCell>
+    <TableRow sx={{ verticalAlign: 'top' }}>
+      <TableCell sx={{ color: 'text.secondary', lineHeight: '40px' }}>{index + 1}</TableCell>
       <TableCell>
         <TextField {...input('heading', 'Heading')} onChange={({ target }) => set({ heading: target.value })} />
       </TableCell>

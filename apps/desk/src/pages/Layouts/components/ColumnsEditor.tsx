@@ -15,6 +15,13 @@ const HINT =
   'Free text is shortened to its width; a code never is. Tick Matched where accounting looks the value up: an order ' +
   'then waits if the value is blank or would be changed.';
 
+// The scroll margin keeps a focused control from hiding behind the preview.
+const TABLE_STYLE = {
+  minWidth: 820,
+  '& td, & th': { px: 1 },
+  '& :is(input, select, button)': { scrollMarginBottom: '40vh' },
+};
+
 const withNewColumn = (columns: ColumnValues[]): ColumnValues[] => {
   const key = Math.max(...columns.map((column) => column.key)) + 1;
   return [...columns, { key, heading: '', field: 'constant', value: '', width: null, matched: false }];
@@ -31,7 +38,7 @@ export const ColumnsEditor = () => {
   return (
     <Section flush title="Columns" hint={HINT}>
       <TableContainer>
-        <Table size="small" aria-label="Columns" sx={{ minWidth: 820, '& td, & th': { px: 1 } }}>
+        <Table size="small" aria-label="Columns" sx={TABLE_STYLE}>
           <TableHead>
             <TableRow>
               {HEADINGS.map((heading) => (

@@ -1,40 +1,45 @@
 import type { GridColDef } from '@mui/x-data-grid';
-import { isFigure, type ReportCell, type ReportColumn, type ReportTable, showReportCell } from '@sfr/domain';
+import { isFigure, type ReportCell, type ReportTable, showReportCell } from '@sfr/domain';
 import { useMemo } from 'react';
 
 import { DataTable } from '../../../components';
 import { useFormats } from '../../../hooks';
+import { totalsOf } from '../totalsOf';
 
 interface Row {
   id: number;
   cells: ReportCell[];
 }
 
-const sizeOf = ({ heading, kind }: ReportColumn): Partial<GridColDef<Row>> => {
-  if (kind !== 'text') return { flex: 1, minWidth: kind === 'amount' ? 120 : 100 };
-  return heading === 'Code' ? { width: 100 } : { flex: 2.5, minWidth: 170 };
+const CHARACTER_WIDTH = 7;
+const CELL_PADDING = 28;
+const LONGEST_UNCUT = 15;
+const ROWS_MEASURED = 50;
+
+/** Each column is at least as wide as its texts, so that a wide report still fits. Names take the room that is left. */
+const sizeFor = (texts: string[]): Partial<GridColDef<Row>> => {
+  const longest = Math.max(...texts.map((text) => text.length));
+  const minWidth = Math.min(longest, LONGEST_UNCUT) * CHARACTER_WIDTH + CELL_PADDING;
+  return { minWidth, flex: longest };
 };
 
 export const ReportGrid = ({ table, loading }: { table: ReportTable; loading: boolean }) => {
   const formats = useFormats();
   const rows = useMemo(() => table.rows.map((cells, id) => ({ id, cells })), [table]);
-  const columns = useMemo(
-    () =>
-      table.columns.map((column, index): GridColDef<Row> => ({
+  const columns = useMemo(() => {
+    const measured = [...table.rows.slice(0, ROWS_MEASURED), table.totals ?? []];
+    return table.columns.map((column, index): GridColDef<Row> => {
+      const show = (cell: ReportCell | undefined) => showReportCell(cell ?? null, column.kind, formats) || '–';
+      return {
         field: String(index),
         headerName: column.heading,
         type: isFigure(column) ? 'number' : 'string',
         valueGetter: (_value, row) => row.cells[index],
-        valueFormatter: (cell: ReportCell) => showReportCell(cell ?? null, column.kind, formats) || '–',
-        ...sizeOf(column),
-      })),
-    [table, formats],
-  );
-
-  const totals = table.columns.flatMap(({ heading, kind }, index) => {
-    const total = table.totals?.[index];
-    return typeof total === 'number' ? [[heading, showReportCell(total, kind, formats)] as const] : [];
-  });
+        valueFormatter: show,
+        ...sizeFor([column.heading, ...measured.map((cells) => show(cells[index]))]),
+      };
+    });
+  }, [table, formats]);
 
   return (
     <DataTable
@@ -44,7 +49,7 @@ export const ReportGrid = ({ table, loading }: { table: ReportTable; loading: bo
       rows={rows}
       idOf={(row) => row.id}
       loading={loading}
-      totals={totals}
+      totals={totalsOf(table, formats)}
       empty="There is nothing to report for these days. Try others."
     />
   );

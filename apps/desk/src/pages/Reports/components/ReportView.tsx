@@ -7,6 +7,7 @@ import { ChoiceFilter, DayFilter, Loaded, Section } from '../../../components';
 import { useFilters, useToday } from '../../../hooks';
 import { ReportExportButtons } from '../ReportExportButtons';
 
+import { HeadlineTotals } from './HeadlineTotals';
 import { PeriodFilters } from './PeriodFilters';
 import { ReportGrid } from './ReportGrid';
 
@@ -48,7 +49,18 @@ export const ReportView = ({ report }: { report: ReportSummary }) => {
           </>
         )}
       </Box>
-      <Loaded query={result}>{({ table }) => <ReportGrid table={table} loading={result.isFetching} />}</Loaded>
+      <Loaded query={result}>
+        {({ table }) => (
+          <>
+            {table.rows.length > 0 && (
+              <Box sx={{ px: 2, pb: 2 }}>
+                <HeadlineTotals table={table} />
+              </Box>
+            )}
+            <ReportGrid table={table} loading={result.isFetching} />
+          </>
+        )}
+      </Loaded>
     </Section>
   );
 };

@@ -10,7 +10,7 @@ import {
   isUnsent,
   selectDownloadedByKey,
   selectFirstOrderByKey,
-  selectRecordedVisits,
+  selectRecordedVisit,
   selectOutcomes,
 } from './selectors';
 import type { DayPlan, VisitRef } from './types';
@@ -25,7 +25,7 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(
 export const clearNoSale = (workspace: Workspace, ref: VisitRef): Promise<void> =>
   reviseVisit(workspace, ref, () => {
     const state = workspace.getState();
-    const recorded = selectRecordedVisits(state)(ref);
+    const recorded = selectRecordedVisit(state, ref);
     if (recorded.status === 'no_sale') return selectFirstOrderByKey(state).has(visitKey(ref)) ? NOTHING_RECORDED : null;
 
     const mayHaveArrived = selectCustomerOrders(state, ref.customerId).some(
@@ -83,7 +83,6 @@ export const resendVisits = async (workspace: Workspace): Promise<void> => {
 /** Removes what belongs to earlier days, except outcomes that are still to be uploaded. */
 export const purgeVisits = async (workspace: Workspace, beforeDay: Day): Promise<void> => {
   const { visits, noteDrafts, dayPlans } = workspace.getState().owned;
-  // Today's record holds the revision that its next change must follow.
   const isOld = (day: Day) => day < beforeDay && day < workspace.today();
 
   for (const { id, date } of visits.values()) {

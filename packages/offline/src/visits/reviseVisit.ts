@@ -1,5 +1,6 @@
 import { type CountedVisit, type NoSaleDetails, noSaleDetailsOf } from '@sfr/domain';
 
+import { selectRetiredRevision } from '../ledger/selectors';
 import type { Workspace } from '../workspace/types';
 
 import { selectVisitLookup } from './selectors';
@@ -19,7 +20,7 @@ export const reviseVisit = async (
   await workspace.change('visits', id, (current) => {
     const details = revise(selectVisitLookup(workspace.getState())({ customerId, date }));
     if (details === null) return current;
-    const revision = (current?.revision ?? 0) + 1;
+    const revision = (current?.revision ?? selectRetiredRevision(workspace.getState())) + 1;
     return {
       id,
       customerId,

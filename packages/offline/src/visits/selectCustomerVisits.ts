@@ -4,21 +4,17 @@ import { asOrdered, blankVisit, type CountedVisit, groupBy, indexBy, newestFirst
 import { selectHistoryByCustomer, selectPastVisits } from '../cached/selectors';
 import type { SellerState } from '../state';
 
-import { selectOwnVisits, selectVisitCounter } from './selectors';
+import { selectVisitCounter } from './selectors';
+import { selectOwnVisitsByCustomer } from './selectOwnVisits';
 
-const byCustomer = <Owned extends { customerId: string }>(items: readonly Owned[]) =>
-  groupBy(items, (item) => item.customerId);
-
-const selectOwnByCustomer = createSelector(selectOwnVisits, byCustomer);
-
-const selectPastByCustomer = createSelector(selectPastVisits, byCustomer);
+const selectPastByCustomer = createSelector(selectPastVisits, (visits) => groupBy(visits, (visit) => visit.customerId));
 
 /** Looks up what came of a customer's visits, by this seller or another: one a day, newest first. */
 export const selectCustomerVisitLookup = createSelector(
-  [selectOwnByCustomer, selectPastByCustomer, selectHistoryByCustomer, selectVisitCounter],
-  (ownByCustomer, pastByCustomer, historyByCustomer, counted) =>
+  [selectOwnVisitsByCustomer, selectPastByCustomer, selectHistoryByCustomer, selectVisitCounter],
+  (ownVisitsOf, pastByCustomer, historyByCustomer, counted) =>
     (customerId: string): CountedVisit[] => {
-      const own = ownByCustomer.get(customerId) ?? [];
+      const own = ownVisitsOf(customerId);
       // The phone knows its own visits better than a history that may be older than an undo.
       const ownIds = new Set(own.map((visit) => visit.id));
       const past = (pastByCustomer.get(customerId) ?? []).filter((visit) => !ownIds.has(visit.id));

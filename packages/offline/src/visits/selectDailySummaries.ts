@@ -3,22 +3,28 @@ import { dailySummaries, type DayRange, indexBy, isWithin } from '@sfr/domain';
 
 import type { SellerState } from '../state';
 
-import { selectOwnVisits, selectVisitLookup } from './selectors';
+import { selectDownloadedByKey, selectFirstOrderByKey, selectOutcomes, selectVisitLookup } from './selectors';
+import type { VisitRef } from './types';
 import { visitKey } from './visitKey';
 
 export const selectDailySummaries = createSelector(
   [
-    selectOwnVisits,
+    selectDownloadedByKey,
+    selectOutcomes,
+    selectFirstOrderByKey,
     selectVisitLookup,
     (state: SellerState) => state.owned.dayPlans,
     (_state: SellerState, range: DayRange) => range.from,
     (_state: SellerState, range: DayRange) => range.to,
   ],
-  (ownVisits, visitAt, dayPlans, from, to) => {
-    const planned = [...dayPlans.values()].flatMap(({ id: date, routeId, customerIds }) =>
-      customerIds.map((customerId) => ({ ...visitAt({ customerId, date }), routeId })),
-    );
-    const inRange = [...ownVisits, ...planned].filter((visit) => isWithin(visit.date, { from, to }));
-    return dailySummaries([...indexBy(inRange, visitKey).values()]);
+  (downloaded, outcomes, orders, visitAt, dayPlans, from, to) => {
+    const isInRange = ({ date }: VisitRef) => isWithin(date, { from, to });
+    const known = [...downloaded.values(), ...outcomes.values(), ...orders.values()].filter(isInRange).map(visitAt);
+    const planned = [...dayPlans.values()]
+      .filter((plan) => isWithin(plan.id, { from, to }))
+      .flatMap(({ id: date, routeId, customerIds }) =>
+        customerIds.map((customerId) => ({ ...visitAt({ customerId, date }), routeId })),
+      );
+    return dailySummaries([...indexBy([...known, ...planned], visitKey).values()]);
   },
 );

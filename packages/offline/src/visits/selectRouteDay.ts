@@ -9,12 +9,13 @@ import {
   type Visit,
 } from '@sfr/domain';
 
-import { selectRoutes } from '../cached/selectors';
+import { selectDownloadedVisits, selectRoutes } from '../cached/selectors';
 import { selectCustomersById } from '../customers/selectors';
 import type { SellerState } from '../state';
 
 import { selectCustomerVisitLookup } from './selectCustomerVisits';
-import { selectOwnVisits, selectVisitLookup } from './selectors';
+import { selectOutcomes, selectVisitLookup } from './selectors';
+import { selectOwnVisitsByDay } from './selectOwnVisits';
 
 export interface RouteStop {
   visit: CountedVisit;
@@ -36,28 +37,34 @@ export interface RouteDay {
 
 const selectDay = (_state: SellerState, day: Day) => day;
 
+const selectDownloadedFollowUps = createSelector(selectDownloadedVisits, (visits) =>
+  visits.filter((visit) => visit.followUpOn !== null),
+);
+
 /** By customer, the seller's no-sales whose follow-up is due on the day or overdue. */
 const selectDueFollowUps = createSelector(
-  [selectOwnVisits, selectCustomerVisitLookup, selectDay],
-  (ownVisits, visitsOf, day): ReadonlyMap<string, Visit> => {
-    const due = ownVisits
-      .filter((visit) => visit.followUpOn !== null && visit.followUpOn <= day)
-      .filter((visit) => openFollowUp(visitsOf(visit.customerId), day)?.id === visit.id)
+  [selectDownloadedFollowUps, selectOutcomes, selectVisitLookup, selectCustomerVisitLookup, selectDay],
+  (downloaded, outcomes, visitAt, visitsOf, day): ReadonlyMap<string, Visit> => {
+    const isDue = ({ followUpOn }: Pick<Visit, 'followUpOn'>) => followUpOn !== null && followUpOn <= day;
+    const due = [...downloaded, ...outcomes.values()]
+      .filter(isDue)
+      .map(visitAt)
+      .filter((visit) => isDue(visit) && openFollowUp(visitsOf(visit.customerId), day)?.id === visit.id)
       .sort((a, b) => compareKeys(a.followUpOn ?? '', b.followUpOn ?? ''));
     return new Map(due.map((visit) => [visit.customerId, visit]));
   },
 );
 
 export const selectRouteDay = createSelector(
-  [selectRoutes, selectOwnVisits, selectDueFollowUps, selectVisitLookup, selectCustomersById, selectDay],
-  (routes, ownVisits, dueByCustomer, visitAt, customersById, date): RouteDay => {
+  [selectRoutes, selectOwnVisitsByDay, selectDueFollowUps, selectVisitLookup, selectCustomersById, selectDay],
+  (routes, visitsOn, dueByCustomer, visitAt, customersById, date): RouteDay => {
     const stopsOf = (visits: CountedVisit[]): RouteStop[] =>
       visits.flatMap((visit) => {
         const customer = customersById.get(visit.customerId);
         return customer ? [{ visit, customer, followsUp: dueByCustomer.get(customer.id) ?? null }] : [];
       });
 
-    const ofDay = ownVisits.filter((visit) => visit.date === date);
+    const ofDay = visitsOn(date);
     const followUps = [...dueByCustomer.keys()].map((customerId) => visitAt({ customerId, date }));
     const offRoute = ofDay.filter(
       (visit) => !isPlanned(visit) && visit.status !== 'pending' && !dueByCustomer.has(visit.customerId),

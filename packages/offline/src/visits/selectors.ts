@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   asOrdered,
   blankVisit,
@@ -35,19 +35,25 @@ export const isUnsent = ({ acknowledgedAtDownload, rejectReason }: Outcome): boo
 export const isReflectedIn = ({ acknowledgedAtDownload }: Outcome, download: number): boolean =>
   acknowledgedAtDownload !== null && download > acknowledgedAtDownload;
 
-/** Looks a visit up as downloaded, with the seller's own record laid over it. Orders are not considered. */
-export const selectRecordedVisits = createSelector(
-  [selectSellerCode, selectDownloadedByKey, selectMasterStamp, selectOutcomes],
-  (sellerCode, downloadedByKey, stamp, records) =>
-    (ref: VisitRef): Visit => {
-      const downloaded = downloadedByKey.get(visitKey(ref));
-      const record = records.get(visitKey(ref));
-      const { customerId, date } = ref;
+/** Lays the seller's own record over the visit as it was downloaded. Orders are not considered. */
+const selectOverlay = createSelector(
+  [selectSellerCode, selectDownloadedByKey, selectMasterStamp],
+  (sellerCode, downloadedByKey, stamp) =>
+    ({ customerId, date }: VisitRef, outcome: Outcome | undefined): Visit => {
+      const downloaded = downloadedByKey.get(visitKey({ customerId, date }));
       const visit = downloaded ?? blankVisit(visitIdFor(sellerCode ?? '', date, customerId), date, customerId);
-      if (!record || (downloaded && isReflectedIn(record, stamp?.download ?? 0))) return visit;
-      return { ...visit, ...noSaleDetailsOf(record), status: record.nonSaleReasonId === null ? 'pending' : 'no_sale' };
+      if (!outcome || (downloaded && isReflectedIn(outcome, stamp?.download ?? 0))) return visit;
+      return {
+        ...visit,
+        ...noSaleDetailsOf(outcome),
+        status: outcome.nonSaleReasonId === null ? 'pending' : 'no_sale',
+      };
     },
 );
+
+/** What the visit would be without this phone's orders. */
+export const selectRecordedVisit = (state: SellerState, ref: VisitRef): Visit =>
+  selectOverlay(state)(ref, selectOutcomes(state).get(visitKey(ref)));
 
 /** Says whether a visit was made, which for a no-sale depends on its reason. */
 export const selectVisitCounter = createSelector(selectReasonsById, (reasonsById) => (visit: Visit): CountedVisit => {
@@ -55,34 +61,28 @@ export const selectVisitCounter = createSelector(selectReasonsById, (reasonsById
   return { ...visit, made: isMade(visit.status, reason?.countsAsVisited ?? true) };
 });
 
+/** Remembers each visit that it has built, so that saving one outcome builds one visit and not the whole day. */
+const selectVisitBuilder = createSelector(
+  [selectOverlay, selectFirstOrderByKey, selectVisitCounter],
+  (overlay, orderByKey, counted) =>
+    weakMapMemoize((date: Day, customerId: string, outcome: Outcome | undefined): CountedVisit => {
+      const recorded = overlay({ customerId, date }, outcome);
+      const order = orderByKey.get(visitKey(recorded));
+      return counted(order ? asOrdered(recorded, order.createdAt) : recorded);
+    }),
+);
+
 /** Looks a visit up as the seller should see it. */
 export const selectVisitLookup = createSelector(
-  [selectRecordedVisits, selectFirstOrderByKey, selectVisitCounter],
-  (recordedAt, orderByKey, counted) =>
-    (ref: VisitRef): CountedVisit => {
-      const order = orderByKey.get(visitKey(ref));
-      return counted(order ? asOrdered(recordedAt(ref), order.createdAt) : recordedAt(ref));
-    },
+  [selectVisitBuilder, selectOutcomes],
+  (build, outcomes) => (ref: VisitRef) => build(ref.date, ref.customerId, outcomes.get(visitKey(ref))),
 );
 
-export const selectVisit = createSelector(
-  [
-    selectVisitLookup,
-    (_state: SellerState, customerId: string) => customerId,
-    (_state: SellerState, _customerId: string, date: Day) => date,
-  ],
-  (visitAt, customerId, date) => visitAt({ customerId, date }),
-);
+export const selectVisit = (state: SellerState, customerId: string, date: Day): CountedVisit =>
+  selectVisitLookup(state)({ customerId, date });
 
 export const selectVisitId = (state: SellerState, customerId: string, date: Day): string =>
-  selectRecordedVisits(state)({ customerId, date }).id;
-
-/** Every visit of this seller's that the phone knows of: planned, recorded or ordered. */
-export const selectOwnVisits = createSelector(
-  [selectDownloadedByKey, selectOutcomes, selectFirstOrderByKey, selectVisitLookup],
-  (downloaded, records, orders, visitAt) =>
-    [...new Map<string, VisitRef>([...downloaded, ...records, ...orders]).values()].map(visitAt),
-);
+  selectVisit(state, customerId, date).id;
 
 export const selectUnsentVisitCount = createSelector(
   selectOutcomes,

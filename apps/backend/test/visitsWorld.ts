@@ -1,8 +1,13 @@
 import type { VisitUpload } from '@sfr/contract';
+import { localNoon } from '@sfr/domain';
+import { downloadMaster } from '@sfr/offline';
 
+import { createTestPhone } from '../../../packages/offline/test/createTestPhone';
+import { companyToday } from '../src/services/companies';
 import { importRows } from '../src/services/imports';
 
 import { createWorld } from './createWorld';
+import { PASSWORD } from './openWorld';
 
 export const TODAY = '2027-01-06';
 export const WEDNESDAY = 3;
@@ -21,10 +26,10 @@ export const noSaleOf = (customerId: string, nonSaleReasonId: string, given: Par
 /** Seller S1 has customers C1 to C4 in the North, and S2 has C5 and C6 in the South. No routes yet. */
 export const createVisitsWorld = async () => {
   const world = await createWorld();
-  const north = { sellerCode: 'S1', area: 'North', lat: 4.6, lng: -74.08 };
-  const south = { sellerCode: 'S2', area: 'South' };
+  const inNorth = { sellerCode: 'S1', area: 'North', lat: 4.6, lng: -74.08 };
+  const inSouth = { sellerCode: 'S2', area: 'South' };
   await world.seed({
-    customers: [1, 2, 3, 4, 5, 6].map((number) => ({ code: `C${number}`, ...(number <= 4 ? north : south) })),
+    customers: [1, 2, 3, 4, 5, 6].map((number) => ({ code: `C${number}`, ...(number <= 4 ? inNorth : inSouth) })),
     products: [{ code: 'P1' }],
   });
 
@@ -41,9 +46,21 @@ export const createVisitsWorld = async () => {
   const load = (kind: Parameters<typeof importRows>[2], rows: Parameters<typeof importRows>[3]) =>
     importRows(world.backend, world.company, kind, rows, { by: 'test', source: 'test' });
 
+  const north = await sellerNamed('S1');
+
+  /** A fresh install of the real store, signed in as S1, whose calendar follows the company's. */
+  const installPhone = async () => {
+    const now = () => localNoon(companyToday(world.backend, world.company));
+    const phone = await createTestPhone({ serverAddress: world.url, now });
+    await phone.signInTo(world.company.id, { accessCode: north.accessCode, password: PASSWORD });
+    await phone.run(downloadMaster());
+    return phone;
+  };
+
   return {
     ...world,
-    north: await sellerNamed('S1'),
+    north,
+    installPhone,
     south: await sellerNamed('S2'),
     load,
     setDay: (day: string) => world.clock.set(`${day}T15:00:00.000Z`),

@@ -1,4 +1,4 @@
-import { addDays, DEFAULT_REASONS, localNoon, type Visit } from '@sfr/domain';
+import { addDays, DEFAULT_REASONS, type Visit } from '@sfr/domain';
 import {
   closeDay,
   confirmOrder,
@@ -16,14 +16,7 @@ import {
 } from '@sfr/offline';
 import fc from 'fast-check';
 
-import {
-  ANSWER_LOST,
-  createTestPhone,
-  type Network,
-  OFFLINE,
-  ONLINE,
-} from '../../../../../packages/offline/test/createTestPhone';
-import { PASSWORD } from '../../../test/openWorld';
+import { ANSWER_LOST, type Network, OFFLINE, ONLINE } from '../../../../../packages/offline/test/createTestPhone';
 import { createVisitsWorld, TODAY, type VisitsWorld } from '../../../test/visitsWorld';
 
 const PLANNED = ['C1', 'C2'];
@@ -66,13 +59,6 @@ type Step = typeof anyStep extends fc.Arbitrary<infer Value> ? Value : never;
 let world: VisitsWorld;
 let today = TODAY;
 
-const installPhone = async (seller: VisitsWorld['north']) => {
-  const phone = await createTestPhone({ serverAddress: world.url, now: () => localNoon(today) });
-  await phone.signInTo('acme', { accessCode: seller.accessCode, password: PASSWORD });
-  await phone.run(downloadMaster());
-  return phone;
-};
-
 const outcomeOf = ({ status, nonSaleReasonId, note }: Visit) => ({
   status,
   nonSaleReasonId,
@@ -80,8 +66,8 @@ const outcomeOf = ({ status, nonSaleReasonId, note }: Visit) => ({
 });
 
 /** Plays the steps on a phone, beside a plain model of what the seller meant. */
-const play = async (seller: VisitsWorld['north'], steps: Step[]) => {
-  const phone = await installPhone(seller);
+const play = async (steps: Step[]) => {
+  const phone = await world.installPhone();
   const noSales = new Map<string, { nonSaleReasonId: string; note: string | null }>();
   const orders = new Map<string, string>();
   const requests: (() => Promise<unknown>)[] = [];
@@ -159,8 +145,8 @@ test('the phone and the backend end up agreeing, whatever is lost, repeated or r
     today = addDays(today, 1);
     world.setDay(today);
     await world.planRoute({ date: today }, PLANNED);
-    const { phone, expected } = await play(world.north, steps);
-    const reinstalled = await installPhone(world.north);
+    const { phone, expected } = await play(steps);
+    const reinstalled = await world.installPhone();
 
     for (const { state } of [phone, reinstalled]) {
       expect(CUSTOMERS.map((id) => outcomeOf(selectVisit(state, id, today)))).toEqual(expected);

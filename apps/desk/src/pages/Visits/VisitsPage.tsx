@@ -11,8 +11,8 @@ import { RatesView } from './components/RatesView';
 import { VisitsDialog } from './components/VisitsDialog';
 import type { Selection } from './selection';
 
-/** Four whole weeks, so that this period and the one before hold the same weekdays. */
-const DEFAULT_DAYS = 28;
+/** Two whole weeks, so that this period and the one before hold the same weekdays. */
+const DEFAULT_DAYS = 14;
 
 const VIEWS = [
   { name: 'no-sales', label: 'No-sales', View: NoSalesView },

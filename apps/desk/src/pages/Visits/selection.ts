@@ -25,6 +25,3 @@ export const GROUPING_LABELS: Record<NoSaleGrouping, string> = {
   area: 'Area',
   date: 'Day',
 };
-
-export const groupingChoices = (groupings: readonly NoSaleGrouping[]) =>
-  groupings.map((value) => ({ value, label: GROUPING_LABELS[value] }));

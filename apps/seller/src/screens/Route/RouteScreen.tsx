@@ -1,8 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { positionOf } from '@sfr/domain';
 import { selectHasMasterData, selectRouteDay, selectUnsentOrders } from '@sfr/offline';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { NoMasterData, Screen } from '../../components';
+import { NoMasterData, Screen, useSnackbar } from '../../components';
 import { RouteMap } from '../../device';
 import { useAppNavigation, useAppSelector, useFormats, useToday } from '../../hooks';
 
@@ -21,6 +22,10 @@ export const RouteScreen = () => {
   const unsentOrders = useAppSelector((state) => selectUnsentOrders(state).length);
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [wantsMap, setWantsMap] = useState(false);
+
+  // An Undo must not follow the seller to the next customer, where it would seem to be about that visit.
+  const show = useSnackbar();
+  useFocusEffect(useCallback(() => () => show(null), [show]));
 
   const stops = allStopsOf(day);
   const hasPlan = day.planned.length > 0;

@@ -1,4 +1,4 @@
-import { Box, Button, Chip, TableCell, TableRow } from '@mui/material';
+import { Box, Button, Chip, TableCell, TableRow, Typography } from '@mui/material';
 import type { ReasonUse } from '@sfr/contract';
 import { reasonTraits } from '@sfr/domain';
 import type { ReactNode } from 'react';
@@ -21,8 +21,12 @@ export const ReasonRow = ({ reason, moveButtons, onEdit, onSetActive }: Props) =
 
   return (
     <TableRow hover>
-      <TableCell sx={{ pl: 4, overflowWrap: 'anywhere' }}>{reason.label}</TableCell>
-      <TableCell sx={{ color: 'text.secondary', overflowWrap: 'anywhere' }}>{reason.code}</TableCell>
+      <TableCell sx={{ pl: 4, overflowWrap: 'anywhere' }}>
+        {reason.label}
+        <Typography variant="caption" component="div" color="textSecondary">
+          {reason.code}
+        </Typography>
+      </TableCell>
       <TableCell>
         <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 0.5 }}>
           {reasonTraits(reason).map((trait) => (

@@ -30,9 +30,8 @@ export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) =>
       <Table size="small" aria-label={label} sx={{ tableLayout: 'fixed', minWidth: 900 }}>
         <TableHead>
           <TableRow>
-            <TableCell>Reason</TableCell>
-            <TableCell width={140}>Code</TableCell>
-            <TableCell width={200}>On the phone</TableCell>
+            <TableCell>Reason and code</TableCell>
+            <TableCell width={270}>On the phone</TableCell>
             <TableCell width={70} align="right">
               Used
             </TableCell>
@@ -46,7 +45,7 @@ export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) =>
           <TableBody key={group.category}>
             {onReorder && (
               <TableRow sx={{ bgcolor: 'background.default' }}>
-                <TableCell component="th" scope="rowgroup" colSpan={5} sx={{ fontWeight: 700, color: 'primary.main' }}>
+                <TableCell component="th" scope="rowgroup" colSpan={4} sx={{ fontWeight: 700, color: 'primary.main' }}>
                   {group.category}
                 </TableCell>
                 <TableCell align="right">

@@ -1,3 +1,4 @@
+import { Box } from '@mui/material';
 import { type CustomerAtRisk, MAX_ANALYSIS_DAYS, visitsApi } from '@sfr/contract';
 import { addDays, AT_RISK_STREAK, describeReasons, type ReasonCount } from '@sfr/domain';
 
@@ -7,6 +8,15 @@ import { useFilters, useToday } from '../../../hooks';
 import type { ViewProps } from '../selection';
 
 const STREAKS = [2, 3, 4, 5].map((count) => ({ value: String(count), label: `${count} or more` }));
+
+const TWO_LINES = {
+  display: '-webkit-box',
+  WebkitBoxOrient: 'vertical',
+  WebkitLineClamp: 2,
+  overflow: 'hidden',
+  whiteSpace: 'normal',
+  lineHeight: 1.25,
+};
 
 export const AtRiskView = ({ period: { seller }, onOpen }: ViewProps) => {
   const today = useToday();
@@ -19,7 +29,16 @@ export const AtRiskView = ({ period: { seller }, onOpen }: ViewProps) => {
     column.text('name', 'Customer', { flex: 1.2 }),
     column.text('sellerName', 'Last visited by', { flex: 0.7, minWidth: 125 }),
     column.number('noSales', 'In a row', { width: 85 }),
-    column.text('reasons', 'Reasons', { flex: 1.8, valueGetter: (reasons: ReasonCount[]) => describeReasons(reasons) }),
+    column.text('reasons', 'Reasons', {
+      flex: 1.8,
+      valueGetter: (reasons: ReasonCount[]) => describeReasons(reasons),
+      display: 'flex',
+      renderCell: ({ value }) => (
+        <Box title={value} sx={TWO_LINES}>
+          {value}
+        </Box>
+      ),
+    }),
     column.day('lastOrderOn', 'Last order'),
     column.money('usualOrder', 'Usual order', {
       width: 115,

@@ -2,13 +2,13 @@ import { type NoSaleTrend, visitsApi } from '@sfr/contract';
 import { isDay, NO_SALE_GROUPINGS } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../../api';
-import { ChoiceFilter, DataTable, Loaded, Section, Stat, StatRow, useColumns } from '../../../components';
+import { DataTable, Loaded, Section, Stat, StatRow, useColumns } from '../../../components';
 import { useFilters, useFormats } from '../../../hooks';
-import { GROUPING_LABELS, groupingChoices, type ViewProps } from '../selection';
+import { GROUPING_LABELS, type ViewProps } from '../selection';
 
 import { Change } from './Change';
-import { ExportButtons } from './ExportButtons';
 import { NoSaleCharts } from './NoSaleCharts';
+import { ViewToolbar } from './ViewToolbar';
 
 type Row = NoSaleTrend['rows'][number];
 
@@ -55,6 +55,13 @@ export const NoSalesView = ({ period, onOpen }: ViewProps) => {
                 <Stat label="Largest rise" value={<Change change={changeOf(risen)} />} hint={labelOf(risen)} />
               )}
             </StatRow>
+            <ViewToolbar
+              report="no-sales"
+              groupings={NO_SALE_GROUPINGS}
+              by={by}
+              period={period}
+              onGroup={(value) => setFilters({ by: value })}
+            />
             {rows.length > 0 && (
               <NoSaleCharts
                 trend={trend}
@@ -72,17 +79,6 @@ export const NoSalesView = ({ period, onOpen }: ViewProps) => {
                 loading={query.isFetching}
                 empty="No no-sales in this period. They show here once sellers have uploaded them."
                 onOpen={openRow}
-                toolbar={
-                  <>
-                    <ChoiceFilter
-                      label="Group by"
-                      value={by}
-                      choices={groupingChoices(NO_SALE_GROUPINGS)}
-                      onChange={(value) => setFilters({ by: value })}
-                    />
-                    <ExportButtons name="no-sales" by={by} period={period} />
-                  </>
-                }
                 totals={[
                   ['No-sales', formats.number(totals.count)],
                   ['Period before', formats.number(totals.countBefore)],

@@ -2,12 +2,12 @@ import { visitsApi } from '@sfr/contract';
 import { isDay, VISIT_GROUPINGS, type VisitRates } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../../api';
-import { ChoiceFilter, DataTable, Loaded, Section, useColumns } from '../../../components';
+import { DataTable, Loaded, Section, useColumns } from '../../../components';
 import { useFilters, useFormats } from '../../../hooks';
-import { GROUPING_LABELS, groupingChoices, type ViewProps } from '../selection';
+import { GROUPING_LABELS, type ViewProps } from '../selection';
 
-import { ExportButtons } from './ExportButtons';
 import { RateStats } from './RateStats';
+import { ViewToolbar } from './ViewToolbar';
 
 type Row = VisitRates & { key: string; label: string };
 
@@ -40,6 +40,13 @@ export const RatesView = ({ period, onOpen }: ViewProps) => {
       {({ rows, totals }) => (
         <>
           <RateStats rates={totals} />
+          <ViewToolbar
+            report="visits"
+            groupings={VISIT_GROUPINGS}
+            by={by}
+            period={period}
+            onGroup={(value) => setFilters({ by: value })}
+          />
           <Section flush>
             <DataTable
               label="Visits"
@@ -49,17 +56,6 @@ export const RatesView = ({ period, onOpen }: ViewProps) => {
               loading={query.isFetching}
               empty="No visits were planned or made in this period. Import routes, or choose other days."
               onOpen={(row) => onOpen({ ...period, title: labelOf(row), by, key: row.key })}
-              toolbar={
-                <>
-                  <ChoiceFilter
-                    label="Group by"
-                    value={by}
-                    choices={groupingChoices(VISIT_GROUPINGS)}
-                    onChange={(value) => setFilters({ by: value })}
-                  />
-                  <ExportButtons name="visits" by={by} period={period} />
-                </>
-              }
               totals={[
                 ['Planned', formats.number(totals.planned)],
                 ['Made', formats.number(totals.made)],

@@ -11,7 +11,7 @@ interface Props {
   autoFocus?: boolean;
 }
 
-const VISIBLE_LINES = 4;
+const VISIBLE_LINES = 3;
 
 /** A long paste is not cut short: the field says how far over it is, and the seller chooses what goes. */
 export const NoteField = ({ value, onChange, hint, isDemanded = false, autoFocus }: Props) => {

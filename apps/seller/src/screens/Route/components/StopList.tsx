@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { nextStopOf } from '@sfr/domain';
 import type { RouteDay } from '@sfr/offline';
 import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, EmptyState, List, type ListHandle, Notice, SectionTitle } from '../../../components';
 import { useAppNavigation } from '../../../hooks';
@@ -49,38 +50,49 @@ export const StopList = ({ day, filter, onOpen }: Props) => {
     );
 
   return (
-    <List
-      ref={list}
-      items={items}
-      keyOf={(item) => item.key}
-      getItemType={(item) => item.kind}
-      renderItem={renderItem}
-      onLoad={showNextStop}
-      resetKey={filter}
-      header={
-        customerIds.length > 0 ? (
-          <RouteOverdue customerIds={customerIds} />
-        ) : (
-          <Column padded>
-            <Notice text={NO_ROUTE_TEXT} />
-          </Column>
-        )
-      }
-      footer={
-        day.planned.some(({ visit }) => visit.status === 'pending') ? (
-          <Column padded>
-            <Button
-              mode="outlined"
-              icon="flag-checkered"
-              label="Close the day"
-              onPress={() => navigation.navigate('CloseDay')}
-            />
-          </Column>
-        ) : null
-      }
-      empty={
-        <EmptyState icon="filter-check-outline" title={NOTHING_TO_SHOW[filter]} text="Choose All to see every stop." />
-      }
-    />
+    // A covered list can have no size, so it may only be able to scroll once it has been laid out again.
+    <View style={styles.fill} onLayout={showNextStop}>
+      <List
+        ref={list}
+        items={items}
+        keyOf={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={renderItem}
+        onLoad={showNextStop}
+        resetKey={filter}
+        header={
+          customerIds.length > 0 ? (
+            <RouteOverdue customerIds={customerIds} />
+          ) : (
+            <Column padded>
+              <Notice text={NO_ROUTE_TEXT} />
+            </Column>
+          )
+        }
+        footer={
+          day.planned.some(({ visit }) => visit.status === 'pending') ? (
+            <Column padded>
+              <Button
+                mode="outlined"
+                icon="flag-checkered"
+                label="Close the day"
+                onPress={() => navigation.navigate('CloseDay')}
+              />
+            </Column>
+          ) : null
+        }
+        empty={
+          <EmptyState
+            icon="filter-check-outline"
+            title={NOTHING_TO_SHOW[filter]}
+            text="Choose All to see every stop."
+          />
+        }
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import { type Amount, postingDateOf } from '@sfr/domain';
 import type { OrderFormat } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 
 import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, type OrderToFreeze } from './freezeOrders';
@@ -14,9 +15,12 @@ export interface Finding extends Pick<CheckItem, 'kind' | 'level' | 'message' | 
 
 const STANDING_COLUMNS = ['customerId', 'lineCount', 'priceDiffers', 'everExported', 'invoicedPosition'] as const;
 
-export const CHECKED_ORDER_COLUMNS = [...FIXED_ORDER_COLUMNS, ...STANDING_COLUMNS] as const;
+type OrderToCheck = OrderToFreeze & Pick<Tables['orders'], (typeof STANDING_COLUMNS)[number]>;
 
-export type OrderToCheck = OrderToFreeze & Pick<Tables['orders'], (typeof STANDING_COLUMNS)[number]>;
+export interface CheckedOrder {
+  order: OrderToCheck;
+  findings: Finding[];
+}
 
 export interface CheckingContext extends FreezingContext {
   format: OrderFormat;
@@ -62,7 +66,18 @@ const officeFindings = (order: OrderToCheck, { profile, customers, format }: Che
 };
 
 /** Each order of a page with its findings. Lines are read only for a format that can find fault with them. */
-export const checkOrders = async (sql: Sql, orders: readonly OrderToCheck[], context: CheckingContext) => {
+export const checkOrders = async (
+  sql: Sql,
+  documents: readonly number[],
+  context: CheckingContext,
+): Promise<CheckedOrder[]> => {
+  const orders = await sql
+    .selectFrom('orders')
+    .select([...FIXED_ORDER_COLUMNS, ...STANDING_COLUMNS])
+    .where('companyId', '=', context.companyId)
+    .where(isAnyOf(sql, 'document', documents))
+    .orderBy('document')
+    .execute();
   const frozen = context.format.needsCheck ? await freezeOrders(sql, orders, context) : [];
   const formatFindings = frozen.map((order) => context.format.check(order).map(toFinding));
   return orders.map((order, index) => ({

@@ -13,13 +13,16 @@ export interface Rendering {
   renderingId: string;
 }
 
-const pack = (bytes: Buffer) => promisify(deflate)(bytes, { level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES });
+const pack = (bytes: Buffer) =>
+  promisify(deflate)(bytes, { level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES / 4 });
 
-const unpack = (bytes: Buffer) => promisify(inflate)(bytes, { chunkSize: CHUNK_BYTES });
+/** With room to spare, zlib fills one buffer and copies nothing. */
+const unpack = (bytes: Buffer) => promisify(inflate)(bytes, { chunkSize: CHUNK_BYTES + 1 });
 
 /** Stores a run of bytes a chunk at a time, each in a short write of its own so that sellers can sync in between. */
 export const createChunkWriter = (db: Database, rendering: Rendering) => {
   let chunk = Buffer.allocUnsafe(CHUNK_BYTES);
+  let spare = Buffer.allocUnsafe(CHUNK_BYTES);
   let length = 0;
   let storing: Promise<unknown> = Promise.resolve();
 
@@ -35,7 +38,7 @@ export const createChunkWriter = (db: Database, rendering: Rendering) => {
     await storing;
     storing = store(Math.floor((length - 1) / CHUNK_BYTES), content);
     storing.catch(() => undefined);
-    chunk = Buffer.allocUnsafe(CHUNK_BYTES);
+    [chunk, spare] = [spare, chunk];
   };
 
   return {

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import type { OfficeCompany } from '@sfr/contract';
-import { chunksOf, type Day } from '@sfr/domain';
+import { chunksOf } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -9,7 +9,7 @@ import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import { companyToday } from '../companies';
-import { NO_ORDERS, plusOrder, TOTALLED_COLUMNS } from '../orders/controlTotals';
+import { SUMMED_ORDERS } from '../orders/controlTotals';
 
 import type { BatchSettings } from './batchRows';
 import { type Lease, newLeaseColumns } from './lease';
@@ -26,30 +26,31 @@ interface Claim {
 
 /** Takes the planned orders that nobody has touched since the check: not withdrawn, held or taken by another export. */
 const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan: ExportPlan) => {
-  let totals = NO_ORDERS;
-  const days = new Set<Day>();
-  const customerIds = new Set<string>();
-
   for (const documents of chunksOf(plan.documents, ORDERS_PER_STATEMENT)) {
-    const claimed = await sql
+    await sql
       .updateTable('orders')
       .set({ state: 'exported', batch, everExported: 1, position })
       .where('companyId', '=', companyId)
       .where('state', '=', 'waiting')
       .where(isAnyOf(sql, 'document', documents))
       .where('position', '<=', plan.position)
-      .returning(['document', 'customerId', 'date', ...TOTALLED_COLUMNS])
       .execute();
-    const rows = claimed.map(({ document, customerId }) => ({ companyId, batch, document, customerId, voiding: null }));
-    await insertRows(sql, 'batchOrders', rows);
-    for (const order of claimed) {
-      totals = plusOrder(totals, order);
-      days.add(order.date);
-      customerIds.add(order.customerId);
-    }
     await letOthersRun();
   }
-  return { totals, days: [...days].sort(), customerIds };
+
+  // No other write has this position.
+  const claimed = sql.selectFrom('orders').where((eb) => eb.and({ companyId, position }));
+  await sql
+    .insertInto('batchOrders')
+    .columns(['companyId', 'batch', 'document', 'customerId'])
+    .expression(claimed.select(['companyId', 'batch', 'document', 'customerId']))
+    .execute();
+  const totals = await claimed
+    .select(SUMMED_ORDERS)
+    .select(({ fn }) => [fn.min('date').as('firstDate'), fn.max('date').as('lastDate')])
+    .executeTakeFirstOrThrow();
+  const customers = await claimed.select('customerId').distinct().execute();
+  return { totals, customerIds: new Set(customers.map((order) => order.customerId)) };
 };
 
 /** A customer who was edited again since the check stays marked, so that the next batch carries that edit. */
@@ -92,9 +93,8 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
       .where('id', '=', companyId)
       .executeTakeFirstOrThrow();
     const claim = { companyId, batch: lastBatch + 1, position };
-    const { totals, days, customerIds } = await claimOrders(sql, claim, plan);
-    const [firstDate] = days;
-    if (firstDate === undefined) return null;
+    const { totals, customerIds } = await claimOrders(sql, claim, plan);
+    if (totals.orders === 0) return null;
 
     await claimCustomers(sql, claim, plan, customerIds);
     await sql.updateTable('companies').set({ lastBatch: claim.batch }).where('id', '=', companyId).execute();
@@ -109,8 +109,6 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
         createdBy: by,
         format: plan.check.format,
         currency: plan.currency,
-        firstDate,
-        lastDate: days.at(-1) ?? firstDate,
         voidedOrders: 0,
         voidedCents: 0,
         ...totals,

@@ -9,7 +9,7 @@ import type { Tables } from '../../db/tables';
 import type { Parties } from './parties';
 
 /** Orders are read this many at a time, which is all that an export holds in memory. */
-export const ORDERS_PER_PAGE = 100;
+export const ORDERS_PER_PAGE = 40;
 
 /** The columns of an order that never change. */
 export const FIXED_ORDER_COLUMNS = [

@@ -56,7 +56,7 @@ const toBatchCustomer = (row: Tables['customers'], known?: { code: string; name:
   };
 };
 
-export const loadCustomers = async (sql: Sql, companyId: string, ids: readonly string[]) => {
+const loadCustomers = async (sql: Sql, companyId: string, ids: readonly string[]) => {
   const known = await accountingNamesOf(sql, companyId, 'customer', ids);
   const rows = await sql
     .selectFrom('customers')
@@ -67,7 +67,7 @@ export const loadCustomers = async (sql: Sql, companyId: string, ids: readonly s
   return new Map(rows.map((row) => [row.id, toBatchCustomer(row, known.get(row.id))]));
 };
 
-export const loadProducts = async (sql: Sql, companyId: string, codes: readonly string[]) => {
+const loadProducts = async (sql: Sql, companyId: string, codes: readonly string[]) => {
   const known = await accountingNamesOf(sql, companyId, 'product', codes);
   const rows = await sql
     .selectFrom('products')
@@ -93,30 +93,23 @@ export const changedCustomerIds = async (sql: Sql, companyId: string): Promise<s
   return rows.map((row) => row.id);
 };
 
-/** Gathers the parties of orders as they come, page by page, reading each party once. */
-export const createPartyCollector = (sql: Sql, companyId: string) => {
-  const customers = new Map<string, BatchCustomer>();
-  const products = new Map<string, BatchProduct>();
-
-  const addCustomers = async (ids: readonly string[]) => {
-    const unread = [...new Set(ids)].filter((id) => !customers.has(id));
-    if (unread.length === 0) return;
-    for (const [id, customer] of await loadCustomers(sql, companyId, unread)) customers.set(id, customer);
-  };
-
-  const addOrders = async (orders: readonly { document: number; customerId: string }[]) => {
-    await addCustomers(orders.map((order) => order.customerId));
-    const documents = orders.map((order) => order.document);
-    const ordered = await sql
-      .selectFrom('orderLines')
-      .select('productCode')
+/** The customers and products of these orders, and any other customers that are asked for. */
+export const loadParties = async (
+  sql: Sql,
+  companyId: string,
+  documents: readonly number[],
+  otherCustomerIds: readonly string[] = [],
+): Promise<Parties> => {
+  const ofOrders = (table: 'orders' | 'orderLines') =>
+    sql
+      .selectFrom(table)
+      .distinct()
       .where('companyId', '=', companyId)
-      .where(isAnyOf(sql, 'document', documents))
-      .execute();
-    const unread = [...new Set(ordered.map((line) => line.productCode))].filter((code) => !products.has(code));
-    if (unread.length === 0) return;
-    for (const [code, product] of await loadProducts(sql, companyId, unread)) products.set(code, product);
+      .where(isAnyOf(sql, 'document', documents));
+  const customerIds = (await ofOrders('orders').select('customerId').execute()).map((row) => row.customerId);
+  const productCodes = (await ofOrders('orderLines').select('productCode').execute()).map((row) => row.productCode);
+  return {
+    customers: await loadCustomers(sql, companyId, [...customerIds, ...otherCustomerIds]),
+    products: await loadProducts(sql, companyId, productCodes),
   };
-
-  return { customers, products, addCustomers, addOrders };
 };

@@ -1,17 +1,19 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import type { BlockedOrder, ExportCheck, ExportRequest, JobProgress, OfficeCompany } from '@sfr/contract';
-import { addAmounts } from '@sfr/domain';
+import { addAmounts, chunksOf } from '@sfr/domain';
 import type { FormatContext } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
 import { NO_ORDERS, plusOrder, toControlTotals } from '../orders/controlTotals';
 
-import { CHECKED_ORDER_COLUMNS, checkOrders, type Finding, toFinding } from './checkOrders';
+import { type CheckedOrder, type CheckingContext, checkOrders, type Finding, toFinding } from './checkOrders';
 import { createCheckList } from './createCheckList';
 import { ORDERS_PER_PAGE } from './freezeOrders';
-import { changedCustomerIds, createPartyCollector, type Parties } from './parties';
+import { changedCustomerIds, loadParties, type Parties } from './parties';
 import { readExportSetup } from './readExportSetup';
+
+type OnProgress = (progress: JobProgress) => void;
 
 export interface PlanRequest extends ExportRequest {
   /** The most orders to take. */
@@ -28,25 +30,17 @@ export interface ExportPlan extends Parties {
   position: number;
 }
 
-const waitingOrders = (sql: Sql, companyId: string, { to, seller }: ExportRequest) => {
+const waitingDocuments = async (sql: Sql, companyId: string, { to, seller }: ExportRequest): Promise<number[]> => {
   let query = sql.selectFrom('orders').where('companyId', '=', companyId).where('state', '=', 'waiting');
   if (to !== undefined) query = query.where('date', '<=', to);
   if (seller !== undefined) query = query.where('sellerCode', '=', seller);
-  return query;
+  return (await query.select('document').orderBy('document').execute()).map((order) => order.document);
 };
 
-const waitingPages = async function* (sql: Sql, companyId: string, request: ExportRequest) {
-  const waiting = await waitingOrders(sql, companyId, request).select('document').orderBy('document').execute();
-  for (let done = 0; done < waiting.length; done += ORDERS_PER_PAGE) {
-    const documents = waiting.slice(done, done + ORDERS_PER_PAGE).map((order) => order.document);
-    const page = await sql
-      .selectFrom('orders')
-      .select(CHECKED_ORDER_COLUMNS)
-      .where('companyId', '=', companyId)
-      .where('document', 'in', documents)
-      .orderBy('document')
-      .execute();
-    yield { page, progress: { step: 'Checking orders', done, total: waiting.length } };
+const checkedOrders = async function* (sql: Sql, waiting: number[], context: CheckingContext, onProgress?: OnProgress) {
+  for (const [index, documents] of chunksOf(waiting, ORDERS_PER_PAGE).entries()) {
+    onProgress?.({ step: 'Checking orders', done: index * ORDERS_PER_PAGE, total: waiting.length });
+    yield* await checkOrders(sql, documents, context);
     await letOthersRun();
   }
 };
@@ -58,58 +52,56 @@ const otherCurrency = (currency: string): Finding => ({
   fix: null,
 });
 
-/** Runs the check over the waiting orders. It only reads, so sellers sync meanwhile. */
-export const planExport = async (
-  sql: Sql,
-  company: OfficeCompany,
-  request: PlanRequest,
-  onProgress?: (progress: JobProgress) => void,
-): Promise<ExportPlan> => {
-  const { context, format, position } = await readExportSetup(sql, company, request);
-  const parties = createPartyCollector(sql, company.id);
-  const checking = { ...parties, companyId: company.id, profile: context.profile, format };
+/** Parts the orders that can go from those that must wait. A waiting order lists only what blocks it. */
+const sortOut = async (orders: AsyncIterable<CheckedOrder>, notices: readonly Finding[], limit?: number) => {
   const list = createCheckList();
-  for (const notice of format.notices) list.add(toFinding(notice));
-
+  for (const notice of notices) list.add(notice);
   const documents: number[] = [];
   const blocked: BlockedOrder[] = [];
   let ready = NO_ORDERS;
   let roundingDifference = 0;
   let currency: string | undefined;
 
-  for await (const { page, progress } of waitingPages(sql, company.id, request)) {
-    onProgress?.(progress);
-    await parties.addOrders(page);
-    for (const { order, findings } of await checkOrders(sql, page, checking)) {
-      if (documents.length === request.limit) break;
-      if (currency !== undefined && order.currency !== currency) findings.push(otherCurrency(order.currency));
-      const blocking = findings.filter((finding) => finding.level === 'blocking');
-      if (blocking.length > 0) {
-        const reasons = [...new Set(blocking.map((finding) => finding.message))];
-        blocked.push({ document: order.document, number: order.number, reasons });
-        for (const finding of blocking) list.add(finding, order.document);
-        continue;
-      }
-      for (const finding of findings) list.add(finding, order.document);
-      roundingDifference = addAmounts(roundingDifference, ...findings.map((finding) => finding.difference ?? 0));
-      documents.push(order.document);
-      ready = plusOrder(ready, order);
-      currency = order.currency;
+  for await (const { order, findings } of orders) {
+    const blocking = findings.filter((finding) => finding.level === 'blocking');
+    if (currency !== undefined && order.currency !== currency) blocking.push(otherCurrency(order.currency));
+    for (const finding of blocking.length > 0 ? blocking : findings) list.add(finding, order.document);
+    if (blocking.length > 0) {
+      const reasons = [...new Set(blocking.map((finding) => finding.message))];
+      blocked.push({ document: order.document, number: order.number, reasons });
+      continue;
     }
-    if (documents.length === request.limit) break;
+    roundingDifference = addAmounts(roundingDifference, ...findings.map((finding) => finding.difference ?? 0));
+    ready = plusOrder(ready, order);
+    currency = order.currency;
+    if (documents.push(order.document) === limit) break;
   }
 
+  const listed = { items: list.items(), itemsLeftOut: list.itemsLeftOut() };
+  return { documents, currency, check: { ready: toControlTotals(ready), ...listed, blocked, roundingDifference } };
+};
+
+/** Runs the check over the waiting orders. It only reads, so sellers sync meanwhile. */
+export const planExport = async (
+  sql: Sql,
+  company: OfficeCompany,
+  request: PlanRequest,
+  onProgress?: OnProgress,
+): Promise<ExportPlan> => {
+  const { context, format, position } = await readExportSetup(sql, company, request);
+  const waiting = await waitingDocuments(sql, company.id, request);
   const changed = await changedCustomerIds(sql, company.id);
-  await parties.addCustomers(changed);
-  const check: ExportCheck = {
-    format: format.name,
-    ready: toControlTotals(ready),
-    customers: changed.length,
-    items: list.items(),
-    itemsLeftOut: list.itemsLeftOut(),
-    blocked,
-    roundingDifference,
+  const parties = await loadParties(sql, company.id, waiting, changed);
+
+  const checking = { ...parties, companyId: company.id, profile: context.profile, format };
+  const orders = checkedOrders(sql, waiting, checking, onProgress);
+  const { documents, currency, check } = await sortOut(orders, format.notices.map(toFinding), request.limit);
+  return {
+    ...parties,
+    check: { format: format.name, customers: changed.length, ...check },
+    context,
+    currency: currency ?? company.currency,
+    documents,
+    position,
   };
-  const { customers, products } = parties;
-  return { check, context, currency: currency ?? company.currency, documents, position, customers, products };
 };

@@ -4,7 +4,7 @@ import type { FrozenOrder } from '@sfr/exchange';
 import type { Sql } from '../../db/database';
 
 import { freezeOrders } from './freezeOrders';
-import { createPartyCollector } from './parties';
+import { loadParties } from './parties';
 
 /** The latest orders as an export would freeze them now, oldest first. */
 export const sampleOrders = async (
@@ -20,7 +20,7 @@ export const sampleOrders = async (
     .orderBy('document', 'desc')
     .limit(limit)
     .execute();
-  const parties = createPartyCollector(sql, company.id);
-  await parties.addOrders(latest);
+  const documents = latest.map((order) => order.document);
+  const parties = await loadParties(sql, company.id, documents);
   return freezeOrders(sql, latest.reverse(), { ...parties, companyId: company.id, profile });
 };

@@ -3,26 +3,19 @@ import { fromCents } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { notFound } from '../../errors';
-import { CHECKED_ORDER_COLUMNS, checkOrders } from '../batches/checkOrders';
+import { checkOrders } from '../batches/checkOrders';
 import { createCheckList } from '../batches/createCheckList';
-import { createPartyCollector } from '../batches/parties';
+import { loadParties } from '../batches/parties';
 import { readExportSetup } from '../batches/readExportSetup';
 
 import { readOfficeOrders } from './officeOrders';
 import { orderEvents } from './orderEvents';
 
-/** What the profile's format would make of the order, while it can still be exported. */
+/** What the profile's format would make of the order. */
 const checkItemsOf = async (sql: Sql, company: OfficeCompany, document: number): Promise<CheckItem[]> => {
-  const unexported = await sql
-    .selectFrom('orders')
-    .select(CHECKED_ORDER_COLUMNS)
-    .where((eb) => eb.and({ companyId: company.id, document }))
-    .where('state', 'in', ['waiting', 'held'])
-    .execute();
   const { context, format } = await readExportSetup(sql, company, {});
-  const parties = createPartyCollector(sql, company.id);
-  await parties.addOrders(unexported);
-  const checked = await checkOrders(sql, unexported, { ...parties, ...context, companyId: company.id, format });
+  const parties = await loadParties(sql, company.id, [document]);
+  const checked = await checkOrders(sql, [document], { ...parties, ...context, companyId: company.id, format });
 
   const list = createCheckList();
   for (const finding of checked.flatMap(({ findings }) => findings)) list.add(finding);
@@ -48,6 +41,6 @@ export const getOrderDetail = async (sql: Sql, company: OfficeCompany, document:
       tax: fromCents(taxCents),
     })),
     events: await orderEvents(sql, company.id, order),
-    checkItems: await checkItemsOf(sql, company, document),
+    checkItems: ['waiting', 'held'].includes(order.state) ? await checkItemsOf(sql, company, document) : [],
   };
 };

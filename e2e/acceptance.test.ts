@@ -183,6 +183,9 @@ describeInBrowser('the acceptance checks', () => {
       await route.abort('connectionreset');
     });
     expect(await sync(page, 'Upload orders')).toMatch(/did not answer/);
+    await page.reload();
+    await openTab(page, 'Sync');
+    await expectText(page, /^Failed$/);
     await openOrders(page);
     await row(page, /River Cafe.*Ready/).waitFor();
     await goBack(page);

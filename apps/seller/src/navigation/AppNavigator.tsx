@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../theme';
 
+import { COVERING_OPTIONS } from './coveredScreens';
 import type { StackParams } from './params';
 import { ScreenGuard } from './ScreenGuard';
 import { STACKED, type StackName } from './screens';
@@ -36,7 +37,7 @@ export const AppNavigator = () => (
   <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
     <Stack.Navigator
       screenLayout={({ route, children }) => <ScreenGuard route={route}>{children}</ScreenGuard>}
-      screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      screenOptions={{ headerShown: false, cardStyle: styles.card, ...COVERING_OPTIONS }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(STACKED).map(([name, screen]) => (

@@ -8,6 +8,8 @@ import { Loading } from '../components';
 import { useAppNavigation, useAppSelector } from '../hooks';
 import { CrashScreen } from '../screens/Failure';
 
+import { COVERED_PROPS } from './coveredScreens';
+
 /** These open at once after a cold start, while the catalogue is still being read. */
 const NEED_NO_CATALOGUE: ReadonlySet<string> = new Set(['Tabs', 'Route', 'Sync', 'Settings']);
 
@@ -15,8 +17,7 @@ const NEED_NO_CATALOGUE: ReadonlySet<string> = new Set(['Tabs', 'Route', 'Sync',
 export const ScreenGuard = ({ route, children }: { route: { name: string }; children: ReactNode }) => {
   const navigation = useAppNavigation();
   const waiting = useAppSelector((state) => selectIsLoadingCache(state) && !NEED_NO_CATALOGUE.has(route.name));
-  // A browser keeps covered tabs in the page, where the Tab key would still find their controls.
-  const outOfReach = { inert: !useIsFocused() };
+  const covered = useIsFocused() ? null : COVERED_PROPS;
 
   return (
     <ErrorBoundary
@@ -27,7 +28,7 @@ export const ScreenGuard = ({ route, children }: { route: { name: string }; chil
         />
       )}
     >
-      <View style={styles.screen} {...outOfReach}>
+      <View {...covered} style={[styles.screen, covered?.style]}>
         {waiting ? <Loading label="Opening the catalogue" /> : children}
       </View>
     </ErrorBoundary>

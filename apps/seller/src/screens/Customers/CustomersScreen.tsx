@@ -1,7 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { Button, Screen, Segments } from '../../components';
-import { useAppNavigation } from '../../hooks';
+import { useAppNavigation, useSettledQuery } from '../../hooks';
 import { DebtList } from '../Receivables';
 
 import { CustomerList } from './components/CustomerList';
@@ -15,7 +15,7 @@ export const CustomersScreen = () => {
   const navigation = useAppNavigation();
   const [view, setView] = useState<'customers' | 'debts'>('customers');
   const [query, setQuery] = useState('');
-  const listedQuery = useDeferredValue(query);
+  const listedQuery = useSettledQuery(query);
 
   return (
     <Screen

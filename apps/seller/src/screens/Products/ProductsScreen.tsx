@@ -1,11 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
 import type { Product } from '@sfr/domain';
 import { selectHasMasterData, selectProductByBarcode, selectProductMatches } from '@sfr/offline';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { List, NoMasterData, Screen } from '../../components';
-import { useAppNavigation, useAppSelector, useAppStore, useFormats } from '../../hooks';
+import { useAppNavigation, useAppSelector, useAppStore, useFormats, useSettledQuery } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 import { NoProductFound } from './components/NoProductFound';
@@ -18,7 +18,7 @@ export const ProductsScreen = ({ route }: ScreenProps<'Products'>) => {
   const formats = useFormats();
   const [query, setQuery] = useState('');
   const [priceListId, setPriceListId] = useState<string | null>(null);
-  const listedQuery = useDeferredValue(query);
+  const listedQuery = useSettledQuery(query);
   const products = useAppSelector((state) => selectProductMatches(state, listedQuery));
   const hasMasterData = useAppSelector(selectHasMasterData);
 

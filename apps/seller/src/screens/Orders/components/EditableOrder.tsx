@@ -1,10 +1,10 @@
 import { countOf } from '@sfr/domain';
 import { addByBarcode, type LocalOrder, selectProductByBarcode } from '@sfr/offline';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button, Figure, IconButton, Row, Screen, SearchField, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppStore, useFormats } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useAppStore, useFormats, useSettledQuery } from '../../../hooks';
 import { SPACE } from '../../../theme';
 import { useDeleteOrder } from '../useDeleteOrder';
 
@@ -22,8 +22,8 @@ export const EditableOrder = ({ order }: { order: LocalOrder }) => {
   const deletion = useDeleteOrder(order);
   const [query, setQuery] = useState('');
   const [browsing, setBrowsing] = useState(false);
-  const listedQuery = useDeferredValue(query);
-  const picking = browsing || query !== '';
+  const listedQuery = useSettledQuery(query);
+  const picking = browsing || listedQuery !== '';
 
   const showLines = () => {
     Keyboard.dismiss();
@@ -75,7 +75,7 @@ export const EditableOrder = ({ order }: { order: LocalOrder }) => {
       }
     >
       {picking ? (
-        <ProductPicker order={order} query={query === '' ? '' : listedQuery} />
+        <ProductPicker order={order} query={listedQuery} />
       ) : (
         <DraftLines order={order} onBrowse={() => setBrowsing(true)} />
       )}

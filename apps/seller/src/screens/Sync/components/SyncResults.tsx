@@ -1,20 +1,17 @@
 import { selectSyncResults, type SyncResult } from '@sfr/offline';
 import { Fragment } from 'react';
 
-import { Group, ListRow, type MarkLook, Text } from '../../../components';
+import { Badge, Group, ListRow, Text } from '../../../components';
 import { useAppNavigation, useAppSelector } from '../../../hooks';
 
-const MARKS: Record<SyncResult['outcome'], MarkLook> = {
-  ok: { icon: 'check-bold', tone: 'success' },
-  partial: { icon: 'alert', tone: 'warning' },
-  failed: { icon: 'close-thick', tone: 'danger' },
-  unsupported: { icon: 'minus-thick', tone: 'muted' },
-};
+import { OUTCOME_LOOKS } from './outcomeLooks';
+import { RecentSyncs } from './RecentSyncs';
 
+/** What came of the last sync. After a restart only the log is left of it. */
 export const SyncResults = () => {
   const navigation = useAppNavigation();
   const results = useAppSelector(selectSyncResults);
-  if (results.length === 0) return null;
+  if (results.length === 0) return <RecentSyncs />;
 
   const wayToFix = ({ orderId, customerId }: SyncResult['problems'][number]) => {
     if (orderId !== undefined) return () => navigation.navigate('OrderEditor', { orderId });
@@ -26,11 +23,17 @@ export const SyncResults = () => {
     <Group title="Results">
       {results.map(({ part, label, outcome, message, problems }) => (
         <Fragment key={part}>
-          <ListRow mark={MARKS[outcome]} title={label} detail={message} />
+          <ListRow title={label} detail={message} right={<Badge {...OUTCOME_LOOKS[outcome]} />} />
           {problems.map((problem, index) => {
             const fix = wayToFix(problem);
             return (
-              <ListRow key={index} title={problem.subject} chevron={fix !== undefined} onPress={fix}>
+              <ListRow
+                key={index}
+                mark={{ icon: 'alert', tone: 'danger' }}
+                title={problem.subject}
+                chevron={fix !== undefined}
+                onPress={fix}
+              >
                 <Text variant="detail" tone="danger">
                   {problem.reason}
                 </Text>

@@ -20,7 +20,7 @@ const csvCellOf = (cell: CsvCell): string =>
   typeof cell === 'number' ? unmistakable(cell) : guardedForCsv(cell ?? '');
 
 const workbookCellOf = (column: ImportColumn, cell: CsvCell) => {
-  if (cell === null) return null;
+  if (cell === null || cell === '') return null;
   const value = typeof cell === 'string' ? guardedForWorkbook(cell) : cell;
   return column.type === 'code' ? { value, format: TEXT_FORMAT } : { value };
 };

@@ -38,6 +38,7 @@ describe('with a whole company loaded', () => {
     const { load } = importerOf(world);
     for (const [kind, text] of Object.entries(files)) await load(kind as ImportKind, text);
     await load('routes', ['seller,customer,date', 'S01,C0001,2027-01-08']);
+    await load('customers', ['code,name', 'BARE,Only a name']);
     await load('products', ['code,name,stock,price', '00042,=1+1,1.1250,0.125', '90.750,No price,3,']);
   });
 

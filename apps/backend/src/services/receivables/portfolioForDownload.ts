@@ -3,6 +3,7 @@ import {
   type Day,
   firstReductionDay,
   fromCents,
+  groupBy,
   type Invoice,
   LIVE_ORDER_STATES,
   type Reduction,
@@ -42,6 +43,10 @@ const isReflectedIn = (portfolio: Portfolio | undefined, eb: ExpressionBuilder<T
     eb('invoicedPosition', 'is not', null).and('invoicedPosition', '<=', portfolio?.position ?? 0),
   ]);
 
+/** A customer's id is a UUID, which compresses only when its rows lie together. */
+const byCustomer = <Row extends { customerId: string }>(rows: Row[]): Row[] =>
+  [...groupBy(rows, ({ customerId }) => customerId).values()].flat();
+
 const recentReductions = async (sql: Sql, companyId: string, { customerIds, today }: PortfolioScope) => {
   const rows = await sql
     .selectFrom('reductions')
@@ -52,7 +57,7 @@ const recentReductions = async (sql: Sql, companyId: string, { customerIds, toda
     .orderBy('portfolioId')
     .orderBy('line')
     .execute();
-  return rows.map(toReduction);
+  return byCustomer(rows.map(toReduction));
 };
 
 /** A seller's part of the portfolio. `uninvoiced` has every seller's orders, since they all use up the same credit. */
@@ -87,7 +92,7 @@ export const portfolioForDownload = async (
 
   return {
     portfolioAsOf: portfolio?.asOf ?? null,
-    invoices: invoices.map(toInvoice),
+    invoices: byCustomer(invoices.map(toInvoice)),
     reductions: await recentReductions(sql, companyId, scope),
     uninvoiced: uninvoiced.map(({ id, customerId, totalCents }) => ({
       orderId: id,

@@ -10,6 +10,7 @@ export type Value = string | number | null;
 export type Reading = Value | Spelled<string | number> | BadCell;
 
 const SHORTENED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
+const FAILED_FORMULA = /^#(N\/[AD]|[^#]+[!?])$/;
 const NEEDS_CLEANING = /[^ -~]/;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/u;
 const DIGITS_LOST = new BadCell(
@@ -23,6 +24,7 @@ const FLOAT_NOISE = 1e-7;
 const readText = (column: TextColumn, cell: Cell, written: string): Reading => {
   const isShortened = typeof cell === 'number' ? Math.abs(cell) >= LARGEST_EXACT_CODE : SHORTENED_CODE.test(written);
   if (column.type === 'code' && isShortened) return DIGITS_LOST;
+  if (column.type === 'code' && FAILED_FORMULA.test(written)) return new BadCell('This is a formula that failed');
 
   const isPlain = !NEEDS_CLEANING.test(written);
   const text = isPlain ? written : written.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').normalize();

@@ -43,7 +43,7 @@ export interface ReadLines {
   faulty: Set<RawRow>;
 }
 
-export const readLines = async (lines: readonly Line[], fields: Field[], reading: LineReading): Promise<ReadLines> => {
+export const readLines = async (lines: readonly Line[], fields: Field[], reading: LineReading) => {
   const { settings, problems, writtenIn, onProgress } = reading;
   const dates = new Evidence(DATE_ORDER, settings);
   const numbers = new Evidence(DECIMAL_MARK, settings);
@@ -101,5 +101,5 @@ export const readLines = async (lines: readonly Line[], fields: Field[], reading
   for (const { row, reader, written, spelled } of waiting) {
     putSpelled(row, reader, written, reader.evidence.settle(reader.name, spelled));
   }
-  return { rows, faulty };
+  return { rows, faulty, dates };
 };

@@ -63,6 +63,13 @@ test("a workbook's cells keep their types, and dates become days", async () => {
   await expect(readSheet(bytes, { sheet: 'Stock' })).rejects.toThrow(/Stock/);
 });
 
+test("a workbook's failed formula is not a blank", async () => {
+  const parts = unzipSync(await smallWorkbook());
+  const failed = strFromU8(parts[SHEET_PART]!).replace(/<c r="A2".*?<\/c>/, '<c r="A2" t="e"><v>#N/A</v></c>');
+  const bytes = Buffer.from(zipSync({ ...parts, [SHEET_PART]: strToU8(failed) }));
+  expect(await readSheet(bytes)).toEqual([['code'], ['#N/A']]);
+});
+
 describe('refusals', () => {
   test.each(['', ' \n,,\n', '\ufeff'])('an empty file: %j', (text) => expect(read(text)).rejects.toThrow('is empty'));
 

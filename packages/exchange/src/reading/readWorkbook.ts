@@ -35,8 +35,7 @@ const columnNumberOf = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
 /** The reader fills in every cell up to the farthest one, so a stray value in a sheet's last corner would take all memory. */
-const refuseFarCells = async (part: Uint8Array): Promise<void> => {
-  const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
+const refuseFarCells = async (xml: string): Promise<void> => {
   if (IMPOSSIBLE_ROW.test(xml)) throw new Error('it has more rows than a sheet can');
 
   let [columns, rows, cells] = [0, 0, 0];
@@ -50,13 +49,20 @@ const refuseFarCells = async (part: Uint8Array): Promise<void> => {
   }
 };
 
+/** The reader takes a failed formula for a blank, and a blank clears what is stored. As text, #N/A is refused instead. */
+const withErrorsAsText = (xml: string): string => xml.replaceAll(' t="e"', ' t="str"');
+
 const cellOf = (value: unknown): Cell => (value instanceof Date ? value.toISOString().slice(0, 10) : (value as Cell));
 
 /** Reads the named sheet, or else the first. */
 export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined): Promise<Sheet> => {
   try {
     const parts = await unpack(bytes);
-    for (const part of Object.values(parts)) await refuseFarCells(part);
+    for (const [name, part] of Object.entries(parts)) {
+      const xml = Buffer.from(part).toString('latin1');
+      await refuseFarCells(xml);
+      parts[name] = Buffer.from(withErrorsAsText(xml), 'latin1');
+    }
     // The reader gets the parts that were checked, not the sender's archive.
     const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })), sheetName ?? 1);
     refuseTooManyRows(rows.length);

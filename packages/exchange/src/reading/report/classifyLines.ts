@@ -7,7 +7,7 @@ import type { Field, Line, LineReading } from '../readLines';
 import { filledTextsOf, type Sheet } from '../sheet';
 import { mentionsTotal } from '../totalWords';
 
-const PAGE_NUMBER = /\b(page|pagina|pag)\b\.? ?\d/;
+const PAGE_NUMBER = /\b(page|pagina|pag)[.:]? ?\d+( ?(of|de|\/) ?\d+)?$/;
 const CUSTOMER_PREFIX = /^(customer|client|cliente|account|tercero)\s*:\s*/i;
 
 /**
@@ -27,27 +27,32 @@ export const classifyLines = (titles: Sheet, lines: Line[], fields: Field[], { w
   const textIn = ({ cells }: Line, name: string) => writtenIn(cells[positions.get(name) ?? -1]) ?? '';
 
   const knownDates = new Set<string>();
-  const isDate = (text: string) =>
-    knownDates.has(text) || (text !== '' && !(parseDay(text) instanceof BadCell) && Boolean(knownDates.add(text)));
+  const isDate = (text: string) => {
+    if (!knownDates.has(text) && !(parseDay(text) instanceof BadCell)) knownDates.add(text);
+    return knownDates.has(text);
+  };
 
   const classify = (line: Line): ReportLine[] => {
     const balance = textIn(line, 'balance');
     const dates = [textIn(line, 'issue_date'), textIn(line, 'due_date')];
-    const isDated = dates.some(isDate);
-    if (isDated && balance !== '') return [{ ...line, role: 'document', label: '' }];
+    if (balance !== '' && dates.some(isDate)) return [{ ...line, role: 'document', label: '' }];
 
     const texts = filledTextsOf(line.cells);
-    const names = new Set([textIn(line, 'customer'), textIn(line, 'number'), ...dates].filter(Boolean));
-    const label = textIn(line, 'customer') || ([...names][0] ?? texts.find((text) => !isFigure(text)) ?? '');
-    const as = (role: ReportLine['role']) => [{ ...line, role, label: label.replace(CUSTOMER_PREFIX, '') }];
-
+    // A customer's code in the date column can pass for a day number.
+    const isDated = dates.some((text) => /\D/.test(text) && isDate(text));
     const isPageFurniture =
       titleTexts.has(texts.join()) ||
       balance.endsWith('%') ||
-      (!isFigure(balance) &&
-        (PAGE_NUMBER.test(foldText(texts.join(' '))) || (texts.length === 1 && label === balance)));
-    if (isPageFurniture || (isDated && texts.length === 1)) return [];
+      (isDated && texts.length === 1) ||
+      (!isFigure(balance) && texts.some((text) => PAGE_NUMBER.test(foldText(text))));
+    if (isPageFurniture) return [];
+
+    const names = new Set([textIn(line, 'customer'), textIn(line, 'number'), ...dates].filter(Boolean));
+    const label = [...names][0] ?? texts.find((text) => !isFigure(text)) ?? '';
+    const as = (role: ReportLine['role']) => [{ ...line, role, label: label.replace(CUSTOMER_PREFIX, '') }];
+
     if (isDated) return as('document');
+    if (texts.length === 1 && label !== '') return as('label');
     if (balance === '') return as(textIn(line, 'amount') === '' || mentionsTotal(label) ? 'label' : 'document');
     return as(names.size > 1 ? 'document' : 'sum');
   };

@@ -35,6 +35,11 @@ test('a customer above its documents, across a page break', async () => {
   });
 });
 
+test('a customer is not mistaken for a date or a page number', async () => {
+  const lines = ['Acme,,', '2026-11-01,1,100', '45001,,', '2026-11-01,2,50', 'Page 3 Books,,', '2026-11-01,3,20'];
+  expect((await read('Date,Num,Balance', ...lines)).documents).toEqual(['Acme 100', '45001 50', 'Page 3 Books 20']);
+});
+
 test("a group's total on its heading", async () => {
   const lines = ['Acme,,150', '1,2026-11-01,100', '2,2026-11-02,50', 'Beta,,150', '3,2026-11-03,150', 'Total,,300'];
   expect(await read(GROUPED, ...lines)).toMatchObject({ documents: ['Acme 100', 'Acme 50', 'Beta 150'], total: 300 });
@@ -96,10 +101,10 @@ test('the open balance beats the running balance, and the code beats the name', 
 test('Spanish headings and titles', async () => {
   const report = await read(
     'Cartera por edades;;;',
-    'Corte: 31/12/2026;;;',
+    'Corte: 03/01/2027;;;',
     'NIT;Factura;Vencimiento;Saldo',
     '900.100.200-1;FV-1;15/11/2026;$ 1.250.000',
     'Total general;;;$ 1.250.000',
   );
-  expect(report).toMatchObject({ documents: ['900.100.200-1 1250000'], total: 1_250_000, asOf: '2026-12-31' });
+  expect(report).toMatchObject({ documents: ['900.100.200-1 1250000'], total: 1_250_000, asOf: '2027-01-03' });
 });

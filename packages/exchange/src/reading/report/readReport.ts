@@ -25,7 +25,7 @@ export const readReport = async (
     field.name === 'customer' ? { ...field, column: { ...field.column, required: false } } : field,
   );
   const withFigures = reportLines.filter(({ role }) => role !== 'label').map(figuresOf);
-  const { rows, faulty } = await readLines(withFigures, customerMayBeBlank, reading);
+  const { rows, faulty, dates } = await readLines(withFigures, customerMayBeBlank, reading);
 
   const valuesInTurn = rows.values();
   const entries = reportLines.map(({ row, role, label }) => {
@@ -42,5 +42,5 @@ export const readReport = async (
     reading.problems.add({ row: document.row, column: 'customer', value: '', message, setting: 'mapping' });
     faulty.add(document);
   }
-  return { rows: all, faulty, report: { ...totals, asOf: asOfInTitles(titles, reading.settings.dateOrder) } };
+  return { rows: all, faulty, report: { ...totals, asOf: asOfInTitles(titles, dates) } };
 };

@@ -14,11 +14,15 @@ import { Problems } from './Problems';
 import { Reading } from './Reading';
 import { Verdict } from './Verdict';
 
+const PROBLEMS_ABOVE_SETTINGS = 6;
+
 export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: string) => void }) => {
   const { draft, imported, progress, isImporting, choose, change, confirm, discard } = useImportDraft(kind);
   const { number } = useFormats();
   const preview = draft?.preview;
   const isBusy = isImporting || Boolean(draft?.isReading);
+  // A long list would push the settings that settle it out of sight.
+  const isLongList = (preview?.problemCount ?? 0) > PROBLEMS_ABOVE_SETTINGS;
 
   return (
     <>
@@ -41,14 +45,15 @@ export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: st
             onImport={confirm}
             onCancel={discard}
           />
-          {preview.portfolio && <PortfolioTotals summary={preview.portfolio} />}
+          {preview.portfolio && <PortfolioTotals summary={preview.portfolio} isComplete={preview.problemCount === 0} />}
           {preview.portfolio && <Accounts accounts={preview.portfolio.accounts} onChosen={() => change({})} />}
-          <Problems preview={preview} />
+          {!isLongList && <Problems preview={preview} />}
         </>
       )}
       {draft && (preview || Object.keys(draft.settings).length > 0) && (
         <Reading kind={kind} draft={draft} onChange={change} disabled={isImporting} />
       )}
+      {preview && isLongList && <Problems preview={preview} />}
       {preview?.problemCount === 0 && <Changes preview={preview} />}
     </>
   );

@@ -4,7 +4,7 @@ import { subtractAmounts } from '@sfr/domain';
 import { Stat, StatRow } from '../../../components';
 import { useFormats } from '../../../hooks';
 
-export const PortfolioTotals = ({ summary }: { summary: PortfolioImportSummary }) => {
+export const PortfolioTotals = ({ summary, isComplete }: { summary: PortfolioImportSummary; isComplete: boolean }) => {
   const { totalRead, fileTotal, ignored, total, previousTotal, asOf, throughBatch } = summary;
   const { money, day } = useFormats();
   const difference = subtractAmounts(fileTotal ?? totalRead, totalRead);
@@ -24,7 +24,7 @@ export const PortfolioTotals = ({ summary }: { summary: PortfolioImportSummary }
       )}
       <Stat
         label="Portfolio after this"
-        value={money(total)}
+        value={isComplete ? money(total) : '–'}
         hint={previousTotal === null ? 'None is loaded now' : `Now ${money(previousTotal)}`}
       />
       <Stat

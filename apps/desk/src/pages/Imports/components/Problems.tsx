@@ -19,11 +19,7 @@ export const Problems = ({ preview: { problems, problemCount } }: { preview: Imp
   const shown = problemCount > problems.length ? `These are the first ${number(problems.length)}. ` : '';
 
   return (
-    <Section
-      flush
-      title="Problems"
-      hint={`${shown}Change how the file is read, below, or correct it and choose it again.`}
-    >
+    <Section flush title="Problems" hint={`${shown}Change how the file is read, or correct it and choose it again.`}>
       <DataTable
         label="Problems"
         columns={columns}

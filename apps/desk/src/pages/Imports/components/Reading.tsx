@@ -59,7 +59,7 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
       hint={headingRow && `The headings are on row ${headingRow}. Your choices are remembered for files like this one.`}
     >
       <Box inert={disabled}>
-        <Box sx={{ ...GRID, rowGap: 1.5, pt: 1 }}>{headingFields}</Box>
+        <Box sx={{ ...GRID, rowGap: 2.5, pt: 1 }}>{headingFields}</Box>
         <Divider sx={{ mt: 1, mb: 2.5 }} />
         <Box sx={GRID}>
           <ReadingSettings kind={kind} draft={draft} onChange={onChange} />

@@ -51,7 +51,8 @@ export const RecordDialog = ({ kind, stored, onClose }: Props) => {
       {stored?.likely_duplicates && (
         <Alert severity="warning">
           Seller {stored.created_by} created this customer, who may be {stored.likely_duplicates}. To merge the two,
-          give it the other&apos;s code on the <Link to="/profile">export profile</Link>.
+          give it the other&apos;s code on the{' '}
+          <Link to={`/profile?tab=customer&search=${encodeURIComponent(String(stored.code))}`}>export profile</Link>.
         </Alert>
       )}
       {kind === 'allowed' && !stored && (

@@ -45,7 +45,7 @@ export const useRecordColumns = (kind: ViewKind, onRemove?: (record: MasterRecor
       align,
       headerAlign: align,
       flex: isName ? 2 : 1,
-      minWidth: isName ? 160 : 80,
+      minWidth: isName ? 160 : Math.max(80, (column?.label.length ?? 0) * 10),
     };
   });
 

@@ -7,6 +7,7 @@ import type { Sql } from '../../db/database';
 import { companyToday } from '../companies';
 
 import { PLANNERS } from './kinds';
+import { logImport } from './logImport';
 import { ChangeList } from './planning/ChangeList';
 import { refusalOf } from './refusalOf';
 import type { ImportOptions, Planning } from './types';
@@ -79,22 +80,18 @@ export const runImport = async <Kind extends ImportKind>(
     options.onProgress?.({ step: 'Saving', done: 0, total: null });
     await alongside?.(sql, result);
     await write?.(position);
-    await sql
-      .insertInto('imports')
-      .values({
-        companyId: company.id,
-        position,
-        kind,
-        source: options.source,
-        importedBy: options.by,
-        importedAt: backend.now().toISOString(),
-        rows,
-        added,
-        changed,
-        removed,
-        forced: toFlag(doubts.length > 0),
-      })
-      .execute();
+    await logImport(backend, sql, {
+      companyId: company.id,
+      position,
+      kind,
+      source: options.source,
+      importedBy: options.by,
+      rows,
+      added,
+      changed,
+      removed,
+      forced: toFlag(doubts.length > 0),
+    });
     return result;
   });
 };

@@ -1,10 +1,10 @@
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { matchSellers } from '../planning/knownSpellings';
 import { namedProducts } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectAllowed } from '../records/selectRecords';
-import { matchSellers } from '../planning/knownSpellings';
 import type { Planner } from '../types';
 
 const REPLACING: Replacing<RecordOf<typeof selectAllowed>> = {

@@ -5,12 +5,12 @@ import { countOf, CUSTOMER_EDITABLE_FIELDS, type CustomerField, indexBy, toCents
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { customersByCode, listed } from '../planning/references';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
-import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import type { Planner, Planning } from '../types';
 
 type Row = ImportRow<'customers'>;

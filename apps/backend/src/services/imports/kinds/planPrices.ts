@@ -2,13 +2,13 @@ import { indexBy } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { matchPriceLists } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
 import { KEY_GAP } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectPrices } from '../records/selectRecords';
-import { matchPriceLists } from '../planning/knownSpellings';
 import type { Planner, Planning } from '../types';
 
 type Stored = RecordOf<typeof selectPrices>;

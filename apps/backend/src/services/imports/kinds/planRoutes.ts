@@ -4,11 +4,11 @@ import { groupBy, type Weekday, WEEKDAY_NAMES } from '@sfr/domain';
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { fixPlans } from '../../visits/fixPlans';
+import { matchSellers } from '../planning/knownSpellings';
 import { namedCustomers } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectRoutes } from '../records/selectRecords';
-import { matchSellers } from '../planning/knownSpellings';
 import type { Planner } from '../types';
 
 type Stop = Omit<RecordOf<typeof selectRoutes>, 'date' | 'weekday'>;

@@ -7,6 +7,7 @@ import { invalid, notFound } from '../../../errors';
 import { companyToday } from '../../companies';
 import { fixPlans } from '../../visits/fixPlans';
 import { slotOf } from '../kinds/planRoutes';
+import { logImport } from '../logImport';
 import { customersByCode } from '../planning/references';
 import { describeProblem } from '../refusalOf';
 
@@ -66,20 +67,16 @@ export const removeRecord = (
     const removing = { sql, companyId: company.id, today: companyToday(backend, company), position };
     const { numDeletedRows } = await REMOVERS[kind](removing, record);
     if (numDeletedRows === 0n) throw notFound('There is no such record. It may have been removed already.');
-    await sql
-      .insertInto('imports')
-      .values({
-        companyId: company.id,
-        position,
-        kind,
-        source: 'Removed by hand',
-        importedBy: by,
-        importedAt: backend.now().toISOString(),
-        rows: 1,
-        added: 0,
-        changed: 0,
-        removed: 1,
-        forced: 0,
-      })
-      .execute();
+    await logImport(backend, sql, {
+      companyId: company.id,
+      position,
+      kind,
+      source: 'Removed by hand',
+      importedBy: by,
+      rows: 1,
+      added: 0,
+      changed: 0,
+      removed: 1,
+      forced: 0,
+    });
   });

@@ -12,6 +12,14 @@ interface Letterhead {
 }
 
 const STYLE = html`<style>
+  @page {
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font:
+        8pt system-ui,
+        sans-serif;
+    }
+  }
   .sides {
     display: flex;
     justify-content: space-between;

@@ -14,14 +14,6 @@ import { letterhead } from './letterhead';
 
 // Seven columns must fit a portrait page even with nine-digit amounts.
 const STYLE = html`<style>
-  @page {
-    @bottom-right {
-      content: 'Page ' counter(page) ' of ' counter(pages);
-      font:
-        8pt system-ui,
-        sans-serif;
-    }
-  }
   .ageing {
     font-size: 8.5pt;
   }

@@ -1,8 +1,9 @@
 import type { Position } from '@sfr/domain';
 import { useEffect, useState } from 'react';
 
-import { followFixes } from './followFixes';
 import { useIsForeground } from '../useIsForeground';
+
+import { followFixes } from './followFixes';
 import { useLocationAccess } from './useLocationAccess';
 
 /** Where the phone is, or null. Whoever saves with it takes what is there, and never waits for GPS. */

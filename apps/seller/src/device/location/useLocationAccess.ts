@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { askLocationAccess, type LocationAccess, locationAccess } from './location';
 import { useIsForeground } from '../useIsForeground';
+
+import { askLocationAccess, type LocationAccess, locationAccess } from './location';
 
 /** The permission, read again whenever the seller comes back from the phone's settings. Null until it is known. */
 export const useLocationAccess = ({ askOnce }: { askOnce: boolean }) => {

@@ -1,6 +1,6 @@
 import { DEBT_FILTERS, type DebtFilter, type DebtSort } from '@sfr/domain';
 import { selectDebtCounts, selectDebtList, selectDebtTotals } from '@sfr/offline';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chips, Column, EmptyState, Footer, IconButton, List, Row } from '../../components';
@@ -32,10 +32,9 @@ const SORTS = [
 ] as const;
 
 /** All of the seller's debtors. It fills its parent, whose header owns the search. */
-export const DebtList = ({ query: typed }: { query: string }) => {
+export const DebtList = ({ query }: { query: string }) => {
   const colors = useColors();
   const today = useToday();
-  const query = useDeferredValue(typed);
   const [filter, setFilter] = useState<DebtFilter>('all');
   const [sort, setSort] = useState<DebtSort>('amount');
   const view = useMemo(() => ({ today, filter, sort, query }), [today, filter, sort, query]);

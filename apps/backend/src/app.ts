@@ -13,6 +13,9 @@ import type { Serving } from './serving';
 
 const SELLER_API = /^\/(auth\/|companies\/|health$)/;
 
+/** Anything smaller goes out in the first round trip either way. */
+const COMPRESS_ABOVE_BYTES = 8_192;
+
 /** The seller API takes a token and never a cookie, so any page may call it. The office API is closed to other sites. */
 const allowOtherSites = () => cors({ origin: (ctx) => (SELLER_API.test(ctx.path) ? '*' : ''), maxAge: 7_200 });
 
@@ -34,7 +37,7 @@ export const createApp = (serving: Serving): Koa => {
     .use(securityHeaders())
     .use(allowOtherSites())
     .use(forbidCaching)
-    .use(compress({ br: false, zstd: false }))
+    .use(compress({ br: false, zstd: false, threshold: COMPRESS_ABOVE_BYTES }))
     .use(sellerRouter(serving).routes())
     .use(deskCookie(app))
     .use(officeRouter(serving).routes())

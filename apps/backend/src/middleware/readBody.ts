@@ -1,4 +1,5 @@
 import { bodyParser } from '@koa/bodyparser';
+import { IMPORT_LIMITS } from '@sfr/contract';
 import type { Context } from 'koa';
 import readRawBody from 'raw-body';
 
@@ -9,7 +10,13 @@ const KB = 1_024;
 const MB = KB * KB;
 
 /** In bytes. Each is above the largest body that the limits on its records allow. */
-export const BODY_LIMITS = { account: 16 * KB, orders: 16 * MB, records: 2 * MB, office: 32 * MB, file: 50 * MB };
+export const BODY_LIMITS = {
+  account: 16 * KB,
+  orders: 16 * MB,
+  records: 2 * MB,
+  office: 32 * MB,
+  file: IMPORT_LIMITS.fileBytes,
+};
 
 const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/i;
 

@@ -7,14 +7,29 @@ import { uploadsController as uploads } from '../controllers/seller/uploads';
 import { identifySeller } from '../middleware/identifySeller';
 import type { Serving } from '../serving';
 
+import { createDownloadLanes } from './createDownloadLanes';
+
+type Controller = (call: SellerCall) => Promise<unknown>;
+
 export const sellerRouter = (serving: Serving): Router => {
   const { backend } = serving;
   const auth = authController(serving);
+  const inLane = createDownloadLanes();
 
-  const asSeller = (controller: (call: SellerCall) => Promise<unknown>) => async (ctx: RouterContext) => {
-    const place = await identifySeller(backend, ctx, ctx.params.companyId ?? '');
+  const callOf = async (ctx: RouterContext): Promise<SellerCall> => ({
+    backend,
+    ctx,
+    ...(await identifySeller(backend, ctx, ctx.params.companyId ?? '')),
+  });
+
+  const download = (controller: Controller) => async (ctx: RouterContext) => {
+    const call = await callOf(ctx);
+    await inLane(ctx, call.company.id, () => controller(call));
+  };
+
+  const upload = (controller: Controller) => async (ctx: RouterContext) => {
     // Koa answers 204 for null.
-    ctx.body = (await controller({ backend, ctx, ...place })) ?? null;
+    ctx.body = (await controller(await callOf(ctx))) ?? null;
   };
 
   const router = new Router();
@@ -25,13 +40,13 @@ export const sellerRouter = (serving: Serving): Router => {
   router.post('/auth/login', auth.login);
   router.post('/auth/password', auth.password);
   router.post('/auth/logout', auth.logout);
-  router.get('/companies/:companyId/master', asSeller(downloads.master));
-  router.get('/companies/:companyId/history', asSeller(downloads.history));
-  router.get('/companies/:companyId/portfolio', asSeller(downloads.portfolio));
-  router.post('/companies/:companyId/customers', asSeller(uploads.customers));
-  router.post('/companies/:companyId/orders', asSeller(uploads.orders));
-  router.delete('/companies/:companyId/orders/:orderId', asSeller(uploads.withdrawal));
-  router.post('/companies/:companyId/visits', asSeller(uploads.visits));
-  router.post('/companies/:companyId/locations', asSeller(uploads.locations));
+  router.get('/companies/:companyId/master', download(downloads.master));
+  router.get('/companies/:companyId/history', download(downloads.history));
+  router.get('/companies/:companyId/portfolio', download(downloads.portfolio));
+  router.post('/companies/:companyId/customers', upload(uploads.customers));
+  router.post('/companies/:companyId/orders', upload(uploads.orders));
+  router.delete('/companies/:companyId/orders/:orderId', upload(uploads.withdrawal));
+  router.post('/companies/:companyId/visits', upload(uploads.visits));
+  router.post('/companies/:companyId/locations', upload(uploads.locations));
   return router;
 };

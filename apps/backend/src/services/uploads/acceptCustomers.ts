@@ -11,9 +11,9 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
-import type { SellerDay } from '../downloads/sellerCustomers';
 import { sellingState, type SellingState } from '../catalogue';
 import { companyToday } from '../companies';
+import type { SellerDay } from '../downloads/sellerCustomers';
 
 import { findCustomers } from './findCustomers';
 import { newCustomerCode } from './newCustomerCode';

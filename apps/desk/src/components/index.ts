@@ -12,3 +12,4 @@ export * from './Stat';
 export * from './useColumns';
 export * from './SecretsDialog';
 export * from './validateWith';
+export * from './LeaveGuard';

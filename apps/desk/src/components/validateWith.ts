@@ -1,11 +1,14 @@
 import { type FormikErrors, setIn } from 'formik';
 import type * as z from 'zod';
 
+/** A list of plain values, such as the ageing edges, is typed in one field. */
+const fieldOf = (path: PropertyKey[]) => (typeof path.at(-1) === 'number' ? path.slice(0, -1) : path).join('.');
+
 /** A Formik `validate` from a schema of the contract, so that a form and the server refuse the same input. */
 export const validateWith =
   <Values>(schema: z.ZodType, toInput: (values: Values) => unknown = (values) => values) =>
   (values: Values): FormikErrors<Values> =>
     (schema.safeParse(toInput(values)).error?.issues ?? []).reduceRight(
-      (errors, { path, message }) => setIn(errors, String(path[0]), message),
+      (errors, { path, message }) => setIn(errors, fieldOf(path), message),
       {},
     );

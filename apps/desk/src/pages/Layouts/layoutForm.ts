@@ -1,5 +1,6 @@
 import { type Layout, type LayoutColumn, layoutSchema } from '@sfr/contract';
-import { type FormikErrors, setIn } from 'formik';
+
+import { validateWith } from '../../components';
 
 /** An emptied number field holds an empty string. */
 type Limit = number | '' | null;
@@ -31,8 +32,4 @@ export const layoutOf = (values: LayoutValues): Layout => ({
 });
 
 /** The form has no rules of its own: it shows what the backend's schema would refuse. */
-export const validateLayout = (values: LayoutValues): FormikErrors<LayoutValues> =>
-  (layoutSchema.safeParse(layoutOf(values)).error?.issues ?? []).reduce(
-    (errors, { path, message }) => setIn(errors, path.join('.'), message),
-    {},
-  );
+export const validateLayout = validateWith(layoutSchema, layoutOf);

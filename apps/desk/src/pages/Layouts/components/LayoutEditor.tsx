@@ -4,14 +4,13 @@ import { formatLabel } from '@sfr/exchange/portable';
 import { Link, useNavigate } from 'react-router';
 
 import { useOfficeAction } from '../../../api';
-import { FormFailure, OfficeForm, Page, SubmitButton } from '../../../components';
+import { LeaveGuard, FormFailure, OfficeForm, Page, SubmitButton } from '../../../components';
 import { useNotify } from '../../../hooks';
 import { layoutOf, type LayoutValues, validateLayout, valuesOf } from '../layoutForm';
 
 import { ColumnsEditor } from './ColumnsEditor';
 import { FileSettings } from './FileSettings';
 import { LayoutPreview } from './LayoutPreview';
-import { LeaveGuard } from './LeaveGuard';
 
 interface Props {
   initial: Layout;

@@ -7,6 +7,7 @@ import {
   CheckField,
   FormFailure,
   InputField,
+  LeaveGuard,
   OfficeForm,
   Section,
   SubmitButton,
@@ -91,6 +92,7 @@ export const CompanySection = () => {
             hint="Only while the app is open. Tell your sellers before you turn it on."
           />
           <FormFailure />
+          <LeaveGuard />
           <SubmitButton sx={{ alignSelf: 'start' }}>Save settings</SubmitButton>
         </Stack>
       </OfficeForm>

@@ -68,6 +68,7 @@ export const masterOf = (sample: SampleCompany, sellerCode = 'S01'): SampleMaste
     invoices: sample.invoices.filter(({ customerId }) => customerIds.has(customerId)),
     reductions: [],
     uninvoiced: [],
+    invoiced: [],
     portfolioAsOf: sample.today,
   };
 };

@@ -1,0 +1,4 @@
+import { takeDeskPictures } from './desk';
+import { takePhonePictures } from './phone';
+
+void takePhonePictures().then(takeDeskPictures);

@@ -55,10 +55,11 @@ const selectOverlay = createSelector(
 export const selectRecordedVisit = (state: SellerState, ref: VisitRef): Visit =>
   selectOverlay(state)(ref, selectOutcomes(state).get(visitKey(ref)));
 
-/** Says whether a visit was made, which for a no-sale depends on its reason. */
+/** Adds what follows from the reason: whether the visit was made, and the label if the server sent none. */
 export const selectVisitCounter = createSelector(selectReasonsById, (reasonsById) => (visit: Visit): CountedVisit => {
   const reason = visit.nonSaleReasonId === null ? undefined : reasonsById.get(visit.nonSaleReasonId);
-  return { ...visit, made: isMade(visit.status, reason?.countsAsVisited ?? true) };
+  const reasonLabel = visit.reasonLabel ?? reason?.label ?? null;
+  return { ...visit, reasonLabel, made: isMade(visit.status, reason?.countsAsVisited ?? true) };
 });
 
 /** Remembers each visit that it has built, so that saving one outcome builds one visit and not the whole day. */

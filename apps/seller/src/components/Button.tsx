@@ -47,7 +47,7 @@ export const Button = ({ label, onPress, mode = 'contained', icon, tone = 'prima
 
 const styles = StyleSheet.create({
   button: { borderRadius: CORNER },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   content: { minHeight: TARGET },
   label: { fontSize: 16 },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme';
 
@@ -10,11 +10,13 @@ interface Props {
   tone?: Tone;
   align?: 'center' | 'right';
   total?: boolean;
+  /** Shares a row's width, and so keeps its side when the row wraps. */
+  grow?: boolean;
 }
 
 /** A value under its label; several stand side by side in a row. */
-export const Figure = ({ label, value, tone, align, total }: Props) => (
-  <View accessible role="group" aria-label={`${label}: ${value}`}>
+export const Figure = ({ label, value, tone, align, total, grow }: Props) => (
+  <View accessible role="group" aria-label={`${label}: ${value}`} style={grow && styles.grow}>
     <Text variant="caption" align={align}>
       {label}
     </Text>
@@ -23,3 +25,7 @@ export const Figure = ({ label, value, tone, align, total }: Props) => (
     </Text>
   </View>
 );
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

@@ -30,7 +30,7 @@ export const ListRow = ({ title, detail, mark, right, children, chevron, onPress
     <>
       {mark && <Mark {...mark} />}
       <View style={styles.body}>
-        <Text variant="name" numberOfLines={2}>
+        <Text variant="name" numberOfLines={3}>
           {title}
         </Text>
         {detail ? (

@@ -76,7 +76,9 @@ export const OrderLineScreen = ({ route: { params } }: ScreenProps<'OrderLine'>)
     >
       <Column padded gap="sm" style={styles.page}>
         <Card tone="mark">
-          <Text variant="name">{line?.productName ?? product?.name}</Text>
+          <Text variant="name" numberOfLines={2}>
+            {line?.productName ?? product?.name}
+          </Text>
           <Text variant="detail">
             {formats.price(unitPrice)}
             {product && ` a ${product.unit || 'pack'} of ${formats.number(product.packContent)}`}

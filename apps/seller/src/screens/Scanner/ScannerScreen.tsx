@@ -8,12 +8,10 @@ import { useAppDispatch, useAppNavigation, useAppStore } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 interface Outcome {
-  tone: 'info' | 'success' | 'danger';
+  tone: 'success' | 'danger';
   title: string;
   text: string;
 }
-
-const WAITING: Outcome = { tone: 'info', title: 'Point at a barcode', text: 'Hold it steady inside the frame.' };
 
 /** For an order it keeps adding; from the catalogue it opens the first product that it finds. */
 export const ScannerScreen = ({ route: { params } }: ScreenProps<'Scanner'>) => {
@@ -21,7 +19,7 @@ export const ScannerScreen = ({ route: { params } }: ScreenProps<'Scanner'>) => 
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const isFocused = useIsFocused();
-  const [outcome, setOutcome] = useState(WAITING);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const refuse = (barcode: string, title: string) => setOutcome({ tone: 'danger', title, text: `Barcode ${barcode}` });
 
@@ -49,9 +47,10 @@ export const ScannerScreen = ({ route: { params } }: ScreenProps<'Scanner'>) => 
   return (
     <Screen
       title="Scan"
+      subtitle="Hold a barcode inside the frame"
       footer={
         <>
-          <Notice icon="barcode-scan" {...outcome} />
+          {outcome && <Notice icon="barcode-scan" {...outcome} />}
           <Button label="Done" onPress={() => navigation.goBack()} />
         </>
       }

@@ -54,7 +54,7 @@ export const DraftFooter = ({ order }: { order: LocalOrder }) => {
           disabled={isEmpty}
           onPress={leave}
         />
-        <Button grow icon="check" label="Confirm" disabled={isEmpty} onPress={warnOrConfirm} />
+        <Button grow label="Confirm" disabled={isEmpty} onPress={warnOrConfirm} />
       </Row>
       {warning && (
         <Dialog

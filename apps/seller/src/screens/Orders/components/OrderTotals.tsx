@@ -7,10 +7,10 @@ export const OrderTotals = ({ order }: { order: Order }) => {
   const formats = useFormats();
 
   return (
-    <Row spread wrap>
-      <Figure label="Subtotal" value={formats.money(order.subtotal)} />
-      <Figure label={`Tax ${formats.percent(order.taxRate)}`} value={formats.money(order.tax)} />
-      <Figure total label="Total" value={formats.money(order.total)} align="right" />
+    <Row wrap>
+      <Figure grow label="Subtotal" value={formats.money(order.subtotal)} />
+      <Figure grow label={`Tax ${formats.percent(order.taxRate)}`} value={formats.money(order.tax)} />
+      <Figure grow total label="Total" value={formats.money(order.total)} align="right" />
     </Row>
   );
 };

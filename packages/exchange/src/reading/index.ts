@@ -1,4 +1,5 @@
 export type { HeadingChoices } from './findHeadings';
+export { forEachPaced } from './forEachPaced';
 export { ProblemList } from './ProblemList';
 export { readRecords } from './readRecords';
 export { readSheet, refuseLargeFile } from './readSheet';

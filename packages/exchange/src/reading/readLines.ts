@@ -1,13 +1,12 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import type { Cell, ImportColumn, ImportProblem, ImportSettings } from '@sfr/contract';
 
 import { DATE_ORDER, DECIMAL_MARK, Evidence } from './conventions';
+import { forEachPaced } from './forEachPaced';
 import type { ProblemList } from './ProblemList';
 import { cellReaderOf, checkNumber, type Value } from './readCell';
 import { BadCell, Spelled } from './reading';
 
-const LINES_BETWEEN_PAUSES = 5_000;
+const LINES_BETWEEN_REPORTS = 5_000;
 const EMPTY = new BadCell('This cannot be empty');
 
 type Setting = ImportProblem['setting'];
@@ -90,14 +89,11 @@ export const readLines = async (lines: readonly Line[], fields: Field[], reading
     else putSpelled(row, reader, written, plain);
   };
 
-  for (const line of lines) {
+  await forEachPaced(lines, (line) => {
     const row: RawRow = { row: line.row };
     for (const reader of readers) readCell(row, reader, line.cells[reader.position]);
-    if (rows.push(row) % LINES_BETWEEN_PAUSES === 0) {
-      onProgress?.(rows.length, lines.length);
-      await letOthersRun();
-    }
-  }
+    if (rows.push(row) % LINES_BETWEEN_REPORTS === 0) onProgress?.(rows.length, lines.length);
+  });
   for (const { row, reader, written, spelled } of waiting) {
     putSpelled(row, reader, written, reader.evidence.settle(reader.name, spelled));
   }

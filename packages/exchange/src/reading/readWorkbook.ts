@@ -1,15 +1,14 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { type Cell, IMPORT_LIMITS } from '@sfr/contract';
 import { type AsyncUnzipOptions, unzip, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 
+import { forEachPaced } from './forEachPaced';
 import { megabytesOf, refuseTooManyRows, type Sheet } from './sheet';
 import { UnreadableFile } from './UnreadableFile';
 
 const LARGEST_AREA = 30_000_000;
-const CELLS_BETWEEN_PAUSES = 100_000;
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
 const IMPOSSIBLE_ROW = /\br=["'][A-Z]*\d{8}/;
 
@@ -38,15 +37,15 @@ const columnNumberOf = (letters: string): number =>
 const refuseFarCells = async (xml: string): Promise<void> => {
   if (IMPOSSIBLE_ROW.test(xml)) throw new Error('it has more rows than a sheet can');
 
-  let [columns, rows, cells] = [0, 0, 0];
-  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
+  let columns = 0;
+  let rows = 0;
+  await forEachPaced(xml.matchAll(FILLED_CELL), ([, letters = '', row]) => {
     columns = Math.max(columns, columnNumberOf(letters));
     rows = Math.max(rows, Number(row));
     if (columns * rows > LARGEST_AREA) {
       throw new UnreadableFile(`A sheet reaches to cell ${letters}${row}. Clear what lies outside the table.`, true);
     }
-    if (++cells % CELLS_BETWEEN_PAUSES === 0) await letOthersRun();
-  }
+  });
 };
 
 /** The reader takes a failed formula for a blank, and a blank clears what is stored. As text, #N/A is refused instead. */

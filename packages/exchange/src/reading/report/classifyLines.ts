@@ -1,5 +1,6 @@
 import { foldText } from '@sfr/domain';
 
+import { forEachPaced } from '../forEachPaced';
 import { parseDay } from '../parseDay';
 import { parseNumber } from '../parseNumber';
 import { BadCell } from '../reading';
@@ -21,10 +22,13 @@ export interface ReportLine extends Line {
 
 const isFigure = (text: string) => !(parseNumber(text) instanceof BadCell);
 
-export const classifyLines = (titles: Sheet, lines: Line[], fields: Field[], { writtenIn }: LineReading) => {
+export const classifyLines = async (titles: Sheet, lines: Line[], fields: Field[], { writtenIn }: LineReading) => {
   const titleTexts = new Set(titles.map((cells) => filledTextsOf(cells).join()));
   const positions = new Map(fields.map(({ name, position }) => [name, position]));
-  const textIn = ({ cells }: Line, name: string) => writtenIn(cells[positions.get(name) ?? -1]) ?? '';
+  const textIn = ({ cells }: Line, name: string) => {
+    const position = positions.get(name);
+    return position === undefined ? '' : (writtenIn(cells[position]) ?? '');
+  };
 
   const knownDates = new Set<string>();
   const isDate = (text: string) => {
@@ -32,12 +36,13 @@ export const classifyLines = (titles: Sheet, lines: Line[], fields: Field[], { w
     return knownDates.has(text);
   };
 
-  const classify = (line: Line): ReportLine[] => {
+  const classify = (line: Line): ReportLine | undefined => {
+    const { row, cells } = line;
     const balance = textIn(line, 'balance');
     const dates = [textIn(line, 'issue_date'), textIn(line, 'due_date')];
-    if (balance !== '' && dates.some(isDate)) return [{ ...line, role: 'document', label: '' }];
+    if (balance !== '' && dates.some(isDate)) return { row, cells, role: 'document', label: '' };
 
-    const texts = filledTextsOf(line.cells);
+    const texts = filledTextsOf(cells);
     // A customer's code in the date column can pass for a day number.
     const isDated = dates.some((text) => /\D/.test(text) && isDate(text));
     const isPageFurniture =
@@ -45,11 +50,11 @@ export const classifyLines = (titles: Sheet, lines: Line[], fields: Field[], { w
       balance.endsWith('%') ||
       (isDated && texts.length === 1) ||
       (!isFigure(balance) && texts.some((text) => PAGE_NUMBER.test(foldText(text))));
-    if (isPageFurniture) return [];
+    if (isPageFurniture) return undefined;
 
     const names = new Set([textIn(line, 'customer'), textIn(line, 'number'), ...dates].filter(Boolean));
     const label = [...names][0] ?? texts.find((text) => !isFigure(text)) ?? '';
-    const as = (role: ReportLine['role']) => [{ ...line, role, label: label.replace(CUSTOMER_PREFIX, '') }];
+    const as = (role: ReportLine['role']) => ({ row, cells, role, label: label.replace(CUSTOMER_PREFIX, '') });
 
     if (isDated) return as('document');
     if (texts.length === 1 && label !== '') return as('label');
@@ -57,5 +62,10 @@ export const classifyLines = (titles: Sheet, lines: Line[], fields: Field[], { w
     return as(names.size > 1 ? 'document' : 'sum');
   };
 
-  return lines.flatMap(classify);
+  const classified: ReportLine[] = [];
+  await forEachPaced(lines, (line) => {
+    const reportLine = classify(line);
+    if (reportLine) classified.push(reportLine);
+  });
+  return classified;
 };

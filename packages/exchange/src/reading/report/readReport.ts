@@ -14,7 +14,7 @@ export const readReport = async (
   fields: Field[],
   reading: LineReading,
 ): Promise<ReadLines & { report: ReportFacts }> => {
-  const reportLines = classifyLines(titles, lines, fields, reading);
+  const reportLines = await classifyLines(titles, lines, fields, reading);
   const balancePosition = fields.find(({ name }) => name === 'balance')?.position;
   const figuresOf = (line: ReportLine): Line =>
     line.role === 'document'

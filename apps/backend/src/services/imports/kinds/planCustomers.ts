@@ -8,7 +8,7 @@ import { isAnyOf } from '../../../db/isAnyOf';
 import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
-import { customersByCode, listed } from '../planning/references';
+import { customersByCode, customersByEarlierCode, listed } from '../planning/references';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
@@ -55,11 +55,11 @@ const MERGING: Merging<Stored> = {
 
 /** A row under an earlier code is about the customer who has it now, unless the file lists that customer too. */
 const underCurrentCodes = async ({ sql, company, notices }: Planning, rows: Row[]): Promise<Row[]> => {
-  const aliases = await customersByCode(sql, company.id, new Set());
+  const aliases = await customersByEarlierCode(sql, company.id);
   if (aliases.size === 0) return rows;
 
   const codes = new Set(rows.map(({ code }) => code));
-  const current = await customersByCode(sql, company.id, new Set([...aliases.keys()]));
+  const current = await customersByCode(sql, company.id, aliases.keys());
   return rows.flatMap((row) => {
     const code = current.get(row.code)?.code ?? row.code;
     if (code === row.code) return [row];
@@ -72,6 +72,7 @@ const underCurrentCodes = async ({ sql, company, notices }: Planning, rows: Row[
 /** Accounting has not had these edits yet, so its file cannot be meant to undo them. */
 const keepSellersEdits = ({ notices }: Planning, rows: Map<string, Row>, stored: Stored[]) => {
   const keptFor = stored.filter((customer) => {
+    if (!customer.unexportedFields && !customer.awaitsAccounting) return false;
     const row = rows.get(customer.code);
     const edited = JSON.parse(customer.unexportedFields ?? '[]') as CustomerField[];
     const overwritten = (customer.awaitsAccounting ? CUSTOMER_EDITABLE_FIELDS : edited)

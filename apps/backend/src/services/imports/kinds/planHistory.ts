@@ -1,9 +1,9 @@
 import type { ImportRow } from '@sfr/contract';
 import { chunksOf } from '@sfr/domain';
+import { forEachPaced } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { forEachPaced } from '../planning/forEachPaced';
 import { loadInSteps } from '../planning/loadInSteps';
 import { namedCustomers, namedProducts } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';

@@ -2,12 +2,12 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { chunksOf } from '@sfr/domain';
 
-const KEYS_PER_STEP = 10_000;
+export const ROWS_PER_STEP = 10_000;
 
 /** Loads the stored records for any number of keys. SQLite holds the event loop for a whole query, so each is short. */
 export const loadInSteps = async <Item>(keys: Iterable<string>, load: (some: string[]) => Promise<Item[]>) => {
   const steps: Item[][] = [];
-  for (const some of chunksOf([...keys], KEYS_PER_STEP)) {
+  for (const some of chunksOf([...keys], ROWS_PER_STEP)) {
     steps.push(await load(some));
     await letOthersRun();
   }

@@ -1,7 +1,8 @@
+import { forEachPaced } from '@sfr/exchange';
+
 import type { Planning } from '../types';
 
 import type { Comparison, Fields } from './ChangeList';
-import { forEachPaced } from './forEachPaced';
 
 export interface Merging<Item> extends Comparison<Item> {
   /** What a blank cell means. In any other column, it leaves the stored value alone. */

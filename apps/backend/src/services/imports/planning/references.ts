@@ -2,6 +2,8 @@ import type { Sql } from '../../../db/database';
 import { isAnyOf } from '../../../db/isAnyOf';
 import type { Planning } from '../types';
 
+import { loadInSteps } from './loadInSteps';
+
 const CODES_LISTED = 10;
 
 interface Rows<Row> {
@@ -14,10 +16,8 @@ export const listed = (codes: string[]): string => {
   return codes.slice(0, CODES_LISTED).join(', ') + more;
 };
 
-/** Customers by their code or an earlier one. Without `codes`, all of them. */
-export const customersByCode = async (sql: Sql, companyId: string, codes?: Set<string>) => {
-  let current = sql.selectFrom('customers').select(['id', 'code']).where('companyId', '=', companyId);
-  if (codes) current = current.where(isAnyOf(sql, 'code', codes));
+/** Customers by the codes that they had before one was replaced or merged. */
+export const customersByEarlierCode = async (sql: Sql, companyId: string) => {
   const earlier = await sql
     .selectFrom('customerAliases as aliases')
     .innerJoin('customers', (join) =>
@@ -26,9 +26,21 @@ export const customersByCode = async (sql: Sql, companyId: string, codes?: Set<s
     .select(['aliases.code as alias', 'customers.id', 'customers.code'])
     .where('aliases.companyId', '=', companyId)
     .execute();
+  return new Map(earlier.map(({ alias, id, code }) => [alias, { id, code }]));
+};
 
-  const customers = new Map(earlier.map(({ alias, id, code }) => [alias, { id, code }]));
-  for (const customer of await current.execute()) customers.set(customer.code, customer);
+/** Finds the customers with these codes, now or earlier. */
+export const customersByCode = async (sql: Sql, companyId: string, codes: Iterable<string>) => {
+  const customers = await customersByEarlierCode(sql, companyId);
+  const current = await loadInSteps(codes, (some) =>
+    sql
+      .selectFrom('customers')
+      .select(['id', 'code'])
+      .where('companyId', '=', companyId)
+      .where(isAnyOf(sql, 'code', some))
+      .execute(),
+  );
+  for (const customer of current) customers.set(customer.code, customer);
   return customers;
 };
 

@@ -1,7 +1,8 @@
+import { forEachPaced } from '@sfr/exchange';
+
 import type { Planning } from '../types';
 
 import type { Comparison } from './ChangeList';
-import { forEachPaced } from './forEachPaced';
 
 /** No cell can hold this, so it keeps the parts of a key apart. */
 export const KEY_GAP = '\0';

@@ -1,7 +1,8 @@
+import { forEachPaced } from '@sfr/exchange';
+
 import type { Planning } from '../types';
 
 import type { Fields } from './ChangeList';
-import { forEachPaced } from './forEachPaced';
 
 /** A row that repeats an earlier one exactly is dropped. One that contradicts it is a problem. */
 export const withoutRepeats = async <Row extends { row: number }>(

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { PortfolioAccount } from '@sfr/contract';
 import { groupBy, indexBy, LIMITS, taxIdKey } from '@sfr/domain';
 
-import { customersByCode } from '../planning/references';
+import { customersByEarlierCode } from '../planning/references';
 import type { Planning } from '../types';
 
 import { accountKeyOf, type StoredChoice, storedChoices } from './accountChoices';
@@ -39,9 +39,9 @@ export const createAccountFinder = async ({ sql, company }: Planning, chosenNow:
     .where('companyId', '=', company.id)
     .orderBy('code')
     .execute();
-  const byId = indexBy(customers, ({ id }) => id);
-  const codes = await customersByCode(sql, company.id);
-  const withCode = (code: string) => byId.get(codes.get(code)?.id ?? '');
+  const byCode = indexBy(customers, ({ code }) => code);
+  const earlier = await customersByEarlierCode(sql, company.id);
+  const withCode = (code: string) => byCode.get(code) ?? byCode.get(earlier.get(code)?.code ?? '');
   const byTaxId = once(() => groupBy(customers, ({ taxId }) => taxIdKey(taxId)));
   const byName = once(() => groupBy(customers, ({ name }) => accountKeyOf(name)));
   const byLooseCode = once(() => groupBy(customers, ({ code }) => code.toLowerCase()));
@@ -71,8 +71,8 @@ export const createAccountFinder = async ({ sql, company }: Planning, chosenNow:
   };
 
   const place = (account: string): Placement => {
-    const byCode = withCode(account);
-    if (byCode) return { state: 'found', customers: [byCode] };
+    const coded = withCode(account);
+    if (coded) return { state: 'found', customers: [coded] };
 
     const choice = choices.get(accountKeyOf(account));
     const matched = choice?.action === 'match' ? withCode(choice.customerCode ?? '') : undefined;

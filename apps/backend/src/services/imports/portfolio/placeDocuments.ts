@@ -1,8 +1,7 @@
 import type { ImportRow, PortfolioAccount } from '@sfr/contract';
 import { type Amount, groupBy, sumOf } from '@sfr/domain';
-import type { Table } from '@sfr/exchange';
+import { forEachPaced, type Table } from '@sfr/exchange';
 
-import { forEachPaced } from '../planning/forEachPaced';
 import { listed } from '../planning/references';
 import type { RecordOf, selectPortfolio } from '../records/selectRecords';
 import type { Planning } from '../types';

@@ -1,9 +1,12 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { type Day, sumOf } from '@sfr/domain';
 import type { Table } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { currentPortfolio } from '../../receivables/portfolios';
 import { toCustomerRow } from '../kinds/planCustomers';
+import { ROWS_PER_STEP } from '../planning/loadInSteps';
 import { listed } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { seenBatchOf } from '../planning/seenBatchOf';
@@ -26,6 +29,21 @@ const REPLACING: Replacing<Document> = {
 
 const totalOf = (documents: { balance?: number }[]) => sumOf(documents, ({ balance }) => balance ?? 0);
 
+const loadCurrentDocuments = async ({ sql, company }: Planning): Promise<Document[]> => {
+  const documents: Document[] = [];
+  for (let lastLine = 0; ;) {
+    const some = await selectPortfolio(sql, company)
+      .where('line', '>', lastLine)
+      .orderBy('line')
+      .limit(ROWS_PER_STEP)
+      .execute();
+    documents.push(...some);
+    if (some.length < ROWS_PER_STEP) return documents;
+    lastLine = some.at(-1)?.line ?? lastLine;
+    await letOthersRun();
+  }
+};
+
 const asOfDay = ({ options, today, notices }: Planning, { rows, report }: Table<'portfolio'>): Day => {
   const stated = rows[0]?.as_of ?? report?.asOf ?? today;
   // A report run to the month's end is still today's books.
@@ -43,7 +61,7 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   const invoicedOrders = await newlyInvoicedOrders(planning, placed.documents);
 
   const current = await currentPortfolio(sql, company.id);
-  const currentDocuments = await selectPortfolio(sql, company).orderBy('line').execute();
+  const currentDocuments = await loadCurrentDocuments(planning);
   const { lists } = await replaceLists<Document>(planning, documents, currentDocuments, REPLACING);
 
   const asOf = asOfDay(planning, table);

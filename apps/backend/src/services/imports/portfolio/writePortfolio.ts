@@ -1,4 +1,5 @@
-import { type Day, reductionsBetween, toCents } from '@sfr/domain';
+import { type Day, groupBy, type Reduction, reductionsBetween, toCents } from '@sfr/domain';
+import { forEachPaced } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
@@ -20,10 +21,23 @@ export interface Replacement {
 const comparable = (documents: Document[]) =>
   documents.map(({ customerId, number, due_date: dueDate, balance }) => ({ customerId, number, dueDate, balance }));
 
+const reductionsOf = async ({ asOf, documents, current, currentDocuments }: Replacement): Promise<Reduction[]> => {
+  // What an older file lacks had not been invoiced yet; it was not paid.
+  if (!current || asOf < current.asOf) return [];
+
+  const byCustomer = (some: Document[]) => groupBy(some, ({ customerId }) => customerId);
+  const remaining = byCustomer(documents);
+  const reductions: Reduction[][] = [];
+  await forEachPaced(byCustomer(currentDocuments), ([customerId, before]) =>
+    reductions.push(reductionsBetween(comparable(before), comparable(remaining.get(customerId) ?? []), asOf)),
+  );
+  return reductions.flat();
+};
+
 /** Stores the documents beside the current ones and makes them current. */
 export const writePortfolio = async (planning: Planning, replacement: Replacement, position: number): Promise<void> => {
   const { sql, company, today, now } = planning;
-  const { asOf, seenBatch, documents, current, currentDocuments, invoicedOrders } = replacement;
+  const { asOf, seenBatch, documents, current, invoicedOrders } = replacement;
   const companyId = company.id;
   const portfolioId = String(position);
 
@@ -47,16 +61,16 @@ export const writePortfolio = async (planning: Planning, replacement: Replacemen
   }));
   await insertRows(sql, 'invoices', invoices);
 
-  // What an older file lacks had not been invoiced yet; it was not paid.
-  const isLater = current !== undefined && asOf >= current.asOf;
-  const reduced = isLater ? reductionsBetween(comparable(currentDocuments), comparable(documents), asOf) : [];
-  const reductions = reduced.map(({ previousBalance, balance, ...reduction }, index) => ({
+  const reductions = (await reductionsOf(replacement)).map((reduction, index) => ({
     companyId,
     portfolioId,
     line: index + 1,
-    previousBalanceCents: toCents(previousBalance),
-    balanceCents: toCents(balance),
-    ...reduction,
+    customerId: reduction.customerId,
+    number: reduction.number,
+    dueDate: reduction.dueDate,
+    previousBalanceCents: toCents(reduction.previousBalance),
+    balanceCents: toCents(reduction.balance),
+    noticedOn: reduction.noticedOn,
   }));
   await insertRows(sql, 'reductions', reductions);
 

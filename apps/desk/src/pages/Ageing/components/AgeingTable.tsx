@@ -7,8 +7,12 @@ import { DataTable, SearchFilter, Section, useColumns } from '../../../component
 import { useFormats } from '../../../hooks';
 import type { Selection } from '../selection';
 
-const WIDTH_PER_CHARACTER = 8;
-const LEAST_AMOUNT_WIDTH = 104;
+const WIDTH_PER_CHARACTER = 7.5;
+const CELL_PADDING = 22;
+
+/** Amount columns take only what their heading and their total need, which leaves the rest to names. */
+const widthFor = (...texts: string[]) =>
+  Math.max(...texts.map(({ length }) => length)) * WIDTH_PER_CHARACTER + CELL_PADDING;
 
 interface Props {
   ageing: AgeingAnswer;
@@ -25,12 +29,10 @@ export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOp
   const isSearching = query.trim() !== '';
 
   const bands = bandsOf(totals, edges);
-  const longest = Math.max(...[totals.total, ...bands.map(({ amount }) => amount)].map((sum) => money(sum).length));
-  const width = Math.max(LEAST_AMOUNT_WIDTH, (longest + 3) * WIDTH_PER_CHARACTER);
 
-  const bandColumns = bands.map(({ band, label }, index) =>
+  const bandColumns = bands.map(({ band, label, amount }, index) =>
     column.money(`band${index}`, label, {
-      width,
+      width: widthFor(label, money(amount)),
       valueGetter: (_, row) => bandsOf(row, edges)[index]?.amount,
       renderCell: ({ row, value, tabIndex }) => {
         const open = (event: MouseEvent) => {
@@ -64,7 +66,10 @@ export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOp
           column.text('label', AGEING_GROUPING_LABELS[by], { minWidth: 140 }),
           ...(by === 'area' ? [] : [column.code('key', 'Code', { width: 80 })]),
           ...bandColumns,
-          column.money('total', 'Total due', { width, renderCell: ({ row }) => <strong>{money(row.total)}</strong> }),
+          column.money('total', 'Total due', {
+            width: widthFor('Total due', money(totals.total), money(rows[0]?.total ?? 0)),
+            renderCell: ({ row }) => <strong>{money(row.total)}</strong>,
+          }),
         ]}
         rows={isSearching ? search(query) : rows}
         idOf={(row) => `row ${row.key}`}

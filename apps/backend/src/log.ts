@@ -17,12 +17,15 @@ export const createLog = (level: Settings['logLevel'], stream: NodeJS.WritableSt
 /** A lost connection, a database that is restarting, a full disk, data that has moved: SQLite's, PostgreSQL's and the system's codes. */
 const UNAVAILABLE = /^(SQLITE_(FULL|IOERR|BUSY|CONSTRAINT_TRIGGER)|08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
 
+/** The PostgreSQL driver gives these failures no code. */
+const NO_CONNECTION = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
+
 /** What to tell the caller about an error. One that nobody meant is logged, and its text stays here. */
 export const refusalFor = (error: unknown, log: Log): Refusal => {
   if (error instanceof Refusal) return error;
   const { message, stack, code = '' } = error as NodeJS.ErrnoException;
   log.error(message, { code, stack });
-  return UNAVAILABLE.test(code)
+  return UNAVAILABLE.test(code) || NO_CONNECTION.test(message)
     ? busy('The server cannot use its database just now. Try again shortly.')
     : new Refusal(500, 'internal', 'Something went wrong on the server. Its log has the cause.');
 };

@@ -1,5 +1,7 @@
 import { Command, CommanderError } from 'commander';
 
+import backendPackage from '../../package.json';
+
 import { COMMANDS } from './commands';
 import { createCli, EXIT_CODES, type Terminal } from './createCli';
 
@@ -12,6 +14,7 @@ export const runCli = async (args: string[], terminal: Terminal): Promise<number
   const cli = createCli(terminal);
   const program = new Command('sfr')
     .description('Sales Force Route: the backend, and the office from a terminal')
+    .version(backendPackage.version)
     .exitOverride()
     .configureOutput({ writeOut: terminal.writeOut, writeErr: terminal.writeError });
   for (const addCommand of COMMANDS) addCommand(program, cli);

@@ -5,6 +5,7 @@ import type { Connections, Sql } from './database';
 import { storable } from './storable';
 
 const POOL_SIZES = { reader: 12, writer: 6 };
+const CONNECTION_PATIENCE_MS = 60_000;
 
 class Compiler extends PostgresQueryCompiler {
   protected override addParameter(parameter: unknown): void {
@@ -26,7 +27,7 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 const outliveLostConnection = () => undefined;
 
 const connect = (connectionString: string, max: number): Sql => {
-  const pool = new pg.Pool({ connectionString, types, max });
+  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: CONNECTION_PATIENCE_MS });
   pool.on('error', outliveLostConnection).on('connect', (client) => client.on('error', outliveLostConnection));
   return new Kysely({ dialect: new Dialect({ pool }) });
 };

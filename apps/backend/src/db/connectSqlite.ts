@@ -13,7 +13,9 @@ const ROLES = {
     begin: 'begin; pragma schema_version',
   },
   writer: {
-    setUp: 'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000',
+    // A commit waits for the disk. The cache is 32 MB, and the log shrinks to 64 MB after a large import.
+    setUp:
+      'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000; pragma journal_size_limit = 64000000',
     begin: 'begin immediate',
   },
 };

@@ -6,6 +6,7 @@ import { sql as fragment } from 'kysely';
 import { createWorld } from '../../test/createWorld';
 import { freshDatabase } from '../../test/freshDatabase';
 import { runSfr } from '../../test/runSfr';
+import { createLog, refusalFor } from '../log';
 
 import type { Sql } from './database';
 import { insertRows } from './insertRows';
@@ -116,6 +117,19 @@ test('text sorts and stores the same on both databases', async () => {
     await sql.insertInto('prices').values(price('c\ud800\0')).execute();
   });
   expect(await db.read(pricedCodes)).toEqual(['B', 'a\uFFFD', 'b', 'c\uFFFD\uFFFD', 'é']);
+});
+
+const describeOnPostgres = process.env.TEST_DATABASE_URL ? describe : describe.skip;
+
+describeOnPostgres('on PostgreSQL', () => {
+  test('a lost connection is a 503, and the next call gets a new one', async () => {
+    const { db } = (await createWorld()).backend;
+    const hangUp = (sql: Sql) => fragment`select pg_terminate_backend(pg_backend_pid())`.execute(sql);
+    const error = await db.write('acme', hangUp).catch((thrown: unknown) => thrown);
+
+    expect(refusalFor(error, createLog('silent')).status).toBe(503);
+    expect(await db.write('acme', async (_sql, position) => position)).toBe(1);
+  });
 });
 
 test('several openers of a new database migrate it once', async () => {

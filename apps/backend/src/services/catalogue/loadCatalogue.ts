@@ -8,6 +8,8 @@ export interface Catalogue {
   products: ReadonlyMap<string, Product>;
   /** Each product's place among them. */
   places: ReadonlyMap<string, number>;
+  /** The last export batch that every product's stock allows for. */
+  batchSeenByAll: number;
   prices: Price[];
   priceListIds: ReadonlySet<string>;
   priceOf: PriceLookup;
@@ -16,7 +18,7 @@ export interface Catalogue {
 export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceListId: string): Promise<Catalogue> => {
   const productRows = await sql
     .selectFrom('products')
-    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock'])
+    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock', 'stockSeenBatch'])
     .where('companyId', '=', companyId)
     .orderBy('code')
     .execute();
@@ -33,6 +35,7 @@ export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceLis
   return {
     products: indexBy(productRows.map(toProduct), (product) => product.code),
     places: new Map(productRows.map(({ code }, place) => [code, place])),
+    batchSeenByAll: productRows.reduce((least, row) => Math.min(least, row.stockSeenBatch), Number.MAX_SAFE_INTEGER),
     prices,
     priceListIds: new Set([defaultPriceListId, ...listsWithPrices]),
     priceOf: createPriceLookup(prices, defaultPriceListId),

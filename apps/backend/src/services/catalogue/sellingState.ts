@@ -67,7 +67,8 @@ export const sellingState = async (db: Database, sql: Sql, companyId: string): P
     const start =
       candidates.find((tally) => tally && tally.lastDocument <= lastDocument) ?? Tally.empty(kept.catalogue);
     if (start.lastDocument === lastDocument) return start;
-    const tally = start.plus(await unseenQuantities(sql, companyId, start.lastDocument), lastDocument);
+    const span = { afterDocument: start.lastDocument, batchSeenByAll: kept.catalogue.batchSeenByAll };
+    const tally = start.plus(await unseenQuantities(sql, companyId, span), lastDocument);
     keepTally(tally);
     return tally;
   };

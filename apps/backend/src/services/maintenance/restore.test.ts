@@ -127,7 +127,7 @@ describe('sfr restore', () => {
       { id: fresh.id, state: 'waiting' },
     ]);
     expect(states[2]!.document).toBeGreaterThan(4);
-    await phone.delete(`/orders/${waiting.id}`).expect(409);
+    for (const { id } of [waiting, lost]) await phone.delete(`/orders/${id}`).expect(409);
     const next = await exportAll(replacement);
     expect(next.orders).toBe(1);
     expect(next.batch).toBeGreaterThan(2);

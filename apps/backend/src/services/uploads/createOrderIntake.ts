@@ -59,7 +59,8 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
     const document = state.lastDocument + accepted.length + 1;
     const heldBecause = holdReason(order, arrival);
 
-    accepted.push(orderRows(order, { document, sellerCode, customer, heldBecause, receivedAt, position }, state));
+    const receipt = { document, sellerCode, customer, heldBecause, mayPredateRestore, receivedAt, position };
+    accepted.push(orderRows(order, receipt, state));
     for (const { productId, qty } of order.lines) takenHere.set(productId, (takenHere.get(productId) ?? 0) + qty);
   };
 

@@ -12,6 +12,7 @@ export interface Receipt {
   sellerCode: string;
   customer: Tables['customers'];
   heldBecause: string | null;
+  mayPredateRestore: boolean;
   receivedAt: Instant;
   position: number;
 }
@@ -63,7 +64,7 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
     state: heldBecause === null ? 'waiting' : 'held',
     stateReason: heldBecause,
     batch: null,
-    everExported: 0,
+    everExported: toFlag(receipt.mayPredateRestore),
     priceDiffers: toFlag(lines.some((line) => line.unitPrice !== line.listPrice)),
     invoicedPosition: null,
     position: receipt.position,

@@ -1,0 +1,41 @@
+import { type AcceptanceTerms, type ArrivingOrder, holdReason, rejectionReason } from './acceptance';
+
+const TERMS: AcceptanceTerms = {
+  maxDiscountPct: 10,
+  blockOutOfStock: true,
+  allowedIds: new Set(),
+  offerOf: (id) => ({ product: { id, active: true }, name: id, price: 20, stock: id === 'Rice' ? 1 : 0 }),
+};
+
+const LINE = { productId: 'Rice', qty: 30, unitPrice: 21.05, discountPct: 5, lineTotal: 599.93 };
+
+const ORDER: ArrivingOrder = {
+  date: '2027-01-06',
+  taxRate: 0.19,
+  lines: [LINE],
+  subtotal: 599.93,
+  tax: 113.99,
+  total: 713.92,
+};
+
+const ARRIVAL = { today: '2027-01-06', companyTaxRate: 0.19, isSellersCustomer: true, mayPredateRestore: false };
+
+test('an order at another price than the list, and above the stock, is neither rejected nor held', () => {
+  expect(rejectionReason(ORDER, TERMS)).toBeNull();
+  expect(holdReason(ORDER, ARRIVAL)).toBeNull();
+});
+
+test('a line that was rounded as a float would be is rejected', () => {
+  const order = { ...ORDER, lines: [{ ...LINE, lineTotal: 599.92 }] };
+  expect(rejectionReason(order, TERMS)).toBe('Rice: The line total should be 599.93');
+});
+
+test('a rejection names the first five products, and counts the rest', () => {
+  const lines = [...'ABCDEFG'].map((productId) => ({ ...LINE, productId }));
+  expect(rejectionReason({ ...ORDER, lines }, TERMS)).toMatch(/^A: Out of stock; .* E: Out of stock; and 2 more$/);
+});
+
+test('a hold gives every reason for it', () => {
+  const reason = holdReason(ORDER, { ...ARRIVAL, companyTaxRate: 0.16, today: '2027-01-05' });
+  expect(reason).toMatch(/tax rate of 0.19, and the company's is 0.16\. It is dated 2027-01-06/);
+});

@@ -26,14 +26,22 @@ interface Claim {
 
 /** Takes the planned orders that nobody has touched since the check: not withdrawn, held or taken by another export. */
 const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan: ExportPlan) => {
-  for (const documents of chunksOf(plan.documents, ORDERS_PER_STATEMENT)) {
+  const changed = await sql
+    .selectFrom('orders')
+    .select('document')
+    .where('companyId', '=', companyId)
+    .where('position', '>', plan.position)
+    .execute();
+  const touched = new Set(changed.map((order) => order.document));
+  const untouched = plan.documents.filter((document) => !touched.has(document));
+
+  for (const documents of chunksOf(untouched, ORDERS_PER_STATEMENT)) {
     await sql
       .updateTable('orders')
       .set({ state: 'exported', batch, everExported: 1, position })
       .where('companyId', '=', companyId)
       .where('state', '=', 'waiting')
       .where(isAnyOf(sql, 'document', documents))
-      .where('position', '<=', plan.position)
       .execute();
     await letOthersRun();
   }
@@ -49,7 +57,12 @@ const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan
     .select(SUMMED_ORDERS)
     .select(({ fn }) => [fn.min('date').as('firstDate'), fn.max('date').as('lastDate')])
     .executeTakeFirstOrThrow();
-  const customers = await claimed.select('customerId').distinct().execute();
+  const customers = await sql
+    .selectFrom('batchOrders')
+    .select('customerId')
+    .distinct()
+    .where((eb) => eb.and({ companyId, batch }))
+    .execute();
   return { totals, customerIds: new Set(customers.map((order) => order.customerId)) };
 };
 

@@ -103,11 +103,18 @@ export const loadParties = async (
   const ofOrders = (table: 'orders' | 'orderLines') =>
     sql
       .selectFrom(table)
-      .distinct()
       .where('companyId', '=', companyId)
       .where(isAnyOf(sql, 'document', documents));
-  const customerIds = (await ofOrders('orders').select('customerId').execute()).map((row) => row.customerId);
-  const productCodes = (await ofOrders('orderLines').select('productCode').execute()).map((row) => row.productCode);
+  // Asked for distinct customers of `orders`, SQLite would walk every order that the company has ever had.
+  const customers = await sql
+    .selectFrom('customers')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', 'in', ofOrders('orders').select('customerId'))
+    .execute();
+  const products = await ofOrders('orderLines').select('productCode').distinct().execute();
+  const customerIds = customers.map((customer) => customer.id);
+  const productCodes = products.map((line) => line.productCode);
   return {
     customers: await loadCustomers(sql, companyId, [...customerIds, ...otherCustomerIds]),
     products: await loadProducts(sql, companyId, productCodes),

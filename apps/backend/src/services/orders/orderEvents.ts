@@ -18,13 +18,14 @@ const batchEvents = async (sql: Sql, companyId: string, document: number): Promi
     .select(['taken.batch', 'batches.createdAt', 'batches.createdBy', 'voids.at', 'voids.by', 'voids.reason'])
     .where('taken.companyId', '=', companyId)
     .where('taken.document', '=', document)
-    .orderBy('taken.batch')
     .execute();
 
-  return rows.flatMap(({ batch, createdAt, createdBy, at, by, reason }): OrderEvent[] => {
-    const exported: OrderEvent = { action: 'export', at: createdAt, by: createdBy, reason: null, batch };
-    return at === null ? [exported] : [exported, { action: 'void', at, by: by ?? '', reason, batch }];
-  });
+  return rows
+    .sort((a, b) => a.batch - b.batch)
+    .flatMap(({ batch, createdAt, createdBy, at, by, reason }): OrderEvent[] => {
+      const exported: OrderEvent = { action: 'export', at: createdAt, by: createdBy, reason: null, batch };
+      return at === null ? [exported] : [exported, { action: 'void', at, by: by ?? '', reason, batch }];
+    });
 };
 
 /** All that has happened to an order, oldest first. */

@@ -40,7 +40,7 @@ const reportBlocked = (cli: Cli, blocked: readonly BlockedOrder[]) => {
   if (blocked.length === 0) return;
   cli.exitCode = EXIT_CODES.ordersLeftWaiting;
   cli.warn(`${countOf(blocked.length, 'order')} left waiting:`);
-  for (const { document, number, reasons } of blocked) cli.warn(`  ${document} (${number}): ${reasons.join(' ')}`);
+  for (const { document, number, reasons } of blocked) cli.warn(`  ${document} (${number}): ${reasons.join('; ')}`);
 };
 
 export const printOutcome = (cli: Cli, options: JsonOption, { batch, ...outcome }: FolderOutcome) => {

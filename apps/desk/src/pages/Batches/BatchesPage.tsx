@@ -1,5 +1,6 @@
 import { Button } from '@mui/material';
-import { type Batch, batchesApi } from '@sfr/contract';
+import { type Batch, batchesApi, isBuiltInFormat } from '@sfr/contract';
+import { formatLabel } from '@sfr/exchange/portable';
 import { Link } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
@@ -9,6 +10,8 @@ import { useFilters, usePaging } from '../../hooks';
 import { BatchDialog } from './components/BatchDialog';
 import { BatchStatusChip } from './components/BatchStatusChip';
 
+const labelOf = (format: string) => (isBuiltInFormat(format) ? formatLabel(format) : format);
+
 export const BatchesPage = () => {
   const [{ batch: opened }, setFilters] = useFilters({ batch: '' });
   const [paging, setPaging] = usePaging(null);
@@ -17,7 +20,7 @@ export const BatchesPage = () => {
   const columns = [
     column.code('number', 'Batch', { width: 70 }),
     column.moment('createdAt', 'Made'),
-    column.text('format', 'Format', { minWidth: 80 }),
+    column.text('format', 'Format', { minWidth: 80, valueFormatter: labelOf }),
     column.code('status', 'Status', { width: 145, renderCell: ({ row }) => <BatchStatusChip status={row.status} /> }),
     column.number('orders', 'Orders', { width: 80 }),
     column.money('subtotal', 'Net'),

@@ -60,6 +60,7 @@ export const ExportPage = () => {
   const isSettled = !isExporting && !check.isFetching && !check.failure;
   const undelivered = isSettled ? check.data?.undelivered : null;
   const ready = check.data?.ready.orders ?? 0;
+  const label = ready === 0 ? 'Export' : `Export ${countOf(ready, 'order')}`;
   const button = (
     <Button
       variant="contained"
@@ -67,7 +68,7 @@ export const ExportPage = () => {
       disabled={!isSettled || (ready === 0 && !undelivered)}
       onClick={start}
     >
-      {undelivered ? `Download batch ${undelivered.number}` : `Export ${countOf(ready, 'order')}`}
+      {undelivered ? `Download batch ${undelivered.number}` : label}
     </Button>
   );
 

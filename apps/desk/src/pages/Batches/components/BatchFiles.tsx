@@ -8,12 +8,12 @@ import { useBatchDownload } from '../useBatchDownload';
 
 import { VoidDialog } from './VoidDialog';
 
-const FILES_PER_PAGE = 10;
+const FILES_PER_PAGE = 5;
 
 const contentOf = ({ orders, firstDocument, lastDocument }: BatchFile, prefix: string): string => {
   if (firstDocument === null || lastDocument === null) return 'New and edited customers: import this file first';
-  const documents = [...new Set([firstDocument, lastDocument])].map((document) => documentLabel(document, prefix));
-  return `${countOf(orders, 'order')}, ${documents.join(' to ')}`;
+  const [first, last] = [firstDocument, lastDocument].map((document) => documentLabel(document, prefix));
+  return orders === 1 ? `order ${first}` : `${orders} orders, from ${first} to ${last}`;
 };
 
 export const BatchFiles = ({ batch }: { batch: BatchDetail }) => {
@@ -27,7 +27,7 @@ export const BatchFiles = ({ batch }: { batch: BatchDetail }) => {
 
   return (
     <Box component="section" aria-label="Files">
-      <Typography variant="h3">Files</Typography>
+      <Typography variant="h3">{countOf(files.length, 'file')}</Typography>
       {files.length === 0 && (
         <Typography variant="body2" color="textSecondary" sx={{ mt: 1 }}>
           The export stopped before its files were made. Downloading the batch makes them.

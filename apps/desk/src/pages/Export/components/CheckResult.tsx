@@ -21,10 +21,10 @@ export const CheckResult = ({ check, documentPrefix }: Props) => {
 
   return (
     <>
-      <ControlTotalStats totals={ready} />
+      {!isEmpty && <ControlTotalStats totals={ready} />}
       <Section title="Check before export" hint="What the accounting system would refuse or show differently.">
         <Stack spacing={1.5}>
-          {isEmpty && <Typography>No orders are waiting. They appear here when sellers upload them.</Typography>}
+          {isEmpty && <Typography>Nothing is waiting here. Orders appear when sellers upload them.</Typography>}
           {!isEmpty && items.length === 0 && <Alert severity="success">The check found nothing.</Alert>}
           {blocked.length > 0 && (
             <Typography color="error">

@@ -1,0 +1,127 @@
+import { readFileSync } from 'node:fs';
+
+import { localDay } from '@sfr/domain';
+import { demoCompanies } from '@sfr/sample';
+import Papa from 'papaparse';
+import type { Locator, Page } from 'playwright-core';
+
+import { addLine, confirmOrder, openPhone, readFigure, startOrder, sync, tap } from './phone';
+import { accessibilityProblems, expectText } from './support/browser';
+import { choose, goToPage, openDesk } from './support/desk';
+import { describeInBrowser, withProductAndBrowser } from './support/suite';
+
+const [, costa] = demoCompanies(localDay(new Date()));
+
+const press = (within: Page | Locator, name: string) => within.getByRole('button', { name, exact: true }).click();
+
+const follow = (within: Page | Locator, name: string) =>
+  within.getByRole('link', { name, exact: true }).first().click();
+
+const downloadBy = async (page: Page, button: string) => {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
+};
+
+const rowsOf = (text: string) => Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
+
+describeInBrowser('the accounting export', () => {
+  const running = withProductAndBrowser();
+
+  afterEach(() => expect(running.browser.complaints.splice(0)).toEqual([]));
+
+  test('an order taken on the phone is exported on the desk, downloaded again unchanged, voided and exported anew', async () => {
+    const customer = costa.customers.find(({ sellerCode }) => sellerCode === 'S01')!;
+    const product = costa.products.find(({ stock }) => stock >= 50)!;
+    const phone = await openPhone(running.browser, running.product, { company: costa.company.name });
+    await startOrder(phone, customer.name);
+    await addLine(phone, product.code, 3);
+    const total = await readFigure(phone, 'Total');
+    await confirmOrder(phone);
+    await tap(phone, 'Done');
+    expect(await sync(phone, 'Upload orders')).toBe('Sync finished');
+    await phone.context().close();
+
+    const desk = await openDesk(running.browser, running.product);
+    await choose(desk, 'Company', costa.company.name);
+    await goToPage(desk, 'Export');
+    const first = await downloadBy(desk, 'Export 1 order');
+    await expectText(desk, `total ${total}`);
+    expect(first.name).toBe('costa-batch-00001.csv');
+    expect(rowsOf(first.text)).toMatchObject([
+      {
+        document: '1',
+        customer_code: customer.code,
+        product_code: product.code,
+        qty: '3',
+        gross: total.replace(/[^\d.]/g, ''),
+      },
+    ]);
+
+    await follow(desk, 'Open the batch');
+    expect(await downloadBy(desk, 'Download again')).toEqual(first);
+    await press(desk, 'Void batch');
+    await expectText(desk, 'If it is already imported');
+    await press(desk, 'Void');
+    await expectText(desk, 'Give the reason');
+    await desk.getByLabel('Reason').fill('Imported into the wrong company');
+    await press(desk, 'Void');
+    await expectText(desk, /by office@example.com: Imported into the wrong company/);
+    await press(desk.getByRole('dialog'), 'Close');
+
+    await goToPage(desk, 'Export');
+    await expectText(desk, 'Accounting may have the order from an earlier batch');
+    expect(await downloadBy(desk, 'Export 1 order')).toEqual({ name: 'costa-batch-00002.csv', text: first.text });
+  });
+
+  test('a blocked order leads to its fix, a held one is left out, and the reconciliation leads to it', async () => {
+    const desk = await openDesk(running.browser, running.product, '/orders?state=waiting');
+    const office = `${running.product.url}/office/companies/andina`;
+    const {
+      rows: [held, blocked],
+      count,
+    } = await (await desk.request.get(`${office}/orders?state=waiting`)).json();
+    const tooLong = { kind: 'customer', code: blocked.customerCode, accountingCode: 'NINE-LONG', accountingName: '' };
+    await desk.request.put(`${office}/accounting-names`, { data: tooLong });
+
+    await desk.getByRole('gridcell', { name: held.number, exact: true }).click();
+    await press(desk, 'Hold order');
+    await press(desk, `Hold order ${held.document}`);
+    await expectText(desk, 'Held by office@example.com');
+    await press(desk.getByRole('dialog'), 'Close');
+
+    await goToPage(desk, 'Export profile');
+    await choose(desk, 'Format', 'Sage 50');
+    await desk.getByLabel('Document prefix').fill('SO-');
+    await press(desk, 'Save');
+    await expectText(desk, 'The profile is saved');
+
+    await goToPage(desk, 'Export');
+    await expectText(desk, 'will wait');
+    expect(await accessibilityProblems(desk)).toEqual([]);
+    await follow(desk, 'Open the customer');
+    await desk.getByRole('textbox', { name: 'Code in accounting' }).fill('FIXED');
+    await press(desk, 'Save');
+    await expectText(desk, 'Saved what accounting calls');
+
+    await goToPage(desk, 'Export');
+    await follow(desk, 'Open the codes');
+    await desk.getByLabel('Sales account').fill('4100');
+    await press(desk, 'Confirm the codes');
+    await expectText(desk, 'are confirmed');
+
+    await follow(desk, 'Go to the export');
+    await expectText(desk, 'The check found nothing');
+    const { text } = await downloadBy(desk, `Export ${count - 1} orders`);
+    expect(rowsOf(text)).toContainEqual(
+      expect.objectContaining({
+        Reference: `SO-${blocked.document}`,
+        'Account Reference': 'FIXED',
+        'Nominal A/C Ref': '4100',
+      }),
+    );
+
+    await desk.goto(`${running.product.url}/desk/reconciliation?from=${held.date}`);
+    await follow(desk, 'Held');
+    await expectText(desk.getByRole('grid'), `SO-${held.document}`);
+  });
+});

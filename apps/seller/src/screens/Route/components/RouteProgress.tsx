@@ -1,11 +1,13 @@
+import { countOf } from '@sfr/domain';
 import type { RouteDay } from '@sfr/offline';
 import { StyleSheet } from 'react-native';
 
 import { Column, Progress, Row, Text } from '../../../components';
 import { SPACE } from '../../../theme';
 
-export const RouteProgress = ({ day: { routeName, planned } }: { day: RouteDay }) => {
+export const RouteProgress = ({ day: { routeName, planned, followUps } }: { day: RouteDay }) => {
   const done = planned.filter(({ visit }) => visit.status !== 'pending').length;
+  const waiting = followUps.filter(({ visit }) => visit.status === 'pending').length;
 
   return (
     <Column gap="xs" style={styles.block}>
@@ -13,6 +15,11 @@ export const RouteProgress = ({ day: { routeName, planned } }: { day: RouteDay }
         <Text variant="name" numberOfLines={1} style={styles.name}>
           {routeName || 'Today’s route'}
         </Text>
+        {waiting > 0 && (
+          <Text variant="detail" tone="info">
+            {countOf(waiting, 'follow-up')}
+          </Text>
+        )}
         <Text variant="detail">{`${done} of ${planned.length} done`}</Text>
       </Row>
       <Progress

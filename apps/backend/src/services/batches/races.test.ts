@@ -1,4 +1,7 @@
+import { json as readJson } from 'node:stream/consumers';
+
 import { documentsIn, openExportWorld, rowsOfCsv } from '../../../test/openExportWorld';
+import { buildSfr, spawnSfr } from '../../../test/spawnSfr';
 import type { Backend } from '../../backend';
 
 import { claimBatch } from './claimBatch';
@@ -38,6 +41,20 @@ describe('exports at once', () => {
     ]);
     const numbers = runs.flatMap((run) => run.json.batch ?? []).sort();
     expect(numbers).toEqual(numbers.map((_, index) => index + 1));
+  });
+
+  test('never share an order from processes of their own', async () => {
+    buildSfr();
+    const world = await openExportWorld();
+    await world.orders(20);
+
+    const command = ['export', 'orders', '--company', 'acme', '--json', '--out'];
+    const racing = [1, 2, 3].map(() => spawnSfr(world.environment, ...command, world.newFolder()));
+    const printed = await Promise.all(
+      racing.map(({ child }) => readJson(child.stdout) as Promise<{ files: string[] }>),
+    );
+    expect(await Promise.all(racing.map(({ ended }) => ended))).toMatchObject([{ code: 0 }, { code: 0 }, { code: 0 }]);
+    expect(printed.map(({ files }) => documentsIn(files).length).sort()).toEqual([0, 0, 20]);
   });
 
   test('the second waits for the first, and does not take its batch although that is not downloaded yet', async () => {

@@ -34,7 +34,8 @@ export const companySettingsSchema = z.object({
     .array(z.int(EDGES).max(MAX_AGEING_DAYS, `An edge is ${MAX_AGEING_DAYS} days at most`))
     .min(1, EDGES)
     .max(MAX_AGEING_EDGES, EDGES)
-    .refine(isRising, EDGES),
+    .refine(isRising, EDGES)
+    .readonly(),
   defaultPriceListId: requiredText('default price list', LIMITS.codeLength),
 });
 

@@ -34,7 +34,8 @@ export const generateCatalogue = (random: Random, trade: Trade, count: number) =
     const kind = random.pick(kinds);
     const brand = random.pick(BRANDS);
     const variety = taken.size < kinds.length * 2 ? '' : random.pick(VARIETIES);
-    const plainName = [kind.name, variety, brand, kind.size].filter(Boolean).join(' ');
+    const names = [variety, ...VARIETIES].map((word) => [kind.name, word, brand, kind.size].filter(Boolean).join(' '));
+    const name = names.find((candidate) => !taken.has(candidate)) ?? `${names[0]}, lot ${index + 1}`;
     const code = `P${String(index + 1).padStart(4, '0')}`;
     const supplier = `${brand} ${trade === 'drinks' ? 'Bottling' : 'Foods'}`;
 
@@ -42,7 +43,7 @@ export const generateCatalogue = (random: Random, trade: Trade, count: number) =
       id: code,
       code,
       barcode: barcodeOf(index + 1),
-      name: taken.has(plainName) ? `${plainName}, lot ${index + 1}` : plainName,
+      name,
       supplierId: supplier,
       supplierName: supplier,
       packContent: random.pick([6, 12, 24]),
@@ -50,7 +51,7 @@ export const generateCatalogue = (random: Random, trade: Trade, count: number) =
       stock: stockOf(random, index),
       active: true,
     });
-    taken.add(plainName);
+    taken.add(name);
 
     const listed = fromCents(kind.cents + random.between(-15, 30) * 5);
     for (const [priceListId, percent] of Object.entries(PERCENT_OF_DEFAULT)) {

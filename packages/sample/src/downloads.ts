@@ -1,12 +1,14 @@
 import type { HistoryAnswer, MasterAnswer, MasterSections } from '@sfr/contract';
 import {
   addDays,
+  blankVisit,
   type Company,
   daysIn,
   indexBy,
   lineTotalOf,
   orderTotalsOf,
   type Route,
+  routeIdFor,
   type Visit,
   visitIdFor,
   weekdayOf,
@@ -24,25 +26,11 @@ const planOf = (sample: SampleCompany, sellerCode: string) => {
   const routes: Route[] = [];
   const visits: Visit[] = [];
   for (const date of daysIn({ from: sample.today, to: addDays(sample.today, 7) })) {
-    const routeId = `${sellerCode}:${date}`;
+    const routeId = routeIdFor(sellerCode, date);
     const stops = sample.stops.filter((stop) => stop.sellerCode === sellerCode && stop.weekday === weekdayOf(date));
     if (stops[0]) routes.push({ id: routeId, sellerCode, date, name: stops[0].routeName });
     for (const { customerId, sequence } of stops) {
-      visits.push({
-        id: visitIdFor(sellerCode, date, customerId),
-        routeId,
-        customerId,
-        date,
-        sequence,
-        status: 'pending',
-        nonSaleReasonId: null,
-        reasonLabel: null,
-        note: null,
-        visitedAt: null,
-        lat: null,
-        lng: null,
-        followUpOn: null,
-      });
+      visits.push({ ...blankVisit(visitIdFor(sellerCode, date, customerId), date, customerId), routeId, sequence });
     }
   }
   return { routes, visits };

@@ -46,7 +46,7 @@ const overviewSchema = z.object({
   undeliveredBatches: z.number(),
   portfolioAsOf: daySchema.nullable(),
   unsyncedSellers: z.array(sellerSchema.pick({ code: true, name: true, lastSyncAt: true })),
-  /** Seller codes that customers or routes name, and that no seller has. */
+  /** Seller codes that customers or routes name, whose seller is not added or is disabled. */
   missingSellers: z.array(z.string()),
   newCustomers: z.number(),
 });

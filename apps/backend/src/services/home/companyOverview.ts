@@ -50,7 +50,8 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     .where('companyId', '=', id)
     .orderBy('code')
     .execute();
-  const knownCodes = new Set(sellers.map((seller) => seller.code));
+  const working = sellers.filter((seller) => seller.disabled === 0);
+  const workingCodes = new Set(working.map((seller) => seller.code));
   const portfolio = await currentPortfolio(sql, id);
   const isUnsynced = (lastSyncAt: string | null) =>
     lastSyncAt === null || daysBetween(dayInZone(new Date(lastSyncAt), timeZone), today) >= DAYS_BEFORE_UNSYNCED;
@@ -69,10 +70,10 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     held: await tallyOrders(sql, id, ['held']),
     undeliveredBatches: (await countUndeliveredBatches(sql, id)).count,
     portfolioAsOf: portfolio?.asOf ?? null,
-    unsyncedSellers: sellers
-      .filter((seller) => seller.disabled === 0 && isUnsynced(seller.lastSyncAt))
+    unsyncedSellers: working
+      .filter((seller) => isUnsynced(seller.lastSyncAt))
       .map(({ code, name, lastSyncAt }) => ({ code, name, lastSyncAt })),
-    missingSellers: (await sellerCodesInUse(sql, id)).filter((code) => !knownCodes.has(code)).sort(),
+    missingSellers: (await sellerCodesInUse(sql, id)).filter((code) => !workingCodes.has(code)).sort(),
     newCustomers: (await countNewCustomers(sql, id)).count,
   };
 };

@@ -14,7 +14,8 @@ import {
   randomCode,
   requireAuthority,
 } from '../access';
-import { getCompany } from '../companies';
+import { companyToday, getCompany } from '../companies';
+import { startPlan } from '../visits/fixPlans';
 
 import { getSellerUnder } from './getSeller';
 
@@ -24,11 +25,12 @@ export interface SellerCodes {
 }
 
 const addToCompany = async (
+  backend: Backend,
   sql: Sql,
   companyId: string,
   { sellerId, code, name }: NewSeller & { sellerId: string },
 ) => {
-  await getCompany(sql, companyId);
+  const company = await getCompany(sql, companyId);
   const added = await sql
     .insertInto('companySellers')
     .values({ companyId, sellerId, code, name, disabled: 0, lastSyncAt: null })
@@ -36,6 +38,7 @@ const addToCompany = async (
     .returning('code')
     .executeTakeFirst();
   if (!added) throw conflict('seller_exists', `Company "${companyId}" already has a seller "${code}"`);
+  await startPlan(sql, { companyId, sellerCode: code, today: companyToday(backend, company) });
 };
 
 export const addSeller = async (
@@ -51,7 +54,7 @@ export const addSeller = async (
   await backend.db.writeShared(async (sql) => {
     await insertRows(sql, 'accounts', [account]);
     for (const companyId of new Set(companies.map(({ id }) => id))) {
-      await addToCompany(sql, companyId, { ...seller, sellerId: account.id });
+      await addToCompany(backend, sql, companyId, { ...seller, sellerId: account.id });
     }
   });
   return { accessCode, oneTimeCode };
@@ -67,5 +70,5 @@ export const linkSeller = (
 ): Promise<void> =>
   backend.db.writeShared(async (sql) => {
     await requireAuthority(sql, authority, [toCompany.id], `Linked there, seller ${code}`);
-    await addToCompany(sql, toCompany.id, await getSellerUnder(sql, company.id, code, authority));
+    await addToCompany(backend, sql, toCompany.id, await getSellerUnder(sql, company.id, code, authority));
   });

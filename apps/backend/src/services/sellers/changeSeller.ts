@@ -4,6 +4,8 @@ import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
 import { parseInput } from '../../parseInput';
 import type { CompanyRef } from '../access';
+import { companyToday, getCompany } from '../companies';
+import { fixPlans } from '../visits/fixPlans';
 
 import { getSeller } from './getSeller';
 
@@ -14,8 +16,10 @@ export const changeSeller = (
   code: string,
   changes: { name?: string; disabled?: boolean },
 ): Promise<void> =>
-  backend.db.writeShared(async (sql) => {
+  backend.db.write(company.id, async (sql, position) => {
     const seller = await getSeller(sql, company.id, code);
+    const today = companyToday(backend, await getCompany(sql, company.id));
+    await fixPlans(sql, { companyId: company.id, today, position });
     await sql
       .updateTable('companySellers')
       .set({

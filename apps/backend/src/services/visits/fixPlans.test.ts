@@ -71,3 +71,24 @@ test("changing a route never changes a past day's figures, even if no phone ever
   world.setDay('2027-01-20');
   expect(await plannedByDay()).toEqual({ [TODAY]: 3, [NEXT_WEEK]: 3, '2027-01-20': 1 });
 });
+
+test('a disabled seller keeps the past plan, and is expected nowhere until enabled', async () => {
+  await world.planRoute(WEEKLY, ['C1', 'C2']);
+  world.setDay('2027-01-08');
+  await world.sfr('seller', 'disable', 'S1', '--company', 'acme');
+  world.setDay('2027-01-15');
+  expect(await plannedByDay()).toEqual({ [TODAY]: 2 });
+  expect((await (await world.desk()).get('/overview')).body.missingSellers).toEqual(['S1']);
+
+  await world.sfr('seller', 'enable', 'S1', '--company', 'acme');
+  world.setDay('2027-01-21');
+  expect(await plannedByDay()).toEqual({ [TODAY]: 2, '2027-01-20': 2 });
+});
+
+test('routes loaded before their seller count from the day that the seller is added, with or without a phone', async () => {
+  await world.planRoute(WEEKLY, ['C1'], 'S3');
+  world.setDay(NEXT_WEEK);
+  await world.sfr('seller', 'add', 'S3', '--name', 'Coast seller', '--company', 'acme');
+  world.setDay('2027-01-15');
+  expect(await plannedByDay()).toEqual({ [NEXT_WEEK]: 1 });
+});

@@ -4,7 +4,7 @@ import { addDays, type Day, daysIn } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 
-import { loadPlanners, type Planner, unfixedStops } from './planners';
+import { loadPlanners, type Planner, type PlannerScope, unfixedStops } from './planners';
 import { blankRow, PLAN_COLUMNS, type PlannedStop, saveVisitRows } from './visitRows';
 
 // A day's plan is fixed once the day has begun and a phone has it, or once the day is over. Nothing runs at midnight:
@@ -42,9 +42,15 @@ const fixSellerPlan = async (sql: Sql, { companyId, today, position }: PlanWrite
     .execute();
 };
 
-/** Call inside the transaction that is about to change `routeStops`, so that past and begun days keep their plan. */
+/** Call inside the transaction that is about to change what is planned, so that past and begun days keep their plan. */
 export const fixPlans = async (sql: Sql, write: PlanWrite): Promise<void> => {
   for (const planner of await loadPlanners(sql, write)) await fixSellerPlan(sql, write, planner);
+};
+
+/** A new seller's plan counts from today, also where the routes were loaded first. */
+export const startPlan = async (sql: Sql, { companyId, sellerCode, today }: Required<PlannerScope>): Promise<void> => {
+  const plan = { companyId, sellerCode, fixedThrough: addDays(today, -1), delivered: '[]' };
+  await sql.insertInto('sellerPlans').values(plan).execute();
 };
 
 /** Call before a master download is read: it notes which plans the phone is getting, and fixes today's. */

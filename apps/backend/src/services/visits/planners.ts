@@ -23,7 +23,7 @@ export const loadPlanners = async (sql: Sql, { companyId, today, sellerCode }: P
   const ofSeller = sellerCode === undefined ? {} : { sellerCode };
   const sellers = await sql
     .selectFrom('companySellers')
-    .select('code')
+    .select(['code', 'disabled'])
     .where((eb) => eb.and(sellerCode === undefined ? { companyId } : { companyId, code: sellerCode }))
     .execute();
   const plans = await sql
@@ -41,9 +41,11 @@ export const loadPlanners = async (sql: Sql, { companyId, today, sellerCode }: P
   const stopsBySeller = groupBy(stops, (stop) => stop.sellerCode);
   const planBySeller = indexBy(plans, (plan) => plan.sellerCode);
 
-  return sellers.map(({ code }) => {
+  return sellers.map(({ code, disabled }) => {
     const plan = planBySeller.get(code);
-    const bySlot = groupBy(stopsBySeller.get(code) ?? [], (stop) => stop.slot);
+    // A disabled seller keeps the routes, for a return, but is expected nowhere.
+    const expected = disabled === 1 ? [] : (stopsBySeller.get(code) ?? []);
+    const bySlot = groupBy(expected, (stop) => stop.slot);
     return {
       sellerCode: code,
       fixedThrough: plan?.fixedThrough ?? addDays(today, -1),

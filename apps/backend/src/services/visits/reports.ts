@@ -34,6 +34,7 @@ export const noSalesReport: ReportDefinition<NoSaleGrouping> = {
   description: 'Visits that ended without an order, and the share that each group has of them.',
   groupings: NO_SALE_GROUPINGS,
   period: 'range',
+  takesSeller: true,
   run: async (backend, company, request) => {
     const { rows, totals } = await countNoSales(backend, company, request);
     const table = reportTableOf({
@@ -68,6 +69,7 @@ export const visitsReport: ReportDefinition<VisitGrouping> = {
   description: 'Visits planned, made and missed, with strike rate, compliance and coverage.',
   groupings: VISIT_GROUPINGS,
   period: 'range',
+  takesSeller: true,
   run: async (backend, company, request) => {
     const { rows, totals } = await rateVisits(backend, company, request);
     const figures = RATE_COLUMNS.map(([field, heading, kind]): ReportColumnOf<VisitRates> => ({

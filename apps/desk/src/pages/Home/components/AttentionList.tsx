@@ -47,9 +47,9 @@ const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats): Task[
       to: '/sellers',
     },
     missingSellers.length > 0 && {
-      title: `Customers or routes name ${countOf(missingSellers.length, 'seller')} that you have not added`,
-      detail: `No phone gets them until you add: ${missingSellers.join(', ')}.`,
-      action: 'Add a seller',
+      title: `Customers or routes name ${countOf(missingSellers.length, 'seller')} who cannot sign in`,
+      detail: `Add or enable ${missingSellers.join(', ')}, or give their customers and routes to another seller.`,
+      action: 'See sellers',
       to: '/sellers',
     },
     newCustomers > 0 && {

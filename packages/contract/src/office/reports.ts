@@ -23,6 +23,7 @@ export const reportSummarySchema = z.object({
   groupings: z.array(z.string()),
   /** Whether it takes `from` and `to`, or `asOf`. */
   period: z.enum(['range', 'as-of']),
+  takesSeller: z.boolean().optional(),
 });
 
 export const reportQuerySchema = z.object({
@@ -30,6 +31,7 @@ export const reportQuerySchema = z.object({
   from: daySchema.optional(),
   to: daySchema.optional(),
   asOf: daySchema.optional(),
+  seller: z.string().max(LIMITS.codeLength).optional(),
 });
 
 export const REPORT_FILE_TYPES = ['csv', 'xlsx', 'html'] as const;

@@ -32,6 +32,7 @@ export const reportCommand: CliCommand = (program, cli) => {
     .option('--from <day>', 'the first day', dayArgument)
     .option('--to <day>', 'the last day', dayArgument)
     .option('--by <key>', 'the grouping')
+    .option('--seller <code>', "only this seller's orders or visits")
     .option('--as-of <day>', 'the day to age debts to', dayArgument)
     .option('--out <file>', 'write a .csv, an .xlsx workbook or an .html page to print', outArgument)
     .addHelpText('after', reportsHelp)
@@ -45,7 +46,7 @@ export const reportCommand: CliCommand = (program, cli) => {
         const { content } = await reportFile(table, company, type);
         await mkdir(path.dirname(file), { recursive: true });
         await writeFile(file, content);
-        cli.print(options, figures, `Wrote ${countOf(table.rows.length, 'row')} to ${file}`);
+        cli.print(options, figures, `Wrote ${countOf(table.rows.length, 'row')} to ${file}. ${table.subtitle}.`);
       }),
     );
 };

@@ -1,5 +1,5 @@
 import type { OfficeCompany, ReportFileType } from '@sfr/contract';
-import { createFormats, type ReportTable } from '@sfr/domain';
+import { createFormats, foldText, type ReportTable } from '@sfr/domain';
 import { CSV_MEDIA_TYPE, reportCsv, reportPage, reportWorkbook, XLSX_MEDIA_TYPE } from '@sfr/exchange';
 
 const MEDIA_TYPES: Record<ReportFileType, string> = { csv: CSV_MEDIA_TYPE, xlsx: XLSX_MEDIA_TYPE, html: 'text/html' };
@@ -12,6 +12,6 @@ const contentOf = (table: ReportTable, company: OfficeCompany, type: ReportFileT
 /** Named after the company, the report and its days. */
 export const reportFile = async (table: ReportTable, company: OfficeCompany, type: ReportFileType) => {
   const days = table.subtitle.match(/\d{4}-\d{2}-\d{2}/g) ?? [];
-  const name = [company.id, table.title.toLowerCase(), ...new Set(days)].join('-').replace(/[^\w-]+/g, '-');
+  const name = [company.id, foldText(table.title), ...new Set(days)].join('-').replace(/\W+/g, '-');
   return { name: `${name}.${type}`, mediaType: MEDIA_TYPES[type], content: await contentOf(table, company, type) };
 };

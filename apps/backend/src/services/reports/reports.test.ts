@@ -185,3 +185,15 @@ describe('the office API', () => {
     expect(headers['content-disposition']).toContain('acme-sales-by-product-2027-01-01-2027-01-31.csv');
   });
 });
+
+test("a report narrows to one seller and says so, or refuses where it would show everybody's figures", async () => {
+  // S2 has 2 × 10 at 15%, and 1 × 10 at 19%.
+  expect((await report('sales', '--seller', 'S2')).totals).toEqual({ qty: 3, net: 30, tax: 4.9, amount: 34.9 });
+  expect((await report('tax', '--seller', 'S2')).totals).toMatchObject({ orders: 2, tax: 4.9 });
+  expect((await report('visits', '--seller', 'S1')).totals).toMatchObject({ ordered: 1 });
+  const file = await desk.get('/reports/sales/file?seller=S2&to=2027-01-05').expect(200);
+  expect(file.headers['content-disposition']).toContain('acme-sales-by-product-seller-s2-s2-2027-01-05.csv');
+
+  await desk.get('/reports/sales?seller=S9').expect(404);
+  await desk.get('/reports/reconciliation?seller=S1').expect(400);
+});

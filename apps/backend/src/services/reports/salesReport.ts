@@ -1,5 +1,5 @@
+import type { ReportQuery } from '@sfr/contract';
 import {
-  type DayRange,
   fromCents,
   indexBy,
   type Sale,
@@ -35,7 +35,7 @@ const recordsOf = async (sql: Sql, companyId: string, by: SalesGrouping) => {
     .execute();
 };
 
-const loadSales = async (sql: Sql, companyId: string, period: Partial<DayRange>, by: SalesGrouping) => {
+const loadSales = async (sql: Sql, companyId: string, period: ReportQuery, by: SalesGrouping) => {
   const groups = await liveOrders(sql, companyId, period)
     .innerJoin('orderLines', (join) =>
       join.onRef('orderLines.companyId', '=', 'orders.companyId').onRef('orderLines.document', '=', 'orders.document'),
@@ -62,6 +62,7 @@ export const salesReport: ReportDefinition<SalesGrouping> = {
   description: 'What was sold. Withdrawn and cancelled orders are left out.',
   groupings: SALES_GROUPINGS,
   period: 'range',
+  takesSeller: true,
 
   async run(backend, company, { by, ...period }) {
     const report = summariseSales(await backend.db.read((sql) => loadSales(sql, company.id, period, by)), by);

@@ -52,6 +52,7 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
   description: 'The taxable base and the tax charged, at each rate.',
   groupings: ['date', 'rate'],
   period: 'range',
+  takesSeller: true,
 
   async run(backend, company, { by, ...period }) {
     const groupedBy = by === 'date' ? (['date', 'taxRate'] as const) : (['taxRate'] as const);

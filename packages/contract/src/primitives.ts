@@ -1,4 +1,4 @@
-import { AMOUNT_DECIMALS, hasAtMostDecimals, LIMITS } from '@sfr/domain';
+import { LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
 export const daySchema = z.iso.date();
@@ -6,12 +6,6 @@ export const instantSchema = z.iso.datetime({ offset: true });
 export const idSchema = z.string().min(1).max(LIMITS.idLength);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
-
-export const amountSchema = z
-  .number()
-  .min(-LIMITS.amount)
-  .max(LIMITS.amount)
-  .refine((amount) => hasAtMostDecimals(amount, AMOUNT_DECIMALS), 'An amount has two decimals at most');
 
 /** Missing and null both read as null. */
 export const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);

@@ -1,5 +1,7 @@
+import { DEMO_ACCOUNTS } from '@sfr/sample';
+
 import { accessibilityProblems, DESK, expectNoText, expectText } from './support/browser';
-import { goToPage, openDesk, signInToDesk } from './support/desk';
+import { choose, goToPage, openDesk, signInToDesk } from './support/desk';
 import { describeInBrowser, withProductAndBrowser } from './support/suite';
 
 describeInBrowser('the desk', () => {
@@ -86,6 +88,44 @@ describeInBrowser('the desk', () => {
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     const headers = { Authorization: `Bearer ${token}`, 'X-Company-Id': 'andina' };
     expect((await fetch(`${product.url}/companies/andina/master`, { headers })).status).toBe(401);
+  });
+
+  test('what was typed outlives a dropped connection and an expired sign-in', async () => {
+    const page = await openDesk(running.browser, running.product, '/profile');
+    const prefix = page.getByLabel('Document prefix');
+    const save = page.getByRole('button', { name: 'Save', exact: true });
+    await prefix.fill('SO-');
+
+    await page.context().setOffline(true);
+    await save.click();
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await page.context().setOffline(false);
+
+    await page.context().clearCookies();
+    await save.click();
+    await expectText(page, 'Your sign-in has ended');
+    await signInToDesk(page, DEMO_ACCOUNTS.deskEmail, DEMO_ACCOUNTS.password);
+    await expectNoText(page, 'Your sign-in has ended');
+    await expectNoText(page, 'Try again');
+    expect(await prefix.inputValue()).toBe('SO-');
+  });
+
+  test("switching company drops the other company's filters, and asks before it drops unsaved changes", async () => {
+    const page = await openDesk(running.browser, running.product, '/visits?seller=S02');
+    expect(await page.getByRole('link', { name: 'CSV' }).getAttribute('href')).toContain('seller=S02');
+    await choose(page, 'Company', 'Costa Drinks');
+    await page.locator('a[href*="/costa/"]').first().waitFor();
+    expect(new URL(page.url()).search).toBe('');
+
+    await goToPage(page, 'Settings');
+    await page.getByLabel('Discount limit').fill('3');
+    await choose(page, 'Company', 'Andina Wholesale');
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    expect(await page.getByLabel('Discount limit').inputValue()).toBe('3');
+    await choose(page, 'Company', 'Andina Wholesale');
+    await page.getByRole('button', { name: 'Discard changes' }).click();
+    await goToPage(page, 'Home');
+    await page.getByRole('heading', { name: 'Andina Wholesale' }).waitFor();
   });
 
   test('an API key works until it is revoked', async () => {

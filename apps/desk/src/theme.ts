@@ -23,7 +23,8 @@ export const theme = createTheme({
     MuiButton: { defaultProps: { disableElevation: true } },
     MuiCard: { defaultProps: { variant: 'outlined' } },
     MuiChip: { defaultProps: { size: 'small' }, styleOverrides: { root: { borderRadius: 4 } } },
+    MuiTabs: { defaultProps: { variant: 'scrollable', allowScrollButtonsMobile: true } },
     MuiTextField: { defaultProps: { size: 'small' } },
-    MuiCssBaseline: { styleOverrides: { body: { fontVariantNumeric: 'tabular-nums' } } },
+    MuiCssBaseline: { styleOverrides: { body: { fontVariantNumeric: 'tabular-nums', overflowWrap: 'break-word' } } },
   },
 });

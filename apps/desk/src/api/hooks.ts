@@ -16,7 +16,7 @@ type InputArgs<Called extends Endpoint> =
 const useCompanyId = () => use(CompanyContext)?.id;
 
 export interface OfficeQuery<Answer> {
-  /** While new input loads, the last answer stays. */
+  /** While new input loads, the last answer stays. Beside a failure, it is only ever an answer to the same input. */
   data: Answer | undefined;
   failure: OfficeFailure | undefined;
   isFetching: boolean;
@@ -29,11 +29,12 @@ export const useOfficeQuery = <Called extends Endpoint>(
   ...[input]: InputArgs<Called> | [input: InputOf<Called> | null]
 ): OfficeQuery<AnswerOf<Called>> => {
   const companyId = useCompanyId();
-  const { data, error, isFetching, refetch } = officeApi.useReadQuery(
+  const { data, currentData, error, isFetching, refetch } = officeApi.useReadQuery(
     input === null ? skipToken : requestFor(endpoint, companyId, input),
   );
+  const answer = error ? currentData : data;
   return {
-    data: input === null ? undefined : (data as AnswerOf<Called> | undefined),
+    data: input === null ? undefined : (answer as AnswerOf<Called> | undefined),
     failure: error && failureOf(error),
     isFetching,
     refetch,

@@ -1,8 +1,10 @@
 import { Box, Typography } from '@mui/material';
 import { DataGrid, type GridColDef, type GridValidRowModel } from '@mui/x-data-grid';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import type { Paging } from '../hooks';
+
+import { widenFigures } from './widenFigures';
 
 const PAGE_SIZES = [25, 50, 100];
 
@@ -25,6 +27,7 @@ interface Props<Row extends GridValidRowModel> {
 
 export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
   const { label, columns, rows, idOf, empty, loading = false, toolbar, totals, onOpen, server } = props;
+  const fitted = useMemo(() => columns.map((column) => widenFigures(column, rows)), [columns, rows]);
   const paging = server
     ? ({
         paginationMode: 'server',
@@ -46,7 +49,7 @@ export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
         <Box sx={{ display: 'flex', flexDirection: 'column' }}>
           <DataGrid
             aria-label={label}
-            columns={columns}
+            columns={fitted}
             rows={rows}
             getRowId={idOf}
             loading={loading}

@@ -8,19 +8,21 @@ interface Props<Answer> {
   children: (answer: Answer) => ReactNode;
 }
 
-/** Shows a query's wait or failure until it has an answer. */
+/** Shows a query's wait or failure. An answer outlives a failed refresh, and so does whatever was typed into it. */
 export const Loaded = <Answer,>({ query: { data, failure, refetch }, children }: Props<Answer>) => {
-  if (failure) {
-    const retry = (
-      <Button color="inherit" size="small" onClick={refetch}>
-        Try again
-      </Button>
-    );
-    return (
-      <Alert severity="error" action={retry}>
-        {failure.message}
-      </Alert>
-    );
-  }
-  return data === undefined ? <LinearProgress aria-label="Loading" /> : children(data);
+  const retry = (
+    <Button color="inherit" size="small" onClick={refetch} sx={{ whiteSpace: 'nowrap' }}>
+      Try again
+    </Button>
+  );
+  return (
+    <>
+      {failure && (
+        <Alert severity="error" action={retry}>
+          {failure.message}
+        </Alert>
+      )}
+      {data === undefined ? !failure && <LinearProgress aria-label="Loading" /> : children(data)}
+    </>
+  );
 };

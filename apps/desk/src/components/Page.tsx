@@ -13,13 +13,13 @@ export const Page = ({ title, purpose, actions, children }: Props) => (
   <Stack spacing={2}>
     <title>{`${title} · Sales Force Route`}</title>
     <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
-      <Box sx={{ flex: '1 1 320px' }}>
+      <Box sx={{ flex: '1 1 320px', overflowWrap: 'anywhere' }}>
         <Typography variant="h1">{title}</Typography>
         <Typography variant="body2" color="textSecondary" sx={{ mt: 0.5 }}>
           {purpose}
         </Typography>
       </Box>
-      {actions}
+      {actions && <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>{actions}</Box>}
     </Box>
     {children}
   </Stack>

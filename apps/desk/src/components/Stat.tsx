@@ -17,7 +17,7 @@ export const Stat = ({ label, value, hint, tone }: Props) => (
       {value}
     </Typography>
     {hint && (
-      <Typography variant="caption" color="textSecondary">
+      <Typography variant="caption" component="div" color="textSecondary" sx={{ overflowWrap: 'anywhere' }}>
         {hint}
       </Typography>
     )}

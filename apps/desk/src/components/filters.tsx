@@ -69,7 +69,7 @@ export const ChoiceFilter = ({ label, value, onChange, choices }: FilterProps & 
     value={choices.some((choice) => choice.value === value) ? value : ''}
     onChange={(event) => onChange(event.target.value)}
     slotProps={{ inputLabel: { shrink: true }, select: { displayEmpty: true } }}
-    sx={{ minWidth: 160 }}
+    sx={{ minWidth: 160, maxWidth: 280 }}
   >
     {choices.map((choice) => (
       <MenuItem key={choice.value} value={choice.value}>

@@ -1,4 +1,6 @@
-import { sessionApi } from '@sfr/contract';
+import { Dialog } from '@mui/material';
+import { type DeskSession, sessionApi } from '@sfr/contract';
+import { useState } from 'react';
 
 import { useOfficeQuery } from '../api';
 import { Loaded } from '../components/Loaded';
@@ -6,15 +8,26 @@ import { ChoosePasswordPage, SignInPage } from '../pages/SignIn';
 
 import { Shell } from './Shell';
 
+/** Neither a dropped connection nor an expired sign-in takes a half-filled form away. */
 export const SessionGate = () => {
   const query = useOfficeQuery(sessionApi.current);
-  // Once known, the session outlives a failed refresh: a dropped connection must not take a half-filled form away.
+  const [lastSession, setLastSession] = useState<DeskSession | null>(null);
+  if (!query.data) return <Loaded query={query}>{() => null}</Loaded>;
+
+  const { session } = query.data;
+  if (session && session !== lastSession) setLastSession(session);
+  const shown = session ?? lastSession;
+  if (!shown) return <SignInPage />;
+  if (shown.mustSetPassword) return session ? <ChoosePasswordPage /> : <SignInPage />;
+
   return (
-    <Loaded query={query.data ? { ...query, failure: undefined } : query}>
-      {({ session }) => {
-        if (!session) return <SignInPage />;
-        return session.mustSetPassword ? <ChoosePasswordPage /> : <Shell session={session} />;
-      }}
-    </Loaded>
+    <>
+      <Shell key={shown.email} session={shown} />
+      {!session && (
+        <Dialog open fullScreen aria-label="Sign in again" transitionDuration={0}>
+          <SignInPage hasExpired />
+        </Dialog>
+      )}
+    </>
   );
 };

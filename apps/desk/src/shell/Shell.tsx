@@ -8,18 +8,12 @@ import { CompanyContext } from '../hooks';
 import { NoticeBar } from './NoticeBar';
 import { Sidebar } from './Sidebar';
 import { TopBar } from './TopBar';
-
-const LAST_COMPANY_KEY = 'sfr.desk.company';
+import { usePickedCompany } from './usePickedCompany';
 
 export const Shell = ({ session }: { session: DeskSession }) => {
-  const [companyId, setCompanyId] = useState(() => localStorage.getItem(LAST_COMPANY_KEY));
+  const [companyId, pickCompany] = usePickedCompany();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const company = session.companies.find(({ id }) => id === companyId) ?? session.companies[0];
-
-  const pickCompany = (id: string) => {
-    localStorage.setItem(LAST_COMPANY_KEY, id);
-    setCompanyId(id);
-  };
 
   return (
     <Box sx={{ display: 'flex' }}>

@@ -1,13 +1,12 @@
-import { Alert, Box, Button } from '@mui/material';
+import { Alert, Button } from '@mui/material';
 import { receivablesApi } from '@sfr/contract';
 import { AGEING_GROUPING_LABELS, AGEING_GROUPINGS, isDay } from '@sfr/domain';
 import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
-import { ChoiceFilter, DayFilter, Loaded, Page } from '../../components';
+import { ChoiceFilter, DayFilter, FilterBar, Loaded, Page, ReportExportButtons } from '../../components';
 import { useFilters, useFormats, useToday } from '../../hooks';
-import { ReportExportButtons } from '../Reports/ReportExportButtons';
 
 import { AgeingCharts } from './components/AgeingCharts';
 import { AgeingStats } from './components/AgeingStats';
@@ -45,9 +44,9 @@ export const AgeingPage = () => {
     <Page
       title="Ageing"
       purpose="What customers owe and for how long. Click a figure or a bar to see its documents."
-      actions={<ReportExportButtons name="ageing" query={{ by, asOf }} />}
+      actions={<ReportExportButtons name="ageing" query={{ by, asOf }} disabled={!ageing.data?.portfolioAsOf} />}
     >
-      <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1.5, pt: 1 }}>
+      <FilterBar>
         <ChoiceFilter label="Group by" value={by} choices={GROUPINGS} onChange={(value) => setFilters({ by: value })} />
         <DayFilter label="As of" value={filters.asOf} onChange={(day) => setFilters({ asOf: day })} />
         {keptDays.length > 0 && (
@@ -58,7 +57,7 @@ export const AgeingPage = () => {
             onChange={(day) => day && setFilters({ asOf: day })}
           />
         )}
-      </Box>
+      </FilterBar>
       <Loaded query={ageing}>
         {(answer) =>
           answer.portfolioAsOf === null ? (

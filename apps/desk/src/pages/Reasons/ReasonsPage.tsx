@@ -1,4 +1,5 @@
 import AddIcon from '@mui/icons-material/Add';
+import ImportIcon from '@mui/icons-material/UploadFileOutlined';
 import { Alert, Button } from '@mui/material';
 import { type ReasonInput, type ReasonUse, visitsApi } from '@sfr/contract';
 import { groupReasons, type ReasonGroup, renumberReasons } from '@sfr/domain';
@@ -34,8 +35,8 @@ export const ReasonsPage = () => {
       purpose="What a seller can answer when a visit brings no order. Phones get changes at their next download."
       actions={
         <>
-          <Button component={Link} to="/imports?kind=reasons" variant="outlined">
-            Import
+          <Button component={Link} to="/imports?kind=reasons" variant="outlined" startIcon={<ImportIcon />}>
+            Import a file
           </Button>
           <Button variant="contained" startIcon={<AddIcon />} onClick={() => setEditing('new')}>
             Add a reason

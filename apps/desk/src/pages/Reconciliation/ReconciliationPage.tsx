@@ -1,12 +1,10 @@
-import { Box, Typography } from '@mui/material';
+import { Typography } from '@mui/material';
 import { ordersApi, type Reconciliation } from '@sfr/contract';
 import { firstOfMonth, ORDER_STATE_LABELS } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../api';
-import { Loaded, Page, Section } from '../../components';
+import { FilterBar, Loaded, Page, PeriodFilters, ReportExportButtons, Section } from '../../components';
 import { useFilters, useToday } from '../../hooks';
-import { PeriodFilters } from '../Reports/components/PeriodFilters';
-import { ReportExportButtons } from '../Reports/ReportExportButtons';
 
 import { FiguresTable } from './components/FiguresTable';
 
@@ -76,13 +74,11 @@ export const ReconciliationPage = () => {
     <Page
       title="Reconciliation"
       purpose="Account for every order dated in a period. Each row opens its orders."
-      actions={<ReportExportButtons name="reconciliation" query={period} />}
+      actions={<ReportExportButtons name="reconciliation" query={period} disabled={!query.data} />}
     >
-      <Section>
-        <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1.5 }}>
-          <PeriodFilters {...period} onChange={setPeriod} />
-        </Box>
-      </Section>
+      <FilterBar>
+        <PeriodFilters openEnded {...period} onChange={setPeriod} />
+      </FilterBar>
       <Loaded query={query}>{(reconciliation) => <Tables reconciliation={reconciliation} period={period} />}</Loaded>
     </Page>
   );

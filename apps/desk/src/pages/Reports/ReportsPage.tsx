@@ -2,24 +2,29 @@ import { Tab, Tabs } from '@mui/material';
 import { reportsApi } from '@sfr/contract';
 
 import { useOfficeQuery } from '../../api';
-import { Loaded, Page } from '../../components';
-import { useFilters } from '../../hooks';
+import { Loaded, Page, ReportExportButtons, Section } from '../../components';
 
-import { ReportView } from './components/ReportView';
+import { HeadlineTotals } from './components/HeadlineTotals';
+import { ReportFilters } from './components/ReportFilters';
+import { ReportGrid } from './components/ReportGrid';
+import { useReportFilters } from './useReportFilters';
 
 export const ReportsPage = () => {
   const reports = useOfficeQuery(reportsApi.list);
-  const [filters, setFilters] = useFilters({ name: '', by: '' });
-  const chosen = reports.data?.find(({ name }) => name === filters.name) ?? reports.data?.[0];
+  const { report, query, setFilters } = useReportFilters(reports.data);
+  const result = useOfficeQuery(reportsApi.run, report ? { params: { name: report.name }, query } : null);
 
   return (
-    <Page title="Reports" purpose="The company's figures, to read here, print, or take to a spreadsheet.">
+    <Page
+      title="Reports"
+      purpose="The company's figures, to read here, print, or take to a spreadsheet."
+      actions={report && <ReportExportButtons name={report.name} query={query} disabled={!result.data} />}
+    >
       <Loaded query={reports}>
         {(summaries) => (
           <Tabs
             aria-label="Reports"
-            variant="scrollable"
-            value={chosen?.name}
+            value={report?.name}
             onChange={(_event, name: string) => setFilters({ name, by: '' })}
           >
             {summaries.map(({ name, title }) => (
@@ -28,7 +33,21 @@ export const ReportsPage = () => {
           </Tabs>
         )}
       </Loaded>
-      {chosen && <ReportView key={chosen.name} report={chosen} />}
+      {report && (
+        <>
+          <ReportFilters report={report} query={query} onChange={setFilters} />
+          <Loaded query={result}>
+            {({ table }) => (
+              <>
+                {table.rows.length > 0 && <HeadlineTotals table={table} />}
+                <Section flush title={table.title} hint={`${table.subtitle}. ${report.description}`}>
+                  <ReportGrid table={table} loading={result.isFetching} />
+                </Section>
+              </>
+            )}
+          </Loaded>
+        </>
+      )}
     </Page>
   );
 };

@@ -39,7 +39,7 @@ export const SellersPage = () => {
     column.code('code', 'Code'),
     column.text('name', 'Name'),
     column.text('companyIds', 'Companies', { valueGetter: (_, seller) => seller.companyIds.join(', ') }),
-    column.text('status', 'Status', { valueGetter: (_, seller) => statusOf(seller) }),
+    column.text('status', 'Status', { minWidth: 170, valueGetter: (_, seller) => statusOf(seller) }),
     column.moment('lastSyncAt', 'Last sync'),
     column.code('actions', 'Actions', {
       width: 90,

@@ -1,4 +1,4 @@
-import { Stack } from '@mui/material';
+import { Alert, Stack } from '@mui/material';
 import { sessionApi } from '@sfr/contract';
 import { object, string } from 'yup';
 
@@ -13,7 +13,7 @@ const schema = object({
   secret: string().required('Enter your password or one-time code'),
 });
 
-export const SignInPage = () => {
+export const SignInPage = ({ hasExpired = false }: { hasExpired?: boolean }) => {
   const signIn = useOfficeAction(sessionApi.signIn);
   return (
     <EntryCard title="Sign in to the desk">
@@ -23,6 +23,9 @@ export const SignInPage = () => {
         onSubmit={(body) => signIn({ body })}
       >
         <Stack spacing={2}>
+          {hasExpired && (
+            <Alert severity="info">Your sign-in has ended. Sign in again to carry on where you were.</Alert>
+          )}
           <InputField name="email" label="Email" type="email" autoComplete="username" autoFocus />
           <InputField name="secret" label="Password or one-time code" type="password" autoComplete="current-password" />
           <FormFailure />

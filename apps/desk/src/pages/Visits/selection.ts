@@ -23,5 +23,5 @@ export const GROUPING_LABELS: Record<NoSaleGrouping, string> = {
   seller: 'Seller',
   customer: 'Customer',
   area: 'Area',
-  date: 'Day',
+  date: 'Date',
 };

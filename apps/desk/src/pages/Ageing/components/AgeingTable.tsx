@@ -3,16 +3,9 @@ import type { AgeingAnswer, AgeingRow } from '@sfr/contract';
 import { AGEING_GROUPING_LABELS, type AgeingGrouping, bandsOf, createSearch, standingOf } from '@sfr/domain';
 import { type MouseEvent, useMemo, useState } from 'react';
 
-import { DataTable, SearchFilter, Section, useColumns } from '../../../components';
+import { DataTable, SearchFilter, Section, useColumns, widthOfText } from '../../../components';
 import { useFormats } from '../../../hooks';
 import type { Selection } from '../selection';
-
-const WIDTH_PER_CHARACTER = 7.5;
-const CELL_PADDING = 22;
-
-/** Amount columns take only what their heading and their total need, which leaves the rest to names. */
-const widthFor = (...texts: string[]) =>
-  Math.max(...texts.map(({ length }) => length)) * WIDTH_PER_CHARACTER + CELL_PADDING;
 
 interface Props {
   ageing: AgeingAnswer;
@@ -30,9 +23,9 @@ export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOp
 
   const bands = bandsOf(totals, edges);
 
-  const bandColumns = bands.map(({ band, label, amount }, index) =>
+  const bandColumns = bands.map(({ band, label }, index) =>
     column.money(`band${index}`, label, {
-      width: widthFor(label, money(amount)),
+      width: widthOfText(label.length),
       valueGetter: (_, row) => bandsOf(row, edges)[index]?.amount,
       renderCell: ({ row, value, tabIndex }) => {
         const open = (event: MouseEvent) => {
@@ -67,7 +60,7 @@ export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOp
           ...(by === 'area' ? [] : [column.code('key', 'Code', { width: 80 })]),
           ...bandColumns,
           column.money('total', 'Total due', {
-            width: widthFor('Total due', money(totals.total), money(rows[0]?.total ?? 0)),
+            width: 100,
             renderCell: ({ row }) => <strong>{money(row.total)}</strong>,
           }),
         ]}

@@ -1,7 +1,7 @@
 import { Chip } from '@mui/material';
 import { ORDER_STATE_LABELS, ORDER_STATES } from '@sfr/domain';
 
-import { ChoiceFilter, DayFilter, SearchFilter } from '../../../components';
+import { ChoiceFilter, PeriodFilters, SearchFilter } from '../../../components';
 import { useSellerChoices } from '../../../hooks';
 
 export const NO_ORDER_FILTERS = { search: '', state: '', seller: '', from: '', to: '', batch: '', uninvoiced: '' };
@@ -30,8 +30,7 @@ export const OrderFilters = ({
       <SearchFilter label="Customer or number" {...bound('search')} />
       <ChoiceFilter label="State" choices={STATE_CHOICES} {...bound('state')} />
       <ChoiceFilter label="Seller" choices={sellers} {...bound('seller')} />
-      <DayFilter label="From" {...bound('from')} />
-      <DayFilter label="To" {...bound('to')} />
+      <PeriodFilters openEnded from={filters.from} to={filters.to} onChange={onChange} />
       {filters.batch && <Chip label={`Taken by batch ${filters.batch}`} onDelete={() => onChange({ batch: '' })} />}
       {filters.uninvoiced && <Chip label="Named by no invoice" onDelete={() => onChange({ uninvoiced: '' })} />}
     </>

@@ -2,7 +2,7 @@ import type { GridColDef } from '@mui/x-data-grid';
 import { isFigure, type ReportCell, type ReportTable, showReportCell } from '@sfr/domain';
 import { useMemo } from 'react';
 
-import { DataTable } from '../../../components';
+import { DataTable, widthOfText } from '../../../components';
 import { useFormats } from '../../../hooks';
 import { totalsOf } from '../totalsOf';
 
@@ -11,23 +11,20 @@ interface Row {
   cells: ReportCell[];
 }
 
-const CHARACTER_WIDTH = 7;
-const CELL_PADDING = 28;
 const LONGEST_UNCUT = 15;
 const ROWS_MEASURED = 50;
 
 /** Each column is at least as wide as its texts, so that a wide report still fits. Names take the room that is left. */
 const sizeFor = (texts: string[]): Partial<GridColDef<Row>> => {
   const longest = Math.max(...texts.map((text) => text.length));
-  const minWidth = Math.min(longest, LONGEST_UNCUT) * CHARACTER_WIDTH + CELL_PADDING;
-  return { minWidth, flex: longest };
+  return { minWidth: widthOfText(Math.min(longest, LONGEST_UNCUT)), flex: longest };
 };
 
 export const ReportGrid = ({ table, loading }: { table: ReportTable; loading: boolean }) => {
   const formats = useFormats();
   const rows = useMemo(() => table.rows.map((cells, id) => ({ id, cells })), [table]);
   const columns = useMemo(() => {
-    const measured = [...table.rows.slice(0, ROWS_MEASURED), table.totals ?? []];
+    const measured = table.rows.slice(0, ROWS_MEASURED);
     return table.columns.map((column, index): GridColDef<Row> => {
       const show = (cell: ReportCell | undefined) => showReportCell(cell ?? null, column.kind, formats) || '–';
       return {

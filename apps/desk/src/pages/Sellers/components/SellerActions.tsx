@@ -108,7 +108,7 @@ export const SellerActions = ({ seller, onCodes }: Props) => {
         >
           <Typography>
             The seller can no longer sync with this company, so have them upload their orders first. Past orders and
-            visits stay.
+            visits stay, and the seller's routes stop counting as planned.
           </Typography>
         </ConfirmDialog>
       )}

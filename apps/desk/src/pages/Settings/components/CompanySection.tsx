@@ -56,7 +56,14 @@ export const CompanySection = () => {
     <Section title="Company">
       <OfficeForm initialValues={toValues(company)} validate={validate} onSubmit={save}>
         <Stack spacing={2}>
-          <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(280px, 1fr))', gap: 2, pt: 1 }}>
+          <Box
+            sx={{
+              display: 'grid',
+              gridTemplateColumns: 'repeat(auto-fill, minmax(min(280px, 100%), 1fr))',
+              gap: 2,
+              pt: 1,
+            }}
+          >
             <InputField name="name" label="Name" hint="On receipts and statements." />
             <InputField name="currency" label="Currency" hint="A three-letter code, such as USD." />
             <InputField

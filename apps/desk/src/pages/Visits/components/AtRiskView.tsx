@@ -1,13 +1,11 @@
 import { Box } from '@mui/material';
 import { type CustomerAtRisk, MAX_ANALYSIS_DAYS, visitsApi } from '@sfr/contract';
-import { addDays, AT_RISK_STREAK, describeReasons, type ReasonCount } from '@sfr/domain';
+import { addDays, describeReasons, type ReasonCount } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../../api';
-import { ChoiceFilter, DataTable, Loaded, Section, useColumns } from '../../../components';
-import { useFilters, useToday } from '../../../hooks';
+import { DataTable, Loaded, Section, useColumns } from '../../../components';
+import { useToday } from '../../../hooks';
 import type { ViewProps } from '../selection';
-
-const STREAKS = [2, 3, 4, 5].map((count) => ({ value: String(count), label: `${count} or more` }));
 
 const TWO_LINES = {
   display: '-webkit-box',
@@ -18,19 +16,19 @@ const TWO_LINES = {
   lineHeight: 1.25,
 };
 
-export const AtRiskView = ({ period: { seller }, onOpen }: ViewProps) => {
+export const AtRiskView = ({ period: { seller }, inARow, onOpen }: ViewProps & { inARow: string }) => {
   const today = useToday();
   const column = useColumns<CustomerAtRisk>();
-  const [{ inARow }, setFilters] = useFilters({ inARow: String(AT_RISK_STREAK) });
   const query = useOfficeQuery(visitsApi.atRisk, { query: { inARow, seller } });
   const lastYear = { from: addDays(today, 1 - MAX_ANALYSIS_DAYS), to: today };
 
   const columns = [
-    column.text('name', 'Customer', { flex: 1.2 }),
+    column.text('name', 'Customer', { flex: 1.2, minWidth: 160 }),
     column.text('sellerName', 'Last visited by', { flex: 0.7, minWidth: 125 }),
     column.number('noSales', 'In a row', { width: 85 }),
     column.text('reasons', 'Reasons', {
       flex: 1.8,
+      minWidth: 200,
       valueGetter: (reasons: ReasonCount[]) => describeReasons(reasons),
       display: 'flex',
       renderCell: ({ value }) => (
@@ -54,14 +52,6 @@ export const AtRiskView = ({ period: { seller }, onOpen }: ViewProps) => {
           title="Customers at risk"
           hint="Visited several times since their last order. The largest usual order comes first."
           flush
-          actions={
-            <ChoiceFilter
-              label="No-sales in a row"
-              value={inARow}
-              choices={STREAKS}
-              onChange={(value) => setFilters({ inARow: value })}
-            />
-          }
         >
           <DataTable
             label="Customers at risk"

@@ -1,24 +1,21 @@
 import { type NoSaleTrend, visitsApi } from '@sfr/contract';
-import { isDay, NO_SALE_GROUPINGS } from '@sfr/domain';
+import { isDay, type NoSaleGrouping } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../../api';
 import { DataTable, Loaded, Section, Stat, StatRow, useColumns } from '../../../components';
-import { useFilters, useFormats } from '../../../hooks';
+import { useFormats } from '../../../hooks';
 import { GROUPING_LABELS, type ViewProps } from '../selection';
 
 import { Change } from './Change';
 import { NoSaleCharts } from './NoSaleCharts';
-import { ViewToolbar } from './ViewToolbar';
 
 type Row = NoSaleTrend['rows'][number];
 
 const changeOf = ({ count, countBefore }: Pick<Row, 'count' | 'countBefore'>) => count - countBefore;
 
-export const NoSalesView = ({ period, onOpen }: ViewProps) => {
+export const NoSalesView = ({ period, by, onOpen }: ViewProps & { by: NoSaleGrouping }) => {
   const formats = useFormats();
   const column = useColumns<Row>();
-  const [filters, setFilters] = useFilters({ by: 'reason' });
-  const by = NO_SALE_GROUPINGS.find((grouping) => grouping === filters.by) ?? 'reason';
   const query = useOfficeQuery(visitsApi.noSales, { query: { ...period, by } });
 
   // While another grouping loads, the rows are still those of the last one.
@@ -55,13 +52,6 @@ export const NoSalesView = ({ period, onOpen }: ViewProps) => {
                 <Stat label="Largest rise" value={<Change change={changeOf(risen)} />} hint={labelOf(risen)} />
               )}
             </StatRow>
-            <ViewToolbar
-              report="no-sales"
-              groupings={NO_SALE_GROUPINGS}
-              by={by}
-              period={period}
-              onGroup={(value) => setFilters({ by: value })}
-            />
             {rows.length > 0 && (
               <NoSaleCharts
                 trend={trend}

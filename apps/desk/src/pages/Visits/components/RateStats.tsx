@@ -23,7 +23,7 @@ export const RateStats = ({ rates }: { rates: VisitRates }) => {
       <Stat
         label="Coverage"
         value={shown(rates.coverage)}
-        hint={`${number(rates.assignedVisited)} visited, of ${number(rates.assigned)} assigned customers`}
+        hint={`${number(rates.assignedVisited)} visited, of ${number(rates.assigned)} customers now assigned`}
       />
       <Stat
         label="Missed"

@@ -1,21 +1,18 @@
 import { visitsApi } from '@sfr/contract';
-import { isDay, VISIT_GROUPINGS, type VisitRates } from '@sfr/domain';
+import { isDay, type VisitGrouping, type VisitRates } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../../api';
 import { DataTable, Loaded, Section, useColumns } from '../../../components';
-import { useFilters, useFormats } from '../../../hooks';
+import { useFormats } from '../../../hooks';
 import { GROUPING_LABELS, type ViewProps } from '../selection';
 
 import { RateStats } from './RateStats';
-import { ViewToolbar } from './ViewToolbar';
 
 type Row = VisitRates & { key: string; label: string };
 
-export const RatesView = ({ period, onOpen }: ViewProps) => {
+export const RatesView = ({ period, by, onOpen }: ViewProps & { by: VisitGrouping }) => {
   const formats = useFormats();
   const column = useColumns<Row>();
-  const [filters, setFilters] = useFilters({ by: 'seller' });
-  const by = VISIT_GROUPINGS.find((grouping) => grouping === filters.by) ?? 'seller';
   const query = useOfficeQuery(visitsApi.rates, { query: { ...period, by } });
   const labelOf = ({ label }: Row) => (by === 'date' && isDay(label) ? formats.day(label) : label);
 
@@ -40,13 +37,6 @@ export const RatesView = ({ period, onOpen }: ViewProps) => {
       {({ rows, totals }) => (
         <>
           <RateStats rates={totals} />
-          <ViewToolbar
-            report="visits"
-            groupings={VISIT_GROUPINGS}
-            by={by}
-            period={period}
-            onGroup={(value) => setFilters({ by: value })}
-          />
           <Section flush>
             <DataTable
               label="Visits"

@@ -1,7 +1,10 @@
 import { addDays, type Day, type DayRange, firstOfMonth, weekdayOf } from '@sfr/domain';
 
-import { ChoiceFilter, DayFilter } from '../../../components';
-import { useToday } from '../../../hooks';
+import { useToday } from '../hooks';
+
+import { ChoiceFilter, DayFilter } from './filters';
+
+const ALL_DAYS = { label: 'All days', from: '', to: '' };
 
 const periodsUpTo = (today: Day): (DayRange & { label: string })[] => {
   const endOfLastMonth = addDays(firstOfMonth(today), -1);
@@ -9,17 +12,20 @@ const periodsUpTo = (today: Day): (DayRange & { label: string })[] => {
     { label: 'This month', from: firstOfMonth(today), to: today },
     { label: 'Today', from: today, to: today },
     { label: 'This week', from: addDays(today, 1 - weekdayOf(today)), to: today },
+    { label: 'Last 14 days', from: addDays(today, -13), to: today },
     { label: 'Last month', from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
     { label: 'This year', from: `${today.slice(0, 4)}-01-01`, to: today },
   ];
 };
 
 interface Props extends DayRange {
+  /** Whether a day may be left empty, to set no limit. */
+  openEnded?: boolean;
   onChange: (period: Partial<DayRange>) => void;
 }
 
-export const PeriodFilters = ({ from, to, onChange }: Props) => {
-  const periods = periodsUpTo(useToday());
+export const PeriodFilters = ({ from, to, openEnded = false, onChange }: Props) => {
+  const periods = [...(openEnded ? [ALL_DAYS] : []), ...periodsUpTo(useToday())];
   const choose = (label: string) => {
     const period = periods.find((candidate) => candidate.label === label);
     if (period) onChange({ from: period.from, to: period.to });

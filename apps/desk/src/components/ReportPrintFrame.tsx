@@ -2,8 +2,8 @@ import { type ReportQuery, reportsApi } from '@sfr/contract';
 import { reportPage } from '@sfr/exchange/portable';
 import { type SyntheticEvent, useEffect, useEffectEvent } from 'react';
 
-import { useOfficeQuery } from '../../../api';
-import { useCompany, useFormats, useNotify } from '../../../hooks';
+import { useOfficeQuery } from '../api';
+import { useCompany, useFormats, useNotify } from '../hooks';
 
 interface Props {
   name: string;

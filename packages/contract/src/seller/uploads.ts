@@ -9,7 +9,13 @@ import { daySchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, or
 const listOf = <Item extends z.ZodType>(most: number, tooMany: string, item: Item) =>
   z.array(z.unknown()).max(most, tooMany).pipe(z.array(item));
 
-export const customerUploadSchema = z.object({
+/** A client that raises `revision` with every upload is safe from its own requests arriving late. */
+const revisedSchema = z.object({
+  installId: idSchema.optional(),
+  revision: z.int().nonnegative().optional(),
+});
+
+export const customerUploadSchema = revisedSchema.extend({
   id: idSchema,
   serverId: orNull(idSchema),
   /** For an edit, the fields to take; without it, all of them. */
@@ -25,7 +31,7 @@ export const customerUploadSchema = z.object({
   lng: orNull(z.number()),
 });
 
-export const orderUploadSchema = z.object({
+export const orderUploadSchema = revisedSchema.extend({
   id: idSchema,
   number: idSchema,
   customerId: idSchema,
@@ -91,6 +97,7 @@ export const customersAnswerSchema = z.object({
 
 export const pingsAnswerSchema = z.object({ accepted: z.number() });
 
+export type Revised = z.infer<typeof revisedSchema>;
 export type CustomerUpload = z.infer<typeof customerUploadSchema>;
 export type OrderUpload = z.infer<typeof orderUploadSchema>;
 export type VisitUpload = z.infer<typeof visitUploadSchema>;

@@ -2,6 +2,7 @@ import type { CustomersAnswer, CustomerUpload } from '@sfr/contract';
 import { chunksOf, LIMITS } from '@sfr/domain';
 
 import { selectDownloadCounter } from '../ledger/selectors';
+import { withNextRevision } from '../ledger/withNextRevision';
 import { NO_REASON_GIVEN } from '../problems';
 import type { SellerState } from '../state';
 import type { SyncRun } from '../sync/types';
@@ -56,7 +57,7 @@ export const uploadCustomers = async ({ workspace, api, progress, accepted, prob
 
   for (const [batchIndex, batch] of chunksOf(waiting, LIMITS.customersPerBatch).entries()) {
     progress(batchIndex * LIMITS.customersPerBatch, waiting.length);
-    const answers = await api.uploadCustomers(batch.map(uploadOf));
+    const answers = await api.uploadCustomers(await withNextRevision(workspace, batch.map(uploadOf)));
     for (const [index, sent] of batch.entries()) {
       const answer = answers[index];
       if (!answer) continue;

@@ -8,6 +8,7 @@ export const BLANK_LEDGER: Ledger = {
   id: 'ledger',
   installId: '',
   downloadCounter: 0,
+  uploadCounter: 0,
   retiredSequence: 0,
   retiredRevision: 0,
   epoch: null,

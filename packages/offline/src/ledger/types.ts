@@ -12,10 +12,12 @@ export interface SyncLog {
 /** A workspace's counters and notes about itself, kept as one owned record. */
 export interface Ledger {
   id: string;
-  /** Revisions of a visit compare only within one install. */
+  /** Revisions compare only within one install. */
   installId: string;
   /** Raised when a download begins. It tells before from after, which a phone's clock cannot be trusted to do. */
   downloadCounter: number;
+  /** Raised before each upload of customers or orders, and sent as their revision. */
+  uploadCounter: number;
   /** The highest order sequence among orders that are no longer on the phone. */
   retiredSequence: number;
   /** The highest revision among visit outcomes that are no longer on the phone. */

@@ -3,6 +3,7 @@ import { chunksOf, LIMITS } from '@sfr/domain';
 
 import { selectCustomerRejection, selectServerCustomerId } from '../customers/selectors';
 import { selectDownloadCounter } from '../ledger/selectors';
+import { withNextRevision } from '../ledger/withNextRevision';
 import { NO_REASON_GIVEN } from '../problems';
 import type { SyncProblem, SyncRun } from '../sync/types';
 
@@ -80,6 +81,7 @@ export const uploadOrders = async (run: SyncRun) => {
       if (upload) uploads.push(upload);
     }
     if (uploads.length === 0) continue;
-    for (const result of await run.api.uploadOrders(uploads)) await settle(run, result);
+    const results = await run.api.uploadOrders(await withNextRevision(run.workspace, uploads));
+    for (const result of results) await settle(run, result);
   }
 };

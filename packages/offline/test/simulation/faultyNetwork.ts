@@ -21,9 +21,8 @@ export const faultyNetwork = (history: History, handset: Handset): Network => {
     '5xx after the work': (_, send) => send().then(gatewayError),
     'Wi-Fi login page': answering(200, '<html><form>Connect</form></html>'),
 
-    // Customer edits carry no revision, so one that is overtaken by the next cannot be told from a new one.
     'request delayed': (request, send) => {
-      if (/\/(orders|visits)/.test(request.url ?? '')) history.lateRequests.push(send);
+      if (/\/(customers|orders|visits)/.test(request.url ?? '')) history.lateRequests.push(send);
       return OFFLINE(request, send);
     },
 

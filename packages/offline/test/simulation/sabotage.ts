@@ -1,7 +1,7 @@
 import type { DeviceStorage } from '../createDeviceStorage';
 import type { Network } from '../createTestPhone';
 
-/** Breaks one of the two mechanisms on purpose, to show that the simulation notices. */
+/** Breaks one mechanism on purpose, to show that the simulation notices. */
 export interface Sabotage {
   network?: (network: Network) => Network;
   device?: (device: DeviceStorage) => DeviceStorage;
@@ -26,6 +26,14 @@ export const breakIdempotency = (): Sabotage => {
       }),
   };
 };
+
+/** Uploads of this kind lose their revision, so the server cannot tell a late copy from a new one. */
+export const breakRevisions = (kind: 'orders' | 'customers'): Sabotage => ({
+  network: (network) => (request, send) => {
+    if (request.url?.endsWith(`/${kind}`)) request.data = request.data.replace(/,"revision":\d+/g, '');
+    return network(request, send);
+  },
+});
 
 /** Each download is written over the one before it, instead of beside it. */
 export const breakPointerSwitch = (): Sabotage => ({

@@ -26,7 +26,7 @@ import {
   startOrder,
 } from '../../src';
 
-import { deliverLateRequests, note, pickWeighted } from './happenings';
+import { note, pickWeighted } from './happenings';
 import { PRODUCT_IDS } from './office';
 import type { ExpectedOrder, Handset, History, Seat } from './types';
 
@@ -116,8 +116,6 @@ const ACTIONS = {
   'fix a rejected order': async (history, { handset }) => {
     const rejected = selectUnsentOrders(handset.phone.state).find(({ status }) => status === 'rejected');
     if (!rejected) return;
-    // The API cannot tell a corrected order from an earlier copy that arrives after it was refused.
-    if (history.lateRequests.length > 0) return deliverLateRequests(history);
     await finishOrder(history, history.orders.get(rejected.id)!);
   },
 

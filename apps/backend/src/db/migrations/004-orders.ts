@@ -67,6 +67,19 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     key: ['companyId', 'sellerCode', 'orderId'],
   });
 
+  await createTable(db, 'uploadAnswers', {
+    columns: {
+      companyId: 'text',
+      sellerCode: 'text',
+      kind: 'text',
+      recordId: 'text',
+      installId: 'text',
+      revision: 'int',
+      reason: 'text?',
+    },
+    key: ['companyId', 'sellerCode', 'kind', 'recordId', 'installId'],
+  });
+
   await createTable(db, 'pings', {
     columns: {
       companyId: 'text',

@@ -58,6 +58,18 @@ export interface OrderTables {
   /** Kept for orders that never arrived too, so that a late upload cannot bring one back. */
   withdrawals: { companyId: string; orderId: string; sellerCode: string; at: Instant };
 
+  /** The answer to the highest revision of a record that an install has sent. */
+  uploadAnswers: {
+    companyId: string;
+    sellerCode: string;
+    kind: 'order' | 'customer';
+    recordId: string;
+    installId: string;
+    revision: number;
+    /** Null when it was accepted. */
+    reason: string | null;
+  };
+
   pings: {
     companyId: string;
     sellerCode: string;

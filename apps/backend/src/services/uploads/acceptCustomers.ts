@@ -16,10 +16,13 @@ import { companyToday } from '../companies';
 import type { SellerDay } from '../downloads/sellerCustomers';
 
 import { findCustomers } from './findCustomers';
+import { loadEarlierAnswers } from './loadEarlierAnswers';
 import { newCustomerCode } from './newCustomerCode';
 import { parseRecords, resultOf } from './parseRecords';
 
 type Result = CustomersAnswer['results'][number];
+
+type Found = Awaited<ReturnType<typeof findCustomers>>;
 
 interface Intake {
   sql: Sql;
@@ -57,7 +60,7 @@ const problemIn = (details: CustomerDetails, fields: readonly CustomerField[], {
 };
 
 const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUpload): Promise<Result> => {
-  const { id: sentId, serverId, changed, ...details } = upload;
+  const { id: sentId, serverId, changed, installId, revision, ...details } = upload;
   const problem = problemIn(details, CUSTOMER_EDITABLE_FIELDS, state);
   if (problem) return rejected(upload, problem);
 
@@ -87,9 +90,8 @@ const edit = async ({ sql, state, stamp }: Intake, upload: CustomerUpload, store
   return accepted(upload, stored.id);
 };
 
-const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => {
+const judge = async (intake: Intake, upload: CustomerUpload, { customerOf, isSellers }: Found): Promise<Result> => {
   const sentId = upload.serverId ?? upload.id;
-  const { customerOf, isSellers } = await findCustomers(intake.sql, intake.scope, [sentId]);
   const stored = customerOf(sentId);
   const isCreate = upload.serverId === null;
 
@@ -106,6 +108,23 @@ const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => 
   return isSellers(stored.id)
     ? edit(intake, upload, stored)
     : rejected(upload, 'This customer belongs to another seller');
+};
+
+const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => {
+  const { sql, scope } = intake;
+  const sentId = upload.serverId ?? upload.id;
+  const found = await findCustomers(sql, scope, [sentId]);
+  const id = found.customerOf(sentId)?.id ?? sentId;
+
+  const { companyId, sellerCode } = scope;
+  const answers = await loadEarlierAnswers(sql, { companyId, sellerCode, kind: 'customer' }, [id]);
+  const earlier = answers.answerTo(id, upload);
+  if (earlier !== undefined) return earlier === null ? accepted(upload, id) : rejected(upload, earlier);
+
+  const result = await judge(intake, upload, found);
+  answers.add(id, upload, result.reason);
+  await answers.store();
+  return result;
 };
 
 export const acceptCustomers = (

@@ -7,6 +7,7 @@ import type { CompanyRef } from '../access';
 import { markSynced } from '../sellers';
 
 import { createOrderIntake } from './createOrderIntake';
+import { loadEarlierAnswers } from './loadEarlierAnswers';
 import { idOfRecord, parseRecords, readableRecords, resultOf } from './parseRecords';
 
 const WITHDRAWN = 'This order was deleted. Take it again as a new order';
@@ -43,7 +44,9 @@ export const acceptOrders = async (
   const parsed = parseRecords(records, orderUploadSchema);
 
   const takeAll = async (sql: Sql, position: number) => {
-    const settled = await settledAnswers(sql, companyId, sellerCode, records.map(idOfRecord));
+    const ids = records.map(idOfRecord);
+    const settled = await settledAnswers(sql, companyId, sellerCode, ids);
+    const refusals = await loadEarlierAnswers(sql, { companyId, sellerCode, kind: 'order' }, ids);
     const orders = readableRecords(parsed);
     const intake = await createOrderIntake(backend, sql, { companyId, sellerCode, position, orders });
 
@@ -53,12 +56,18 @@ export const acceptOrders = async (
       if (answer !== undefined) return resultOf(id, answer);
       if (!('record' in entry)) return entry;
 
+      // The seller may be correcting a refused order, so no copy that is still on its way can be let in.
+      const earlierRefusal = refusals.answerTo(id, entry.record);
+      if (earlierRefusal) return resultOf(id, earlierRefusal);
+
       const reason = intake.take(entry.record);
       if (reason === null) settled.set(id, null);
+      else refusals.add(id, entry.record, reason);
       return resultOf(id, reason);
     });
 
     await intake.store();
+    await refusals.store();
     await markSynced(sql, companyId, sellerCode, backend.now());
     return { results, intake };
   };

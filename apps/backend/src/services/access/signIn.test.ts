@@ -147,11 +147,16 @@ describe('the limit on attempts', () => {
     await login(world, target.accessCode, PASSWORD, '198.51.100.7').expect(200);
   });
 
-  test('also stops guesses from many addresses', async () => {
+  test('also stops guesses from many addresses, but not the owner where they have signed in before', async () => {
     const world = await behindProxy();
     const { accessCode } = await world.seller('S1');
+    const office = '198.51.100.7';
+    await login(world, accessCode, PASSWORD, office).expect(200);
     const statuses = await statusesOf(times(52, (index) => login(world, accessCode, 'a guess', `192.0.2.${index}`)));
     expect(statuses.filter((status) => status === 429)).toHaveLength(2);
+
+    await login(world, accessCode, PASSWORD, '198.51.100.8').expect(429);
+    await login(world, accessCode, PASSWORD, office).expect(200);
   });
 
   test('does not count right sign-ins', async () => {

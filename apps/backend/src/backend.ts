@@ -1,5 +1,5 @@
-import type { Database } from './db/database';
-import { type DatabaseLocation, openDatabase } from './db/openDatabase';
+import type { Database, DatabaseLocation } from './db/database';
+import { openDatabase } from './db/openDatabase';
 
 /** What services work with. Tests hand in their own database and clock. */
 export interface Backend {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
-import type { DatabaseLocation } from './db/openDatabase';
+import type { DatabaseLocation } from './db/database';
 import { parseInput } from './parseInput';
 
 const wholeNumber = (least: number, most: number) => z.coerce.number().int().min(least).max(most);

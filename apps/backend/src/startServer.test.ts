@@ -184,6 +184,24 @@ test('on SIGTERM it finishes the request and the job in hand, and exits 0', asyn
   expect(await countRows(world, 'orders')).toBe(1);
 });
 
+test("a worker thread's refusals and files reach the caller whole, however many ask at once", async () => {
+  const { key, serve } = await setUp();
+  const server = await serve();
+  const ask = (caller: typeof key) =>
+    Promise.all([
+      ...times(5, async () => (await caller.get('/data/products/file?format=csv').expect(200)).text),
+      caller
+        .post('/imports/products', { rows: [{ code: 'X', stock: 'many' }] })
+        .then(({ status, body }) => ({ status, body })),
+      caller.job(caller.post('/imports/stock/file', 'product,stock\nNONE,1')).then(({ failure }) => failure),
+    ]);
+
+  const answers = await ask(server.key);
+  expect(answers[0]).toContain('SCARCE');
+  expect(answers.at(-1)).toMatchObject({ details: expect.anything() });
+  expect(answers).toEqual(await ask(key));
+});
+
 test('two processes on one database keep uploads, stock, batches and sign-in limits right', async () => {
   const { world, seller, key, serve } = await setUp({ blockOutOfStock: true });
   const other = await serve();

@@ -8,6 +8,7 @@ import { createLog, type Log, refusalFor } from './log';
 import { createJobs } from './services/jobs/createJobs';
 import { removeExpired } from './services/maintenance/removeExpired';
 import { readSettings, type Settings } from './settings';
+import { createWorkers } from './workers/createWorkers';
 
 const TIDY_EVERY_MS = 3_600_000;
 const REQUEST_GRACE_MS = 20_000;
@@ -45,8 +46,9 @@ export const startServer = async (backend: Backend, options: ServerOptions): Pro
   const { port, host, settings = readSettings(process.env), webFolder = __dirname } = options;
   const log = options.log ?? createLog(settings.logLevel);
   const jobs = createJobs(backend, log);
+  const workers = createWorkers(backend);
 
-  const app = createApp({ backend, settings, log, jobs, webFolder });
+  const app = createApp({ backend, settings, log, jobs, workers, webFolder });
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app.callback());
   await once(http.listen(port, host), 'listening');
 
@@ -61,6 +63,7 @@ export const startServer = async (backend: Backend, options: ServerOptions): Pro
       clearInterval(tidyTimer);
       await closeGently(http);
       await Promise.all([jobs.whenIdle(), tidying]);
+      await workers.stop();
     },
   };
 };

@@ -6,6 +6,8 @@ import type { Tables } from './tables';
 /** A connection or an open transaction. Services that only query take one of these. */
 export type Sql = Kysely<Tables>;
 
+export type DatabaseLocation = { file: string } | { url: string };
+
 export interface Connections {
   reader: Sql;
   writer: Sql;
@@ -18,6 +20,7 @@ export interface WriteOptions {
 
 /** Inside a callback, use the `sql` that it is given: asking the database for another can wait for ever. */
 export interface Database {
+  location: DatabaseLocation;
   dialect: DialectName;
   /** Reads one snapshot. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;

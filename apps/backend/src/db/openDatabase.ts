@@ -5,11 +5,9 @@ import { notFound } from '../errors';
 import { connectPostgres } from './connectPostgres';
 import { connectSqlite } from './connectSqlite';
 import { createQueues } from './createQueues';
-import type { Connections, Database, Sql, WriteOptions } from './database';
+import type { Database, DatabaseLocation, Sql, WriteOptions } from './database';
 import { dialectOf } from './dialectOf';
 import { migrate } from './migrate';
-
-export type DatabaseLocation = { file: string } | { url: string };
 
 const SHARED_QUEUE = '';
 
@@ -24,7 +22,8 @@ const raiseCounter = async (sql: Sql, companyId: string, { routine }: WriteOptio
   return raised.counter;
 };
 
-const databaseOver = ({ reader, writer }: Connections): Database => {
+const connectTo = (location: DatabaseLocation): Database => {
+  const { reader, writer } = 'url' in location ? connectPostgres(location.url) : connectSqlite(location.file);
   const dialect = dialectOf(writer);
   const inTurn = createQueues();
 
@@ -33,6 +32,7 @@ const databaseOver = ({ reader, writer }: Connections): Database => {
     inTurn(dialect === 'sqlite' ? SHARED_QUEUE : queue, () => writer.transaction().execute(work));
 
   return {
+    location,
     dialect,
     read: (work) => reader.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     write: (companyId, work, options) =>
@@ -52,7 +52,7 @@ const databaseOver = ({ reader, writer }: Connections): Database => {
 
 /** Opens the database, creating or migrating it as needed. */
 export const openDatabase = async (location: DatabaseLocation): Promise<Database> => {
-  const db = databaseOver('url' in location ? connectPostgres(location.url) : connectSqlite(location.file));
+  const db = connectTo(location);
   try {
     await migrate(db);
     return db;

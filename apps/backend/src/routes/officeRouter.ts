@@ -6,7 +6,6 @@ import { type Download, handle, type Handler } from '../controllers/office/handl
 import { identifyOffice } from '../middleware/identifyOffice';
 import { BODY_LIMITS, readFile, readJson } from '../middleware/readBody';
 import { parseInput } from '../parseInput';
-import type { JobWork } from '../services/jobs/createJobs';
 import type { Serving } from '../serving';
 
 import { sendDownload } from './sendDownload';
@@ -31,22 +30,25 @@ const sendAnswer = (ctx: RouterContext, endpoint: Endpoint, answer: unknown) => 
 
 /** Access comes first, so that a stranger's body is never read. */
 const serve =
-  ({ backend, jobs }: Serving, { endpoint, run }: Handler) =>
+  ({ backend, jobs, workers }: Serving, handler: Handler) =>
   async (ctx: RouterContext) => {
+    const { endpoint } = handler;
     const { companyId = '' } = ctx.params;
-    const call = {
-      backend,
-      ctx,
+    const request = {
       ...(await identifyOffice(backend, ctx, endpoint.access, companyId)),
       params: endpoint.params && parseInput(endpoint.params, ctx.params),
       query: endpoint.query && parseInput(endpoint.query, ctx.query),
       body: await bodyOf(ctx, endpoint),
-      startJob: (work: JobWork) => {
+    };
+    const ways = {
+      quick: () => handler.run({ ...request, backend, ctx } as never),
+      long: () => workers.run(handler, request),
+      job: () => {
         ctx.status = 202;
-        return jobs.start(companyId, work);
+        return jobs.start(companyId, (onProgress) => workers.run(handler, request, onProgress));
       },
     };
-    sendAnswer(ctx, endpoint, await run(call as never));
+    sendAnswer(ctx, endpoint, await ways[handler.kind]());
   };
 
 export const officeRouter = (serving: Serving): Router => {

@@ -9,16 +9,16 @@ import { previewExport } from '../../services/batches/previewExport';
 import { takeBatch } from '../../services/batches/takeBatch';
 import { voidBatch } from '../../services/batches/voidBatch';
 
-import { handle, type Handler } from './handle';
+import { handle, handleAsJob, handleLong, type Handler } from './handle';
 
 const keyOf = (company: { id: string }, params: { batch: number }) => ({ companyId: company.id, number: params.batch });
 
 export const batchHandlers: Handler[] = [
-  handle(batchesApi.check, ({ backend, company, query }) => previewExport(backend, company, query)),
-  handle(batchesApi.start, ({ backend, company, body, actor, startJob }) =>
-    startJob((onProgress) => exportOrders(backend, company, { ...body, by: actor.name, onProgress })),
+  handleLong(batchesApi.check, ({ backend, company, query }) => previewExport(backend, company, query)),
+  handleAsJob(batchesApi.start, ({ backend, company, body, actor, onProgress }) =>
+    exportOrders(backend, company, { ...body, by: actor.name, onProgress }),
   ),
-  handle(batchesApi.take, ({ backend, company, body, actor }) =>
+  handleLong(batchesApi.take, ({ backend, company, body, actor }) =>
     takeBatch(backend, company, { ...body, by: actor.name }),
   ),
   handle(batchesApi.acknowledge, ({ backend, company, params, actor }) =>

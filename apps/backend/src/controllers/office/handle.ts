@@ -32,13 +32,17 @@ export interface OfficeCall<Called extends Endpoint> {
   body: Parsed<Called['body']>;
   company: Called['access'] extends 'desk' | 'company' ? OfficeCompany : undefined;
   actor: Called['access'] extends 'anyone' ? undefined : Actor;
-  /** Runs long work in the background; the caller follows it through the jobs endpoint. */
-  startJob: (work: (report: (progress: JobProgress) => void) => Promise<unknown>) => Promise<{ jobId: string }>;
   ctx: Context;
 }
 
+/** It crosses to another thread, so it has no `ctx`, and its answer is plain data and never a stream. */
+export type LongCall<Called extends Endpoint> = Omit<OfficeCall<Called>, 'ctx'> & {
+  onProgress: (progress: JobProgress) => void;
+};
+
 export interface Handler {
   endpoint: Endpoint;
+  kind: 'quick' | 'long' | 'job';
   run: (call: never) => Promise<unknown>;
 }
 
@@ -46,4 +50,16 @@ export interface Handler {
 export const handle = <Called extends Endpoint>(
   endpoint: Called,
   run: (call: OfficeCall<Called>) => Promise<Answer<Called['answer']>>,
-): Handler => ({ endpoint, run });
+): Handler => ({ endpoint, kind: 'quick', run });
+
+/** For work that can take seconds. It runs in a worker thread, so that sellers can sync meanwhile. */
+export const handleLong = <Called extends Endpoint>(
+  endpoint: Called,
+  run: (call: LongCall<Called>) => Promise<Answer<Called['answer']>>,
+): Handler => ({ endpoint, kind: 'long', run });
+
+/** Long work that answers 202 at once. The caller follows it through the jobs endpoint. */
+export const handleAsJob = <Called extends Endpoint>(
+  endpoint: Called,
+  run: (call: LongCall<Called>) => Promise<unknown>,
+): Handler => ({ endpoint, kind: 'job', run });

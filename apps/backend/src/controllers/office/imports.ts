@@ -15,7 +15,7 @@ import {
   undoPortfolio,
 } from '../../services/imports';
 
-import { type Download, handle, type Handler, type OfficeCall } from './handle';
+import { type Download, handle, handleAsJob, handleLong, type Handler, type LongCall } from './handle';
 
 const fileOf = (name: string, format: 'csv' | 'xlsx', content: Buffer): Download => ({
   name: `${name}.${format}`,
@@ -23,7 +23,7 @@ const fileOf = (name: string, format: 'csv' | 'xlsx', content: Buffer): Download
   content,
 });
 
-const asJob =
+const withFile =
   (work: typeof importFile) =>
   ({
     backend,
@@ -32,17 +32,15 @@ const asJob =
     query,
     body,
     actor,
-    startJob,
-  }: OfficeCall<typeof importsApi.preview | typeof importsApi.importFile>) =>
-    startJob((onProgress) =>
-      work(backend, company, params.kind, body, { ...query, by: actor.name, source: query.name, onProgress }),
-    );
+    onProgress,
+  }: LongCall<typeof importsApi.preview | typeof importsApi.importFile>) =>
+    work(backend, company, params.kind, body, { ...query, by: actor.name, source: query.name, onProgress });
 
 export const importHandlers: Handler[] = [
-  handle(importsApi.preview, asJob(previewFile)),
-  handle(importsApi.importFile, asJob(importFile)),
+  handleAsJob(importsApi.preview, withFile(previewFile)),
+  handleAsJob(importsApi.importFile, withFile(importFile)),
 
-  handle(importsApi.push, ({ backend, company, params, body: { rows, ...settings }, actor }) =>
+  handleLong(importsApi.push, ({ backend, company, params, body: { rows, ...settings }, actor }) =>
     importRows(backend, company, params.kind, rows, { ...settings, by: actor.name, source: 'Office API' }),
   ),
 
@@ -58,13 +56,15 @@ export const importHandlers: Handler[] = [
     backend.db.write(company.id, async (sql) => saveChoices(sql, await checkedChoices(sql, company.id, body.accounts))),
   ),
 
-  handle(importsApi.undoPortfolio, ({ backend, company, params }) => undoPortfolio(backend, company, params.position)),
+  handleLong(importsApi.undoPortfolio, ({ backend, company, params }) =>
+    undoPortfolio(backend, company, params.position),
+  ),
 
   handle(masterDataApi.list, ({ backend, company, params, query }) =>
     backend.db.read((sql) => listRecords(sql, company, params.kind, query)),
   ),
 
-  handle(masterDataApi.download, async ({ backend, company, params: { kind }, query: { format } }) =>
+  handleLong(masterDataApi.download, async ({ backend, company, params: { kind }, query: { format } }) =>
     fileOf(kind, format, await downloadRecords(backend, company, kind, format)),
   ),
 

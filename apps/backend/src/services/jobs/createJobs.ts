@@ -10,7 +10,7 @@ import { type Log, refusalFor } from '../../log';
 const SAVE_EVERY_MS = 1_000;
 const PRESUMED_DEAD_AFTER_MS = 120_000;
 
-export type JobWork = (report: (progress: JobProgress) => void) => Promise<unknown>;
+type JobWork = (report: (progress: JobProgress) => void) => Promise<unknown>;
 
 const STARTED: Job = { state: 'running', progress: null, result: null, failure: null };
 
@@ -23,7 +23,7 @@ const INTERRUPTED: Job = {
   },
 };
 
-/** Runs long work in this process, and stores how it is going so that any process can answer for it. */
+/** Starts long work, and stores how it is going so that any process can answer for it. */
 export const createJobs = (backend: Backend, log: Log) => {
   const running = new Map<string, { companyId: string; status: Job }>();
   const unfinished = new Set<Promise<void>>();

@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { indexBy } from '@sfr/domain';
 
-import { type DatabaseLocation, openDatabase } from '../../db/openDatabase';
+import type { DatabaseLocation } from '../../db/database';
+import { openDatabase } from '../../db/openDatabase';
 
 import { backUp } from './backUp';
 import { copyTables } from './copyTables';

@@ -88,6 +88,11 @@ export const reconciliationSchema = z.object({
   uninvoiced: controlTotalsSchema.nullable(),
 });
 
+/** `blocked` is a waiting order that the check keeps out of an export in the profile's format. */
+const listedOrderSchema = officeOrderSchema.extend({ blocked: z.boolean() });
+
+export type ListedOrder = z.infer<typeof listedOrderSchema>;
+
 export const ordersApi = {
   list: endpoint({
     method: 'GET',
@@ -96,7 +101,7 @@ export const ordersApi = {
       'Find orders, newest first; the totals leave out withdrawn and cancelled ones unless that state is asked for',
     access: 'company',
     query: orderFilterSchema.extend(pageQuery),
-    answer: pageOf(officeOrderSchema).extend({ totals: controlTotalsSchema }),
+    answer: pageOf(listedOrderSchema).extend({ totals: controlTotalsSchema }),
   }),
   get: endpoint({
     method: 'GET',

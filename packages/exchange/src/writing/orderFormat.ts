@@ -1,4 +1,4 @@
-import type { ExportProfile, FormatFinding } from '@sfr/contract';
+import type { AccountingNameKind, ExportProfile, FormatFinding } from '@sfr/contract';
 import type { Company } from '@sfr/domain';
 
 import type { FrozenOrder } from './frozenOrder';
@@ -27,6 +27,8 @@ export interface FormatWriter {
   mediaType: string;
   /** Without them, one file holds a whole batch. */
   limits?: FileLimits;
+  /** Whether the target finds customers and products by name alone, and so takes two with one name for the same. */
+  matchesByName?: Record<AccountingNameKind, boolean>;
   /** False when the format takes any order, so that the check need not read them. */
   needsCheck: boolean;
   /** What the target would refuse or distort in one order. Most orders give nothing. */

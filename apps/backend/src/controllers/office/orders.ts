@@ -8,7 +8,7 @@ import { reconcile } from '../../services/orders/reconcile';
 import { handle, type Handler } from './handle';
 
 export const orderHandlers: Handler[] = [
-  handle(ordersApi.list, ({ backend, company, query }) => backend.db.read((sql) => listOrders(sql, company.id, query))),
+  handle(ordersApi.list, ({ backend, company, query }) => backend.db.read((sql) => listOrders(sql, company, query))),
   handle(ordersApi.get, ({ backend, company, params }) =>
     backend.db.read((sql) => getOrderDetail(sql, company, params.document)),
   ),

@@ -7,6 +7,7 @@ import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 
 import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, type OrderToFreeze } from './freezeOrders';
+import { namesakeFindings, type Namesakes } from './namesakes';
 
 export interface Finding extends Pick<CheckItem, 'kind' | 'level' | 'message' | 'fix'> {
   /** What the target's own rounding adds to the order's total. */
@@ -24,6 +25,7 @@ export interface CheckedOrder {
 
 export interface CheckingContext extends FreezingContext {
   format: OrderFormat;
+  namesakes: Namesakes;
 }
 
 export const toFinding = ({ kind, blocking, message, fix, difference }: FormatFinding): Finding => ({
@@ -33,6 +35,8 @@ export const toFinding = ({ kind, blocking, message, fix, difference }: FormatFi
   fix,
   difference: difference?.total,
 });
+
+export const isBlocking = ({ level }: Finding): boolean => level === 'blocking';
 
 /** What holds for an order whatever the format. */
 const officeFindings = (order: OrderToCheck, { profile, customers, format }: CheckingContext): Finding[] => {
@@ -79,7 +83,10 @@ export const checkOrders = async (
     .orderBy('document')
     .execute();
   const frozen = context.format.needsCheck ? await freezeOrders(sql, orders, context) : [];
-  const formatFindings = frozen.map((order) => context.format.check(order).map(toFinding));
+  const formatFindings = frozen.map((order) => [
+    ...context.format.check(order).map(toFinding),
+    ...namesakeFindings(order, context.namesakes),
+  ]);
   return orders.map((order, index) => ({
     order,
     findings: [...(formatFindings[index] ?? []), ...officeFindings(order, context)],

@@ -18,6 +18,7 @@ describe('the check before export', () => {
     const { body: check } = await desk.get('/export-check').expect(200);
     expect(check.ready.orders).toBe(1);
     expect(check.items[0]).toMatchObject({ ...blocking, documents: [2] });
+    expect((await desk.get('/orders')).body.rows).toMatchObject([{ document: 2, blocked: true }, { blocked: false }]);
     expect((await desk.get('/orders/2')).body).toMatchObject({ state: 'waiting', checkItems: [blocking] });
 
     const blocked = [{ document: 2, number: 'S1-2', reasons: [expect.stringContaining('TOO-LONG-9')] }];
@@ -29,6 +30,44 @@ describe('the check before export', () => {
     const fixed = await world.exportNow();
     expect(fixed.exitCode).toBe(0);
     expect(rowsOfCsv(fixed.json.files[0])).toMatchObject([{ 'Account Reference': 'SHORT' }]);
+  });
+
+  test('does not let a target that matches by name bill two customers as one', async () => {
+    const world = await openExportWorld();
+    await world.seed({
+      customers: [
+        { code: 'TWIN', name: 'CAFE  ñandu' },
+        { code: 'B1', name: 'Chain', taxId: '900.1' },
+        { code: 'B2', name: 'Chain', taxId: '9001' },
+      ],
+    });
+    const id = randomUUID();
+    await world.seller.post('/customers', { customers: [{ id, serverId: null, name: 'Corner Shop' }] });
+    for (const customerId of ['C1', 'C2', 'B1', id]) await world.order({ customerId });
+    const desk = await world.desk();
+    const found = async (format: string) =>
+      (await desk.get(`/export-check?format=${format}`)).body.items
+        .filter(({ kind }) => kind === 'same_name')
+        .map(({ level, documents }) => `${level} ${documents}`);
+
+    for (const format of ['xero', 'quickbooks-online', 'quickbooks-iif', 'odoo', 'tryton']) {
+      expect(await found(format)).toEqual(['blocking 2', 'blocking 4', 'warning 3']);
+    }
+    expect(await found('sage50')).toEqual([]);
+
+    const name = { kind: 'customer', code: 'TWIN', accountingCode: '', accountingName: 'Café Ñandú' };
+    await desk.put('/accounting-names', name).expect(204);
+    expect(await found('xero')).toEqual(['blocking 4', 'warning 3']);
+  });
+
+  test('warns of two products with one name where items match by name', async () => {
+    const world = await openExportWorld();
+    await world.seed({ products: ['T1', 'T2'].map((code) => ({ code, name: 'Tea' })) });
+    await world.order({ lines: [{ productId: 'T2' }] });
+    const itemsIn = async (format: string) => (await world.exportNow('--format', format, '--dry-run')).json.checkItems;
+    const sameName = expect.objectContaining({ kind: 'same_name', fix: { place: 'product', key: 'T2' } });
+    expect(await itemsIn('quickbooks-online')).toContainEqual(sameName);
+    expect(await itemsIn('xero')).not.toContainEqual(sameName);
   });
 
   test('gives notice of default codes until the company confirms its own', async () => {

@@ -7,9 +7,17 @@ import type { FormatContext } from '@sfr/exchange';
 import type { Sql } from '../../db/database';
 import { NO_ORDERS, plusOrder, toControlTotals } from '../orders/controlTotals';
 
-import { type CheckedOrder, type CheckingContext, checkOrders, type Finding, toFinding } from './checkOrders';
+import {
+  type CheckedOrder,
+  type CheckingContext,
+  checkOrders,
+  type Finding,
+  isBlocking,
+  toFinding,
+} from './checkOrders';
 import { createCheckList } from './createCheckList';
 import { ORDERS_PER_PAGE } from './freezeOrders';
+import { loadNamesakes } from './namesakes';
 import { changedCustomerIds, loadParties, type Parties } from './parties';
 import { readExportSetup } from './readExportSetup';
 
@@ -63,7 +71,7 @@ const sortOut = async (orders: AsyncIterable<CheckedOrder>, notices: readonly Fi
   let currency: string | undefined;
 
   for await (const { order, findings } of orders) {
-    const blocking = findings.filter((finding) => finding.level === 'blocking');
+    const blocking = findings.filter(isBlocking);
     if (currency !== undefined && order.currency !== currency) blocking.push(otherCurrency(order.currency));
     for (const finding of blocking.length > 0 ? blocking : findings) list.add(finding, order.document);
     if (blocking.length > 0) {
@@ -92,8 +100,9 @@ export const planExport = async (
   const waiting = await waitingDocuments(sql, company.id, request);
   const changed = await changedCustomerIds(sql, company.id);
   const parties = await loadParties(sql, company.id, waiting, changed);
+  const namesakes = await loadNamesakes(sql, company.id, format);
 
-  const checking = { ...parties, companyId: company.id, profile: context.profile, format };
+  const checking = { ...parties, companyId: company.id, profile: context.profile, format, namesakes };
   const orders = checkedOrders(sql, waiting, checking, onProgress);
   const { documents, currency, check } = await sortOut(orders, format.notices.map(toFinding), request.limit);
   return {

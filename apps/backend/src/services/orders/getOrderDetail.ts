@@ -3,20 +3,14 @@ import { fromCents } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { notFound } from '../../errors';
-import { checkOrders } from '../batches/checkOrders';
+import { checkInProfileFormat } from '../batches/checkInProfileFormat';
 import { createCheckList } from '../batches/createCheckList';
-import { loadParties } from '../batches/parties';
-import { readExportSetup } from '../batches/readExportSetup';
 
 import { readOfficeOrders } from './officeOrders';
 import { orderEvents } from './orderEvents';
 
-/** What the profile's format would make of the order. */
 const checkItemsOf = async (sql: Sql, company: OfficeCompany, document: number): Promise<CheckItem[]> => {
-  const { context, format } = await readExportSetup(sql, company, {});
-  const parties = await loadParties(sql, company.id, [document]);
-  const checked = await checkOrders(sql, [document], { ...parties, ...context, companyId: company.id, format });
-
+  const checked = await checkInProfileFormat(sql, company, [document]);
   const list = createCheckList();
   for (const finding of checked.flatMap(({ findings }) => findings)) list.add(finding);
   return list.items();

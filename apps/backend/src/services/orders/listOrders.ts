@@ -1,18 +1,25 @@
-import type { OrderFilter } from '@sfr/contract';
+import type { OfficeCompany, OrderFilter } from '@sfr/contract';
 import { LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { checkInProfileFormat } from '../batches/checkInProfileFormat';
+import { isBlocking } from '../batches/checkOrders';
 
 import { SUMMED_ORDERS, toControlTotals } from './controlTotals';
 import { filterOrders } from './filterOrders';
 import { readOfficeOrders } from './officeOrders';
 
+const blockedAmong = async (sql: Sql, company: OfficeCompany, waiting: number[]): Promise<Set<number>> => {
+  const checked = await checkInProfileFormat(sql, company, waiting);
+  return new Set(checked.filter(({ findings }) => findings.some(isBlocking)).map(({ order }) => order.document));
+};
+
 export const listOrders = async (
   sql: Sql,
-  companyId: string,
+  company: OfficeCompany,
   { page, pageSize, ...filter }: OrderFilter & { page: number; pageSize: number },
 ) => {
-  const matching = sql.selectFrom('orders').where(await filterOrders(sql, companyId, filter));
+  const matching = sql.selectFrom('orders').where(await filterOrders(sql, company.id, filter));
   const { count } = await matching.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
   const counted = filter.state ? matching : matching.where('state', 'in', LIVE_ORDER_STATES);
   const totals = await counted.select(SUMMED_ORDERS).executeTakeFirstOrThrow();
@@ -23,5 +30,9 @@ export const listOrders = async (
     .offset(page * pageSize)
     .execute();
   const documents = shown.map((order) => order.document);
-  return { rows: await readOfficeOrders(sql, companyId, documents), count, totals: toControlTotals(totals) };
+  const orders = await readOfficeOrders(sql, company.id, documents);
+  const waiting = orders.filter(({ state }) => state === 'waiting').map(({ document }) => document);
+  const blocked = await blockedAmong(sql, company, waiting);
+  const rows = orders.map((order) => ({ ...order, blocked: blocked.has(order.document) }));
+  return { rows, count, totals: toControlTotals(totals) };
 };

@@ -1,5 +1,5 @@
 import { Alert, Button } from '@mui/material';
-import { type OfficeOrder, ordersApi } from '@sfr/contract';
+import { type ListedOrder, type OfficeOrder, ordersApi } from '@sfr/contract';
 import { countOf, ORDER_STATES } from '@sfr/domain';
 import { useState } from 'react';
 import { Link } from 'react-router';
@@ -14,13 +14,16 @@ import { NO_ORDER_FILTERS, OrderFilters } from './components/OrderFilters';
 import { OrderStateChip } from './components/OrderStateChip';
 
 const useOrderColumns = () => {
-  const column = useColumns<OfficeOrder>();
+  const column = useColumns<ListedOrder>();
   return [
     column.code('documentLabel', 'Document', { width: 100 }),
     column.day('date', 'Date', { width: 115 }),
     column.text('customerName', 'Customer'),
     column.code('number', "Seller's no.", { width: 100 }),
-    column.code('state', 'State', { width: 125, renderCell: ({ row }) => <OrderStateChip state={row.state} /> }),
+    column.code('state', 'State', {
+      width: 125,
+      renderCell: ({ row }) => <OrderStateChip state={row.state} isBlocked={row.blocked} />,
+    }),
     column.code('batch', 'Batch', { width: 70 }),
     column.number('lineCount', 'Lines', { width: 70 }),
     column.money('total', 'Total'),

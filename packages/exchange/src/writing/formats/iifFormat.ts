@@ -100,6 +100,7 @@ export const iifFormat = (codes: Codes, target: Target): FormatWriter => {
   return {
     extension: 'iif',
     mediaType: 'text/plain',
+    matchesByName: { customer: true, product: false },
     needsCheck: true,
     check: (order) => partsOf(order).flatMap((part) => part.checks.flatMap((check) => check(order))),
     openFile: () =>

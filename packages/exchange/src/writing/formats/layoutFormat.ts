@@ -38,6 +38,14 @@ const sizeChecks = (limits: FileLimits | undefined): OrderCheck[] => {
   return [(order) => (limits.rowsOf(order) > limits.rows ? [problem('too_many_rows', message, null)] : [])];
 };
 
+const matchesByName = ({ columns }: Layout): FormatWriter['matchesByName'] => {
+  const matched = new Set(columns.filter((column) => column.matched).map((column) => column.field));
+  return {
+    customer: matched.has('customer_name') && !matched.has('customer_code') && !matched.has('customer_tax_id'),
+    product: matched.has('product_name') && !matched.has('product_code'),
+  };
+};
+
 /** The one writer behind every table format, built in or a company's own. */
 export const layoutFormat = (layout: Layout, codes: Codes, target: Target): FormatWriter => {
   const limits = limitsOf(layout);
@@ -49,6 +57,7 @@ export const layoutFormat = (layout: Layout, codes: Codes, target: Target): Form
   return {
     ...fileTypeOf(layout),
     limits,
+    matchesByName: matchesByName(layout),
     needsCheck: checks.length > 0,
     check: (order) => checks.flatMap((check) => check(order)),
     openFile: () =>

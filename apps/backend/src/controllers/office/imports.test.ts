@@ -92,6 +92,13 @@ test('a template has the columns of its kind', async () => {
 test('tables are searched by every word, names beside codes included, and paged', async () => {
   expect(await list('customers?search=shop+CORNER')).toMatchObject({ count: 1, rows: [{ code: 'C2' }] });
   expect(await list('customers?search=%25')).toMatchObject({ count: 1, rows: [{ code: 'C1' }] });
+  for (const search of ['cafe', 'CAFÉ', 'cafe\u0301']) {
+    expect(await list(`customers?search=${encodeURI(search)}`)).toMatchObject({ count: 1, rows: [{ code: 'C1' }] });
+  }
+  expect((await list('customers?search=%2B57')).count).toBe(1);
+  for (const search of ['*', '?', '.', '[C]', '(', '\\', '^C']) {
+    expect((await list(`customers?search=${encodeURIComponent(search)}`)).count).toBe(0);
+  }
   expect(await list('prices?search=tea')).toMatchObject({ rows: [{ product: 'P1', product_name: 'Green tea' }] });
   expect(await list('products?page=1&pageSize=1')).toMatchObject({ count: 2, rows: [{ code: 'P2' }] });
 });

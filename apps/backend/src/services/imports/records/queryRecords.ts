@@ -1,8 +1,10 @@
 import { columnsOf, type ImportKind, type MasterRecord, type OfficeCompany } from '@sfr/contract';
-import { type RawBuilder, sql as fragment } from 'kysely';
+import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../../db/database';
+import { dialectOf } from '../../../db/dialectOf';
 
+import { holdsWord } from './holdsWord';
 import { RECORD_SOURCES } from './selectRecords';
 
 /** The columns that name another record, whose name is shown and searched beside its code. */
@@ -17,9 +19,6 @@ export interface RecordFilter {
 }
 
 const columnOf = (name: string) => fragment.ref(`records.${name}`);
-
-const containing = (column: RawBuilder<unknown>, word: string) =>
-  fragment`lower(${column}) like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`;
 
 /** The records of one kind that pass a filter. Every word of a search must be in one of their texts. */
 export const queryRecords = (sql: Sql, company: OfficeCompany, kind: ImportKind, filter: RecordFilter = {}) => {
@@ -39,7 +38,7 @@ export const queryRecords = (sql: Sql, company: OfficeCompany, kind: ImportKind,
   const conditions = (filter.search?.match(/\S+/g) ?? []).map(
     (word) =>
       fragment`(${fragment.join(
-        searched.map((column) => containing(column, word)),
+        searched.map((column) => holdsWord(dialectOf(sql), column, word)),
         fragment` or `,
       )})`,
   );

@@ -1,26 +1,23 @@
-import escapeHtml from 'escape-html';
+import XmlBuilder from 'fast-xml-builder';
 
-// Not xmlbuilder2, which takes text such as "R&D;" for an entity and leaves it unescaped.
+/** An element in the builder's ordered form, or none at all when it would be empty. */
+export type XmlElement = object[];
 
-/** An element as its lines of text. One with nothing in it has none. */
-export type XmlElement = string[];
+type Attributes = Record<string, string>;
 
 const NOT_IN_XML = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
-const escapeXml = (text: string) => escapeHtml(text.replace(NOT_IN_XML, '\ufffd'));
-
-const openingTag = (name: string, attributes: Record<string, string>) =>
-  `<${[name, ...Object.entries(attributes).map(([key, value]) => `${key}="${escapeXml(value)}"`)].join(' ')}>`;
-
-/** Blank text gives no element. */
-export const leaf = (name: string, text: string | null, attributes: Record<string, string> = {}): XmlElement =>
-  text?.trim() ? [`${openingTag(name, attributes)}${escapeXml(text)}</${name}>`] : [];
+const builder = new XmlBuilder({ preserveOrder: true, ignoreAttributes: false, attributeNamePrefix: '', format: true });
 
 /** No children give no element. */
-export const branch = (name: string, children: XmlElement[], attributes: Record<string, string> = {}): XmlElement => {
-  const lines = children.flat();
-  return lines.length === 0 ? [] : [openingTag(name, attributes), ...lines.map((line) => `  ${line}`), `</${name}>`];
+export const branch = (name: string, children: XmlElement[], attributes: Attributes = {}): XmlElement => {
+  const content = children.flat();
+  return content.length === 0 ? [] : [{ [name]: content, ':@': attributes }];
 };
 
+/** Blank text gives no element. */
+export const leaf = (name: string, text: string | null, attributes?: Attributes): XmlElement =>
+  text?.trim() ? branch(name, [[{ '#text': text.replace(NOT_IN_XML, '\ufffd') }]], attributes) : [];
+
 export const xmlDocument = (root: XmlElement): string =>
-  ['<?xml version="1.0" encoding="UTF-8"?>', ...root, ''].join('\n');
+  `<?xml version="1.0" encoding="UTF-8"?>\n${builder.build(root).trim()}\n`;

@@ -2,7 +2,7 @@ import { columnsOf, IMPORT_LIMITS, type ImportKind } from '@sfr/contract';
 import { foldText } from '@sfr/domain';
 
 import { type Sheet, textOf } from './sheet';
-import { LEADING_HEADINGS, NEGATED_HEADINGS, USUAL_HEADINGS } from './usualHeadings';
+import { AGEING_HEADINGS, LEADING_HEADINGS, NEGATED_HEADINGS, USUAL_HEADINGS } from './usualHeadings';
 
 const ROWS_SEARCHED = 50;
 
@@ -22,6 +22,8 @@ export interface Headings {
 }
 
 export const headingKey = (heading: string): string => foldText(heading).replace(/[^\p{L}\p{N}]|[ºª]/gu, '');
+
+const AGEING_KEYS = AGEING_HEADINGS.map(headingKey);
 
 export const isNegatedHeading = (heading: string): boolean => NEGATED_HEADINGS.includes(headingKey(heading));
 
@@ -55,6 +57,10 @@ const positionsOf = (kind: ImportKind, names: string[], choices: HeadingChoices)
       .flatMap((key) => [keys.indexOf(key), looseKeys.indexOf(key)])
       .find((candidate) => candidate >= 0 && !taken.has(candidate));
     if (position !== undefined) positions.set(column, position);
+  }
+  const isAgeingReport = kind === 'portfolio' && AGEING_KEYS.some((key) => keys.includes(key));
+  if (isAgeingReport && !positions.has('balance') && looseKeys.includes('total')) {
+    positions.set('balance', looseKeys.indexOf('total'));
   }
   return positions;
 };

@@ -15,7 +15,9 @@ const NO_CELLS: string[] = [];
 const decode = (bytes: Buffer): string => {
   const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (encoding === null) {
-    throw new UnreadableFile(`The file reads as ${mimeType}, not as a table. Save it as CSV or XLSX.`);
+    throw new UnreadableFile(
+      `The file reads as ${mimeType}, not as a table. Save it as CSV or XLSX (in Excel, choose "CSV UTF-8").`,
+    );
   }
   return iconv.decode(bytes, encoding);
 };

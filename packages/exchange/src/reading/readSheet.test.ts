@@ -75,6 +75,11 @@ describe('refusals', () => {
 
   test('a PDF', () => expect(read('%PDF-1.7\n1 0 obj\n')).rejects.toThrow(/application\/pdf.*CSV or XLSX/));
 
+  test('a title that starts like a picture, until the file is saved as the refusal says', async () => {
+    await expect(read('BM Stores,\ncode,name')).rejects.toThrow('"CSV UTF-8"');
+    expect((await read('\ufeffBM Stores,\ncode,name'))[0]).toEqual(['BM Stores', '']);
+  });
+
   test('a zip that is no workbook, and half a workbook', async () => {
     const whole = await smallWorkbook();
     for (const bytes of [Buffer.from(zipSync({ 'a.txt': strToU8('a') })), whole.subarray(0, whole.length / 2)]) {

@@ -21,6 +21,21 @@ describe('headings', () => {
     expect(notices).toEqual([expect.stringContaining('Row 6'), expect.stringContaining('Row 7')]);
   });
 
+  test.each([
+    ['customers', 'Account Reference;Account Name;VAT Reg No;Due Days', 'code name tax_id terms_days'],
+    ['customers', 'Cód. Cliente;Razón Social;Domicilio;Riesgo concedido', 'code name address credit_limit'],
+    ['products', '*ItemCode;ItemName;PurchasesUnitPrice;SalesUnitPrice', 'code name - price'],
+    ['products', 'Referencia;Código;Descripción;Cód. Barras;Stock actual', '- code name barcode stock'],
+    ['portfolio', 'Nº Factura;F. Emisión;F. Vto.;Saldo;Pendiente', 'number issue_date due_date - balance'],
+    ['portfolio', 'A/C;No;Date;Ref;Balance;O/S', 'customer - issue_date number balance -'],
+    ['portfolio', 'Due Date;Invoice Number;Current;< 1 Month;Total', 'due_date number - - balance'],
+    ['portfolio', 'Due Date;Invoice Number;Total;Paid', 'due_date number - -'],
+  ] as const)('of %s as packages print them: %s', async (kind, headings, columns) => {
+    const { layout } = await readText(kind, [headings], { separator: 'semicolon' });
+    const columnAt = new Map(Object.entries(layout!.mapping).map(([column, heading]) => [heading, column]));
+    expect(layout!.headings.map((heading) => columnAt.get(heading) ?? '-').join(' ')).toBe(columns);
+  });
+
   test('a chosen heading beats the usual one, and an empty choice leaves the column unread', async () => {
     const lines = ['code,name,Trade name,phone', 'C1,Acme Ltd,Acme,555'];
     const { rows } = await readText('customers', lines, { map: ['name=trade NAME', 'phone='] });
@@ -45,7 +60,7 @@ describe('headings', () => {
   });
 
   test('a separator that the file does not show can be named', async () => {
-    const lines = ['Stock on hand', 'Warehouse one', 'product;stock', 'P1;5'];
+    const lines = ['Stock, on hand', 'Warehouse one', 'product;stock', 'P1;5'];
     expect((await readText('stock', lines)).problems).toMatchObject([{ setting: 'separator' }]);
     expect((await readText('stock', lines, { separator: 'semicolon' })).rows).toMatchObject([{ stock: 5 }]);
   });

@@ -6,7 +6,7 @@ import { headingProblems } from './headingProblems';
 import { ProblemList } from './ProblemList';
 import { type Line, type LineReading, readLines } from './readLines';
 import { readReport } from './report/readReport';
-import { filledTextsOf, isEmptyRow, type Sheet } from './sheet';
+import { filledTextsOf, isEmptyRow, type Sheet, textOf } from './sheet';
 import { rowsOf, type Table } from './table';
 import { withoutFooter } from './withoutFooter';
 
@@ -30,6 +30,10 @@ const layoutOf = (sheet: Sheet, { index, names, positions }: Headings): FileLayo
     mapping: Object.fromEntries([...positions].map(([name, position]) => [name, names[position] ?? ''])),
   };
 };
+
+/** For the advice in a refusal: rows that were parted at the wrong character still have the right one in them. */
+const looksUnparted = (sheet: Sheet, { index, names }: Headings): boolean =>
+  names.length === 1 || sheet.slice(index, index + ROWS_SAMPLED).some(([first]) => /[;\t|]/.test(textOf(first)));
 
 const linesUnder = (sheet: Sheet, headings: Headings, problems: ProblemList): Line[] => {
   const headingCells = sheet[headings.index] ?? [];
@@ -68,8 +72,13 @@ export const readTable = async <Kind extends ImportKind>(
   const problems = new ProblemList();
   const table = { problems, notices: [], layout: layoutOf(sheet, headings), signature: headings.signature };
 
-  const setting = /[,;\t|]/.test(headings.names[0] ?? '') || headings.names.length === 1 ? 'separator' : 'mapping';
-  for (const message of headingProblems(kind, headings)) problems.add({ row: headings.index + 1, message, setting });
+  for (const message of headingProblems(kind, headings)) {
+    problems.add({
+      row: headings.index + 1,
+      message,
+      setting: looksUnparted(sheet, headings) ? 'separator' : 'mapping',
+    });
+  }
   if (problems.count > 0) return { ...table, rows: [], faultyRows: [] };
 
   const fields = columnsOf(kind).flatMap(([name, column]) => {

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {
   type AccountChoice,
+  columnsOf,
   type FileSettings,
   fileSettingsSchema,
   IMPORT_KINDS,
@@ -72,6 +73,16 @@ const describeResult = ({ rows, added, changed, removed, portfolio }: ImportResu
   return lines.join('\n');
 };
 
+/** The desk shows which heading each column is read from. Here, a price under an unknown heading would go unnoticed. */
+const unreadHeadings = ({ kind, layout }: ImportResult): string[] => {
+  if (!layout) return [];
+  const read = Object.values(layout.mapping);
+  const unread = layout.headings.filter((heading, position) => layout.examples[position] && !read.includes(heading));
+  const unfilled = columnsOf(kind).flatMap(([name]) => (name in layout.mapping || name === 'seen_batch' ? [] : name));
+  if (unread.length === 0 || unfilled.length === 0) return [];
+  return [`Not read: ${unread.join(', ')}. With --map COLUMN=HEADING, they could fill ${unfilled.join(', ')}.`];
+};
+
 const readImportFile = async (file: string): Promise<Buffer> => {
   const found = await stat(file).catch(() => undefined);
   if (!found || found.isDirectory()) throw invalid(`There is no file "${file}"`);
@@ -111,7 +122,7 @@ export const importCommands: CliCommand = (program, cli) => {
         importFile(backend, company, kind, bytes, importing).catch(refuseWithOptions),
       );
       const { rows, added, changed, removed, notices, doubts } = result;
-      for (const notice of [...doubts, ...notices]) cli.warn(notice);
+      for (const notice of [...doubts, ...notices, ...unreadHeadings(result)]) cli.warn(notice);
       cli.print(options, { rows, added, changed, removed }, describeResult(result, options.dryRun));
     });
 

@@ -35,6 +35,11 @@ test('a customer above its documents, across a page break', async () => {
   });
 });
 
+test.each(['Cobros pendientes a 31/12/2026', 'Cartera a fecha de 31/12/2026', 'De 01/01/2026 al 31/12/2026'])(
+  'the title "%s" gives the day',
+  async (title) => expect((await read(title, FLAT, 'Acme,1,2026-11-01,100')).asOf).toBe('2026-12-31'),
+);
+
 test('a customer is not mistaken for a date or a page number', async () => {
   const lines = ['Acme,,', '2026-11-01,1,100', '45001,,', '2026-11-01,2,50', 'Page 3 Books,,', '2026-11-01,3,20'];
   expect((await read('Date,Num,Balance', ...lines)).documents).toEqual(['Acme 100', '45001 50', 'Page 3 Books 20']);

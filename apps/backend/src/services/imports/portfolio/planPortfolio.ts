@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { type Day, sumOf } from '@sfr/domain';
+import { countOf, type Day, groupBy, sumOf } from '@sfr/domain';
 import type { Table } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
@@ -52,6 +52,19 @@ const asOfDay = ({ options, today, notices }: Planning, { rows, report }: Table<
   return asOf;
 };
 
+/** A list with a row for each invoice line repeats the invoice's balance, and would multiply the debt. */
+const repeatNotices = (documents: Document[]): string[] => {
+  const numbered = documents.filter(({ number }) => number !== '');
+  const repeated = [...groupBy(numbered, REPLACING.keyOf).values()].flatMap(([first, second]) =>
+    first && first.balance === second?.balance ? REPLACING.subjectOf(first) : [],
+  );
+  if (repeated.length === 0) return [];
+  const count = countOf(repeated.length, 'document');
+  return [
+    `Rows repeat, and each counts as a debt, for ${count}: ${listed(repeated)}. Is there a row per invoice line?`,
+  ];
+};
+
 export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   const { sql, company, options, problems, notices, doubts } = planning;
   const choices = await checkedChoices(sql, company.id, options.accounts ?? []);
@@ -83,6 +96,7 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   if (ignored.length > 0) {
     notices.push(`Ignored: ${listed(ignored.map(({ account, balance }) => `${account} (${balance.toFixed(2)})`))}.`);
   }
+  if (summary.fileTotal === null && lists.size > 0) notices.push(...repeatNotices(documents));
   // With rows unread or unplaced, the totals and counts would raise false doubts.
   if (problems.count === 0) {
     const compared = current && { asOf: current.asOf, documents: currentDocuments.length };

@@ -21,6 +21,22 @@ const undo = () => world.sfr('undo-portfolio', '--company', 'acme');
 const ageing = async (asOf: string) =>
   (await world.sfr('report', 'ageing', '--company', 'acme', '--as-of', asOf, '--json')).json.totals;
 
+test('an invoice repeated on each of its lines is pointed out, and instalments are not', async () => {
+  const { notices } = await load([
+    '007,A,2026-11-01,50',
+    '007,A,2026-11-01,50',
+    '007,B,2026-11-01,9',
+    '007,B,2026-12-01,9',
+  ]);
+  expect(notices).toEqual([expect.stringContaining('for 1 document: A of 007.')]);
+});
+
+test('the command says which headings it did not read', async () => {
+  const lines = ['customer,date,Pay by,balance', '007,2026-11-01,2026-12-01,50'];
+  expect((await importer.sfrImport('portfolio', lines)).stderr).toMatch(/Not read: Pay by\..*due_date/);
+  expect((await importer.sfrImport('portfolio', lines, '--map', 'due_date=Pay by')).stderr).toBe('');
+});
+
 test.each(['clean', 'semicolons-1252', 'ageing-report', 'grouped-by-customer'])(
   '%s.csv gives the same four documents',
   async (name) => {

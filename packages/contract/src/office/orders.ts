@@ -114,7 +114,8 @@ export const ordersApi = {
   act: endpoint({
     method: 'POST',
     path: '/orders/actions',
-    summary: 'Hold, release or cancel orders, all of them or none; cancelling needs a reason, which the seller sees',
+    summary:
+      'Hold, release, cancel or mark orders as billed, all or none; cancelling needs a reason, which the seller sees',
     access: 'company',
     body: orderActionSchema,
     answer: z.object({ orders: z.array(officeOrderSchema) }),

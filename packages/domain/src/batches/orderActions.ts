@@ -1,6 +1,6 @@
 import type { OrderState } from '../orders';
 
-export const ORDER_ACTIONS = ['hold', 'release', 'cancel'] as const;
+export const ORDER_ACTIONS = ['hold', 'release', 'cancel', 'billed'] as const;
 
 export type OrderAction = (typeof ORDER_ACTIONS)[number];
 
@@ -8,9 +8,11 @@ const TRANSITIONS: Record<OrderAction, { from: readonly OrderState[]; to: OrderS
   hold: { from: ['waiting'], to: 'held' },
   release: { from: ['held'], to: 'waiting' },
   cancel: { from: ['waiting', 'held'], to: 'cancelled' },
+  billed: { from: ['held'], to: 'exported' },
 };
 
-export const canApplyAction = (action: OrderAction, state: OrderState): boolean =>
-  TRANSITIONS[action].from.includes(state);
+/** `billed` says that accounting has the order already, which only one that may have been in a batch can be. */
+export const canApplyAction = (action: OrderAction, order: { state: OrderState; everExported: boolean }): boolean =>
+  TRANSITIONS[action].from.includes(order.state) && (action !== 'billed' || order.everExported);
 
 export const stateAfterAction = (action: OrderAction): OrderState => TRANSITIONS[action].to;

@@ -10,6 +10,7 @@ const DESCRIPTIONS: Record<OrderAction, string> = {
   hold: 'keep a waiting order out of exports',
   release: 'let a held order be exported',
   cancel: 'cancel an unexported order, with a reason that the seller sees',
+  billed: 'record that accounting already has a held order, as after a restore',
 };
 
 export const orderCommands: CliCommand = (program, cli) => {

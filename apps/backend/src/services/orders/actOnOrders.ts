@@ -9,11 +9,19 @@ import { parseInput } from '../../parseInput';
 
 import { readOfficeOrders } from './officeOrders';
 
-const DONE: Record<OrderAction, string> = { hold: 'held', release: 'released', cancel: 'cancelled' };
+const DONE: Record<OrderAction, string> = {
+  hold: 'held',
+  release: 'released',
+  cancel: 'cancelled',
+  billed: 'marked as billed',
+};
 
 const refusalFor = (order: OfficeOrder, action: OrderAction) => {
   const name = `Order ${order.documentLabel}`;
-  if (order.state === 'exported') {
+  if (action === 'billed' && !order.everExported) {
+    return conflict('wrong_state', `${name} was never exported, so accounting cannot have it`);
+  }
+  if (order.batch !== null) {
     return conflict(
       'already_exported',
       `${name} is in batch ${order.batch}. Void it there before it is ${DONE[action]}`,
@@ -23,7 +31,7 @@ const refusalFor = (order: OfficeOrder, action: OrderAction) => {
   return conflict('wrong_state', `${name} is ${order.state}, so it cannot be ${DONE[action]}`);
 };
 
-/** Holds, releases or cancels all of the orders, or none. */
+/** Acts on all of the orders, or none. */
 export const actOnOrders = async (backend: Backend, company: OfficeCompany, input: OrderActionRequest, by: string) => {
   const { action, ...request } = parseInput(orderActionSchema, input);
   const documents = [...new Set(request.documents)];
@@ -35,12 +43,16 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
     for (const document of documents) {
       const order = orders.get(document);
       if (!order) throw notFound(`There is no order with the document number ${document}`);
-      if (!canApplyAction(action, order.state)) throw refusalFor(order, action);
+      if (!canApplyAction(action, order)) throw refusalFor(order, action);
     }
 
     await sql
       .updateTable('orders')
       .set({ state: stateAfterAction(action), stateReason: action === 'release' ? null : reason, position })
+      // With no batch to go by, the next imports of stock and balances are taken to allow for it.
+      .$if(action === 'billed', (update) =>
+        update.set((eb) => ({ invoicedPosition: eb.fn.coalesce('invoicedPosition', eb.val(position)) })),
+      )
       .where('companyId', '=', company.id)
       .where(isAnyOf(sql, 'document', documents))
       .execute();

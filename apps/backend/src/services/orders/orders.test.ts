@@ -1,5 +1,6 @@
 import { orderDetailSchema, ordersApi } from '@sfr/contract';
 
+import { importerOf } from '../../../test/importing';
 import { openExportWorld } from '../../../test/openExportWorld';
 
 describe('sfr order', () => {
@@ -16,7 +17,27 @@ describe('sfr order', () => {
     expect((await world.seller.get('/history')).body.cancelled).toEqual([{ id, reason: 'Shop closed' }]);
   });
 
+  test('marks a held order as billed, which then counts as exported and never goes out', async () => {
+    const world = await openExportWorld();
+    await world.order();
+    await world.exportNow();
+    await world.sfr('export', 'void', '1', '--reason', 'By mistake');
+    await world.sfr('order', 'hold', '1');
+
+    expect((await world.sfr('order', 'billed', '1')).json).toMatchObject({
+      state: 'exported',
+      batch: null,
+      invoiced: true,
+    });
+    expect((await world.exportNow()).json.batch).toBeNull();
+    const { load } = importerOf(world);
+    await load('stock', ['product,stock', 'P1,7'], { throughBatch: 0 });
+    await load('portfolio', ['customer,due_date,balance', 'C1,2027-02-01,11.9'], { throughBatch: 0 });
+    expect((await world.seller.get('/master')).body).toMatchObject({ uninvoiced: [], products: [{ stock: 7 }, {}] });
+  });
+
   test.each([
+    ['billed', '1', 'was never exported'],
     ['release', '1', 'is waiting, so it cannot be released'],
     ['release', '2', 'is cancelled, so it cannot be released'],
     ['cancel', '2', 'is already cancelled'],

@@ -18,12 +18,12 @@ import { OrderStateChip } from './OrderStateChip';
 const OrderActions = ({ order }: { order: OrderDetail }) => {
   const [action, setAction] = useState<OrderAction | 'void' | null>(null);
   const close = () => setAction(null);
-  const { batch, document, documentLabel, state } = order;
+  const { batch, document, documentLabel } = order;
   return (
     <>
-      {ORDER_ACTIONS.filter((offered) => canApplyAction(offered, state)).map((offered) => (
+      {ORDER_ACTIONS.filter((offered) => canApplyAction(offered, order)).map((offered) => (
         <Button key={offered} color={offered === 'cancel' ? 'error' : 'primary'} onClick={() => setAction(offered)}>
-          {ACTION_WORDS[offered].verb} order
+          {ACTION_WORDS[offered].doing('order')}
         </Button>
       ))}
       {batch !== null && (
@@ -55,7 +55,7 @@ const OrderBody = ({ order }: { order: OrderDetail }) => {
           ['Date', formats.day(order.date)],
           ['Seller', order.sellerCode],
           ["Seller's number", order.number],
-          ...(order.invoiced ? [['Invoice', 'Named in the portfolio'] as const] : []),
+          ...(order.invoiced ? [['Invoice', 'Accounting has billed it'] as const] : []),
         ]}
       />
       {order.stateReason !== null && <Alert severity="warning">{order.stateReason}</Alert>}

@@ -9,6 +9,7 @@ const HAPPENINGS: Record<OrderEvent['action'], string> = {
   hold: 'Held',
   release: 'Released',
   cancel: 'Cancelled',
+  billed: 'Marked as billed',
   withdraw: 'Withdrawn',
   export: 'Exported in',
   void: 'Voided from',

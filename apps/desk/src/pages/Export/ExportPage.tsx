@@ -1,12 +1,12 @@
 import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
-import { Alert, AlertTitle, Box, Button, Link } from '@mui/material';
+import { Alert, AlertTitle, Button, Link } from '@mui/material';
 import { type Batch, batchesApi, type ExportOutcome, exportOutcomeSchema, profileApi } from '@sfr/contract';
 import { countOf } from '@sfr/domain';
 import { useState } from 'react';
 import { Link as RouterLink } from 'react-router';
 
 import { useOfficeJob, useOfficeQuery } from '../../api';
-import { ChoiceFilter, DayFilter, JobProgressBar, Loaded, Page, Section } from '../../components';
+import { ChoiceFilter, DayFilter, FilterBar, JobProgressBar, Loaded, Page } from '../../components';
 import { useFilters, useFormats, useNotify, useSellerChoices } from '../../hooks';
 import { useBatchDownload } from '../Batches/useBatchDownload';
 import { formatChoices } from '../Profile/formatChoices';
@@ -77,26 +77,24 @@ export const ExportPage = () => {
       <JobProgressBar progress={job.progress ?? (isExporting ? { step: 'Downloading', done: 0, total: null } : null)} />
       {outcome && <OutcomeAlert outcome={outcome} />}
       {undelivered && <UndeliveredAlert batch={undelivered} />}
-      <Section>
-        <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
-          <ChoiceFilter
-            label="Format"
-            value={filters.format || (profile?.format ?? '')}
-            choices={profile ? formatChoices(profile) : []}
-            onChange={(format) => setFilters({ format })}
-          />
-          <DayFilter label="Orders dated up to" value={filters.to} onChange={(to) => setFilters({ to })} />
-          <ChoiceFilter
-            label="Seller"
-            value={filters.seller}
-            choices={sellers}
-            onChange={(seller) => setFilters({ seller })}
-          />
-          <Button component={RouterLink} to="/profile" sx={{ ml: 'auto' }}>
-            Change the profile
-          </Button>
-        </Box>
-      </Section>
+      <FilterBar>
+        <ChoiceFilter
+          label="Format"
+          value={filters.format || (profile?.format ?? '')}
+          choices={profile ? formatChoices(profile) : []}
+          onChange={(format) => setFilters({ format })}
+        />
+        <DayFilter label="Orders dated up to" value={filters.to} onChange={(to) => setFilters({ to })} />
+        <ChoiceFilter
+          label="Seller"
+          value={filters.seller}
+          choices={sellers}
+          onChange={(seller) => setFilters({ seller })}
+        />
+        <Button component={RouterLink} to="/profile" sx={{ ml: 'auto' }}>
+          Change the profile
+        </Button>
+      </FilterBar>
       <Loaded query={check}>
         {(data) => <CheckResult check={data} documentPrefix={profile?.documentPrefix ?? ''} />}
       </Loaded>

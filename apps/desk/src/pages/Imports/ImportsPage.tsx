@@ -13,7 +13,7 @@ export const ImportsPage = () => {
   return (
     <Page
       title="Imports"
-      purpose="Load a CSV or XLSX file. You see what it changes first, and it goes in whole or not at all."
+      purpose="Load a CSV file or an Excel workbook. You see what it changes first, and it goes in whole or not at all."
     >
       <Importer key={`${company.id} ${kind}`} kind={kind} onKind={(next) => setFilters({ kind: next })} />
       <ImportLog />

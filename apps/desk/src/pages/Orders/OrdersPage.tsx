@@ -1,11 +1,11 @@
-import { Alert, Button } from '@mui/material';
+import { Button } from '@mui/material';
 import { type ListedOrder, type OfficeOrder, ordersApi } from '@sfr/contract';
 import { countOf, ORDER_STATES } from '@sfr/domain';
 import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
-import { DataTable, Page, Section, useColumns } from '../../components';
+import { DataTable, Loaded, Page, Section, useColumns } from '../../components';
 import { useFilters, useFormats, usePaging } from '../../hooks';
 
 import { OrderActionDialog } from './components/OrderActionDialog';
@@ -38,9 +38,13 @@ export const OrdersPage = () => {
   const columns = useOrderColumns();
 
   const state = ORDER_STATES.find((known) => known === filters.state);
-  const { data, failure, isFetching } = useOfficeQuery(ordersApi.list, { query: { ...filters, ...paging, state } });
+  const query = useOfficeQuery(ordersApi.list, { query: { ...filters, ...paging, state } });
+  const { data, failure, isFetching } = query;
   const rows = failure ? [] : (data?.rows ?? []);
   const isFiltered = Object.values(filters).some(Boolean);
+  const noOrders = isFiltered
+    ? 'No order matches. Try fewer filters.'
+    : 'No orders yet. They appear when a seller uploads.';
   const canReleaseAll = state === 'held' && rows.length > 1 && !isFetching;
 
   const actions = (
@@ -58,7 +62,7 @@ export const OrdersPage = () => {
 
   return (
     <Page title="Orders" purpose="Every order that sellers have uploaded, and where it stands." actions={actions}>
-      {failure && <Alert severity="error">{failure.message}</Alert>}
+      {failure && <Loaded query={query}>{() => null}</Loaded>}
       <Section flush>
         <DataTable
           label="Orders"
@@ -67,9 +71,7 @@ export const OrdersPage = () => {
           idOf={(order) => order.document}
           loading={isFetching}
           toolbar={<OrderFilters filters={filters} onChange={setFilters} />}
-          empty={
-            isFiltered ? 'No order matches. Try fewer filters.' : 'No orders yet. They appear when a seller uploads.'
-          }
+          empty={failure ? 'The orders could not be loaded.' : noOrders}
           server={{ count: data?.count ?? 0, paging, onPaging: setPaging }}
           onOpen={(order) => setFilters({ order: String(order.document) })}
           totals={

@@ -62,6 +62,7 @@ export const FileChooser = ({ kind, onKind, file, onFile, disabled }: Props) => 
           onDrop={takeDropped}
           sx={{
             display: 'flex',
+            flexWrap: 'wrap',
             alignItems: 'center',
             gap: 2,
             p: 2,
@@ -79,7 +80,7 @@ export const FileChooser = ({ kind, onKind, file, onFile, disabled }: Props) => 
           >
             {file ? 'Choose again' : 'Choose a file'}
           </Button>
-          <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>
+          <Typography variant="body2" sx={{ flex: '1 1 240px', overflowWrap: 'anywhere' }}>
             {file?.name ?? (
               <>
                 Or drop it here. It needs <strong>{columnNames(kind, true)}</strong>

@@ -39,7 +39,7 @@ export const RecordTable = ({ kind, onOpen }: { kind: ViewKind; onOpen?: (record
           startIcon={<DownloadIcon />}
           href={downloadUrl(masterDataApi.download, { params: { kind }, query: { format } })}
         >
-          {format.toUpperCase()}
+          {format === 'csv' ? 'CSV' : 'Excel'}
         </Button>
       ))}
     </>

@@ -3,7 +3,7 @@ import { type Account, type FormatCodes, profileApi, type SavedProfile } from '@
 import { codesOf, type FormatSummary } from '@sfr/exchange/portable';
 
 import { useOfficeAction } from '../../../api';
-import { FormFailure, InputField, OfficeForm, SubmitButton } from '../../../components';
+import { FormFailure, InputField, LeaveGuard, OfficeForm, SubmitButton } from '../../../components';
 import { useCompany, useFormats, useNotify } from '../../../hooks';
 
 const ACCOUNT_LABELS: Record<Account, string> = {
@@ -81,6 +81,7 @@ export const CodesForm = ({ format, saved }: Props) => {
             />
           ))}
         <FormFailure />
+        <LeaveGuard />
         <Box>
           <SubmitButton>{isConfirmed ? 'Save' : 'Confirm the codes'}</SubmitButton>
         </Box>

@@ -10,6 +10,7 @@ import {
   ChoiceField,
   FormFailure,
   InputField,
+  LeaveGuard,
   OfficeForm,
   Section,
   SubmitButton,
@@ -66,6 +67,7 @@ const Fields = ({ saved }: { saved: SavedProfile }) => {
         hint="A late order keeps its own date and is posted on the first open day. Leave blank if none are closed."
       />
       <FormFailure />
+      <LeaveGuard />
       <Box>
         <SubmitButton>Save</SubmitButton>
       </Box>

@@ -42,7 +42,7 @@ export const FiguresTable = ({ heading, rows, sum }: Props) => {
         <TableHead>
           <TableRow>
             <TableCell>{heading}</TableCell>
-            {['Orders', 'Net', 'Tax', 'Total'].map((figure) => (
+            {['Orders', 'Net', 'Tax', 'Amount'].map((figure) => (
               <TableCell key={figure} align="right">
                 {figure}
               </TableCell>

@@ -4,9 +4,11 @@ import * as z from 'zod';
 
 import { ApiError, type ApiFailure } from './ApiError';
 
-type Response = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
+export type Response = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
 
-const failureBodySchema = z.object({ code: z.string(), message: z.string().nullable().default(null) });
+// The schema is made on demand, so that a cold start does not load zod.
+const failureBodyOf = (data: unknown) =>
+  z.object({ code: z.string(), message: z.string().nullable().default(null) }).safeParse(data).data ?? null;
 
 const failureOf = (status: number, isFromApi: boolean): ApiFailure => {
   if (status === 401) return 'unauthorised';
@@ -19,7 +21,7 @@ const failureOf = (status: number, isFromApi: boolean): ApiFailure => {
 
 export const expectSuccess = ({ status, data }: Response): void => {
   if (status >= 200 && status < 300) return;
-  const body = failureBodySchema.safeParse(data).data ?? null;
+  const body = failureBodyOf(data);
   throw new ApiError(failureOf(status, body !== null), body);
 };
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { OrderUpload } from '@sfr/contract';
+import { masterAnswerSchema, type OrderUpload } from '@sfr/contract';
 
 import { createSellerClient, DEADLINES, parseServerAddress } from '.';
 
@@ -52,6 +52,32 @@ test.each([
 ])('%s is a failure', async (_, status, body, failure) => {
   answer = { status, body };
   await expect(api().uploadOrders(ORDERS)).rejects.toMatchObject({ failure });
+});
+
+describe('a large download', () => {
+  const prices = Array.from({ length: 4_500 }, (_, price) => ({ productId: `P${price}`, priceListId: 'a', price }));
+  const reason = { id: 'r', code: 'r', label: 'Closed', requiresNote: false };
+
+  test('is checked in slices, and reads as it would in one piece', async () => {
+    answer = { status: 200, body: { prices, reasons: [reason], visits: [], constructor: [1], epoch: 'e' } };
+    const reports: number[][] = [];
+
+    const master = await api().getMaster({}, async (done, total) => void reports.push([done, total]));
+
+    expect(master).toEqual(masterAnswerSchema.parse(answer.body));
+    expect(reports).toEqual([0, 2_000, 4_000, 4_500].map((done) => [done, 4_501]));
+  });
+
+  test.each([
+    ['a bad last row', { prices: [...prices, { productId: 'P' }] }],
+    ['a list in place of a text', { prices, epoch: [] }],
+    ['a text in place of a list', { prices, reasons: 'none' }],
+    ['a bare list', prices],
+    ['a Wi-Fi login page', '<html></html>'],
+  ])('is refused whole for %s', async (_, body) => {
+    answer = { status: 200, body };
+    await expect(api().getMaster()).rejects.toMatchObject({ failure: 'unreadable_answer' });
+  });
 });
 
 test('a server that never answers meets the deadline', async () => {

@@ -11,6 +11,7 @@ import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse }
 
 import { expectNoContent, expectSuccess, readAnswer, resultsFor } from './answers';
 import { ApiError } from './ApiError';
+import { readInSlices } from './readInSlices';
 import type { CompanyAccess, CompanyApi, SellerClient } from './types';
 
 /** In milliseconds. axios would otherwise wait for ever. */
@@ -48,13 +49,13 @@ export const createSellerClient = (
     const upload = (path: string, data: object) => call(path, { method: 'post', data, timeout: deadlines.upload });
 
     return {
-      getMaster: async (versions = {}) => {
+      getMaster: async (versions = {}, onRowsRead) => {
         const known = Object.entries(versions).map(([section, version]) => `${section}.${version}`);
         const params = known.length === 0 ? {} : { known: known.join(',') };
-        return readAnswer(await download('master', params), masterAnswerSchema);
+        return readInSlices(await download('master', params), masterAnswerSchema, onRowsRead);
       },
-      getPortfolio: async () => readAnswer(await download('portfolio'), portfolioAnswerSchema),
-      getHistory: async () => readAnswer(await download('history'), historyAnswerSchema),
+      getPortfolio: async (onRowsRead) => readInSlices(await download('portfolio'), portfolioAnswerSchema, onRowsRead),
+      getHistory: async (onRowsRead) => readInSlices(await download('history'), historyAnswerSchema, onRowsRead),
       uploadCustomers: async (customers) =>
         resultsFor(customers, readAnswer(await upload('customers', { customers }), customersAnswerSchema)),
       uploadOrders: async (orders) =>

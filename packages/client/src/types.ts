@@ -19,12 +19,15 @@ export interface CompanyAccess {
   signal?: AbortSignal;
 }
 
+/** Awaited between the slices in which a download is checked: the moment to show progress and let the screen draw. */
+export type OnRowsRead = (done: number, total: number) => Promise<void>;
+
 /** Every call gives a checked answer or throws an `ApiError`. An upload's answer names every record that was sent. */
 export interface CompanyApi {
   /** The server may leave out the sections whose versions are `known`. */
-  getMaster: (known?: MasterAnswer['versions']) => Promise<MasterAnswer>;
-  getPortfolio: () => Promise<PortfolioAnswer>;
-  getHistory: () => Promise<HistoryAnswer>;
+  getMaster: (known?: MasterAnswer['versions'], onRowsRead?: OnRowsRead) => Promise<MasterAnswer>;
+  getPortfolio: (onRowsRead?: OnRowsRead) => Promise<PortfolioAnswer>;
+  getHistory: (onRowsRead?: OnRowsRead) => Promise<HistoryAnswer>;
   uploadCustomers: (customers: CustomerUpload[]) => Promise<CustomersAnswer['results']>;
   uploadOrders: (orders: OrderUpload[]) => Promise<UploadResult[]>;
   uploadVisits: (visits: VisitUpload[]) => Promise<UploadResult[]>;

@@ -24,6 +24,8 @@ export interface CacheUpdate {
   versions: SectionVersions;
 }
 
+type Progress = (done: number, total: number) => Promise<void>;
+
 export type CacheStorage = ReturnType<typeof createCacheStorage>;
 
 /** A download is written beside the current one, and replaces it in one write of the pointer. */
@@ -63,7 +65,7 @@ export const createCacheStorage = (storage: KeyValueStorage, keys: WorkspaceKeys
   /** Leftovers only take room, and the next sweep finds them again, so a failure here is not one of the caller's. */
   const sweep = () => removeUnusedChunks().catch(() => undefined);
 
-  const writeChunks = async ({ download, sections }: CacheUpdate, progress: (done: number, total: number) => void) => {
+  const writeChunks = async ({ download, sections }: CacheUpdate, progress: Progress) => {
     const entries = Object.entries(sections) as [SectionName, unknown[]][];
     const total = entries.reduce((sum, [, rows]) => sum + rows.length, 0);
     const chunks: Pointer['chunks'] = {};
@@ -74,18 +76,14 @@ export const createCacheStorage = (storage: KeyValueStorage, keys: WorkspaceKeys
         await writing(storage.setItem(chunkKey(download, name, count), json));
         count += 1;
         done += rowCount;
-        progress(done, total);
+        await progress(done, total);
       }
       chunks[name] = { download, count };
     }
     return chunks;
   };
 
-  const commit = async (
-    current: Pointer | null,
-    update: CacheUpdate,
-    progress: (done: number, total: number) => void,
-  ): Promise<void> => {
+  const commit = async (current: Pointer | null, update: CacheUpdate, progress: Progress): Promise<void> => {
     const chunks = { ...current?.chunks, ...(await writeChunks(update, progress)) };
     const keptVersions = Object.entries(current?.versions ?? {}).filter(([name]) => !(name in update.sections));
     const versions = { ...Object.fromEntries(keptVersions), ...update.versions };

@@ -27,8 +27,17 @@ interface Download {
 
 const heldSections = (workspace: Workspace) => workspace.getState().cached.sections;
 
+/** Shows how far a long stage has come, and lets the screen draw it. */
+const showing =
+  ({ workspace, progress }: SyncRun, activity: string) =>
+  (done: number, total: number) => {
+    progress(done, total, activity);
+    return workspace.pause();
+  };
+
 /** Raises the counter before asking, so that whatever the seller does from here on counts as after this download. */
-const beginDownload = async ({ workspace, progress }: SyncRun) => {
+const beginDownload = async (run: SyncRun) => {
+  const { workspace } = run;
   const { downloadCounter } = await changeLedger(workspace, (ledger) => ({
     downloadCounter: ledger.downloadCounter + 1,
   }));
@@ -41,13 +50,19 @@ const beginDownload = async ({ workspace, progress }: SyncRun) => {
     const stamps = { ...state.cached.stamps, ...download.stamps };
     const sections = withRouteInvoices(withPhoneIds(download.sections, state), state.cached.sections);
     try {
-      await workspace.cache.commit(pointer, { download: downloadCounter, stamps, sections, versions }, progress);
+      const update = { download: downloadCounter, stamps, sections, versions };
+      await workspace.cache.commit(pointer, update, showing(run, 'Saving the download'));
       workspace.dispatch(cacheFilled({ stamps, sections }));
     } finally {
       await workspace.cache.sweep();
     }
   };
-  return { stamp, heldVersions: pointer?.versions ?? {}, makeCurrent };
+  return {
+    stamp,
+    heldVersions: pointer?.versions ?? {},
+    onRowsRead: showing(run, 'Checking the download'),
+    makeCurrent,
+  };
 };
 
 /** The records are marked before the new epoch is stored, so a kill in between only repeats the marking. */
@@ -71,9 +86,9 @@ const masterStampOf = (workspace: Workspace, answer: MasterAnswer, stamp: Downlo
 
 export const downloadMasterData = async (run: SyncRun, { whole = false } = {}) => {
   const { workspace, api } = run;
-  const { stamp, heldVersions, makeCurrent } = await beginDownload(run);
+  const { stamp, heldVersions, onRowsRead, makeCurrent } = await beginDownload(run);
   const known = whole ? {} : heldVersions;
-  const answer = await api.getMaster(known);
+  const answer = await api.getMaster(known, onRowsRead);
   const sections = masterSectionsOf(answer, known, heldSections(workspace));
 
   const wasRestored = await followEpoch(workspace, answer.epoch);
@@ -95,16 +110,16 @@ export const downloadDebts = async (run: SyncRun) => {
   // Debts mean nothing without their customers.
   if (!selectHasMasterData(run.workspace.getState())) return downloadMasterData(run);
 
-  const { stamp, makeCurrent } = await beginDownload(run);
-  const { portfolioAsOf, ...sections } = await run.api.getPortfolio();
+  const { stamp, onRowsRead, makeCurrent } = await beginDownload(run);
+  const { portfolioAsOf, ...sections } = await run.api.getPortfolio(onRowsRead);
   await makeCurrent({ stamps: { portfolio: { ...stamp, ...portfolioDateOf({ portfolioAsOf }) } }, sections });
   return countOf(sections.invoices.length, 'open document');
 };
 
 export const downloadHistory = async (run: SyncRun) => {
   const { workspace, api, problem } = run;
-  const { stamp, makeCurrent } = await beginDownload(run);
-  const answer = await api.getHistory();
+  const { stamp, onRowsRead, makeCurrent } = await beginDownload(run);
+  const answer = await api.getHistory(onRowsRead);
 
   for (const { id, reason } of answer.cancelled) {
     const order = selectOrder(workspace.getState(), id);

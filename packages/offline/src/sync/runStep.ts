@@ -27,8 +27,8 @@ export const runStep = async (workspace: Workspace, step: SyncStep): Promise<Ste
   const { part, label, activity, isOptional, run } = step;
   const problems: SyncProblem[] = [];
   let accepted = 0;
-  const progress = (done: number, total: number) =>
-    workspace.dispatch(syncProgressed({ label: activity, done, total }));
+  const progress = (done: number, total: number, doing = activity) =>
+    workspace.dispatch(syncProgressed({ label: doing, done, total }));
 
   progress(0, 0);
   const result = await resultOf(() =>

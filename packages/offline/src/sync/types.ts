@@ -41,7 +41,8 @@ export interface SyncState {
 export interface SyncRun {
   workspace: Workspace;
   api: CompanyApi;
-  progress: (done: number, total: number) => void;
+  /** `activity` replaces the step's own words. */
+  progress: (done: number, total: number, activity?: string) => void;
   /** Adds to the number of records that the server took. */
   accepted: (count: number) => void;
   problem: (problem: SyncProblem) => void;

@@ -4,6 +4,9 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+require('react-native-gesture-handler/jestSetup');
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => require('./doubles/listLayout'));
 jest.mock('expo-camera', () => require('./doubles/camera'));
 jest.mock('expo-location', () => require('./doubles/location'));
 jest.mock('expo-print', () => require('./doubles/print'));

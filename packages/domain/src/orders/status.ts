@@ -10,8 +10,6 @@ export const canEditOrder = ({ status }: WithStatus): boolean => status === 'dra
 
 export const canDeleteOrder = ({ status }: WithStatus): boolean => status !== 'sent';
 
-export const canPrintOrder = ({ status }: WithStatus): boolean => status === 'ready' || status === 'sent';
-
 /** Orders that a reset would lose although the seller confirmed them. */
 export const blocksReset = ({ status }: WithStatus): boolean => status === 'ready' || status === 'rejected';
 

@@ -1,8 +1,7 @@
 import { feedsApi } from '@sfr/contract';
 
 import { companyToday } from '../../services/companies';
-import { changedCustomers, changedOrders, latestPositions, readCursor, tracksOn } from '../../services/feeds';
-import { visitChanges } from '../../services/visits';
+import { changedCustomers, changedOrders, changedVisits, latestPositions, tracksOn } from '../../services/feeds';
 
 import { handle, type Handler } from './handle';
 
@@ -15,11 +14,9 @@ export const feedHandlers: Handler[] = [
     backend.db.read((sql) => changedCustomers(sql, company.id, query)),
   ),
 
-  handle(feedsApi.visits, async ({ backend, company, query: { cursor, limit } }) => {
-    const after = readCursor(cursor).position;
-    const { visits, position } = await backend.db.read((sql) => visitChanges(sql, company.id, { after, limit }));
-    return { rows: visits, cursor: String(position) };
-  }),
+  handle(feedsApi.visits, ({ backend, company, query }) =>
+    backend.db.read((sql) => changedVisits(sql, company.id, query)),
+  ),
 
   handle(feedsApi.positions, ({ backend, company }) => backend.db.read((sql) => latestPositions(sql, company.id))),
 

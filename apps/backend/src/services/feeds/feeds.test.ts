@@ -1,6 +1,7 @@
 import { feedsApi } from '@sfr/contract';
 
 import { createWorld } from '../../../test/createWorld';
+import { noSaleOf } from '../../../test/visitsWorld';
 
 const setUp = async () => {
   const world = await createWorld();
@@ -14,6 +15,7 @@ const setUp = async () => {
       const { body } = await portal.get(`/feeds/${feed}`).query({ cursor, limit: 2 }).expect(200);
       feedsApi[feed].answer.parse(body);
       if (body.rows.length === 0) return { rows, cursor: body.cursor };
+      expect(body.rows.length).toBeLessThanOrEqual(2);
       rows.push(...body.rows);
       cursor = body.cursor;
     }
@@ -55,6 +57,20 @@ test('the visits feed follows a visit from ordered back to pending', async () =>
 
   await seller.delete(`/orders/${id}`).expect(204);
   expect((await readFeed('visits', first.cursor)).rows).toMatchObject([{ customerId: 'C1', status: 'pending' }]);
+});
+
+test('a page of visits ends at its limit, also inside one upload', async () => {
+  const { seller, readFeed } = await setUp();
+  await seller.post('/visits', { visits: ['C1', 'C2', 'C.3'].map((customer) => noSaleOf(customer, 'PRICE')) });
+  await seller.order({ customerId: 'C1', date: '2027-01-05', lines: [{ productId: 'P1' }] });
+
+  const { rows } = await readFeed('visits');
+  expect(rows.map(({ customerId, status }) => `${customerId} ${status}`).sort()).toEqual([
+    'C.3 no_sale',
+    'C1 no_sale',
+    'C1 ordered',
+    'C2 no_sale',
+  ]);
 });
 
 test("positions are GeoJSON, and a track covers the company's own day", async () => {

@@ -1,4 +1,4 @@
 export * from './changedCustomers';
 export * from './changedOrders';
-export * from './cursor';
+export * from './changedVisits';
 export * from './positions';

@@ -2,5 +2,3 @@ export { acceptVisits } from './acceptVisits';
 export { plannedCustomerIds, recentOutcomes, routesForDownload } from './downloads';
 export { backdatePlans, deliverPlans, fixPlans } from './fixPlans';
 export { mergeCustomerVisits } from './mergeCustomerVisits';
-export { visitChanges } from './visitChanges';
-export type { OfficeVisit } from './visitRows';

@@ -62,8 +62,16 @@ export const ageDocument = (invoice: Invoice, termsDays: number, { today, edges 
   const dueDate = dueDateOf(invoice, termsDays);
   const daysPastDue = dueDate === null || invoice.balance === 0 ? null : daysBetween(dueDate, today);
   const daysOverdue = Math.max(0, daysPastDue ?? 0);
+  // Naming the fields is several times faster than spreading them, and a portfolio has tens of thousands of documents.
+  const { id, customerId, number, kind, issueDate, amount, balance } = invoice;
   return {
-    ...invoice,
+    id,
+    customerId,
+    number,
+    kind,
+    issueDate,
+    amount,
+    balance,
     dueDate,
     daysOverdue,
     dueInDays: daysPastDue !== null && isDueSoon(daysPastDue) ? Math.abs(daysPastDue) : null,

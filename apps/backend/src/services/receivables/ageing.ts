@@ -88,11 +88,12 @@ export const ageingDocuments = (
 
     const documents = debts
       .flatMap(({ customer, invoices }) =>
-        invoices.map((invoice) => ({
-          ...ageDocument(invoice, customer.termsDays, basis),
-          customerCode: customer.code,
-          customerName: customer.name,
-        })),
+        invoices.map((invoice) =>
+          Object.assign(ageDocument(invoice, customer.termsDays, basis), {
+            customerCode: customer.code,
+            customerName: customer.name,
+          }),
+        ),
       )
       .filter((document) => band === undefined || document.band === band);
 

@@ -36,10 +36,11 @@ const recordsOf = async (sql: Sql, companyId: string, by: SalesGrouping) => {
 };
 
 const loadSales = async (sql: Sql, companyId: string, period: ReportQuery, by: SalesGrouping) => {
+  // SQLite keeps the order of a cross join. Left to choose, it walks every line ever sold to find a period's.
   const groups = await liveOrders(sql, companyId, period)
-    .innerJoin('orderLines', (join) =>
-      join.onRef('orderLines.companyId', '=', 'orders.companyId').onRef('orderLines.document', '=', 'orders.document'),
-    )
+    .crossJoin('orderLines')
+    .whereRef('orderLines.companyId', '=', 'orders.companyId')
+    .whereRef('orderLines.document', '=', 'orders.document')
     .select(({ fn, ref }) => [
       ref(GROUPED_BY[by]).as('id'),
       fn.sum<number>('orderLines.qty').as('qty'),

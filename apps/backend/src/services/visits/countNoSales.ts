@@ -20,7 +20,7 @@ const loadNoSales = (sql: Sql, { companyId, sellerCode, from, to }: VisitScope):
   standingNoSales(sql, companyId)
     .select(['sellerCode', 'date', 'customerId', 'reasonCode as nonSaleReasonId'])
     .where((eb) => eb.between('date', from, to))
-    .where((eb) => eb.and(sellerCode === undefined ? {} : { sellerCode }))
+    .where((eb) => eb.and({ sellerCode }))
     .execute();
 
 const countBy = (noSales: readonly GroupedVisit[], groupOf: (visit: GroupedVisit) => Named) => {

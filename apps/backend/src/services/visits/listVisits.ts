@@ -4,7 +4,7 @@ import { compareKeys, isOnRecord, isPlanned, type VisitResult } from '@sfr/domai
 import type { Backend } from '../../backend';
 
 import { type Directory, loadDirectory } from './directory';
-import { loadVisits } from './loadVisits';
+import { loadVisits, type VisitScope } from './loadVisits';
 import { scopeOf } from './period';
 import type { OfficeVisit } from './visitRows';
 
@@ -37,11 +37,17 @@ const toListed = (visit: OfficeVisit, directory: Directory): ListedVisit => {
   };
 };
 
+/** One customer's or one seller's visits are read without everybody else's. */
+const narrowed = (scope: VisitScope, { by, key }: VisitListQuery, { customers }: Directory): VisitScope => {
+  if (by === 'customer') return { ...scope, customerId: customers.find(({ code }) => code === key)?.id ?? key };
+  return by === 'seller' ? { ...scope, sellerCode: scope.sellerCode ?? key } : scope;
+};
+
 export const listVisits = (backend: Backend, company: OfficeCompany, query: VisitListQuery) =>
   backend.db.read(async (sql) => {
     const { result, by, key, page, pageSize } = query;
     const directory = await loadDirectory(sql, company);
-    const visits = (await loadVisits(sql, scopeOf(backend, company, query)))
+    const visits = (await loadVisits(sql, narrowed(scopeOf(backend, company, query), query, directory)))
       .filter(isOnRecord)
       .filter((visit) => result === undefined || hasResult(visit, directory.resultOf(visit), result))
       .filter((visit) => by === undefined || directory.groupOf[by](visit).key === key)

@@ -17,6 +17,7 @@ export interface VisitScope extends DayRange {
   companyId: string;
   today: Day;
   sellerCode?: string;
+  customerId?: string;
 }
 
 interface VisitSources {
@@ -51,20 +52,21 @@ export const orderedVisits = (sql: Sql, companyId: string) =>
 
 /** Every visit of the range: planned, recorded or ordered. Stops are planned no further than `plannedThrough`. */
 export const loadVisits = async (sql: Sql, scope: VisitScope, plannedThrough = scope.today): Promise<OfficeVisit[]> => {
-  const { companyId, sellerCode, from, to } = scope;
-  const ofSeller = sellerCode === undefined ? {} : { sellerCode };
+  const { companyId, sellerCode, customerId, from, to } = scope;
   const rows = await sql
     .selectFrom('visits')
     .selectAll()
-    .where((eb) => eb.and({ companyId, ...ofSeller }))
+    .where((eb) => eb.and({ companyId, sellerCode, customerId }))
     .where((eb) => eb.between('date', from, to))
     .execute();
   const ordered = await orderedVisits(sql, companyId)
-    .where((eb) => eb.and(ofSeller))
+    .where((eb) => eb.and({ sellerCode, customerId }))
     .where((eb) => eb.between('date', from, to))
     .execute();
   const plannedDays = { from, to: to < plannedThrough ? to : plannedThrough };
-  const stops = (await loadPlanners(sql, scope)).flatMap((planner) => unfixedStops(planner, plannedDays));
+  const stops = (await loadPlanners(sql, scope))
+    .flatMap((planner) => unfixedStops(planner, plannedDays))
+    .filter((stop) => customerId === undefined || stop.customerId === customerId);
   return combineVisits(companyId, { rows, stops, ordered });
 };
 

@@ -20,21 +20,20 @@ export interface PlannerScope {
 }
 
 export const loadPlanners = async (sql: Sql, { companyId, today, sellerCode }: PlannerScope): Promise<Planner[]> => {
-  const ofSeller = sellerCode === undefined ? {} : { sellerCode };
   const sellers = await sql
     .selectFrom('companySellers')
     .select(['code', 'disabled'])
-    .where((eb) => eb.and(sellerCode === undefined ? { companyId } : { companyId, code: sellerCode }))
+    .where((eb) => eb.and({ companyId, code: sellerCode }))
     .execute();
   const plans = await sql
     .selectFrom('sellerPlans')
     .selectAll()
-    .where((eb) => eb.and({ companyId, ...ofSeller }))
+    .where((eb) => eb.and({ companyId, sellerCode }))
     .execute();
   const stops = await sql
     .selectFrom('routeStops')
     .selectAll()
-    .where((eb) => eb.and({ companyId, ...ofSeller }))
+    .where((eb) => eb.and({ companyId, sellerCode }))
     .execute();
 
   stops.sort((a, b) => a.sequence - b.sequence || compareKeys(a.customerId, b.customerId));

@@ -106,7 +106,7 @@ describeInBrowser('the desk', () => {
     await expectText(page, 'Your sign-in has ended');
     await signInToDesk(page, DEMO_ACCOUNTS.deskEmail, DEMO_ACCOUNTS.password);
     await expectNoText(page, 'Your sign-in has ended');
-    await expectNoText(page, 'Try again');
+    await expectText(page, 'This was not saved');
     expect(await prefix.inputValue()).toBe('SO-');
   });
 

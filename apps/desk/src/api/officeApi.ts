@@ -8,6 +8,12 @@ const UNREACHABLE: OfficeFailure = {
   message: 'The server did not answer. Check the connection and try again.',
 };
 
+/** It is read after signing in again, beside the form that was not saved. */
+const NOT_SAVED: OfficeFailure = {
+  code: 'session_expired',
+  message: 'This was not saved, because your sign-in had ended. Try again.',
+};
+
 const fetchFromOffice = fetchBaseQuery();
 
 const send: BaseQueryFn<OfficeRequest, unknown, OfficeFailure> = async (request, api, options) => {
@@ -16,7 +22,8 @@ const send: BaseQueryFn<OfficeRequest, unknown, OfficeFailure> = async (request,
   if (!error) return { data };
 
   if (error.status === 401) api.dispatch(officeApi.util.invalidateTags(['session']));
-  return { error: failureSchema.loose().safeParse(error.data).data ?? UNREACHABLE };
+  const failure = failureSchema.loose().safeParse(error.data).data ?? UNREACHABLE;
+  return { error: api.type === 'mutation' && failure.code === NOT_SAVED.code ? NOT_SAVED : failure };
 };
 
 /** Any change refreshes whatever is on screen, so no page can show a figure from before it. */

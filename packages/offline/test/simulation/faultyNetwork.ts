@@ -12,6 +12,14 @@ const answering = (status: number, data: string) => async () => ({ status, data,
 
 const gatewayError = answering(502, 'Bad Gateway');
 
+/** The phone gives up on the request. If it is an upload, it reaches the server later. */
+export const delaying =
+  (history: History): Network =>
+  (request, send) => {
+    if (/\/(customers|orders|visits)/.test(request.url ?? '')) history.lateRequests.push(send);
+    return OFFLINE(request, send);
+  };
+
 export const faultyNetwork = (history: History, handset: Handset): Network => {
   const faults = {
     none: (_, send) => send(),
@@ -21,10 +29,7 @@ export const faultyNetwork = (history: History, handset: Handset): Network => {
     '5xx after the work': (_, send) => send().then(gatewayError),
     'Wi-Fi login page': answering(200, '<html><form>Connect</form></html>'),
 
-    'request delayed': (request, send) => {
-      if (/\/(customers|orders|visits)/.test(request.url ?? '')) history.lateRequests.push(send);
-      return OFFLINE(request, send);
-    },
+    'request delayed': delaying(history),
 
     'seller acts during a sync': async (_, send) => {
       const answer = history.random.chance(50) ? await send() : null;

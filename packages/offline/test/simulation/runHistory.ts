@@ -19,6 +19,7 @@ import { faultyNetwork } from './faultyNetwork';
 import { connect, finishRequests, handOutPhones, reopen } from './handsets';
 import { deliverLateRequests, note, pickWeighted } from './happenings';
 import { exportWaiting, importPrices, importStock, officeActs, openCompany, PRODUCT_IDS, releaseHeld } from './office';
+import { overtakeAnUpload } from './overtaking';
 import type { Sabotage } from './sabotage';
 import { attempt, confirm, seatOf, sellerActs } from './seller';
 import type { Handset, History, Seat } from './types';
@@ -64,9 +65,11 @@ const takeStep = async (history: History, sabotage: Sabotage) => {
   const { phone } = handset;
   clock.now += random.chance(4) ? DAY : 5 * MINUTE;
 
-  const kind = pickWeighted(random, { seller: 24, sync: 11, morning: 1, office: 6, clock: 2, late: 2, restart: 1 });
+  const weights = { seller: 24, sync: 11, morning: 1, office: 6, clock: 2, late: 2, overtaking: 1, restart: 1 };
+  const kind = pickWeighted(random, weights);
   if (kind === 'office') await officeActs(history);
   if (kind === 'late') await deliverLateRequests(history);
+  if (kind === 'overtaking') await overtakeAnUpload(history, seatOf(handset)!, sabotage);
   if (kind === 'restart') await phone.restart();
   if (kind === 'clock') {
     handset.clockError = handset.clockError === 0 ? random.pick([-400, -1, 1, 40]) * DAY : 0;

@@ -95,7 +95,16 @@ const finishOrder = async (history: History, order: ExpectedOrder) => {
   if ((await typeLine(history, order)) && history.random.chance(85)) await confirm(history, order);
 };
 
-const ACTIONS = {
+export const editCustomer = async (history: History, seat: Seat, id: string) => {
+  const { phone, field } = seat.handset;
+  const customer = selectCustomer(phone.state, id);
+  if (!customer) return;
+  const value = `Edit ${history.events.length}`;
+  const result = await attempt(history, seat.handset, saveCustomer({ id, details: { ...customer, [field]: value } }));
+  seat.edits.set(id, afterSaving(result, seat.edits.get(id) ?? [''], value));
+};
+
+export const SELLER_ACTIONS = {
   'take an order': async (history, seat) => {
     const started = await attempt(history, seat.handset, startOrder(anyCustomerId(history, seat)));
     if (!started.ok) return;
@@ -148,15 +157,7 @@ const ACTIONS = {
     expectOutcome(seat, customerId, (before) => afterSaving(result, before, null));
   },
 
-  'edit a customer': async (history, seat) => {
-    const { phone, field } = seat.handset;
-    const id = anyCustomerId(history, seat);
-    const customer = selectCustomer(phone.state, id);
-    if (!customer) return;
-    const value = `Edit ${history.events.length}`;
-    const result = await attempt(history, seat.handset, saveCustomer({ id, details: { ...customer, [field]: value } }));
-    seat.edits.set(id, afterSaving(result, seat.edits.get(id) ?? [''], value));
-  },
+  'edit a customer': (history, seat) => editCustomer(history, seat, anyCustomerId(history, seat)),
 
   'create a customer': async (history, seat) => {
     const blank = { taxId: '', contact: '', phone: '', address: '', area: '', priceListId: null, lat: null, lng: null };
@@ -190,7 +191,7 @@ const ACTIONS = {
 export const sellerActs = async (history: History, handset: Handset) => {
   const seat = seatOf(handset);
   if (!seat || !handset.phone.isAlive()) return;
-  const action = pickWeighted<keyof typeof ACTIONS>(history.random, {
+  const action = pickWeighted<keyof typeof SELLER_ACTIONS>(history.random, {
     'take an order': 14,
     'fix a rejected order': 3,
     'delete an order': 6,
@@ -205,5 +206,5 @@ export const sellerActs = async (history: History, handset: Handset) => {
     'sign out': 1,
   });
   note(history, handset.name, action, seat.company.id);
-  await ACTIONS[action](history, seat);
+  await SELLER_ACTIONS[action](history, seat);
 };

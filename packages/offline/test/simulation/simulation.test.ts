@@ -1,7 +1,7 @@
 import { createWorld } from '../../../../apps/backend/test/createWorld';
 
 import { runHistory } from './runHistory';
-import { breakIdempotency, breakPointerSwitch, type Sabotage } from './sabotage';
+import { breakIdempotency, breakPointerSwitch, breakRevisions, type Sabotage } from './sabotage';
 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
 const HISTORIES = 30;
@@ -36,6 +36,13 @@ test('nothing is lost or doubled, whatever fails', async () => {
 
 test('the simulation fails, with its seed, when uploads are not idempotent', async () => {
   await expect(playAll(breakIdempotency)).rejects.toThrow(/Seed \d+ failed: Order \S+ is doubled/);
+});
+
+test.each([
+  ['orders', /Seed \d+ failed: Order \S+ \S+ has another total/],
+  ['customers', /Seed \d+ failed: The \w+ of \S+ is Edit/],
+] as const)('the simulation fails, with its seed, when %s go up without a revision', async (kind, failure) => {
+  await expect(playAll(() => breakRevisions(kind))).rejects.toThrow(failure);
 });
 
 test('the simulation fails, with its seed, when a download is written in place', async () => {

@@ -4,6 +4,7 @@ import type { OrderUpload } from '@sfr/contract';
 import { lineTotalOf, orderTotalsOf } from '@sfr/domain';
 
 export interface GivenOrder extends Partial<Omit<OrderUpload, 'lines'>> {
+  taxRate?: number;
   customerId: string;
   lines: { productId: string; qty?: number; unitPrice?: number; discountPct?: number; lineTotal?: number }[];
 }

@@ -9,6 +9,11 @@ import { daySchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, or
 const listOf = <Item extends z.ZodType>(most: number, tooMany: string, item: Item) =>
   z.array(z.unknown()).max(most, tooMany).pipe(z.array(item));
 
+const textOrBlank = z
+  .string()
+  .nullish()
+  .transform((text) => text ?? '');
+
 /** A client that raises `revision` with every upload is safe from its own requests arriving late. */
 const revisedSchema = z.object({
   installId: idSchema.optional(),
@@ -19,13 +24,13 @@ export const customerUploadSchema = revisedSchema.extend({
   id: idSchema,
   serverId: orNull(idSchema),
   /** For an edit, the fields to take; without it, all of them. */
-  changed: listOf(LIMITS.codeLength, 'Too many fields', z.enum(CUSTOMER_EDITABLE_FIELDS)).optional(),
-  taxId: z.string().default(''),
-  name: z.string().default(''),
-  contact: z.string().default(''),
-  phone: z.string().default(''),
-  address: z.string().default(''),
-  area: z.string().default(''),
+  changed: listOf(LIMITS.codeLength, 'Too many fields', z.enum(CUSTOMER_EDITABLE_FIELDS)).nullish(),
+  taxId: textOrBlank,
+  name: textOrBlank,
+  contact: textOrBlank,
+  phone: textOrBlank,
+  address: textOrBlank,
+  area: textOrBlank,
   priceListId: orNull(z.string().max(LIMITS.idLength)),
   lat: orNull(z.number()),
   lng: orNull(z.number()),
@@ -37,8 +42,8 @@ export const orderUploadSchema = revisedSchema.extend({
   customerId: idSchema,
   visitId: orNull(z.string().max(LIMITS.nameLength)),
   createdAt: instantSchema,
-  date: daySchema.optional(),
-  taxRate: z.number().min(0).max(1).optional(),
+  date: daySchema.nullish(),
+  taxRate: z.number().min(0).max(1).nullish(),
   /** A server once accepted it, and it goes up again because the `epoch` changed. */
   resent: z.boolean().optional(),
   subtotal: z.number(),

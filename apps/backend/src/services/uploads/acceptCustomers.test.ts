@@ -30,6 +30,12 @@ test("a new customer keeps its id, gets a short code, and is the seller's, with 
   });
 });
 
+test('null stands for a field that is not given', async () => {
+  const { upload, stored } = await setUp();
+  await upload({ id: 'new', serverId: null, changed: null, name: 'Kiosk', phone: null });
+  expect(await stored('new')).toMatchObject({ name: 'Kiosk', phone: '' });
+});
+
 test('a code that is taken is not given again', async () => {
   const first = await setUp();
   await first.upload({ id: 'new', name: 'Kiosk' });

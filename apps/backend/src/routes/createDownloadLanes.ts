@@ -1,23 +1,27 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 
 import type { Context } from 'koa';
 
 import { createQueues } from '../db/createQueues';
+
+import { jsonPieces } from './jsonPieces';
 
 const LANES_PER_COMPANY = 3;
 
 /** Each chunk of output waits for a turn of the event loop, and turns are slow when everybody syncs. */
 const GZIP_CHUNK_BYTES = 1_048_576;
 
-const sendPacked = async (ctx: Context, answer: unknown) => {
-  const json = JSON.stringify(answer);
+const sendPacked = async (ctx: Context, answer: object) => {
+  const json = Readable.from(jsonPieces(answer), { objectMode: false });
   ctx.type = 'json';
   if (ctx.acceptsEncodings('gzip', 'identity') !== 'gzip') {
     ctx.body = json;
     return;
   }
-  ctx.body = await promisify(gzip)(json, { chunkSize: GZIP_CHUNK_BYTES });
+  ctx.body = await pipeline(json, createGzip({ chunkSize: GZIP_CHUNK_BYTES }), buffer);
   ctx.set('Content-Encoding', 'gzip');
 };
 
@@ -29,7 +33,7 @@ export const createDownloadLanes = () => {
   const inTurn = createQueues();
   let downloads = 0;
 
-  return (ctx: Context, companyId: string, read: () => Promise<unknown>): Promise<void> => {
+  return (ctx: Context, companyId: string, read: () => Promise<object>): Promise<void> => {
     downloads += 1;
     return inTurn(`${companyId} ${downloads % LANES_PER_COMPANY}`, async () => {
       const callerStillWaits = ctx.writable;

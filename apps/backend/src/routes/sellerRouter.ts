@@ -9,7 +9,7 @@ import type { Serving } from '../serving';
 
 import { createDownloadLanes } from './createDownloadLanes';
 
-type Controller = (call: SellerCall) => Promise<unknown>;
+type Controller<Answer> = (call: SellerCall) => Promise<Answer>;
 
 export const sellerRouter = (serving: Serving): Router => {
   const { backend } = serving;
@@ -22,12 +22,12 @@ export const sellerRouter = (serving: Serving): Router => {
     ...(await identifySeller(backend, ctx, ctx.params.companyId ?? '')),
   });
 
-  const download = (controller: Controller) => async (ctx: RouterContext) => {
+  const download = (controller: Controller<object>) => async (ctx: RouterContext) => {
     const call = await callOf(ctx);
     await inLane(ctx, call.company.id, () => controller(call));
   };
 
-  const upload = (controller: Controller) => async (ctx: RouterContext) => {
+  const upload = (controller: Controller<unknown>) => async (ctx: RouterContext) => {
     // Koa answers 204 for null.
     ctx.body = (await controller(await callOf(ctx))) ?? null;
   };

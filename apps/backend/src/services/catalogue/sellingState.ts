@@ -4,6 +4,7 @@ import type { Instant } from '@sfr/domain';
 import type { Database, Sql } from '../../db/database';
 import { toCompany } from '../../db/entities';
 
+import { basisOfTally } from './basisOfTally';
 import { type Catalogue, loadCatalogue } from './loadCatalogue';
 import { Tally } from './Tally';
 import { unseenQuantities } from './unseenQuantities';
@@ -14,6 +15,7 @@ const COMPANIES_KEPT = 20;
 interface Kept {
   revision: string;
   catalogue: Catalogue;
+  basis: string;
   tally: Tally;
 }
 
@@ -53,7 +55,8 @@ export const sellingState = async (db: Database, sql: Sql, companyId: string): P
   const revision = `${epoch} ${row.revision}`;
   const loadAfresh = async (): Promise<Kept> => {
     const catalogue = await loadCatalogue(sql, companyId, row.defaultPriceListId);
-    return { revision, catalogue, tally: Tally.empty(catalogue) };
+    const basis = `${epoch} ${await basisOfTally(sql, companyId)}`;
+    return { revision, catalogue, basis, tally: earlier?.basis === basis ? earlier.tally : Tally.empty(catalogue) };
   };
   const kept = earlier?.revision === revision ? earlier : await loadAfresh();
   keep(db, companyId, kept);
@@ -63,7 +66,7 @@ export const sellingState = async (db: Database, sql: Sql, companyId: string): P
   };
 
   const countStock = async () => {
-    const candidates = kept === earlier ? [kept.tally, earlierTally] : [kept.tally];
+    const candidates = kept.basis === earlier?.basis ? [kept.tally, earlierTally] : [kept.tally];
     const start =
       candidates.find((tally) => tally && tally.lastDocument <= lastDocument) ?? Tally.empty(kept.catalogue);
     if (start.lastDocument === lastDocument) return start;

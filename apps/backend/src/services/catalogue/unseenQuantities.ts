@@ -5,7 +5,7 @@ import { chunksOf, LIVE_ORDER_STATES } from '@sfr/domain';
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 
-const ORDERS_BETWEEN_PAUSES = 5_000;
+const ORDERS_BETWEEN_PAUSES = 500;
 
 interface Span {
   afterDocument: number;

@@ -1,5 +1,7 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import type { HistoryAnswer, OfficeCompany } from '@sfr/contract';
-import { compareKeys, documentsNamedBy, groupBy, HISTORY_ORDERS_KEPT, type HistoryOrder } from '@sfr/domain';
+import { chunksOf, compareKeys, documentsNamedBy, groupBy, HISTORY_ORDERS_KEPT, type HistoryOrder } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -15,8 +17,10 @@ import { sellerCustomerIds } from './sellerCustomers';
 /** More than are kept, since an order can be in both sources, and under different dates. */
 const ORDERS_COMPARED = HISTORY_ORDERS_KEPT + 5;
 
+const CUSTOMERS_BETWEEN_PAUSES = 100;
+
 /** Accounting's history names an order of ours by its number, its UUID or its document number. Our copy stays. */
-export const lastOrders = async (
+const lastOrdersOfFew = async (
   sql: Sql,
   state: SellingState,
   customerIds: ReadonlySet<string>,
@@ -39,6 +43,15 @@ export const lastOrders = async (
       .slice(0, HISTORY_ORDERS_KEPT)
       .flatMap((order) => order.rows),
   );
+};
+
+export const lastOrders = async (sql: Sql, state: SellingState, customerIds: ReadonlySet<string>) => {
+  const parts: HistoryOrder[][] = [];
+  for (const few of chunksOf([...customerIds].sort(compareKeys), CUSTOMERS_BETWEEN_PAUSES)) {
+    if (parts.length > 0) await letOthersRun();
+    parts.push(await lastOrdersOfFew(sql, state, new Set(few)));
+  }
+  return parts.flat();
 };
 
 const cancelledOrders = async (sql: Sql, companyId: string, sellerCode: string) => {

@@ -168,6 +168,29 @@ describe('stock', () => {
   });
 });
 
+test("stock that is kept in memory follows each of the office's actions", async () => {
+  const { world, seller } = await setUp();
+  const sfr = async (...args: string[]) => expect((await world.sfr(...args, '--company', 'acme')).exitCode).toBe(0);
+  const invoice = (order: string) => [{ customer: 'OWN', balance: 11.9, due_date: '2027-02-01', order }];
+  for (const qty of [1, 2, 4]) await seller.order({ customerId: 'OWN', lines: [{ productId: 'P1', qty }] });
+
+  const steps: [action: () => Promise<unknown>, stock: number][] = [
+    [() => sfr('order', 'hold', '3'), 3],
+    [() => sfr('export', 'orders', '--out', world.folder), 3],
+    [() => load(world, 'stock', [{ product: 'P1', stock: 10 }], { throughBatch: 1 }), 6],
+    [() => sfr('export', 'void', '1', '--order', '2', '--reason', 'Left out'), 4],
+    [() => load(world, 'portfolio', invoice('1')), 4],
+    [() => load(world, 'portfolio', invoice('3')), 4],
+    [() => load(world, 'stock', [{ product: 'P1', stock: 10 }], { throughBatch: 1 }), 8],
+    [() => sfr('undo-portfolio'), 4],
+    [() => sfr('order', 'cancel', '3', '--reason', 'Closed down'), 8],
+  ];
+  for (const [action, stock] of steps) {
+    await action();
+    expect((await stockOf(seller))[0]).toBe(stock);
+  }
+});
+
 describe('history', () => {
   const pastLine = (order: string, date: string) => ({
     order,

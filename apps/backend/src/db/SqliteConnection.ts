@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import SQLite from 'better-sqlite3';
+import type SQLite from 'better-sqlite3';
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
 
 import { busy } from '../errors';
+
+import { openSqliteFile } from './openSqliteFile';
 
 const STATEMENTS_KEPT = 500;
 const LOCK_PATIENCE_MS = 120_000;
@@ -31,8 +33,7 @@ export class SqliteConnection implements DatabaseConnection {
   private readonly statements = new Map<string, Prepared>();
 
   constructor(file: string) {
-    // SQLite's own wait would sleep on the event loop's thread, so it is switched off.
-    this.handle = new SQLite(file, { timeout: 0 });
+    this.handle = openSqliteFile(file);
   }
 
   /** Runs a script that needs a lock, trying again while another process holds it. */

@@ -1,15 +1,14 @@
 import { existsSync } from 'node:fs';
 import { chmod, copyFile } from 'node:fs/promises';
 
-import SQLite from 'better-sqlite3';
-
 import type { Database } from '../../db/database';
 import { openDatabase } from '../../db/openDatabase';
+import { openSqliteFile } from '../../db/openSqliteFile';
 import { invalid, notFound } from '../../errors';
 
 /** An empty file is a valid, empty SQLite database, and restoring that would wipe everything. */
 const isWholeBackup = (file: string): boolean => {
-  const handle = new SQLite(file);
+  const handle = openSqliteFile(file);
   try {
     const isOurs = handle.prepare("select 1 from migrations where name = '001-companies'").get() !== undefined;
     return isOurs && handle.pragma('integrity_check', { simple: true }) === 'ok';

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@sfr/domain';
+import type { Day, Instant, OrderAction } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -92,7 +92,7 @@ export interface BatchTables {
     companyId: string;
     document: number;
     position: number;
-    action: 'hold' | 'release' | 'cancel';
+    action: OrderAction;
     at: Instant;
     by: string;
     reason: string | null;

@@ -63,6 +63,21 @@ test("a workbook's cells keep their types, and dates become days", async () => {
   await expect(readSheet(bytes, { sheet: 'Stock' })).rejects.toThrow(/Stock/);
 });
 
+test('sheets that were passed over are pointed out, unless they are empty or one was chosen', async () => {
+  const data = [[{ value: 'code' }]];
+  const bytes = await writeWorkbook([
+    { sheet: 'North', data },
+    { sheet: 'South', data },
+    { sheet: 'Spare', data: [] },
+  ]).toBuffer();
+  const notices = [];
+  await readSheet(bytes, { sheet: 'South' }, notices);
+  expect(notices).toEqual([]);
+  await readSheet(bytes, {}, notices);
+  expect(notices).toEqual([expect.stringContaining('2 sheets')]);
+  await expect(readSheet(bytes, { sheet: 'East' })).rejects.toThrow(/^Sheet not found.*North.*South/);
+});
+
 test("a workbook's failed formula is not a blank", async () => {
   const parts = unzipSync(await smallWorkbook());
   const failed = strFromU8(parts[SHEET_PART]!).replace(/<c r="A2".*?<\/c>/, '<c r="A2" t="e"><v>#N/A</v></c>');

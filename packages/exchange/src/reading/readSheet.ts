@@ -15,12 +15,18 @@ export const refuseLargeFile = (byteLength: number): void => {
 };
 
 /** The cells of a CSV file or an XLSX workbook, whatever the file is called. */
-export const readSheet = async (bytes: Buffer, settings: Pick<FileSettings, 'separator' | 'sheet'> = {}) => {
+export const readSheet = async (
+  bytes: Buffer,
+  settings: Pick<FileSettings, 'separator' | 'sheet'> = {},
+  notices: string[] = [],
+) => {
   refuseLargeFile(bytes.length);
   if (bytes.length === 0) throw emptyFile();
 
   const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-  const sheet: Sheet = await (isWorkbook ? readWorkbook(bytes, settings.sheet) : readCsv(bytes, settings.separator));
+  const sheet: Sheet = await (isWorkbook
+    ? readWorkbook(bytes, settings.sheet, notices)
+    : readCsv(bytes, settings.separator));
   if (sheet.every(isEmptyRow)) throw emptyFile();
   return sheet;
 };

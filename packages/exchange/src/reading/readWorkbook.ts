@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 
 import { type Cell, IMPORT_LIMITS } from '@sfr/contract';
 import { type AsyncUnzipOptions, unzip, type Unzipped, unzipSync, zipSync } from 'fflate';
-import { readSheet } from 'read-excel-file/node';
+import { readSheet, SheetNotFoundError } from 'read-excel-file/node';
 
 import { forEachPaced } from './forEachPaced';
 import { megabytesOf, refuseTooManyRows, type Sheet } from './sheet';
@@ -53,14 +53,19 @@ const withErrorsAsText = (xml: string): string => xml.replaceAll(' t="e"', ' t="
 
 const cellOf = (value: unknown): Cell => (value instanceof Date ? value.toISOString().slice(0, 10) : (value as Cell));
 
-/** Reads the named sheet, or else the first. */
-export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined): Promise<Sheet> => {
+/** Reads the named sheet. With none named it reads the first, and says so if others hold anything. */
+export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined, notices: string[]): Promise<Sheet> => {
   try {
     const parts = await unpack(bytes);
+    let filledSheets = 0;
     for (const [name, part] of Object.entries(parts)) {
       const xml = Buffer.from(part).toString('latin1');
       await refuseFarCells(xml);
+      if (name.includes('/worksheets/') && xml.search(FILLED_CELL) >= 0) filledSheets += 1;
       parts[name] = Buffer.from(withErrorsAsText(xml), 'latin1');
+    }
+    if (sheetName === undefined && filledSheets > 1) {
+      notices.push(`The workbook has ${filledSheets} sheets with data, and only the first was read.`);
     }
     // The reader gets the parts that were checked, not the sender's archive.
     const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })), sheetName ?? 1);
@@ -68,6 +73,7 @@ export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined)
     return rows.map((cells) => cells.map(cellOf));
   } catch (error) {
     if (error instanceof UnreadableFile) throw error;
+    if (error instanceof SheetNotFoundError) throw new UnreadableFile(error.message);
     throw new UnreadableFile(`The file cannot be read as an XLSX workbook: ${(error as Error).message}`);
   }
 };

@@ -53,7 +53,7 @@ const refuseWithOptions = (error: unknown): never => {
   const result = error.details as ImportResult;
   if (result.problemCount === 0) throw invalid(`${error.message}\nImport it all the same with --force.`);
   const hints = new Set(result.problems.flatMap(({ setting }) => (setting ? [SETTING_HINTS[setting]] : [])));
-  throw invalid([describeProblems(result), ...hints].join('\n'));
+  throw invalid([describeProblems(result), ...result.notices, ...hints].join('\n'));
 };
 
 const reportTo =

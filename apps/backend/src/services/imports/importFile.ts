@@ -25,13 +25,15 @@ const refuseUnreadable = (error: unknown): never => {
 
 const readFile = async (...[backend, company, kind, bytes, options]: Parameters<FileImport>) => {
   options.onProgress?.({ step: 'Opening the file', done: 0, total: null });
-  const sheet = await readSheet(bytes, options).catch(refuseUnreadable);
+  const notices: string[] = [];
+  const sheet = await readSheet(bytes, options, notices).catch(refuseUnreadable);
   const remembered = await backend.db.read((sql) => rememberedMappings(sql, company.id, kind));
   const table = await readTable(kind, sheet, {
     settings: options,
     remembered,
     onProgress: (done, total) => options.onProgress?.({ step: 'Reading rows', done, total }),
   });
+  table.notices.unshift(...notices);
   return { given: { backend, company, kind, table, options }, remembered };
 };
 

@@ -5,7 +5,8 @@ import { parseDay } from '../parseDay';
 import { Spelled } from '../reading';
 import { filledTextsOf, type Sheet } from '../sheet';
 
-const AS_OF = /\b(?:as of|as at|as on|report date|(?:fecha de )?corte(?: al?)?|a fecha(?: de)?|al?)\b:?\s+(.{6,40})$/;
+const AS_OF =
+  /^.*\b(?:as of|as at|as on|report date|(?:fecha de )?corte(?: al?)?|a fecha(?: de)?|al?)\b:?\s+(.{6,40})$/;
 const LONGEST_TITLE = 300;
 const TITLE = 'title';
 

@@ -35,9 +35,13 @@ test('a customer above its documents, across a page break', async () => {
   });
 });
 
-test.each(['Cobros pendientes a 31/12/2026', 'Cartera a fecha de 31/12/2026', 'De 01/01/2026 al 31/12/2026'])(
-  'the title "%s" gives the day',
-  async (title) => expect((await read(title, FLAT, 'Acme,1,2026-11-01,100')).asOf).toBe('2026-12-31'),
+test.each([
+  'Cobros pendientes a 31/12/2026',
+  'Cartera a fecha de 31/12/2026',
+  'De 01/01/2026 al 31/12/2026',
+  'Plan A Ltd as of 31 Dec 2026',
+])('the title "%s" gives the day', async (title) =>
+  expect((await read(title, FLAT, 'Acme,1,2026-11-01,100')).asOf).toBe('2026-12-31'),
 );
 
 test('a customer is not mistaken for a date or a page number', async () => {

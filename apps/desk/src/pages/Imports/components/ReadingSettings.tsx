@@ -25,19 +25,22 @@ interface TypedProps {
   label: string;
   placeholder: string;
   type?: 'number';
+  problem?: string;
   onTyped: (text: string) => void;
 }
 
-const TypedSetting = ({ onTyped, ...field }: TypedProps) => (
+const TypedSetting = ({ onTyped, problem, ...field }: TypedProps) => (
   <TextField
     {...field}
+    error={problem !== undefined}
+    helperText={problem}
     onBlur={({ target }) => onTyped(target.value.trim())}
     onKeyDown={({ key, target }) => key === 'Enter' && (target as HTMLElement).blur()}
     slotProps={{ inputLabel: { shrink: true } }}
   />
 );
 
-export const ReadingSettings = ({ kind, draft: { file, settings }, onChange }: Props) => {
+export const ReadingSettings = ({ kind, draft: { file, settings, failure }, onChange }: Props) => {
   const isWorkbook = /\.xlsx$/i.test(file.name);
   const names = isWorkbook
     ? (['dateOrder', 'decimalMark'] as const)
@@ -61,7 +64,14 @@ export const ReadingSettings = ({ kind, draft: { file, settings }, onChange }: P
           ]}
         />
       ))}
-      {isWorkbook && <TypedSetting label="Sheet" placeholder="The first" onTyped={(text) => set('sheet', text)} />}
+      {isWorkbook && (
+        <TypedSetting
+          label="Sheet"
+          placeholder="The first"
+          problem={settings.sheet && failure}
+          onTyped={(text) => set('sheet', text)}
+        />
+      )}
       {DATED_KINDS.includes(kind) && (
         <>
           <DayFilter label="Figures as of" value={settings.asOf ?? ''} onChange={(day) => set('asOf', day)} />

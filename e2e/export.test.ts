@@ -95,6 +95,9 @@ describeInBrowser('the accounting export', () => {
     await press(desk, 'Save');
     await expectText(desk, 'The profile is saved');
 
+    await goToPage(desk, 'Orders');
+    await expectText(desk.getByRole('row', { name: blocked.number }), 'Blocked');
+
     await goToPage(desk, 'Export');
     await expectText(desk, 'will wait');
     expect(await accessibilityProblems(desk)).toEqual([]);

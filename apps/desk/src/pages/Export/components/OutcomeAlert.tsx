@@ -14,7 +14,13 @@ export const OutcomeAlert = ({ outcome: { batch, blocked, resumed } }: { outcome
     <Alert
       severity={leftWaiting ? 'warning' : 'success'}
       action={
-        <Button color="inherit" size="small" component={Link} to={`/batches?batch=${batch.number}`}>
+        <Button
+          color="inherit"
+          size="small"
+          component={Link}
+          to={`/batches?batch=${batch.number}`}
+          sx={{ whiteSpace: 'nowrap' }}
+        >
           Open the batch
         </Button>
       }

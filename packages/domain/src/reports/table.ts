@@ -58,6 +58,9 @@ export const showReportCell = (cell: ReportCell, kind: ReportCellKind, formats: 
   return kind === 'rate' ? formats.percent(cell) : formats.number(cell);
 };
 
+/** Finds the days that a subtitle names. */
+export const DAYS_IN_TEXT = /\d{4}-\d{2}-\d{2}/g;
+
 export const periodLabel = ({ from, to }: Partial<DayRange>): string => {
   if (from && to) return from === to ? from : `${from} to ${to}`;
   if (from) return `From ${from}`;

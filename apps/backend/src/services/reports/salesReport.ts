@@ -13,6 +13,7 @@ import type { Sql } from '../../db/database';
 
 import type { ReportDefinition } from './definition';
 import { liveOrders } from './liveOrders';
+import { salesSubtitle } from './salesSubtitle';
 
 const GROUPED_BY = {
   product: 'orderLines.productCode',
@@ -67,6 +68,7 @@ export const salesReport: ReportDefinition<SalesGrouping> = {
 
   async run(backend, company, { by, ...period }) {
     const report = summariseSales(await backend.db.read((sql) => loadSales(sql, company.id, period, by)), by);
-    return { ...report, table: salesTable(report, period, by) };
+    const subtitle = await backend.db.read((sql) => salesSubtitle(sql, company, period));
+    return { ...report, table: { ...salesTable(report, period, by), subtitle } };
   },
 };

@@ -1,16 +1,9 @@
-import {
-  addAmounts,
-  type Amount,
-  fromCents,
-  periodLabel,
-  type ReportColumnOf,
-  reportTableOf,
-  sumOf,
-} from '@sfr/domain';
+import { addAmounts, type Amount, fromCents, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
 import { percentText } from '@sfr/exchange';
 
 import type { ReportDefinition } from './definition';
 import { liveOrders } from './liveOrders';
+import { salesSubtitle } from './salesSubtitle';
 
 type TaxGrouping = 'date' | 'rate';
 
@@ -79,7 +72,8 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
     });
     const totals = totalsOf(rows);
     const title = `Tax by ${by}`;
-    const table = reportTableOf({ title, subtitle: periodLabel(period), columns: columnsOf(by, totals), rows });
+    const subtitle = await backend.db.read((sql) => salesSubtitle(sql, company, period));
+    const table = reportTableOf({ title, subtitle, columns: columnsOf(by, totals), rows });
     return { rows, totals, table };
   },
 };

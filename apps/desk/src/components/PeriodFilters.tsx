@@ -1,3 +1,4 @@
+import { Box } from '@mui/material';
 import { addDays, type Day, type DayRange, firstOfMonth, weekdayOf } from '@sfr/domain';
 
 import { useToday } from '../hooks';
@@ -31,7 +32,7 @@ export const PeriodFilters = ({ from, to, openEnded = false, onChange }: Props) 
     if (period) onChange({ from: period.from, to: period.to });
   };
   return (
-    <>
+    <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1.5 }}>
       <ChoiceFilter
         label="Period"
         value={periods.find((period) => period.from === from && period.to === to)?.label ?? ''}
@@ -40,6 +41,6 @@ export const PeriodFilters = ({ from, to, openEnded = false, onChange }: Props) 
       />
       <DayFilter label="From" value={from} onChange={(day) => onChange({ from: day })} />
       <DayFilter label="To" value={to} onChange={(day) => onChange({ to: day })} />
-    </>
+    </Box>
   );
 };

@@ -16,7 +16,7 @@ interface FilterProps {
   onChange: (value: string) => void;
 }
 
-/** Holds what is being typed, and reports it after a pause. */
+/** Holds what is being typed, and reports it after a pause or on leaving the field. */
 const useTyping = ({ value, onChange }: FilterProps, isComplete: (text: string) => boolean = () => true) => {
   const [typing, setTyping] = useState<string | null>(null);
   const [seenValue, setSeenValue] = useState(value);
@@ -25,14 +25,22 @@ const useTyping = ({ value, onChange }: FilterProps, isComplete: (text: string) 
     if (typing === value) setTyping(null);
   }
 
-  const report = useEffectEvent((text: string) => text !== value && isComplete(text) && onChange(text));
+  const report = (text: string) => text !== value && isComplete(text) && onChange(text);
+  const reportLatest = useEffectEvent(report);
   useEffect(() => {
     if (typing === null) return;
-    const timer = setTimeout(() => report(typing), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => reportLatest(typing), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typing]);
 
-  return { value: typing ?? value, onChange: (event: { target: { value: string } }) => setTyping(event.target.value) };
+  return {
+    value: typing ?? value,
+    onChange: (event: { target: { value: string } }) => setTyping(event.target.value),
+    onBlur: () => {
+      if (typing !== null) report(typing);
+      setTyping(null);
+    },
+  };
 };
 
 export const SearchFilter = (props: FilterProps) => (

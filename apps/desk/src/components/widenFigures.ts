@@ -1,7 +1,7 @@
 import type { GridColDef, GridValidRowModel } from '@mui/x-data-grid';
 
-const CHARACTER_WIDTH = 7.5;
-const CELL_PADDING = 22;
+const CHARACTER_WIDTH = 7;
+const CELL_PADDING = 28;
 
 export const widthOfText = (length: number) => length * CHARACTER_WIDTH + CELL_PADDING;
 

@@ -1,8 +1,10 @@
 import { Tab, Tabs } from '@mui/material';
 import { reportsApi } from '@sfr/contract';
+import { DAYS_IN_TEXT } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../api';
 import { Loaded, Page, ReportExportButtons, Section } from '../../components';
+import { useFormats } from '../../hooks';
 
 import { HeadlineTotals } from './components/HeadlineTotals';
 import { ReportFilters } from './components/ReportFilters';
@@ -10,6 +12,7 @@ import { ReportGrid } from './components/ReportGrid';
 import { useReportFilters } from './useReportFilters';
 
 export const ReportsPage = () => {
+  const formats = useFormats();
   const reports = useOfficeQuery(reportsApi.list);
   const { report, query, setFilters } = useReportFilters(reports.data);
   const result = useOfficeQuery(reportsApi.run, report ? { params: { name: report.name }, query } : null);
@@ -40,7 +43,11 @@ export const ReportsPage = () => {
             {({ table }) => (
               <>
                 {table.rows.length > 0 && <HeadlineTotals table={table} />}
-                <Section flush title={table.title} hint={`${table.subtitle}. ${report.description}`}>
+                <Section
+                  flush
+                  title={table.title}
+                  hint={`${table.subtitle.replace(DAYS_IN_TEXT, (day) => formats.day(day))}. ${report.description}`}
+                >
                   <ReportGrid table={table} loading={result.isFetching} />
                 </Section>
               </>

@@ -65,7 +65,7 @@ export const CompanySection = () => {
             }}
           >
             <InputField name="name" label="Name" hint="On receipts and statements." />
-            <InputField name="currency" label="Currency" hint="A three-letter code, such as USD." />
+            <InputField name="currency" label="Currency" hint="A code such as USD. Changing it converts nothing." />
             <InputField
               name="timeZone"
               label="Time zone"

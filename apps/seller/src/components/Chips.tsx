@@ -23,7 +23,7 @@ export interface ChoiceProps<Value> {
 export const choiceText = ({ label, count }: Choice<unknown>): string =>
   count === undefined ? label : `${label} ${count}`;
 
-/** One choice of several, in a row that scrolls sideways. */
+/** One choice of several, in a row that scrolls sideways. Paper's Chip is a 32 dp target and cannot say "checked". */
 export const Chips = <Value,>({ label, options, value, onChange }: ChoiceProps<Value>) => {
   const colors = useColors();
 

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Dialog as PaperDialog } from 'react-native-paper';
 
-import { CORNER, SPACE, type Tone, useAppTheme } from '../theme';
+import { CORNER, SPACE, type Tone, TYPE, useColors } from '../theme';
 
 import { type Action, Button } from './Button';
-import { Row } from './Row';
 import { Text } from './Text';
+
+const MAX_WIDTH = 420;
+const MAX_HEIGHT_SHARE = 0.85;
 
 interface Props {
   title: string;
@@ -18,43 +21,50 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Shown for as long as it is rendered. The system's modal keeps focus and screen readers inside it. */
+/**
+ * Shown for as long as it is rendered. It stands in the system's modal, not in Paper's Portal, which would leave the
+ * screen behind within reach of the keyboard and of Android's screen reader.
+ */
 export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, children }: Props) => {
-  const { colors, paper } = useAppTheme();
+  const colors = useColors();
+  // On iOS Paper wraps the dialog in shadow layers, which a percentage would be measured against.
+  const { width, height } = useWindowDimensions();
+  const size = { width: Math.min(width - 2 * SPACE.lg, MAX_WIDTH), maxHeight: height * MAX_HEIGHT_SHARE };
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { backgroundColor: paper.colors.backdrop }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.line }]}>
-          <Text role="heading" aria-level={2} variant="title" tone="primary" style={styles.title}>
-            {title}
-          </Text>
-          <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
-            {message ? <Text>{message}</Text> : null}
-            {children}
-          </ScrollView>
-          <Row wrap style={styles.actions}>
-            <Button mode="text" label={dismissLabel ?? (confirm ? 'Cancel' : 'Close')} onPress={onDismiss} />
-            {confirm && <Button {...confirm} />}
-          </Row>
-        </View>
-      </View>
+      <PaperDialog
+        visible
+        onDismiss={onDismiss}
+        style={[styles.dialog, size, { backgroundColor: colors.surface, borderColor: colors.line }]}
+      >
+        <PaperDialog.Title aria-level={2} style={[styles.title, { color: colors.primary }]}>
+          {title}
+        </PaperDialog.Title>
+        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+          {message ? <Text>{message}</Text> : null}
+          {children}
+        </ScrollView>
+        <PaperDialog.Actions style={styles.actions}>
+          <Button mode="text" label={dismissLabel ?? (confirm ? 'Cancel' : 'Close')} onPress={onDismiss} />
+          {confirm && <Button {...confirm} />}
+        </PaperDialog.Actions>
+      </PaperDialog>
     </Modal>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
-  dialog: {
-    width: '100%',
-    maxWidth: 420,
-    maxHeight: '85%',
-    borderWidth: 1,
-    borderRadius: CORNER,
-    boxShadow: '0 8px 24px #0000004D',
-  },
-  title: { padding: SPACE.lg, paddingBottom: SPACE.sm },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, borderWidth: 1, borderRadius: CORNER },
+  title: { ...TYPE.title, marginTop: SPACE.lg, marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
   scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
-  actions: { justifyContent: 'flex-end', padding: SPACE.lg },
+  actions: {
+    flexGrow: 0,
+    flexWrap: 'wrap',
+    gap: SPACE.sm,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+  },
 });

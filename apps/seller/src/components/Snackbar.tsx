@@ -1,11 +1,11 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 
-import { CORNER, SPACE, TARGET, useAppTheme } from '../theme';
+import { TARGET } from '../theme';
 
 import type { Action } from './Button';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const READING_MS = 5_000;
 const DECIDING_MS = 8_000;
@@ -54,46 +54,36 @@ export const useSnackbar = (): ShowMessage => use(ShowContext);
 
 /** Drawn by the screen in view, so that it never covers a footer or the tab bar. */
 export const SnackbarOutlet = () => {
-  const { colors, paper } = useAppTheme();
   const message = use(MessageContext);
   const show = useSnackbar();
   if (!message) return null;
 
   const { text, action } = message;
-  const act = () => {
-    show(null);
-    action?.onPress();
-  };
-
   return (
-    <View role="status" style={[styles.bar, { backgroundColor: colors.text }]}>
-      <Text variant="detail" tone="onFill" style={styles.text}>
+    <Snackbar
+      visible
+      role="status"
+      duration={Infinity}
+      elevation={0}
+      action={action && { label: action.label, onPress: () => action.onPress(), contentStyle: styles.action }}
+      onDismiss={() => show(null)}
+      wrapperStyle={styles.wrapper}
+      style={styles.bar}
+      contentStyle={styles.text}
+    >
+      <Text variant="detail" tone="onFill">
         {text}
       </Text>
-      {action && (
-        <Touchable onPress={act} style={styles.action}>
-          <Text variant="label" style={{ color: paper.colors.inversePrimary }}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    </Snackbar>
   );
 };
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  bar: {
-    position: 'absolute',
-    left: SPACE.sm,
-    right: SPACE.sm,
-    bottom: SPACE.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: TARGET,
-    borderRadius: CORNER,
-    pointerEvents: 'box-none',
-  },
-  text: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, pointerEvents: 'none' },
-  action: { justifyContent: 'center', paddingHorizontal: SPACE.lg, borderRadius: CORNER },
+  // The frame already keeps clear of the home bar.
+  wrapper: { paddingBottom: 0, paddingHorizontal: 0 },
+  // It grows into view without fading, so it can be read at once.
+  bar: { opacity: 1 },
+  text: { pointerEvents: 'none' },
+  action: { minHeight: TARGET },
 });

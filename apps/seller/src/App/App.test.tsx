@@ -2,6 +2,7 @@ import { localDay, weekdayOf } from '@sfr/domain';
 import { generateCompany } from '@sfr/sample';
 import { FAKE_SELLER, startFakeApi } from '@sfr/sample/fake-api';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import '../../test/appState';
 import { strayText } from '../../test/strayText';
@@ -27,11 +28,14 @@ const press = async (text: string | RegExp) => fireEvent.press(await see(text));
 const pressIcon = async (label: string | RegExp) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
 const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
+const goBack = async () =>
+  Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : pressIcon('Back');
+
 /** Opens a screen, waits for something that only it shows, and returns. */
 const lookAt = async (link: string, text: string | RegExp) => {
   await press(link);
   await see(text);
-  await pressIcon('Back');
+  await goBack();
 };
 
 const today = localDay(new Date());
@@ -68,7 +72,8 @@ test('a whole day runs on the native components, with no text outside <Text> and
     await press(product.name);
     await press('3');
     await press('Add to order');
-    await press('View order');
+    await see('View order');
+    await goBack();
     await press('Confirm');
     await press('Confirm anyway');
     await press('Done');
@@ -88,7 +93,7 @@ test('a whole day runs on the native components, with no text outside <Text> and
     await see('Daily summary of visits');
     await pressIcon('Settings');
     await see('GPS tracking');
-    await pressIcon('Back');
+    await goBack();
     await press('Sync');
     await press('Upload orders');
     await see('0 orders pending upload');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useSystemBack } from '../hooks/useSystemBack';
 import { SPACE } from '../theme';
 
 import { type IconAction, IconButton } from './IconButton';
@@ -17,17 +18,21 @@ export interface HeaderProps {
   search?: Search & { opened?: boolean; onClose?: () => void };
 }
 
+/** Paper's Appbar has no subtitle in Material 3, 40 dp actions, and a fixed height that cuts large text. */
 export const Header = ({ title, subtitle, onBack, actions = [], search }: HeaderProps) => {
   const [searchOpened, setSearchOpened] = useState(false);
   const icons = actions.map((action) => action && <IconButton key={action.label} {...action} />);
 
-  if (search && (searchOpened || search.opened || search.value !== '')) {
-    const closeSearch = () => {
-      Keyboard.dismiss();
-      search.onChange('');
-      search.onClose?.();
-      setSearchOpened(false);
-    };
+  const isSearching = search !== undefined && (searchOpened || search.opened || search.value !== '');
+  const closeSearch = () => {
+    Keyboard.dismiss();
+    search?.onChange('');
+    search?.onClose?.();
+    setSearchOpened(false);
+  };
+  useSystemBack(isSearching ? closeSearch : undefined);
+
+  if (isSearching) {
     return (
       <View style={styles.bar}>
         <IconButton icon="arrow-left" label="Close search" onPress={closeSearch} />

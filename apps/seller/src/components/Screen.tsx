@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useSystemBack } from '../hooks/useSystemBack';
 
 import { Frame, type FrameProps } from './Frame';
 import { Header, type HeaderProps } from './Header';
@@ -14,6 +15,7 @@ const SnackbarWhenFocused = () => (useIsFocused() ? <SnackbarOutlet /> : null);
 /** A screen of the app: a tab gets the Settings icon, a stacked screen the back arrow. */
 export const Screen = ({ title, subtitle, onBack, actions = [], search, ...frame }: Props) => {
   const navigation = useAppNavigation();
+  useSystemBack(onBack);
   const isTab = String(navigation.getState().type) === 'tab';
   const settings: IconAction = {
     icon: 'cog-outline',

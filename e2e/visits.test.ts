@@ -153,6 +153,7 @@ describeInBrowser('non-sale reasons', () => {
     await phone.mouse.move(180, 400);
     await phone.mouse.wheel(0, 5_000);
     await expectText(phone, 'Follow-ups');
+    await waitUntilInView(phone.getByTestId('route-overdue'));
     await tapRow(phone, others[0]!.name);
     await expectText(phone, /No sale on the last .*Buyer not there/);
   });

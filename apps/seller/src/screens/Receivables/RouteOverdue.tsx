@@ -1,10 +1,9 @@
 import { countOf } from '@sfr/domain';
 import { selectOverdueOf } from '@sfr/offline';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../components';
 import { useAppSelector, useFormats, useToday } from '../../hooks';
-import { SPACE, useColors } from '../../theme';
 
 import { DataAge } from './components/DataAge';
 import { useFreshness } from './useFreshness';
@@ -12,7 +11,6 @@ import { NO_PORTFOLIO } from './wording';
 
 /** What is overdue on the route, and how old that figure is. Keep `customerIds` the same array between renders. */
 export const RouteOverdue = ({ customerIds }: { customerIds: readonly string[] }) => {
-  const colors = useColors();
   const today = useToday();
   const { money } = useFormats();
   const freshness = useFreshness();
@@ -20,7 +18,7 @@ export const RouteOverdue = ({ customerIds }: { customerIds: readonly string[] }
   const isOverdue = customers > 0;
 
   return (
-    <View testID="route-overdue" style={[styles.strip, { borderBottomColor: colors.line }]}>
+    <View testID="route-overdue">
       {freshness ? (
         <>
           <Text variant="label" tone={isOverdue ? 'danger' : 'success'}>
@@ -36,7 +34,3 @@ export const RouteOverdue = ({ customerIds }: { customerIds: readonly string[] }
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  strip: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderBottomWidth: StyleSheet.hairlineWidth },
-});

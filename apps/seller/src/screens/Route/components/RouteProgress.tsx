@@ -1,13 +1,16 @@
 import { countOf } from '@sfr/domain';
 import type { RouteDay } from '@sfr/offline';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Progress, Row, Text } from '../../../components';
 import { SPACE } from '../../../theme';
+import { RouteOverdue } from '../../Receivables';
 
 export const RouteProgress = ({ day: { routeName, planned, followUps } }: { day: RouteDay }) => {
   const done = planned.filter(({ visit }) => visit.status !== 'pending').length;
   const waiting = followUps.filter(({ visit }) => visit.status === 'pending').length;
+  const customerIds = useMemo(() => planned.map(({ customer }) => customer.id), [planned]);
 
   return (
     <Column gap="xs" style={styles.block}>
@@ -27,6 +30,7 @@ export const RouteProgress = ({ day: { routeName, planned, followUps } }: { day:
         fraction={done / planned.length}
         tone={done === planned.length ? 'success' : 'primary'}
       />
+      <RouteOverdue customerIds={customerIds} />
     </Column>
   );
 };

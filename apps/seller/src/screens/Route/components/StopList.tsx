@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, EmptyState, List, type ListHandle, Notice, SectionTitle } from '../../../components';
 import { useAppNavigation } from '../../../hooks';
-import { RouteOverdue } from '../../Receivables';
 import { type RouteItem, routeItems, type StatusFilter } from '../routeItems';
 
 import { NO_ROUTE_TEXT } from './NoRoute';
@@ -32,7 +31,6 @@ export const StopList = ({ day, filter, onOpen }: Props) => {
   const navigation = useAppNavigation();
   const list = useRef<ListHandle<RouteItem>>(null);
   const items = useMemo(() => routeItems(day, filter), [day, filter]);
-  const customerIds = useMemo(() => day.planned.map(({ customer }) => customer.id), [day.planned]);
 
   const nextId = nextStopOf([...day.planned, ...day.followUps].map(({ visit }) => visit))?.id;
   const nextIndex = items.findIndex((item) => item.key === nextId);
@@ -61,9 +59,7 @@ export const StopList = ({ day, filter, onOpen }: Props) => {
         onLoad={showNextStop}
         resetKey={filter}
         header={
-          customerIds.length > 0 ? (
-            <RouteOverdue customerIds={customerIds} />
-          ) : (
+          day.planned.length > 0 ? null : (
             <Column padded>
               <Notice text={NO_ROUTE_TEXT} />
             </Column>

@@ -109,6 +109,9 @@ export const removeNoSale = workspaceThunk(async (workspace, ref: VisitRef): Pro
   return { before, after: visitOf(workspace, ref) };
 });
 
+/** Whose draft the note for closing a day is: it belongs to no one customer. */
+export const everyStopOn = (date: Day): VisitRef => ({ customerId: '', date });
+
 /** Keeps a half-typed note. One that says no more than the saved note needs no draft. */
 export const saveNoteDraft = workspaceThunk(
   async (workspace, { customerId, date, text }: VisitRef & { text: string }) => {

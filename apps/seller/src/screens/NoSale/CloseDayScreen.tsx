@@ -1,5 +1,5 @@
 import { asksForMore, compareReasons, countOf, type Day, type NonSaleReason } from '@sfr/domain';
-import { closeDay, selectReasons, selectRouteDay } from '@sfr/offline';
+import { closeDay, everyStopOn, selectReasons, selectRouteDay } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Button, Dialog, EmptyState, List, ListRow, ProblemNotice, Screen, SectionTitle, Text } from '../../components';
@@ -7,6 +7,7 @@ import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask, 
 
 import { ReasonDetails } from './components/ReasonDetails';
 import { ReasonRow } from './components/ReasonRow';
+import { useNoteDraft } from './useNoteDraft';
 import { useUndoOffer } from './useUndoOffer';
 
 export const CloseDayScreen = () => {
@@ -20,7 +21,7 @@ export const CloseDayScreen = () => {
   const reasons = useAppSelector(selectReasons);
   const [isChoosing, setIsChoosing] = useState(false);
   const [chosen, setChosen] = useState<NonSaleReason | null>(null);
-  const [note, setNote] = useState('');
+  const [note, setNote] = useNoteDraft(everyStopOn(today));
 
   const pending = planned
     .map((stop, index) => ({ ...stop, number: index + 1 }))

@@ -1,13 +1,12 @@
-import type { Visit } from '@sfr/domain';
-import { saveNoteDraft, selectNoteDraft } from '@sfr/offline';
+import { saveNoteDraft, selectNoteDraft, type VisitRef } from '@sfr/offline';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useAppDispatch, useAppStore } from '../../hooks';
 
 const TYPING_PAUSE_MS = 400;
 
-/** The visit's note as it is being typed. It is stored at each pause and on leaving, so that none of it is lost. */
-export const useNoteDraft = ({ customerId, date, note: savedNote }: Visit) => {
+/** A note as it is being typed. It is stored at each pause and on leaving, so that none of it is lost. */
+export const useNoteDraft = ({ customerId, date, note: savedNote }: VisitRef & { note?: string | null }) => {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const [note, setNote] = useState(() => selectNoteDraft(store.getState(), { customerId, date }) ?? savedNote ?? '');

@@ -20,7 +20,7 @@ export const SyncResults = () => {
   };
 
   return (
-    <Group title="Results">
+    <Group title="Results of the last sync">
       {results.map(({ part, label, outcome, message, problems }) => (
         <Fragment key={part}>
           <ListRow title={label} detail={message} right={<Badge {...OUTCOME_LOOKS[outcome]} />} />

@@ -78,6 +78,16 @@ test('sheets that were passed over are pointed out, unless they are empty or one
   await expect(readSheet(bytes, { sheet: 'East' })).rejects.toThrow(/^Sheet not found.*North.*South/);
 });
 
+test('a number that a workbook pads with zeros is read as it is shown', async () => {
+  const cells = [
+    { value: 7, format: '000' },
+    { value: 1234, format: '000' },
+    { value: 7, format: '0.00' },
+    { value: 'A7', format: '@' },
+  ];
+  expect(await readSheet(await writeWorkbook([cells]).toBuffer())).toEqual([['007', '1234', 7, 'A7']]);
+});
+
 test("a workbook's failed formula is not a blank", async () => {
   const parts = unzipSync(await smallWorkbook());
   const failed = strFromU8(parts[SHEET_PART]!).replace(/<c r="A2".*?<\/c>/, '<c r="A2" t="e"><v>#N/A</v></c>');

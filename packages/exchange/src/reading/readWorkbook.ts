@@ -7,6 +7,7 @@ import { readSheet, SheetNotFoundError } from 'read-excel-file/node';
 import { forEachPaced } from './forEachPaced';
 import { megabytesOf, refuseTooManyRows, type Sheet } from './sheet';
 import { UnreadableFile } from './UnreadableFile';
+import { withPaddedNumbersAsText } from './withPaddedNumbersAsText';
 
 const LARGEST_AREA = 30_000_000;
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
@@ -57,12 +58,13 @@ const cellOf = (value: unknown): Cell => (value instanceof Date ? value.toISOStr
 export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined, notices: string[]): Promise<Sheet> => {
   try {
     const parts = await unpack(bytes);
+    const styles = Buffer.from(parts['xl/styles.xml'] ?? []).toString('latin1');
     let filledSheets = 0;
     for (const [name, part] of Object.entries(parts)) {
       const xml = Buffer.from(part).toString('latin1');
       await refuseFarCells(xml);
       if (name.includes('/worksheets/') && xml.search(FILLED_CELL) >= 0) filledSheets += 1;
-      parts[name] = Buffer.from(withErrorsAsText(xml), 'latin1');
+      parts[name] = Buffer.from(withPaddedNumbersAsText(withErrorsAsText(xml), styles), 'latin1');
     }
     if (sheetName === undefined && filledSheets > 1) {
       notices.push(`The workbook has ${filledSheets} sheets with data, and only the first was read.`);

@@ -82,8 +82,8 @@ export const reconciliationSchema = z.object({
   received: controlTotalsSchema,
   /** They add up to what was received. */
   states: z.array(controlTotalsSchema.extend({ state: z.enum(ORDER_STATES) })),
-  /** The period's part of each batch, from the batches' own records. They add up to the exported state. */
-  batches: z.array(controlTotalsSchema.extend({ batch: z.number() })),
+  /** The period's part of each batch, and under null the orders marked as billed. They add up to the exported state. */
+  batches: z.array(controlTotalsSchema.extend({ batch: z.number().nullable() })),
   /** Exported orders that no imported invoice has named. Null while no portfolio has carried order numbers. */
   uninvoiced: controlTotalsSchema.nullable(),
 });

@@ -30,6 +30,8 @@ describe('sfr order', () => {
       invoiced: true,
     });
     expect((await world.exportNow()).json.batch).toBeNull();
+    const byBatch = await world.sfr('report', 'reconciliation', '--by', 'batch');
+    expect(byBatch.json.rows).toMatchObject([{ label: 'Marked as billed', orders: 1 }]);
     const { load } = importerOf(world);
     await load('stock', ['product,stock', 'P1,7'], { throughBatch: 0 });
     await load('portfolio', ['customer,due_date,balance', 'C1,2027-02-01,11.9'], { throughBatch: 0 });

@@ -41,12 +41,14 @@ export const reconcile = async (sql: Sql, companyId: string, { from, to }: Perio
     .groupBy('taken.batch')
     .orderBy('taken.batch')
     .execute();
+  const billed = await received.where('state', '=', 'exported').where('batch', 'is', null).executeTakeFirstOrThrow();
+  const parts = billed.orders > 0 ? [...batches, { batch: null, ...billed }] : batches;
   const uninvoiced = (await portfolioNamesOrders(sql, companyId)) ? await sumOrders({ uninvoiced: true }) : null;
 
   return {
     received: toControlTotals(await received.executeTakeFirstOrThrow()),
     states: STATES_IN_ORDER.map((state) => ({ state, ...toControlTotals(states.get(state) ?? NO_ORDERS) })),
-    batches: batches.map((row) => ({ batch: row.batch, ...toControlTotals(row) })),
+    batches: parts.map((row) => ({ batch: row.batch, ...toControlTotals(row) })),
     uninvoiced: uninvoiced && toControlTotals(await uninvoiced.executeTakeFirstOrThrow()),
   };
 };

@@ -1,5 +1,5 @@
 import type { ControlTotals, OfficeOrder, OrderFilter } from '@sfr/contract';
-import { ORDER_STATE_LABELS, periodLabel, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
+import { batchLabel, ORDER_STATE_LABELS, periodLabel, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import type { ReportDefinition, ReportResult } from '../reports/definition';
@@ -95,7 +95,11 @@ const VIEWS = {
   },
   batch: async (sql, companyId, period) => {
     const { batches } = await reconcile(sql, companyId, period);
-    const rows = batches.map((row) => ({ key: String(row.batch), label: `Batch ${row.batch}`, ...figuresOf(row) }));
+    const rows = batches.map((row) => ({
+      key: String(row.batch ?? 'billed'),
+      label: batchLabel(row.batch),
+      ...figuresOf(row),
+    }));
     const heading = { title: 'Exported orders by batch', subtitle: periodLabel(period) };
     return resultOf(heading, rows, [{ heading: 'Batch', kind: 'text', value: (row) => row.label }]);
   },

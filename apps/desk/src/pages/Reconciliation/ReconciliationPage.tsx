@@ -1,6 +1,6 @@
 import { Typography } from '@mui/material';
 import { ordersApi, type Reconciliation } from '@sfr/contract';
-import { firstOfMonth, ORDER_STATE_LABELS } from '@sfr/domain';
+import { batchLabel, firstOfMonth, ORDER_STATE_LABELS } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../api';
 import { FilterBar, Loaded, Page, PeriodFilters, ReportExportButtons, Section } from '../../components';
@@ -22,8 +22,8 @@ const Tables = ({ reconciliation: { received, states, batches, uninvoiced }, per
     totals,
   }));
   const batchRows = batches.map(({ batch, ...totals }) => ({
-    label: `Batch ${batch}`,
-    to: `/batches?batch=${batch}`,
+    label: batchLabel(batch),
+    to: batch === null ? ordersWith({ state: 'exported' }) : `/batches?batch=${batch}`,
     totals,
   }));
 

@@ -25,7 +25,7 @@ import { expectText } from './support/browser';
 import { describeInBrowser } from './support/suite';
 
 describeInBrowser('taking orders on the phone', () => {
-  const { running, syncedPhone } = withSyncedPhone();
+  const { running, syncedPhone, separatePhone } = withSyncedPhone();
 
   test('the scanner adds one for each sighting, and says why it adds nothing', async () => {
     const page = await syncedPhone();
@@ -49,7 +49,7 @@ describeInBrowser('taking orders on the phone', () => {
   });
 
   test('with the camera denied, the scanner explains and leads to search', async () => {
-    const page = await syncedPhone({ permissions: [] });
+    const page = await separatePhone({ permissions: [] });
     await openTab(page, 'Products');
     await tap(page, 'Scan a barcode');
 
@@ -82,7 +82,7 @@ describeInBrowser('taking orders on the phone', () => {
   });
 
   test('editing one line draws no other line again', async () => {
-    const page = await syncedPhone();
+    const page = await separatePhone();
     // A line cannot be drawn without formatting its total, so every formatted number is noted.
     await page.addInitScript(`
       const { get } = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');

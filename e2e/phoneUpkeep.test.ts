@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+
+import { localDay } from '@sfr/domain';
+
 import {
   addLine,
   choose,
@@ -6,6 +10,7 @@ import {
   expectScreen,
   field,
   goBack,
+  openCustomer,
   openOrders,
   openTab,
   row,
@@ -16,12 +21,13 @@ import {
   tap,
   tapRow,
 } from './phone';
+import { importFiles } from './phone/twoCompanies';
 import { PASSWORD, withSyncedPhone } from './phone/withSyncedPhone';
 import { expectText } from './support/browser';
 import { describeInBrowser } from './support/suite';
 
 describeInBrowser('signing in, customers and settings on the phone', () => {
-  const { running, accessCode, freshPhone, syncedPhone } = withSyncedPhone();
+  const { running, accessCode, freshPhone, syncedPhone, separatePhone } = withSyncedPhone();
 
   test('sign-in names what is wrong, and keeps what was typed', async () => {
     const page = await freshPhone();
@@ -51,15 +57,14 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
 
     await page.context().setOffline(false);
     expect(await sync(page)).toMatch(/sign-in has expired/);
-    await tap(page, 'Sign in');
-    await signIn(page, accessCode(), PASSWORD);
-    await expectScreen(page, 'Sync');
-    expect(await sync(page)).toBe('Sync finished');
-    await expectText(page, '0 orders pending upload');
+    await expectText(page, '1 order pending upload');
   });
 
   test('the customer form checks its fields, asks before dropping them, and takes a GPS position', async () => {
-    const page = await syncedPhone({ permissions: ['geolocation'], geolocation: { latitude: 4.6, longitude: -74.08 } });
+    const page = await separatePhone({
+      permissions: ['geolocation'],
+      geolocation: { latitude: 4.6, longitude: -74.08 },
+    });
     await openTab(page, 'Customers');
     await tap(page, 'New customer');
     await field(page, 'Phone').fill('555 0100');
@@ -84,6 +89,54 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
     await expectScreen(page, 'Visit');
   });
 
+  test('a second customer with the same tax ID is pointed out, and a rejected edit can be given up', async () => {
+    const page = await syncedPhone();
+    importFiles(running.product, 'hill', { customers: 'code,name,tax_id\nC3,River Cafe,900.123-7' });
+    await sync(page);
+    await openCustomer(page, 'Station Kiosk');
+    await tap(page, 'Edit customer');
+    await field(page, 'Tax ID').fill('9001237');
+    await expectText(page, 'River Cafe has this tax ID too');
+    await field(page, 'Business name').fill('Platform Kiosk');
+    await tap(page, 'Save');
+    await expectScreen(page, 'Visit');
+    await goBack(page);
+
+    running.product.sfr('seller', 'add', 'S2', '--name', 'Rail seller', '--company', 'hill');
+    importFiles(running.product, 'hill', { customers: 'code,name,seller\nC4,Station Kiosk,S2' });
+    await sync(page, 'Upload orders');
+    importFiles(running.product, 'hill', { customers: 'code,name,seller\nC4,Station Kiosk,S1' });
+    await tapRow(page, /Platform Kiosk.*belongs to another seller/);
+    await tap(page, 'Edit customer');
+    await tap(page, 'Give up');
+    await tap(dialog(page), 'Give up');
+
+    await openCustomer(page, 'Station Kiosk');
+    await expectScreen(page, 'Visit');
+  });
+
+  test('the note for closing the day survives leaving the screen', async () => {
+    const page = await syncedPhone();
+    importFiles(running.product, 'hill', {
+      reasons: 'code,label,requires_note,visited\nVAN,Van broke down,yes,no',
+    });
+    await sync(page);
+    await openTab(page, 'Route');
+    const openNote = async () => {
+      await tap(page, 'Close the day');
+      await tap(page, /^One reason for/);
+      await tapRow(dialog(page), 'Van broke down');
+    };
+
+    await openNote();
+    await field(page, 'Note').fill('Waiting for the tow');
+    await goBack(page);
+    await goBack(page);
+    await openNote();
+
+    expect(await field(page, 'Note').inputValue()).toBe('Waiting for the tow');
+  });
+
   test('reset is refused while an order waits, and afterwards counts the drafts that it erases', async () => {
     const page = await syncedPhone();
     await takeOrder(page, 'Station Kiosk', [['Rye Bread', 1]]);
@@ -106,7 +159,7 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
   });
 
   test('purge removes old sent orders only, and clearing the cache removes none', async () => {
-    const page = await syncedPhone();
+    const page = await separatePhone();
     await takeOrder(page, 'Hilltop Deli', [['Rye Bread', 1]]);
     await sync(page);
     await takeOrder(page, 'River Cafe', [['Olive Oil', 1]]);
@@ -124,10 +177,22 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
     await openOrders(page);
     await choose(page, 'All 1');
     await row(page, /River Cafe.*Ready/).waitFor();
+    await goBack(page);
+
+    await openTab(page, 'Reports');
+    await choose(page, 'Dates');
+    await page.getByLabel('From').fill(localDay(new Date()));
+    await expectText(page, 'Some orders of this period were purged');
+    await tap(page, 'Share');
+    const [download] = await Promise.all([page.waitForEvent('download'), tapRow(dialog(page), 'a row per line')]);
+    const [, ...rows] = readFileSync(await download.path(), 'utf8')
+      .trim()
+      .split('\r\n');
+    expect(rows).toEqual([expect.stringMatching(/COPY.*River Cafe.*Olive Oil.*9\.65/)]);
   });
 
   test("at midnight, Route leaves yesterday's stops behind", async () => {
-    const page = await syncedPhone();
+    const page = await separatePhone();
     await page.clock.install();
     await page.reload();
     await row(page, 'Corner Market').waitFor();
@@ -138,7 +203,7 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
   });
 
   test('storage that cannot be read is an error, never an empty app', async () => {
-    const page = await syncedPhone();
+    const page = await separatePhone();
     await page.addInitScript(`
       const { getItem } = Storage.prototype;
       Storage.prototype.getItem = function (key) {
@@ -172,9 +237,29 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
     expect(running.browser.complaints.splice(0)).not.toEqual([]);
   });
 
+  // From here on the other phones' sign-in is void.
+  test('when the office ends the sign-in, only sync stops, and the waiting order goes up after a new one', async () => {
+    const page = await syncedPhone();
+    running.product.sfr('seller', 'sign-out', 'S1', '--company', 'hill');
+
+    const refusal = page.waitForResponse((response) => response.status() === 401);
+    expect(await sync(page)).toMatch(/sign-in has expired/);
+    await refusal;
+    await takeOrder(page, 'Corner Market', [['Rye Bread', 1]]);
+
+    await openTab(page, 'Sync');
+    await tap(page, 'Sign in');
+    await signIn(page, accessCode(), PASSWORD);
+    await expectScreen(page, 'Sync');
+    expect(await sync(page)).toBe('Sync finished');
+    await expectText(page, '0 orders pending upload');
+  });
+
   // Last, since the other phones' password stops working.
   test('a changed password is the one that signs in', async () => {
-    const page = await syncedPhone();
+    const page = await freshPhone();
+    await signIn(page, accessCode(), PASSWORD);
+    await tapRow(page, 'Hill Foods');
     await tap(page, 'Settings');
     await tapRow(page, 'Change password');
     await page.getByLabel('Current password').fill(PASSWORD);

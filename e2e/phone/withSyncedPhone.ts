@@ -10,39 +10,59 @@ import { setUpTwoCompanies } from './twoCompanies';
 
 export const PASSWORD = 'town round';
 
+/** Runs before the app, so that the app of the test before cannot write into the storage of the next. */
+const TAKE_NEXT_STORAGE = `if (window === top && sessionStorage.nextStorage) {
+  localStorage.clear();
+  Object.assign(localStorage, JSON.parse(sessionStorage.nextStorage));
+  sessionStorage.clear();
+}`;
+
 /**
- * Starts a backend with the two small companies for the enclosing `describe`. Each test opens its own copy of one phone
+ * Starts a backend with the two small companies for the enclosing `describe`. Each test gets its own copy of one phone
  * that has synced both and is on Hill Foods. After each, the console must be clean and no other host called.
  */
 export const withSyncedPhone = () => {
   const running = withProductAndBrowser('serve');
   let storageState: BrowserContextOptions['storageState'];
+  let syncedStorage: string;
   let accessCode: string;
-  let page: Page;
+  let shared: Page;
+  let separate: Page | undefined;
 
   const install = async (options: BrowserContextOptions = {}) => {
-    page = await running.browser.newPage({ ...PHONE, permissions: ['camera'], ...options });
+    const page = await running.browser.newPage({ ...PHONE, permissions: ['camera'], ...options });
     await fitBarcodeDecoder(page);
+    await page.addInitScript(TAKE_NEXT_STORAGE);
     await page.goto(running.product.url);
     return page;
+  };
+
+  // A reload costs a quarter of a new page, which compiles the whole app again.
+  const restartWith = async (storage: string) => {
+    await shared.unrouteAll();
+    await shared.context().setOffline(false);
+    await shared.evaluate((next) => sessionStorage.setItem('nextStorage', next), storage);
+    await shared.reload();
+    return shared;
   };
 
   beforeAll(async () => {
     const seller = setUpTwoCompanies(running.product);
     accessCode = seller.accessCode;
-    await install();
-    await signIn(page, accessCode, seller.oneTimeCode);
-    await choosePassword(page, PASSWORD);
-    await tapRow(page, 'Vale Drinks');
-    await sync(page);
-    await switchCompany(page, 'Hill Foods');
-    await sync(page);
-    storageState = await page.context().storageState();
-    await page.context().close();
+    shared = await install();
+    await signIn(shared, accessCode, seller.oneTimeCode);
+    await choosePassword(shared, PASSWORD);
+    await tapRow(shared, 'Vale Drinks');
+    await sync(shared);
+    await switchCompany(shared, 'Hill Foods');
+    await sync(shared);
+    storageState = await shared.context().storageState();
+    syncedStorage = await shared.evaluate(() => JSON.stringify(localStorage));
   });
 
   afterEach(async () => {
-    await page.context().close();
+    await separate?.context().close();
+    separate = undefined;
     expect(running.browser.complaints.splice(0)).toEqual([]);
     expect([...running.browser.hosts]).toEqual([new URL(running.product.url).host]);
   });
@@ -50,7 +70,9 @@ export const withSyncedPhone = () => {
   return {
     running,
     accessCode: () => accessCode,
-    freshPhone: install,
-    syncedPhone: (options?: BrowserContextOptions) => install({ ...options, storageState }),
+    freshPhone: () => restartWith('{}'),
+    syncedPhone: () => restartWith(syncedStorage),
+    /** For a test that changes what a reload keeps: the clock, permissions or start-up scripts. */
+    separatePhone: async (options?: BrowserContextOptions) => (separate = await install({ ...options, storageState })),
   };
 };

@@ -55,15 +55,18 @@ export const expectText = (within: Page | Locator, text: string | RegExp) => vis
 export const expectNoText = (within: Page | Locator, text: string | RegExp) =>
   visibleText(within, text).waitFor({ state: 'hidden' });
 
-/** The page's WCAG 2.1 A and AA failures, as axe-core finds them. */
-export const accessibilityProblems = async (page: Page): Promise<string[]> => {
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+/** The page's WCAG 2.1 A and AA failures, or those of `only` some rules, as axe-core finds them. */
+export const accessibilityProblems = async (page: Page, only = WCAG_TAGS): Promise<string[]> => {
   // A colour caught in the middle of a transition would read as poor contrast.
   await page.evaluate(() => {
     const transitions = document.getAnimations().filter((running) => running instanceof CSSTransition);
     return Promise.allSettled(transitions.map(({ finished }) => finished));
   });
-  await page.evaluate(readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8'));
+  if (!(await page.evaluate('window.axe !== undefined')))
+    await page.evaluate(readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8'));
   return page.evaluate(`
-    axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }).then(({ violations }) =>
+    axe.run({ runOnly: ${JSON.stringify(only)}, resultTypes: ['violations'] }).then(({ violations }) =>
       violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => id + ': ' + html.slice(0, 200))))`);
 };

@@ -121,7 +121,7 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
         createdAt: backend.now().toISOString(),
         createdBy: by,
         format: plan.check.format,
-        currency: plan.currency,
+        currency: plan.context.company.currency,
         voidedOrders: 0,
         voidedCents: 0,
         ...totals,

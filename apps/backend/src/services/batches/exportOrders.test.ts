@@ -138,17 +138,6 @@ describe('sfr export orders', () => {
     expect(readFileSync(inTheWay, 'utf8')).toBe('somebody else');
     expect(readdirSync(folder)).toEqual(['acme-batch-00001.csv']);
   });
-
-  test('a batch holds one currency', async () => {
-    const world = await openExportWorld();
-    await world.order();
-    await world.backend.db.write('acme', (sql) => sql.updateTable('companies').set({ currency: 'EUR' }).execute());
-    await world.order();
-
-    const [first, second] = [await world.exportNow(), await world.exportNow()];
-    expect(first).toMatchObject({ exitCode: 3, json: { orders: 1, blocked: [{ document: 2 }] } });
-    expect(rowsOfCsv(second.json.files[0])).toMatchObject([{ document: '2', currency: 'EUR' }]);
-  });
 });
 
 describe('sfr export again', () => {

@@ -32,7 +32,6 @@ export interface PlanRequest extends ExportRequest {
 export interface ExportPlan extends Parties {
   check: ExportCheck;
   context: FormatContext;
-  currency: string;
   documents: number[];
   /** The company's counter in the snapshot. A row with a later position has changed since it was checked. */
   position: number;
@@ -53,13 +52,6 @@ const checkedOrders = async function* (sql: Sql, waiting: number[], context: Che
   }
 };
 
-const otherCurrency = (currency: string): Finding => ({
-  kind: 'currency',
-  level: 'blocking',
-  message: `A batch has one currency. Orders in ${currency} go with the next export.`,
-  fix: null,
-});
-
 /** Parts the orders that can go from those that must wait. A waiting order lists only what blocks it. */
 const sortOut = async (orders: AsyncIterable<CheckedOrder>, notices: readonly Finding[], limit?: number) => {
   const list = createCheckList();
@@ -68,11 +60,9 @@ const sortOut = async (orders: AsyncIterable<CheckedOrder>, notices: readonly Fi
   const blocked: BlockedOrder[] = [];
   let ready = NO_ORDERS;
   let roundingDifference = 0;
-  let currency: string | undefined;
 
   for await (const { order, findings } of orders) {
     const blocking = findings.filter(isBlocking);
-    if (currency !== undefined && order.currency !== currency) blocking.push(otherCurrency(order.currency));
     for (const finding of blocking.length > 0 ? blocking : findings) list.add(finding, order.document);
     if (blocking.length > 0) {
       const reasons = [...new Set(blocking.map((finding) => finding.message))];
@@ -81,12 +71,11 @@ const sortOut = async (orders: AsyncIterable<CheckedOrder>, notices: readonly Fi
     }
     roundingDifference = addAmounts(roundingDifference, ...findings.map((finding) => finding.difference ?? 0));
     ready = plusOrder(ready, order);
-    currency = order.currency;
     if (documents.push(order.document) === limit) break;
   }
 
   const listed = { items: list.items(), itemsLeftOut: list.itemsLeftOut() };
-  return { documents, currency, check: { ready: toControlTotals(ready), ...listed, blocked, roundingDifference } };
+  return { documents, check: { ready: toControlTotals(ready), ...listed, blocked, roundingDifference } };
 };
 
 /** Runs the check over the waiting orders. It only reads, so sellers sync meanwhile. */
@@ -104,12 +93,11 @@ export const planExport = async (
 
   const checking = { ...parties, companyId: company.id, profile: context.profile, format, namesakes };
   const orders = checkedOrders(sql, waiting, checking, onProgress);
-  const { documents, currency, check } = await sortOut(orders, format.notices.map(toFinding), request.limit);
+  const { documents, check } = await sortOut(orders, format.notices.map(toFinding), request.limit);
   return {
     ...parties,
     check: { format: format.name, customers: changed.length, ...check },
     context,
-    currency: currency ?? company.currency,
     documents,
     position,
   };

@@ -197,10 +197,3 @@ test("a report narrows to one seller and says so, or refuses where it would show
   await desk.get('/reports/sales?seller=S9').expect(404);
   await desk.get('/reports/reconciliation?seller=S1').expect(400);
 });
-
-test.each(['sales', 'tax'])('%s says when it adds up orders from before a change of currency', async (name) => {
-  await changeCompany(world.backend, world.company, { currency: 'EUR' });
-  const { stdout } = await sfr(name, '--from', '2027-01-05');
-  await changeCompany(world.backend, world.company, { currency: 'USD' });
-  expect(stdout).toContain('From 2027-01-05; includes 2 orders in USD, not converted');
-});

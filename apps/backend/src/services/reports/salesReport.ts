@@ -13,7 +13,6 @@ import type { Sql } from '../../db/database';
 
 import type { ReportDefinition } from './definition';
 import { liveOrders } from './liveOrders';
-import { salesSubtitle } from './salesSubtitle';
 
 const GROUPED_BY = {
   product: 'orderLines.productCode',
@@ -68,7 +67,6 @@ export const salesReport: ReportDefinition<SalesGrouping> = {
 
   async run(backend, company, { by, ...period }) {
     const report = summariseSales(await backend.db.read((sql) => loadSales(sql, company.id, period, by)), by);
-    const subtitle = await backend.db.read((sql) => salesSubtitle(sql, company, period));
-    return { ...report, table: { ...salesTable(report, period, by), subtitle } };
+    return { ...report, table: salesTable(report, period, by) };
   },
 };

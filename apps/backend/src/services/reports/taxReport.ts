@@ -1,9 +1,16 @@
-import { addAmounts, type Amount, fromCents, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
+import {
+  addAmounts,
+  type Amount,
+  fromCents,
+  periodLabel,
+  type ReportColumnOf,
+  reportTableOf,
+  sumOf,
+} from '@sfr/domain';
 import { percentText } from '@sfr/exchange';
 
 import type { ReportDefinition } from './definition';
 import { liveOrders } from './liveOrders';
-import { salesSubtitle } from './salesSubtitle';
 
 type TaxGrouping = 'date' | 'rate';
 
@@ -72,8 +79,7 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
     });
     const totals = totalsOf(rows);
     const title = `Tax by ${by}`;
-    const subtitle = await backend.db.read((sql) => salesSubtitle(sql, company, period));
-    const table = reportTableOf({ title, subtitle, columns: columnsOf(by, totals), rows });
+    const table = reportTableOf({ title, subtitle: periodLabel(period), columns: columnsOf(by, totals), rows });
     return { rows, totals, table };
   },
 };

@@ -60,7 +60,10 @@ const takeOrder = async ({ url, accessCode, secret }) => {
 
 process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
 const source = process.argv[2] ?? pack();
-writeFileSync(path.join(folder, 'package.json'), '{}');
+writeFileSync(
+  path.join(folder, 'package.json'),
+  JSON.stringify({ allowScripts: { bcrypt: true, 'better-sqlite3': true } }),
+);
 output('npm', ['install', source]);
 for (const tool of ['expo', 'react-native', 'webpack', 'typescript', 'esbuild']) {
   assert.equal(existsSync(path.join(folder, 'node_modules', tool)), false, `The package pulls in ${tool}`);

@@ -6,8 +6,8 @@ const onNode = (displayName, roots, options = {}) => ({
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  // nanoid ships only as an ES module.
-  transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
+  // These ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(nanoid|@noble)/)'],
   setupFiles: ['<rootDir>/test/seedProperties.ts'],
   ...options,
 });

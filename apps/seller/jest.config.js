@@ -11,7 +11,7 @@ const onPlatform = (platform, ...otherTests) => ({
   },
   // These ship as ES modules or with Flow types.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@reduxjs|immer|nanoid|react-redux))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@reduxjs|immer|nanoid|@noble|react-redux))',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/useDoubles.ts'],
 });

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { customRandom, urlAlphabet } from 'nanoid';
 
 import type { Device } from './runtime';

@@ -26,6 +26,7 @@ const PARTS = [
 ] as const;
 
 const hasProblems = ({ problems }: SyncResult) => problems.length > 0;
+const wentWrong = ({ outcome }: SyncResult) => outcome === 'failed' || outcome === 'partial';
 
 export const SyncScreen = () => {
   const navigation = useAppNavigation();
@@ -38,7 +39,7 @@ export const SyncScreen = () => {
   const cacheProblem = useAppSelector(selectCacheProblem);
   const syncing = useAppSelector((state) => selectSyncProgress(state) !== null);
   // Results that need the seller move up, where a small screen shows them.
-  const needsAttention = useAppSelector((state) => selectSyncResults(state).some(hasProblems));
+  const needsAttention = useAppSelector((state) => selectSyncResults(state).some(wentWrong));
 
   const start = async (sync: typeof syncAll) => {
     const result = await dispatch(sync());

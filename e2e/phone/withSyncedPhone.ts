@@ -11,10 +11,12 @@ import { setUpTwoCompanies } from './twoCompanies';
 export const PASSWORD = 'town round';
 
 /** Runs before the app, so that the app of the test before cannot write into the storage of the next. */
-const TAKE_NEXT_STORAGE = `if (window === top && sessionStorage.nextStorage) {
+const fillingStorage = (
+  first: string,
+) => `if (window === top && location.protocol === 'http:' && sessionStorage.nextStorage !== '') {
   localStorage.clear();
-  Object.assign(localStorage, JSON.parse(sessionStorage.nextStorage));
-  sessionStorage.clear();
+  Object.assign(localStorage, JSON.parse(sessionStorage.nextStorage ?? ${JSON.stringify(first)}));
+  sessionStorage.nextStorage = '';
 }`;
 
 /**
@@ -23,16 +25,15 @@ const TAKE_NEXT_STORAGE = `if (window === top && sessionStorage.nextStorage) {
  */
 export const withSyncedPhone = () => {
   const running = withProductAndBrowser('serve');
-  let storageState: BrowserContextOptions['storageState'];
   let syncedStorage: string;
   let accessCode: string;
   let shared: Page;
   let separate: Page | undefined;
 
-  const install = async (options: BrowserContextOptions = {}) => {
+  const install = async (storage: string, options: BrowserContextOptions = {}) => {
     const page = await running.browser.newPage({ ...PHONE, permissions: ['camera'], ...options });
     await fitBarcodeDecoder(page);
-    await page.addInitScript(TAKE_NEXT_STORAGE);
+    await page.addInitScript(fillingStorage(storage));
     await page.goto(running.product.url);
     return page;
   };
@@ -49,14 +50,13 @@ export const withSyncedPhone = () => {
   beforeAll(async () => {
     const seller = setUpTwoCompanies(running.product);
     accessCode = seller.accessCode;
-    shared = await install();
+    shared = await install('{}');
     await signIn(shared, accessCode, seller.oneTimeCode);
     await choosePassword(shared, PASSWORD);
     await tapRow(shared, 'Vale Drinks');
     await sync(shared);
     await switchCompany(shared, 'Hill Foods');
     await sync(shared);
-    storageState = await shared.context().storageState();
     syncedStorage = await shared.evaluate(() => JSON.stringify(localStorage));
   });
 
@@ -73,6 +73,6 @@ export const withSyncedPhone = () => {
     freshPhone: () => restartWith('{}'),
     syncedPhone: () => restartWith(syncedStorage),
     /** For a test that changes what a reload keeps: the clock, permissions or start-up scripts. */
-    separatePhone: async (options?: BrowserContextOptions) => (separate = await install({ ...options, storageState })),
+    separatePhone: async (options?: BrowserContextOptions) => (separate = await install(syncedStorage, options)),
   };
 };

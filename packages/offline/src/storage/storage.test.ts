@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { localNoon } from '@sfr/domain';
+import { FAKE_SELLER } from '@sfr/sample/fake-api';
 
 import {
   downloadMaster,
@@ -19,6 +20,8 @@ import {
   selectStage,
   selectStartProblem,
   setLine,
+  signIn,
+  signOut,
   start,
   uploadWork,
 } from '..';
@@ -201,6 +204,16 @@ describe('the stored format', () => {
     ]);
     expect(selectPendingCounts(phone.state)).toMatchObject({ withdrawals: 1, customers: 1, visits: 2, pings: 1 });
     expect(stockOf(phone)).toBe(5);
+  });
+
+  test("version 1's password check still lets its seller in offline", async () => {
+    const phone = await open(firstFormat());
+    phone.network = OFFLINE;
+    await phone.run(signOut());
+
+    const { accessCode, password: secret } = FAKE_SELLER;
+    const signedIn = await phone.run(signIn({ serverAddress: 'https://sales.example.com', accessCode, secret }));
+    expect(signedIn).toEqual({ offline: true });
   });
 
   test('a newer version is refused untouched', async () => {

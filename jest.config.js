@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const seller = require('./apps/seller/jest.config');
 
 const onNode = (displayName, roots, options = {}) => ({
@@ -14,6 +16,8 @@ const onNode = (displayName, roots, options = {}) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Tests spend much of their time waiting on a browser or a disk, so no core is kept spare.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     onNode('packages', ['<rootDir>/packages']),
     onNode('backend', ['<rootDir>/apps/backend']),

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';

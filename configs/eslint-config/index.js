@@ -9,16 +9,19 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 /** Imports run downward only: each workspace may import just the ones listed for it. */
 const LAYERS = {
-  'packages/domain': [],
-  'packages/contract': ['domain'],
-  'packages/client': ['domain', 'contract'],
-  'packages/exchange': ['domain', 'contract'],
-  'packages/sample': ['domain', 'contract'],
-  'packages/offline': ['domain', 'contract', 'client'],
-  'apps/backend': ['domain', 'contract', 'exchange', 'sample'],
-  'apps/desk': ['domain', 'contract', 'exchange'],
-  'apps/seller': ['domain', 'contract', 'client', 'offline', 'exchange'],
+  'packages/messages': [],
+  'packages/domain': ['messages'],
+  'packages/contract': ['messages', 'domain'],
+  'packages/client': ['messages', 'domain', 'contract'],
+  'packages/exchange': ['messages', 'domain', 'contract'],
+  'packages/sample': ['messages', 'domain', 'contract'],
+  'packages/offline': ['messages', 'domain', 'contract', 'client'],
+  'apps/backend': ['messages', 'domain', 'contract', 'exchange', 'sample'],
+  'apps/desk': ['messages', 'domain', 'contract', 'exchange'],
+  'apps/seller': ['messages', 'domain', 'contract', 'client', 'offline', 'exchange'],
 };
+
+const TAKE_NO_LIBRARY = ['packages/domain'];
 
 const layerRules = Object.entries(LAYERS).map(([workspace, below]) => ({
   files: [`${workspace}/src/**`],
@@ -29,7 +32,7 @@ const layerRules = Object.entries(LAYERS).map(([workspace, below]) => ({
       {
         patterns: [
           {
-            regex: below.length === 0 ? '^[^.]' : `^@sfr/(?!(${below.join('|')})(/|$))`,
+            regex: `^${TAKE_NO_LIBRARY.includes(workspace) ? '(?!\\.)' : '(?=@sfr/)'}(?!@sfr/(${below.join('|')})(/|$))`,
             message: `${workspace} may not depend on this.`,
           },
         ],
@@ -73,6 +76,18 @@ export default typescript.config(
   },
   { files: ['apps/{seller,desk}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
   ...layerRules,
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      // React ignores what a handler returns, and the handlers show their own failures.
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/return-await': ['error', 'error-handling-correctness-only'],
+    },
+  },
   {
     files: ['packages/domain/src/**'],
     ignores: TESTS,

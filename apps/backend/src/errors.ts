@@ -1,27 +1,37 @@
-/** A request or command that was understood and turned down. Its message is written for the person who asked. */
+import { type Coded, inEnglish, type Message, plainText } from '@sfr/messages';
+
+type Why = Message | Coded | string;
+
+/** A request or command that was understood and turned down. `why` is for the person who asked, in any language. */
 export class Refusal extends Error {
+  readonly why: Coded;
+
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
+    why: Why,
     readonly details?: unknown,
   ) {
-    super(message);
+    const message = typeof why === 'string' ? plainText(why) : why;
+    super(inEnglish(message));
+    this.why = message;
   }
 }
 
-export const invalid = (message: string, details?: unknown) => new Refusal(400, 'invalid', message, details);
+type Reason = Message | string;
 
-export const unauthorised = (code: string, message: string) => new Refusal(401, code, message);
+export const invalid = (why: Reason, details?: unknown) => new Refusal(400, 'invalid', why, details);
+
+export const unauthorised = (code: string, why: Reason) => new Refusal(401, code, why);
 
 export const sessionExpired = () => unauthorised('session_expired', 'Your sign-in has ended. Sign in again.');
 
-export const forbidden = (message: string) => new Refusal(403, 'forbidden', message);
+export const forbidden = (why: Reason) => new Refusal(403, 'forbidden', why);
 
-export const notFound = (message: string) => new Refusal(404, 'not_found', message);
+export const notFound = (why: Reason) => new Refusal(404, 'not_found', why);
 
-export const conflict = (code: string, message: string, details?: unknown) => new Refusal(409, code, message, details);
+export const conflict = (code: string, why: Reason, details?: unknown) => new Refusal(409, code, why, details);
 
-export const tooLarge = (message: string) => new Refusal(413, 'too_large', message);
+export const tooLarge = (why: Reason) => new Refusal(413, 'too_large', why);
 
-export const busy = (message: string) => new Refusal(503, 'busy', message);
+export const busy = (why: Reason) => new Refusal(503, 'busy', why);

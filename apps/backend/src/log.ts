@@ -26,6 +26,6 @@ export const refusalFor = (error: unknown, log: Log): Refusal => {
   const { message, stack, code = '' } = error as NodeJS.ErrnoException;
   log.error(message, { code, stack });
   return UNAVAILABLE.test(code) || NO_CONNECTION.test(message)
-    ? busy('The server cannot use its database just now. Try again shortly.')
-    : new Refusal(500, 'internal', 'Something went wrong on the server. Its log has the cause.');
+    ? busy({ code: 'database_unavailable' })
+    : new Refusal(500, 'internal', { code: 'server_fault' });
 };

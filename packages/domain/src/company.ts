@@ -1,3 +1,5 @@
+import type { Language } from '@sfr/messages';
+
 export const DEFAULT_AGEING_EDGES: readonly number[] = [30, 60, 90];
 
 export interface Company {
@@ -5,6 +7,8 @@ export interface Company {
   name: string;
   /** An ISO 4217 code. */
   currency: string;
+  /** Of what customers receive: receipts and statements. */
+  language: Language;
   /** A fraction: 0.19 is 19%. */
   taxRate: number;
   maxDiscountPct: number;

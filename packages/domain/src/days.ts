@@ -1,8 +1,11 @@
+/** A time as text. A plain string can become one, but the compiler refuses a day for a moment, and the reverse. */
+type TimeAs<Kind> = string & { readonly timeAs?: Kind };
+
 /** A calendar day, `YYYY-MM-DD`. Days compare and sort as strings. */
-export type Day = string;
+export type Day = TimeAs<'day'>;
 
 /** A moment in ISO 8601. */
-export type Instant = string;
+export type Instant = TimeAs<'instant'>;
 
 /** Monday is 1 and Sunday is 7. */
 export type Weekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;

@@ -14,8 +14,13 @@ export interface Formats {
   moment: (instant: Instant) => string;
 }
 
-/** Formatters are slow to make, so keep the result. Without a locale, it is the reader's own. */
-export const createFormats = (currency: string, locale?: string): Formats => {
+const onFirstUse = <Made>(make: () => Made): (() => Made) => {
+  let made: Made | undefined;
+  return () => (made ??= make());
+};
+
+/** Formatters are slow to make, so keep the result. Without a locale or a time zone, they are the device's own. */
+export const createFormats = (currency: string, locale?: string, timeZone?: string): Formats => {
   const inCurrency = (maximumFractionDigits: number) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
@@ -24,26 +29,26 @@ export const createFormats = (currency: string, locale?: string): Formats => {
       maximumFractionDigits,
     });
   const date = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-  const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  const clock = { hour: 'numeric', minute: '2-digit', timeZone } as const;
 
-  const money = inCurrency(AMOUNT_DECIMALS);
-  const price = inCurrency(PRICE_DECIMALS);
-  const number = new Intl.NumberFormat(locale, { maximumFractionDigits: PRICE_DECIMALS });
-  const percent = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 });
-  const day = new Intl.DateTimeFormat(locale, date);
-  const longDay = new Intl.DateTimeFormat(locale, { weekday: 'long', month: 'long', day: 'numeric' });
-  const time = new Intl.DateTimeFormat(locale, clock);
-  const moment = new Intl.DateTimeFormat(locale, { ...date, ...clock });
+  const money = onFirstUse(() => inCurrency(AMOUNT_DECIMALS));
+  const price = onFirstUse(() => inCurrency(PRICE_DECIMALS));
+  const number = onFirstUse(() => new Intl.NumberFormat(locale, { maximumFractionDigits: PRICE_DECIMALS }));
+  const percent = onFirstUse(() => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 }));
+  const day = onFirstUse(() => new Intl.DateTimeFormat(locale, date));
+  const longDay = onFirstUse(() => new Intl.DateTimeFormat(locale, { weekday: 'long', month: 'long', day: 'numeric' }));
+  const time = onFirstUse(() => new Intl.DateTimeFormat(locale, clock));
+  const moment = onFirstUse(() => new Intl.DateTimeFormat(locale, { ...date, ...clock }));
 
   return {
-    money: (value) => money.format(value),
-    price: (value) => price.format(value),
-    number: (value) => number.format(value),
-    percent: (value) => percent.format(value),
-    day: (value) => day.format(localNoon(value)),
-    longDay: (value) => longDay.format(localNoon(value)),
-    time: (value) => time.format(new Date(value)),
-    moment: (value) => moment.format(new Date(value)),
+    money: (value) => money().format(value),
+    price: (value) => price().format(value),
+    number: (value) => number().format(value),
+    percent: (value) => percent().format(value),
+    day: (value) => day().format(localNoon(value)),
+    longDay: (value) => longDay().format(localNoon(value)),
+    time: (value) => time().format(new Date(value)),
+    moment: (value) => moment().format(new Date(value)),
   };
 };
 

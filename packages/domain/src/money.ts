@@ -1,11 +1,17 @@
+/** A number in one unit. A plain number can become one, but the compiler refuses one unit in place of another. */
+type In<Unit> = number & { readonly unit?: Unit };
+
 /**
  * A sum of money with at most two decimals, as it appears on the wire. The number only names a decimal: add and
  * subtract amounts with the functions here, which work in whole cents.
  */
-export type Amount = number;
+export type Amount = In<'amount'>;
+
+/** An amount in whole hundredths, as it is added and stored. */
+export type Cents = In<'cents'>;
 
 /** The price of one unit, with at most four decimals. */
-export type UnitPrice = number;
+export type UnitPrice = In<'unitPrice'>;
 
 export const AMOUNT_DECIMALS = 2;
 export const PRICE_DECIMALS = 4;
@@ -18,9 +24,9 @@ export const toUnits = (value: number, decimals: number): number => Math.round(v
 export const hasAtMostDecimals = (value: number, decimals: number): boolean =>
   Number.isFinite(value) && toUnits(value, decimals) / 10 ** decimals === value;
 
-export const toCents = (amount: Amount): number => Math.round(amount * 100) + 0;
+export const toCents = (amount: Amount): Cents => Math.round(amount * 100) + 0;
 
-export const fromCents = (cents: number): Amount => cents / 100;
+export const fromCents = (cents: Cents): Amount => cents / 100;
 
 export const sumOf = <Item>(items: Iterable<Item>, amountOf: (item: Item) => Amount): Amount => {
   let cents = 0;

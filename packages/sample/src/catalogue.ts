@@ -1,4 +1,4 @@
-import { fromCents, type Price, type PriceList, type Product, scaleRounded, toCents } from '@sfr/domain';
+import { type Price, type PriceList, type Product, scaleRounded } from '@sfr/domain';
 
 import type { Random } from './random';
 import { BRANDS, GOODS, type Trade, VARIETIES } from './vocabulary';
@@ -53,9 +53,9 @@ export const generateCatalogue = (random: Random, trade: Trade, count: number) =
     });
     taken.add(name);
 
-    const listed = fromCents(kind.cents + random.between(-15, 30) * 5);
+    const listedCents = kind.cents + random.between(-15, 30) * 5;
     for (const [priceListId, percent] of Object.entries(PERCENT_OF_DEFAULT)) {
-      prices.push({ productId: code, priceListId, price: fromCents(scaleRounded(toCents(listed), percent, 100)) });
+      prices.push({ productId: code, priceListId, price: scaleRounded(listedCents, percent, 100) / 100 });
     }
   }
   return { products, prices };

@@ -70,6 +70,7 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
       maxDiscountPct: 15,
       blockOutOfStock: false,
       defaultPriceListId: DEFAULT_PRICE_LIST,
+      language: 'en',
       ageingEdges: DEFAULT_AGEING_EDGES,
       ...options.company,
     },

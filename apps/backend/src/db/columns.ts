@@ -10,10 +10,10 @@ export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 /** The types that mean the same in SQLite and PostgreSQL. Days, instants and JSON are text; money is whole cents. */
 const SQL_TYPES = { text: 'text', int: 'bigint', real: 'double precision', bytes: 'bytea' } as const;
 
-type Kind = keyof typeof SQL_TYPES;
+export type Kind = keyof typeof SQL_TYPES;
 
 /** A column's type; a question mark allows null. */
-type Column = Kind | `${Kind}?`;
+export type Column = Kind | `${Kind}?`;
 
 interface TableDefinition {
   columns: Record<string, Column>;
@@ -23,7 +23,7 @@ interface TableDefinition {
 }
 
 /** Text sorts by code point in both databases, whatever the locale of the PostgreSQL server. */
-const sqlTypeOf = (db: Kysely<unknown>, kind: Kind) =>
+export const sqlTypeOf = (db: Kysely<unknown>, kind: Kind) =>
   kind === 'text' && dialectOf(db) === 'postgres' ? sql`text collate "C"` : SQL_TYPES[kind];
 
 export const createTable = async (db: Kysely<unknown>, name: string, table: TableDefinition): Promise<void> => {

@@ -1,5 +1,6 @@
 import type { OfficeCompany } from '@sfr/contract';
 import {
+  type Cents,
   type Customer,
   fromCents,
   type Invoice,
@@ -11,12 +12,13 @@ import {
 
 import type { Tables } from './tables';
 
-const amountOrNull = (cents: number | null) => (cents === null ? null : fromCents(cents));
+const amountOrNull = (cents: Cents | null) => (cents === null ? null : fromCents(cents));
 
 export const toCompany = (row: Tables['companies']): OfficeCompany => ({
   id: row.id,
   name: row.name,
   currency: row.currency,
+  language: row.language,
   taxRate: row.taxRate,
   maxDiscountPct: row.maxDiscountPct,
   blockOutOfStock: row.blockOutOfStock === 1,

@@ -9,13 +9,13 @@ export const answerFailures =
   async (ctx, next) => {
     try {
       await next();
-      if (ctx.status === 404 && ctx.body === undefined) throw notFound('There is nothing at this address');
+      if (ctx.status === 404 && ctx.body === undefined) throw notFound({ code: 'no_such_address' });
     } catch (error) {
-      const { status, code, message, details } = refusalFor(error, log);
+      const { status, code, message, why, details } = refusalFor(error, log);
       ctx.remove('Content-Disposition');
       if (status === 429) ctx.set('Retry-After', String((details as { retryAfter: number }).retryAfter));
       ctx.status = status;
       ctx.type = 'json';
-      ctx.body = { code, message, details };
+      ctx.body = { code, message, why, details };
     }
   };

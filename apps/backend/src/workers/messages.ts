@@ -9,7 +9,7 @@ export type LongRequest = Partial<Record<keyof Omit<LongCall<Endpoint>, 'backend
 /** Null asks the worker to close its database and end. */
 export type ToWorker = { route: string; request: LongRequest } | null;
 
-type Failure = Pick<Error, 'message' | 'stack'> & Partial<Pick<Refusal, 'status' | 'code' | 'details'>>;
+type Failure = Pick<Error, 'message' | 'stack'> & Partial<Pick<Refusal, 'status' | 'code' | 'why' | 'details'>>;
 
 export type FromWorker = { progress: JobProgress } | { answer: unknown } | { failure: Failure };
 
@@ -19,14 +19,14 @@ export const routeOf = (endpoint: Endpoint): string => `${endpoint.method} ${ful
 export const toFailure = (error: unknown): Failure => {
   const { message, stack, code } = error as NodeJS.ErrnoException;
   return error instanceof Refusal
-    ? { message, code, status: error.status, details: error.details }
+    ? { message, code, status: error.status, why: error.why, details: error.details }
     : { message, code, stack };
 };
 
-export const toError = ({ message, stack, status, code = '', details }: Failure): Error =>
-  status === undefined
+export const toError = ({ message, stack, status, code = '', why, details }: Failure): Error =>
+  status === undefined || why === undefined
     ? Object.assign(new Error(message), { stack, code })
-    : new Refusal(status, code, message, details);
+    : new Refusal(status, code, why, details);
 
 /** A Buffer arrives in the other thread as a plain Uint8Array. */
 export const asSent = (value: unknown): unknown =>

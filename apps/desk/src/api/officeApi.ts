@@ -1,22 +1,19 @@
 import { type BaseQueryFn, createApi, fetchBaseQuery } from '@reduxjs/toolkit/query/react';
-import { failureSchema } from '@sfr/contract';
+import { type Failure, failureSchema } from '@sfr/contract';
+import { inEnglish, type Message } from '@sfr/messages';
 
-import type { OfficeFailure, OfficeRequest } from './request';
+import type { OfficeRequest } from './request';
 
-const UNREACHABLE: OfficeFailure = {
-  code: 'unreachable',
-  message: 'The server did not answer. Check the connection and try again.',
-};
+const failureFor = (code: string, why: Message): Failure => ({ code, message: inEnglish(why), why });
+
+const UNREACHABLE = failureFor('unreachable', { code: 'desk_unreachable' });
 
 /** It is read after signing in again, beside the form that was not saved. */
-const NOT_SAVED: OfficeFailure = {
-  code: 'session_expired',
-  message: 'This was not saved, because your sign-in had ended. Try again.',
-};
+const NOT_SAVED = failureFor('session_expired', { code: 'desk_not_saved' });
 
 const fetchFromOffice = fetchBaseQuery();
 
-const send: BaseQueryFn<OfficeRequest, unknown, OfficeFailure> = async (request, api, options) => {
+const send: BaseQueryFn<OfficeRequest, unknown, Failure> = async (request, api, options) => {
   const headers = request.body instanceof Blob ? { 'Content-Type': 'application/octet-stream' } : undefined;
   const { data, error } = await fetchFromOffice({ ...request, headers }, api, options);
   if (!error) return { data };

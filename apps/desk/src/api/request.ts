@@ -1,4 +1,5 @@
 import { type Endpoint, type Failure, type FILE, fullPathOf } from '@sfr/contract';
+import { type Coded, knownOr } from '@sfr/messages';
 import { generatePath } from 'react-router';
 import type * as z from 'zod';
 
@@ -23,6 +24,7 @@ export interface OfficeRequest {
 }
 
 export interface OfficeFailure extends Failure {
+  why: Coded;
   details?: unknown;
 }
 
@@ -43,6 +45,6 @@ export const requestFor = (endpoint: Endpoint, companyId: string | undefined, in
 
 /** Anything thrown by a call, as a code and words for the reader. */
 export const failureOf = (error: unknown): OfficeFailure => {
-  const { code = 'unexpected', message = 'Something went wrong. Try again.', details } = Object(error);
-  return { code, message, details };
+  const { code = 'unexpected', message = '', why = {}, details } = Object(error);
+  return { code, message, why: message === '' ? { code: 'desk_fault' } : knownOr(why, message), details };
 };

@@ -3,6 +3,7 @@ import { Form, Formik, type FormikConfig, type FormikValues, useFormikContext } 
 import type { ReactNode } from 'react';
 
 import { failureOf } from '../api';
+import { useT } from '../hooks';
 
 export interface OfficeFormProps<Values> extends Pick<
   FormikConfig<Values>,
@@ -22,7 +23,7 @@ export const OfficeForm = <Values extends FormikValues>({ onSubmit, children, ..
         await onSubmit(values);
         resetForm({ values });
       } catch (error) {
-        setStatus(failureOf(error).message);
+        setStatus(failureOf(error).why);
       }
     }}
   >
@@ -31,10 +32,11 @@ export const OfficeForm = <Values extends FormikValues>({ onSubmit, children, ..
 );
 
 export const FormFailure = () => {
+  const t = useT();
   const { status } = useFormikContext();
   return status ? (
     <Alert severity="error" sx={{ whiteSpace: 'pre-line' }}>
-      {status}
+      {t(status)}
     </Alert>
   ) : null;
 };

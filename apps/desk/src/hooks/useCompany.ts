@@ -1,6 +1,6 @@
 import type { OfficeCompany } from '@sfr/contract';
-import { createFormats, type Day, dayInZone, type Formats } from '@sfr/domain';
-import { createContext, use, useMemo, useState } from 'react';
+import { type Day, dayInZone } from '@sfr/domain';
+import { createContext, use, useState } from 'react';
 
 export const CompanyContext = createContext<OfficeCompany | null>(null);
 
@@ -8,11 +8,6 @@ export const useCompany = (): OfficeCompany => {
   const company = use(CompanyContext);
   if (!company) throw new Error('This page needs a company');
   return company;
-};
-
-export const useFormats = (): Formats => {
-  const { currency } = useCompany();
-  return useMemo(() => createFormats(currency), [currency]);
 };
 
 /** The company's day when the page opened, wherever the reader is. */

@@ -3,10 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { officeApi } from '../api/officeApi';
 
+import { languageSlice } from './languageSlice';
 import { noticeSlice } from './noticeSlice';
 
 export const store = configureStore({
-  reducer: combineSlices(officeApi, noticeSlice),
+  reducer: combineSlices(officeApi, languageSlice, noticeSlice),
   // Uploads carry files, which are not serialisable.
   middleware: (defaults) => defaults({ serializableCheck: false }).concat(officeApi.middleware),
 });

@@ -10,6 +10,7 @@ import { SnackbarProvider, ThemeProvider } from '../components';
 import { randomBytes, secrets } from '../device';
 import { CrashScreen } from '../screens/Failure';
 
+import { LanguageProvider } from './LanguageProvider';
 import { defaultServerAddress } from './platform';
 import { Stage } from './Stage';
 
@@ -20,14 +21,16 @@ export const App = () => (
   <GestureHandlerRootView>
     <SafeAreaProvider>
       <StoreProvider store={store}>
-        <ThemeProvider>
-          <SnackbarProvider>
-            <StatusBar style="auto" />
-            <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}>
-              <Stage />
-            </ErrorBoundary>
-          </SnackbarProvider>
-        </ThemeProvider>
+        <LanguageProvider>
+          <ThemeProvider>
+            <SnackbarProvider>
+              <StatusBar style="auto" />
+              <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}>
+                <Stage />
+              </ErrorBoundary>
+            </SnackbarProvider>
+          </ThemeProvider>
+        </LanguageProvider>
       </StoreProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 export * from './store';
 export * from './useAppNavigation';
-export * from './useFormats';
+export * from './useLanguage';
 export * from './useSettledQuery';
 export * from './useTask';
 export * from './useToday';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema, idSchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, idSchema, instantSchema } from '../primitives';
 
 import { endpoint } from './endpoint';
 import { officeCompanySchema } from './session';
@@ -30,7 +30,7 @@ const apiKeySchema = z.object({
   createdBy: z.string(),
 });
 
-const tallySchema = z.object({ orders: z.number(), total: z.number() });
+const tallySchema = z.object({ orders: z.number(), total: amountSchema });
 const overviewSchema = z.object({
   loaded: z.object({
     customers: z.boolean(),

@@ -1,7 +1,7 @@
 import { BATCH_STATUSES, LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema } from '../primitives';
 
 import { endpoint, FILE, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 import { blockedOrderSchema, checkItemSchema, controlTotalsSchema, exportCheckSchema } from './exportCheck';
@@ -24,7 +24,7 @@ export const batchSchema = controlTotalsSchema.extend({
   deliveredAt: instantSchema.nullable(),
   deliveredBy: z.string().nullable(),
   voidedOrders: z.number(),
-  voidedTotal: z.number(),
+  voidedTotal: amountSchema,
 });
 
 export const batchFileSchema = z.object({
@@ -46,7 +46,7 @@ const batchVoidSchema = z.object({
   by: z.string(),
   reason: z.string(),
   orders: z.number(),
-  total: z.number(),
+  total: amountSchema,
   /** The first few of the orders that it freed. */
   documents: z.array(z.number()),
 });

@@ -1,14 +1,16 @@
 import * as z from 'zod';
 
+import { amountSchema } from '../primitives';
+
 import { formatFindingSchema } from './layouts';
 
 /** What a batch, a selection of orders or a check adds up to. */
 export const controlTotalsSchema = z.object({
   orders: z.number(),
   lines: z.number(),
-  subtotal: z.number(),
-  tax: z.number(),
-  total: z.number(),
+  subtotal: amountSchema,
+  tax: amountSchema,
+  total: amountSchema,
 });
 
 /** A `blocking` item keeps its orders waiting; with a `warning` the target shows something else; a `note` informs. */

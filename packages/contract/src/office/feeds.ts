@@ -1,7 +1,7 @@
 import { LIMITS, ORDER_STATES } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema, unitPriceSchema } from '../primitives';
 import { customerSchema, visitSchema } from '../seller/entities';
 
 import { endpoint, MAX_PAGE_SIZE, wholeNumberParam } from './endpoint';
@@ -34,18 +34,18 @@ const feedOrderSchema = z.object({
   receivedAt: instantSchema,
   currency: z.string(),
   taxRate: z.number(),
-  subtotal: z.number(),
-  tax: z.number(),
-  total: z.number(),
+  subtotal: amountSchema,
+  tax: amountSchema,
+  total: amountSchema,
   lines: z.array(
     z.object({
       productCode: z.string(),
       productName: z.string(),
       qty: z.number(),
-      unitPrice: z.number(),
+      unitPrice: unitPriceSchema,
       discountPct: z.number(),
-      net: z.number(),
-      tax: z.number(),
+      net: amountSchema,
+      tax: amountSchema,
     }),
   ),
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { daySchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema } from '../primitives';
 
 import { IMPORT_KINDS } from './importColumns';
 
@@ -43,19 +43,19 @@ const accountSchema = z.object({
   /** The customer that it was matched to, or those that it could be. */
   customers: z.array(z.object({ code: z.string(), name: z.string() })),
   documents: z.number(),
-  balance: z.number(),
+  balance: amountSchema,
 });
 
 const portfolioSummarySchema = z.object({
   asOf: daySchema,
   throughBatch: z.number(),
   /** Of every document in the file, ignored accounts included. */
-  totalRead: z.number(),
-  fileTotal: z.number().nullable(),
+  totalRead: amountSchema,
+  fileTotal: amountSchema.nullable(),
   ignored: z.number(),
   /** What the portfolio comes to after the import, and came to before. */
-  total: z.number(),
-  previousTotal: z.number().nullable(),
+  total: amountSchema,
+  previousTotal: amountSchema.nullable(),
   /** Those that do not simply name one customer. */
   accounts: z.array(accountSchema),
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema } from '../primitives';
+import { amountSchema, daySchema } from '../primitives';
 
 import { endpoint } from './endpoint';
 import { BUILT_IN_FORMATS, layoutSchema } from './layoutSchema';
@@ -71,7 +71,7 @@ export const formatFindingSchema = z.object({
   /** Where it is put right. `key` is our own code of the customer or product, or the format's name. */
   fix: z.object({ place: z.enum(['customer', 'product', 'codes', 'numbering', 'layout']), key: z.string() }).nullable(),
   /** For `rounding`: the target's figure less ours. */
-  difference: z.object({ net: z.number(), tax: z.number(), total: z.number() }).optional(),
+  difference: z.object({ net: amountSchema, tax: amountSchema, total: amountSchema }).optional(),
 });
 
 const layoutParams = z.object({ name: nameSchema.min(1) });

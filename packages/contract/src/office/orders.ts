@@ -1,7 +1,7 @@
 import { LIMITS, ORDER_ACTIONS, ORDER_STATES } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema, unitPriceSchema } from '../primitives';
 
 import { endpoint, flagParam, MAX_PAGE_SIZE, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 import { checkItemSchema, controlTotalsSchema } from './exportCheck';
@@ -20,9 +20,9 @@ export const officeOrderSchema = z.object({
   currency: z.string(),
   taxRate: z.number(),
   lineCount: z.number(),
-  subtotal: z.number(),
-  tax: z.number(),
-  total: z.number(),
+  subtotal: amountSchema,
+  tax: amountSchema,
+  total: amountSchema,
   state: z.enum(ORDER_STATES),
   /** Why it is held or cancelled. */
   stateReason: z.string().nullable(),
@@ -38,11 +38,11 @@ const officeOrderLineSchema = z.object({
   productCode: z.string(),
   productName: z.string(),
   qty: z.number(),
-  unitPrice: z.number(),
-  listPrice: z.number().nullable(),
+  unitPrice: unitPriceSchema,
+  listPrice: unitPriceSchema.nullable(),
   discountPct: z.number(),
-  net: z.number(),
-  tax: z.number(),
+  net: amountSchema,
+  tax: amountSchema,
 });
 
 const orderEventSchema = z.object({

@@ -1,7 +1,7 @@
 import { AGEING_GROUPINGS, LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema } from '../primitives';
+import { amountSchema, daySchema } from '../primitives';
 import { invoiceSchema } from '../seller/entities';
 
 import { endpoint, pageOf, pageQuery, wholeNumberParam } from './endpoint';
@@ -17,11 +17,11 @@ export const ageingQuerySchema = z.object({
 });
 
 const ageingFiguresSchema = z.object({
-  notDue: z.number(),
+  notDue: amountSchema,
   buckets: z.array(z.number()),
-  overdue: z.number(),
-  credits: z.number(),
-  total: z.number(),
+  overdue: amountSchema,
+  credits: amountSchema,
+  total: amountSchema,
   customers: z.number(),
   /** This and the days leave out customers whose credits cover their invoices. */
   overdueCustomers: z.number(),
@@ -57,7 +57,7 @@ const agedDocumentSchema = invoiceSchema.extend({
   paid: z.number().nullable(),
 });
 
-const documentsAnswerSchema = pageOf(agedDocumentSchema).extend({ balance: z.number() });
+const documentsAnswerSchema = pageOf(agedDocumentSchema).extend({ balance: amountSchema });
 
 export const receivablesApi = {
   ageing: endpoint({

@@ -1,4 +1,5 @@
 import { DISCOUNT_DECIMALS, hasAtMostDecimals, isTimeZone, LIMITS, TAX_RATE_DECIMALS } from '@sfr/domain';
+import { LANGUAGES } from '@sfr/messages';
 import * as z from 'zod';
 
 const MAX_AGEING_EDGES = 8;
@@ -21,6 +22,7 @@ export const companySettingsSchema = z.object({
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'The currency is a three-letter code, such as USD'),
+  language: z.enum(LANGUAGES),
   taxRate: z
     .number(TAX_RATE)
     .refine((rate) => rate >= 0 && rate <= 1 && hasAtMostDecimals(rate, TAX_RATE_DECIMALS), TAX_RATE),
@@ -40,7 +42,13 @@ export const companySettingsSchema = z.object({
 });
 
 export const newCompanySchema = companySettingsSchema
-  .partial({ blockOutOfStock: true, trackingEnabled: true, ageingEdges: true, defaultPriceListId: true })
+  .partial({
+    language: true,
+    blockOutOfStock: true,
+    trackingEnabled: true,
+    ageingEdges: true,
+    defaultPriceListId: true,
+  })
   .extend({
     // It travels in paths and in a header.
     id: z

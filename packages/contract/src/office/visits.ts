@@ -1,7 +1,7 @@
 import { AT_RISK_STREAK, daysBetween, LIMITS, NO_SALE_GROUPINGS, VISIT_GROUPINGS, VISIT_RESULTS } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema } from '../primitives';
+import { amountSchema, daySchema } from '../primitives';
 import { reasonSchema } from '../seller/entities';
 
 import { endpoint, pageOf, pageQuery, wholeNumberParam } from './endpoint';
@@ -84,7 +84,7 @@ const customerAtRiskSchema = z.object({
   /** The average of its last ten orders, tax included; null when none has a value. */
   usualOrder: z.number().nullable(),
   /** Null while no portfolio has been imported. */
-  overdue: z.number().nullable(),
+  overdue: amountSchema.nullable(),
 });
 
 const visitListQuery = periodQuery.safeExtend({

@@ -14,9 +14,10 @@ import {
   type SellerProduct,
   type UninvoicedOrder,
 } from '@sfr/domain';
+import { LANGUAGES } from '@sfr/messages';
 import * as z from 'zod';
 
-import { daySchema, orNull } from '../primitives';
+import { amountSchema, daySchema, orNull, unitPriceSchema } from '../primitives';
 
 // Fields beyond the spec's data model have defaults, so that a server with only the spec's fields reads too.
 
@@ -24,6 +25,7 @@ export const companySchema = z.object({
   id: z.string(),
   name: z.string(),
   currency: z.string().regex(/^[A-Za-z]{3}$/),
+  language: z.enum(LANGUAGES).catch('en'),
   taxRate: z.number().min(0).max(1),
   maxDiscountPct: z.number().min(0).max(100),
   blockOutOfStock: z.boolean(),
@@ -42,7 +44,7 @@ export const customerSchema = z.object({
   address: z.string().default(''),
   area: z.string().default(''),
   priceListId: orNull(z.string()),
-  creditLimit: orNull(z.number()),
+  creditLimit: orNull(amountSchema),
   termsDays: z.number().default(0),
   lat: orNull(z.number()),
   lng: orNull(z.number()),
@@ -68,7 +70,7 @@ export const priceListSchema = z.object({ id: z.string(), name: z.string() }) sa
 export const priceSchema = z.object({
   productId: z.string(),
   priceListId: z.string(),
-  price: z.number(),
+  price: unitPriceSchema,
 }) satisfies z.ZodType<Price>;
 
 export const sellerProductSchema = z.object({
@@ -119,23 +121,23 @@ export const invoiceSchema = z.object({
   kind: z.enum(DOCUMENT_KINDS).default('invoice'),
   issueDate: orNull(daySchema),
   dueDate: orNull(daySchema),
-  amount: orNull(z.number()),
-  balance: z.number(),
+  amount: orNull(amountSchema),
+  balance: amountSchema,
 }) satisfies z.ZodType<Invoice>;
 
 export const reductionSchema = z.object({
   customerId: z.string(),
   number: z.string(),
   dueDate: orNull(daySchema),
-  previousBalance: z.number(),
-  balance: z.number(),
+  previousBalance: amountSchema,
+  balance: amountSchema,
   noticedOn: daySchema,
 }) satisfies z.ZodType<Reduction>;
 
 export const uninvoicedOrderSchema = z.object({
   orderId: z.string(),
   customerId: z.string(),
-  total: z.number(),
+  total: amountSchema,
 }) satisfies z.ZodType<UninvoicedOrder>;
 
 export const historyOrderSchema = z.object({
@@ -147,6 +149,6 @@ export const historyOrderSchema = z.object({
   orderId: orNull(z.string()),
   number: orNull(z.string()),
   productName: orNull(z.string()),
-  lineTotal: orNull(z.number()),
-  orderTotal: orNull(z.number()),
+  lineTotal: orNull(amountSchema),
+  orderTotal: orNull(amountSchema),
 }) satisfies z.ZodType<HistoryOrder>;

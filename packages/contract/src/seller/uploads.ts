@@ -1,7 +1,16 @@
 import { CUSTOMER_EDITABLE_FIELDS, LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
-import { daySchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, orNull } from '../primitives';
+import {
+  amountSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  orNull,
+  unitPriceSchema,
+} from '../primitives';
 
 // These check the shape. The backend parses each record apart and then applies the rules, so a bad one fails alone.
 
@@ -46,9 +55,9 @@ export const orderUploadSchema = revisedSchema.extend({
   taxRate: z.number().min(0).max(1).nullish(),
   /** A server once accepted it, and it goes up again because the `epoch` changed. */
   resent: z.boolean().optional(),
-  subtotal: z.number(),
-  tax: z.number(),
-  total: z.number(),
+  subtotal: amountSchema,
+  tax: amountSchema,
+  total: amountSchema,
   lines: listOf(
     LIMITS.linesPerOrder,
     `An order holds ${LIMITS.linesPerOrder} lines at most; split it`,
@@ -56,9 +65,9 @@ export const orderUploadSchema = revisedSchema.extend({
       id: idSchema,
       productId: idSchema,
       qty: z.number(),
-      unitPrice: z.number(),
+      unitPrice: unitPriceSchema,
       discountPct: z.number().default(0),
-      lineTotal: z.number(),
+      lineTotal: amountSchema,
     }),
   ),
 });

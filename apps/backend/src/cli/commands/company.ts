@@ -1,4 +1,5 @@
 import type { CompanySettings, NewCompany, OfficeCompany } from '@sfr/contract';
+import { LANGUAGES } from '@sfr/messages';
 import { type Command, Option } from 'commander';
 
 import { addCompany, changeCompany, listCompanies } from '../../services/companies';
@@ -23,6 +24,7 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
   ];
   for (const option of essentials) command.addOption(option.makeOptionMandatory(isNew));
   return withJson(command)
+    .addOption(new Option('--language <code>', 'of receipts and statements').choices(LANGUAGES))
     .option('--block-out-of-stock', 'refuse orders for products with no stock')
     .option('--no-block-out-of-stock', 'take orders for products with no stock')
     .addOption(new Option('--tracking <state>', "record sellers' positions").choices(['on', 'off']))
@@ -40,7 +42,7 @@ const settingsOf = ({ json, maxDiscount, tracking, defaultPriceList, ...named }:
 const describeCompany = (company: OfficeCompany): string =>
   [
     `${company.id}: ${company.name}`,
-    `  ${company.currency}, tax rate ${company.taxRate}, discounts up to ${company.maxDiscountPct}%, ${company.timeZone}`,
+    `  ${company.currency}, tax rate ${company.taxRate}, discounts up to ${company.maxDiscountPct}%, ${company.timeZone}, language ${company.language}`,
     `  out-of-stock products ${company.blockOutOfStock ? 'blocked' : 'allowed'}, tracking ${company.trackingEnabled ? 'on' : 'off'}`,
     `  ageing edges ${company.ageingEdges.join(',')}, default price list "${company.defaultPriceListId}"`,
   ].join('\n');

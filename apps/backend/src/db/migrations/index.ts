@@ -7,6 +7,7 @@ import * as orders from './004-orders';
 import * as imports from './005-imports';
 import * as visits from './006-visits';
 import * as batches from './007-batches';
+import * as language from './008-language';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-imports': imports,
   '006-visits': visits,
   '007-batches': batches,
+  '008-language': language,
 };

@@ -1,4 +1,4 @@
-import type { Day, Instant, OrderAction } from '@sfr/domain';
+import type { Cents, Day, Instant, OrderAction } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -24,9 +24,9 @@ export interface BatchTables {
     currency: string;
     orders: number;
     lines: number;
-    subtotalCents: number;
-    taxCents: number;
-    totalCents: number;
+    subtotalCents: Cents;
+    taxCents: Cents;
+    totalCents: Cents;
     firstDate: Day;
     lastDate: Day;
     /** The rendering whose chunks hold its files; null until they are all stored. */
@@ -37,7 +37,7 @@ export interface BatchTables {
     leaseId: string | null;
     leasedUntil: Instant | null;
     voidedOrders: number;
-    voidedCents: number;
+    voidedCents: Cents;
   };
 
   /** Every order that a batch took. `voiding` is the number of the void that freed it. */
@@ -84,7 +84,7 @@ export interface BatchTables {
     by: string;
     reason: string;
     orders: number;
-    totalCents: number;
+    totalCents: Cents;
   };
 
   /** Who held, released or cancelled an order. */

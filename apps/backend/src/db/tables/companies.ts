@@ -1,4 +1,5 @@
 import type { Instant } from '@sfr/domain';
+import type { Language } from '@sfr/messages';
 
 import type { Flag } from '../columns';
 
@@ -7,6 +8,7 @@ export interface CompanyTables {
     id: string;
     name: string;
     currency: string;
+    language: Language;
     taxRate: number;
     maxDiscountPct: number;
     blockOutOfStock: Flag;

@@ -1,4 +1,4 @@
-import type { Day, DocumentKind, Instant, Weekday } from '@sfr/domain';
+import type { Cents, Day, DocumentKind, Instant, UnitPrice, Weekday } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -15,7 +15,7 @@ export interface MasterDataTables {
     address: string;
     area: string;
     priceListId: string | null;
-    creditLimitCents: number | null;
+    creditLimitCents: Cents | null;
     termsDays: number;
     sellerCode: string | null;
     lat: number | null;
@@ -50,7 +50,7 @@ export interface MasterDataTables {
   };
 
   /** A price list exists while it has a price. */
-  prices: { companyId: string; priceListId: string; productCode: string; price: number };
+  prices: { companyId: string; priceListId: string; productCode: string; price: UnitPrice };
 
   allowedProducts: { companyId: string; sellerCode: string; productCode: string };
 
@@ -84,7 +84,7 @@ export interface MasterDataTables {
     date: Day;
     productCode: string;
     qty: number;
-    unitPrice: number | null;
+    unitPrice: UnitPrice | null;
     discountPct: number;
   };
 
@@ -109,8 +109,8 @@ export interface MasterDataTables {
     kind: DocumentKind;
     issueDate: Day | null;
     dueDate: Day | null;
-    amountCents: number | null;
-    balanceCents: number;
+    amountCents: Cents | null;
+    balanceCents: Cents;
     /** Our order, as accounting named it. */
     orderReference: string | null;
   };
@@ -123,8 +123,8 @@ export interface MasterDataTables {
     customerId: string;
     number: string;
     dueDate: Day | null;
-    previousBalanceCents: number;
-    balanceCents: number;
+    previousBalanceCents: Cents;
+    balanceCents: Cents;
     noticedOn: Day;
   };
 }

@@ -1,4 +1,4 @@
-import type { Day, Instant, OrderState } from '@sfr/domain';
+import type { Cents, Day, Instant, OrderState, UnitPrice } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -20,9 +20,9 @@ export interface OrderTables {
     currency: string;
     taxRate: number;
     lineCount: number;
-    subtotalCents: number;
-    taxCents: number;
-    totalCents: number;
+    subtotalCents: Cents;
+    taxCents: Cents;
+    totalCents: Cents;
     state: OrderState;
     /** Why it is held or cancelled. */
     stateReason: string | null;
@@ -47,12 +47,12 @@ export interface OrderTables {
     supplier: string;
     unit: string;
     qty: number;
-    unitPrice: number;
+    unitPrice: UnitPrice;
     /** The list's price when the order arrived. */
-    listPrice: number | null;
+    listPrice: UnitPrice | null;
     discountPct: number;
-    netCents: number;
-    taxCents: number;
+    netCents: Cents;
+    taxCents: Cents;
   };
 
   /** Kept for orders that never arrived too, so that a late upload cannot bring one back. */

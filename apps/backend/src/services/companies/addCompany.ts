@@ -30,6 +30,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
   const settings = parseInput(newCompanySchema, input);
   const company: OfficeCompany = {
     ...settings,
+    language: settings.language ?? 'en',
     blockOutOfStock: settings.blockOutOfStock ?? false,
     trackingEnabled: settings.trackingEnabled ?? false,
     ageingEdges: settings.ageingEdges ?? DEFAULT_AGEING_EDGES,

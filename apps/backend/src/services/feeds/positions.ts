@@ -57,8 +57,8 @@ export const tracksOn = (sql: Sql, company: OfficeCompany, day: Day, sellerCode?
     if (sellerCode !== undefined && seller.code !== sellerCode) return undefined;
     // In any time zone, the day lies within the three UTC days around it.
     const nearby = await pingsOf(sql, seller)
-      .where('at', '>=', addDays(day, -1))
-      .where('at', '<', addDays(day, 2))
+      .where('at', '>=', `${addDays(day, -1)}T00`)
+      .where('at', '<', `${addDays(day, 2)}T00`)
       .orderBy('at')
       .execute();
     return trackOf(

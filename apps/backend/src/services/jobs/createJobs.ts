@@ -43,8 +43,8 @@ export const createJobs = (backend: Backend, log: Log) => {
       const result = await work((progress) => (job.status = { ...job.status, progress }));
       job.status = { ...job.status, state: 'done', result: result ?? null };
     } catch (error) {
-      const { code, message, details } = refusalFor(error, log);
-      job.status = { ...job.status, state: 'failed', failure: { code, message, details } };
+      const { code, message, why, details } = refusalFor(error, log);
+      job.status = { ...job.status, state: 'failed', failure: { code, message, why, details } };
     }
     clearInterval(heartbeat);
     await saveQuietly();

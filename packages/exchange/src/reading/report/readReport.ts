@@ -30,7 +30,7 @@ export const readReport = async (
   const valuesInTurn = rows.values();
   const entries = reportLines.map(({ row, role, label }) => {
     const values = role === 'label' ? undefined : valuesInTurn.next().value;
-    return { role, label, values: values ?? { row } };
+    return { role, label, values: values ?? ({ row } as (typeof rows)[number]) };
   });
   const documents = entries.filter(({ role }) => role === 'document').map(({ values }) => values);
   signCredits(documents);

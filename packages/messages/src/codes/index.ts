@@ -1,0 +1,24 @@
+import { accessCodes } from './access';
+import { billingCodes } from './billing';
+import { customerCodes } from './customers';
+import { exportCodes } from './export';
+import { importCodes } from './imports';
+import { orderCodes } from './orders';
+import { paymentCodes } from './payments';
+import { requestCodes } from './requests';
+import { syncCodes } from './sync';
+import { visitCodes } from './visits';
+
+/** Codes are stored and sent, so a released one keeps its name and its values' names. */
+export const CODES = {
+  ...accessCodes,
+  ...billingCodes,
+  ...customerCodes,
+  ...exportCodes,
+  ...importCodes,
+  ...orderCodes,
+  ...paymentCodes,
+  ...requestCodes,
+  ...syncCodes,
+  ...visitCodes,
+};

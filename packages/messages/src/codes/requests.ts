@@ -1,0 +1,23 @@
+import { defineWords } from '../wording';
+
+export const requestCodes = defineWords({
+  text: { en: '{text}', es: '{text}' },
+  no_such_address: { en: 'There is nothing at this address', es: 'No hay nada en esta dirección' },
+  database_unavailable: {
+    en: 'The server cannot use its database just now. Try again shortly.',
+    es: 'El servidor no puede usar su base de datos en este momento. Inténtelo de nuevo en un rato.',
+  },
+  desk_unreachable: {
+    en: 'The server did not answer. Check the connection and try again.',
+    es: 'El servidor no respondió. Revise la conexión e inténtelo de nuevo.',
+  },
+  desk_not_saved: {
+    en: 'This was not saved, because your sign-in had ended. Try again.',
+    es: 'No se guardó porque su sesión había terminado. Inténtelo de nuevo.',
+  },
+  desk_fault: { en: 'Something went wrong. Try again.', es: 'Algo falló. Inténtelo de nuevo.' },
+  server_fault: {
+    en: 'Something went wrong on the server. Its log has the cause.',
+    es: 'Algo falló en el servidor. La causa está en su registro.',
+  },
+});

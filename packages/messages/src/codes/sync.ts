@@ -1,0 +1,3 @@
+import { defineWords } from '../wording';
+
+export const syncCodes = defineWords({});

@@ -1,0 +1,4 @@
+export * from './createTranslator';
+export * from './inEnglish';
+export * from './message';
+export * from './wording';

@@ -49,12 +49,13 @@ export const startServer = async (backend: Backend, options: ServerOptions): Pro
   const workers = createWorkers(backend);
 
   const app = createApp({ backend, settings, log, jobs, workers, webFolder });
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app.callback());
+  const answer = app.callback();
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => void answer(request, response));
   await once(http.listen(port, host), 'listening');
 
   const tidy = () => removeExpired(backend, settings).catch((error: unknown) => refusalFor(error, log));
   let tidying = tidy();
-  const tidyTimer = setInterval(() => (tidying = tidy()), TIDY_EVERY_MS);
+  const tidyTimer = setInterval(() => void (tidying = tidy()), TIDY_EVERY_MS);
 
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${(http.address() as AddressInfo).port}`,

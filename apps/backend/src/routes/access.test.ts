@@ -49,7 +49,7 @@ const expectRefused = async (status: number, routes: Route[], headers: Headers, 
     answers.push(`${name} ${answer.status} ${Object.keys(answer.body)}`);
   }
   expect(routes).not.toEqual([]);
-  expect(answers).toEqual(routes.map(({ name }) => `${name} ${status} code,message`));
+  expect(answers).toEqual(routes.map(({ name }) => `${name} ${status} code,message,why`));
   expect(await dumpTables(world.backend.db)).toEqual(before);
 };
 

@@ -74,7 +74,7 @@ describe.each([
       supertest(server.url)
         .post('/auth/login')
         .send({ ...credentials, ...body });
-    await login({ accessCode: 'NOPE' }).expect(401, {
+    expect((await login({ accessCode: 'NOPE' }).expect(401)).body).toMatchObject({
       code: 'unknown_access_code',
       message: 'Access code not recognised',
     });

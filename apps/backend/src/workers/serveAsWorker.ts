@@ -14,7 +14,7 @@ export const serveAsWorker = async (port: MessagePort, location: DatabaseLocatio
   const send = (message: FromWorker) => port.postMessage(message);
   const onProgress = (progress: JobProgress) => send({ progress });
 
-  port.on('message', async (message: ToWorker) => {
+  const serve = async (message: ToWorker) => {
     if (message === null) {
       await backend.db.close();
       port.close();
@@ -27,5 +27,6 @@ export const serveAsWorker = async (port: MessagePort, location: DatabaseLocatio
     } catch (error) {
       send({ failure: toFailure(error) });
     }
-  });
+  };
+  port.on('message', (message: ToWorker) => void serve(message));
 };

@@ -37,7 +37,7 @@ export const useOfficeQuery = <Called extends Endpoint>(
     data: input === null ? undefined : (answer as AnswerOf<Called> | undefined),
     failure: error && failureOf(error),
     isFetching,
-    refetch,
+    refetch: () => void refetch(),
   };
 };
 

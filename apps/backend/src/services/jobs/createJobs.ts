@@ -38,7 +38,7 @@ export const createJobs = (backend: Backend, log: Log) => {
     const job = { companyId, status: STARTED };
     running.set(id, job);
     const saveQuietly = () => save(companyId, id, job.status).catch((error: unknown) => refusalFor(error, log));
-    const heartbeat = setInterval(saveQuietly, SAVE_EVERY_MS);
+    const heartbeat = setInterval(() => void saveQuietly(), SAVE_EVERY_MS);
     try {
       const result = await work((progress) => (job.status = { ...job.status, progress }));
       job.status = { ...job.status, state: 'done', result: result ?? null };

@@ -6,7 +6,7 @@ import { exportProfileSchema } from '@sfr/contract';
 import { findFormat } from '@sfr/exchange';
 import { readSheet } from 'read-excel-file/node';
 
-import { sampleOrders } from '../apps/backend/src/services/batches/sampleOrders';
+import { sampleOrders } from '../apps/backend/src/services/exportCheck/sampleOrders';
 import { createWorld } from '../apps/backend/test/createWorld';
 import { describeIf, describeWithData, outsideData } from '../test/outsideData';
 

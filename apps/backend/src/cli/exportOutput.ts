@@ -1,8 +1,8 @@
 import type { Batch, BlockedOrder, CheckItem, ControlTotals, JobProgress } from '@sfr/contract';
 import { AMOUNT_DECIMALS, countOf } from '@sfr/domain';
 
-import { type FolderOutcome, NOTHING_WRITTEN } from '../services/batches/exportToFolder';
 import type { previewExport } from '../services/batches/previewExport';
+import { type FolderOutcome, NOTHING_WRITTEN } from '../services/delivery/exportToFolder';
 import { NO_ORDERS, toControlTotals } from '../services/orders/controlTotals';
 
 import { type Cli, EXIT_CODES, type JsonOption } from './createCli';

@@ -1,9 +1,9 @@
 import type { ImportKind, MasterRecord } from '@sfr/contract';
 
-import { markDelivered } from '../../../../apps/backend/src/services/batches/delivery';
 import { exportOrders } from '../../../../apps/backend/src/services/batches/exportOrders';
 import { voidBatch } from '../../../../apps/backend/src/services/batches/voidBatch';
 import { changeCompany, companyToday } from '../../../../apps/backend/src/services/companies';
+import { markDelivered } from '../../../../apps/backend/src/services/delivery/delivery';
 import { importRows } from '../../../../apps/backend/src/services/imports';
 import { actOnOrders } from '../../../../apps/backend/src/services/orders/actOnOrders';
 import { endSellerSignIns } from '../../../../apps/backend/src/services/sellers';

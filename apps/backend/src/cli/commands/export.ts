@@ -1,9 +1,9 @@
 import type { ExportRequest } from '@sfr/contract';
 
-import { exportToFolder, writeBatchAgain } from '../../services/batches/exportToFolder';
-import { findFiles } from '../../services/batches/findFiles';
 import { previewExport } from '../../services/batches/previewExport';
 import { voidBatch } from '../../services/batches/voidBatch';
+import { findFiles } from '../../services/batchFiles/findFiles';
+import { exportToFolder, writeBatchAgain } from '../../services/delivery/exportToFolder';
 import { findDocument } from '../../services/orders/officeOrders';
 import { COMMAND_LINE_ACTOR as by } from '../actor';
 import type { CliCommand, CompanyOptions } from '../createCli';

@@ -1,13 +1,13 @@
 import { batchesApi } from '@sfr/contract';
 
-import { acknowledgeBatch } from '../../services/batches/delivery';
-import { downloadBatch, downloadBatchFile } from '../../services/batches/downloads';
 import { exportOrders } from '../../services/batches/exportOrders';
 import { getBatchDetail } from '../../services/batches/getBatchDetail';
 import { listBatches } from '../../services/batches/listBatches';
 import { previewExport } from '../../services/batches/previewExport';
-import { takeBatch } from '../../services/batches/takeBatch';
 import { voidBatch } from '../../services/batches/voidBatch';
+import { acknowledgeBatch } from '../../services/delivery/delivery';
+import { downloadBatch, downloadBatchFile } from '../../services/delivery/downloads';
+import { takeBatch } from '../../services/delivery/takeBatch';
 
 import { handle, handleAsJob, handleLong, type Handler } from './handle';
 

@@ -3,7 +3,7 @@ import { ordersApi } from '@sfr/contract';
 import { actOnOrders } from '../../services/orders/actOnOrders';
 import { getOrderDetail } from '../../services/orders/getOrderDetail';
 import { listOrders } from '../../services/orders/listOrders';
-import { reconcile } from '../../services/orders/reconcile';
+import { reconcile } from '../../services/reconciliation/reconcile';
 
 import { handle, type Handler } from './handle';
 

@@ -1,8 +1,8 @@
 import { profileApi } from '@sfr/contract';
 
-import { listAccountingNames, setAccountingName } from '../../services/batches/accountingNames';
-import { replaceCustomerCode } from '../../services/batches/replaceCustomerCode';
-import { changeProfile, getSavedProfile } from '../../services/batches/savedProfile';
+import { replaceCustomerCode } from '../../services/customers/replaceCustomerCode';
+import { listAccountingNames, setAccountingName } from '../../services/profile/accountingNames';
+import { changeProfile, getSavedProfile } from '../../services/profile/savedProfile';
 
 import { handle, type Handler } from './handle';
 

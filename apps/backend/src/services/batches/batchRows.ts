@@ -5,9 +5,8 @@ import type { FormatContext } from '@sfr/exchange';
 import type { Sql } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../errors';
+import type { BatchProduct } from '../exportCheck/parties';
 import { toControlTotals } from '../orders/controlTotals';
-
-import type { BatchProduct } from './parties';
 
 /** A batch without its large columns. */
 export type BatchRow = Omit<Tables['batches'], 'settings' | 'checkItems'>;

@@ -9,11 +9,11 @@ import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import { companyToday } from '../companies';
+import { changedCustomerIds } from '../exportCheck/parties';
 import { SUMMED_ORDERS } from '../orders/controlTotals';
 
 import type { BatchSettings } from './batchRows';
 import { type Lease, newLeaseColumns } from './lease';
-import { changedCustomerIds } from './parties';
 import type { ExportPlan } from './planExport';
 
 const ORDERS_PER_STATEMENT = 2_000;

@@ -1,13 +1,13 @@
 import type { ExportOutcome, JobProgress, OfficeCompany } from '@sfr/contract';
 
 import type { Backend } from '../../backend';
+import { readExportSetup } from '../profile/readExportSetup';
 
 import { getBatchRow, toBatch } from './batchRows';
 import { claimBatch } from './claimBatch';
 import { type Lease, whileLeased } from './lease';
 import { leaseUndelivered } from './leaseUndelivered';
 import { planExport, type PlanRequest } from './planExport';
-import { readExportSetup } from './readExportSetup';
 import { renderBatch, type RenderedBatch } from './renderBatch';
 
 export interface Export extends PlanRequest {

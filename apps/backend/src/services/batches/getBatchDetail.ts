@@ -2,10 +2,10 @@ import type { BatchDetail, BatchFile } from '@sfr/contract';
 import { fromCents } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { DOCUMENTS_NAMED } from '../exportCheck/createCheckList';
+import { requireFormat } from '../profile/requireFormat';
 
 import { type BatchRow, getBatchRow, readBatchSettings, readCheckItems, toBatch } from './batchRows';
-import { DOCUMENTS_NAMED } from './createCheckList';
-import { requireFormat } from './requireFormat';
 
 const filesOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promise<BatchFile[]> => {
   const carried = await sql

@@ -1,7 +1,7 @@
 import type { Sql } from '../../db/database';
+import { type BatchCustomer, unexportedFieldsOf } from '../exportCheck/parties';
 
 import type { BatchRow } from './batchRows';
-import { type BatchCustomer, unexportedFieldsOf } from './parties';
 
 /** Marks the customers of a voided customers file again, so that the next batch carries them. Answers how many. */
 export const handBackCustomers = async (sql: Sql, { companyId, number }: BatchRow): Promise<number> => {

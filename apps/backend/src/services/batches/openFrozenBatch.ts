@@ -4,10 +4,10 @@ import { compareKeys, toCents } from '@sfr/domain';
 import type { FrozenOrder } from '@sfr/exchange';
 
 import type { Database, Sql } from '../../db/database';
+import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, ORDERS_PER_PAGE } from '../exportCheck/freezeOrders';
+import type { BatchCustomer } from '../exportCheck/parties';
 
 import { type BatchRow, readBatchSettings } from './batchRows';
-import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, ORDERS_PER_PAGE } from './freezeOrders';
-import type { BatchCustomer } from './parties';
 
 const readCustomers = async (sql: Sql, { companyId, number }: BatchRow) => {
   const rows = await sql

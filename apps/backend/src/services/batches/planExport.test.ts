@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { openExportWorld, rowsOfCsv } from '../../../test/openExportWorld';
-
-import { createCheckList } from './createCheckList';
+import { createCheckList } from '../exportCheck/createCheckList';
 
 describe('the check before export', () => {
   test('keeps an order with too long a code waiting, visibly, until accounting has a code for its customer', async () => {

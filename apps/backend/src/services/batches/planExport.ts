@@ -5,8 +5,6 @@ import { addAmounts, chunksOf } from '@sfr/domain';
 import type { FormatContext } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
-import { NO_ORDERS, plusOrder, toControlTotals } from '../orders/controlTotals';
-
 import {
   type CheckedOrder,
   type CheckingContext,
@@ -14,12 +12,13 @@ import {
   type Finding,
   isBlocking,
   toFinding,
-} from './checkOrders';
-import { createCheckList } from './createCheckList';
-import { ORDERS_PER_PAGE } from './freezeOrders';
-import { loadNamesakes } from './namesakes';
-import { changedCustomerIds, loadParties, type Parties } from './parties';
-import { readExportSetup } from './readExportSetup';
+} from '../exportCheck/checkOrders';
+import { createCheckList } from '../exportCheck/createCheckList';
+import { ORDERS_PER_PAGE } from '../exportCheck/freezeOrders';
+import { loadNamesakes } from '../exportCheck/namesakes';
+import { changedCustomerIds, loadParties, type Parties } from '../exportCheck/parties';
+import { NO_ORDERS, plusOrder, toControlTotals } from '../orders/controlTotals';
+import { readExportSetup } from '../profile/readExportSetup';
 
 type OnProgress = (progress: JobProgress) => void;
 

@@ -3,10 +3,10 @@ import { json as readJson } from 'node:stream/consumers';
 import { documentsIn, openExportWorld, rowsOfCsv } from '../../../test/openExportWorld';
 import { buildSfr, spawnSfr } from '../../../test/spawnSfr';
 import type { Backend } from '../../backend';
+import { exportToFolder } from '../delivery/exportToFolder';
 
 import { claimBatch } from './claimBatch';
 import { exportOrders } from './exportOrders';
-import { exportToFolder } from './exportToFolder';
 import { LEASE_MS, renewLease } from './lease';
 import { planExport } from './planExport';
 

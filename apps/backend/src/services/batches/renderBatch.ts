@@ -6,11 +6,11 @@ import { customersFile, writeOrders } from '@sfr/exchange';
 import type { Database } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
+import { createChunkWriter, type Rendering } from '../batchFiles/chunks';
+import { requireFormat } from '../profile/requireFormat';
 
 import { baseNameOf, type BatchKey, type BatchRow, getBatchRow } from './batchRows';
-import { createChunkWriter, type Rendering } from './chunks';
 import { openFrozenBatch } from './openFrozenBatch';
-import { requireFormat } from './requireFormat';
 
 type FileRow = Tables['batchFiles'];
 

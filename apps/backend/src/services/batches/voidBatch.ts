@@ -7,11 +7,11 @@ import { isAnyOf } from '../../db/isAnyOf';
 import { conflict, notFound } from '../../errors';
 import { parseInput } from '../../parseInput';
 import { NO_ORDERS, plusOrder, toControlTotals, TOTALLED_COLUMNS } from '../orders/controlTotals';
+import { requireFormat } from '../profile/requireFormat';
 
 import { type BatchRow, getBatchRow, readBatchSettings } from './batchRows';
 import { handBackCustomers } from './handBackCustomers';
 import { isLeased } from './lease';
-import { requireFormat } from './requireFormat';
 
 const standingOrders = (sql: Sql, { companyId, number }: BatchRow) =>
   sql

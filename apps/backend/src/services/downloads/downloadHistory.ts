@@ -5,9 +5,9 @@ import { chunksOf, compareKeys, documentsNamedBy, groupBy, HISTORY_ORDERS_KEPT, 
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { getProfile } from '../batches/profile';
 import { sellingState, type SellingState } from '../catalogue';
 import { companyToday } from '../companies';
+import { getProfile } from '../profile/profile';
 import { recentOutcomes } from '../visits/downloads';
 
 import { acceptedHistory } from './acceptedHistory';

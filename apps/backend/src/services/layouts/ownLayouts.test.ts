@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createWorld } from '../../../test/createWorld';
-import { getProfile, updateProfile } from '../batches/profile';
+import { getProfile, updateProfile } from '../profile/profile';
 
 const LAYOUT = {
   name: 'Old billing',

@@ -3,7 +3,7 @@ import { builtInLayout } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { conflict, notFound } from '../../errors';
-import { getProfile, updateProfile } from '../batches/profile';
+import { getProfile, updateProfile } from '../profile/profile';
 
 const requireLayout = ({ layouts }: ExportProfile, name: string) => {
   if (!layouts.some((layout) => layout.name === name)) throw notFound(`There is no layout "${name}"`);

@@ -2,9 +2,9 @@ import type { Layout, OfficeCompany } from '@sfr/contract';
 import { exampleOrders, previewLayout } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
-import { getProfile } from '../batches/profile';
-import { sampleOrders } from '../batches/sampleOrders';
 import { companyToday } from '../companies';
+import { sampleOrders } from '../exportCheck/sampleOrders';
+import { getProfile } from '../profile/profile';
 
 import { withLayoutAdded } from './ownLayouts';
 

@@ -5,7 +5,7 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
-import { getProfile } from '../batches/profile';
+import { getProfile } from '../profile/profile';
 
 type Condition = (eb: ExpressionBuilder<Tables, 'orders'>) => Expression<SqlBool>;
 

@@ -3,8 +3,8 @@ import { fromCents } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { notFound } from '../../errors';
-import { checkInProfileFormat } from '../batches/checkInProfileFormat';
-import { createCheckList } from '../batches/createCheckList';
+import { checkInProfileFormat } from '../exportCheck/checkInProfileFormat';
+import { createCheckList } from '../exportCheck/createCheckList';
 
 import { readOfficeOrders } from './officeOrders';
 import { orderEvents } from './orderEvents';

@@ -2,8 +2,8 @@ import type { OfficeCompany, OrderFilter } from '@sfr/contract';
 import { LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
-import { checkInProfileFormat } from '../batches/checkInProfileFormat';
-import { isBlocking } from '../batches/checkOrders';
+import { checkInProfileFormat } from '../exportCheck/checkInProfileFormat';
+import { isBlocking } from '../exportCheck/checkOrders';
 
 import { SUMMED_ORDERS, toControlTotals } from './controlTotals';
 import { filterOrders } from './filterOrders';

@@ -4,7 +4,7 @@ import { documentLabel, documentsNamedBy, fromCents } from '@sfr/domain';
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import { notFound } from '../../errors';
-import { getProfile } from '../batches/profile';
+import { getProfile } from '../profile/profile';
 
 /** The orders with these document numbers, newest first. */
 export const readOfficeOrders = async (

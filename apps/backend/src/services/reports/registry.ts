@@ -1,8 +1,8 @@
-import { reconciliationReport } from '../orders/reconciliationReport';
 import { ageingReport } from '../receivables/ageingReport';
 import { noSalesReport, visitsReport } from '../visits/reports';
 
 import type { ReportDefinition } from './definition';
+import { reconciliationReport } from './reconciliationReport';
 import { salesReport } from './salesReport';
 import { taxReport } from './taxReport';
 

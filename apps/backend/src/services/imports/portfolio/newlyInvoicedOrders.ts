@@ -1,7 +1,7 @@
 import { documentsNamedBy, groupBy } from '@sfr/domain';
 
 import { isAnyOf } from '../../../db/isAnyOf';
-import { getProfile } from '../../batches/profile';
+import { getProfile } from '../../profile/profile';
 import { KEY_GAP } from '../planning/replaceLists';
 import type { Planning } from '../types';
 

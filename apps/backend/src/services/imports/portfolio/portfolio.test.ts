@@ -1,6 +1,6 @@
 import { createWorld, type World } from '../../../../test/createWorld';
 import { importerOf, portfolioBytes, portfolioFile } from '../../../../test/importing';
-import { updateProfile } from '../../batches/profile';
+import { updateProfile } from '../../profile/profile';
 
 const HEADINGS = 'customer,number,due_date,balance';
 

@@ -3,11 +3,10 @@ import { writeOrders } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { conflict } from '../../errors';
-
-import { baseNameOf, type BatchRow } from './batchRows';
-import { type Export, exportOrders } from './exportOrders';
-import { openFrozenBatch } from './openFrozenBatch';
-import { requireFormat } from './requireFormat';
+import { baseNameOf, type BatchRow } from '../batches/batchRows';
+import { type Export, exportOrders } from '../batches/exportOrders';
+import { openFrozenBatch } from '../batches/openFrozenBatch';
+import { requireFormat } from '../profile/requireFormat';
 
 interface Content {
   customers: unknown[];

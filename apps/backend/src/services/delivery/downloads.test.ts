@@ -1,6 +1,5 @@
 import { openExportWorld } from '../../../test/openExportWorld';
-
-import { ZIP_LIMITS } from './zipFiles';
+import { ZIP_LIMITS } from '../batchFiles/zipFiles';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -4,14 +4,14 @@ import type { CheckItem, ExportOutcome, OfficeCompany } from '@sfr/contract';
 
 import type { Backend } from '../../backend';
 import { conflict } from '../../errors';
+import { getBatchRow, readCheckItems, toBatch } from '../batches/batchRows';
+import { type Export, exportOrders } from '../batches/exportOrders';
+import { renewLease } from '../batches/lease';
+import { renderBatch, type RenderedBatch } from '../batches/renderBatch';
+import { storedFiles } from '../batchFiles/storedFiles';
+import { writeToFolder } from '../batchFiles/writeToFolder';
 
-import { getBatchRow, readCheckItems, toBatch } from './batchRows';
 import { markDelivered } from './delivery';
-import { type Export, exportOrders } from './exportOrders';
-import { renewLease } from './lease';
-import { renderBatch, type RenderedBatch } from './renderBatch';
-import { storedFiles } from './storedFiles';
-import { writeToFolder } from './writeToFolder';
 
 export interface Destination {
   folder: string;

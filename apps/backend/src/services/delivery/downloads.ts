@@ -2,12 +2,12 @@ import { Readable } from 'node:stream';
 
 import type { Backend } from '../../backend';
 import { notFound, tooLarge } from '../../errors';
+import { baseNameOf, type BatchKey } from '../batches/batchRows';
+import { renderBatch } from '../batches/renderBatch';
+import { storedFiles } from '../batchFiles/storedFiles';
+import { ZIP_LIMITS, zipFiles } from '../batchFiles/zipFiles';
 
-import { baseNameOf, type BatchKey } from './batchRows';
 import { markDelivered, markFileDownloaded } from './delivery';
-import { renderBatch } from './renderBatch';
-import { storedFiles } from './storedFiles';
-import { ZIP_LIMITS, zipFiles } from './zipFiles';
 
 /** A download that is broken off never reaches `atEnd`, so it does not count as delivered. */
 const streamThen = (bytes: AsyncIterable<Uint8Array>, atEnd: () => Promise<void>): Readable => {

@@ -1,11 +1,11 @@
 import type { OfficeCompany } from '@sfr/contract';
 
 import type { Sql } from '../../db/database';
+import { readExportSetup } from '../profile/readExportSetup';
 
 import { type CheckedOrder, checkOrders } from './checkOrders';
 import { loadNamesakes } from './namesakes';
 import { loadParties } from './parties';
-import { readExportSetup } from './readExportSetup';
 
 /** What the profile's format would make of a few orders, such as those on the screen. */
 export const checkInProfileFormat = async (

@@ -2,7 +2,8 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 
 import { createChunkReader } from './chunks';
-import type { RenderedBatch } from './renderBatch';
+
+type RenderedBatch = Pick<Tables['batches'], 'companyId' | 'number'> & { renderingId: string };
 
 export type StoredFile = Tables['batchFiles'] & { read: () => AsyncIterable<Buffer> };
 

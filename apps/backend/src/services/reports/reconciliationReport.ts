@@ -2,11 +2,11 @@ import type { ControlTotals, OfficeOrder, OrderFilter } from '@sfr/contract';
 import { batchLabel, ORDER_STATE_LABELS, periodLabel, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
-import type { ReportDefinition, ReportResult } from '../reports/definition';
+import { filterOrders } from '../orders/filterOrders';
+import { readOfficeOrders } from '../orders/officeOrders';
+import { type Period, portfolioNamesOrders, reconcile } from '../reconciliation/reconcile';
 
-import { filterOrders } from './filterOrders';
-import { readOfficeOrders } from './officeOrders';
-import { type Period, portfolioNamesOrders, reconcile } from './reconcile';
+import type { ReportDefinition, ReportResult } from './definition';
 
 interface Figures {
   orders: number;

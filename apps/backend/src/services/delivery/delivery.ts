@@ -4,8 +4,7 @@ import { batchStatusOf } from '@sfr/domain';
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { conflict } from '../../errors';
-
-import { type BatchKey, getBatchRow, toBatch } from './batchRows';
+import { type BatchKey, getBatchRow, toBatch } from '../batches/batchRows';
 
 const recordDelivery = (sql: Sql, backend: Backend, { companyId, number }: BatchKey, by: string) =>
   sql

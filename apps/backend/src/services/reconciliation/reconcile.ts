@@ -2,9 +2,8 @@ import type { OrderFilter, Reconciliation } from '@sfr/contract';
 import { indexBy, type OrderState } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
-
-import { NO_ORDERS, SUMMED_ORDERS, toControlTotals } from './controlTotals';
-import { filterOrders } from './filterOrders';
+import { NO_ORDERS, SUMMED_ORDERS, toControlTotals } from '../orders/controlTotals';
+import { filterOrders } from '../orders/filterOrders';
 
 const STATES_IN_ORDER: readonly OrderState[] = ['exported', 'waiting', 'held', 'withdrawn', 'cancelled'];
 

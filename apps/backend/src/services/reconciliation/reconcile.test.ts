@@ -2,11 +2,11 @@ import { sumOf } from '@sfr/domain';
 import fc from 'fast-check';
 
 import { openExportWorld, rowsOfCsv } from '../../../test/openExportWorld';
-import { exportToFolder } from '../batches/exportToFolder';
 import { voidBatch } from '../batches/voidBatch';
+import { exportToFolder } from '../delivery/exportToFolder';
 import { importRows } from '../imports';
+import { actOnOrders } from '../orders/actOnOrders';
 
-import { actOnOrders } from './actOnOrders';
 import { reconcile } from './reconcile';
 
 describe('the reconciliation report', () => {

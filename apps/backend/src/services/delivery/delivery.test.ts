@@ -6,8 +6,8 @@ import { batchDetailSchema, batchesApi } from '@sfr/contract';
 import { unzipSync } from 'fflate';
 
 import { bytesOf, openExportWorld } from '../../../test/openExportWorld';
+import { createChunkReader, createChunkWriter } from '../batchFiles/chunks';
 
-import { createChunkReader, createChunkWriter } from './chunks';
 import { downloadBatch } from './downloads';
 
 const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');

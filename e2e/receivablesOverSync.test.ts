@@ -4,7 +4,7 @@ import { addDays, createFormats, creditLeftOf } from '@sfr/domain';
 import {
   deleteOrder,
   refreshDebts,
-  selectCreditPosition,
+  selectCreditStanding,
   selectCreditWarning,
   selectCustomerDebt,
   selectDebtList,
@@ -126,7 +126,7 @@ describe('phone, desk, statement and `sfr report ageing`', () => {
 });
 
 describe('credit', () => {
-  const creditLeft = (phone) => creditLeftOf(selectCreditPosition(phone.state, 'C0'));
+  const creditLeft = (phone) => creditLeftOf(selectCreditStanding(phone.state, 'C0'));
 
   const invoiceEverything = async (world) => {
     await world.sfr('export', 'orders', '--company', 'acme', '--out', path.join(world.folder, 'out'));
@@ -155,7 +155,7 @@ describe('credit', () => {
     await phone.restart();
 
     expect([...seen, creditLeft(phone)]).toEqual([400, 400, 400, 400, 400]);
-    expect(selectCreditPosition(phone.state, 'C0')).toMatchObject({ totalDue: 600, unseenOrders: 0 });
+    expect(selectCreditStanding(phone.state, 'C0')).toMatchObject({ totalDue: 600, unseenOrders: 0 });
   });
 
   test('it counts once too when the phone never heard that it had arrived', async () => {

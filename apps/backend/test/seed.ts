@@ -46,7 +46,7 @@ const BLANK_PRODUCT = {
 
 /** Writes master data straight into the tables, with plain values for whatever a test does not care about. */
 export const seed = (backend: Backend, company: OfficeCompany, given: Seed) =>
-  backend.db.write(company.id, async (sql, position) => {
+  backend.db.write(company.id, async (sql, writeNumber) => {
     const ofCompany = <Row>(rows: Row[] = []) => rows.map((row) => ({ companyId: company.id, ...row }));
     const updatedAt = backend.now().toISOString();
 
@@ -55,13 +55,13 @@ export const seed = (backend: Backend, company: OfficeCompany, given: Seed) =>
       id: customer.code,
       name: `Customer ${customer.code}`,
       updatedAt,
-      position,
+      writeNumber,
       ...customer,
     }));
     const products = ofCompany(given.products).map(({ price, ...product }) => ({
       ...BLANK_PRODUCT,
       name: `Product ${product.code}`,
-      stockPosition: position,
+      stockWriteNumber: writeNumber,
       ...product,
     }));
     const defaultPrices = (given.products ?? []).flatMap(({ code, price = 10 }) =>

@@ -24,10 +24,10 @@ export interface Database {
   dialect: DialectName;
   /** Reads one snapshot. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
-  /** One short transaction, in turn with the company's other writers. `position` is its place among them. */
+  /** One short transaction, in turn with the company's other writers. `writeNumber` is its place among them. */
   write<Result>(
     companyId: string,
-    work: (sql: Sql, position: number) => Promise<Result>,
+    work: (sql: Sql, writeNumber: number) => Promise<Result>,
     options?: WriteOptions,
   ): Promise<Result>;
   /** A transaction on what belongs to no single company, such as accounts. */

@@ -49,7 +49,7 @@ export const toCustomer = (row: Tables['customers']): Customer => ({
 
 /** With the imported stock, which does not allow for orders taken since. */
 export const toProduct = (
-  row: Omit<Tables['products'], 'companyId' | 'stockSeenBatch' | 'stockPosition'>,
+  row: Omit<Tables['products'], 'companyId' | 'stockSeenBatch' | 'stockWriteNumber'>,
 ): Product => ({
   id: row.code,
   code: row.code,

@@ -45,14 +45,14 @@ test("a write waits for another process's without stopping this one", async () =
   const world = await createWorld();
   const other = await openDatabase(world.location);
   const [locked, released] = [gate(), gate()];
-  const first = other.write('acme', async (_sql, position) => {
+  const first = other.write('acme', async (_sql, writeNumber) => {
     locked.open();
     await released.opened;
-    return position;
+    return writeNumber;
   });
   await locked.opened;
 
-  const second = world.backend.db.write('acme', async (_sql, position) => position);
+  const second = world.backend.db.write('acme', async (_sql, writeNumber) => writeNumber);
   await world.request.get('/health').expect(200);
   expect(await Promise.race([second, sleep(50, 'still waiting')])).toBe('still waiting');
   released.open();
@@ -63,7 +63,7 @@ test("a write waits for another process's without stopping this one", async () =
 test('a write that fails leaves nothing behind, and the next one goes ahead', async () => {
   const { db } = (await createWorld()).backend;
   const failing = db.write('acme', (sql) => insertRows(sql, 'prices', [price('P1'), price('P1')]));
-  const next = db.write('acme', async (_sql, position) => position);
+  const next = db.write('acme', async (_sql, writeNumber) => writeNumber);
   await expect(failing).rejects.toMatchObject({ message: expect.stringMatching(/unique/i) });
   expect(await next).toBe(1);
   expect(await db.read(pricedCodes)).toEqual([]);
@@ -128,7 +128,7 @@ describeOnPostgres('on PostgreSQL', () => {
     const error = await db.write('acme', hangUp).catch((thrown: unknown) => thrown);
 
     expect(refusalFor(error, createLog('silent')).status).toBe(503);
-    expect(await db.write('acme', async (_sql, position) => position)).toBe(1);
+    expect(await db.write('acme', async (_sql, writeNumber) => writeNumber)).toBe(1);
   });
 });
 

@@ -4,7 +4,7 @@ import { addAmounts, type Amount, subtractAmounts } from '../money';
 
 import type { UninvoicedOrder } from './types';
 
-export interface CreditPosition {
+export interface CreditStanding {
   /** Null is no limit; 0 is no credit. */
   creditLimit: Amount | null;
   totalDue: Amount;
@@ -13,10 +13,10 @@ export interface CreditPosition {
 }
 
 /** Negative once the limit is passed; null when there is none. */
-export const creditLeftOf = (position: CreditPosition, orderTotal: Amount = 0): Amount | null =>
-  position.creditLimit === null
+export const creditLeftOf = (standing: CreditStanding, orderTotal: Amount = 0): Amount | null =>
+  standing.creditLimit === null
     ? null
-    : subtractAmounts(position.creditLimit, position.totalDue, position.unseenOrders, orderTotal);
+    : subtractAmounts(standing.creditLimit, standing.totalDue, standing.unseenOrders, orderTotal);
 
 export interface CreditWarning {
   /** `withUnseenOrders` when the limit is passed only once those orders are counted. */
@@ -27,8 +27,8 @@ export interface CreditWarning {
 }
 
 /** Only a warning: the order can still be confirmed. */
-export const creditWarningOf = (position: CreditPosition, orderTotal: Amount): CreditWarning | null => {
-  const { creditLimit, totalDue, unseenOrders } = position;
+export const creditWarningOf = (standing: CreditStanding, orderTotal: Amount): CreditWarning | null => {
+  const { creditLimit, totalDue, unseenOrders } = standing;
   if (creditLimit === null) return null;
 
   const excess = subtractAmounts(addAmounts(totalDue, orderTotal), creditLimit);

@@ -17,7 +17,7 @@ export interface Headings {
   /** The same for every file with these headings. */
   signature: string;
   /** Where each column that was found is. */
-  positions: Map<string, number>;
+  cellIndexes: Map<string, number>;
   choices: HeadingChoices;
 }
 
@@ -32,37 +32,37 @@ const withoutRemark = (heading: string): string => heading.replace(/[([][^()[\]]
 
 const namesOf = (cells: Sheet[number]): string[] => {
   const taken = new Set<string>();
-  return cells.slice(0, IMPORT_LIMITS.columns).map((cell, position) => {
+  return cells.slice(0, IMPORT_LIMITS.columns).map((cell, cellIndex) => {
     const heading = textOf(cell).slice(0, 100);
     const isUsable = heading !== '' && !taken.has(headingKey(heading));
     taken.add(headingKey(heading));
-    return isUsable ? heading : `${heading} [column ${position + 1}]`.trim();
+    return isUsable ? heading : `${heading} [column ${cellIndex + 1}]`.trim();
   });
 };
 
-const positionsOf = (kind: ImportKind, names: string[], choices: HeadingChoices): Map<string, number> => {
+const cellIndexesOf = (kind: ImportKind, names: string[], choices: HeadingChoices): Map<string, number> => {
   const keys = names.map(headingKey);
   const looseKeys = names.map((name) => headingKey(withoutRemark(name)));
   const usual: Partial<Record<string, string[]>> = USUAL_HEADINGS[kind];
-  const positions = new Map<string, number>();
+  const cellIndexes = new Map<string, number>();
 
   for (const [column, heading] of choices) {
-    const position = names.includes(heading) ? names.indexOf(heading) : keys.indexOf(headingKey(heading));
-    if (heading !== '' && position >= 0) positions.set(column, position);
+    const cellIndex = names.includes(heading) ? names.indexOf(heading) : keys.indexOf(headingKey(heading));
+    if (heading !== '' && cellIndex >= 0) cellIndexes.set(column, cellIndex);
   }
   for (const [column, { label }] of columnsOf(kind).filter(([name]) => !choices.has(name))) {
-    const taken = new Set(positions.values());
-    const position = [...(LEADING_HEADINGS[`${kind}.${column}`] ?? []), column, label, ...(usual[column] ?? [])]
+    const taken = new Set(cellIndexes.values());
+    const cellIndex = [...(LEADING_HEADINGS[`${kind}.${column}`] ?? []), column, label, ...(usual[column] ?? [])]
       .map(headingKey)
       .flatMap((key) => [keys.indexOf(key), looseKeys.indexOf(key)])
       .find((candidate) => candidate >= 0 && !taken.has(candidate));
-    if (position !== undefined) positions.set(column, position);
+    if (cellIndex !== undefined) cellIndexes.set(column, cellIndex);
   }
   const isAgeingReport = kind === 'portfolio' && AGEING_KEYS.some((key) => keys.includes(key));
-  if (isAgeingReport && !positions.has('balance') && looseKeys.includes('total')) {
-    positions.set('balance', looseKeys.indexOf('total'));
+  if (isAgeingReport && !cellIndexes.has('balance') && looseKeys.includes('total')) {
+    cellIndexes.set('balance', looseKeys.indexOf('total'));
   }
-  return positions;
+  return cellIndexes;
 };
 
 /**
@@ -79,11 +79,11 @@ export const findHeadings = (
     const names = namesOf(cells);
     const signature = names.map(headingKey).join();
     const choices = new Map([...(remembered.get(signature) ?? []), ...chosen]);
-    const positions = positionsOf(kind, names, choices);
+    const cellIndexes = cellIndexesOf(kind, names, choices);
     const filled = cells.filter((cell) => textOf(cell) !== '').length;
     // A lone word is a title, even when it reads like a heading.
-    const score = filled > 1 ? positions.size : 0;
-    return { index, names, signature, positions, choices, score, filled };
+    const score = filled > 1 ? cellIndexes.size : 0;
+    return { index, names, signature, cellIndexes, choices, score, filled };
   });
   return candidates.reduce((best, candidate) => {
     const isFuller = best.score === 0 && candidate.filled > best.filled;

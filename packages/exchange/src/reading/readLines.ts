@@ -21,7 +21,7 @@ export interface Line {
 export interface Field {
   name: string;
   column: ImportColumn;
-  position: number;
+  cellIndex: number;
   isNegated?: boolean;
 }
 
@@ -46,10 +46,10 @@ export const readLines = async (lines: readonly Line[], fields: Field[], reading
   const { settings, problems, writtenIn, onProgress } = reading;
   const dates = new Evidence(DATE_ORDER, settings);
   const numbers = new Evidence(DECIMAL_MARK, settings);
-  const readers = fields.map(({ name, column, position, isNegated = false }) => ({
+  const readers = fields.map(({ name, column, cellIndex, isNegated = false }) => ({
     name,
     column,
-    position,
+    cellIndex,
     read: cellReaderOf(column, isNegated),
     evidence: column.type === 'day' ? dates : numbers,
   }));
@@ -91,7 +91,7 @@ export const readLines = async (lines: readonly Line[], fields: Field[], reading
 
   await forEachPaced(lines, (line) => {
     const row: RawRow = { row: line.row };
-    for (const reader of readers) readCell(row, reader, line.cells[reader.position]);
+    for (const reader of readers) readCell(row, reader, line.cells[reader.cellIndex]);
     if (rows.push(row) % LINES_BETWEEN_REPORTS === 0) onProgress?.(rows.length, lines.length);
   });
   for (const { row, reader, written, spelled } of waiting) {

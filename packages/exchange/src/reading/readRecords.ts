@@ -12,7 +12,7 @@ export const readRecords = async <Kind extends ImportKind>(
   settings: ImportSettings,
 ): Promise<Table<Kind>> => {
   const problems = new ProblemList();
-  const fields = columnsOf(kind).map(([name, column], position) => ({ name, column, position }));
+  const fields = columnsOf(kind).map(([name, column], cellIndex) => ({ name, column, cellIndex }));
   const names = fields.map(({ name }) => name);
 
   const lines = records.map((record, index) => {

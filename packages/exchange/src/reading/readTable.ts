@@ -21,13 +21,13 @@ export const headingChoicesOf = (map: FileSettings['map'] = []): HeadingChoices 
     }),
   );
 
-const layoutOf = (sheet: Sheet, { index, names, positions }: Headings): FileLayout => {
+const layoutOf = (sheet: Sheet, { index, names, cellIndexes }: Headings): FileLayout => {
   const sample = sheet.slice(index + 1, index + 1 + ROWS_SAMPLED).filter((cells) => filledTextsOf(cells).length > 1);
   return {
     headingRow: index + 1,
     headings: names,
     examples: names.map((_, at) => sample.map((cells) => writtenIn(cells[at]).slice(0, 60)).find(Boolean) ?? ''),
-    mapping: Object.fromEntries([...positions].map(([name, position]) => [name, names[position] ?? ''])),
+    mapping: Object.fromEntries([...cellIndexes].map(([name, cellIndex]) => [name, names[cellIndex] ?? ''])),
   };
 };
 
@@ -37,7 +37,7 @@ const looksUnparted = (sheet: Sheet, { index, names }: Headings): boolean =>
 
 const linesUnder = (sheet: Sheet, headings: Headings, problems: ProblemList): Line[] => {
   const headingCells = sheet[headings.index] ?? [];
-  const isHeadingRow = (cells: Cell[]) => cells.every((cell, position) => cell === headingCells[position]);
+  const isHeadingRow = (cells: Cell[]) => cells.every((cell, cellIndex) => cell === headingCells[cellIndex]);
   const lines: Line[] = [];
 
   for (let index = headings.index + 1; index < sheet.length; index += 1) {
@@ -82,9 +82,9 @@ export const readTable = async <Kind extends ImportKind>(
   if (problems.count > 0) return { ...table, rows: [], faultyRows: [] };
 
   const fields = columnsOf(kind).flatMap(([name, column]) => {
-    const position = headings.positions.get(name);
-    if (position === undefined) return [];
-    return [{ name, column, position, isNegated: isNegatedHeading(headings.names[position] ?? '') }];
+    const cellIndex = headings.cellIndexes.get(name);
+    if (cellIndex === undefined) return [];
+    return [{ name, column, cellIndex, isNegated: isNegatedHeading(headings.names[cellIndex] ?? '') }];
   });
   const lines = linesUnder(sheet, headings, problems);
   const reading = { settings, problems, writtenIn, onProgress };

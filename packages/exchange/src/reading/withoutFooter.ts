@@ -7,7 +7,7 @@ const LONGEST_FOOTER = 10;
 /** A label and figures, with none of the other codes or names that a record has. */
 const isTotal = ({ cells }: Line, fields: Field[]): boolean => {
   const [label = ''] = filledTextsOf(cells);
-  const named = fields.filter(({ column, position }) => column.type !== 'number' && textOf(cells[position]) !== '');
+  const named = fields.filter(({ column, cellIndex }) => column.type !== 'number' && textOf(cells[cellIndex]) !== '');
   return (isBareTotal(label) || isGrandTotal(label)) && named.length <= 1;
 };
 

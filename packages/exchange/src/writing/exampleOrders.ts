@@ -44,15 +44,15 @@ export const exampleOrders = ({ company, profile }: FormatContext, today: Day): 
         address: `${document} Market Street`,
         area: 'North',
       },
-      lines: priced.map(({ lineTotal, ...terms }, position) => ({
+      lines: priced.map(({ lineTotal, ...terms }, lineIndex) => ({
         ...terms,
-        line: position + 1,
+        line: lineIndex + 1,
         ownCode: terms.productCode,
         barcode: `200000${terms.productCode}0`,
         supplier: 'Example supplier',
         unit: 'unit',
         net: lineTotal,
-        tax: taxes[position] ?? 0,
+        tax: taxes[lineIndex] ?? 0,
       })),
     };
   });

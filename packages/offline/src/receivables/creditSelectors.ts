@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
-  type CreditPosition,
+  type CreditStanding,
   creditWarningOf,
   groupBy,
   type Invoice,
@@ -51,14 +51,14 @@ export const selectUnseenOrdersByCustomer = createSelector(
 );
 
 /** `openOrderId` is the order on screen, which is counted apart whatever its status. */
-export const selectCreditPosition = createSelector(
+export const selectCreditStanding = createSelector(
   [
     (state: SellerState, customerId: string) => selectCustomer(state, customerId)?.creditLimit ?? null,
     selectCustomerInvoices,
     (state: SellerState, customerId: string) => selectUnseenOrdersByCustomer(state).get(customerId) ?? NO_ORDERS,
     (_: SellerState, _customerId: string, openOrderId?: string) => openOrderId,
   ],
-  (creditLimit, invoices: readonly Invoice[], unseen, openOrderId): CreditPosition => ({
+  (creditLimit, invoices: readonly Invoice[], unseen, openOrderId): CreditStanding => ({
     creditLimit,
     totalDue: sumOf(invoices, ({ balance }) => balance),
     unseenOrders: sumOf(unseen, ({ orderId, total }) => (orderId === openOrderId ? 0 : total)),
@@ -69,9 +69,9 @@ export const selectCreditWarning = createSelector(
   [
     (state: SellerState, orderId: string) => {
       const order = selectOrder(state, orderId);
-      return order && selectCreditPosition(state, order.customerId, orderId);
+      return order && selectCreditStanding(state, order.customerId, orderId);
     },
     (state: SellerState, orderId: string) => selectOrder(state, orderId)?.total ?? 0,
   ],
-  (position, orderTotal) => (position ? creditWarningOf(position, orderTotal) : null),
+  (standing, orderTotal) => (standing ? creditWarningOf(standing, orderTotal) : null),
 );

@@ -77,7 +77,7 @@ const describeResult = ({ rows, added, changed, removed, portfolio }: ImportResu
 const unreadHeadings = ({ kind, layout }: ImportResult): string[] => {
   if (!layout) return [];
   const read = Object.values(layout.mapping);
-  const unread = layout.headings.filter((heading, position) => layout.examples[position] && !read.includes(heading));
+  const unread = layout.headings.filter((heading, index) => layout.examples[index] && !read.includes(heading));
   const unfilled = columnsOf(kind).flatMap(([name]) => (name in layout.mapping || name === 'seen_batch' ? [] : name));
   if (unread.length === 0 || unfilled.length === 0) return [];
   return [`Not read: ${unread.join(', ')}. With --map COLUMN=HEADING, they could fill ${unfilled.join(', ')}.`];

@@ -8,6 +8,7 @@ import * as imports from './005-imports';
 import * as visits from './006-visits';
 import * as batches from './007-batches';
 import * as language from './008-language';
+import * as writeNumbers from './009-write-numbers';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-visits': visits,
   '007-batches': batches,
   '008-language': language,
+  '009-write-numbers': writeNumbers,
 };

@@ -91,7 +91,7 @@ export interface BatchTables {
   orderEvents: {
     companyId: string;
     document: number;
-    position: number;
+    writeNumber: number;
     action: OrderAction;
     at: Instant;
     by: string;

@@ -17,7 +17,7 @@ export interface CompanyTables {
     /** A JSON array of days. */
     ageingEdges: string;
     defaultPriceListId: string;
-    /** Raised first by every write. It orders writers, and rows record it as their `position`. */
+    /** Raised first by every write. It orders writers, and rows record it as their `writeNumber`. */
     counter: number;
     /** Raised by every write that is not routine, so that what was worked out from the catalogue can be kept. */
     revision: number;

@@ -6,7 +6,7 @@ import type { Flag } from '../columns';
 export interface ImportTables {
   imports: {
     companyId: string;
-    position: number;
+    writeNumber: number;
     kind: ImportKind;
     /** The file's name, or how else the rows came. */
     source: string;

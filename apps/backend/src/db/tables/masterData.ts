@@ -27,7 +27,7 @@ export interface MasterDataTables {
     /** Created on a phone, and no batch has carried it yet. */
     awaitsAccounting: Flag;
     updatedAt: Instant;
-    position: number;
+    writeNumber: number;
   };
 
   /** Codes that a customer had before. After a merge, `formerId` is the id of the customer that was absorbed. */
@@ -46,7 +46,7 @@ export interface MasterDataTables {
     stock: number;
     stockSeenBatch: number;
     /** The company's counter when the stock was imported. */
-    stockPosition: number;
+    stockWriteNumber: number;
   };
 
   /** A price list exists while it has a price. */
@@ -97,7 +97,7 @@ export interface MasterDataTables {
     seenBatch: number;
     previousId: string | null;
     importedAt: Instant;
-    position: number;
+    writeNumber: number;
   };
 
   invoices: {

@@ -32,8 +32,8 @@ export interface OrderTables {
     everExported: Flag;
     priceDiffers: Flag;
     /** The company's counter when an imported invoice first named it. */
-    invoicedPosition: number | null;
-    position: number;
+    invoicedWriteNumber: number | null;
+    writeNumber: number;
   };
 
   orderLines: {

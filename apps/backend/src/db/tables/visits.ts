@@ -26,7 +26,7 @@ export interface VisitTables {
     followUpOn: Day | null;
     /** A JSON array of `[installId, revision]`: the highest that each phone has sent. */
     revisions: string;
-    position: number;
+    writeNumber: number;
   };
 
   sellerPlans: {

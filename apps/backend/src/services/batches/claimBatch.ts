@@ -21,16 +21,16 @@ const ORDERS_PER_STATEMENT = 2_000;
 interface Claim {
   companyId: string;
   batch: number;
-  position: number;
+  writeNumber: number;
 }
 
 /** Takes the planned orders that nobody has touched since the check: not withdrawn, held or taken by another export. */
-const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan: ExportPlan) => {
+const claimOrders = async (sql: Sql, { companyId, batch, writeNumber }: Claim, plan: ExportPlan) => {
   const changed = await sql
     .selectFrom('orders')
     .select('document')
     .where('companyId', '=', companyId)
-    .where('position', '>', plan.position)
+    .where('writeNumber', '>', plan.writeNumber)
     .execute();
   const touched = new Set(changed.map((order) => order.document));
   const untouched = plan.documents.filter((document) => !touched.has(document));
@@ -38,7 +38,7 @@ const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan
   for (const documents of chunksOf(untouched, ORDERS_PER_STATEMENT)) {
     await sql
       .updateTable('orders')
-      .set({ state: 'exported', batch, everExported: 1, position })
+      .set({ state: 'exported', batch, everExported: 1, writeNumber })
       .where('companyId', '=', companyId)
       .where('state', '=', 'waiting')
       .where(isAnyOf(sql, 'document', documents))
@@ -46,8 +46,8 @@ const claimOrders = async (sql: Sql, { companyId, batch, position }: Claim, plan
     await letOthersRun();
   }
 
-  // No other write has this position.
-  const claimed = sql.selectFrom('orders').where((eb) => eb.and({ companyId, position }));
+  // No other write has this number.
+  const claimed = sql.selectFrom('orders').where((eb) => eb.and({ companyId, writeNumber }));
   await sql
     .insertInto('batchOrders')
     .columns(['companyId', 'batch', 'document', 'customerId'])
@@ -83,7 +83,7 @@ const claimCustomers = async (sql: Sql, claim: Claim, plan: ExportPlan, ordering
     .set({ awaitsAccounting: 0, unexportedFields: null })
     .where('companyId', '=', companyId)
     .where(isAnyOf(sql, 'id', carried))
-    .where('position', '<=', plan.position)
+    .where('writeNumber', '<=', plan.writeNumber)
     .execute();
 };
 
@@ -98,14 +98,14 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
     checkItems: JSON.stringify(plan.check.items.filter((item) => item.level !== 'blocking')),
   };
 
-  return backend.db.write(company.id, async (sql, position): Promise<Lease | null> => {
+  return backend.db.write(company.id, async (sql, writeNumber): Promise<Lease | null> => {
     const companyId = company.id;
     const { lastBatch } = await sql
       .selectFrom('companies')
       .select('lastBatch')
       .where('id', '=', companyId)
       .executeTakeFirstOrThrow();
-    const claim = { companyId, batch: lastBatch + 1, position };
+    const claim = { companyId, batch: lastBatch + 1, writeNumber };
     const { totals, customerIds } = await claimOrders(sql, claim, plan);
     if (totals.orders === 0) return null;
 

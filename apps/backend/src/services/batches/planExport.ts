@@ -32,8 +32,8 @@ export interface ExportPlan extends Parties {
   check: ExportCheck;
   context: FormatContext;
   documents: number[];
-  /** The company's counter in the snapshot. A row with a later position has changed since it was checked. */
-  position: number;
+  /** The company's counter in the snapshot. A row with a later write number has changed since it was checked. */
+  writeNumber: number;
 }
 
 const waitingDocuments = async (sql: Sql, companyId: string, { to, seller }: ExportRequest): Promise<number[]> => {
@@ -84,7 +84,7 @@ export const planExport = async (
   request: PlanRequest,
   onProgress?: OnProgress,
 ): Promise<ExportPlan> => {
-  const { context, format, position } = await readExportSetup(sql, company, request);
+  const { context, format, writeNumber } = await readExportSetup(sql, company, request);
   const waiting = await waitingDocuments(sql, company.id, request);
   const changed = await changedCustomerIds(sql, company.id);
   const parties = await loadParties(sql, company.id, waiting, changed);
@@ -98,6 +98,6 @@ export const planExport = async (
     check: { format: format.name, customers: changed.length, ...check },
     context,
     documents,
-    position,
+    writeNumber,
   };
 };

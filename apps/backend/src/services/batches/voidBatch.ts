@@ -66,7 +66,7 @@ const refuseUnlessVoidable = (backend: Backend, batch: BatchRow) => {
 
 /** Frees orders to be exported anew. The batch, its files and the void all stay on record. */
 export const voidBatch = (backend: Backend, company: OfficeCompany, number: number, input: VoidRequest, by: string) =>
-  backend.db.write(company.id, async (sql, position) => {
+  backend.db.write(company.id, async (sql, writeNumber) => {
     const request = parseInput(voidRequestSchema, input);
     const companyId = company.id;
     const ofBatch = { companyId, batch: number };
@@ -79,7 +79,7 @@ export const voidBatch = (backend: Backend, company: OfficeCompany, number: numb
 
     const orders = await sql
       .updateTable('orders')
-      .set({ state: 'waiting', batch: null, position })
+      .set({ state: 'waiting', batch: null, writeNumber })
       .where('companyId', '=', companyId)
       .where(isAnyOf(sql, 'document', documents))
       .returning(TOTALLED_COLUMNS)

@@ -10,7 +10,7 @@ import { versionOf } from '../downloads/versionOf';
 export const basisOfTally = async (sql: Sql, companyId: string): Promise<string> => {
   const products = await sql
     .selectFrom('products')
-    .select(['code', 'stockSeenBatch', 'stockPosition'])
+    .select(['code', 'stockSeenBatch', 'stockWriteNumber'])
     .where('companyId', '=', companyId)
     .orderBy('code')
     .execute();
@@ -19,15 +19,17 @@ export const basisOfTally = async (sql: Sql, companyId: string): Promise<string>
   // No order returns to being live, to a batch or to an import of invoices that it left, so sizes show every change.
   const groups = await sql
     .selectFrom('orders')
-    .select(({ fn }) => ['state', 'batch', 'invoicedPosition', fn.countAll().as('size')])
+    .select(({ fn }) => ['state', 'batch', 'invoicedWriteNumber', fn.countAll().as('size')])
     .where('companyId', '=', companyId)
     .where((eb) =>
-      eb('state', 'not in', LIVE_ORDER_STATES).or('batch', '<=', lastSeenBatch).or('invoicedPosition', 'is not', null),
+      eb('state', 'not in', LIVE_ORDER_STATES)
+        .or('batch', '<=', lastSeenBatch)
+        .or('invoicedWriteNumber', 'is not', null),
     )
-    .groupBy(['state', 'batch', 'invoicedPosition'])
+    .groupBy(['state', 'batch', 'invoicedWriteNumber'])
     .orderBy('state')
     .orderBy('batch')
-    .orderBy('invoicedPosition')
+    .orderBy('invoicedWriteNumber')
     .execute();
   return versionOf([products, groups]);
 };

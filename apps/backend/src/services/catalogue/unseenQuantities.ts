@@ -27,7 +27,11 @@ const sumUnseen = (sql: Sql, companyId: string, documents: number[]) =>
     .where(isAnyOf(sql, 'lines.document', documents))
     .where((eb) => eb('orders.batch', 'is', null).or('orders.batch', '>', eb.ref('products.stockSeenBatch')))
     .where((eb) =>
-      eb('orders.invoicedPosition', 'is', null).or('orders.invoicedPosition', '>', eb.ref('products.stockPosition')),
+      eb('orders.invoicedWriteNumber', 'is', null).or(
+        'orders.invoicedWriteNumber',
+        '>',
+        eb.ref('products.stockWriteNumber'),
+      ),
     )
     .groupBy('lines.productCode')
     .execute();

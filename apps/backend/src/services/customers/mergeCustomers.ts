@@ -9,7 +9,7 @@ export interface CustomerMerge {
   fromId: string;
   intoId: string;
   today: Day;
-  position: number;
+  writeNumber: number;
 }
 
 /** Tables whose rows simply pass to the kept customer. Batches keep the customers that they were made with. */
@@ -28,7 +28,7 @@ const mergeRouteStops = async (sql: Sql, { companyId, fromId, intoId }: Customer
 
 /** Gives all that one customer has to another, whose own details stay as they are, and removes the first. */
 export const mergeCustomers = async (sql: Sql, merge: CustomerMerge): Promise<void> => {
-  const { companyId, fromId, intoId, position } = merge;
+  const { companyId, fromId, intoId, writeNumber } = merge;
   const absorbed = { companyId, customerId: fromId };
 
   await fixPlans(sql, merge);
@@ -43,7 +43,7 @@ export const mergeCustomers = async (sql: Sql, merge: CustomerMerge): Promise<vo
   }
   await sql
     .updateTable('orders')
-    .set({ customerId: intoId, position })
+    .set({ customerId: intoId, writeNumber })
     .where((eb) => eb.and(absorbed))
     .execute();
   await sql

@@ -27,7 +27,7 @@ const customerWithCode = async (sql: Sql, companyId: string, code: string) => {
 const saveAlias = (sql: Sql, alias: Alias) =>
   insertRows(sql, 'customerAliases', [alias], { key: ['companyId', 'code'], update: ['customerId', 'formerId'] });
 
-const recode = async (sql: Sql, old: Omit<Alias, 'formerId'>, newCode: string, position: number) => {
+const recode = async (sql: Sql, old: Omit<Alias, 'formerId'>, newCode: string, writeNumber: number) => {
   const { companyId, customerId } = old;
   // Going back to an earlier code swaps it with the alias, whose row may also hold a merged customer's id.
   const swapped = await sql
@@ -40,7 +40,7 @@ const recode = async (sql: Sql, old: Omit<Alias, 'formerId'>, newCode: string, p
   // An export that has checked these under the old code must not take them.
   await sql
     .updateTable('orders')
-    .set({ position })
+    .set({ writeNumber })
     .where((eb) => eb.and({ companyId, customerId, state: 'waiting' }))
     .execute();
 };
@@ -50,7 +50,7 @@ const recode = async (sql: Sql, old: Omit<Alias, 'formerId'>, newCode: string, p
  * customer has merges this one into that one.
  */
 export const replaceCustomerCode = (backend: Backend, company: OfficeCompany, replacement: CodeReplacement) =>
-  backend.db.write(company.id, async (sql, position) => {
+  backend.db.write(company.id, async (sql, writeNumber) => {
     const { code, newCode } = replacement;
     const companyId = company.id;
     const customer = await customerWithCode(sql, companyId, code);
@@ -66,16 +66,16 @@ export const replaceCustomerCode = (backend: Backend, company: OfficeCompany, re
     const old = { companyId, code, customerId: kept.id };
     if (merged) {
       const today = companyToday(backend, company);
-      await mergeCustomers(sql, { companyId, fromId: customer.id, intoId: kept.id, today, position });
+      await mergeCustomers(sql, { companyId, fromId: customer.id, intoId: kept.id, today, writeNumber });
       await saveAlias(sql, { ...old, formerId: customer.id });
     } else {
-      await recode(sql, old, newCode, position);
+      await recode(sql, old, newCode, writeNumber);
     }
 
     const keptCode = merged ? kept.code : newCode;
     await sql
       .updateTable('customers')
-      .set({ code: keptCode, updatedAt: backend.now().toISOString(), position })
+      .set({ code: keptCode, updatedAt: backend.now().toISOString(), writeNumber })
       .where((eb) => eb.and({ companyId, id: kept.id }))
       .execute();
     return { code: keptCode, merged };

@@ -74,8 +74,8 @@ export const downloadMaster = async (
 ): Promise<MasterAnswer> => {
   const companyId = company.id;
   const scope = { companyId, sellerCode, today: companyToday(backend, company) };
-  const noteDownload = async (sql: Sql, position: number) => {
-    await deliverPlans(sql, { ...scope, position });
+  const noteDownload = async (sql: Sql, writeNumber: number) => {
+    await deliverPlans(sql, { ...scope, writeNumber });
     await markSynced(sql, companyId, sellerCode, backend.now());
   };
   await backend.db.write(companyId, noteDownload, { routine: true });

@@ -14,7 +14,7 @@ export interface Finding extends Pick<CheckItem, 'kind' | 'level' | 'message' | 
   difference?: Amount;
 }
 
-const STANDING_COLUMNS = ['customerId', 'lineCount', 'priceDiffers', 'everExported', 'invoicedPosition'] as const;
+const STANDING_COLUMNS = ['customerId', 'lineCount', 'priceDiffers', 'everExported', 'invoicedWriteNumber'] as const;
 
 type OrderToCheck = OrderToFreeze & Pick<Tables['orders'], (typeof STANDING_COLUMNS)[number]>;
 
@@ -41,7 +41,7 @@ export const isBlocking = ({ level }: Finding): boolean => level === 'blocking';
 /** What holds for an order whatever the format. */
 const officeFindings = (order: OrderToCheck, { profile, customers, format }: CheckingContext): Finding[] => {
   const findings: Finding[] = [];
-  if (order.invoicedPosition !== null) {
+  if (order.invoicedWriteNumber !== null) {
     const message = 'An imported invoice already names the order. Exporting it may bill it twice.';
     findings.push({ kind: 'invoiced', level: 'warning', message, fix: null });
   } else if (order.everExported) {

@@ -12,8 +12,8 @@ export const changedCustomers = async (sql: Sql, companyId: string, { cursor, li
     .selectFrom('customers')
     .selectAll()
     .where('companyId', '=', companyId)
-    .where((eb) => eb(eb.refTuple('position', 'id'), '>', eb.tuple(after.position, after.key)))
-    .orderBy('position')
+    .where((eb) => eb(eb.refTuple('writeNumber', 'id'), '>', eb.tuple(after.writeNumber, after.key)))
+    .orderBy('writeNumber')
     .orderBy('id')
     .limit(limit)
     .execute();
@@ -32,5 +32,5 @@ export const changedCustomers = async (sql: Sql, companyId: string, { cursor, li
     formerIds: (merged.get(customer.id) ?? []).flatMap(({ formerId }) => formerId ?? []),
   }));
   const last = customers.at(-1);
-  return { rows, cursor: last ? writeCursor({ position: last.position, key: last.id }) : cursor };
+  return { rows, cursor: last ? writeCursor({ writeNumber: last.writeNumber, key: last.id }) : cursor };
 };

@@ -29,8 +29,10 @@ export const changedOrders = async (sql: Sql, companyId: string, { cursor, limit
     .selectAll('orders')
     .select('customers.code as customerCode')
     .where('orders.companyId', '=', companyId)
-    .where((eb) => eb(eb.refTuple('orders.position', 'orders.document'), '>', eb.tuple(after.position, afterDocument)))
-    .orderBy('orders.position')
+    .where((eb) =>
+      eb(eb.refTuple('orders.writeNumber', 'orders.document'), '>', eb.tuple(after.writeNumber, afterDocument)),
+    )
+    .orderBy('orders.writeNumber')
     .orderBy('orders.document')
     .limit(limit)
     .execute();
@@ -66,5 +68,5 @@ export const changedOrders = async (sql: Sql, companyId: string, { cursor, limit
     })),
   }));
   const last = orders.at(-1);
-  return { rows, cursor: last ? writeCursor({ position: last.position, key: String(last.document) }) : cursor };
+  return { rows, cursor: last ? writeCursor({ writeNumber: last.writeNumber, key: String(last.document) }) : cursor };
 };

@@ -35,13 +35,13 @@ export const changedVisits = async (sql: Sql, companyId: string, { cursor, limit
   const changedIn = (table: 'visits' | 'orders') =>
     sql
       .selectFrom(table)
-      .select(['position', KEY.as('key'), 'sellerCode', 'date', 'customerId'])
+      .select(['writeNumber', KEY.as('key'), 'sellerCode', 'date', 'customerId'])
       .where('companyId', '=', companyId)
-      .where('position', '>=', after.position)
-      .where((eb) => eb.or([eb('position', '>', after.position), eb(KEY, '>', after.key)]));
+      .where('writeNumber', '>=', after.writeNumber)
+      .where((eb) => eb.or([eb('writeNumber', '>', after.writeNumber), eb(KEY, '>', after.key)]));
   const changes = await changedIn('visits')
     .unionAll(changedIn('orders'))
-    .orderBy('position')
+    .orderBy('writeNumber')
     .orderBy('key')
     .limit(limit)
     .execute();

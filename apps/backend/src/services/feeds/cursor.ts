@@ -1,12 +1,12 @@
-/** A place in a company's changes: a write's position, and the last key read among the rows of that write. */
+/** A place in a company's changes: a write's number, and the last key read among the rows of that write. */
 export interface Cursor {
-  position: number;
+  writeNumber: number;
   key: string;
 }
 
 export const readCursor = (text: string): Cursor => {
-  const [position, ...key] = text.split('.');
-  return { position: Number(position), key: key.join('.') };
+  const [writeNumber, ...key] = text.split('.');
+  return { writeNumber: Number(writeNumber), key: key.join('.') };
 };
 
-export const writeCursor = ({ position, key }: Cursor): string => `${position}.${key}`;
+export const writeCursor = ({ writeNumber, key }: Cursor): string => `${writeNumber}.${key}`;

@@ -13,14 +13,14 @@ export const listImports = async (
   const { count } = await imports.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
   const entries = await imports
     .selectAll()
-    .orderBy('position', 'desc')
+    .orderBy('writeNumber', 'desc')
     .limit(pageSize)
     .offset(page * pageSize)
     .execute();
   const undoable = await undoablePortfolio(sql, companyId);
 
-  const rows = entries.map(({ companyId: _companyId, forced, ...entry }): ImportLogEntry => {
-    return { ...entry, forced: forced === 1, canUndo: entry.position === undoable?.position };
+  const rows = entries.map(({ companyId: _companyId, forced, writeNumber, ...entry }): ImportLogEntry => {
+    return { ...entry, position: writeNumber, forced: forced === 1, canUndo: writeNumber === undoable?.writeNumber };
   });
   return { rows, count };
 };

@@ -73,16 +73,16 @@ export const runImport = async <Kind extends ImportKind>(
   if (options.dryRun || table.problems.count > 0) return allowed(await previewImport(given));
 
   // The plan is made under the company's write lock, so that no seller's edit can come between it and the write.
-  return backend.db.write(company.id, async (sql, position) => {
+  return backend.db.write(company.id, async (sql, writeNumber) => {
     const { result, write } = await plan(sql, given);
     const { rows, added, changed, removed, doubts } = allowed(result);
 
     options.onProgress?.({ step: 'Saving', done: 0, total: null });
     await alongside?.(sql, result);
-    await write?.(position);
+    await write?.(writeNumber);
     await logImport(backend, sql, {
       companyId: company.id,
-      position,
+      writeNumber,
       kind,
       source: options.source,
       importedBy: options.by,

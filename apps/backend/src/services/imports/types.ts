@@ -39,7 +39,7 @@ export interface Planning {
 
 export interface Plan {
   /** Runs in the transaction that the plan was made in, and only when there is no problem. */
-  write: (position: number) => Promise<void>;
+  write: (writeNumber: number) => Promise<void>;
   portfolio?: PortfolioImportSummary;
 }
 

@@ -49,10 +49,10 @@ const skipNumbers = async (sql: Sql, companyId: string, now: Date, replaced?: Nu
   return { lastDocument: skip('lastDocument'), lastBatch: skip('lastBatch'), counter: skip('counter') + 1 };
 };
 
-const holdUnexported = async (sql: Sql, companyId: string, position: number): Promise<number> => {
+const holdUnexported = async (sql: Sql, companyId: string, writeNumber: number): Promise<number> => {
   const { numUpdatedRows } = await sql
     .updateTable('orders')
-    .set({ state: 'held', everExported: 1, position })
+    .set({ state: 'held', everExported: 1, writeNumber })
     .set(
       'stateReason',
       fragment<string>`${RESTORE_HOLD_REASON} || coalesce('. ' || nullif("stateReason", ${RESTORE_HOLD_REASON}), '')`,

@@ -38,7 +38,7 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
   const reason = request.reason?.trim() || null;
   if (action === 'cancel' && reason === null) throw invalid('Give the reason for cancelling: the seller sees it');
 
-  return backend.db.write(company.id, async (sql, position): Promise<OfficeOrder[]> => {
+  return backend.db.write(company.id, async (sql, writeNumber): Promise<OfficeOrder[]> => {
     const orders = indexBy(await readOfficeOrders(sql, company.id, documents), (order) => order.document);
     for (const document of documents) {
       const order = orders.get(document);
@@ -48,15 +48,15 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
 
     await sql
       .updateTable('orders')
-      .set({ state: stateAfterAction(action), stateReason: action === 'release' ? null : reason, position })
+      .set({ state: stateAfterAction(action), stateReason: action === 'release' ? null : reason, writeNumber })
       // With no batch to go by, the next imports of stock and balances are taken to allow for it.
       .$if(action === 'billed', (update) =>
-        update.set((eb) => ({ invoicedPosition: eb.fn.coalesce('invoicedPosition', eb.val(position)) })),
+        update.set((eb) => ({ invoicedWriteNumber: eb.fn.coalesce('invoicedWriteNumber', eb.val(writeNumber)) })),
       )
       .where('companyId', '=', company.id)
       .where(isAnyOf(sql, 'document', documents))
       .execute();
-    const event = { companyId: company.id, position, action, at: backend.now().toISOString(), by, reason };
+    const event = { companyId: company.id, writeNumber, action, at: backend.now().toISOString(), by, reason };
     await insertRows(
       sql,
       'orderEvents',

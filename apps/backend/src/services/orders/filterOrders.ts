@@ -47,7 +47,7 @@ export const filterOrders = async (sql: Sql, companyId: string, filter: OrderFil
     if (seller) conditions.push(eb('orders.sellerCode', '=', seller));
     if (from) conditions.push(eb('orders.date', '>=', from));
     if (to) conditions.push(eb('orders.date', '<=', to));
-    if (uninvoiced) conditions.push(eb('orders.state', '=', 'exported'), eb('orders.invoicedPosition', 'is', null));
+    if (uninvoiced) conditions.push(eb('orders.state', '=', 'exported'), eb('orders.invoicedWriteNumber', 'is', null));
     if (batch !== undefined) {
       const taken = sql
         .selectFrom('batchOrders')

@@ -46,7 +46,7 @@ export const readOfficeOrders = async (
     batch: row.batch,
     everExported: row.everExported === 1,
     priceDiffers: row.priceDiffers === 1,
-    invoiced: row.invoicedPosition !== null,
+    invoiced: row.invoicedWriteNumber !== null,
   }));
 };
 

@@ -35,7 +35,7 @@ export const orderEvents = async (sql: Sql, companyId: string, order: OfficeOrde
     .selectFrom('orderEvents')
     .select(['action', 'at', 'by', 'reason'])
     .where((eb) => eb.and({ companyId, document: order.document }))
-    .orderBy('position')
+    .orderBy('writeNumber')
     .execute();
   const withdrawals = await sql
     .selectFrom('withdrawals')

@@ -25,5 +25,5 @@ export const readExportSetup = async (sql: Sql, company: OfficeCompany, request:
     .where('id', '=', company.id)
     .executeTakeFirstOrThrow();
   const context: FormatContext = { company: details, profile: await getProfile(sql, company.id) };
-  return { context, format: requireFormat(request.format ?? context.profile.format, context), position: counter };
+  return { context, format: requireFormat(request.format ?? context.profile.format, context), writeNumber: counter };
 };

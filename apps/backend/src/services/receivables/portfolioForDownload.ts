@@ -40,7 +40,7 @@ export interface PortfolioDownload {
 const isReflectedIn = (portfolio: Portfolio | undefined, eb: ExpressionBuilder<Tables, 'orders'>) =>
   eb.or([
     eb('batch', 'is not', null).and('batch', '<=', portfolio?.seenBatch ?? 0),
-    eb('invoicedPosition', 'is not', null).and('invoicedPosition', '<=', portfolio?.position ?? 0),
+    eb('invoicedWriteNumber', 'is not', null).and('invoicedWriteNumber', '<=', portfolio?.writeNumber ?? 0),
   ]);
 
 /** A customer's id is a UUID, which compresses only when its rows lie together. */

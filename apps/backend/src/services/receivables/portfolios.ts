@@ -22,7 +22,7 @@ export const keptPortfolios = (sql: Sql, companyId: string): Promise<Portfolio[]
     .selectAll()
     .where('companyId', '=', companyId)
     .orderBy('asOf', 'desc')
-    .orderBy('position', 'desc')
+    .orderBy('writeNumber', 'desc')
     .execute();
 
 /**

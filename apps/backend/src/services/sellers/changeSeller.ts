@@ -16,10 +16,10 @@ export const changeSeller = (
   code: string,
   changes: { name?: string; disabled?: boolean },
 ): Promise<void> =>
-  backend.db.write(company.id, async (sql, position) => {
+  backend.db.write(company.id, async (sql, writeNumber) => {
     const seller = await getSeller(sql, company.id, code);
     const today = companyToday(backend, await getCompany(sql, company.id));
-    await fixPlans(sql, { companyId: company.id, today, position });
+    await fixPlans(sql, { companyId: company.id, today, writeNumber });
     await sql
       .updateTable('companySellers')
       .set({

@@ -28,7 +28,7 @@ interface Intake {
   sql: Sql;
   scope: SellerDay;
   state: SellingState;
-  stamp: Pick<Tables['customers'], 'updatedAt' | 'position'>;
+  stamp: Pick<Tables['customers'], 'updatedAt' | 'writeNumber'>;
 }
 
 const FIELD_NAMES: Record<CustomerField, string> = {
@@ -135,12 +135,12 @@ export const acceptCustomers = (
 ): Promise<Result[]> => {
   const parsed = parseRecords(records, customerUploadSchema);
 
-  const takeAll = async (sql: Sql, position: number) => {
+  const takeAll = async (sql: Sql, writeNumber: number) => {
     const intake: Intake = {
       sql,
       scope: { companyId: company.id, sellerCode, today: companyToday(backend, company) },
       state: await sellingState(backend.db, sql, company.id),
-      stamp: { updatedAt: backend.now().toISOString(), position },
+      stamp: { updatedAt: backend.now().toISOString(), writeNumber },
     };
     const results: Result[] = [];
     for (const entry of parsed) {

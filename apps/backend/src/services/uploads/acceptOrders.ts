@@ -43,12 +43,12 @@ export const acceptOrders = async (
 ): Promise<UploadResult[]> => {
   const parsed = parseRecords(records, orderUploadSchema);
 
-  const takeAll = async (sql: Sql, position: number) => {
+  const takeAll = async (sql: Sql, writeNumber: number) => {
     const ids = records.map(idOfRecord);
     const settled = await settledAnswers(sql, companyId, sellerCode, ids);
     const refusals = await loadEarlierAnswers(sql, { companyId, sellerCode, kind: 'order' }, ids);
     const orders = readableRecords(parsed);
-    const intake = await createOrderIntake(backend, sql, { companyId, sellerCode, position, orders });
+    const intake = await createOrderIntake(backend, sql, { companyId, sellerCode, writeNumber, orders });
 
     const results = parsed.map((entry) => {
       const { id } = 'record' in entry ? entry.record : entry;

@@ -14,7 +14,7 @@ import { type CompleteOrder, orderRows } from './orderRows';
 interface Upload {
   companyId: string;
   sellerCode: string;
-  position: number;
+  writeNumber: number;
   orders: OrderUpload[];
 }
 
@@ -23,7 +23,7 @@ const isPlausible = (day: Day) => isDay(day) && day >= '1970-01-01' && day < '30
 
 /** Checks new orders one after another, each against the stock that those before it left, and then stores them together. */
 export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Upload) => {
-  const { companyId, sellerCode, position } = upload;
+  const { companyId, sellerCode, writeNumber } = upload;
   const state = await sellingState(backend.db, sql, companyId);
   const { company, catalogue, restoredAt } = state;
   const today = companyToday(backend, company);
@@ -59,7 +59,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
     const document = state.lastDocument + accepted.length + 1;
     const heldBecause = holdReason(order, arrival);
 
-    const receipt = { document, sellerCode, customer, heldBecause, mayPredateRestore, receivedAt, position };
+    const receipt = { document, sellerCode, customer, heldBecause, mayPredateRestore, receivedAt, writeNumber };
     accepted.push(orderRows(order, receipt, state));
     for (const { productId, qty } of order.lines) takenHere.set(productId, (takenHere.get(productId) ?? 0) + qty);
   };

@@ -14,7 +14,7 @@ export interface Receipt {
   heldBecause: string | null;
   mayPredateRestore: boolean;
   receivedAt: Instant;
-  position: number;
+  writeNumber: number;
 }
 
 /** An accepted order as it is stored: with its names, its lines' taxes and the list's prices as they are now. */
@@ -66,8 +66,8 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
     batch: null,
     everExported: toFlag(receipt.mayPredateRestore),
     priceDiffers: toFlag(lines.some((line) => line.unitPrice !== line.listPrice)),
-    invoicedPosition: null,
-    position: receipt.position,
+    invoicedWriteNumber: null,
+    writeNumber: receipt.writeNumber,
   };
   return { header, lines };
 };

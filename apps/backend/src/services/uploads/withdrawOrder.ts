@@ -10,7 +10,7 @@ export const withdrawOrder = (
   sellerCode: string,
   orderId: string,
 ): Promise<void> =>
-  backend.db.write(companyId, async (sql, position) => {
+  backend.db.write(companyId, async (sql, writeNumber) => {
     const order = await sql
       .selectFrom('orders')
       .select(['sellerCode', 'everExported'])
@@ -25,7 +25,7 @@ export const withdrawOrder = (
     await insertRows(sql, 'withdrawals', [withdrawal], { key: ['companyId', 'sellerCode', 'orderId'] });
     await sql
       .updateTable('orders')
-      .set({ state: 'withdrawn', stateReason: null, position })
+      .set({ state: 'withdrawn', stateReason: null, writeNumber })
       .where((eb) => eb.and({ companyId, id: orderId }))
       .where('state', 'in', ['waiting', 'held'])
       .execute();

@@ -101,8 +101,8 @@ test("merging customers keeps one visit a day, with the kept customer's outcome 
     noSaleOf('C2', 'CLOSED'),
     noSaleOf('C2', 'STOCKED', { date: '2027-01-05' }),
   );
-  await world.backend.db.write('acme', (sql, position) =>
-    mergeCustomerVisits(sql, { companyId: 'acme', fromId: 'C2', intoId: 'C1', position }),
+  await world.backend.db.write('acme', (sql, writeNumber) =>
+    mergeCustomerVisits(sql, { companyId: 'acme', fromId: 'C2', intoId: 'C1', writeNumber }),
   );
 
   expect(await downloaded()).toMatchObject([{ customerId: 'C1', nonSaleReasonId: 'PRICE', sequence: 1 }]);

@@ -68,7 +68,7 @@ export const acceptVisits = (
 ): Promise<UploadResult[]> =>
   backend.db.write(
     company.id,
-    async (sql, position) => {
+    async (sql, writeNumber) => {
       const parsed = parseRecords(records, visitUploadSchema);
       const scope = { companyId: company.id, sellerCode, today: companyToday(backend, company) };
       const { customerOf, reasonByCode, rowById } = await loadReferences(sql, scope, readableRecords(parsed));
@@ -89,7 +89,7 @@ export const acceptVisits = (
         const row = changed.get(idOf(key)) ?? rowById.get(idOf(key)) ?? blankRow(company.id, key);
         const revisions = revisionsWith(row, upload);
         const outcome = reason ? noSaleColumns(upload, reason, customer) : NO_OUTCOME;
-        if (revisions !== null) changed.set(idOf(key), { ...row, ...outcome, revisions, position });
+        if (revisions !== null) changed.set(idOf(key), { ...row, ...outcome, revisions, writeNumber });
         return null;
       };
 

@@ -15,20 +15,20 @@ export const DAYS_PLANNED_AHEAD = 7;
 interface PlanWrite {
   companyId: string;
   today: Day;
-  position: number;
+  writeNumber: number;
 }
 
 const fingerprintOf = (stops: PlannedStop[]): string =>
   createHash('sha256').update(JSON.stringify(stops)).digest('base64url').slice(0, 16);
 
-const fixSellerPlan = async (sql: Sql, { companyId, today, position }: PlanWrite, planner: Planner) => {
+const fixSellerPlan = async (sql: Sql, { companyId, today, writeNumber }: PlanWrite, planner: Planner) => {
   // A day with no stops stays open, so that a route added during the day still reaches the seller.
   const todaysStops = planner.stopsOn(today);
   const phoneHasToday = todaysStops.length > 0 && planner.delivered.includes(fingerprintOf(todaysStops));
   const through = phoneHasToday ? today : addDays(today, -1);
 
   const stops = unfixedStops(planner, { from: planner.fixedThrough, to: through });
-  const rows = stops.map((stop) => ({ ...blankRow(companyId, stop), ...stop, position }));
+  const rows = stops.map((stop) => ({ ...blankRow(companyId, stop), ...stop, writeNumber }));
   await saveVisitRows(sql, rows, PLAN_COLUMNS);
 
   const plan = {

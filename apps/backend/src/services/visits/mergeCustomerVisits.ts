@@ -8,7 +8,7 @@ interface CustomerMerge {
   companyId: string;
   fromId: string;
   intoId: string;
-  position: number;
+  writeNumber: number;
 }
 
 const mergeRows = (absorbed: VisitRow, kept: VisitRow = absorbed): VisitRow => {
@@ -17,7 +17,7 @@ const mergeRows = (absorbed: VisitRow, kept: VisitRow = absorbed): VisitRow => {
 };
 
 /** Moves one customer's visits to another. Where both were visited on one day, the kept customer's outcome stands. */
-export const mergeCustomerVisits = async (sql: Sql, { companyId, fromId, intoId, position }: CustomerMerge) => {
+export const mergeCustomerVisits = async (sql: Sql, { companyId, fromId, intoId, writeNumber }: CustomerMerge) => {
   const ofCustomer = (customerId: string) => ({ companyId, customerId });
   const absorbed = await sql
     .deleteFrom('visits')
@@ -33,6 +33,6 @@ export const mergeCustomerVisits = async (sql: Sql, { companyId, fromId, intoId,
   const keptById = indexBy(kept, idOf);
   const merged = absorbed
     .map((row) => ({ ...row, customerId: intoId }))
-    .map((row) => ({ ...mergeRows(row, keptById.get(idOf(row))), position }));
+    .map((row) => ({ ...mergeRows(row, keptById.get(idOf(row))), writeNumber }));
   await saveVisitRows(sql, merged, [...PLAN_COLUMNS, ...OUTCOME_COLUMNS]);
 };

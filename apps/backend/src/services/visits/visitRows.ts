@@ -48,7 +48,7 @@ export const blankRow = (companyId: string, { sellerCode, date, customerId }: Vi
   sequence: 0,
   ...NO_OUTCOME,
   revisions: '[]',
-  position: 0,
+  writeNumber: 0,
 });
 
 export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
@@ -74,9 +74,9 @@ export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
   };
 };
 
-/** Adds the rows. Where the visit is there already, only the named columns and the position change. */
+/** Adds the rows. Where the visit is there already, only the named columns and the write number change. */
 export const saveVisitRows = (sql: Sql, rows: readonly VisitRow[], columns: readonly (keyof VisitRow)[]) =>
   insertRows(sql, 'visits', rows, {
     key: ['companyId', 'sellerCode', 'date', 'customerId'],
-    update: [...columns, 'position'],
+    update: [...columns, 'writeNumber'],
   });

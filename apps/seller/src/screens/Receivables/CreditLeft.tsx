@@ -1,5 +1,5 @@
 import { creditLeftOf } from '@sfr/domain';
-import { selectCreditPosition, selectOrder } from '@sfr/offline';
+import { selectCreditStanding, selectOrder } from '@sfr/offline';
 import { View } from 'react-native';
 
 import { Row, Text } from '../../components';
@@ -14,7 +14,7 @@ export const CreditLeft = ({ customerId, orderId }: { customerId: string; orderI
   const formats = useFormats();
   const freshness = useFreshness();
   const left = useAppSelector((state) =>
-    creditLeftOf(selectCreditPosition(state, customerId, orderId), selectOrder(state, orderId)?.total),
+    creditLeftOf(selectCreditStanding(state, customerId, orderId), selectOrder(state, orderId)?.total),
   );
   if (left === null) return null;
 

@@ -24,10 +24,10 @@ const isFigure = (text: string) => !(parseNumber(text) instanceof BadCell);
 
 export const classifyLines = async (titles: Sheet, lines: Line[], fields: Field[], { writtenIn }: LineReading) => {
   const titleTexts = new Set(titles.map((cells) => filledTextsOf(cells).join()));
-  const positions = new Map(fields.map(({ name, position }) => [name, position]));
+  const cellIndexes = new Map(fields.map(({ name, cellIndex }) => [name, cellIndex]));
   const textIn = ({ cells }: Line, name: string) => {
-    const position = positions.get(name);
-    return position === undefined ? '' : (writtenIn(cells[position]) ?? '');
+    const cellIndex = cellIndexes.get(name);
+    return cellIndex === undefined ? '' : (writtenIn(cells[cellIndex]) ?? '');
   };
 
   const knownDates = new Set<string>();

@@ -15,11 +15,11 @@ export const readReport = async (
   reading: LineReading,
 ): Promise<ReadLines & { report: ReportFacts }> => {
   const reportLines = await classifyLines(titles, lines, fields, reading);
-  const balancePosition = fields.find(({ name }) => name === 'balance')?.position;
+  const balanceIndex = fields.find(({ name }) => name === 'balance')?.cellIndex;
   const figuresOf = (line: ReportLine): Line =>
     line.role === 'document'
       ? line
-      : { row: line.row, cells: line.cells.map((cell, position) => (position === balancePosition ? cell : null)) };
+      : { row: line.row, cells: line.cells.map((cell, cellIndex) => (cellIndex === balanceIndex ? cell : null)) };
 
   const customerMayBeBlank = fields.map((field) =>
     field.name === 'customer' ? { ...field, column: { ...field.column, required: false } } : field,

@@ -50,8 +50,8 @@ export const rowMaker = <Cell>(
       orderCells === 'repeated'
         ? first
         : makers.map(({ index, field, blank }) => (field.scope === 'order' ? blank : (first[index] ?? blank)));
-    return order.lines.map((line, position) => {
-      const row = (position === 0 ? first : later).slice();
+    return order.lines.map((line, lineIndex) => {
+      const row = (lineIndex === 0 ? first : later).slice();
       for (const { index, read, cellOf } of lineMakers) row[index] = cellOf(read(line, order, codes));
       return row;
     });

@@ -88,7 +88,7 @@ const keepSellersEdits = ({ notices }: Planning, rows: Map<string, Row>, stored:
 
 export const toCustomerRow = (
   { company, now }: Planning,
-  position: number,
+  writeNumber: number,
   customer: Pick<Stored, 'id' | 'code' | 'name'> & Partial<Stored>,
 ) => {
   const creditLimit = customer.credit_limit ?? null;
@@ -110,7 +110,7 @@ export const toCustomerRow = (
     lng: customer.lng ?? null,
     awaitsAccounting: 0 as const,
     updatedAt: now,
-    position,
+    writeNumber,
   };
 };
 
@@ -132,14 +132,21 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
   const changed = changedOf(await mergeRows(planning, rows, byCode, MERGING));
 
   return {
-    write: (position) =>
+    write: (writeNumber) =>
       insertRows(
         sql,
         'customers',
-        changed.map((customer) => toCustomerRow(planning, position, customer)),
+        changed.map((customer) => toCustomerRow(planning, writeNumber, customer)),
         {
           key: ['companyId', 'id'],
-          update: [...CUSTOMER_EDITABLE_FIELDS, 'creditLimitCents', 'termsDays', 'sellerCode', 'updatedAt', 'position'],
+          update: [
+            ...CUSTOMER_EDITABLE_FIELDS,
+            'creditLimitCents',
+            'termsDays',
+            'sellerCode',
+            'updatedAt',
+            'writeNumber',
+          ],
         },
       ),
   };

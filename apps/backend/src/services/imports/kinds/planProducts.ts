@@ -12,7 +12,7 @@ import type { Planner } from '../types';
 import { isNewCount } from './isNewCount';
 import { writePrices } from './planPrices';
 
-type Stored = RecordOf<typeof selectProducts> & { stockPosition: number };
+type Stored = RecordOf<typeof selectProducts> & { stockWriteNumber: number };
 
 const MERGING: Merging<Stored> = {
   columns: ['code', 'name', 'barcode', 'supplier', 'pack_content', 'unit', 'stock', 'price', 'active'],
@@ -26,7 +26,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
   const rows = await withoutRepeats(planning, table.rows, ({ code }) => code);
   const stored = await loadInSteps(rows.keys(), (codes) =>
     selectProducts(sql, company)
-      .select('stockPosition')
+      .select('stockWriteNumber')
       .where(isAnyOf(sql, 'code', codes))
       .execute(),
   );
@@ -34,7 +34,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
   const merged = await mergeRows(planning, rows, byCode, MERGING);
   const seenBatch = await seenBatchOf(planning, options.asOf ?? today);
 
-  const write = async (position: number) => {
+  const write = async (writeNumber: number) => {
     const products = merged
       .filter((product) => product.isChanged || isNewCount(product))
       .map((product) => {
@@ -51,7 +51,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
           active: after.active,
           stock: after.stock,
           stockSeenBatch: lastCount?.seen_batch ?? seenBatch,
-          stockPosition: lastCount?.stockPosition ?? position,
+          stockWriteNumber: lastCount?.stockWriteNumber ?? writeNumber,
         };
       });
     await insertRows(sql, 'products', products, {
@@ -65,7 +65,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
         'active',
         'stock',
         'stockSeenBatch',
-        'stockPosition',
+        'stockWriteNumber',
       ],
     });
 

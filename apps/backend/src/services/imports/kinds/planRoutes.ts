@@ -67,9 +67,9 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
   );
   const { lists, items } = await replaceLists(planning, incoming, stored, REPLACING);
 
-  const write = async (position: number) => {
+  const write = async (writeNumber: number) => {
     if (lists.size === 0) return;
-    await fixPlans(sql, { companyId: company.id, today, position });
+    await fixPlans(sql, { companyId: company.id, today, writeNumber });
     for (const [sellerCode, stops] of groupBy(items, ({ seller }) => seller)) {
       await sql
         .deleteFrom('routeStops')

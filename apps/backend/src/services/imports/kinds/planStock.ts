@@ -36,7 +36,7 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
   const stockSeenBatch = await seenBatchOf(planning, options.asOf ?? today);
 
   return {
-    write: (stockPosition) =>
+    write: (stockWriteNumber) =>
       insertRows(
         sql,
         'products',
@@ -45,10 +45,10 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
           code: after.product,
           stock: after.stock,
           stockSeenBatch,
-          stockPosition,
+          stockWriteNumber,
           ...UNUSED_COLUMNS,
         })),
-        { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockPosition'] },
+        { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockWriteNumber'] },
       ),
   };
 };

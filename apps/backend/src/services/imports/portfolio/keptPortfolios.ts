@@ -28,7 +28,7 @@ export const prunePortfolios = async (sql: Sql, current: Portfolio, today: Day):
     .select(['id', 'asOf'])
     .where('companyId', '=', companyId)
     .orderBy('asOf')
-    .orderBy('position')
+    .orderBy('writeNumber')
     .execute();
   const lastOfEachMonth = new Map(portfolios.map(({ id, asOf }) => [firstOfMonth(asOf), id]));
   const kept = new Set([current.id, ...lastOfEachMonth.values()]);

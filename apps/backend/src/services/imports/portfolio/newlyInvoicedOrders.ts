@@ -21,7 +21,7 @@ export const newlyInvoicedOrders = async ({ sql, company }: Planning, documents:
   const texts = new Set(references.map(({ text }) => text));
   const orders = await sql
     .selectFrom('orders')
-    .select(['document', 'id', 'number', 'customerId', 'invoicedPosition'])
+    .select(['document', 'id', 'number', 'customerId', 'invoicedWriteNumber'])
     .where('companyId', '=', company.id)
     .where((where) =>
       where.or([
@@ -52,5 +52,5 @@ export const newlyInvoicedOrders = async ({ sql, company }: Planning, documents:
     // Two phones can use one order number, and then it names neither order for sure.
     return found?.length === 1 ? found : [];
   });
-  return named.filter(({ invoicedPosition }) => invoicedPosition === null).map(({ document }) => document);
+  return named.filter(({ invoicedWriteNumber }) => invoicedWriteNumber === null).map(({ document }) => document);
 };

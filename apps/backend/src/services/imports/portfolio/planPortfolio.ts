@@ -103,12 +103,16 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
     doubts.push(...doubtsAbout({ summary, report: table.report, documents: documents.length, current: compared }));
   }
 
-  const write = async (position: number) => {
+  const write = async (writeNumber: number) => {
     await saveChoices(sql, choices);
     if (isSameBooks && seenBatch === current.seenBatch && invoicedOrders.length === 0) return;
-    const customers = [...created.values()].map((customer) => toCustomerRow(planning, position, customer));
+    const customers = [...created.values()].map((customer) => toCustomerRow(planning, writeNumber, customer));
     await insertRows(sql, 'customers', customers);
-    await writePortfolio(planning, { asOf, seenBatch, documents, current, currentDocuments, invoicedOrders }, position);
+    await writePortfolio(
+      planning,
+      { asOf, seenBatch, documents, current, currentDocuments, invoicedOrders },
+      writeNumber,
+    );
   };
   return { write, portfolio: summary };
 };

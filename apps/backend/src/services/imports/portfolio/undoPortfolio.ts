@@ -20,12 +20,12 @@ export const undoablePortfolio = async (sql: Sql, companyId: string): Promise<Po
   return previous && current;
 };
 
-/** Goes back to the portfolio before the last import. With a `position`, only if that import is still the last. */
-export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany, position?: number) =>
+/** Goes back to the portfolio before the last import. With a `writeNumber`, only if that import is still the last. */
+export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany, writeNumber?: number) =>
   backend.db.write(companyId, async (sql) => {
     const undone = await undoablePortfolio(sql, companyId);
     if (!undone) throw conflict('cannot_undo', 'There is no portfolio import left to undo');
-    if (position !== undefined && position !== undone.position) {
+    if (writeNumber !== undefined && writeNumber !== undone.writeNumber) {
       throw conflict('cannot_undo', 'Only the last portfolio import can be undone');
     }
 
@@ -38,15 +38,15 @@ export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany
       .execute();
     await sql
       .updateTable('orders')
-      .set({ invoicedPosition: null })
+      .set({ invoicedWriteNumber: null })
       .where('companyId', '=', companyId)
-      .where('invoicedPosition', '=', undone.position)
+      .where('invoicedWriteNumber', '=', undone.writeNumber)
       .execute();
     await sql
       .updateTable('imports')
       .set({ undoneAt: backend.now().toISOString() })
       .where('companyId', '=', companyId)
-      .where('position', '=', undone.position)
+      .where('writeNumber', '=', undone.writeNumber)
       .execute();
 
     return { undoneAsOf: undone.asOf, asOf: (await currentPortfolio(sql, companyId))?.asOf ?? null };

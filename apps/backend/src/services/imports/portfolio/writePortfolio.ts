@@ -35,16 +35,20 @@ const reductionsOf = async ({ asOf, documents, current, currentDocuments }: Repl
 };
 
 /** Stores the documents beside the current ones and makes them current. */
-export const writePortfolio = async (planning: Planning, replacement: Replacement, position: number): Promise<void> => {
+export const writePortfolio = async (
+  planning: Planning,
+  replacement: Replacement,
+  writeNumber: number,
+): Promise<void> => {
   const { sql, company, today, now } = planning;
   const { asOf, seenBatch, documents, current, invoicedOrders } = replacement;
   const companyId = company.id;
-  const portfolioId = String(position);
+  const portfolioId = String(writeNumber);
 
   if (current) await prunePortfolios(sql, current, today);
   await sql
     .insertInto('portfolios')
-    .values({ companyId, id: portfolioId, asOf, seenBatch, previousId: current?.id, importedAt: now, position })
+    .values({ companyId, id: portfolioId, asOf, seenBatch, previousId: current?.id, importedAt: now, writeNumber })
     .execute();
   const invoices = documents.map((document, index) => ({
     companyId,
@@ -76,7 +80,7 @@ export const writePortfolio = async (planning: Planning, replacement: Replacemen
 
   await sql
     .updateTable('orders')
-    .set({ invoicedPosition: position })
+    .set({ invoicedWriteNumber: writeNumber })
     .where('companyId', '=', companyId)
     .where(isAnyOf(sql, 'document', invoicedOrders))
     .execute();

@@ -21,7 +21,7 @@ interface Removing {
   sql: Sql;
   companyId: string;
   today: string;
-  position: number;
+  writeNumber: number;
 }
 
 const REMOVERS = {
@@ -63,13 +63,13 @@ export const removeRecord = (
   kind: RemovableKind,
   { record, by }: { record: MasterRecord; by: string },
 ): Promise<void> =>
-  backend.db.write(company.id, async (sql, position) => {
-    const removing = { sql, companyId: company.id, today: companyToday(backend, company), position };
+  backend.db.write(company.id, async (sql, writeNumber) => {
+    const removing = { sql, companyId: company.id, today: companyToday(backend, company), writeNumber };
     const { numDeletedRows } = await REMOVERS[kind](removing, record);
     if (numDeletedRows === 0n) throw notFound('There is no such record. It may have been removed already.');
     await logImport(backend, sql, {
       companyId: company.id,
-      position,
+      writeNumber,
       kind,
       source: 'Removed by hand',
       importedBy: by,

@@ -24,15 +24,15 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
     .filter(([name]) => name !== 'seen_batch' || name in mapping)
     .map(([name, { label, required }]) => {
       const heading = chosen?.[name] ?? mapping[name] ?? '';
-      const position = headings.indexOf(heading);
+      const cellIndex = headings.indexOf(heading);
       return (
         <TextField
           key={name}
           select
           label={required ? `${label} *` : label}
-          value={position < 0 ? '' : heading}
+          value={cellIndex < 0 ? '' : heading}
           onChange={(event) => onChange({ headings: { ...chosen, [name]: event.target.value } })}
-          helperText={examples[position] || ' '}
+          helperText={examples[cellIndex] || ' '}
           slotProps={{
             inputLabel: { shrink: true },
             select: { displayEmpty: true },

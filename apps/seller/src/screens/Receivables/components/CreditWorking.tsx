@@ -1,5 +1,5 @@
 import { creditLeftOf } from '@sfr/domain';
-import { selectCreditPosition } from '@sfr/offline';
+import { selectCreditStanding } from '@sfr/offline';
 
 import { Card, Column, Fact } from '../../../components';
 import { useAppSelector, useFormats } from '../../../hooks';
@@ -8,9 +8,9 @@ import { creditLeftLook } from '../wording';
 /** How the credit left comes about, for a customer who asks. */
 export const CreditWorking = ({ customerId }: { customerId: string }) => {
   const formats = useFormats();
-  const position = useAppSelector((state) => selectCreditPosition(state, customerId));
-  const { creditLimit, totalDue, unseenOrders } = position;
-  const left = creditLeftOf(position);
+  const standing = useAppSelector((state) => selectCreditStanding(state, customerId));
+  const { creditLimit, totalDue, unseenOrders } = standing;
+  const left = creditLeftOf(standing);
   if (left === null && unseenOrders === 0) return null;
 
   const result = left === null ? null : creditLeftLook(left, formats);

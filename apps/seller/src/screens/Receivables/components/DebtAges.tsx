@@ -1,5 +1,5 @@
 import { creditLeftOf, type Debt, standingOf } from '@sfr/domain';
-import { selectCreditPosition } from '@sfr/offline';
+import { selectCreditStanding } from '@sfr/offline';
 import { StyleSheet } from 'react-native';
 
 import { Figure, Row } from '../../../components';
@@ -10,7 +10,7 @@ import { creditLeftLook, days } from '../wording';
 /** Since when the customer owes, and how much more they can buy. */
 export const DebtAges = ({ customerId, debt }: { customerId: string; debt: Debt }) => {
   const formats = useFormats();
-  const creditLeft = creditLeftOf(useAppSelector((state) => selectCreditPosition(state, customerId)));
+  const creditLeft = creditLeftOf(useAppSelector((state) => selectCreditStanding(state, customerId)));
   const credit = creditLeft === null ? { label: 'Credit', value: 'No limit' } : creditLeftLook(creditLeft, formats);
   const { oldestInvoiceDays } = debt;
   const isLate = standingOf(debt) === 'overdue';

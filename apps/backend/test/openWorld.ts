@@ -1,4 +1,4 @@
-import type { NewCompany, OfficeCompany } from '@sfr/contract';
+import { type NewCompany, type OfficeCompany, type Scope, SCOPES } from '@sfr/contract';
 import { orderNumber } from '@sfr/domain';
 import supertest from 'supertest';
 
@@ -87,8 +87,8 @@ export const openWorld = async (options: WorldOptions = {}) => {
     return officeCallerOf(server.url, (companies[0] ?? company).id, { Cookie: cookie });
   };
 
-  const apiKey = async (owner = company) => {
-    const { key } = await addApiKey(backend, owner, 'Portal', 'sfr');
+  const apiKey = async (owner = company, scopes: readonly Scope[] = SCOPES) => {
+    const { key } = await addApiKey(backend, owner, 'Portal', 'sfr', scopes);
     return officeCallerOf(server.url, owner.id, { Authorization: `Bearer ${key}` });
   };
 

@@ -1,4 +1,12 @@
-import type { Access, OfficeCompany } from '@sfr/contract';
+import type { RouterContext } from '@koa/router';
+import {
+  type Endpoint,
+  holdsAny,
+  type OfficeCompany,
+  type Permission,
+  permissionsOf,
+  scopesGranting,
+} from '@sfr/contract';
 import type { Context } from 'koa';
 
 import type { Backend } from '../backend';
@@ -30,33 +38,34 @@ export const deskSession = async (backend: Backend, sql: Sql, ctx: Context): Pro
   return session;
 };
 
-const identifyKey = async (sql: Sql, key: string, access: Access, companyId?: string): Promise<Caller> => {
+const identifyKey = async (sql: Sql, key: string, needed: Permission[], companyId?: string): Promise<Caller> => {
   const found = await findApiKey(sql, key);
-  if (!found) throw unauthorised('unknown_api_key', 'This API key is not recognised');
-  if (access !== 'company') throw forbidden('Only a desk user can do this, not an API key');
-  if (found.companyId !== companyId) throw forbidden('This API key belongs to another company');
+  if (!found) throw unauthorised('unknown_api_key', { code: 'unknown_api_key' });
+  const scopes = scopesGranting(needed);
+  if (scopes.length === 0) throw forbidden({ code: 'desk_users_only' });
+  if (found.companyId !== companyId) throw forbidden({ code: 'key_of_another_company' });
+  if (!holdsAny(found, needed)) throw forbidden({ code: 'key_lacks_scope', params: { scopes } });
   return { actor: { kind: 'key', id: found.id, name: found.name }, company: await getCompany(sql, companyId) };
 };
 
 /** Checks that the caller has the endpoint's access. A company that does not exist is refused like another's. */
-export const identifyOffice = async (
-  backend: Backend,
-  ctx: Context,
-  access: Access,
-  companyId?: string,
-): Promise<Caller> => {
-  if (access === 'anyone') return {};
+export const identifyOffice = async (backend: Backend, ctx: RouterContext, endpoint: Endpoint): Promise<Caller> => {
+  if (endpoint.access === 'anyone') return {};
+  const { companyId, kind } = ctx.params;
+  const needed = permissionsOf(endpoint, { kind });
 
   return backend.db.read(async (sql) => {
     const key = bearerToken(ctx);
-    if (key !== undefined) return identifyKey(sql, key, access, companyId);
+    if (key !== undefined) return identifyKey(sql, key, needed, companyId);
 
     const { account } = await deskSession(backend, sql, ctx);
     const actor: Actor = { kind: 'user', id: account.id, name: account.login };
-    if (access === 'user') return { actor };
+    if (endpoint.access === 'user') return { actor };
 
-    const company = (await companiesOfUser(sql, account.id)).find(({ id }) => id === companyId);
-    if (!company) throw forbidden('You have no access to this company');
+    const place = (await companiesOfUser(sql, account.id)).find(({ id }) => id === companyId);
+    if (!place) throw forbidden({ code: 'not_your_company' });
+    const { role, ...company } = place;
+    if (!holdsAny({ role }, needed)) throw forbidden({ code: 'role_forbids' });
     return { actor, company };
   });
 };

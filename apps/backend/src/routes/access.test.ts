@@ -1,4 +1,4 @@
-import { fullPathOf } from '@sfr/contract';
+import { fullPathOf, permissionsOf, scopesGranting } from '@sfr/contract';
 
 import { createWorld, type World } from '../../test/createWorld';
 import { dumpTables } from '../../test/dumpTables';
@@ -87,7 +87,7 @@ describe('every route', () => {
 
   test('that is for desk users, or that grants access, refuses an API key', async () => {
     const declared = OFFICE_HANDLERS.map(({ endpoint }) => endpoint)
-      .filter(({ access }) => access !== 'company')
+      .filter((endpoint) => scopesGranting(permissionsOf(endpoint)).length === 0)
       .map((endpoint) => `${endpoint.method} ${fullPathOf(endpoint)}`);
     const grantsAccess = ({ method, path }: Route) => method !== 'get' && /\/(sellers|users|api-keys)/.test(path);
     const routes = guarded.filter((route) => declared.includes(route.name) || grantsAccess(route));

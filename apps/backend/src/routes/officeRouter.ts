@@ -35,7 +35,7 @@ const serve =
     const { endpoint } = handler;
     const { companyId = '' } = ctx.params;
     const request = {
-      ...(await identifyOffice(backend, ctx, endpoint.access, companyId)),
+      ...(await identifyOffice(backend, ctx, endpoint)),
       params: endpoint.params && parseInput(endpoint.params, ctx.params),
       query: endpoint.query && parseInput(endpoint.query, ctx.query),
       body: await bodyOf(ctx, endpoint),

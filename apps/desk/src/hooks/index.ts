@@ -1,3 +1,4 @@
+export * from './useCan';
 export * from './useCompany';
 export * from './useFilters';
 export * from './useLanguage';

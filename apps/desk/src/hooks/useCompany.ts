@@ -1,10 +1,10 @@
-import type { OfficeCompany } from '@sfr/contract';
+import type { DeskCompany } from '@sfr/contract';
 import { type Day, dayInZone } from '@sfr/domain';
 import { createContext, use, useState } from 'react';
 
-export const CompanyContext = createContext<OfficeCompany | null>(null);
+export const CompanyContext = createContext<DeskCompany | null>(null);
 
-export const useCompany = (): OfficeCompany => {
+export const useCompany = (): DeskCompany => {
   const company = use(CompanyContext);
   if (!company) throw new Error('This page needs a company');
   return company;

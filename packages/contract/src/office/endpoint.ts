@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
+import type { Permission } from './permissions';
+
 /**
- * Who may call an endpoint: `anyone`; any signed-in desk `user`; a `desk` user of the company in the path; or the
- * `company`, which is such a user or one of its API keys.
+ * Who may call an endpoint: `anyone`; any signed-in desk `user`; or a user or key of the company in the path that holds
+ * the permission, or one of several.
  */
-export type Access = 'anyone' | 'user' | 'desk' | 'company';
+export type Access = 'anyone' | 'user' | Permission | readonly Permission[];
 
 /** A body that is a file's own bytes, not JSON. */
 export const FILE = 'file';
@@ -12,10 +14,12 @@ export const FILE = 'file';
 /** One call of the office API. The backend's router, the desk's client and the OpenAPI document all read these. */
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  /** Below `/office`, and for `desk` and `company` access below `/office/companies/:companyId`. */
+  /** Below `/office`, and where it needs a permission below `/office/companies/:companyId`. */
   path: string;
   summary: string;
   access: Access;
+  /** What else lets a caller in, by the `:kind` in the path. */
+  accessByKind?: Readonly<Record<string, Permission>>;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType | typeof FILE;
@@ -25,7 +29,17 @@ export interface Endpoint {
 
 export const endpoint = <const Declared extends Endpoint>(declared: Declared): Declared => declared;
 
-export const isCompanyScoped = ({ access }: Endpoint): boolean => access === 'desk' || access === 'company';
+export const isCompanyScoped = ({ access }: Endpoint): boolean => access !== 'anyone' && access !== 'user';
+
+/** The permissions of which a caller needs one. */
+export const permissionsOf = (
+  { access, accessByKind = {} }: Endpoint,
+  params: { kind?: string } = {},
+): Permission[] => {
+  if (access === 'anyone' || access === 'user') return [];
+  const forKind = Object.entries(accessByKind).filter(([kind]) => kind === params.kind);
+  return [access, forKind.map(([, permission]) => permission)].flat();
+};
 
 export const fullPathOf = (declared: Endpoint): string =>
   `/office${isCompanyScoped(declared) ? '/companies/:companyId' : ''}${declared.path}`;

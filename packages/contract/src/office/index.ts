@@ -7,6 +7,7 @@ export * from './imports';
 export * from './jobs';
 export * from './layouts';
 export * from './orders';
+export * from './permissions';
 export * from './profile';
 export * from './receivables';
 export * from './reports';

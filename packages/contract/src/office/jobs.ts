@@ -21,7 +21,7 @@ export const jobsApi = {
     method: 'GET',
     path: '/jobs/:jobId',
     summary: 'The progress of a long import or export, and its result once it is done',
-    access: 'company',
+    access: ['read', 'import', 'billing'],
     params: z.object({ jobId: z.string() }),
     answer: jobSchema,
   }),

@@ -5,6 +5,7 @@ import { passwordRequestSchema } from '../seller/auth';
 import { companySchema } from '../seller/entities';
 
 import { endpoint } from './endpoint';
+import { ROLES } from './permissions';
 
 export const officeCompanySchema = companySchema.extend({
   defaultPriceListId: z.string(),
@@ -12,10 +13,12 @@ export const officeCompanySchema = companySchema.extend({
   trackingEnabled: z.boolean(),
 });
 
+const deskCompanySchema = officeCompanySchema.extend({ role: z.enum(ROLES) });
+
 export const deskSessionSchema = z.object({
   email: z.string(),
   mustSetPassword: z.boolean(),
-  companies: z.array(officeCompanySchema),
+  companies: z.array(deskCompanySchema),
 });
 
 export const sessionApi = {
@@ -45,4 +48,5 @@ export const sessionApi = {
 };
 
 export type OfficeCompany = z.infer<typeof officeCompanySchema>;
+export type DeskCompany = z.infer<typeof deskCompanySchema>;
 export type DeskSession = z.infer<typeof deskSessionSchema>;

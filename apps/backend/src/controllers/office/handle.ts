@@ -30,7 +30,7 @@ export interface OfficeCall<Called extends Endpoint> {
   params: Parsed<Called['params']>;
   query: Parsed<Called['query']>;
   body: Parsed<Called['body']>;
-  company: Called['access'] extends 'desk' | 'company' ? OfficeCompany : undefined;
+  company: Called['access'] extends 'anyone' | 'user' ? undefined : OfficeCompany;
   actor: Called['access'] extends 'anyone' ? undefined : Actor;
   ctx: Context;
 }

@@ -1,24 +1,36 @@
-import { type Access, type Endpoint, failureSchema, FILE, fullPathOf, isCompanyScoped } from '@sfr/contract';
+import {
+  type Endpoint,
+  failureSchema,
+  FILE,
+  fullPathOf,
+  isCompanyScoped,
+  permissionsOf,
+  rolesGranting,
+  scopesGranting,
+} from '@sfr/contract';
 import * as z from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 
-const SECURITY: Record<Access, Record<string, []>[]> = {
-  anyone: [],
-  user: [{ deskCookie: [] }],
-  desk: [{ deskCookie: [] }],
-  company: [{ apiKey: [] }, { deskCookie: [] }],
+/** OpenAPI 3.1 lists under a scheme what its caller must hold: here a key's scope, or a desk user's role. */
+const securityOf = (endpoint: Endpoint): Record<string, string[]>[] => {
+  if (endpoint.access === 'user') return [{ deskCookie: [] }];
+  const permissions = permissionsOf(endpoint);
+  return [
+    ...scopesGranting(permissions).map((scope) => ({ apiKey: [scope] })),
+    ...rolesGranting(permissions).map((role) => ({ deskCookie: [role] })),
+  ];
 };
 
 const contentOf = (schema: z.ZodType | typeof FILE) =>
   schema === FILE ? { 'application/octet-stream': {} } : { 'application/json': { schema } };
 
 const operationOf = (endpoint: Endpoint): ZodOpenApiOperationObject => {
-  const { summary, access, path, params, query, body, answer } = endpoint;
+  const { summary, path, params, query, body, answer } = endpoint;
   const pathParams = { ...(isCompanyScoped(endpoint) && { companyId: z.string() }), ...params?.shape };
   return {
     summary,
     tags: [path.split('/')[1] ?? 'company'],
-    security: SECURITY[access],
+    security: securityOf(endpoint),
     requestParams: { path: z.object(pathParams), ...(query && { query }) },
     requestBody: body && { required: true, content: contentOf(body) },
     responses: {

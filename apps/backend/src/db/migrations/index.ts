@@ -9,6 +9,7 @@ import * as visits from './006-visits';
 import * as batches from './007-batches';
 import * as language from './008-language';
 import * as writeNumbers from './009-write-numbers';
+import * as roles from './010-roles';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-batches': batches,
   '008-language': language,
   '009-write-numbers': writeNumbers,
+  '010-roles': roles,
 };

@@ -1,3 +1,4 @@
+import type { Role } from '@sfr/contract';
 import type { Instant } from '@sfr/domain';
 
 import type { Flag } from '../columns';
@@ -17,7 +18,7 @@ export interface AccessTables {
     createdAt: Instant;
   };
 
-  companyUsers: { companyId: string; userId: string };
+  companyUsers: { companyId: string; userId: string; role: Role };
 
   sessions: {
     tokenHash: string;
@@ -34,6 +35,8 @@ export interface AccessTables {
     keyHash: string;
     /** The key's first characters, by which people tell keys apart. */
     prefix: string;
+    /** Separated by spaces. */
+    scopes: string;
     createdAt: Instant;
     createdBy: string;
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { apiKeyNameSchema } from '@sfr/contract';
+import { apiKeyNameSchema, DEFAULT_SCOPES, type Scope } from '@sfr/contract';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -14,7 +14,13 @@ import { randomToken, tokenHash } from './codes';
 const PREFIX_LENGTH = 10;
 
 /** The key itself is in this answer and is never shown again. */
-export const addApiKey = async (backend: Backend, company: CompanyRef, name: string, createdBy: string) => {
+export const addApiKey = async (
+  backend: Backend,
+  company: CompanyRef,
+  name: string,
+  createdBy: string,
+  scopes = DEFAULT_SCOPES,
+) => {
   const key = `sfr_${randomToken()}`;
   const listed = {
     id: randomUUID(),
@@ -24,7 +30,9 @@ export const addApiKey = async (backend: Backend, company: CompanyRef, name: str
     createdBy,
   };
   await backend.db.writeShared((sql) =>
-    insertRows(sql, 'apiKeys', [{ ...listed, companyId: company.id, keyHash: tokenHash(key) }]),
+    insertRows(sql, 'apiKeys', [
+      { ...listed, companyId: company.id, keyHash: tokenHash(key), scopes: scopes.join(' ') },
+    ]),
   );
   return { ...listed, key };
 };
@@ -48,9 +56,11 @@ export const revokeApiKey = (backend: Backend, company: CompanyRef, id: string):
     if (numDeletedRows === 0n) throw notFound('This company has no such API key');
   });
 
-export const findApiKey = (sql: Sql, key: string) =>
-  sql
+export const findApiKey = async (sql: Sql, key: string) => {
+  const row = await sql
     .selectFrom('apiKeys')
-    .select(['companyId', 'id', 'name'])
+    .select(['companyId', 'id', 'name', 'scopes'])
     .where('keyHash', '=', tokenHash(key))
     .executeTakeFirst();
+  return row && { ...row, scopes: row.scopes.split(' ') as Scope[] };
+};

@@ -1,4 +1,4 @@
-import type { OfficeCompany } from '@sfr/contract';
+import type { DeskCompany, OfficeCompany } from '@sfr/contract';
 
 import type { Sql } from '../../db/database';
 import { toCompany } from '../../db/entities';
@@ -9,16 +9,17 @@ export type Authority = 'provider' | { userId: string };
 
 export type CompanyRef = Pick<OfficeCompany, 'id'>;
 
-export const companiesOfUser = async (sql: Sql, userId: string): Promise<OfficeCompany[]> => {
+export const companiesOfUser = async (sql: Sql, userId: string): Promise<DeskCompany[]> => {
   const rows = await sql
     .selectFrom('companies')
     .innerJoin('companyUsers', 'companyUsers.companyId', 'companies.id')
     .selectAll('companies')
+    .select('role')
     .where('userId', '=', userId)
     .orderBy('companies.name')
     .orderBy('companies.id')
     .execute();
-  return rows.map(toCompany);
+  return rows.map((row) => ({ ...toCompany(row), role: row.role }));
 };
 
 /** Whoever holds an account's code gets into all its companies, so only someone who is in them all may have it. */

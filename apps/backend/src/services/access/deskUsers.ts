@@ -62,7 +62,11 @@ export const addDeskUser = async (
     if (existing) await replaceOneTimeCode(sql, { id: existing.id, email }, account, authority);
     else await insertRows(sql, 'accounts', [account]);
 
-    const links = companies.map(({ id }) => ({ companyId: id, userId: (existing ?? account).id }));
+    const links = companies.map(({ id }) => ({
+      companyId: id,
+      userId: (existing ?? account).id,
+      role: 'administrator' as const,
+    }));
     await insertRows(sql, 'companyUsers', links, { key: ['companyId', 'userId'] });
   });
   return { email, oneTimeCode };

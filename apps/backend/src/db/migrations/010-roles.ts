@@ -1,0 +1,8 @@
+import type { Kysely } from 'kysely';
+
+import { addColumns } from '../addColumns';
+
+export const up = async (db: Kysely<unknown>): Promise<void> => {
+  await addColumns(db, 'companyUsers', { role: ['text', 'administrator'] });
+  await addColumns(db, 'apiKeys', { scopes: ['text', 'read import billing'] });
+};

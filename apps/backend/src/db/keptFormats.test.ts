@@ -35,6 +35,14 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')
       expect(await schemaOf(file)).toEqual(await schemaOf(path.join(world.folder, 'new.sqlite')));
     });
 
+    test('names each exported order as its batch did', async () => {
+      const db = await openDatabase({ file: (await setUp()).file });
+      const orders = await db
+        .read((sql) => sql.selectFrom('orders').select('exportedName').orderBy('document').execute())
+        .finally(db.close);
+      expect(orders.slice(0, 2)).toEqual([{ exportedName: '1' }, { exportedName: null }]);
+    });
+
     test('still has its accounts, master data, outcomes, orders and batch', async () => {
       const { world, file } = await setUp();
       expect((await world.sfr('restore', file, '--json')).json).toMatchObject({ heldOrders: 1 });

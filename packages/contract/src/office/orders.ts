@@ -8,7 +8,7 @@ import { checkItemSchema, controlTotalsSchema } from './exportCheck';
 
 export const officeOrderSchema = z.object({
   document: z.number(),
-  /** With the profile's prefix. */
+  /** The name that it was exported under, and until then its number with the profile's prefix. */
   documentLabel: z.string(),
   id: z.string(),
   number: z.string(),

@@ -10,6 +10,7 @@ import * as batches from './007-batches';
 import * as language from './008-language';
 import * as writeNumbers from './009-write-numbers';
 import * as roles from './010-roles';
+import * as exportedNames from './011-exported-names';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '008-language': language,
   '009-write-numbers': writeNumbers,
   '010-roles': roles,
+  '011-exported-names': exportedNames,
 };

@@ -30,6 +30,8 @@ export interface OrderTables {
     batch: number | null;
     /** Stays set after a void, since accounting may have the order all the same. */
     everExported: Flag;
+    /** The name that accounting was given, kept for ever. An exported order always has one. */
+    exportedName: string | null;
     priceDiffers: Flag;
     /** The company's counter when an imported invoice first named it. */
     invoicedWriteNumber: number | null;

@@ -11,6 +11,7 @@ import { isAnyOf } from '../../db/isAnyOf';
 import { companyToday } from '../companies';
 import { changedCustomerIds } from '../exportCheck/parties';
 import { SUMMED_ORDERS } from '../orders/controlTotals';
+import { keptName } from '../profile/keptName';
 
 import type { BatchSettings } from './batchRows';
 import { type Lease, newLeaseColumns } from './lease';
@@ -39,6 +40,7 @@ const claimOrders = async (sql: Sql, { companyId, batch, writeNumber }: Claim, p
     await sql
       .updateTable('orders')
       .set({ state: 'exported', batch, everExported: 1, writeNumber })
+      .set({ exportedName: keptName(plan.context.profile.documentPrefix) })
       .where('companyId', '=', companyId)
       .where('state', '=', 'waiting')
       .where(isAnyOf(sql, 'document', documents))

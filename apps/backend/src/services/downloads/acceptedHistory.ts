@@ -10,7 +10,7 @@ const newestFirst = fragment<number>`row_number() over (partition by "customerId
 export const acceptedHistory = async (sql: Sql, companyId: string, customerIds: ReadonlySet<string>, count: number) => {
   const ranked = sql
     .selectFrom('orders')
-    .select(['document', 'id', 'number', 'customerId', 'date', 'totalCents', newestFirst.as('place')])
+    .select(['document', 'exportedName', 'id', 'number', 'customerId', 'date', 'totalCents', newestFirst.as('place')])
     .where('companyId', '=', companyId)
     .where(isAnyOf(sql, 'customerId', customerIds))
     .where('state', 'in', LIVE_ORDER_STATES);
@@ -33,8 +33,9 @@ export const acceptedHistory = async (sql: Sql, companyId: string, customerIds: 
     .execute();
   const linesByDocument = groupBy(lines, (line) => line.document);
 
-  return orders.map(({ document, id, number, customerId, date, totalCents }) => ({
+  return orders.map(({ document, exportedName, id, number, customerId, date, totalCents }) => ({
     document,
+    exportedName,
     id,
     number,
     customerId,

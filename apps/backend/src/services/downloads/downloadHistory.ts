@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import type { HistoryAnswer, OfficeCompany } from '@sfr/contract';
-import { chunksOf, compareKeys, documentsNamedBy, groupBy, HISTORY_ORDERS_KEPT, type HistoryOrder } from '@sfr/domain';
+import { chunksOf, compareKeys, groupBy, HISTORY_ORDERS_KEPT, type HistoryOrder, isNameOfOrder } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -31,9 +31,10 @@ const lastOrdersOfFew = async (
 
   const acceptedByCustomer = groupBy(accepted, (order) => order.customerId);
   const isOurs = ({ number, customerId }: (typeof imported)[number]) => {
-    const documents = documentsNamedBy(number, documentPrefix);
     const ours = acceptedByCustomer.get(customerId) ?? [];
-    return ours.some((order) => order.number === number || order.id === number || documents.includes(order.document));
+    return ours.some(
+      (order) => order.number === number || order.id === number || isNameOfOrder(number, order, documentPrefix),
+    );
   };
 
   const orders = [...accepted, ...imported.filter((order) => !isOurs(order))];

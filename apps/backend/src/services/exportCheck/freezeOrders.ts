@@ -1,5 +1,5 @@
 import type { ExportProfile } from '@sfr/contract';
-import { addDays, documentLabel, fromCents, groupBy, postingDateOf } from '@sfr/domain';
+import { addDays, fromCents, groupBy, nameOfOrder, postingDateOf } from '@sfr/domain';
 import type { FrozenLine, FrozenOrder } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
@@ -11,9 +11,10 @@ import type { Parties } from './parties';
 /** Orders are read this many at a time, which is all that an export holds in memory. */
 export const ORDERS_PER_PAGE = 40;
 
-/** The columns of an order that never change. */
+/** The columns of an order that never change once it is in a batch. */
 export const FIXED_ORDER_COLUMNS = [
   'orders.document',
+  'orders.exportedName',
   'orders.id',
   'orders.number',
   'orders.date',
@@ -71,7 +72,7 @@ const freezeOrder = (row: OrderToFreeze, lines: readonly LineRow[], context: Fre
   const postingDate = postingDateOf(row.date, context.profile.closedThrough);
   return {
     document: row.document,
-    documentName: documentLabel(row.document, context.profile.documentPrefix),
+    documentName: nameOfOrder(row, context.profile.documentPrefix),
     id: row.id,
     number: row.number,
     date: row.date,

@@ -6,6 +6,8 @@ import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import { conflict, invalid, notFound } from '../../errors';
 import { parseInput } from '../../parseInput';
+import { keptName } from '../profile/keptName';
+import { getProfile } from '../profile/profile';
 
 import { readOfficeOrders } from './officeOrders';
 
@@ -46,9 +48,11 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
       if (!canApplyAction(action, order)) throw refusalFor(order, action);
     }
 
+    const { documentPrefix } = await getProfile(sql, company.id);
     await sql
       .updateTable('orders')
       .set({ state: stateAfterAction(action), stateReason: action === 'release' ? null : reason, writeNumber })
+      .$if(action === 'billed', (update) => update.set({ exportedName: keptName(documentPrefix) }))
       // With no batch to go by, the next imports of stock and balances are taken to allow for it.
       .$if(action === 'billed', (update) =>
         update.set((eb) => ({ invoicedWriteNumber: eb.fn.coalesce('invoicedWriteNumber', eb.val(writeNumber)) })),

@@ -1,11 +1,12 @@
 import type { OrderFilter } from '@sfr/contract';
-import { createSearch, documentsNamedBy } from '@sfr/domain';
+import { createSearch } from '@sfr/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
-import { getProfile } from '../profile/profile';
+
+import { documentsCalled } from './officeOrders';
 
 type Condition = (eb: ExpressionBuilder<Tables, 'orders'>) => Expression<SqlBool>;
 
@@ -20,10 +21,10 @@ const matchingSearch = async (sql: Sql, companyId: string, text: string): Promis
     name: ({ name }) => name,
     details: ({ code, taxId }) => `${code} ${taxId}`,
   });
-  const documents = documentsNamedBy(text, (await getProfile(sql, companyId)).documentPrefix);
+  const documents = await documentsCalled(sql, companyId, text);
   // Digits turn up in most codes and tax IDs, so a number finds only the customers who have exactly that one.
-  const found =
-    documents.length > 0 ? customers.filter(({ code, taxId }) => [code, taxId].includes(text)) : search(text);
+  const isNumber = documents.length > 0 || /^\d+$/.test(text);
+  const found = isNumber ? customers.filter(({ code, taxId }) => [code, taxId].includes(text)) : search(text);
   const customerIds = found.map((customer) => customer.id);
 
   return (eb) =>

@@ -1,5 +1,5 @@
 import type { OfficeOrder } from '@sfr/contract';
-import { documentLabel, documentsNamedBy, fromCents } from '@sfr/domain';
+import { documentsEnding, fromCents, isNameOfOrder, nameOfOrder } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
@@ -27,7 +27,7 @@ export const readOfficeOrders = async (
 
   return rows.map((row) => ({
     document: row.document,
-    documentLabel: documentLabel(row.document, documentPrefix),
+    documentLabel: nameOfOrder(row, documentPrefix),
     id: row.id,
     number: row.number,
     date: row.date,
@@ -50,11 +50,21 @@ export const readOfficeOrders = async (
   }));
 };
 
-/** The document number that a person typed, with the profile's prefix or without. */
+/** The orders that a person may mean by a name or a bare number. A whole name comes before a number. */
+export const documentsCalled = async (sql: Sql, companyId: string, text: string): Promise<number[]> => {
+  const { documentPrefix } = await getProfile(sql, companyId);
+  const candidates = await sql
+    .selectFrom('orders')
+    .select(['document', 'exportedName'])
+    .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'document', documentsEnding(text)))
+    .orderBy('document')
+    .execute();
+  return candidates.filter((order) => isNameOfOrder(text, order, documentPrefix)).map((order) => order.document);
+};
+
 export const findDocument = async (sql: Sql, companyId: string, text: string): Promise<number> => {
-  const readings = documentsNamedBy(text, (await getProfile(sql, companyId)).documentPrefix);
-  const existing = await readOfficeOrders(sql, companyId, readings);
-  const document = readings.find((reading) => existing.some((order) => order.document === reading));
+  const [document] = await documentsCalled(sql, companyId, text);
   if (document === undefined) throw notFound(`There is no order with the document number "${text}"`);
   return document;
 };

@@ -5,6 +5,7 @@ import type { Sql } from '../../db/database';
 import { conflict, invalid } from '../../errors';
 import { companyToday } from '../companies';
 
+import { keptName } from './keptName';
 import { getProfile, saveProfile } from './profile';
 import { requireFormat } from './requireFormat';
 
@@ -51,10 +52,22 @@ const startDocumentsAt = async (sql: Sql, companyId: string, nextDocument: numbe
   }
 };
 
+/** After a restore, accounting may have orders that no batch names. It would have them under the old prefix. */
+const keepUncertainNames = (sql: Sql, companyId: string, prefix: string) =>
+  sql
+    .updateTable('orders')
+    .set({ exportedName: keptName(prefix) })
+    .where((eb) => eb.and({ companyId, everExported: 1 }))
+    .where('state', 'in', ['waiting', 'held'])
+    .execute();
+
 export const changeProfile = (backend: Backend, company: OfficeCompany, change: ProfileChange): Promise<SavedProfile> =>
   backend.db.write(company.id, async (sql) => {
     const { nextDocument, codes, ...settings } = change;
-    const profile = { ...(await getProfile(sql, company.id)), ...settings };
+    const saved = await getProfile(sql, company.id);
+    const profile = { ...saved, ...settings };
+    if (profile.documentPrefix !== saved.documentPrefix)
+      await keepUncertainNames(sql, company.id, saved.documentPrefix);
     requireFormat(profile.format, { company, profile });
     if (settings.closedThrough && settings.closedThrough > companyToday(backend, company)) {
       throw invalid('The books cannot be closed through a day that has not come yet');

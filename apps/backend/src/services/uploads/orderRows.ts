@@ -65,6 +65,7 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
     stateReason: heldBecause,
     batch: null,
     everExported: toFlag(receipt.mayPredateRestore),
+    exportedName: null,
     priceDiffers: toFlag(lines.some((line) => line.unitPrice !== line.listPrice)),
     invoicedWriteNumber: null,
     writeNumber: receipt.writeNumber,

@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import jest from 'eslint-plugin-jest';
@@ -42,6 +45,51 @@ const layerRules = Object.entries(LAYERS).map(([workspace, below]) => ({
   },
 }));
 
+/** The backend's rooms, lowest first. Each may import only those before it, and one that is not listed may import none. */
+const ROOMS = [
+  'companies',
+  'access',
+  'jobs',
+  'catalogue',
+  'visits',
+  'sellers',
+  'profile',
+  'exportCheck',
+  'layouts',
+  'orders',
+  'batchFiles',
+  'batches',
+  'delivery',
+  'reconciliation',
+  'receivables',
+  'customers',
+  'downloads',
+  'uploads',
+  'imports',
+  'reasons',
+  'visitAnalysis',
+  'feeds',
+  'reports',
+  'home',
+  'maintenance',
+  'demo',
+];
+
+const SERVICES = fileURLToPath(new URL('../../apps/backend/src/services/', import.meta.url));
+
+const roomFolders = readdirSync(SERVICES).filter((name) => !name.includes('.'));
+
+const roomZones = roomFolders.flatMap((room) => {
+  const below = ROOMS.slice(0, Math.max(0, ROOMS.indexOf(room)));
+  return roomFolders
+    .filter((other) => other !== room && !below.includes(other))
+    .map((other) => ({
+      target: SERVICES + room,
+      from: SERVICES + other,
+      message: `${other} does not stand before ${room} in ROOMS, in configs/eslint-config.`,
+    }));
+});
+
 export default typescript.config(
   { ignores: ['**/dist/', '**/.expo/', 'apps/seller/{android,ios}/'] },
   js.configs.recommended,
@@ -60,7 +108,6 @@ export default typescript.config(
       eqeqeq: 'error',
       'no-console': 'error',
       'func-style': ['error', 'expression'],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/order': [
         'error',
@@ -76,6 +123,11 @@ export default typescript.config(
   },
   { files: ['apps/{seller,desk}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
   ...layerRules,
+  {
+    files: ['apps/backend/src/services/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones: roomZones }] },
+  },
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
     ignores: TESTS,

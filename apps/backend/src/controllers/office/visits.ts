@@ -1,10 +1,10 @@
 import { visitsApi } from '@sfr/contract';
 
-import { noSaleTrend } from '../../services/visits/countNoSales';
-import { customersAtRisk } from '../../services/visits/customersAtRisk';
-import { listVisits } from '../../services/visits/listVisits';
-import { rateVisits } from '../../services/visits/rateVisits';
-import { listReasons, saveReasons } from '../../services/visits/reasons';
+import { listReasons, saveReasons } from '../../services/reasons/reasons';
+import { noSaleTrend } from '../../services/visitAnalysis/countNoSales';
+import { customersAtRisk } from '../../services/visitAnalysis/customersAtRisk';
+import { listVisits } from '../../services/visitAnalysis/listVisits';
+import { rateVisits } from '../../services/visitAnalysis/rateVisits';
 
 import { handle, type Handler } from './handle';
 

@@ -7,8 +7,7 @@ import { invalid, tooLarge } from '../../errors';
 import { BODY_LIMITS, readJson } from '../../middleware/readBody';
 import { parseInput } from '../../parseInput';
 import { markSynced } from '../../services/sellers';
-import { acceptCustomers, acceptOrders, acceptPings, withdrawOrder } from '../../services/uploads';
-import { acceptVisits } from '../../services/visits';
+import { acceptCustomers, acceptOrders, acceptPings, withdrawOrder, acceptVisits } from '../../services/uploads';
 
 import type { SellerCall } from './SellerCall';
 

@@ -9,11 +9,11 @@ import {
   type CheckedOrder,
   type CheckingContext,
   checkOrders,
-  type Finding,
   isBlocking,
   toFinding,
 } from '../exportCheck/checkOrders';
 import { createCheckList } from '../exportCheck/createCheckList';
+import type { Finding } from '../exportCheck/Finding';
 import { ORDERS_PER_PAGE } from '../exportCheck/freezeOrders';
 import { loadNamesakes } from '../exportCheck/namesakes';
 import { changedCustomerIds, loadParties, type Parties } from '../exportCheck/parties';

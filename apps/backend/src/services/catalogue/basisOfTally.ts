@@ -1,7 +1,7 @@
 import { LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
-import { versionOf } from '../downloads/versionOf';
+import { versionOf } from '../versionOf';
 
 /**
  * A digest of all that a count of unseen quantities depends on, new orders aside: what each product's import had seen, and

@@ -13,11 +13,11 @@ import { allowedProductIds, type Catalogue, sellingState } from '../catalogue';
 import { companyToday } from '../companies';
 import { portfolioForDownload } from '../receivables/portfolioForDownload';
 import { markSynced } from '../sellers';
+import { versionOf } from '../versionOf';
 import { routesForDownload } from '../visits/downloads';
 import { deliverPlans } from '../visits/fixPlans';
 
 import { sellerCustomers, type SellerDay } from './sellerCustomers';
-import { versionOf } from './versionOf';
 
 type Versions = MasterAnswer['versions'];
 

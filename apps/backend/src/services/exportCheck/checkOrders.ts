@@ -1,18 +1,14 @@
-import type { CheckItem, FormatFinding } from '@sfr/contract';
-import { type Amount, postingDateOf } from '@sfr/domain';
+import type { FormatFinding } from '@sfr/contract';
+import { postingDateOf } from '@sfr/domain';
 import type { OrderFormat } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 
+import type { Finding } from './Finding';
 import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, type OrderToFreeze } from './freezeOrders';
 import { namesakeFindings, type Namesakes } from './namesakes';
-
-export interface Finding extends Pick<CheckItem, 'kind' | 'level' | 'message' | 'fix'> {
-  /** What the target's own rounding adds to the order's total. */
-  difference?: Amount;
-}
 
 const STANDING_COLUMNS = ['customerId', 'lineCount', 'priceDiffers', 'everExported', 'invoicedWriteNumber'] as const;
 

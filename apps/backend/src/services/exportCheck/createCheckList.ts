@@ -1,6 +1,6 @@
 import { CHECK_LEVELS, type CheckItem } from '@sfr/contract';
 
-import type { Finding } from './checkOrders';
+import type { Finding } from './Finding';
 
 const ITEMS_PER_KIND = 200;
 export const DOCUMENTS_NAMED = 20;

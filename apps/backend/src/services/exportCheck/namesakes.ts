@@ -4,7 +4,7 @@ import type { FrozenOrder, OrderFormat } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
 
-import type { Finding } from './checkOrders';
+import type { Finding } from './Finding';
 
 /** By our own code, a finding for each record that the target could not tell from another. */
 export type Namesakes = Record<AccountingNameKind, ReadonlyMap<string, Finding>>;

@@ -1,10 +1,9 @@
-import { ageingReport } from '../receivables/ageingReport';
-import { noSalesReport, visitsReport } from '../visits/reports';
-
+import { ageingReport } from './ageingReport';
 import type { ReportDefinition } from './definition';
 import { reconciliationReport } from './reconciliationReport';
 import { salesReport } from './salesReport';
 import { taxReport } from './taxReport';
+import { noSalesReport, visitsReport } from './visitReports';
 
 /** In the order that the desk lists them. */
 export const REPORTS: readonly ReportDefinition[] = [

@@ -1,4 +1,5 @@
 export * from './acceptCustomers';
 export * from './acceptOrders';
 export * from './acceptPings';
+export * from './acceptVisits';
 export * from './withdrawOrder';

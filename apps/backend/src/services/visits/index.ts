@@ -1,4 +1,3 @@
-export { acceptVisits } from './acceptVisits';
 export { plannedCustomerIds, recentOutcomes, routesForDownload } from './downloads';
 export { backdatePlans, deliverPlans, fixPlans } from './fixPlans';
 export { mergeCustomerVisits } from './mergeCustomerVisits';

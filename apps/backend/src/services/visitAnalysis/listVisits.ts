@@ -2,11 +2,11 @@ import type { ListedVisit, OfficeCompany, VisitListQuery } from '@sfr/contract';
 import { compareKeys, isOnRecord, isPlanned, type VisitResult } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
+import { loadVisits, type VisitScope } from '../visits/loadVisits';
+import type { OfficeVisit } from '../visits/visitRows';
 
 import { type Directory, loadDirectory } from './directory';
-import { loadVisits, type VisitScope } from './loadVisits';
 import { scopeOf } from './period';
-import type { OfficeVisit } from './visitRows';
 
 const latestFirst = (a: OfficeVisit, b: OfficeVisit) =>
   compareKeys(b.date, a.date) || compareKeys(b.visitedAt ?? '', a.visitedAt ?? '') || compareKeys(a.id, b.id);

@@ -3,8 +3,7 @@ import type { DayRange } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { companyToday } from '../companies/companyToday';
-
-import type { VisitScope } from './loadVisits';
+import type { VisitScope } from '../visits/loadVisits';
 
 /** A day that is left out sets no limit. */
 export interface Period extends Partial<DayRange> {

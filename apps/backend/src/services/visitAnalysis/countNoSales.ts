@@ -3,9 +3,9 @@ import { addDays, compareKeys, type DayRange, daysIn, type NoSaleGrouping, perio
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
+import { standingNoSales, type VisitScope } from '../visits/loadVisits';
 
 import { type GroupedVisit, loadDirectory, type Named } from './directory';
-import { standingNoSales, type VisitScope } from './loadVisits';
 import { type Period, scopeOf } from './period';
 
 export interface NoSaleCount {

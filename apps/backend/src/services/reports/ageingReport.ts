@@ -8,9 +8,9 @@ import {
   reportTableOf,
 } from '@sfr/domain';
 
-import type { ReportDefinition } from '../reports/definition';
+import { ageingOf } from '../receivables/ageing';
 
-import { ageingOf } from './ageing';
+import type { ReportDefinition } from './definition';
 
 const subtitleOf = ({ day, portfolioAsOf }: AgeingAnswer): string => {
   if (portfolioAsOf === null) return 'No portfolio loaded';

@@ -1,8 +1,7 @@
 import type { Visit } from '@sfr/domain';
 
 import { createVisitsWorld, noSaleOf, TODAY, type VisitsWorld } from '../../../test/visitsWorld';
-
-import { mergeCustomerVisits } from './mergeCustomerVisits';
+import { mergeCustomerVisits } from '../visits/mergeCustomerVisits';
 
 let world: VisitsWorld;
 beforeEach(async () => {

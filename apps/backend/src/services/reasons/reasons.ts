@@ -4,8 +4,7 @@ import { compareReasons, indexBy } from '@sfr/domain';
 import type { Backend } from '../../backend';
 import { toReason } from '../../db/entities';
 import { importRows } from '../imports';
-
-import { standingNoSales } from './loadVisits';
+import { standingNoSales } from '../visits/loadVisits';
 
 export const listReasons = (backend: Backend, company: OfficeCompany): Promise<ReasonUse[]> =>
   backend.db.read(async (sql) => {

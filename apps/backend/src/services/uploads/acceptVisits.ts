@@ -8,10 +8,10 @@ import type { Tables } from '../../db/tables';
 import { companyToday } from '../companies/companyToday';
 import type { SellerDay } from '../downloads/sellerCustomers';
 import { markSynced } from '../sellers/markSynced';
-import { findCustomers } from '../uploads/findCustomers';
-import { parseRecords, readableRecords, resultOf } from '../uploads/parseRecords';
+import { blankRow, idOf, NO_OUTCOME, OUTCOME_COLUMNS, saveVisitRows, type VisitRow } from '../visits/visitRows';
 
-import { blankRow, idOf, NO_OUTCOME, OUTCOME_COLUMNS, saveVisitRows, type VisitRow } from './visitRows';
+import { findCustomers } from './findCustomers';
+import { parseRecords, readableRecords, resultOf } from './parseRecords';
 
 const INSTALLS_REMEMBERED = 20;
 

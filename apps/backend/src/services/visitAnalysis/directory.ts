@@ -11,8 +11,7 @@ import {
 } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
-
-import type { OfficeVisit } from './visitRows';
+import type { OfficeVisit } from '../visits/visitRows';
 
 export interface Named {
   key: string;

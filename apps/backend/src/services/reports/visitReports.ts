@@ -9,11 +9,11 @@ import {
   type VisitRates,
 } from '@sfr/domain';
 
-import type { ReportDefinition } from '../reports/definition';
+import { countNoSales } from '../visitAnalysis/countNoSales';
+import type { Named } from '../visitAnalysis/directory';
+import { rateVisits } from '../visitAnalysis/rateVisits';
 
-import { countNoSales } from './countNoSales';
-import type { Named } from './directory';
-import { rateVisits } from './rateVisits';
+import type { ReportDefinition } from './definition';
 
 const name = (heading: string): ReportColumnOf<Named> => ({ heading, kind: 'text', value: (row) => row.label });
 

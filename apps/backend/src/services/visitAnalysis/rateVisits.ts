@@ -2,9 +2,9 @@ import type { OfficeCompany } from '@sfr/contract';
 import { compareKeys, groupBy, isOnRecord, type VisitGrouping, visitRatesOf } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
+import { loadVisits } from '../visits/loadVisits';
 
 import { loadDirectory } from './directory';
-import { loadVisits } from './loadVisits';
 import { type Period, scopeOf } from './period';
 
 /** Strike rate, compliance and coverage. A seller who has customers is listed even without a visit. */

@@ -1,3 +1,5 @@
+import type { Failure } from '@sfr/contract';
+
 export type ApiFailure =
   /** No connection, a deadline or an abort. The request may or may not have arrived. */
   | 'no_answer'
@@ -12,8 +14,8 @@ export type ApiFailure =
 export class ApiError extends Error {
   constructor(
     readonly failure: ApiFailure,
-    /** The server's own `{ code, message }`, when it sent one. */
-    readonly body: { code: string; message: string | null } | null = null,
+    /** The server's own words, when it sent any. */
+    readonly body: (Partial<Failure> & Pick<Failure, 'code'>) | null = null,
   ) {
     super(body?.message ?? failure);
     this.name = 'ApiError';

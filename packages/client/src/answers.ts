@@ -1,14 +1,13 @@
+import { failureSchema } from '@sfr/contract';
 import { indexBy } from '@sfr/domain';
 import type { AxiosResponse } from 'axios';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import { ApiError, type ApiFailure } from './ApiError';
 
 export type Response = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
 
-// The schema is made on demand, so that a cold start does not load zod.
-const failureBodyOf = (data: unknown) =>
-  z.object({ code: z.string(), message: z.string().nullable().default(null) }).safeParse(data).data ?? null;
+const failureBodyOf = (data: unknown) => failureSchema.partial({ message: true }).safeParse(data).data ?? null;
 
 const failureOf = (status: number, isFromApi: boolean): ApiFailure => {
   if (status === 401) return 'unauthorised';

@@ -1,8 +1,8 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createSellerClient } from '@sfr/client';
+import pLimit from 'p-limit';
 
 import { cachedReducer } from './cached/slice';
-import { createQueue } from './createQueue';
 import { ownedReducer } from './owned/slice';
 import type { Device, Runtime } from './runtime';
 import { sessionSlice } from './session/slice';
@@ -31,7 +31,7 @@ export const createSellerStore = ({
     defaultServerAddress,
     token: null,
     workspace: null,
-    sessionQueue: createQueue(),
+    sessionQueue: pLimit(1),
   };
   return configureStore({
     reducer: { session: sessionSlice.reducer, owned: ownedReducer, cached: cachedReducer, sync: syncSlice.reducer },

@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { SellerClient } from '@sfr/client';
+import type { Limit } from 'p-limit';
 
-import type { Queue } from './createQueue';
 import type { SellerState } from './state';
 import type { KeyValueStorage, SecretStorage } from './storage/types';
 import type { Workspace } from './workspace/types';
@@ -25,7 +25,7 @@ export interface Runtime extends Device {
   token: string | null;
   workspace: Workspace | null;
   /** Starting, signing in and out and switching company never overlap. */
-  sessionQueue: Queue;
+  sessionQueue: Limit;
 }
 
 export interface StoreContext {

@@ -1,4 +1,5 @@
 import { type Company, type CustomerDetails, localNoon } from '@sfr/domain';
+import { type Coded, inEnglish } from '@sfr/messages';
 import { generateCompany, type SampleCompany, type SampleOptions } from '@sfr/sample';
 import { FAKE_SELLER, type FakeApi, startFakeApi } from '@sfr/sample/fake-api';
 
@@ -67,7 +68,15 @@ export const newCustomer = (details: Partial<CustomerDetails> = {}): CustomerDet
   ...details,
 });
 
-export const failure = (code: string, message: unknown = expect.any(String)) => ({
+/** Matches a message by its English words, which may themselves be a matcher. */
+export const saying = (english: unknown) => ({
+  asymmetricMatch: (said: Coded) => {
+    const text = (said as { message?: string }).message ?? inEnglish(said);
+    return typeof english === 'string' ? text === english : (english as jest.AsymmetricMatcher).asymmetricMatch(text);
+  },
+});
+
+export const failure = (code: string, english: unknown = expect.any(String)) => ({
   ok: false,
-  error: { code, message },
+  error: { asymmetricMatch: (error: Coded) => error.code === code && saying(english).asymmetricMatch(error) },
 });

@@ -10,7 +10,7 @@ import { cacheDropped, cacheFilled, NOTHING_CACHED } from './slice';
 import type { CachedState } from './types';
 
 // An unreadable download must not lock the seller out of their work: it counts as none, and the screen says why.
-const UNREADABLE = problemOf(new Refusal('unreadable_cache'));
+const UNREADABLE = problemOf(new Refusal({ code: 'unreadable_cache' }));
 
 /** What Route needs. The pointer is null when nothing is left to load. */
 export const loadEarlyCache = async (

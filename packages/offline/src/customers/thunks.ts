@@ -7,10 +7,10 @@ import {
 } from '@sfr/domain';
 
 import { selectMasterStamp } from '../cached/selectors';
-import { selectDownloadCounter } from '../ledger/selectors';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectCustomerOrders } from '../orders/selectors';
 import { Refusal } from '../problems';
+import { selectDownloadCounter } from '../syncNotes/selectors';
 import type { Workspace } from '../workspace/types';
 import { workspaceThunk } from '../workspace/workspaceThunk';
 

@@ -1,11 +1,11 @@
 import type { CustomersAnswer, CustomerUpload } from '@sfr/contract';
 import { chunksOf, LIMITS } from '@sfr/domain';
 
-import { selectDownloadCounter } from '../ledger/selectors';
-import { withNextRevision } from '../ledger/withNextRevision';
 import { NO_REASON_GIVEN } from '../problems';
 import type { SellerState } from '../state';
 import type { SyncRun } from '../sync/types';
+import { selectDownloadCounter } from '../syncNotes/selectors';
+import { withNextRevision } from '../syncNotes/withNextRevision';
 
 import { selectCustomer, selectUnsentCustomers } from './selectors';
 import type { CustomerChange } from './types';

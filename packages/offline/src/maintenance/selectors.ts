@@ -2,13 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { blocksReset, countOf } from '@sfr/domain';
 
 import { selectUnsentCustomers } from '../customers/selectors';
-import { selectLedger } from '../ledger/selectors';
 import { selectOrders } from '../orders/selectors';
 import { selectPendingCounts } from '../sync/selectors';
+import { selectSyncNotes } from '../syncNotes/selectors';
 
 /** The work that a reset would lose, in words. What the server cannot take does not count, or it would block for good. */
 export const selectResetBlockers = createSelector(
-  [selectOrders, selectPendingCounts, selectUnsentCustomers, selectLedger],
+  [selectOrders, selectPendingCounts, selectUnsentCustomers, selectSyncNotes],
   (orders, pending, unsentCustomers, { unsupported }): string[] => {
     const unsent = orders.filter((order) => blocksReset(order) || order.resend);
     const rejected = unsent.filter((order) => order.status === 'rejected').length;

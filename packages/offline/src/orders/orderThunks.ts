@@ -1,10 +1,10 @@
 import { canDeleteOrder, canEditOrder, orderNumber, orderSizeProblem, sequenceOf } from '@sfr/domain';
 
 import { selectCustomer } from '../customers/selectors';
-import { changeLedger } from '../ledger/changeLedger';
-import { selectDownloadCounter } from '../ledger/selectors';
 import { Refusal } from '../problems';
 import { selectCompany } from '../session/selectors';
+import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
+import { selectDownloadCounter } from '../syncNotes/selectors';
 import { clearNoSale } from '../visits/lifecycle';
 import { selectVisitId } from '../visits/selectors';
 import type { Workspace } from '../workspace/types';
@@ -110,7 +110,7 @@ export const deleteOrder = orderThunk(async (workspace, orderId: string) => {
   if (order.status === 'ready') await clearNoSale(workspace, order);
   // Its number may be on a printed receipt.
   if (order.status !== 'draft') {
-    await changeLedger(workspace, ({ retiredSequence }) => ({
+    await changeSyncNotes(workspace, ({ retiredSequence }) => ({
       retiredSequence: Math.max(retiredSequence, sequenceOf(order.number)),
     }));
   }

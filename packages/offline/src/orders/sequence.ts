@@ -1,8 +1,8 @@
 import { sequenceOf } from '@sfr/domain';
 
 import { selectMasterStamp } from '../cached/selectors';
-import { selectLedger } from '../ledger/selectors';
 import type { SellerState } from '../state';
+import { selectSyncNotes } from '../syncNotes/selectors';
 
 import { selectOrderRecords } from './selectors';
 
@@ -10,5 +10,5 @@ import { selectOrderRecords } from './selectors';
 export const selectLastSequence = (state: SellerState) =>
   [...selectOrderRecords(state).values()].reduce(
     (last, order) => Math.max(last, sequenceOf(order.number)),
-    Math.max(selectMasterStamp(state)?.lastOrderSequence ?? 0, selectLedger(state).retiredSequence),
+    Math.max(selectMasterStamp(state)?.lastOrderSequence ?? 0, selectSyncNotes(state).retiredSequence),
   );

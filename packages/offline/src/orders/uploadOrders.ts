@@ -2,10 +2,10 @@ import type { OrderUpload, UploadResult } from '@sfr/contract';
 import { chunksOf, LIMITS } from '@sfr/domain';
 
 import { selectCustomerRejection, selectServerCustomerId } from '../customers/selectors';
-import { selectDownloadCounter } from '../ledger/selectors';
-import { withNextRevision } from '../ledger/withNextRevision';
 import { NO_REASON_GIVEN } from '../problems';
 import type { SyncProblem, SyncRun } from '../sync/types';
+import { selectDownloadCounter } from '../syncNotes/selectors';
+import { withNextRevision } from '../syncNotes/withNextRevision';
 
 import { awaitsUpload, selectOrderRecords, selectOrdersToUpload } from './selectors';
 import type { LocalOrder } from './types';

@@ -1,7 +1,7 @@
 import { ApiError } from '@sfr/client';
 
-import { selectDownloadCounter } from '../ledger/selectors';
 import type { SyncRun } from '../sync/types';
+import { selectDownloadCounter } from '../syncNotes/selectors';
 
 import { selectPendingWithdrawals } from './selectors';
 import type { LocalOrder } from './types';

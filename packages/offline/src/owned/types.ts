@@ -1,8 +1,8 @@
 import type { LocationPing } from '@sfr/domain';
 
 import type { CustomerChange } from '../customers/types';
-import type { Ledger } from '../ledger/types';
 import type { LocalOrder } from '../orders/types';
+import type { SyncNotes } from '../syncNotes/types';
 import type { DayPlan, NoteDraft, Outcome } from '../visits/types';
 
 /** The record type of each owned collection. Every record has an `id` and is stored under a key of its own. */
@@ -13,7 +13,7 @@ export interface OwnedRecords {
   noteDrafts: NoteDraft;
   dayPlans: DayPlan;
   pings: LocationPing;
-  ledger: Ledger;
+  ledger: SyncNotes;
 }
 
 export type Collection = keyof OwnedRecords;

@@ -18,7 +18,7 @@ export const recordPing = workspaceThunk(async (workspace, fix: Pick<LocationPin
     id: workspace.newId(),
     at: workspace.now().toISOString(),
   });
-  if (!ping) throw new Refusal('invalid_position', 'The phone gave a position that is not on the map.');
+  if (!ping) throw new Refusal({ code: 'invalid_position' });
 
   await workspace.change('pings', ping.id, () => ping);
   for (const { id } of selectPings(workspace.getState()).slice(0, -PINGS_KEPT)) {

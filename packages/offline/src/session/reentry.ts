@@ -1,7 +1,8 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { countOf, plainCode } from '@sfr/domain';
+import { plainCode } from '@sfr/domain';
+import type { Message } from '@sfr/messages';
 
 import { Refusal } from '../problems';
 import type { Device } from '../runtime';
@@ -46,8 +47,10 @@ const secondsToWait = ({ failures, lastFailureAt }: CredentialCheck, now: Date) 
   return Math.ceil(wait - Math.abs(now.getTime() - lastFailureAt) / 1_000);
 };
 
-const waitInWords = (seconds: number) =>
-  seconds > 90 ? countOf(Math.ceil(seconds / 60), 'minute') : countOf(seconds, 'second');
+const waitMessage = (seconds: number): Message =>
+  seconds > 90
+    ? { code: 'reentry_wait_minutes', params: { count: Math.ceil(seconds / 60) } }
+    : { code: 'reentry_wait_seconds', params: { count: seconds } };
 
 /** The account that these credentials opened on this phone before, or null when they never did. */
 export const reenter = async (device: Device, credentials: Credentials): Promise<Account | null> => {
@@ -60,12 +63,12 @@ export const reenter = async (device: Device, credentials: Credentials): Promise
   if (!check) return null;
 
   const wait = secondsToWait(check, device.now());
-  if (wait > 0) throw new Refusal('too_many_attempts', `Too many attempts. Try again in ${waitInWords(wait)}.`);
+  if (wait > 0) throw new Refusal(waitMessage(wait));
 
   // Counted before it is checked, so that closing the app meanwhile does not take the try back.
   const tried = { ...check, failures: check.failures + 1, lastFailureAt: device.now().getTime() };
   await replaceCheck(device, check.accountId, tried);
-  if ((await hashOf(credentials.secret, check)) !== check.hash) throw new Refusal('wrong_credentials');
+  if ((await hashOf(credentials.secret, check)) !== check.hash) throw new Refusal({ code: 'wrong_credentials' });
   await replaceCheck(device, check.accountId, { ...check, failures: 0 });
   return accountOf(check) ?? null;
 };

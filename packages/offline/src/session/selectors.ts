@@ -39,7 +39,7 @@ export const selectCompanyOrNull = (state: SellerState): Company | null =>
 /** For screens that are only shown while a company is open. */
 export const selectCompany = (state: SellerState): Company => {
   const company = selectCompanyOrNull(state);
-  if (!company) throw new Refusal('no_company');
+  if (!company) throw new Refusal({ code: 'no_company' });
   return company;
 };
 

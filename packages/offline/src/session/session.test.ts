@@ -86,10 +86,10 @@ test('wrong offline tries bring a growing wait that a restart does not end', asy
   for (let tries = 0; tries < 3; tries += 1)
     expect(await enter({ secret: 'wrong' })).toEqual(failure('wrong_credentials'));
   await phone.restart();
-  expect(await enter()).toEqual(failure('too_many_attempts', expect.stringContaining('15 seconds')));
+  expect(await enter()).toEqual(failure('reentry_wait_seconds', expect.stringContaining('15 seconds')));
   after(15);
   await enter({ secret: 'wrong' });
-  expect(await enter()).toEqual(failure('too_many_attempts', expect.stringContaining('30 seconds')));
+  expect(await enter()).toEqual(failure('reentry_wait_seconds', expect.stringContaining('30 seconds')));
   after(45);
   expect(await enter()).toMatchObject({ ok: true });
 });

@@ -58,7 +58,7 @@ const signInOnline = async (context: StoreContext, { serverAddress, accessCode, 
 
 export const signIn = sessionThunk(async (context, typed: Credentials) => {
   const serverAddress = parseServerAddress(typed.serverAddress);
-  if (serverAddress === null) throw new Refusal('bad_server_address');
+  if (serverAddress === null) throw new Refusal({ code: 'bad_server_address' });
   const credentials = { serverAddress, accessCode: typed.accessCode.trim(), secret: typed.secret };
 
   try {
@@ -66,12 +66,12 @@ export const signIn = sessionThunk(async (context, typed: Credentials) => {
     return { offline: false };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    if (error.failure === 'not_supported') throw new Refusal('bad_server_address');
-    if (error.failure === 'unauthorised' && !error.body) throw new Refusal('wrong_credentials');
+    if (error.failure === 'not_supported') throw new Refusal({ code: 'bad_server_address' });
+    if (error.failure === 'unauthorised' && !error.body) throw new Refusal({ code: 'wrong_credentials' });
     if (!UNREACHABLE.includes(error.failure)) throw error;
 
     const account = await reenter(context.runtime, credentials);
-    if (!account) throw error.failure === 'no_answer' ? new Refusal('needs_connection') : error;
+    if (!account) throw error.failure === 'no_answer' ? new Refusal({ code: 'needs_connection' }) : error;
     await enter(context, account, credentials.accessCode, null);
     return { offline: true };
   }

@@ -27,7 +27,7 @@ const starting = async (context: StoreContext, open: () => Promise<void>) => {
 
 const signedInAccount = ({ getState }: StoreContext) => {
   const { account } = getState().session;
-  if (!account) throw new Refusal('no_company');
+  if (!account) throw new Refusal({ code: 'no_company' });
   return account;
 };
 
@@ -61,7 +61,7 @@ export const start = sessionThunk((context) =>
 /** A sync that is running stops. What it has not sent stays with its own company. */
 export const chooseCompany = sessionThunk(async (context, companyId: string) => {
   const account = signedInAccount(context);
-  if (!account.companies.some(({ id }) => id === companyId)) throw new Refusal('forbidden');
+  if (!account.companies.some(({ id }) => id === companyId)) throw new Refusal({ code: 'forbidden' });
   if (context.runtime.workspace?.companyId === companyId) return;
 
   await changeAccount(context, { activeCompanyId: companyId });
@@ -72,9 +72,9 @@ export const setPassword = sessionThunk(async (context, passwords: PasswordReque
   const { runtime } = context;
   const { id, serverAddress, accessCode } = signedInAccount(context);
   if (passwords.password.length < LIMITS.passwordMinLength) {
-    throw new Refusal('weak_password', `Use at least ${LIMITS.passwordMinLength} characters`);
+    throw new Refusal({ code: 'weak_password', params: { count: LIMITS.passwordMinLength } });
   }
-  if (runtime.token === null) throw new Refusal('session_expired');
+  if (runtime.token === null) throw new Refusal({ code: 'session_expired' });
 
   await runtime.connect(serverAddress).setPassword(runtime.token, passwords);
   await rememberPassword(runtime, id, accessCode, passwords.password);

@@ -17,7 +17,7 @@ export interface DeviceRecord {
 /** Null on a fresh install. It is read before anything else, so data from a newer release is never touched. */
 export const readDeviceRecord = async (storage: KeyValueStorage): Promise<DeviceRecord | null> => {
   const record = await readRecord<DeviceRecord & { format: number }>(storage, DEVICE_KEY);
-  if (record && record.format > FORMAT_VERSION) throw new Refusal('newer_format');
+  if (record && record.format > FORMAT_VERSION) throw new Refusal({ code: 'newer_format' });
   return record;
 };
 

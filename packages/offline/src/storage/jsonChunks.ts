@@ -16,7 +16,7 @@ export function* jsonChunks(rows: readonly unknown[]): Generator<{ json: string;
       yield { json, rowCount: chunk.length };
       start += chunk.length;
     } else if (chunk.length === 1) {
-      throw new Refusal('unreadable_answer');
+      throw new Refusal({ code: 'unreadable_answer' });
     }
     size = Math.max(1, Math.floor((chunk.length * TARGET_LENGTH) / json.length));
   }

@@ -11,15 +11,15 @@ const MIN_RECORD_LENGTH = 1_025;
 /** Android writes large values that it then cannot read. At three bytes a character, this is under 512 KB. */
 export const MAX_VALUE_LENGTH = 170_000;
 
-export const writing = (write: Promise<void>) => write.catch(() => Promise.reject(new Refusal('not_saved')));
+export const writing = (write: Promise<void>) => write.catch(() => Promise.reject(new Refusal({ code: 'not_saved' })));
 
 /** A read that fails is an error, never an empty state that could then be saved over the real one. */
 export const reading = <Value>(read: () => Promise<Value>) =>
-  read().catch(() => Promise.reject(new Refusal('unreadable_storage')));
+  read().catch(() => Promise.reject(new Refusal({ code: 'unreadable_storage' })));
 
 export const writeRecord = async (storage: KeyValueStorage, key: string, record: object) => {
   const json = JSON.stringify(record);
-  if (json.length > MAX_VALUE_LENGTH) throw new Refusal('too_large');
+  if (json.length > MAX_VALUE_LENGTH) throw new Refusal({ code: 'too_large' });
   await writing(storage.setItem(key, json.padEnd(MIN_RECORD_LENGTH)));
 };
 

@@ -5,13 +5,13 @@ import { buildIndexes } from '../cached/loadCache';
 import { selectHasMasterData } from '../cached/selectors';
 import { cacheFilled } from '../cached/slice';
 import type { DownloadStamp, Sections, Stamps } from '../cached/types';
-import { changeLedger } from '../ledger/changeLedger';
-import { selectLedger } from '../ledger/selectors';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectOrder } from '../orders/selectors';
 import { orderProblem } from '../orders/uploadOrders';
 import { selectCompany } from '../session/selectors';
 import type { SectionVersions } from '../storage/createCacheStorage';
+import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
+import { selectSyncNotes } from '../syncNotes/selectors';
 import { mergeVisits } from '../visits/lifecycle';
 import type { Workspace } from '../workspace/types';
 
@@ -38,8 +38,8 @@ const showing =
 /** Raises the counter before asking, so that whatever the seller does from here on counts as after this download. */
 const beginDownload = async (run: SyncRun) => {
   const { workspace } = run;
-  const { downloadCounter } = await changeLedger(workspace, (ledger) => ({
-    downloadCounter: ledger.downloadCounter + 1,
+  const { downloadCounter } = await changeSyncNotes(workspace, (notes) => ({
+    downloadCounter: notes.downloadCounter + 1,
   }));
   const stamp: DownloadStamp = { download: downloadCounter, syncedAt: workspace.now().toISOString() };
   // Nothing is kept of a stored download that could not be read.
@@ -67,10 +67,10 @@ const beginDownload = async (run: SyncRun) => {
 
 /** The records are marked before the new epoch is stored, so a kill in between only repeats the marking. */
 const followEpoch = async (workspace: Workspace, epoch: string | null) => {
-  const previous = selectLedger(workspace.getState()).epoch;
+  const previous = selectSyncNotes(workspace.getState()).epoch;
   if (epoch === null || epoch === previous) return false;
   if (previous !== null) await resendAll(workspace);
-  await changeLedger(workspace, () => ({ epoch }));
+  await changeSyncNotes(workspace, () => ({ epoch }));
   return previous !== null;
 };
 

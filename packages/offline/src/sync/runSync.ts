@@ -1,6 +1,6 @@
-import { changeLedger } from '../ledger/changeLedger';
-import type { Ledger, SyncLog } from '../ledger/types';
 import { type Problem, Refusal } from '../problems';
+import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
+import type { SyncNotes, SyncLog } from '../syncNotes/types';
 import type { Workspace } from '../workspace/types';
 
 import { runStep, type StepReport } from './runStep';
@@ -20,7 +20,7 @@ const failureOf = (results: readonly SyncResult[]): Problem | null =>
 
 /** Syncs and resets of one company never overlap. */
 export const exclusively = async <Value>(workspace: Workspace, work: () => Promise<Value>) => {
-  if (workspace.getState().sync.progress) throw new Refusal('sync_running');
+  if (workspace.getState().sync.progress) throw new Refusal({ code: 'sync_running' });
   workspace.dispatch(syncBegan());
   try {
     await workspace.whenLoaded();
@@ -36,14 +36,14 @@ const overallResult = (results: readonly SyncResult[]): SyncLog['result'] => {
   return outcomes.includes('ok') || outcomes.includes('partial') ? 'partial' : 'failed';
 };
 
-const withEntry = (ledger: Ledger, entry: SyncLog, results: readonly SyncResult[]): Partial<Ledger> => {
+const withEntry = (notes: SyncNotes, entry: SyncLog, results: readonly SyncResult[]): Partial<SyncNotes> => {
   const answered = results.filter(({ error }) => !error).map(({ part }): string => part);
   const lacking = results.filter(({ outcome }) => outcome === 'unsupported').map(({ part }) => part);
   const hasUploaded = entry.kind === 'upload' && !failureOf(results);
   return {
-    log: [entry, ...ledger.log].slice(0, LOG_ENTRIES_KEPT),
-    unsupported: [...new Set([...ledger.unsupported.filter((part) => !answered.includes(part)), ...lacking])],
-    lastUploadAt: hasUploaded ? entry.finishedAt : ledger.lastUploadAt,
+    log: [entry, ...notes.log].slice(0, LOG_ENTRIES_KEPT),
+    unsupported: [...new Set([...notes.unsupported.filter((part) => !answered.includes(part)), ...lacking])],
+    lastUploadAt: hasUploaded ? entry.finishedAt : notes.lastUploadAt,
   };
 };
 
@@ -68,7 +68,7 @@ const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<S
     message: results.map(({ label, message }) => `${label}: ${message}`).join('\n'),
   };
   // A log that cannot be written does not undo a sync, whose results are on the screen.
-  await changeLedger(workspace, (ledger) => withEntry(ledger, entry, results)).catch(() => undefined);
+  await changeSyncNotes(workspace, (notes) => withEntry(notes, entry, results)).catch(() => undefined);
   return results;
 };
 
@@ -81,6 +81,6 @@ export const runSync = (workspace: Workspace, jobs: readonly SyncJob[]) =>
     }
 
     const failure = failureOf(results) ?? (results.every(({ error }) => error) ? results[0]?.error : null);
-    if (failure) throw new Refusal(failure.code, failure.message);
+    if (failure) throw new Refusal(failure);
     return results;
   });

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectUnsentCustomers } from '../customers/selectors';
-import { selectLedger } from '../ledger/selectors';
 import { selectOrdersToUpload, selectPendingWithdrawals, selectUnsentOrders } from '../orders/selectors';
 import type { SellerState } from '../state';
+import { selectSyncNotes } from '../syncNotes/selectors';
 import { selectUnsentVisitCount } from '../visits/selectors';
 
 export const selectSyncProgress = (state: SellerState) => state.sync.progress;
@@ -11,7 +11,7 @@ export const selectSyncProgress = (state: SellerState) => state.sync.progress;
 export const selectSyncResults = (state: SellerState) => state.sync.results;
 
 export const selectLastSync = createSelector(
-  [(state: SellerState) => state.cached.stamps, (state: SellerState) => selectLedger(state).lastUploadAt],
+  [(state: SellerState) => state.cached.stamps, (state: SellerState) => selectSyncNotes(state).lastUploadAt],
   ({ master, history, portfolio }, upload) => ({
     master: master?.syncedAt ?? null,
     upload,

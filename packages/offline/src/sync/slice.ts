@@ -14,9 +14,10 @@ export const syncSlice = createSlice({
     syncProgressed: (state, { payload }: PayloadAction<SyncProgress>) => {
       state.progress = payload;
     },
-    stepEnded: (state, { payload }: PayloadAction<SyncResult>) => {
-      state.results.push(payload);
-    },
+    stepEnded: (state, { payload }: PayloadAction<SyncResult>): SyncState => ({
+      progress: state.progress,
+      results: [...state.results, payload],
+    }),
     syncEnded: (state) => {
       state.progress = null;
     },

@@ -1,9 +1,9 @@
 import { uploadCustomers } from '../customers/uploadCustomers';
-import { selectLedger } from '../ledger/selectors';
 import { uploadOrders } from '../orders/uploadOrders';
 import { uploadWithdrawals } from '../orders/uploadWithdrawals';
 import { uploadPings } from '../pings/thunks';
 import type { SellerState } from '../state';
+import { selectSyncNotes } from '../syncNotes/selectors';
 import { uploadVisits } from '../visits/uploadVisits';
 import { workspaceThunk } from '../workspace/workspaceThunk';
 
@@ -61,8 +61,8 @@ export const refreshDebts = workspaceThunk((workspace) => runSync(workspace, [DE
 
 /** Uploads first, so that the downloaded stock and debts reflect the seller's own orders. */
 export const syncAll = workspaceThunk((workspace) => {
-  const { epoch } = selectLedger(workspace.getState());
-  const isNeeded = (state: SellerState) => epoch !== null && selectLedger(state).epoch !== epoch;
+  const { epoch } = selectSyncNotes(workspace.getState());
+  const isNeeded = (state: SellerState) => epoch !== null && selectSyncNotes(state).epoch !== epoch;
   const master = masterJob({ whole: false });
   const afterRestore = [UPLOAD, master].map((job) => ({ ...job, isNeeded }));
   return runSync(workspace, [UPLOAD, master, ...afterRestore, HISTORY]);

@@ -1,8 +1,8 @@
 import type { CompanyApi } from '@sfr/client';
 
-import type { SyncLog } from '../ledger/types';
 import type { Problem } from '../problems';
 import type { SellerState } from '../state';
+import type { SyncLog } from '../syncNotes/types';
 import type { Workspace } from '../workspace/types';
 
 export type SyncPart = 'customers' | 'withdrawals' | 'orders' | 'visits' | 'pings' | 'master' | 'history' | 'debts';

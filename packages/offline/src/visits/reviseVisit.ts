@@ -1,6 +1,6 @@
 import { type CountedVisit, type NoSaleDetails, noSaleDetailsOf } from '@sfr/domain';
 
-import { selectRetiredRevision } from '../ledger/selectors';
+import { selectRetiredRevision } from '../syncNotes/selectors';
 import type { Workspace } from '../workspace/types';
 
 import { selectVisitLookup } from './selectors';

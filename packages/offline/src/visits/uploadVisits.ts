@@ -2,9 +2,9 @@ import type { UploadResult, VisitUpload } from '@sfr/contract';
 import { chunksOf, indexBy, LIMITS, noSaleDetailsOf } from '@sfr/domain';
 
 import { selectCustomer, selectServerCustomerId } from '../customers/selectors';
-import { selectDownloadCounter, selectInstallId } from '../ledger/selectors';
 import type { SellerState } from '../state';
 import type { SyncRun } from '../sync/types';
+import { selectDownloadCounter, selectInstallId } from '../syncNotes/selectors';
 
 import { isUnsent, selectVisitLookup, selectOutcomes } from './selectors';
 import type { Outcome } from './types';

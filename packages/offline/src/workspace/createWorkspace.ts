@@ -1,7 +1,7 @@
 import { ApiError } from '@sfr/client';
 import { localDay } from '@sfr/domain';
+import pLimit from 'p-limit';
 
-import { createQueue } from '../createQueue';
 import { newId, newUuid } from '../ids';
 import { recordWritten } from '../owned/slice';
 import { Refusal } from '../problems';
@@ -25,12 +25,12 @@ export const createWorkspace = (
   const { storage } = runtime;
   const keys = workspaceKeys(account.id, companyId);
   const requests = new AbortController();
-  const turns = createQueue();
-  const writes = createQueue();
+  const turns = pLimit(1);
+  const writes = pLimit(1);
   let isOpen = true;
 
   const whileOpen = <Value>(work: () => Value): Value => {
-    if (!isOpen) throw new Refusal('no_company');
+    if (!isOpen) throw new Refusal({ code: 'no_company' });
     return work();
   };
   const getState = () => whileOpen(context.getState);
@@ -62,7 +62,7 @@ export const createWorkspace = (
 
   const online: Workspace['online'] = async (work) => {
     const { token } = runtime;
-    if (token === null || getState().session.isExpired) throw new Refusal('session_expired');
+    if (token === null || getState().session.isExpired) throw new Refusal({ code: 'session_expired' });
     try {
       return await work(
         runtime.connect(account.serverAddress).forCompany({ token, companyId, signal: requests.signal }),

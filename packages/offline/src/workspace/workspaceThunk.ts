@@ -8,6 +8,6 @@ export const workspaceThunk = <Inputs extends unknown[], Value>(
   run: (workspace: Workspace, ...inputs: Inputs) => Promise<Value>,
 ) =>
   sellerThunk(async ({ runtime }, ...inputs: Inputs) => {
-    if (!runtime.workspace) throw new Refusal('no_company');
+    if (!runtime.workspace) throw new Refusal({ code: 'no_company' });
     return run(runtime.workspace, ...inputs);
   });

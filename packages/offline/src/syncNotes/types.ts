@@ -10,7 +10,7 @@ export interface SyncLog {
 }
 
 /** A workspace's counters and notes about itself, kept as one owned record. */
-export interface Ledger {
+export interface SyncNotes {
   id: string;
   /** Revisions compare only within one install. */
   installId: string;

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
+import { useT } from '../hooks/useLanguage';
 import { CORNER, SPACE, type Tone, TYPE, useColors } from '../theme';
 
 import { type Action, Button } from './Button';
 import { Text } from './Text';
+import { kitWords } from './words';
 
 const MAX_WIDTH = 420;
 const MAX_HEIGHT_SHARE = 0.85;
@@ -26,6 +28,7 @@ interface Props {
  * screen behind within reach of the keyboard and of Android's screen reader.
  */
 export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, children }: Props) => {
+  const t = useT();
   const colors = useColors();
   // On iOS Paper wraps the dialog in shadow layers, which a percentage would be measured against.
   const { width, height } = useWindowDimensions();
@@ -46,7 +49,11 @@ export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, child
           {children}
         </ScrollView>
         <PaperDialog.Actions style={styles.actions}>
-          <Button mode="text" label={dismissLabel ?? (confirm ? 'Cancel' : 'Close')} onPress={onDismiss} />
+          <Button
+            mode="text"
+            label={dismissLabel ?? t(confirm ? kitWords.cancel : kitWords.close)}
+            onPress={onDismiss}
+          />
           {confirm && <Button {...confirm} />}
         </PaperDialog.Actions>
       </PaperDialog>

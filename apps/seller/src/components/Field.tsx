@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { useT } from '../hooks/useLanguage';
 import { SPACE, TARGET, useColors } from '../theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { kitWords } from './words';
 
 type ThemedProps = 'style' | 'selectionColor' | 'cursorColor';
 
@@ -17,6 +19,7 @@ export interface FieldProps extends Omit<TextInputProps, ThemedProps> {
 }
 
 export const Field = ({ label, error, hint, secureTextEntry, ...input }: FieldProps) => {
+  const t = useT();
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
 
@@ -39,7 +42,7 @@ export const Field = ({ label, error, hint, secureTextEntry, ...input }: FieldPr
           <View style={styles.eye}>
             <IconButton
               icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-              label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+              label={t(revealed ? kitWords.hideTyped : kitWords.showTyped)}
               tone="muted"
               onPress={() => setRevealed(!revealed)}
             />

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useT } from '../hooks/useLanguage';
 import { useSystemBack } from '../hooks/useSystemBack';
 import { SPACE } from '../theme';
 
 import { type IconAction, IconButton } from './IconButton';
 import { type Search, SearchField } from './SearchField';
 import { Text } from './Text';
+import { kitWords } from './words';
 
 export interface HeaderProps {
   title: string;
@@ -20,6 +22,7 @@ export interface HeaderProps {
 
 /** Paper's Appbar has no subtitle in Material 3, 40 dp actions, and a fixed height that cuts large text. */
 export const Header = ({ title, subtitle, onBack, actions = [], search }: HeaderProps) => {
+  const t = useT();
   const [searchOpened, setSearchOpened] = useState(false);
   const icons = actions.map((action) => action && <IconButton key={action.label} {...action} />);
 
@@ -35,7 +38,7 @@ export const Header = ({ title, subtitle, onBack, actions = [], search }: Header
   if (isSearching) {
     return (
       <View style={styles.bar}>
-        <IconButton icon="arrow-left" label="Close search" onPress={closeSearch} />
+        <IconButton icon="arrow-left" label={t(kitWords.closeSearch)} onPress={closeSearch} />
         <SearchField {...search} autoFocus />
         {icons}
       </View>
@@ -44,7 +47,7 @@ export const Header = ({ title, subtitle, onBack, actions = [], search }: Header
 
   return (
     <View style={styles.bar}>
-      {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-left" label={t(kitWords.back)} onPress={onBack} />}
       <View style={styles.titles}>
         <Text role="heading" aria-level={1} variant="title" tone="primary" numberOfLines={1}>
           {title}

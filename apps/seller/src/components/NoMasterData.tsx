@@ -1,17 +1,19 @@
-import { useAppNavigation } from '../hooks';
+import { useAppNavigation, useT } from '../hooks';
 
 import { EmptyState } from './EmptyState';
+import { kitWords, missingWords } from './words';
 
 /** For any list that is empty only because nothing has been downloaded. */
-export const NoMasterData = ({ missing }: { missing: string }) => {
+export const NoMasterData = ({ missing }: { missing: keyof typeof missingWords }) => {
+  const t = useT();
   const navigation = useAppNavigation();
 
   return (
     <EmptyState
       icon="cloud-download-outline"
-      title={`No ${missing} yet`}
-      text="Download master data once, and it stays on this phone."
-      action={{ label: 'Go to Sync', onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
+      title={t(missingWords[missing])}
+      text={t(kitWords.downloadOnce)}
+      action={{ label: t(kitWords.goToSync), onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
     />
   );
 };

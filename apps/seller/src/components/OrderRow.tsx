@@ -1,11 +1,12 @@
-import { countOf, type Order } from '@sfr/domain';
+import type { Order } from '@sfr/domain';
 
-import { useAppNavigation, useFormats } from '../hooks';
+import { useAppNavigation, useFormats, useT } from '../hooks';
 
 import { Badge } from './Badge';
 import { ListRow } from './ListRow';
 import { orderLook } from './statusLooks';
 import { Text } from './Text';
+import { kitWords } from './words';
 
 interface Props {
   order: Order;
@@ -15,9 +16,10 @@ interface Props {
 
 export const OrderRow = ({ order, titledBy = 'customer' }: Props) => {
   const navigation = useAppNavigation();
+  const t = useT();
   const formats = useFormats();
   const look = orderLook(order);
-  const summary = `${formats.day(order.date)} · ${countOf(order.lines.length, 'line')}`;
+  const summary = `${formats.day(order.date)} · ${t(kitWords.lines, { count: order.lines.length })}`;
   const reason = order.cancelReason ?? order.rejectReason;
 
   return (

@@ -1,10 +1,13 @@
 import { LIMITS } from '@sfr/domain';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useSelectOnFocus } from '../device/useSelectOnFocus';
+import { useT } from '../hooks/useLanguage';
 import { CORNER, SPACE, TARGET, TYPE, useColors } from '../theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { kitWords } from './words';
 
 export interface Search {
   /** Also the placeholder: "Search products". */
@@ -16,7 +19,9 @@ export interface Search {
 }
 
 export const SearchField = ({ label, value, onChange, onSubmit, autoFocus }: Search & { autoFocus?: boolean }) => {
+  const t = useT();
   const colors = useColors();
+  const selectOnFocus = useSelectOnFocus(value);
 
   return (
     <View style={[styles.field, { backgroundColor: colors.page }]}>
@@ -31,7 +36,7 @@ export const SearchField = ({ label, value, onChange, onSubmit, autoFocus }: Sea
         onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
         autoFocus={autoFocus}
         blurOnSubmit={!onSubmit}
-        selectTextOnFocus
+        {...selectOnFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -39,7 +44,9 @@ export const SearchField = ({ label, value, onChange, onSubmit, autoFocus }: Sea
         maxFontSizeMultiplier={1.4}
         style={[styles.input, { color: colors.text }]}
       />
-      {value !== '' && <IconButton icon="close" label="Clear search" tone="muted" onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton icon="close" label={t(kitWords.clearSearch)} tone="muted" onPress={() => onChange('')} />
+      )}
     </View>
   );
 };

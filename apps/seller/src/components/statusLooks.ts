@@ -1,25 +1,27 @@
 import type { Order, OrderStatus, VisitStatus } from '@sfr/domain';
+import type { Wording } from '@sfr/messages';
 
 import type { Tone } from '../theme';
 
 import type { IconName } from './Icon';
+import { statusWords } from './words';
 
 export interface StatusLook {
-  label: string;
+  label: string | Wording;
   icon: IconName;
   tone: Tone;
 }
 
 /** A state has one word, one icon and one colour everywhere. */
-export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled', StatusLook> = {
-  draft: { label: 'Draft', icon: 'pencil', tone: 'mark' },
-  ready: { label: 'Ready', icon: 'arrow-up-bold', tone: 'info' },
-  sent: { label: 'Sent', icon: 'check-bold', tone: 'success' },
-  rejected: { label: 'Rejected', icon: 'alert', tone: 'danger' },
-  cancelled: { label: 'Cancelled', icon: 'cancel', tone: 'muted' },
-  pending: { label: 'Pending', icon: 'circle-outline', tone: 'muted' },
-  ordered: { label: 'Ordered', icon: 'check-bold', tone: 'success' },
-  no_sale: { label: 'No sale', icon: 'cart-off', tone: 'warning' },
+export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled', StatusLook & { label: Wording }> = {
+  draft: { label: statusWords.draft, icon: 'pencil', tone: 'mark' },
+  ready: { label: statusWords.ready, icon: 'arrow-up-bold', tone: 'info' },
+  sent: { label: statusWords.sent, icon: 'check-bold', tone: 'success' },
+  rejected: { label: statusWords.rejected, icon: 'alert', tone: 'danger' },
+  cancelled: { label: statusWords.cancelled, icon: 'cancel', tone: 'muted' },
+  pending: { label: statusWords.pending, icon: 'circle-outline', tone: 'muted' },
+  ordered: { label: statusWords.ordered, icon: 'check-bold', tone: 'success' },
+  no_sale: { label: statusWords.noSale, icon: 'cart-off', tone: 'warning' },
 };
 
 export const orderLook = ({ status, cancelReason }: Pick<Order, 'status' | 'cancelReason'>): StatusLook =>

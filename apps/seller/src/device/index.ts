@@ -11,3 +11,4 @@ export { randomBytes } from './randomness';
 export { secrets } from './secrets';
 export { shareCsv, sharePdf } from './share';
 export { useIsConnected } from './useIsConnected';
+export { useSelectOnFocus } from './useSelectOnFocus';

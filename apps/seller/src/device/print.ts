@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Print from 'expo-print';
 import { Platform } from 'react-native';
 
+import { oneSheetAtATime } from './oneSheetAtATime';
+
 export type Printer = Print.Printer;
 
 /** Android never reports a cancel, so `printed` there means that the dialog opened. */
@@ -47,15 +49,5 @@ const send = async (html: string, printer: Printer | null): Promise<PrintOutcome
   }
 };
 
-let isPrinting = false;
-
-/** A second tap while the dialog is open does nothing, where expo-print would throw. */
-export const printHtml = async (html: string): Promise<PrintOutcome> => {
-  if (isPrinting) return 'cancelled';
-  isPrinting = true;
-  try {
-    return await send(html, await chosenPrinter());
-  } finally {
-    isPrinting = false;
-  }
-};
+export const printHtml = async (html: string): Promise<PrintOutcome> =>
+  (await oneSheetAtATime(async () => send(html, await chosenPrinter()))) ?? 'cancelled';

@@ -16,7 +16,6 @@ export const printHtml: typeof native.printHtml = (html) =>
     document.getElementById(FRAME_ID)?.remove();
     const frame = document.createElement('iframe');
     frame.id = FRAME_ID;
-    frame.title = 'Page to print';
     frame.tabIndex = -1;
     frame.setAttribute('aria-hidden', 'true');
     frame.setAttribute('sandbox', 'allow-modals allow-same-origin');

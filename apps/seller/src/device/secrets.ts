@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import pLimit from 'p-limit';
 
 const MAX_VALUE_BYTES = 2_048;
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
@@ -22,14 +23,11 @@ const forgetEarlierInstall = async () => {
   await AsyncStorage.setItem(INSTALLED_MARK, 'yes');
 };
 
-let lastTask: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** One task at a time, so that two writes cannot lose each other's line in the key list. */
-const inTurn = <Result>(task: () => Promise<Result>): Promise<Result> => {
-  const result = lastTask.then(forgetEarlierInstall).then(task);
-  lastTask = result.catch(() => undefined);
-  return result;
-};
+const inTurn = <Result>(task: () => Promise<Result>): Promise<Result> =>
+  oneAtATime(() => forgetEarlierInstall().then(task));
 
 export const secrets = {
   /** Null also when the phone can no longer decrypt the value. */

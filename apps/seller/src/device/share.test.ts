@@ -43,3 +43,8 @@ test.each([
 ])('the title %.20s makes a safe file name', (title, name) => {
   expect(fileNameOf(title, 'pdf')).toBe(name);
 });
+
+test('a second tap while the sheet is open does nothing', async () => {
+  await Promise.all([shareCsv('First', 'a'), shareCsv('Second', 'b')]);
+  expect(await lastShared()).toMatchObject({ name: 'first.csv' });
+});

@@ -5,16 +5,18 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { Loading } from '../components';
-import { useAppNavigation, useAppSelector } from '../hooks';
+import { useAppNavigation, useAppSelector, useT } from '../hooks';
 import { CrashScreen } from '../screens/Failure';
 
 import { COVERED_PROPS } from './coveredScreens';
+import { navigationWords } from './words';
 
 /** These open at once after a cold start, while the catalogue is still being read. */
 const NEED_NO_CATALOGUE: ReadonlySet<string> = new Set(['Tabs', 'Route', 'Sync', 'Settings']);
 
 /** Wraps every screen: it waits for the stored download, and a crash stays within its screen. */
 export const ScreenGuard = ({ route, children }: { route: { name: string }; children: ReactNode }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const waiting = useAppSelector((state) => selectIsLoadingCache(state) && !NEED_NO_CATALOGUE.has(route.name));
   const covered = useIsFocused() ? null : COVERED_PROPS;
@@ -29,7 +31,7 @@ export const ScreenGuard = ({ route, children }: { route: { name: string }; chil
       )}
     >
       <View {...covered} style={[styles.screen, covered?.style]}>
-        {waiting ? <Loading label="Opening the catalogue" /> : children}
+        {waiting ? <Loading label={t(navigationWords.openingCatalogue)} /> : children}
       </View>
     </ErrorBoundary>
   );

@@ -6,12 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components';
 import { LocationTracker } from '../device';
-import { useAppSelector, useAppStore } from '../hooks';
+import { useAppSelector, useAppStore, useT } from '../hooks';
 import { TYPE, useColors } from '../theme';
 
 import type { TabParams } from './params';
 import { ScreenGuard } from './ScreenGuard';
 import { TABS } from './screens';
+import { tabWords } from './words';
 
 const BAR_HEIGHT = 56;
 
@@ -26,6 +27,7 @@ const renderTabBar = (props: BottomTabBarProps) => (
 );
 
 export const TabNavigator = () => {
+  const t = useT();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const store = useAppStore();
@@ -58,6 +60,7 @@ export const TabNavigator = () => {
           name={name as keyof TabParams}
           component={screen as ComponentType}
           options={{
+            title: t(tabWords[name as keyof TabParams]),
             tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
             tabBarBadge: name === 'Sync' && unsentOrders > 0 ? unsentOrders : undefined,
           }}

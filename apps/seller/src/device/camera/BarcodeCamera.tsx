@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState } from '../../components';
+import { useT } from '../../hooks';
 import { CORNER } from '../../theme';
 import { openSystemSettings } from '../openSystemSettings';
+import { cameraWords } from '../words';
 
 import { CameraFeed } from './camera';
 import { createSightings } from './createSightings';
@@ -19,16 +21,17 @@ interface Props {
 }
 
 export const BarcodeCamera = ({ onScan, onSearch, active = true }: Props) => {
+  const t = useT();
   const { access, ask, giveUp } = useCameraAccess();
   const [isNewSighting] = useState(createSightings);
-  const search = { label: 'Search instead', onPress: onSearch };
+  const search = { label: t(cameraWords.searchInstead), onPress: onSearch };
 
   if (access === 'unsupported') {
     return (
       <EmptyState
         icon="camera-off-outline"
-        title="Scanning is not available here"
-        text="This device has no camera that can read barcodes. Search by name or code, or type the barcode."
+        title={t(cameraWords.unsupported)}
+        text={t(cameraWords.unsupportedHelp)}
         action={search}
       />
     );
@@ -39,13 +42,13 @@ export const BarcodeCamera = ({ onScan, onSearch, active = true }: Props) => {
       <EmptyState
         icon="camera-off-outline"
         tone="warning"
-        title="Camera permission is denied"
-        text="The camera is used only to read barcodes. Allow it to scan, or search by name or code."
+        title={t(cameraWords.denied)}
+        text={t(cameraWords.deniedHelp)}
         action={search}
       >
-        {access === 'denied' && <Button mode="outlined" label="Allow the camera" onPress={ask} />}
+        {access === 'denied' && <Button mode="outlined" label={t(cameraWords.allow)} onPress={ask} />}
         {access === 'blocked' && openSystemSettings && (
-          <Button mode="outlined" label="Open settings" onPress={openSystemSettings} />
+          <Button mode="outlined" label={t(cameraWords.openSettings)} onPress={openSystemSettings} />
         )}
       </EmptyState>
     );
@@ -56,7 +59,7 @@ export const BarcodeCamera = ({ onScan, onSearch, active = true }: Props) => {
   };
 
   return (
-    <View accessible role="img" aria-label="Camera view. Point it at a barcode." style={styles.view}>
+    <View accessible role="img" aria-label={t(cameraWords.view)} style={styles.view}>
       {access === 'granted' && active && <CameraFeed onCode={countCode} onFailure={giveUp} />}
       <View style={styles.frame}>
         <View style={styles.beam} />

@@ -1,18 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { localNoon } from '@sfr/domain';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
+import { useFormats } from '../../hooks';
 import { SPACE } from '../../theme';
 
 import { type DateFieldProps, DateFrame } from './DateFrame';
 import { pickerProps } from './pickerProps';
 
-const DATE = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
-
 /** Android's picker is opened by a call, since as a component it opens again at every render. */
 export const DateField = (props: DateFieldProps) => {
-  const shown = DATE.format(localNoon(props.value));
+  const shown = useFormats().day(props.value);
 
   return (
     <DateFrame label={props.label}>

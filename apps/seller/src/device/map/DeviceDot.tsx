@@ -1,12 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useT } from '../../hooks';
 import { useColors } from '../../theme';
+import { mapWords } from '../words';
 
 export const DeviceDot = () => {
+  const t = useT();
   const { info, surface } = useColors();
 
   return (
-    <View accessible role="img" aria-label="You are here" style={[styles.halo, { backgroundColor: `${info}40` }]}>
+    <View
+      collapsable={false}
+      accessible
+      role="img"
+      aria-label={t(mapWords.here)}
+      style={[styles.halo, { backgroundColor: `${info}40` }]}
+    >
       <View style={[styles.dot, { backgroundColor: info, borderColor: surface }]} />
     </View>
   );

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Polyline, Rect } from 'react-native-svg';
 
 import { Icon, Row, Text, Touchable } from '../../components';
+import { useT } from '../../hooks';
 import { SPACE, TARGET, useColors } from '../../theme';
+import { mapWords } from '../words';
 
 import { DeviceDot } from './DeviceDot';
 import { layOut, type Point, type Size } from './layOut';
@@ -19,6 +21,7 @@ const centredOn = ({ x, y }: Point) => [styles.place, { left: x - TARGET / 2, to
 
 /** The stops to scale and in order, with no streets. It needs no key, no tiles and no connection. */
 export const RouteDiagram = ({ stops, device, onOpen }: MapProps) => {
+  const t = useT();
   const colors = useColors();
   const [size, setSize] = useState<Size | null>(null);
 
@@ -55,7 +58,7 @@ export const RouteDiagram = ({ stops, device, onOpen }: MapProps) => {
           return point ? (
             <Touchable
               key={stop.id}
-              aria-label={pinLabel(stop)}
+              aria-label={pinLabel(t, stop)}
               onPress={() => onOpen(stop.id)}
               style={centredOn(point)}
             >
@@ -67,8 +70,8 @@ export const RouteDiagram = ({ stops, device, onOpen }: MapProps) => {
       <Row gap="xs" style={styles.legend}>
         <Icon name="navigation-outline" tone="muted" size={14} />
         <Text variant="caption" style={styles.diagram}>
-          North is up. No streets are shown.
-          {isFar && ` You are ${Math.round(metresAway / 1_000)} km from the nearest stop.`}
+          {t(mapWords.legend)}
+          {isFar && ` ${t(mapWords.farAway, { km: Math.round(metresAway / 1_000) })}`}
         </Text>
       </Row>
     </View>

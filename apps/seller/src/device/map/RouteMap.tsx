@@ -1,9 +1,10 @@
-import { countOf } from '@sfr/domain';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Notice } from '../../components';
+import { useT } from '../../hooks';
 import { useDevicePosition } from '../location/useDevicePosition';
+import { mapWords } from '../words';
 
 import { StreetMap } from './StreetMap';
 import type { MapStop, PlacedStop } from './types';
@@ -17,17 +18,14 @@ interface Props {
 const isPlaced = (stop: MapStop): stop is PlacedStop => stop.position !== null;
 
 export const RouteMap = ({ stops, onOpen }: Props) => {
+  const t = useT();
   const placed = useMemo(() => stops.filter(isPlaced), [stops]);
   const device = useDevicePosition({ enabled: placed.length > 0, askOnce: true });
   const unplaced = stops.filter((stop) => !isPlaced(stop)).map(({ number }) => number);
 
   if (placed.length === 0) {
     return (
-      <EmptyState
-        icon="map-marker-off-outline"
-        title="No stop has a position"
-        text="At the shop, open Edit customer and capture its GPS position."
-      />
+      <EmptyState icon="map-marker-off-outline" title={t(mapWords.nonePlaced)} text={t(mapWords.nonePlacedHelp)} />
     );
   }
 
@@ -36,7 +34,7 @@ export const RouteMap = ({ stops, onOpen }: Props) => {
       {unplaced.length > 0 && (
         <Notice
           icon="map-marker-off-outline"
-          text={`${countOf(unplaced.length, 'stop has', 'stops have')} no position: no. ${unplaced.join(', ')}`}
+          text={t(mapWords.unplaced, { count: unplaced.length, numbers: unplaced })}
         />
       )}
       <StreetMap stops={placed} device={device} onOpen={onOpen} />

@@ -1,12 +1,14 @@
+import type { Translator } from '@sfr/messages';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Mark, STATUS_LOOKS } from '../../components';
 import { useColors } from '../../theme';
+import { mapWords } from '../words';
 
 import type { MapStop } from './types';
 
-export const pinLabel = ({ number, name, status }: MapStop): string =>
-  `Stop ${number}, ${name}, ${STATUS_LOOKS[status].label}`;
+export const pinLabel = (t: Translator, { number, name, status }: MapStop): string =>
+  t(mapWords.pin, { number, name, status: t(STATUS_LOOKS[status].label) });
 
 /** The stop's number, with the icon of its outcome in the corner. */
 export const StopPin = ({ stop }: { stop: MapStop }) => {
@@ -15,7 +17,8 @@ export const StopPin = ({ stop }: { stop: MapStop }) => {
   const isPending = stop.status === 'pending';
 
   return (
-    <View style={styles.pin}>
+    // Android sizes a marker by its first real view, and would flatten this one, which only lays out.
+    <View collapsable={false} style={styles.pin}>
       <Mark text={stop.number} tone={isPending ? 'mark' : tone} />
       {!isPending && (
         <View style={[styles.outcome, { backgroundColor: colors.surface, borderColor: colors[tone] }]}>

@@ -3,7 +3,9 @@ import { Linking, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type Region, UrlTile } from 'react-native-maps';
 
 import { Row, Text, Touchable } from '../../components';
+import { useT } from '../../hooks';
 import { SPACE, useColors } from '../../theme';
+import { mapWords } from '../words';
 
 import { DeviceDot } from './DeviceDot';
 import { boundsOf } from './layOut';
@@ -18,9 +20,9 @@ const ROOM_AROUND = 1.4;
 const LEAST_SPAN_DEGREES = 0.01;
 
 const MAPBOX_CREDITS = [
-  { label: '© Mapbox', address: 'https://www.mapbox.com/about/maps/' },
-  { label: '© OpenStreetMap', address: 'https://www.openstreetmap.org/copyright' },
-  { label: 'Improve this map', address: 'https://www.mapbox.com/map-feedback/' },
+  { label: mapWords.mapbox, address: 'https://www.mapbox.com/about/maps/' },
+  { label: mapWords.openStreetMap, address: 'https://www.openstreetmap.org/copyright' },
+  { label: mapWords.improve, address: 'https://www.mapbox.com/map-feedback/' },
 ];
 
 const toCoordinate = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
@@ -35,6 +37,7 @@ const regionAround = (positions: Position[]): Region => {
 };
 
 const TiledMap = ({ stops, device, onOpen }: MapProps) => {
+  const t = useT();
   const colors = useColors();
   const tiles = useMapboxTiles();
   const positions = stops.map(({ position }) => position);
@@ -50,7 +53,7 @@ const TiledMap = ({ stops, device, onOpen }: MapProps) => {
             key={`${stop.id} ${stop.status}`}
             coordinate={toCoordinate(stop.position)}
             anchor={CENTRE}
-            accessibilityLabel={pinLabel(stop)}
+            accessibilityLabel={pinLabel(t, stop)}
             onPress={() => onOpen(stop.id)}
           >
             <StopPin stop={stop} />
@@ -65,8 +68,8 @@ const TiledMap = ({ stops, device, onOpen }: MapProps) => {
       {tiles && (
         <Row wrap style={[styles.credits, { backgroundColor: colors.surface }]}>
           {MAPBOX_CREDITS.map(({ label, address }) => (
-            <Touchable key={label} role="link" onPress={() => void Linking.openURL(address)} style={styles.credit}>
-              <Text variant="caption">{label}</Text>
+            <Touchable key={address} role="link" onPress={() => void Linking.openURL(address)} style={styles.credit}>
+              <Text variant="caption">{t(label)}</Text>
             </Touchable>
           ))}
         </Row>

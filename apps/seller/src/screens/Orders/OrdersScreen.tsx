@@ -3,12 +3,13 @@ import { selectOrders } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 
 import { Chips, EmptyState, List, OrderRow, Screen, STATUS_LOOKS } from '../../components';
-import { useAppSelector } from '../../hooks';
+import { useAppSelector, useT } from '../../hooks';
 
 /** Those that need the seller come first. */
 const STATUSES: readonly OrderStatus[] = ['rejected', 'draft', 'ready', 'sent'];
 
 export const OrdersScreen = () => {
+  const t = useT();
   const orders = useAppSelector(selectOrders);
   const [status, setStatus] = useState<OrderStatus | null>(null);
   const [query, setQuery] = useState('');
@@ -22,7 +23,7 @@ export const OrdersScreen = () => {
   const all = STATUSES.flatMap((each) => byStatus.get(each) ?? []);
   const filters = STATUSES.filter((each) => byStatus.has(each) || each === status).map((each) => ({
     value: each,
-    label: STATUS_LOOKS[each].label,
+    label: t(STATUS_LOOKS[each].label),
     count: byStatus.get(each)?.length ?? 0,
   }));
 

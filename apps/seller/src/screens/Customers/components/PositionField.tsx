@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, IconButton, Notice, Row, Text } from '../../../components';
 import { capturePosition } from '../../../device';
+import { useT } from '../../../hooks';
 
 interface Props {
   value: Pick<CustomerDetails, 'lat' | 'lng'>;
@@ -14,6 +15,7 @@ interface Props {
 const SHOWN_DECIMALS = 5;
 
 export const PositionField = ({ value: { lat, lng }, onChange }: Props) => {
+  const t = useT();
   const [locating, setLocating] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
   const isSet = lat !== null && lng !== null;
@@ -22,7 +24,7 @@ export const PositionField = ({ value: { lat, lng }, onChange }: Props) => {
     setLocating(true);
     const { position, problem } = await capturePosition();
     setLocating(false);
-    setProblem(problem);
+    setProblem(problem && t(problem));
     if (position) onChange(position);
   };
 

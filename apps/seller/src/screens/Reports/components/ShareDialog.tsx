@@ -52,10 +52,7 @@ export const ShareDialog = ({ tables, range, onDismiss }: Props) => {
           mark={{ icon: 'file-delimited-outline' }}
           title={title}
           detail={detail}
-          onPress={() => {
-            onDismiss();
-            void shareCsv(`Copy of ${title.toLowerCase()} ${periodLabel(range)}`, write());
-          }}
+          onPress={() => void shareCsv(`Copy of ${title.toLowerCase()} ${periodLabel(range)}`, write()).then(onDismiss)}
         />
       ))}
     </Dialog>

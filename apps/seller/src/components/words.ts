@@ -1,0 +1,38 @@
+import { defineWords } from '@sfr/messages';
+
+export const kitWords = defineWords({
+  back: { en: 'Back', es: 'Volver' },
+  cancel: { en: 'Cancel', es: 'Cancelar' },
+  close: { en: 'Close', es: 'Cerrar' },
+  settings: { en: 'Settings', es: 'Ajustes' },
+  closeSearch: { en: 'Close search', es: 'Cerrar la búsqueda' },
+  clearSearch: { en: 'Clear search', es: 'Borrar la búsqueda' },
+  showTyped: { en: 'Show what is typed', es: 'Mostrar lo escrito' },
+  hideTyped: { en: 'Hide what is typed', es: 'Ocultar lo escrito' },
+  downloadOnce: {
+    en: 'Download master data once, and it stays on this phone.',
+    es: 'Descargue los datos maestros una vez y quedarán en este teléfono.',
+  },
+  goToSync: { en: 'Go to Sync', es: 'Ir a Sincronizar' },
+  lines: {
+    en: '{count, plural, one {# line} other {# lines}}',
+    es: '{count, plural, one {# línea} other {# líneas}}',
+  },
+});
+
+export const missingWords = defineWords({
+  customers: { en: 'No customers yet', es: 'Aún no hay clientes' },
+  products: { en: 'No products yet', es: 'Aún no hay productos' },
+  route: { en: 'No route yet', es: 'Aún no hay ruta' },
+});
+
+export const statusWords = defineWords({
+  draft: { en: 'Draft', es: 'Borrador' },
+  ready: { en: 'Ready', es: 'Listo' },
+  sent: { en: 'Sent', es: 'Enviado' },
+  rejected: { en: 'Rejected', es: 'Rechazado' },
+  cancelled: { en: 'Cancelled', es: 'Cancelado' },
+  pending: { en: 'Pending', es: 'Pendiente' },
+  ordered: { en: 'Ordered', es: 'Con pedido' },
+  noSale: { en: 'No sale', es: 'No venta' },
+});

@@ -1,7 +1,7 @@
 import { LIMITS, ORDER_STATES } from '@sfr/domain';
 import * as z from 'zod';
 
-import { amountSchema, daySchema, instantSchema, unitPriceSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema, messageSchema, unitPriceSchema } from '../primitives';
 import { customerSchema, visitSchema } from '../seller/entities';
 
 import { endpoint, MAX_PAGE_SIZE, wholeNumberParam } from './endpoint';
@@ -24,6 +24,7 @@ const feedOrderSchema = z.object({
   number: z.string(),
   state: z.enum(ORDER_STATES),
   stateReason: z.string().nullable(),
+  stateWhy: messageSchema.nullable(),
   batch: z.number().nullable(),
   sellerCode: z.string(),
   customerId: z.string(),

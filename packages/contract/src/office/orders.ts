@@ -1,7 +1,7 @@
 import { LIMITS, ORDER_ACTIONS, ORDER_STATES } from '@sfr/domain';
 import * as z from 'zod';
 
-import { amountSchema, daySchema, instantSchema, unitPriceSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema, messageSchema, unitPriceSchema } from '../primitives';
 
 import { endpoint, flagParam, MAX_PAGE_SIZE, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 import { checkItemSchema, controlTotalsSchema } from './exportCheck';
@@ -26,6 +26,7 @@ export const officeOrderSchema = z.object({
   state: z.enum(ORDER_STATES),
   /** Why it is held or cancelled. */
   stateReason: z.string().nullable(),
+  stateWhy: messageSchema.nullable(),
   batch: z.number().nullable(),
   everExported: z.boolean(),
   priceDiffers: z.boolean(),

@@ -1,3 +1,5 @@
+import type { Message } from '@sfr/messages';
+
 import type { UnitPrice } from '../money';
 
 import type { Product } from './types';
@@ -5,11 +7,11 @@ import type { Product } from './types';
 /** Why a product cannot go on an order. */
 export type ProductBlock = 'discontinued' | 'restricted' | 'no_price' | 'out_of_stock';
 
-export const PRODUCT_BLOCK_TEXT: Record<ProductBlock, string> = {
-  discontinued: 'No longer in the catalogue',
-  restricted: 'Not on your product list',
-  no_price: 'Has no price',
-  out_of_stock: 'Out of stock',
+export const PRODUCT_BLOCK_MESSAGES: Record<ProductBlock, Message> = {
+  discontinued: { code: 'product_discontinued' },
+  restricted: { code: 'product_restricted' },
+  no_price: { code: 'product_has_no_price' },
+  out_of_stock: { code: 'product_out_of_stock' },
 };
 
 /** An empty allowed list allows every product. */

@@ -1,4 +1,6 @@
-import { type AcceptanceTerms, type ArrivingOrder, holdReason, rejectionReason } from './acceptance';
+import { inEnglish } from '@sfr/messages';
+
+import { type AcceptanceTerms, type ArrivingOrder, holdReasons, rejectionReason } from './acceptance';
 
 const TERMS: AcceptanceTerms = {
   maxDiscountPct: 10,
@@ -22,20 +24,25 @@ const ARRIVAL = { today: '2027-01-06', companyTaxRate: 0.19, isSellersCustomer: 
 
 test('an order at another price than the list, and above the stock, is neither rejected nor held', () => {
   expect(rejectionReason(ORDER, TERMS)).toBeNull();
-  expect(holdReason(ORDER, ARRIVAL)).toBeNull();
+  expect(holdReasons(ORDER, ARRIVAL)).toEqual([]);
 });
 
 test('a line that was rounded as a float would be is rejected', () => {
   const order = { ...ORDER, lines: [{ ...LINE, lineTotal: 599.92 }] };
-  expect(rejectionReason(order, TERMS)).toBe('Rice: The line total should be 599.93');
+  expect(inEnglish(rejectionReason(order, TERMS))).toBe('Rice: The line total should be 599.93');
 });
 
 test('a rejection names the first five products, and counts the rest', () => {
   const lines = [...'ABCDEFG'].map((productId) => ({ ...LINE, productId }));
-  expect(rejectionReason({ ...ORDER, lines }, TERMS)).toMatch(/^A: Out of stock; .* E: Out of stock; and 2 more$/);
+  expect(inEnglish(rejectionReason({ ...ORDER, lines }, TERMS))).toMatch(
+    /^A: Out of stock; .* E: Out of stock; and 2 more$/,
+  );
 });
 
 test('a hold gives every reason for it', () => {
-  const reason = holdReason(ORDER, { ...ARRIVAL, companyTaxRate: 0.16, today: '2027-01-05' });
-  expect(reason).toMatch(/tax rate of 0.19, and the company's is 0.16\. It is dated 2027-01-06/);
+  const reasons = holdReasons(ORDER, { ...ARRIVAL, companyTaxRate: 0.16, today: '2027-01-05' });
+  expect(reasons).toEqual([
+    { code: 'held_for_tax_rate', params: { taken: 0.19, current: 0.16 } },
+    { code: 'held_for_future_date', params: { date: '2027-01-06' } },
+  ]);
 });

@@ -1,4 +1,6 @@
-import { PRODUCT_BLOCK_TEXT, productBlock, type ProductOffer, type SellingPolicy } from '../catalogue';
+import type { Message } from '@sfr/messages';
+
+import { PRODUCT_BLOCK_MESSAGES, productBlock, type ProductOffer, type SellingPolicy } from '../catalogue';
 import type { Day } from '../days';
 import type { Amount } from '../money';
 
@@ -26,32 +28,34 @@ export interface AcceptanceTerms extends SellingPolicy {
 
 const PROBLEMS_NAMED = 5;
 
-const arrivingLineProblem = (line: ArrivingLine, terms: AcceptanceTerms): string | null => {
+const arrivingLineProblem = (line: ArrivingLine, terms: AcceptanceTerms): Message | null => {
   const block = productBlock(terms.offerOf(line.productId), terms);
-  if (block) return PRODUCT_BLOCK_TEXT[block];
+  if (block) return PRODUCT_BLOCK_MESSAGES[block];
   const problem = lineProblem(line, terms.maxDiscountPct);
   if (problem) return problem;
-  return line.lineTotal === lineTotalOf(line) ? null : `The line total should be ${lineTotalOf(line)}`;
+  const total = lineTotalOf(line);
+  return line.lineTotal === total ? null : { code: 'wrong_line_total', params: { total } };
 };
 
-const linesProblem = (lines: readonly ArrivingLine[], terms: AcceptanceTerms): string | null => {
-  const problems = lines.flatMap((line) => {
+const linesProblem = (lines: readonly ArrivingLine[], terms: AcceptanceTerms): Message | null => {
+  const problems = lines.flatMap((line): Message[] => {
     const problem = arrivingLineProblem(line, terms);
-    return problem ? [`${terms.offerOf(line.productId).name}: ${problem}`] : [];
+    return problem ? [{ code: 'line_problem', params: { product: terms.offerOf(line.productId).name, problem } }] : [];
   });
-  const unnamed = problems.length - PROBLEMS_NAMED;
-  return [...problems.slice(0, PROBLEMS_NAMED), ...(unnamed > 0 ? [`and ${unnamed} more`] : [])].join('; ') || null;
+  if (problems.length === 0) return null;
+  const named = problems.slice(0, PROBLEMS_NAMED);
+  return { code: 'line_problems', params: { problems: named, more: problems.length - named.length } };
 };
 
-const totalsProblem = (order: ArrivingOrder): string | null => {
+const totalsProblem = (order: ArrivingOrder): Message | null => {
   const { subtotal, tax, total } = orderTotalsOf(order.lines, order.taxRate);
   return order.subtotal === subtotal && order.tax === tax && order.total === total
     ? null
-    : `The totals do not add up: the subtotal should be ${subtotal}, the tax ${tax} and the total ${total}`;
+    : { code: 'wrong_order_totals', params: { subtotal, tax, total } };
 };
 
 /** Why the backend rejects an order: only ever something that the seller can fix. Null when it is accepted. */
-export const rejectionReason = (order: ArrivingOrder, terms: AcceptanceTerms): string | null =>
+export const rejectionReason = (order: ArrivingOrder, terms: AcceptanceTerms): Message | null =>
   orderSizeProblem(order) ?? linesProblem(order.lines, terms) ?? totalsProblem(order);
 
 export interface Arrival {
@@ -62,17 +66,16 @@ export interface Arrival {
   mayPredateRestore: boolean;
 }
 
-export const RESTORE_HOLD_REASON =
-  'The server was restored from a backup, and this order may have been exported since. Look for it in accounting first';
+export const RESTORE_HOLD_REASON: Message = { code: 'held_after_restore' };
 
-/** Why an accepted order waits for the office before it can be exported. Null when it need not. */
-export const holdReason = (order: Pick<ArrivingOrder, 'date' | 'taxRate'>, arrival: Arrival): string | null =>
-  [
-    arrival.mayPredateRestore && RESTORE_HOLD_REASON,
-    order.taxRate !== arrival.companyTaxRate &&
-      `It was taken at a tax rate of ${order.taxRate}, and the company's is ${arrival.companyTaxRate}`,
-    !arrival.isSellersCustomer && 'The customer now belongs to another seller',
-    order.date > arrival.today && `It is dated ${order.date}, which was in the future when it arrived`,
-  ]
-    .filter(Boolean)
-    .join('. ') || null;
+/** Why an accepted order waits for the office before it can be exported. Empty when it need not. */
+export const holdReasons = (order: Pick<ArrivingOrder, 'date' | 'taxRate'>, arrival: Arrival): Message[] => {
+  const reasons: Message[] = [];
+  if (arrival.mayPredateRestore) reasons.push(RESTORE_HOLD_REASON);
+  if (order.taxRate !== arrival.companyTaxRate) {
+    reasons.push({ code: 'held_for_tax_rate', params: { taken: order.taxRate, current: arrival.companyTaxRate } });
+  }
+  if (!arrival.isSellersCustomer) reasons.push({ code: 'held_for_other_seller' });
+  if (order.date > arrival.today) reasons.push({ code: 'held_for_future_date', params: { date: order.date } });
+  return reasons;
+};

@@ -7,7 +7,7 @@ test('a quantity is a whole number from 1 to 9,999', () => {
 test("a discount runs from 0 to the company's limit, with two decimals", () => {
   const allowed = [-1, 0, 2.55, 2.555, 10, 10.01, NaN].filter((discount) => discountProblem(discount, 10) === null);
   expect(allowed).toEqual([0, 2.55, 10]);
-  expect(discountProblem(1, 0)).toBe('Discounts are not allowed');
+  expect(discountProblem(1, 0)).toEqual({ code: 'discounts_not_allowed' });
 });
 
 test('a price is not negative and has four decimals at most', () => {

@@ -1,4 +1,6 @@
-import { PRODUCT_BLOCK_TEXT, type ProductBlock } from '../catalogue';
+import type { Message } from '@sfr/messages';
+
+import { PRODUCT_BLOCK_MESSAGES, type ProductBlock } from '../catalogue';
 import type { UnitPrice } from '../money';
 
 import { exceedsStock, lineProblem } from './checks';
@@ -7,7 +9,7 @@ import type { RepriceableOrder } from './repricing';
 /** What the seller should know about a line before confirming its order. */
 export interface LineNotice {
   /** Why the line has to be changed or removed first. */
-  flag: string | null;
+  flag: Message | null;
   /** The stock, when the quantity is above it. */
   stockLeft: number | null;
   /** The price before a download changed it. */
@@ -24,7 +26,7 @@ export const lineNoticesOf = (
   const notices = new Map<string, LineNotice>();
   for (const line of order.lines) {
     const { block, stock } = offerOf(line.productId);
-    const flag = block === null ? lineProblem(line, maxDiscountPct) : PRODUCT_BLOCK_TEXT[block];
+    const flag = block === null ? lineProblem(line, maxDiscountPct) : PRODUCT_BLOCK_MESSAGES[block];
     const stockLeft = block === null && exceedsStock(line.qty, stock) ? stock : null;
     const previousPrice = previousPrices.get(line.productId) ?? null;
     if ((flag ?? stockLeft ?? previousPrice) !== null) notices.set(line.productId, { flag, stockLeft, previousPrice });

@@ -6,13 +6,14 @@ import {
   newLine,
   orderSizeProblem,
   priceProblem,
-  PRODUCT_BLOCK_TEXT,
+  PRODUCT_BLOCK_MESSAGES,
   qtyProblem,
   suggestLines,
   withLine,
   withoutLine,
   withTerms,
 } from '@sfr/domain';
+import { inEnglish, type Message } from '@sfr/messages';
 
 import { selectCustomerHistory } from '../cached/selectors';
 import { Refusal } from '../problems';
@@ -33,8 +34,8 @@ export interface LineInput {
   discountPct?: number;
 }
 
-const refuseIf = (code: string, problem: string | null) => {
-  if (problem !== null) throw new Refusal(code, problem);
+const refuseIf = (code: string, problem: Message | null) => {
+  if (problem !== null) throw new Refusal(code, inEnglish(problem));
 };
 
 const editOrder = (
@@ -50,7 +51,7 @@ const editOrder = (
 const lineFor = (workspace: Workspace, order: LocalOrder, productId: string) => {
   const { product, price, block } = offersFor(workspace.getState(), order)(productId);
   if (block !== null || !product || price === null) {
-    throw new Refusal('product_blocked', PRODUCT_BLOCK_TEXT[block ?? 'discontinued']);
+    throw new Refusal('product_blocked', inEnglish(PRODUCT_BLOCK_MESSAGES[block ?? 'discontinued']));
   }
   refuseIf('invalid_price', priceProblem(price));
   return lineOf(order, productId) ?? newLine(workspace.newId(), product, price, 1);

@@ -1,4 +1,5 @@
 import { canDeleteOrder, canEditOrder, orderNumber, orderSizeProblem, sequenceOf } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 
 import { selectCustomer } from '../customers/selectors';
 import { Refusal } from '../problems';
@@ -63,11 +64,12 @@ export const discardEmptyDraft = orderThunk(async (workspace, orderId: string) =
 const confirmed = (workspace: Workspace, order: LocalOrder): LocalOrder => {
   const state = workspace.getState();
   const sizeProblem = orderSizeProblem(order);
-  if (sizeProblem !== null) throw new Refusal('invalid_order', sizeProblem);
+  if (sizeProblem !== null) throw new Refusal('invalid_order', inEnglish(sizeProblem));
   const notices = selectLineNotices(state, order.id);
   for (const { productId, productName } of order.lines) {
     const flag = notices.get(productId)?.flag;
-    if (flag) throw new Refusal('flagged_line', `${productName}: ${flag}. Change or remove that line first.`);
+    if (flag)
+      throw new Refusal('flagged_line', `${productName}: ${inEnglish(flag)}. Change or remove that line first.`);
   }
 
   const date = workspace.today();

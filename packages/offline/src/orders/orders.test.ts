@@ -224,7 +224,7 @@ describe('after a download', () => {
     server.data.products.shift();
     await phone.run(downloadMaster());
 
-    expect(selectLineNotices(phone.state, orderId).get('P0001')?.flag).toBe('No longer in the catalogue');
+    expect(selectLineNotices(phone.state, orderId).get('P0001')?.flag).toEqual({ code: 'product_discontinued' });
     expect(await phone.attempt(confirmOrder(orderId))).toEqual(failure('flagged_line'));
     await phone.run(removeLine({ orderId, productId: 'P0001' }));
     expect(await phone.run(confirmOrder(orderId))).toMatchObject({ status: 'ready', subtotal: 5 });

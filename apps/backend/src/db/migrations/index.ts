@@ -11,6 +11,7 @@ import * as language from './008-language';
 import * as writeNumbers from './009-write-numbers';
 import * as roles from './010-roles';
 import * as exportedNames from './011-exported-names';
+import * as baskets from './012-baskets';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '009-write-numbers': writeNumbers,
   '010-roles': roles,
   '011-exported-names': exportedNames,
+  '012-baskets': baskets,
 };

@@ -24,8 +24,10 @@ export interface OrderTables {
     taxCents: Cents;
     totalCents: Cents;
     state: OrderState;
-    /** Why it is held or cancelled. */
+    /** Why the office held or cancelled it, as typed. The first release wrote the backend's own reasons here too. */
     stateReason: string | null;
+    /** Why the backend held it: a JSON array of messages. */
+    holdReasons: string | null;
     /** The live batch that holds it. */
     batch: number | null;
     /** Stays set after a void, since accounting may have the order all the same. */

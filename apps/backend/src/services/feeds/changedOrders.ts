@@ -3,6 +3,7 @@ import { fromCents, groupBy } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
+import { stateReasonsOf } from '../../db/stateReasons';
 
 import { readCursor, writeCursor } from './cursor';
 
@@ -47,7 +48,7 @@ export const changedOrders = async (sql: Sql, companyId: string, { cursor, limit
     document: order.document,
     number: order.number,
     state: order.state,
-    stateReason: order.stateReason,
+    ...stateReasonsOf(order),
     batch: order.batch,
     sellerCode: order.sellerCode,
     customerId: order.customerId,

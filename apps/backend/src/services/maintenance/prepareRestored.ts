@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { OfficeCompany } from '@sfr/contract';
 import { RESTORE_HOLD_REASON } from '@sfr/domain';
-import { sql as fragment } from 'kysely';
+import type { ExpressionBuilder } from 'kysely';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
+import { holdReasonsIn, storedHoldReasons } from '../../db/stateReasons';
 import type { Tables } from '../../db/tables';
 import { undeliveredBatches } from '../batches/batchRows';
 import { voidBatch } from '../batches/voidBatch';
@@ -50,15 +51,28 @@ const skipNumbers = async (sql: Sql, companyId: string, now: Date, replaced?: Nu
 };
 
 const holdUnexported = async (sql: Sql, companyId: string, writeNumber: number): Promise<number> => {
+  const unexported = (eb: ExpressionBuilder<Tables, 'orders'>) =>
+    eb('companyId', '=', companyId).and('state', 'in', ['waiting', 'held']);
+
+  for (const { holdReasons } of await sql
+    .selectFrom('orders')
+    .select('holdReasons')
+    .distinct()
+    .where(unexported)
+    .execute()) {
+    const others = holdReasonsIn(holdReasons).filter(({ code }) => code !== RESTORE_HOLD_REASON.code);
+    await sql
+      .updateTable('orders')
+      .set({ holdReasons: storedHoldReasons([RESTORE_HOLD_REASON, ...others]) })
+      .where(unexported)
+      .where('holdReasons', holdReasons === null ? 'is' : '=', holdReasons)
+      .execute();
+  }
+
   const { numUpdatedRows } = await sql
     .updateTable('orders')
     .set({ state: 'held', everExported: 1, writeNumber })
-    .set(
-      'stateReason',
-      fragment<string>`${RESTORE_HOLD_REASON} || coalesce('. ' || nullif("stateReason", ${RESTORE_HOLD_REASON}), '')`,
-    )
-    .where('companyId', '=', companyId)
-    .where('state', 'in', ['waiting', 'held'])
+    .where(unexported)
     .executeTakeFirstOrThrow();
   return Number(numUpdatedRows);
 };

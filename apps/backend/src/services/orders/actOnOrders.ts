@@ -51,7 +51,12 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
     const { documentPrefix } = await getProfile(sql, company.id);
     await sql
       .updateTable('orders')
-      .set({ state: stateAfterAction(action), stateReason: action === 'release' ? null : reason, writeNumber })
+      .set({
+        state: stateAfterAction(action),
+        stateReason: action === 'release' ? null : reason,
+        holdReasons: null,
+        writeNumber,
+      })
       .$if(action === 'billed', (update) => update.set({ exportedName: keptName(documentPrefix) }))
       // With no batch to go by, the next imports of stock and balances are taken to allow for it.
       .$if(action === 'billed', (update) =>

@@ -3,6 +3,7 @@ import { documentsEnding, fromCents, isNameOfOrder, nameOfOrder } from '@sfr/dom
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
+import { stateReasonsOf } from '../../db/stateReasons';
 import { notFound } from '../../errors';
 import { getProfile } from '../profile/profile';
 
@@ -42,7 +43,7 @@ export const readOfficeOrders = async (
     tax: fromCents(row.taxCents),
     total: fromCents(row.totalCents),
     state: row.state,
-    stateReason: row.stateReason,
+    ...stateReasonsOf(row),
     batch: row.batch,
     everExported: row.everExported === 1,
     priceDiffers: row.priceDiffers === 1,

@@ -148,9 +148,9 @@ describe('uploading orders', () => {
     await seller.order({ ...ONE_UNIT, date: '2027-01-07' });
 
     expect(await storedOrders(world)).toMatchObject([
-      { state: 'held', taxRate: 0.16, taxCents: 160, stateReason: expect.stringMatching(/tax rate of 0.16/) },
-      { state: 'held', stateReason: expect.stringMatching(/another seller/) },
-      { state: 'held', stateReason: expect.stringMatching(/future/) },
+      { state: 'held', taxRate: 0.16, taxCents: 160, holdReasons: expect.stringContaining('held_for_tax_rate') },
+      { state: 'held', holdReasons: expect.stringContaining('held_for_other_seller') },
+      { state: 'held', holdReasons: expect.stringContaining('held_for_future_date') },
     ]);
   });
 

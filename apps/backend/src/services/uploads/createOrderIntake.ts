@@ -1,5 +1,6 @@
 import type { OrderUpload } from '@sfr/contract';
-import { type Day, dayInZone, holdReason, isDay, rejectionReason } from '@sfr/domain';
+import { type Day, dayInZone, holdReasons, isDay, rejectionReason } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -57,7 +58,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
       mayPredateRestore,
     };
     const document = state.lastDocument + accepted.length + 1;
-    const heldBecause = holdReason(order, arrival);
+    const heldBecause = holdReasons(order, arrival);
 
     const receipt = { document, sellerCode, customer, heldBecause, mayPredateRestore, receivedAt, writeNumber };
     accepted.push(orderRows(order, receipt, state));
@@ -76,7 +77,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
       const order = { ...sent, date, taxRate: sent.taxRate ?? company.taxRate };
       const reason = rejectionReason(order, termsFor(customer));
       if (reason === null) accept(order, customer);
-      return reason;
+      return reason && inEnglish(reason);
     },
 
     store: async (): Promise<void> => {

@@ -1,7 +1,9 @@
 import type { OrderUpload } from '@sfr/contract';
 import { type Day, type Instant, lineTaxesOf, sequenceOf, toCents } from '@sfr/domain';
+import type { Message } from '@sfr/messages';
 
 import { toFlag } from '../../db/columns';
+import { storedHoldReasons } from '../../db/stateReasons';
 import type { Tables } from '../../db/tables';
 import type { SellingState } from '../catalogue';
 
@@ -11,7 +13,7 @@ export interface Receipt {
   document: number;
   sellerCode: string;
   customer: Tables['customers'];
-  heldBecause: string | null;
+  heldBecause: Message[];
   mayPredateRestore: boolean;
   receivedAt: Instant;
   writeNumber: number;
@@ -61,8 +63,9 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
     subtotalCents: toCents(order.subtotal),
     taxCents: toCents(order.tax),
     totalCents: toCents(order.total),
-    state: heldBecause === null ? 'waiting' : 'held',
-    stateReason: heldBecause,
+    state: heldBecause.length === 0 ? 'waiting' : 'held',
+    stateReason: null,
+    holdReasons: storedHoldReasons(heldBecause),
     batch: null,
     everExported: toFlag(receipt.mayPredateRestore),
     exportedName: null,

@@ -25,7 +25,7 @@ export const withdrawOrder = (
     await insertRows(sql, 'withdrawals', [withdrawal], { key: ['companyId', 'sellerCode', 'orderId'] });
     await sql
       .updateTable('orders')
-      .set({ state: 'withdrawn', stateReason: null, writeNumber })
+      .set({ state: 'withdrawn', stateReason: null, holdReasons: null, writeNumber })
       .where((eb) => eb.and({ companyId, id: orderId }))
       .where('state', 'in', ['waiting', 'held'])
       .execute();

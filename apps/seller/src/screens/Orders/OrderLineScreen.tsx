@@ -11,7 +11,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Figure, Notice, ProblemNotice, Row, Screen, Text } from '../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask } from '../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useT, useTask } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 import { EntryBox } from './components/EntryBox';
@@ -22,6 +22,7 @@ export const OrderLineScreen = ({ route: { params } }: ScreenProps<'OrderLine'>)
   const { orderId, productId } = params;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const t = useT();
   const formats = useFormats();
   const { maxDiscountPct } = useAppSelector(selectCompany);
   const order = useAppSelector((state) => selectOrder(state, orderId));
@@ -85,7 +86,7 @@ export const OrderLineScreen = ({ route: { params } }: ScreenProps<'OrderLine'>)
             {product && ` · Stock ${formats.number(stock)}`}
           </Text>
         </Card>
-        {flag && <Notice tone="danger" text={flag} action={{ label: 'Remove', onPress: remove }} />}
+        {flag && <Notice tone="danger" text={t(flag)} action={{ label: 'Remove', onPress: remove }} />}
         <Row role="radiogroup" aria-label="Type into">
           {box('qty', 'Quantity')}
           {(maxDiscountPct > 0 || Boolean(line?.discountPct)) &&
@@ -93,7 +94,7 @@ export const OrderLineScreen = ({ route: { params } }: ScreenProps<'OrderLine'>)
         </Row>
         {/* The line is always there, so that the keys do not move under the thumb. */}
         <Text aria-live="polite" variant="label" tone={mistake ? 'danger' : 'warning'}>
-          {mistake ?? (isShort ? `Above the stock of ${formats.number(stock)}` : ' ')}
+          {mistake ? t(mistake) : isShort ? `Above the stock of ${formats.number(stock)}` : ' '}
         </Text>
         <Keypad decimals={entry.field === 'discountPct'} onKey={entry.press} />
       </Column>

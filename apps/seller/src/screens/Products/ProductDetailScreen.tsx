@@ -1,15 +1,16 @@
-import { PRODUCT_BLOCK_TEXT } from '@sfr/domain';
+import { PRODUCT_BLOCK_MESSAGES } from '@sfr/domain';
 import { selectMasterStamp, selectOffers } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Card, Column, EmptyState, Fact, Figure, Notice, Row, Screen, Text } from '../../components';
-import { useAppSelector, useFormats } from '../../hooks';
+import { useAppSelector, useFormats, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 import { BlockBadge } from './components/BlockBadge';
 import { PriceListChips } from './components/PriceListChips';
 
 export const ProductDetailScreen = ({ route: { params } }: ScreenProps<'ProductDetail'>) => {
+  const t = useT();
   const formats = useFormats();
   const [priceListId, setPriceListId] = useState(params.priceListId ?? null);
   const { product, price, stock, block } = useAppSelector(selectOffers)(params.productId, priceListId);
@@ -46,7 +47,7 @@ export const ProductDetailScreen = ({ route: { params } }: ScreenProps<'ProductD
             </Row>
           </Column>
         </Card>
-        {block && <Notice tone="warning" text={`It cannot be ordered. ${PRODUCT_BLOCK_TEXT[block]}.`} />}
+        {block && <Notice tone="warning" text={`It cannot be ordered. ${t(PRODUCT_BLOCK_MESSAGES[block])}.`} />}
         <Card>
           <Column>
             <Fact label="Code" value={product.code} />

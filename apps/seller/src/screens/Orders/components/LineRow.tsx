@@ -2,7 +2,7 @@ import type { LineNotice, OrderLine } from '@sfr/domain';
 import { memo } from 'react';
 
 import { ListRow, Text } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
 
 interface Props extends Partial<LineNotice> {
   line: OrderLine;
@@ -11,6 +11,7 @@ interface Props extends Partial<LineNotice> {
 
 /** Every prop is a primitive or keeps its identity, so editing one line draws no other. */
 export const LineRow = memo(({ line, flag = null, stockLeft = null, previousPrice = null, onPress }: Props) => {
+  const t = useT();
   const formats = useFormats();
   const discount = line.discountPct > 0 ? ` · ${formats.number(line.discountPct)}% off` : '';
 
@@ -24,7 +25,7 @@ export const LineRow = memo(({ line, flag = null, stockLeft = null, previousPric
     >
       {flag !== null && (
         <Text variant="label" tone="danger">
-          {flag}
+          {t(flag)}
         </Text>
       )}
       {stockLeft !== null && (

@@ -1,14 +1,15 @@
-import { indexBy, type Product, PRODUCT_BLOCK_TEXT } from '@sfr/domain';
+import { indexBy, type Product, PRODUCT_BLOCK_MESSAGES } from '@sfr/domain';
 import { type LocalOrder, selectCustomer, selectOffers, selectOrderableMatches } from '@sfr/offline';
 import { memo, useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { List, useSnackbar } from '../../../components';
-import { useAppNavigation, useAppSelector } from '../../../hooks';
+import { useAppNavigation, useAppSelector, useT } from '../../../hooks';
 import { NoProductFound, ProductRow } from '../../Products';
 
 export const ProductPicker = memo(({ order, query }: { order: LocalOrder; query: string }) => {
   const navigation = useAppNavigation();
+  const t = useT();
   const showMessage = useSnackbar();
   const products = useAppSelector((state) => selectOrderableMatches(state, query));
   const priceListId = useAppSelector((state) => selectCustomer(state, order.customerId)?.priceListId ?? null);
@@ -18,11 +19,11 @@ export const ProductPicker = memo(({ order, query }: { order: LocalOrder; query:
   const pick = useCallback(
     ({ id: productId, name }: Product) => {
       const { block } = offerOf(productId, priceListId);
-      if (block) return showMessage(`${name} cannot be added. ${PRODUCT_BLOCK_TEXT[block]}.`);
+      if (block) return showMessage(`${name} cannot be added. ${t(PRODUCT_BLOCK_MESSAGES[block])}.`);
       Keyboard.dismiss();
       navigation.navigate('OrderLine', { orderId: order.id, productId });
     },
-    [navigation, offerOf, order.id, priceListId, showMessage],
+    [navigation, offerOf, order.id, priceListId, showMessage, t],
   );
 
   return (

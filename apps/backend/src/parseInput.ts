@@ -1,25 +1,32 @@
+import { fieldProblemsOf } from '@sfr/contract';
+import { inEnglish, type Message } from '@sfr/messages';
 import type * as z from 'zod';
 
 import { invalid } from './errors';
 
 const PROBLEMS_SHOWN = 20;
 
-export interface FieldProblem {
-  /** Dotted, as in `lines.0.qty`; empty for the value as a whole. */
-  path: string;
-  message: string;
-}
+/** Each has its `path` dotted, as in `lines.0.qty`; it is empty for the value as a whole. */
+const problemsOf = (error: z.ZodError, value: unknown) =>
+  fieldProblemsOf(error.issues.slice(0, PROBLEMS_SHOWN), value).map(({ path, why }) => ({
+    path: path.map(String).join('.'),
+    message: inEnglish(why),
+    why,
+  }));
 
-export const problemsOf = (error: z.ZodError): FieldProblem[] =>
-  error.issues.slice(0, PROBLEMS_SHOWN).map(({ path, message }) => ({ path: path.map(String).join('.'), message }));
-
-export const describeProblems = (problems: FieldProblem[]): string =>
-  problems.map(({ path, message }) => (path === '' ? message : `${path}: ${message}`)).join('; ');
+/** Why a schema refused `value`, field by field. */
+export const whyInvalid = (error: z.ZodError, value: unknown): Message => ({
+  code: 'field_problems',
+  params: {
+    problems: problemsOf(error, value).map(({ path, why }) =>
+      path === '' ? why : { code: 'field_problem', params: { field: path, problem: why } },
+    ),
+  },
+});
 
 /** The parsed value, or a refusal whose `details` name each field. */
 export const parseInput = <Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> => {
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
-  const problems = problemsOf(parsed.error);
-  throw invalid(describeProblems(problems), problems);
+  throw invalid(whyInvalid(parsed.error, value), problemsOf(parsed.error, value));
 };

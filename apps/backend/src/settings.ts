@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { plainText, saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import type { DatabaseLocation } from './db/database';
@@ -12,7 +13,7 @@ const environmentSchema = z.object({
   SFR_DATA: z.string().optional(),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address, or leave it unset for SQLite')
+    .regex(/^postgres(ql)?:\/\//, saying(plainText('Give a postgres:// address, or leave it unset for SQLite')))
     .optional(),
   SFR_PROXIES: wholeNumber(0, 10).default(0),
   SFR_SIGN_IN_DAYS: wholeNumber(1, 365).default(30),

@@ -1,3 +1,4 @@
+export * from './fieldProblems';
 export * from './office';
 export * from './primitives';
 export * from './seller';

@@ -4,6 +4,7 @@ export * from './collections';
 export * from './company';
 export * from './customers';
 export * from './days';
+export * from './edits';
 export * from './formats';
 export * from './limits';
 export * from './money';

@@ -1,4 +1,5 @@
 // What the phone and the desk can use: nothing here needs Node.
+export * from './reading/readTypedNumber';
 export { FIELDS as LAYOUT_FIELDS } from './writing/layouts/fields';
 export { builtInLayout } from './writing/layouts/builtInLayouts';
 export { codesOf, formatLabel, type FormatSummary, listFormats } from './writing/listFormats';

@@ -1,4 +1,5 @@
 export * from './createTranslator';
 export * from './inEnglish';
 export * from './message';
+export * from './saying';
 export * from './wording';

@@ -2,7 +2,10 @@ import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack } from
 import type { FormikValues } from 'formik';
 import { type ReactNode, useId } from 'react';
 
+import { useT } from '../hooks';
+
 import { FormFailure, OfficeForm, type OfficeFormProps, SubmitButton } from './OfficeForm';
+import { kitWords } from './words';
 
 interface DialogProps {
   title: string;
@@ -12,8 +15,11 @@ interface DialogProps {
 }
 
 /** Open while it is mounted. It closes after a successful submit, and a stray click beside it loses nothing. */
-export const FormDialog = <Values extends FormikValues>(props: DialogProps & OfficeFormProps<Values>) => {
+export const FormDialog = <Values extends FormikValues, Fields extends object = Values>(
+  props: DialogProps & OfficeFormProps<Values, Fields>,
+) => {
   const { title, submitLabel, danger = false, onClose, onSubmit, children, ...form } = props;
+  const t = useT();
   const titleId = useId();
   return (
     <Dialog
@@ -23,7 +29,7 @@ export const FormDialog = <Values extends FormikValues>(props: DialogProps & Off
       aria-labelledby={titleId}
       onClose={(_event, reason) => reason === 'escapeKeyDown' && onClose()}
     >
-      <OfficeForm {...form} onSubmit={(values) => onSubmit(values).then(onClose)}>
+      <OfficeForm {...form} onSubmit={(values, edit) => onSubmit(values, edit).then(onClose)}>
         <DialogTitle id={titleId}>{title}</DialogTitle>
         <DialogContent sx={{ overflow: 'visible' }}>
           <Stack spacing={2} sx={{ pt: 1 }}>
@@ -32,7 +38,7 @@ export const FormDialog = <Values extends FormikValues>(props: DialogProps & Off
           </Stack>
         </DialogContent>
         <DialogActions sx={{ px: 3, pb: 2 }}>
-          <Button onClick={onClose}>Cancel</Button>
+          <Button onClick={onClose}>{t(kitWords.cancel)}</Button>
           <SubmitButton color={danger ? 'error' : 'primary'}>{submitLabel}</SubmitButton>
         </DialogActions>
       </OfficeForm>

@@ -1,3 +1,4 @@
+export { useFieldLook } from './clashes';
 export * from './DataTable';
 export * from './DetailDialog';
 export * from './fields';
@@ -7,6 +8,7 @@ export * from './FormDialog';
 export * from './JobProgressBar';
 export * from './LeaveGuard';
 export * from './Loaded';
+export * from './NumberField';
 export * from './OfficeForm';
 export * from './Page';
 export * from './PeriodFilters';

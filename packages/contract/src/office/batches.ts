@@ -1,4 +1,5 @@
 import { BATCH_STATUSES, LIMITS } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { amountSchema, daySchema, instantSchema } from '../primitives';
@@ -80,7 +81,11 @@ export const exportOutcomeSchema = z.object({
 
 /** Without `files` and `documents`, the whole batch is voided. */
 export const voidRequestSchema = z.object({
-  reason: z.string().trim().min(1, 'Give the reason').max(LIMITS.noteLength),
+  reason: z
+    .string()
+    .trim()
+    .min(1, saying({ code: 'enter_reason' }))
+    .max(LIMITS.noteLength),
   files: z.array(z.int()).min(1).max(MAX_VOIDED_AT_ONCE).optional(),
   documents: z.array(z.int()).min(1).max(MAX_VOIDED_AT_ONCE).optional(),
 });

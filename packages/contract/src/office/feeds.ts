@@ -1,4 +1,5 @@
 import { LIMITS, ORDER_STATES } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { amountSchema, daySchema, instantSchema, messageSchema, unitPriceSchema } from '../primitives';
@@ -10,7 +11,7 @@ const feedQuery = z.object({
   cursor: z
     .string()
     .max(LIMITS.nameLength)
-    .regex(/^\d{1,15}(\..+)?$/s, 'Give the cursor of the last answer, unchanged')
+    .regex(/^\d{1,15}(\..+)?$/s, saying({ code: 'bad_cursor' }))
     .default('0'),
   limit: wholeNumberParam.min(1).max(MAX_PAGE_SIZE).default(200),
 });

@@ -1,4 +1,5 @@
 import { LIMITS } from '@sfr/domain';
+import { type Message, saying } from '@sfr/messages';
 import * as z from 'zod';
 
 /** The formats that are declared layouts, which a company's own layout can start from. */
@@ -91,7 +92,7 @@ export const isBuiltInFormat = (name: string): name is BuiltInFormat =>
 const cellTextSchema = z
   .string()
   .max(LIMITS.nameLength)
-  .regex(/^\P{Cc}*$/u, 'Tabs and line breaks are not allowed');
+  .regex(/^\P{Cc}*$/u, saying({ code: 'field_not_one_line' }));
 
 const limitSchema = (max: number) => z.number().int().min(1).max(max).nullable().default(null);
 
@@ -110,10 +111,13 @@ const layoutShape = z.object({
   name: z
     .string()
     .trim()
-    .regex(/^[\p{L}\p{N}][\p{L}\p{N} ._-]{0,39}$/u, 'Use up to 40 letters, digits, spaces and . _ -'),
+    .regex(/^[\p{L}\p{N}][\p{L}\p{N} ._-]{0,39}$/u, saying({ code: 'bad_layout_name' })),
   /** It keeps that format's default codes and rules. */
   basedOn: z.enum(TABLE_FORMATS).default('csv'),
-  columns: z.array(layoutColumnSchema).min(1, 'Add at least one column').max(MAX_LAYOUT_COLUMNS),
+  columns: z
+    .array(layoutColumnSchema)
+    .min(1, saying({ code: 'enter_column' }))
+    .max(MAX_LAYOUT_COLUMNS),
   rowPer: z.enum(['line', 'order']).default('line'),
   orderCells: z.enum(['repeated', 'blank']).default('repeated'),
   file: z.enum(LAYOUT_FILES).default('delimited'),
@@ -128,18 +132,19 @@ const layoutShape = z.object({
 });
 
 export const layoutSchema = layoutShape.superRefine((layout, context) => {
-  const refuse = (message: string, ...path: (string | number)[]) => context.addIssue({ code: 'custom', message, path });
+  const refuse = (why: Message, ...path: (string | number)[]) =>
+    context.addIssue({ code: 'custom', message: saying(why), path });
 
-  if (layout.headingRow && layout.rowsPerFile === 1) refuse('The headings take one row; allow more', 'rowsPerFile');
+  if (layout.headingRow && layout.rowsPerFile === 1) refuse({ code: 'layout_needs_more_rows' }, 'rowsPerFile');
   layout.columns.forEach(({ field, value, width }, index) => {
     if (layout.rowPer === 'order' && isLineField(field)) {
-      refuse("A row per order has no place for a line's value", 'columns', index, 'field');
+      refuse({ code: 'layout_line_in_order_row' }, 'columns', index, 'field');
     }
     if (layout.file === 'fixed-width' && width === null) {
-      refuse('A fixed-width column needs a width', 'columns', index, 'width');
+      refuse({ code: 'layout_needs_width' }, 'columns', index, 'width');
     }
     if (isConstantField(field) && value.length > (width ?? Infinity)) {
-      refuse('The text is longer than its column', 'columns', index, 'value');
+      refuse({ code: 'layout_text_too_wide' }, 'columns', index, 'value');
     }
   });
 });

@@ -1,4 +1,5 @@
 import { LIMITS } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { amountSchema, daySchema } from '../primitives';
@@ -14,7 +15,7 @@ const nameSchema = z
   .string()
   .trim()
   .max(LIMITS.nameLength)
-  .regex(/^\P{Cc}*$/u, 'Tabs and line breaks are not allowed');
+  .regex(/^\P{Cc}*$/u, saying({ code: 'field_not_one_line' }));
 
 export const ACCOUNTS = ['receivableAccount', 'salesAccount', 'discountAccount', 'taxAccount'] as const;
 
@@ -41,7 +42,7 @@ export const exportProfileSchema = z.object({
   format: nameSchema.min(1).default('csv'),
   documentPrefix: z
     .string()
-    .regex(/^([A-Za-z0-9][A-Za-z0-9._/-]{0,15})?$/, 'Use up to 16 letters, digits and . _ / -, from a letter or digit')
+    .regex(/^([A-Za-z0-9][A-Za-z0-9._/-]{0,15})?$/, saying({ code: 'bad_document_prefix' }))
     .default(''),
   closedThrough: daySchema.nullable().default(null),
   /** For Xero and QuickBooks Online, whose editions differ. */

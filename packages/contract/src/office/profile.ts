@@ -1,4 +1,5 @@
 import { LIMITS, MAX_DOCUMENT_START } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { endpoint, flagParam, pageOf, pageQuery } from './endpoint';
@@ -10,8 +11,8 @@ const oneLine = (maxLength: number) =>
   z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters`)
-    .regex(/^\P{Cc}*$/u, 'Tabs and line breaks are not allowed');
+    .max(maxLength)
+    .regex(/^\P{Cc}*$/u, saying({ code: 'field_not_one_line' }));
 
 /** What is left out stays as it is. */
 export const profileChangeSchema = z
@@ -60,7 +61,7 @@ const accountingRecordSchema = z.object({
 
 export const codeReplacementSchema = z.object({
   code: ownCodeSchema,
-  newCode: oneLine(LIMITS.codeLength).min(1, 'Enter the new code'),
+  newCode: oneLine(LIMITS.codeLength).min(1, saying({ code: 'enter_new_code' })),
   /** Confirms a merge. Without it, a code that another customer has answers 409 `code_in_use`. */
   merge: z.boolean().default(false),
 });

@@ -1,27 +1,26 @@
 import { DISCOUNT_DECIMALS, hasAtMostDecimals, isTimeZone, LIMITS, TAX_RATE_DECIMALS } from '@sfr/domain';
-import { LANGUAGES } from '@sfr/messages';
+import { LANGUAGES, type Message, saying } from '@sfr/messages';
 import * as z from 'zod';
 
 const MAX_AGEING_EDGES = 8;
 const MAX_AGEING_DAYS = 3_650;
 
-const TAX_RATE = 'The tax rate is a fraction from 0 to 1, with six decimals at most: 0.19 is 19%';
-const DISCOUNT = 'The discount limit is a percentage from 0 to 100, with two decimals at most';
-const EDGES = `Give 1 to ${MAX_AGEING_EDGES} whole numbers of days in rising order, such as 30,60,90`;
+const TAX_RATE = saying({ code: 'bad_tax_rate' });
+const DISCOUNT = saying({ code: 'bad_discount_limit' });
+const EDGES = saying({ code: 'bad_ageing_edges', params: { most: MAX_AGEING_EDGES } });
 
-const requiredText = (what: string, longest: number) =>
-  z.string().trim().min(1, `Enter the ${what}`).max(longest, `Use at most ${longest} characters`);
+const requiredText = (whenEmpty: Message, longest: number) => z.string().trim().min(1, saying(whenEmpty)).max(longest);
 
 const isRising = (edges: number[]) => edges.every((edge, index) => edge > (edges[index - 1] ?? 0));
 
 /** What the desk's form and `sfr company` may set. */
 export const companySettingsSchema = z.object({
-  name: requiredText('name', LIMITS.nameLength),
+  name: requiredText({ code: 'enter_name' }, LIMITS.nameLength),
   currency: z
     .string()
     .trim()
     .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'The currency is a three-letter code, such as USD'),
+    .regex(/^[A-Z]{3}$/, saying({ code: 'bad_currency' })),
   language: z.enum(LANGUAGES),
   taxRate: z
     .number(TAX_RATE)
@@ -31,14 +30,19 @@ export const companySettingsSchema = z.object({
     .refine((limit) => limit >= 0 && limit <= 100 && hasAtMostDecimals(limit, DISCOUNT_DECIMALS), DISCOUNT),
   blockOutOfStock: z.boolean(),
   trackingEnabled: z.boolean(),
-  timeZone: z.string().max(LIMITS.codeLength).refine(isTimeZone, 'The time zone is a name such as America/Bogota'),
+  timeZone: z
+    .string()
+    .max(LIMITS.codeLength)
+    .refine(isTimeZone, saying({ code: 'bad_time_zone' })),
   ageingEdges: z
-    .array(z.int(EDGES).max(MAX_AGEING_DAYS, `An edge is ${MAX_AGEING_DAYS} days at most`))
+    .array(
+      z.int(EDGES).max(MAX_AGEING_DAYS, saying({ code: 'ageing_edge_too_far', params: { most: MAX_AGEING_DAYS } })),
+    )
     .min(1, EDGES)
     .max(MAX_AGEING_EDGES, EDGES)
     .refine(isRising, EDGES)
     .readonly(),
-  defaultPriceListId: requiredText('default price list', LIMITS.codeLength),
+  defaultPriceListId: requiredText({ code: 'enter_default_list' }, LIMITS.codeLength),
 });
 
 export const newCompanySchema = companySettingsSchema
@@ -51,14 +55,12 @@ export const newCompanySchema = companySettingsSchema
   })
   .extend({
     // It travels in paths and in a header.
-    id: z
-      .string()
-      .regex(/^[A-Za-z0-9][\w.-]{0,63}$/, 'A company id is up to 64 letters, digits, dots, dashes or underscores'),
+    id: z.string().regex(/^[A-Za-z0-9][\w.-]{0,63}$/, saying({ code: 'bad_company_id' })),
   });
 
 export const newSellerSchema = z.object({
-  code: requiredText('seller code', LIMITS.codeLength),
-  name: requiredText('name', LIMITS.nameLength),
+  code: requiredText({ code: 'enter_seller_code' }, LIMITS.codeLength),
+  name: requiredText({ code: 'enter_name' }, LIMITS.nameLength),
 });
 
 export const emailSchema = z
@@ -66,9 +68,9 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(LIMITS.nameLength)
-  .regex(z.regexes.html5Email, 'Enter an email address');
+  .regex(z.regexes.html5Email, saying({ code: 'field_not_email' }));
 
-export const apiKeyNameSchema = requiredText('name', LIMITS.nameLength);
+export const apiKeyNameSchema = requiredText({ code: 'enter_name' }, LIMITS.nameLength);
 
 export type CompanySettings = z.infer<typeof companySettingsSchema>;
 export type NewCompany = z.infer<typeof newCompanySchema>;

@@ -1,4 +1,5 @@
 import { AT_RISK_STREAK, daysBetween, LIMITS, NO_SALE_GROUPINGS, VISIT_GROUPINGS, VISIT_RESULTS } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { amountSchema, daySchema } from '../primitives';
@@ -11,17 +12,28 @@ const MAX_REASONS_PER_CALL = 1_000;
 
 const periodQuery = z
   .object({ from: daySchema, to: daySchema, seller: z.string().max(LIMITS.codeLength).optional() })
-  .refine(({ from, to }) => from <= to, 'The first day must not be after the last')
-  .refine(({ from, to }) => daysBetween(from, to) < MAX_ANALYSIS_DAYS, `Choose ${MAX_ANALYSIS_DAYS} days at most`);
+  .refine(({ from, to }) => from <= to, saying({ code: 'period_backwards' }))
+  .refine(
+    ({ from, to }) => daysBetween(from, to) < MAX_ANALYSIS_DAYS,
+    saying({ code: 'period_too_long', params: { most: MAX_ANALYSIS_DAYS } }),
+  );
 
 const named = { key: z.string(), label: z.string() };
 const rate = z.number().nullable();
 
 export const reasonInputSchema = z.object({
-  code: z.string().trim().min(1, 'Enter a code').max(LIMITS.codeLength),
-  label: z.string().trim().min(1, 'Enter the words that sellers see').max(LIMITS.nameLength),
+  code: z
+    .string()
+    .trim()
+    .min(1, saying({ code: 'enter_code' }))
+    .max(LIMITS.codeLength),
+  label: z
+    .string()
+    .trim()
+    .min(1, saying({ code: 'enter_reason_label' }))
+    .max(LIMITS.nameLength),
   category: z.string().trim().max(LIMITS.nameLength),
-  position: z.int('Enter a whole number').nonnegative('Enter 0 or more'),
+  position: z.int().nonnegative(),
   requiresNote: z.boolean(),
   asksFollowUp: z.boolean(),
   countsAsVisited: z.boolean(),

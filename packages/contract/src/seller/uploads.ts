@@ -1,4 +1,5 @@
 import { CUSTOMER_EDITABLE_FIELDS, LIMITS } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import {
@@ -15,7 +16,7 @@ import {
 // These check the shape. The backend parses each record apart and then applies the rules, so a bad one fails alone.
 
 /** The length is checked before the items are, so that an endless list is refused at once. */
-const listOf = <Item extends z.ZodType>(most: number, tooMany: string, item: Item) =>
+const listOf = <Item extends z.ZodType>(most: number, item: Item, tooMany?: string) =>
   z.array(z.unknown()).max(most, tooMany).pipe(z.array(item));
 
 const textOrBlank = z
@@ -33,7 +34,7 @@ export const customerUploadSchema = revisedSchema.extend({
   id: idSchema,
   serverId: orNull(idSchema),
   /** For an edit, the fields to take; without it, all of them. */
-  changed: listOf(LIMITS.codeLength, 'Too many fields', z.enum(CUSTOMER_EDITABLE_FIELDS)).nullish(),
+  changed: listOf(LIMITS.codeLength, z.enum(CUSTOMER_EDITABLE_FIELDS)).nullish(),
   taxId: textOrBlank,
   name: textOrBlank,
   contact: textOrBlank,
@@ -60,7 +61,6 @@ export const orderUploadSchema = revisedSchema.extend({
   total: amountSchema,
   lines: listOf(
     LIMITS.linesPerOrder,
-    `An order holds ${LIMITS.linesPerOrder} lines at most; split it`,
     z.object({
       id: idSchema,
       productId: idSchema,
@@ -69,6 +69,7 @@ export const orderUploadSchema = revisedSchema.extend({
       discountPct: z.number().default(0),
       lineTotal: amountSchema,
     }),
+    saying({ code: 'order_too_many_lines', params: { most: LIMITS.linesPerOrder } }),
   ),
 });
 

@@ -2,6 +2,7 @@ import { accessCodes } from './access';
 import { billingCodes } from './billing';
 import { customerCodes } from './customers';
 import { exportCodes } from './export';
+import { fieldCodes } from './fields';
 import { importCodes } from './imports';
 import { orderCodes } from './orders';
 import { paymentCodes } from './payments';
@@ -15,6 +16,7 @@ export const CODES = {
   ...billingCodes,
   ...customerCodes,
   ...exportCodes,
+  ...fieldCodes,
   ...importCodes,
   ...orderCodes,
   ...paymentCodes,

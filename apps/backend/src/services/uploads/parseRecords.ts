@@ -1,7 +1,8 @@
 import type { UploadResult } from '@sfr/contract';
+import { inEnglish } from '@sfr/messages';
 import type * as z from 'zod';
 
-import { describeProblems, problemsOf } from '../../parseInput';
+import { whyInvalid } from '../../parseInput';
 
 /** Accepted without a reason, rejected with one. */
 export const resultOf = (id: string, reason: string | null): UploadResult => ({
@@ -24,7 +25,7 @@ export const parseRecords = <Schema extends z.ZodType>(
   records.map((record) => {
     const parsed = schema.safeParse(record);
     if (parsed.success) return { record: parsed.data };
-    return resultOf(idOfRecord(record), `The server cannot read this (${describeProblems(problemsOf(parsed.error))})`);
+    return resultOf(idOfRecord(record), `The server cannot read this (${inEnglish(whyInvalid(parsed.error, record))})`);
   });
 
 export const readableRecords = <Record>(parsed: readonly ({ record: Record } | UploadResult)[]): Record[] =>

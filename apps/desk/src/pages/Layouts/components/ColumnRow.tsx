@@ -4,9 +4,11 @@ import DeleteIcon from '@mui/icons-material/DeleteOutlined';
 import { Checkbox, IconButton, TableCell, TableRow, TextField, type TextFieldProps } from '@mui/material';
 import { isConstantField, type LayoutField } from '@sfr/contract';
 import { LAYOUT_FIELDS } from '@sfr/exchange/portable';
+import { messageIn } from '@sfr/messages';
 import type { FormikErrors } from 'formik';
 import { memo } from 'react';
 
+import { useT } from '../../../hooks';
 import { FIELD_GROUPS } from '../choices';
 import type { ColumnValues } from '../layoutForm';
 
@@ -32,6 +34,7 @@ const FIELD_OPTIONS = FIELD_GROUPS.map(({ label, fields }) => (
 
 // It takes its values as props and not from the form, so that typing in one row does not redraw the others.
 export const ColumnRow = memo(({ column, index, count, errors, changeColumns }: Props) => {
+  const t = useT();
   const which = `column ${index + 1}`;
   const others = (columns: ColumnValues[]) => columns.filter(({ key }) => key !== column.key);
   const set = (changes: Partial<ColumnValues>) =>
@@ -43,7 +46,7 @@ export const ColumnRow = memo(({ column, index, count, errors, changeColumns }: 
     fullWidth: true,
     value: column[name] ?? '',
     error: errors?.[name] !== undefined,
-    helperText: errors?.[name],
+    helperText: errors?.[name] && t(messageIn(errors[name])),
     slotProps: {
       htmlInput: { 'aria-label': `${label} of ${which}` },
       select: { native: true },

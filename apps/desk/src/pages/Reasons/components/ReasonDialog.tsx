@@ -1,6 +1,7 @@
 import { Stack } from '@mui/material';
 import { type ReasonInput, reasonInputSchema, type ReasonUse } from '@sfr/contract';
 import { categoryOf, foldText, REASON_POSITION_STEP } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import { useId } from 'react';
 
 import { CheckField, FormDialog, InputField, validateWith } from '../../../components';
@@ -29,7 +30,7 @@ export const ReasonDialog = ({ reason, reasons, onSave, onClose }: Props) => {
   const isTaken = (code: string) => reason === null && reasons.some((other) => foldText(other.code) === foldText(code));
   const schema = reasonInputSchema.refine(({ code }) => !isTaken(code), {
     path: ['code'],
-    message: 'Another reason has this code',
+    message: saying({ code: 'reason_code_taken' }),
   });
 
   return (

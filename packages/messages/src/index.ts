@@ -3,3 +3,4 @@ export * from './inEnglish';
 export * from './message';
 export * from './saying';
 export * from './wording';
+export * from './labels/reportWords';

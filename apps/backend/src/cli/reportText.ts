@@ -1,17 +1,18 @@
-import { type Formats, isFigure, type ReportCell, type ReportTable, showReportCell } from '@sfr/domain';
+import { type Formats, isFigure, type ReportCell, type ReportTable, showReportCell, totalsColumns } from '@sfr/domain';
 
 const GAP = '  ';
 
 /** A report in aligned columns, for a terminal. Control characters in users' text are not passed on to it. */
-export const reportText = ({ title, subtitle, columns, rows, totals }: ReportTable, formats: Formats): string => {
+export const reportText = (table: ReportTable, formats: Formats): string => {
+  const { title, subtitle, columns, rows, totals } = table;
   const heading = `${title} (${subtitle})`;
   if (rows.length === 0) return `${heading}\nNothing to report.`;
 
-  const show = (row: readonly ReportCell[]) =>
-    columns.map(({ kind }, index) => showReportCell(row[index] ?? null, kind, formats).replace(/\p{Cc}/gu, ' '));
+  const show = (row: readonly ReportCell[], kinds = columns) =>
+    kinds.map(({ kind }, index) => showReportCell(row[index] ?? null, kind, formats).replace(/\p{Cc}/gu, ' '));
   const headings = columns.map((column) => column.heading);
-  const body = rows.map(show);
-  const foot = totals ? [show(totals)] : [];
+  const body = rows.map((row) => show(row));
+  const foot = totals ? [show(totals, totalsColumns(table))] : [];
 
   const everyRow = [headings, ...body, ...foot];
   const widths = columns.map((_, index) => everyRow.reduce((most, row) => Math.max(most, row[index]?.length ?? 0), 0));

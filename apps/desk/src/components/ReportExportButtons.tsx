@@ -5,7 +5,9 @@ import { type ReportFileType, type ReportQuery, reportsApi } from '@sfr/contract
 import { useState } from 'react';
 
 import { useDownloadUrl } from '../api';
+import { useLanguage, useT } from '../hooks';
 
+import { reportFileWords } from './reportFileWords';
 import { ReportPrintFrame } from './ReportPrintFrame';
 
 interface Props {
@@ -17,6 +19,8 @@ interface Props {
 
 /** Takes a report away as CSV, as a workbook or on paper. */
 export const ReportExportButtons = ({ name, query, disabled }: Props) => {
+  const t = useT();
+  const { locale } = useLanguage();
   const downloadUrl = useDownloadUrl();
   const [isPrinting, setPrinting] = useState(false);
 
@@ -24,7 +28,7 @@ export const ReportExportButtons = ({ name, query, disabled }: Props) => {
     <Button
       variant="outlined"
       startIcon={<DownloadIcon />}
-      href={downloadUrl(reportsApi.download, { params: { name }, query: { ...query, type } })}
+      href={downloadUrl(reportsApi.download, { params: { name }, query: { ...query, type, locale } })}
       download
       disabled={disabled}
     >
@@ -34,10 +38,10 @@ export const ReportExportButtons = ({ name, query, disabled }: Props) => {
 
   return (
     <Stack direction="row" spacing={1}>
-      {download('csv', 'CSV')}
-      {download('xlsx', 'Excel')}
+      {download('csv', t(reportFileWords.csv))}
+      {download('xlsx', t(reportFileWords.excel))}
       <Button variant="outlined" startIcon={<PrintIcon />} disabled={disabled} onClick={() => setPrinting(true)}>
-        Print
+        {t(reportFileWords.print)}
       </Button>
       {isPrinting && <ReportPrintFrame name={name} query={query} onDone={() => setPrinting(false)} />}
     </Stack>

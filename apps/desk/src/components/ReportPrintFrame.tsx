@@ -3,7 +3,9 @@ import { reportPage } from '@sfr/exchange/portable';
 import { type SyntheticEvent, useEffect, useEffectEvent } from 'react';
 
 import { useOfficeQuery } from '../api';
-import { useCompany, useFormats, useNotify } from '../hooks';
+import { useCompany, useFormats, useNotify, useLanguage, useT } from '../hooks';
+
+import { reportFileWords } from './reportFileWords';
 
 interface Props {
   name: string;
@@ -11,12 +13,17 @@ interface Props {
   onDone: () => void;
 }
 
-/** Prints once, when it is mounted. The page is made here so that figures follow the reader's locale. */
+/** Prints once, when it is mounted. */
 export const ReportPrintFrame = ({ name, query, onDone }: Props) => {
+  const t = useT();
+  const { locale } = useLanguage();
   const company = useCompany();
   const formats = useFormats();
   const notify = useNotify();
-  const { data, failure, isFetching } = useOfficeQuery(reportsApi.run, { params: { name }, query });
+  const { data, failure, isFetching } = useOfficeQuery(reportsApi.run, {
+    params: { name },
+    query: { ...query, locale },
+  });
 
   const giveUp = useEffectEvent(() => {
     notify.failure(failure);
@@ -34,10 +41,10 @@ export const ReportPrintFrame = ({ name, query, onDone }: Props) => {
   };
   return (
     <iframe
-      title="Report to print"
+      title={t(reportFileWords.frame)}
       aria-hidden
       tabIndex={-1}
-      srcDoc={reportPage([data.table], company.name, formats)}
+      srcDoc={reportPage([data.table], company.name, formats, t.language)}
       onLoad={print}
       style={{ position: 'fixed', width: 0, height: 0, border: 0 }}
     />

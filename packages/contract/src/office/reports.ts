@@ -1,4 +1,4 @@
-import { LIMITS, REPORT_CELL_KINDS } from '@sfr/domain';
+import { LIMITS, REPORT_CELL_KINDS, REPORT_GROUPINGS } from '@sfr/domain';
 import * as z from 'zod';
 
 import { daySchema } from '../primitives';
@@ -20,13 +20,21 @@ export const reportSummarySchema = z.object({
   title: z.string(),
   description: z.string(),
   /** The first is the default. */
-  groupings: z.array(z.string()),
+  groupings: z.array(z.enum(REPORT_GROUPINGS)),
   /** Whether it takes `from` and `to`, or `asOf`. */
   period: z.enum(['range', 'as-of']),
   takesSeller: z.boolean().optional(),
 });
 
-export const reportQuerySchema = z.object({
+const readerSchema = z.object({
+  locale: z
+    .string()
+    .regex(/^[a-z]{2}(-([A-Z]{2}|\d{3}))?$/)
+    .optional()
+    .describe('Such as es-CO: the language and the figures of tables, workbooks and pages. English without it'),
+});
+
+export const reportQuerySchema = readerSchema.extend({
   by: z.string().max(LIMITS.codeLength).optional(),
   from: daySchema.optional(),
   to: daySchema.optional(),
@@ -44,6 +52,7 @@ export const reportsApi = {
     path: '/reports',
     summary: 'The reports, and how each can be grouped',
     access: 'read',
+    query: readerSchema,
     answer: z.array(reportSummarySchema),
   }),
   run: endpoint({

@@ -1,3 +1,5 @@
+import { inEnglish } from '@sfr/messages';
+
 import { lineTotalOf, orderTotalsOf } from '../orders';
 
 import { LOCAL_SALES_GROUPINGS, salesOfOrders, salesTable } from './sales';
@@ -35,7 +37,7 @@ test('days come in order, and other groups with the largest first', () => {
 });
 
 test('the table names a missing supplier and ends in the totals', () => {
-  expect(salesTable(salesOfOrders(orders, range, 'supplier'), range, 'supplier')).toMatchObject({
+  expect(salesTable(salesOfOrders(orders, range, 'supplier'), range, 'supplier', inEnglish)).toMatchObject({
     subtitle: '2027-01-04 to 2027-01-05',
     rows: [
       ['Mill', 4, 70.67, 10.6, 81.27],

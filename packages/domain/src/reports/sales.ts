@@ -1,10 +1,12 @@
+import { inEnglish, reportWords, type Translator } from '@sfr/messages';
+
 import { groupBy } from '../collections';
 import { type DayRange, isWithin } from '../days';
 import { addAmounts, type Amount, sumOf } from '../money';
 import { isConfirmed, lineTaxesOf, type Order, type OrderLine } from '../orders';
 import { compareKeys } from '../text';
 
-import { periodLabel, type ReportColumnOf, type ReportTable, reportTableOf } from './table';
+import { periodLabel, type ReportTable, reportTableOf, chargeColumns, groupColumns, groupedBy } from './table';
 
 export const SALES_GROUPINGS = ['product', 'supplier', 'date', 'seller', 'customer'] as const;
 
@@ -38,8 +40,6 @@ export interface SalesReport {
   totals: SalesTotals;
 }
 
-const NO_SUPPLIER = 'No supplier';
-
 const totalsOf = (sales: readonly Sale[]): SalesTotals => {
   const net = sumOf(sales, (sale) => sale.net);
   const tax = sumOf(sales, (sale) => sale.tax);
@@ -50,7 +50,7 @@ const totalsOf = (sales: readonly Sale[]): SalesTotals => {
 export const summariseSales = (sales: readonly Sale[], by: SalesGrouping): SalesReport => {
   const rows = [...groupBy(sales, (sale) => sale.key)].map(([key, group]) => ({
     key,
-    label: group[group.length - 1]?.label || (by === 'supplier' ? NO_SUPPLIER : key),
+    label: group[group.length - 1]?.label || (by === 'supplier' ? inEnglish(reportWords.noSupplier) : key),
     ...totalsOf(group),
   }));
   rows.sort((a, b) => (by === 'date' ? 0 : b.amount - a.amount) || compareKeys(a.key, b.key));
@@ -79,29 +79,23 @@ export const salesOfOrders = (orders: readonly Order[], range: DayRange, by: Loc
   return summariseSales(sales, by);
 };
 
-const codeAndName = (heading: string): ReportColumnOf<SalesRow>[] => [
-  { heading: 'Code', kind: 'text', value: (row) => row.key },
-  { heading, kind: 'text', value: (row) => row.label },
-];
+/** A row's `label` is for programs, and so in English where it is not somebody's name. */
+export const salesLabel = (row: SalesRow, by: SalesGrouping, t: Translator): string =>
+  by === 'supplier' && row.key === '' ? t(reportWords.noSupplier) : row.label;
 
-const KEY_COLUMNS: Record<SalesGrouping, ReportColumnOf<SalesRow>[]> = {
-  product: codeAndName('Product'),
-  seller: codeAndName('Seller'),
-  customer: codeAndName('Customer'),
-  supplier: [{ heading: 'Supplier', kind: 'text', value: (row) => row.label }],
-  date: [{ heading: 'Date', kind: 'day', value: (row) => row.key }],
-};
-
-export const salesTable = ({ rows, totals }: SalesReport, period: Partial<DayRange>, by: SalesGrouping): ReportTable =>
-  reportTableOf({
-    title: `Sales by ${by}`,
-    subtitle: periodLabel(period),
+export const salesTable = (
+  { rows, totals }: SalesReport,
+  period: Partial<DayRange>,
+  by: SalesGrouping,
+  t: Translator,
+): ReportTable =>
+  reportTableOf<SalesRow>(t, {
+    title: t(reportWords.salesBy, groupedBy(by, t)),
+    subtitle: periodLabel(period, t),
     columns: [
-      ...KEY_COLUMNS[by],
-      { heading: 'Quantity', kind: 'count', value: (row) => row.qty, total: totals.qty },
-      { heading: 'Net', kind: 'amount', value: (row) => row.net, total: totals.net },
-      { heading: 'Tax', kind: 'amount', value: (row) => row.tax, total: totals.tax },
-      { heading: 'Amount', kind: 'amount', value: (row) => row.amount, total: totals.amount },
+      ...groupColumns(by, t),
+      { heading: t(reportWords.quantity), kind: 'count', value: (row) => row.qty, total: totals.qty },
+      ...chargeColumns(totals, t),
     ],
-    rows,
+    rows: rows.map((row) => ({ ...row, label: salesLabel(row, by, t) })),
   });

@@ -1,3 +1,5 @@
+import { groupingWords, reportWords, type Translator } from '@sfr/messages';
+
 import type { DayRange } from '../days';
 import { periodLabel, type ReportTable, reportTableOf } from '../reports/table';
 
@@ -5,18 +7,18 @@ import type { DaySummary } from './tally';
 
 const reasonsText = ({ reasons }: DaySummary) => reasons.map(({ label, count }) => `${label}: ${count}`).join('; ');
 
-export const dailySummaryTable = (days: readonly DaySummary[], period: DayRange): ReportTable =>
-  reportTableOf({
-    title: 'Daily summary',
-    subtitle: periodLabel(period),
+export const dailySummaryTable = (days: readonly DaySummary[], period: DayRange, t: Translator): ReportTable =>
+  reportTableOf(t, {
+    title: t(reportWords.dailySummary),
+    subtitle: periodLabel(period, t),
     columns: [
-      { heading: 'Date', kind: 'day', value: (day) => day.date },
-      { heading: 'Planned', kind: 'count', value: (day) => day.planned },
-      { heading: 'Visited', kind: 'count', value: (day) => day.made },
-      { heading: 'Ordered', kind: 'count', value: (day) => day.ordered },
-      { heading: 'No sale', kind: 'count', value: (day) => day.noSale },
-      { heading: 'Strike rate (of visited)', kind: 'rate', value: (day) => day.strikeRate },
-      { heading: 'Reasons', kind: 'text', value: reasonsText },
+      { heading: t(groupingWords.date), kind: 'day', value: (day) => day.date },
+      { heading: t(reportWords.planned), kind: 'count', value: (day) => day.planned },
+      { heading: t(reportWords.visited), kind: 'count', value: (day) => day.made },
+      { heading: t(reportWords.ordered), kind: 'count', value: (day) => day.ordered },
+      { heading: t(reportWords.noSale), kind: 'count', value: (day) => day.noSale },
+      { heading: t(reportWords.strikeRateOfVisited), kind: 'rate', value: (day) => day.strikeRate },
+      { heading: t(reportWords.reasons), kind: 'text', value: reasonsText },
     ],
     rows: days,
   });

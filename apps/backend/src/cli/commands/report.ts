@@ -38,15 +38,21 @@ export const reportCommand: CliCommand = (program, cli) => {
     .addHelpText('after', reportsHelp)
     .action((name: string, options: CompanyOptions & ReportQuery & { out?: OutFile }) =>
       cli.withCompany(options, async (backend, company) => {
-        const { table, ...figures } = await runReport(backend, company, name, options);
         if (!options.out) {
-          return cli.print(options, figures, options.json ? '' : reportText(table, createFormats(company.currency)));
+          const { rows, totals, table } = await runReport(backend, company, name, options);
+          const text = options.json ? '' : reportText(table, createFormats(company.currency));
+          return cli.print(options, { rows, totals }, text);
         }
-        const { file, type } = options.out;
-        const { content } = await reportFile(table, company, type);
-        await mkdir(path.dirname(file), { recursive: true });
-        await writeFile(file, content);
-        cli.print(options, figures, `Wrote ${countOf(table.rows.length, 'row')} to ${file}. ${table.subtitle}.`);
+        const { file: written, type } = options.out;
+        const { result, file } = await reportFile(backend, company, name, { ...options, type });
+        await mkdir(path.dirname(written), { recursive: true });
+        await writeFile(written, file.content);
+        const { rows, totals, table } = result;
+        cli.print(
+          options,
+          { rows, totals },
+          `Wrote ${countOf(table.rows.length, 'row')} to ${written}. ${table.subtitle}.`,
+        );
       }),
     );
 };

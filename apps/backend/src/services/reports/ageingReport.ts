@@ -1,12 +1,13 @@
 import type { AgeingAnswer, AgeingRow } from '@sfr/contract';
 import {
-  AGEING_GROUPING_LABELS,
   AGEING_GROUPINGS,
   type AgeingGrouping,
   bucketLabels,
   type ReportColumnOf,
   reportTableOf,
+  groupedBy,
 } from '@sfr/domain';
+import { groupingWords, reportWords, type Translator } from '@sfr/messages';
 
 import { ageingOf } from '../receivables/ageing';
 
@@ -18,42 +19,47 @@ const subtitleOf = ({ day, portfolioAsOf }: AgeingAnswer): string => {
   return portfolioAsOf > day ? `${balances}, since no earlier portfolio is kept` : balances;
 };
 
-const columnsOf = (by: AgeingGrouping, { edges, totals }: AgeingAnswer): ReportColumnOf<AgeingRow>[] => {
+const columnsOf = (by: AgeingGrouping, { edges, totals }: AgeingAnswer, t: Translator): ReportColumnOf<AgeingRow>[] => {
   const amount = (heading: string, value: (figures: typeof totals) => number): ReportColumnOf<AgeingRow> => ({
     heading,
     kind: 'amount',
     value,
     total: value(totals),
   });
-  const code: ReportColumnOf<AgeingRow> = { heading: 'Code', kind: 'text', value: ({ key }) => key };
+  const code: ReportColumnOf<AgeingRow> = { heading: t(reportWords.code), kind: 'text', value: ({ key }) => key };
 
   return [
-    { heading: AGEING_GROUPING_LABELS[by], kind: 'text', value: ({ label }) => label },
+    { heading: t(groupingWords[by]), kind: 'text', value: ({ label }) => label },
     ...(by === 'area' ? [] : [code]),
-    amount('Not due', ({ notDue }) => notDue),
+    amount(t(reportWords.notDue), ({ notDue }) => notDue),
     ...bucketLabels(edges).map((label, bucket) => amount(label, ({ buckets }) => buckets[bucket] ?? 0)),
-    amount('Overdue', ({ overdue }) => overdue),
-    amount('Credits', ({ credits }) => credits),
-    amount('Total due', ({ total }) => total),
+    amount(t(reportWords.overdue), ({ overdue }) => overdue),
+    amount(t(reportWords.credits), ({ credits }) => credits),
+    amount(t(reportWords.totalDue), ({ total }) => total),
   ];
 };
 
 export const ageingReport: ReportDefinition<AgeingGrouping> = {
   name: 'ageing',
-  title: 'Ageing',
-  description: 'What customers owe, by how long it is overdue.',
+  title: reportWords.ageing,
+  description: reportWords.ageingAbout,
   groupings: AGEING_GROUPINGS,
   period: 'as-of',
 
-  async run(backend, company, { by, asOf }) {
+  async run(backend, company, { by, asOf, t }) {
     const ageing = await ageingOf(backend, company, { by, asOf });
     const { rows, totals, portfolioAsOf } = ageing;
-    const table = reportTableOf({
-      title: `Ageing by ${by}`,
+    const table = reportTableOf(t, {
+      title: t(reportWords.ageingBy, groupedBy(by, t)),
       subtitle: subtitleOf(ageing),
-      columns: columnsOf(by, ageing),
+      columns: columnsOf(by, ageing, t),
       rows,
     });
-    return { rows, totals: { ...totals, portfolioAsOf }, table };
+    return {
+      rows,
+      totals: { ...totals, portfolioAsOf },
+      table,
+      days: portfolioAsOf === null ? [] : [ageing.day, portfolioAsOf],
+    };
   },
 };

@@ -1,5 +1,6 @@
 import type { ControlTotals, OfficeOrder, OrderFilter } from '@sfr/contract';
 import { batchLabel, ORDER_STATE_LABELS, periodLabel, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
+import { inEnglish, reportWords } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import { filterOrders } from '../orders/filterOrders';
@@ -49,11 +50,11 @@ const resultOf = <Listed extends Row>(
     { heading: 'Tax', kind: 'amount', value: (row) => row.tax, total: totals.tax },
     { heading: 'Amount', kind: 'amount', value: (row) => row.amount, total: totals.amount },
   ];
-  return { rows, totals, table: reportTableOf({ ...heading, columns, rows }) };
+  return { rows, totals, table: reportTableOf(inEnglish, { ...heading, columns, rows }) };
 };
 
 const ORDER_COLUMNS: ReportColumnOf<OrderRow>[] = [
-  { heading: 'Document', kind: 'text', value: (row) => row.key },
+  { heading: inEnglish(reportWords.document), kind: 'text', value: (row) => row.key },
   { heading: 'Order', kind: 'text', value: (row) => row.number },
   { heading: 'Date', kind: 'day', value: (row) => row.date },
   { heading: 'Customer', kind: 'text', value: (row) => row.label },
@@ -85,7 +86,7 @@ const VIEWS = {
   state: async (sql, companyId, period) => {
     const { states, received } = await reconcile(sql, companyId, period);
     const rows = states.map((row) => ({ key: row.state, label: ORDER_STATE_LABELS[row.state], ...figuresOf(row) }));
-    const heading = { title: 'Reconciliation of received orders', subtitle: periodLabel(period) };
+    const heading = { title: 'Reconciliation of received orders', subtitle: periodLabel(period, inEnglish) };
     return resultOf(
       heading,
       rows,
@@ -100,25 +101,25 @@ const VIEWS = {
       label: batchLabel(row.batch),
       ...figuresOf(row),
     }));
-    const heading = { title: 'Exported orders by batch', subtitle: periodLabel(period) };
+    const heading = { title: 'Exported orders by batch', subtitle: periodLabel(period, inEnglish) };
     return resultOf(heading, rows, [{ heading: 'Batch', kind: 'text', value: (row) => row.label }]);
   },
   order: async (sql, companyId, period) => {
-    const heading = { title: 'Received orders and their states', subtitle: periodLabel(period) };
+    const heading = { title: 'Received orders and their states', subtitle: periodLabel(period, inEnglish) };
     return resultOf(heading, await orderRows(sql, companyId, period), ORDER_COLUMNS);
   },
   uninvoiced: async (sql, companyId, period) => {
     const isKnown = await portfolioNamesOrders(sql, companyId);
     const rows = isKnown ? await orderRows(sql, companyId, { ...period, uninvoiced: true }) : [];
-    const subtitle = isKnown ? periodLabel(period) : 'Not known: the portfolio carries no order numbers';
+    const subtitle = isKnown ? periodLabel(period, inEnglish) : 'Not known: the portfolio carries no order numbers';
     return resultOf({ title: 'Exported orders that no invoice has named', subtitle }, rows, ORDER_COLUMNS);
   },
 } satisfies Record<string, View>;
 
 export const reconciliationReport: ReportDefinition<keyof typeof VIEWS> = {
   name: 'reconciliation',
-  title: 'Reconciliation',
-  description: 'Received orders = exported + waiting + held + withdrawn + cancelled, in count and money.',
+  title: reportWords.reconciliation,
+  description: reportWords.reconciliationAbout,
   groupings: ['state', 'batch', 'order', 'uninvoiced'],
   period: 'range',
   run: ({ db }, company, { by, from, to }) => db.read((sql) => VIEWS[by](sql, company.id, { from, to })),

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { readSheet } from 'read-excel-file/node';
 
 import { createWorld } from '../../../test/createWorld';
+import { bytesOf, openExportWorld } from '../../../test/openExportWorld';
 import { changeCompany } from '../companies';
 
 let world, desk;
@@ -196,4 +197,18 @@ test("a report narrows to one seller and says so, or refuses where it would show
 
   await desk.get('/reports/sales?seller=S9').expect(404);
   await desk.get('/reports/reconciliation?seller=S1').expect(400);
+});
+
+test('a table, a workbook and a page follow the reader, and a CSV stays as programs know it', async () => {
+  const world = await openExportWorld();
+  await world.order();
+  const desk = await world.desk();
+  const query = 'by=date&from=2027-01-01&to=2027-01-31&locale=es-CO';
+
+  const { table } = (await desk.get(`/reports/sales?${query}`).expect(200)).body;
+  expect(table).toMatchObject({ title: 'Ventas por fecha', subtitle: expect.stringMatching(/^Del 1 .*ene.* al 31 /) });
+  const fileAs = (type) => bytesOf(desk.get(`/reports/sales/file?${query}&type=${type}`));
+  expect((await readSheet(await fileAs('xlsx')))[3]).toEqual(['Fecha', 'Cantidad', 'Neto', 'Impuesto', 'Valor']);
+  expect(String(await fileAs('html'))).toMatch(/lang="es"[^]*11,90/);
+  expect(String(await fileAs('csv'))).toContain('Date,Quantity,Net,Tax,Amount');
 });

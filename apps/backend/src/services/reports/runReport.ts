@@ -1,4 +1,6 @@
 import type { OfficeCompany, ReportQuery, ReportSummary } from '@sfr/contract';
+import { createFormats } from '@sfr/domain';
+import { createTranslator, inEnglish, languageOf, type Translator } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import { invalid, notFound } from '../../errors';
@@ -7,19 +9,31 @@ import { getSeller } from '../sellers/getSeller';
 import type { ReportDefinition, ReportRequest, ReportResult } from './definition';
 import { REPORTS } from './registry';
 
-export const listReports = (): ReportSummary[] =>
-  REPORTS.map(({ run, groupings, ...summary }) => ({ ...summary, groupings: [...groupings] }));
+/** A program or a command names no locale, and gets English with days as they are on the wire. */
+export const readerOf = ({ currency, timeZone }: OfficeCompany, locale?: string) => {
+  const formats = createFormats(currency, locale, timeZone);
+  return { formats, t: locale === undefined ? inEnglish : createTranslator(languageOf(locale), formats) };
+};
+
+export const listReports = (t: Translator = inEnglish): ReportSummary[] =>
+  REPORTS.map(({ run, title, description, groupings, ...summary }) => ({
+    ...summary,
+    title: t(title),
+    description: t(description),
+    groupings: [...groupings],
+  }));
 
 /** A day or a seller that a report would ignore is refused, since its figures would be taken for narrower ones. */
-const requestFor = ({ name, groupings, period, takesSeller }: ReportDefinition, query: ReportQuery): ReportRequest => {
-  const { by = groupings[0], from, to, asOf, seller } = query;
-  if (!groupings.includes(by))
-    throw invalid(`The ${name} report is grouped by ${groupings.join(', ')}; not by "${by}"`);
-  if (period === 'as-of' && (from ?? to)) throw invalid(`The ${name} report is as of one day, and takes no period`);
-  if (period === 'range' && asOf) throw invalid(`The ${name} report takes a period, and no as-of day`);
-  if (from && to && from > to) throw invalid(`The period starts on ${from}, after its end on ${to}`);
-  if (seller !== undefined && !takesSeller) throw invalid(`The ${name} report covers all sellers, and takes none`);
-  return { by, from, to, asOf, seller };
+const requestFor = (report: ReportDefinition, query: ReportQuery, t: Translator): ReportRequest => {
+  const { name, groupings, period, takesSeller } = report;
+  const { by: asked = groupings[0], from, to, asOf, seller } = query;
+  const by = groupings.find((grouping) => grouping === asked);
+  if (!by) throw invalid({ code: 'report_grouping', params: { name, groupings, by: asked } });
+  if (period === 'as-of' && (from ?? to)) throw invalid({ code: 'report_takes_no_period', params: { name } });
+  if (period === 'range' && asOf) throw invalid({ code: 'report_takes_no_day', params: { name } });
+  if (from && to && from > to) throw invalid({ code: 'period_reversed', params: { from, to } });
+  if (seller !== undefined && !takesSeller) throw invalid({ code: 'report_takes_no_seller', params: { name } });
+  return { by, from, to, asOf, seller, t };
 };
 
 export const runReport = async (
@@ -29,8 +43,8 @@ export const runReport = async (
   query: ReportQuery,
 ): Promise<ReportResult> => {
   const report = REPORTS.find((candidate) => candidate.name === name);
-  if (!report) throw notFound(`There is no report "${name}". Choose ${REPORTS.map((known) => known.name).join(', ')}`);
-  const request = requestFor(report, query);
+  if (!report) throw notFound({ code: 'no_such_report', params: { name, known: REPORTS.map((known) => known.name) } });
+  const request = requestFor(report, query, readerOf(company, query.locale).t);
   const { seller: code } = request;
   if (code === undefined) return report.run(backend, company, request);
 

@@ -8,6 +8,7 @@ import {
   salesTable,
   summariseSales,
 } from '@sfr/domain';
+import { reportWords } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 
@@ -59,14 +60,14 @@ const loadSales = async (sql: Sql, companyId: string, period: ReportQuery, by: S
 
 export const salesReport: ReportDefinition<SalesGrouping> = {
   name: 'sales',
-  title: 'Sales',
-  description: 'What was sold. Withdrawn and cancelled orders are left out.',
+  title: reportWords.sales,
+  description: reportWords.salesAbout,
   groupings: SALES_GROUPINGS,
   period: 'range',
   takesSeller: true,
 
-  async run(backend, company, { by, ...period }) {
+  async run(backend, company, { by, t, ...period }) {
     const report = summariseSales(await backend.db.read((sql) => loadSales(sql, company.id, period, by)), by);
-    return { ...report, table: salesTable(report, period, by) };
+    return { ...report, table: salesTable(report, period, by, t) };
   },
 };

@@ -6,8 +6,12 @@ import {
   type ReportColumnOf,
   reportTableOf,
   sumOf,
+  chargeColumns,
+  groupColumns,
+  groupedBy,
 } from '@sfr/domain';
 import { percentText } from '@sfr/exchange';
+import { reportWords, type Translator } from '@sfr/messages';
 
 import type { ReportDefinition } from './definition';
 import { liveOrders } from './liveOrders';
@@ -34,28 +38,24 @@ const totalsOf = (rows: readonly TaxRow[]): TaxTotals => ({
   amount: sumOf(rows, (row) => row.amount),
 });
 
-const DATE_COLUMN: ReportColumnOf<TaxRow> = { heading: 'Date', kind: 'day', value: (row) => row.key };
-
-const columnsOf = (by: TaxGrouping, totals: TaxTotals): ReportColumnOf<TaxRow>[] => [
-  ...(by === 'date' ? [DATE_COLUMN] : []),
-  { heading: 'Tax rate', kind: 'rate', value: (row) => row.taxRate },
-  { heading: 'Orders', kind: 'count', value: (row) => row.orders, total: totals.orders },
-  { heading: 'Net', kind: 'amount', value: (row) => row.net, total: totals.net },
-  { heading: 'Tax', kind: 'amount', value: (row) => row.tax, total: totals.tax },
-  { heading: 'Amount', kind: 'amount', value: (row) => row.amount, total: totals.amount },
+const columnsOf = (by: TaxGrouping, totals: TaxTotals, t: Translator): ReportColumnOf<TaxRow>[] => [
+  ...(by === 'date' ? groupColumns(by, t) : []),
+  { heading: t(reportWords.taxRate), kind: 'rate', value: (row) => row.taxRate },
+  { heading: t(reportWords.orders), kind: 'count', value: (row) => row.orders, total: totals.orders },
+  ...chargeColumns(totals, t),
 ];
 
 /** Rates are never mixed in a row, so a day on which the rate changed has two. */
 export const taxReport: ReportDefinition<TaxGrouping> = {
   name: 'tax',
-  title: 'Tax summary',
-  description: 'The taxable base and the tax charged, at each rate.',
+  title: reportWords.taxSummary,
+  description: reportWords.taxAbout,
   groupings: ['date', 'rate'],
   period: 'range',
   takesSeller: true,
 
-  async run(backend, company, { by, ...period }) {
-    const groupedBy = by === 'date' ? (['date', 'taxRate'] as const) : (['taxRate'] as const);
+  async run(backend, company, { by, t, ...period }) {
+    const keys = by === 'date' ? (['date', 'taxRate'] as const) : (['taxRate'] as const);
     const groups = await backend.db.read((sql) =>
       liveOrders(sql, company.id, period)
         .select(({ fn }) => [
@@ -65,7 +65,7 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
           fn.sum<number>('subtotalCents').as('netCents'),
           fn.sum<number>('taxCents').as('taxCents'),
         ])
-        .groupBy(groupedBy)
+        .groupBy(keys)
         .orderBy(by === 'date' ? 'date' : 'taxRate')
         .orderBy('taxRate')
         .execute(),
@@ -78,8 +78,13 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
       return { key, label: key, taxRate, orders, net, tax, amount: addAmounts(net, tax) };
     });
     const totals = totalsOf(rows);
-    const title = `Tax by ${by}`;
-    const table = reportTableOf({ title, subtitle: periodLabel(period), columns: columnsOf(by, totals), rows });
+    const title = t(reportWords.taxBy, groupedBy(by, t));
+    const table = reportTableOf(t, {
+      title,
+      subtitle: periodLabel(period, t),
+      columns: columnsOf(by, totals, t),
+      rows,
+    });
     return { rows, totals, table };
   },
 };

@@ -7,43 +7,33 @@ import {
   VISIT_GROUPINGS,
   type VisitGrouping,
   type VisitRates,
+  groupColumns,
+  groupedBy,
 } from '@sfr/domain';
+import { reportWords, type Wording } from '@sfr/messages';
 
 import { countNoSales } from '../visitAnalysis/countNoSales';
-import type { Named } from '../visitAnalysis/directory';
 import { rateVisits } from '../visitAnalysis/rateVisits';
 
 import type { ReportDefinition } from './definition';
 
-const name = (heading: string): ReportColumnOf<Named> => ({ heading, kind: 'text', value: (row) => row.label });
-
-const CODE: ReportColumnOf<Named> = { heading: 'Code', kind: 'text', value: (row) => row.key };
-
-const KEY_COLUMNS: Record<NoSaleGrouping, ReportColumnOf<Named>[]> = {
-  reason: [CODE, name('Reason')],
-  category: [name('Category')],
-  seller: [CODE, name('Seller')],
-  customer: [CODE, name('Customer')],
-  area: [name('Area')],
-  date: [{ heading: 'Date', kind: 'day', value: (row) => row.key }],
-};
-
 export const noSalesReport: ReportDefinition<NoSaleGrouping> = {
   name: 'no-sales',
-  title: 'No-sales',
-  description: 'Visits that ended without an order, and the share that each group has of them.',
+  title: reportWords.noSales,
+  description: reportWords.noSalesAbout,
   groupings: NO_SALE_GROUPINGS,
   period: 'range',
   takesSeller: true,
   run: async (backend, company, request) => {
+    const { t } = request;
     const { rows, totals } = await countNoSales(backend, company, request);
-    const table = reportTableOf({
-      title: `No-sales by ${request.by}`,
-      subtitle: periodLabel(request),
+    const table = reportTableOf(t, {
+      title: t(reportWords.noSalesBy, groupedBy(request.by, t)),
+      subtitle: periodLabel(request, t),
       columns: [
-        ...KEY_COLUMNS[request.by],
-        { heading: 'No-sales', kind: 'count', value: (row) => row.count, total: totals.count },
-        { heading: 'Share of all no-sales', kind: 'rate', value: (row) => row.share, total: totals.share },
+        ...groupColumns(request.by, t),
+        { heading: t(reportWords.noSales), kind: 'count', value: (row) => row.count, total: totals.count },
+        { heading: t(reportWords.shareOfNoSales), kind: 'rate', value: (row) => row.share, total: totals.share },
       ],
       rows,
     });
@@ -51,37 +41,38 @@ export const noSalesReport: ReportDefinition<NoSaleGrouping> = {
   },
 };
 
-const RATE_COLUMNS: [field: keyof VisitRates, heading: string, kind: 'count' | 'rate'][] = [
-  ['planned', 'Planned', 'count'],
-  ['made', 'Made', 'count'],
-  ['ordered', 'Ordered', 'count'],
-  ['noSale', 'No sale', 'count'],
-  ['missed', 'Missed', 'count'],
-  ['notSynced', 'Not synced', 'count'],
-  ['strikeRate', 'Strike rate (of visits made)', 'rate'],
-  ['compliance', 'Compliance (of visits planned)', 'rate'],
-  ['coverage', 'Coverage (of assigned customers)', 'rate'],
+const RATE_COLUMNS: [field: keyof VisitRates, heading: Wording, kind: 'count' | 'rate'][] = [
+  ['planned', reportWords.planned, 'count'],
+  ['made', reportWords.made, 'count'],
+  ['ordered', reportWords.ordered, 'count'],
+  ['noSale', reportWords.noSale, 'count'],
+  ['missed', reportWords.missed, 'count'],
+  ['notSynced', reportWords.notSynced, 'count'],
+  ['strikeRate', reportWords.strikeRate, 'rate'],
+  ['compliance', reportWords.compliance, 'rate'],
+  ['coverage', reportWords.coverage, 'rate'],
 ];
 
 export const visitsReport: ReportDefinition<VisitGrouping> = {
   name: 'visits',
-  title: 'Visits',
-  description: 'Visits planned, made and missed, with strike rate, compliance and coverage.',
+  title: reportWords.visits,
+  description: reportWords.visitsAbout,
   groupings: VISIT_GROUPINGS,
   period: 'range',
   takesSeller: true,
   run: async (backend, company, request) => {
+    const { t } = request;
     const { rows, totals } = await rateVisits(backend, company, request);
     const figures = RATE_COLUMNS.map(([field, heading, kind]): ReportColumnOf<VisitRates> => ({
-      heading,
+      heading: t(heading),
       kind,
       value: (row) => row[field],
       total: totals[field],
     }));
-    const table = reportTableOf({
-      title: `Visits by ${request.by}`,
-      subtitle: periodLabel(request),
-      columns: [...KEY_COLUMNS[request.by], ...figures],
+    const table = reportTableOf(t, {
+      title: t(reportWords.visitsBy, groupedBy(request.by, t)),
+      subtitle: periodLabel(request, t),
+      columns: [...groupColumns(request.by, t), ...figures],
       rows,
     });
     return { rows, totals, table };

@@ -1,32 +1,36 @@
 import { Tab, Tabs } from '@mui/material';
 import { reportsApi } from '@sfr/contract';
-import { DAYS_IN_TEXT } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../api';
 import { Loaded, Page, ReportExportButtons, Section } from '../../components';
-import { useFormats } from '../../hooks';
+import { useLanguage, useT } from '../../hooks';
 
 import { HeadlineTotals } from './components/HeadlineTotals';
 import { ReportFilters } from './components/ReportFilters';
 import { ReportGrid } from './components/ReportGrid';
 import { useReportFilters } from './useReportFilters';
+import { reportsPageWords } from './words';
 
 export const ReportsPage = () => {
-  const formats = useFormats();
-  const reports = useOfficeQuery(reportsApi.list);
+  const t = useT();
+  const { locale } = useLanguage();
+  const reports = useOfficeQuery(reportsApi.list, { query: { locale } });
   const { report, query, setFilters } = useReportFilters(reports.data);
-  const result = useOfficeQuery(reportsApi.run, report ? { params: { name: report.name }, query } : null);
+  const result = useOfficeQuery(
+    reportsApi.run,
+    report ? { params: { name: report.name }, query: { ...query, locale } } : null,
+  );
 
   return (
     <Page
-      title="Reports"
-      purpose="The company's figures, to read here, print, or take to a spreadsheet."
+      title={t(reportsPageWords.title)}
+      purpose={t(reportsPageWords.purpose)}
       actions={report && <ReportExportButtons name={report.name} query={query} disabled={!result.data} />}
     >
       <Loaded query={reports}>
         {(summaries) => (
           <Tabs
-            aria-label="Reports"
+            aria-label={t(reportsPageWords.title)}
             value={report?.name}
             onChange={(_event, name: string) => setFilters({ name, by: '' })}
           >
@@ -43,11 +47,7 @@ export const ReportsPage = () => {
             {({ table }) => (
               <>
                 {table.rows.length > 0 && <HeadlineTotals table={table} />}
-                <Section
-                  flush
-                  title={table.title}
-                  hint={`${table.subtitle.replace(DAYS_IN_TEXT, (day) => formats.day(day))}. ${report.description}`}
-                >
+                <Section flush title={table.title} hint={`${table.subtitle}. ${report.description}`}>
                   <ReportGrid table={table} loading={result.isFetching} />
                 </Section>
               </>

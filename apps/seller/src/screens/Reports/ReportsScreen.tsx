@@ -7,11 +7,12 @@ import {
   salesTable,
 } from '@sfr/domain';
 import { reportPage } from '@sfr/exchange/portable';
+import { inEnglish, type Translator } from '@sfr/messages';
 import { selectCompany, selectConfirmedOrders, selectDailySummaries, selectWasPurged } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 
 import { Column, EmptyState, Figure, List, Notice, Row, Screen, Segments } from '../../components';
-import { useAppSelector, useFormats, useToday } from '../../hooks';
+import { useAppSelector, useFormats, useToday, useT } from '../../hooks';
 import { usePrinting } from '../../printing';
 
 import { DailySummary } from './components/DailySummary';
@@ -26,6 +27,7 @@ const GROUPINGS = LOCAL_SALES_GROUPINGS.map((value) => ({ value, label: GROUPING
 
 export const ReportsScreen = () => {
   const formats = useFormats();
+  const t = useT();
   const today = useToday();
   const { print } = usePrinting();
   const [period, setPeriod] = useState<Period>('today');
@@ -41,8 +43,11 @@ export const ReportsScreen = () => {
   const sales = useMemo(() => salesOfOrders(orders, range, by), [orders, range, by]);
   const { totals } = sales;
 
-  const tablesOnScreen = () => {
-    const tables = [salesTable(sales, range, by), ...(summaries ? [dailySummaryTable(summaries, range)] : [])];
+  const tablesOnScreen = (reader: Translator) => {
+    const tables = [
+      salesTable(sales, range, by, reader),
+      ...(summaries ? [dailySummaryTable(summaries, range, reader)] : []),
+    ];
     return wasPurged ? tables.map((table) => ({ ...table, subtitle: `${table.subtitle}. ${PURGE_TEXT}` })) : tables;
   };
 
@@ -54,7 +59,7 @@ export const ReportsScreen = () => {
         {
           icon: 'printer-outline',
           label: 'Print',
-          onPress: () => void print(reportPage(tablesOnScreen(), companyName, formats)),
+          onPress: () => void print(reportPage(tablesOnScreen(t), companyName, formats, t.language)),
         },
         { icon: 'share-variant-outline', label: 'Share', onPress: () => setIsSharing(true) },
       ]}
@@ -92,7 +97,9 @@ export const ReportsScreen = () => {
           />
         }
       />
-      {isSharing && <ShareDialog tables={tablesOnScreen()} range={range} onDismiss={() => setIsSharing(false)} />}
+      {isSharing && (
+        <ShareDialog tables={tablesOnScreen(inEnglish)} range={range} onDismiss={() => setIsSharing(false)} />
+      )}
     </Screen>
   );
 };

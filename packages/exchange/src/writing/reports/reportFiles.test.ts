@@ -1,4 +1,5 @@
 import { createFormats, reportTableOf } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 import { readSheet } from 'read-excel-file/node';
 
 import { COMPANY } from '../../../test/writing';
@@ -7,7 +8,7 @@ import { reportCsv } from './reportCsv';
 import { reportPage } from './reportPage';
 import { reportWorkbook } from './reportWorkbook';
 
-const table = reportTableOf({
+const table = reportTableOf(inEnglish, {
   title: 'Debts',
   subtitle: 'January',
   columns: [
@@ -29,7 +30,7 @@ test('in CSV a name like a formula stays text, a credit stays a number, and 1,23
 });
 
 test('a workbook has its title, typed cells and the totals', async () => {
-  expect(await readSheet(await reportWorkbook(table, COMPANY))).toEqual([
+  expect(await readSheet(await reportWorkbook(table, COMPANY, inEnglish))).toEqual([
     ['Debts', null, null, null],
     ['Acme Wholesale · January · USD', null, null, null],
     [null, null, null, null],
@@ -41,7 +42,7 @@ test('a workbook has its title, typed cells and the totals', async () => {
 });
 
 test("the print page shows figures in the reader's locale, and names as text", () => {
-  const page = reportPage([table], 'A & B', createFormats('USD', 'en-US'));
+  const page = reportPage([table], 'A & B', createFormats('USD', 'en-US'), 'en');
   expect(
     page
       .split('<body>')[1]

@@ -5,7 +5,9 @@ import {
   type ReportColumn,
   type ReportTable,
   showReportCell,
+  totalsColumns,
 } from '@sfr/domain';
+import { type Language } from '@sfr/messages';
 
 import { type Html, html } from '../text/html';
 import { printPage } from '../text/printPage';
@@ -13,15 +15,16 @@ import { printPage } from '../text/printPage';
 const classOf = (column: ReportColumn) => (isFigure(column) ? 'figure' : column.kind);
 
 /** The totals are a last row and not a footer, which would repeat on every sheet of paper. */
-export const reportTableHtml = ({ columns, rows, totals }: ReportTable, formats: Formats): Html => {
-  const cellsOf = (row: readonly ReportCell[]) =>
-    columns.map(
+export const reportTableHtml = (table: ReportTable, formats: Formats): Html => {
+  const { columns, rows, totals } = table;
+  const cellsOf = (row: readonly ReportCell[], kinds: readonly ReportColumn[]) =>
+    kinds.map(
       (column, index) =>
         html`<td class="${classOf(column)}">${showReportCell(row[index] ?? null, column.kind, formats)}</td>`,
     );
-  const rowOf = (row: readonly ReportCell[], className = '') =>
+  const rowOf = (row: readonly ReportCell[], kinds = columns, className = '') =>
     html`<tr class="${className}">
-      ${cellsOf(row)}
+      ${cellsOf(row, kinds)}
     </tr>`;
 
   return html`<table>
@@ -31,13 +34,18 @@ export const reportTableHtml = ({ columns, rows, totals }: ReportTable, formats:
       </tr>
     </thead>
     <tbody>
-      ${rows.map((row) => rowOf(row))}${totals && rowOf(totals, 'total')}
+      ${rows.map((row) => rowOf(row))}${totals && rowOf(totals, totalsColumns(table), 'total')}
     </tbody>
   </table>`;
 };
 
 /** One or more reports as a document to print. */
-export const reportPage = (tables: readonly ReportTable[], companyName: string, formats: Formats): string => {
+export const reportPage = (
+  tables: readonly ReportTable[],
+  companyName: string,
+  formats: Formats,
+  language: Language,
+): string => {
   const sections = tables.map(
     (table) =>
       html`<h2>${table.title}</h2>
@@ -48,5 +56,6 @@ export const reportPage = (tables: readonly ReportTable[], companyName: string, 
     tables[0]?.title ?? companyName,
     html`<h1>${companyName}</h1>
       ${sections}`,
+    language,
   );
 };

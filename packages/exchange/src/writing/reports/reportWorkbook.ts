@@ -1,4 +1,5 @@
-import { isFigure, type ReportCell, type ReportColumn, type ReportTable, TOTAL_LABEL } from '@sfr/domain';
+import { isFigure, type ReportCell, type ReportColumn, type ReportTable, totalsColumns } from '@sfr/domain';
+import { reportWords, type Translator } from '@sfr/messages';
 import type { CellObject } from 'write-excel-file/node';
 
 import { AMOUNT_FORMAT, columnWidths, dayCell, headingCell, numberCell, textCell, workbookBytes } from '../workbook';
@@ -10,13 +11,18 @@ const TOTALS_STYLE = { fontWeight: 'bold', topBorderStyle: 'thin' } as const;
 const cellOf = (cell: ReportCell, { kind }: ReportColumn): CellObject => {
   if (cell === null || cell === '') return {};
   if (typeof cell === 'number') return numberCell(cell, NUMBER_FORMATS[kind]);
-  return kind === 'day' && cell !== TOTAL_LABEL ? dayCell(cell) : textCell(cell);
+  return kind === 'day' ? dayCell(cell) : textCell(cell);
 };
 
 /** One sheet: the title, headings that stay in view, typed cells, and the totals in bold. */
-export const reportWorkbook = (report: ReportTable, company: { name: string; currency: string }): Promise<Buffer> => {
+export const reportWorkbook = (
+  report: ReportTable,
+  company: { name: string; currency: string },
+  t: Translator,
+): Promise<Buffer> => {
   const { columns, totals } = report;
-  const cellsOf = (row: readonly ReportCell[]) => columns.map((column, index) => cellOf(row[index] ?? null, column));
+  const cellsOf = (row: readonly ReportCell[], kinds = columns) =>
+    kinds.map((column, index) => cellOf(row[index] ?? null, column));
   const titles = [
     [{ ...textCell(report.title), fontWeight: 'bold', fontSize: 14 } as const],
     [textCell(`${company.name} · ${report.subtitle} · ${company.currency}`)],
@@ -24,12 +30,12 @@ export const reportWorkbook = (report: ReportTable, company: { name: string; cur
   ];
   const table: CellObject[][] = [
     columns.map((column) => ({ ...headingCell(column.heading), align: isFigure(column) ? 'right' : 'left' })),
-    ...report.rows.map(cellsOf),
+    ...report.rows.map((row) => cellsOf(row)),
   ];
-  if (totals) table.push(cellsOf(totals).map((cell) => ({ ...cell, ...TOTALS_STYLE })));
+  if (totals) table.push(cellsOf(totals, totalsColumns(report)).map((cell) => ({ ...cell, ...TOTALS_STYLE })));
 
   return workbookBytes([...titles, ...table], {
-    sheet: 'Report',
+    sheet: t(reportWords.sheet),
     columns: columnWidths(table),
     stickyRowsCount: titles.length + 1,
     orientation: 'landscape',

@@ -1,3 +1,5 @@
+import { type Language } from '@sfr/messages';
+
 import { type Html, html } from './html';
 
 const STYLE = html`<style>
@@ -68,9 +70,9 @@ const STYLE = html`<style>
 </style>`;
 
 /** A whole document for paper. The body can use the classes `figure`, `day`, `total` (a row), `muted` and `danger`. */
-export const printPage = (title: string, body: Html): string =>
+export const printPage = (title: string, body: Html, language: Language = 'en'): string =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

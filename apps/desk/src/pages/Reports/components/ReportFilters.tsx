@@ -1,9 +1,9 @@
 import type { ReportQuery, ReportSummary } from '@sfr/contract';
+import { groupingWords } from '@sfr/messages';
 
 import { ChoiceFilter, DayFilter, FilterBar, PeriodFilters } from '../../../components';
-import { useSellerChoices } from '../../../hooks';
-
-const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+import { useSellerChoices, useT } from '../../../hooks';
+import { reportsPageWords } from '../words';
 
 interface Props {
   report: ReportSummary;
@@ -13,23 +13,29 @@ interface Props {
 
 export const ReportFilters = ({ report, query, onChange }: Props) => {
   const { by = '', from = '', to = '', asOf = '', seller = '' } = query;
+  const t = useT();
   const sellers = useSellerChoices();
 
   return (
     <FilterBar>
       <ChoiceFilter
-        label="Group by"
+        label={t(reportsPageWords.groupBy)}
         value={by}
         onChange={(grouping) => onChange({ by: grouping })}
-        choices={report.groupings.map((grouping) => ({ value: grouping, label: capitalised(grouping) }))}
+        choices={report.groupings.map((grouping) => ({ value: grouping, label: t(groupingWords[grouping]) }))}
       />
       {report.takesSeller && (
-        <ChoiceFilter label="Seller" value={seller} choices={sellers} onChange={(code) => onChange({ seller: code })} />
+        <ChoiceFilter
+          label={t(groupingWords.seller)}
+          value={seller}
+          choices={sellers}
+          onChange={(code) => onChange({ seller: code })}
+        />
       )}
       {report.period === 'range' ? (
         <PeriodFilters openEnded from={from} to={to} onChange={onChange} />
       ) : (
-        <DayFilter label="As of" value={asOf} onChange={(day) => onChange({ asOf: day })} />
+        <DayFilter label={t(reportsPageWords.asOf)} value={asOf} onChange={(day) => onChange({ asOf: day })} />
       )}
     </FilterBar>
   );

@@ -3,8 +3,9 @@ import { isFigure, type ReportCell, type ReportTable, showReportCell } from '@sf
 import { useMemo } from 'react';
 
 import { DataTable, widthOfText } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
 import { totalsOf } from '../totalsOf';
+import { reportsPageWords } from '../words';
 
 interface Row {
   id: number;
@@ -21,6 +22,7 @@ const sizeFor = (texts: string[]): Partial<GridColDef<Row>> => {
 };
 
 export const ReportGrid = ({ table, loading }: { table: ReportTable; loading: boolean }) => {
+  const t = useT();
   const formats = useFormats();
   const rows = useMemo(() => table.rows.map((cells, id) => ({ id, cells })), [table]);
   const columns = useMemo(() => {
@@ -47,7 +49,7 @@ export const ReportGrid = ({ table, loading }: { table: ReportTable; loading: bo
       idOf={(row) => row.id}
       loading={loading}
       totals={totalsOf(table, formats)}
-      empty="There is nothing to report for these days. Try others."
+      empty={t(reportsPageWords.empty)}
     />
   );
 };

@@ -1,5 +1,6 @@
 import { countOf, type DayRange, isWithin, periodLabel, type ReportTable } from '@sfr/domain';
 import { ordersCopyCsv, reportCsv } from '@sfr/exchange/portable';
+import { inEnglish } from '@sfr/messages';
 import { selectCompany, selectConfirmedOrders, selectCustomersById, selectSellerCode } from '@sfr/offline';
 
 import { Dialog, ListRow } from '../../../components';
@@ -52,7 +53,9 @@ export const ShareDialog = ({ tables, range, onDismiss }: Props) => {
           mark={{ icon: 'file-delimited-outline' }}
           title={title}
           detail={detail}
-          onPress={() => void shareCsv(`Copy of ${title.toLowerCase()} ${periodLabel(range)}`, write()).then(onDismiss)}
+          onPress={() =>
+            void shareCsv(`Copy of ${title.toLowerCase()} ${periodLabel(range, inEnglish)}`, write()).then(onDismiss)
+          }
         />
       ))}
     </Dialog>

@@ -51,6 +51,11 @@ describe('barcodes', () => {
   test.each([
     ['050000463916', '0050000463916'],
     ['0050000463916', '050000463916'],
+    ['04252614', '042100005264'],
+    ['01234531', '012300000451'],
+    ['01234543', '012340000053'],
+    ['01234565', '0012345000065'],
+    ['042100005264', '04252614'],
   ])('%s scanned and %s stored are one product', (scanned, stored) => {
     expect(createBarcodeLookup([product('A', 'A', stored)])(scanned)?.code).toBe('A');
   });

@@ -1,4 +1,4 @@
-// The native bundles catch imports that only the web accepts. Bytecode is left out so that this runs on Arm Linux too.
+// The native bundles catch imports that only the web accepts, and syntax that Hermes does not.
 import path from 'node:path';
 
 import { installIfMissing } from './lib/install.mjs';
@@ -7,8 +7,11 @@ import { EXPO_ENV } from './lib/targets.mjs';
 
 const platforms = ['--platform', 'android', '--platform', 'ios'];
 
+// The Hermes compiler has no build for Arm Linux.
+const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
 installIfMissing();
-run('npx', ['expo', 'export', ...platforms, '--no-bytecode', '--output-dir', path.join(DIST, 'native')], {
+run('npx', ['expo', 'export', ...platforms, ...bytecode, '--output-dir', path.join(DIST, 'native')], {
   cwd: 'apps/seller',
   env: EXPO_ENV,
 });

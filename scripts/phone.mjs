@@ -25,6 +25,14 @@ const demo = spawn(process.execPath, [path.join(DIST, 'sfr.cjs'), 'demo', '--hos
 });
 process.on('exit', () => demo.kill());
 
+console.log(
+  [
+    'The phone needs Expo Go for SDK 57, which the stores may no longer carry.',
+    '  Android: install it from https://expo.dev/go, choosing SDK 57.',
+    '  iPhone: only the store’s version installs. If that is newer, build the app: see docs/phone-build.md.',
+  ].join('\n'),
+);
+
 run('npx', ['expo', 'start'], {
   cwd: 'apps/seller',
   env: { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}` },

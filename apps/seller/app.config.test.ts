@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const NO_SETTINGS = { SFR_APP_ID: '', SFR_GOOGLE_MAPS_KEY: '', SFR_MAPBOX_TOKEN: '' };
+const NO_SETTINGS = { SFR_APP_ID: '', SFR_BUILD_NUMBER: '', SFR_GOOGLE_MAPS_KEY: '', SFR_MAPBOX_TOKEN: '' };
 
 /** What Expo's config plugins would write into the native projects. */
 const introspect = (settings = {}) =>
@@ -48,11 +48,12 @@ describe('with no settings', () => {
     ]);
   });
 
-  test('iOS asks only for the camera and the position in use, and says why', () => {
+  test('iOS has a reason for the camera, the position in use, and the motion code that is linked with it', () => {
     const reasons = Object.entries(plist).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(reasons)).toEqual({
       NSCameraUsageDescription: expect.stringContaining('barcodes'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('tracking'),
+      NSMotionUsageDescription: expect.stringContaining('does not read'),
     });
     expect(plist.UIBackgroundModes).toBeUndefined();
   });

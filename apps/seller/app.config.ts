@@ -7,7 +7,11 @@ const NAVY = '#18435A';
 const appId = process.env.SFR_APP_ID || 'app.salesforceroute.seller';
 const googleMapsKey = process.env.SFR_GOOGLE_MAPS_KEY || undefined;
 const mapboxToken = process.env.SFR_MAPBOX_TOKEN || undefined;
+const buildNumber = process.env.SFR_BUILD_NUMBER || '1';
 
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) {
+  throw new Error('SFR_BUILD_NUMBER must be a whole number from 1, higher than that of the last release.');
+}
 if (mapboxToken && !mapboxToken.startsWith('pk.')) {
   throw new Error('SFR_MAPBOX_TOKEN must be a public token, starting with "pk.": anyone with the app can read it.');
 }
@@ -21,12 +25,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     // Plain HTTP only on the local network, for development.
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: NAVY },
     // A backup restored to another phone would bring back orders that were sent or deleted since.
     allowBackup: false,
@@ -39,9 +45,24 @@ const config: ExpoConfig = {
       'android.permission.RECORD_AUDIO',
     ],
   },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription: 'La cámara lee los códigos de barras de los productos. No se guardan fotos.',
+        NSLocationWhenInUseUsageDescription:
+          'Su posición ubica clientes y visitas en el mapa. Si su empresa activó el rastreo, ' +
+          'se le envía su recorrido mientras la aplicación está abierta.',
+        NSMotionUsageDescription: 'Esta aplicación no lee ni registra su actividad física.',
+      },
+    },
+  },
   web: { output: 'single', bundler: 'metro', favicon: './assets/icon.png' },
   plugins: [
     './plugins/withStorageCap',
+    './plugins/withReleaseKey',
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -60,7 +81,8 @@ const config: ExpoConfig = {
           'your route is sent to it while the app is open.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // It is never asked for, but the library links the motion code, and App Store Connect then wants a reason.
+        motionUsagePermission: 'This app does not read or record your motion activity.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],

@@ -17,4 +17,4 @@ const onPlatform = (platform, ...otherTests) => ({
 });
 
 // Each native module is tested as Android and as iOS, since the libraries behave differently on the two.
-module.exports = { projects: [onPlatform('android', '<rootDir>/app.config.test.ts'), onPlatform('ios')] };
+module.exports = { projects: [onPlatform('android', '<rootDir>/*.test.ts'), onPlatform('ios')] };

@@ -10,7 +10,14 @@ import { LocationTracker } from './LocationTracker';
 const mockStore = { isPolicyOn: true, getState: () => mockStore, dispatch: jest.fn(async () => undefined) };
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
-jest.mock('../../hooks', () => ({ useAppStore: () => mockStore, useAppSelector: (select) => select(mockStore) }));
+jest.mock('../../hooks', () => ({
+  useAppStore: () => mockStore,
+  useAppSelector: (select) => select(mockStore),
+  useT:
+    () =>
+    ({ en }) =>
+      en,
+}));
 jest.mock('@sfr/offline', () => ({
   selectActiveCompanyId: () => 'acme',
   selectLastPing: () => null,

@@ -3,6 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { sendAppTo } from '../../../test/appState';
 import { gps, permission } from '../../../test/doubles/location';
+import { locationWords } from '../words';
 
 import { capturePosition } from './capturePosition';
 import { positionIfAllowed } from './positionIfAllowed';
@@ -25,14 +26,14 @@ describe('one position', () => {
 
   test('a refusal says what to do', async () => {
     permission.sellerAllows = false;
-    expect(await capturePosition()).toEqual({ position: null, problem: expect.stringContaining('not allowed') });
+    expect(await capturePosition()).toEqual({ position: null, problem: locationWords.notAllowed });
   });
 
   test.each(['lost', 'off'])('gives up by the deadline when the signal is %s', async (signal) => {
     gps.signal = signal;
     const capture = capturePosition();
     await jest.advanceTimersByTimeAsync(FIX_DEADLINE_MS);
-    expect(await capture).toEqual({ position: null, problem: expect.stringContaining('No GPS position') });
+    expect(await capture).toEqual({ position: null, problem: locationWords.noFix });
   });
 
   test('for a visit is taken only if already allowed', async () => {

@@ -18,7 +18,7 @@ export class Refusal extends Error {
   }
 }
 
-type Reason = Message | string;
+type Reason = Why;
 
 export const invalid = (why: Reason, details?: unknown) => new Refusal(400, 'invalid', why, details);
 

@@ -4,3 +4,4 @@ export * from './message';
 export * from './saying';
 export * from './wording';
 export * from './labels/reportWords';
+export * from './labels/columnWords';

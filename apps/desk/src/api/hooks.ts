@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type AnswerOf, type Endpoint, type Job, type JobProgress, jobsApi } from '@sfr/contract';
+import { type AnswerOf, type Endpoint, type Job, type JobProgress, jobsApi, progressOf } from '@sfr/contract';
 import { use, useState } from 'react';
 
 import { CompanyContext } from '../hooks/useCompany';
@@ -65,7 +65,7 @@ export const useOfficeJob = <Called extends Endpoint, Result>(
   const start = useOfficeAction(endpoint);
 
   const run = async (...input: InputArgs<Called>): Promise<Result> => {
-    setProgress({ step: 'Starting', done: 0, total: null });
+    setProgress(progressOf({ code: 'job_starting' }));
     try {
       const params = await start(...input);
       for (;;) {

@@ -1,13 +1,16 @@
 import { Box, LinearProgress, Typography } from '@mui/material';
 import type { JobProgress } from '@sfr/contract';
+import { knownOr } from '@sfr/messages';
 
-import { useFormats } from '../hooks';
+import { useFormats, useT } from '../hooks';
 
 export const JobProgressBar = ({ progress }: { progress: JobProgress | null }) => {
   const formats = useFormats();
+  const t = useT();
   if (!progress) return null;
 
-  const { step, done, total } = progress;
+  const { doing = {}, done, total } = progress;
+  const step = t(knownOr(doing, progress.step));
   return (
     <Box role="status">
       <Typography variant="body2" color="textSecondary" sx={{ mb: 0.5 }}>

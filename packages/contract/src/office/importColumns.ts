@@ -7,6 +7,7 @@ import {
   PRICE_DECIMALS,
   type Weekday,
 } from '@sfr/domain';
+import { columnHints, columnWords, type Wording } from '@sfr/messages';
 
 /** What a cell of each type is read as. A flag is 0 or 1, as it is stored. */
 interface CellValues {
@@ -20,9 +21,9 @@ interface CellValues {
 }
 
 interface Described {
-  label: string;
+  label: Wording;
   required?: boolean;
-  hint?: string;
+  hint?: Wording;
 }
 
 export interface TextColumn extends Described {
@@ -48,103 +49,103 @@ export type ImportColumn = TextColumn | NumberColumn | ChoiceColumn;
 const MAX_QUANTITY = 999_999_999;
 const QUANTITY_DECIMALS = 4;
 
-const code = (label: string) => ({ type: 'code', label, maxLength: LIMITS.codeLength }) as const;
-const text = (label: string, maxLength: number = LIMITS.nameLength) => ({ type: 'text', label, maxLength }) as const;
-const number = (label: string, min: number, max: number, decimals: number | null) =>
+const code = (label: Wording) => ({ type: 'code', label, maxLength: LIMITS.codeLength }) as const;
+const text = (label: Wording, maxLength: number = LIMITS.nameLength) => ({ type: 'text', label, maxLength }) as const;
+const number = (label: Wording, min: number, max: number, decimals: number | null) =>
   ({ type: 'number', label, min, max, decimals }) as const;
-const amount = (label: string, min: number = -LIMITS.amount) => ({
+const amount = (label: Wording, min: number = -LIMITS.amount) => ({
   ...number(label, min, LIMITS.amount, AMOUNT_DECIMALS),
   isMoney: true,
 });
-const price = (label: string) => ({ ...number(label, 0, LIMITS.unitPrice, PRICE_DECIMALS), isMoney: true });
-const quantity = (label: string, min = -MAX_QUANTITY) => number(label, min, MAX_QUANTITY, QUANTITY_DECIMALS);
-const whole = (label: string, max = MAX_QUANTITY) => number(label, 0, max, 0);
-const day = (label: string) => ({ type: 'day', label }) as const;
-const flag = (label: string) => ({ type: 'flag', label }) as const;
+const price = (label: Wording) => ({ ...number(label, 0, LIMITS.unitPrice, PRICE_DECIMALS), isMoney: true });
+const quantity = (label: Wording, min = -MAX_QUANTITY) => number(label, min, MAX_QUANTITY, QUANTITY_DECIMALS);
+const whole = (label: Wording, max = MAX_QUANTITY) => number(label, 0, max, 0);
+const day = (label: Wording) => ({ type: 'day', label }) as const;
+const flag = (label: Wording) => ({ type: 'flag', label }) as const;
 const required = <Column extends ImportColumn>(column: Column) => ({ ...column, required: true as const });
 
-const seenBatch = { ...whole('Seen up to batch'), hint: 'Written by downloads; leave it out of other files' };
+const seenBatch = { ...whole(columnWords.seenBatch), hint: columnHints.seenBatch };
 
 /** The columns of each kind of import. The reader, the templates, the downloads and the desk's forms all follow these. */
 export const IMPORT_COLUMNS = {
   customers: {
-    code: required(code('Code')),
-    name: required(text('Name')),
-    tax_id: code('Tax ID'),
-    contact: text('Contact'),
-    phone: code('Phone'),
-    address: text('Address', LIMITS.addressLength),
-    area: text('Area'),
-    price_list: { ...code('Price list'), hint: 'Blank is the default list' },
-    credit_limit: { ...amount('Credit limit', 0), hint: 'Blank is no limit; 0 is no credit' },
-    terms_days: whole('Terms in days', 3_650),
-    seller: { ...code('Seller'), hint: "The seller's code; blank is every seller" },
-    lat: number('Latitude', -90, 90, null),
-    lng: number('Longitude', -180, 180, null),
+    code: required(code(columnWords.code)),
+    name: required(text(columnWords.name)),
+    tax_id: code(columnWords.taxId),
+    contact: text(columnWords.contact),
+    phone: code(columnWords.phone),
+    address: text(columnWords.address, LIMITS.addressLength),
+    area: text(columnWords.area),
+    price_list: { ...code(columnWords.priceList), hint: columnHints.priceList },
+    credit_limit: { ...amount(columnWords.creditLimit, 0), hint: columnHints.creditLimit },
+    terms_days: whole(columnWords.terms, 3_650),
+    seller: { ...code(columnWords.seller), hint: columnHints.seller },
+    lat: number(columnWords.latitude, -90, 90, null),
+    lng: number(columnWords.longitude, -180, 180, null),
   },
   products: {
-    code: required(code('Code')),
-    name: required(text('Name')),
-    barcode: code('Barcode'),
-    supplier: text('Supplier'),
-    pack_content: quantity('Pack content', 0),
-    unit: text('Unit', LIMITS.codeLength),
-    stock: quantity('Stock'),
-    price: { ...price('Price'), hint: 'In the default list' },
-    active: flag('Active'),
+    code: required(code(columnWords.code)),
+    name: required(text(columnWords.name)),
+    barcode: code(columnWords.barcode),
+    supplier: text(columnWords.supplier),
+    pack_content: quantity(columnWords.packContent, 0),
+    unit: text(columnWords.unit, LIMITS.codeLength),
+    stock: quantity(columnWords.stock),
+    price: { ...price(columnWords.price), hint: columnHints.price },
+    active: flag(columnWords.active),
     seen_batch: seenBatch,
   },
   prices: {
-    product: required(code('Product code')),
-    price_list: required(code('Price list')),
-    price: required(price('Price')),
+    product: required(code(columnWords.productCode)),
+    price_list: required(code(columnWords.priceList)),
+    price: required(price(columnWords.price)),
   },
   stock: {
-    product: required(code('Product code')),
-    stock: required(quantity('Stock')),
+    product: required(code(columnWords.productCode)),
+    stock: required(quantity(columnWords.stock)),
     seen_batch: seenBatch,
   },
   allowed: {
-    seller: required(code('Seller code')),
-    product: required(code('Product code')),
+    seller: required(code(columnWords.sellerCode)),
+    product: required(code(columnWords.productCode)),
   },
   routes: {
-    seller: required(code('Seller code')),
-    customer: required(code('Customer code')),
-    sequence: { ...whole('Sequence'), hint: 'Blank puts the stop last' },
-    name: text('Route name'),
-    date: { ...day('Date'), hint: "For one day, in place of that weekday's route" },
-    weekday: { type: 'weekday', label: 'Weekday', hint: 'For every week' },
+    seller: required(code(columnWords.sellerCode)),
+    customer: required(code(columnWords.customerCode)),
+    sequence: { ...whole(columnWords.sequence), hint: columnHints.sequence },
+    name: text(columnWords.routeName),
+    date: { ...day(columnWords.date), hint: columnHints.routeDate },
+    weekday: { type: 'weekday', label: columnWords.weekday, hint: columnHints.weekday },
   },
   reasons: {
-    code: required(code('Code')),
-    label: required(text('Label')),
-    category: text('Category'),
-    position: whole('Position'),
-    requires_note: flag('Requires a note'),
-    asks_follow_up: flag('Asks for a follow-up'),
-    visited: flag('Counts as visited'),
-    active: flag('Active'),
+    code: required(code(columnWords.code)),
+    label: required(text(columnWords.label)),
+    category: text(columnWords.category),
+    position: whole(columnWords.position),
+    requires_note: flag(columnWords.requiresNote),
+    asks_follow_up: flag(columnWords.asksFollowUp),
+    visited: flag(columnWords.countsAsVisited),
+    active: flag(columnWords.active),
   },
   portfolio: {
-    customer: { ...required(text('Customer')), hint: 'By code, tax ID or name, in a column or above its documents' },
-    balance: required(amount('Balance')),
-    number: code('Number'),
-    issue_date: day('Issue date'),
-    due_date: day('Due date'),
-    amount: amount('Original amount'),
-    kind: { type: 'documentKind', label: 'Kind', hint: 'Without it, the sign decides' },
-    order: { ...text('Order'), hint: 'The order that the invoice bills' },
-    as_of: { ...day('As of'), hint: "Accounting's date for the balances" },
+    customer: { ...required(text(columnWords.customer)), hint: columnHints.debtor },
+    balance: required(amount(columnWords.balance)),
+    number: code(columnWords.number),
+    issue_date: day(columnWords.issueDate),
+    due_date: day(columnWords.dueDate),
+    amount: amount(columnWords.originalAmount),
+    kind: { type: 'documentKind', label: columnWords.kind, hint: columnHints.kind },
+    order: { ...text(columnWords.order), hint: columnHints.order },
+    as_of: { ...day(columnWords.asOf), hint: columnHints.asOf },
   },
   history: {
-    order: required(code('Order')),
-    customer: required(code('Customer code')),
-    date: required(day('Date')),
-    product: required(code('Product code')),
-    qty: required(quantity('Quantity')),
-    unit_price: price('Unit price'),
-    discount_pct: { ...number('Discount %', 0, 100, DISCOUNT_DECIMALS), hint: '5 is 5%' },
+    order: required(code(columnWords.order)),
+    customer: required(code(columnWords.customerCode)),
+    date: required(day(columnWords.date)),
+    product: required(code(columnWords.productCode)),
+    qty: required(quantity(columnWords.quantity)),
+    unit_price: price(columnWords.unitPrice),
+    discount_pct: { ...number(columnWords.discount, 0, 100, DISCOUNT_DECIMALS), hint: columnHints.discount },
   },
 } as const satisfies Record<string, Record<string, ImportColumn>>;
 

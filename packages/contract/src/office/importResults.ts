@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { amountSchema, daySchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema, messageSchema } from '../primitives';
 
 import { IMPORT_KINDS } from './importColumns';
 
@@ -16,14 +16,18 @@ const importProblemSchema = z.object({
   row: z.number().nullable(),
   column: z.string().nullable(),
   value: z.string().nullable(),
+  /** `why` in English. */
   message: z.string(),
+  why: messageSchema,
   /** The setting that would settle it. */
   setting: z.enum(['mapping', 'separator', 'dateOrder', 'decimalMark', 'accounts']).optional(),
 });
 
 const importChangeSchema = z.object({
   action: z.enum(['added', 'changed', 'removed']),
+  /** `about` in English. */
   subject: z.string(),
+  about: messageSchema,
   fields: z.array(z.object({ column: z.string(), before: cellSchema, after: cellSchema })),
 });
 
@@ -72,6 +76,9 @@ export const importResultSchema = countsSchema.extend({
   /** Doubts that stop the import unless it is forced. */
   doubts: z.array(z.string()),
   notices: z.array(z.string()),
+  /** The same doubts and notices, for the reader to word. */
+  codedDoubts: z.array(messageSchema),
+  codedNotices: z.array(messageSchema),
   layout: fileLayoutSchema.nullable(),
   portfolio: portfolioSummarySchema.nullable(),
 });

@@ -1,13 +1,27 @@
+import { inEnglish, type Message } from '@sfr/messages';
 import * as z from 'zod';
 
-import { failureSchema } from '../primitives';
+import { failureSchema, messageSchema } from '../primitives';
 
 import { endpoint } from './endpoint';
 
 /** The answer of a call whose work goes on in the background. */
 export const jobStartedSchema = z.object({ jobId: z.string() });
 
-export const jobProgressSchema = z.object({ step: z.string(), done: z.number(), total: z.number().nullable() });
+export const jobProgressSchema = z.object({
+  /** `doing` in English. */
+  step: z.string(),
+  doing: messageSchema.optional(),
+  done: z.number(),
+  total: z.number().nullable(),
+});
+
+export const progressOf = (doing: Message, done = 0, total: number | null = null): JobProgress => ({
+  step: inEnglish(doing),
+  doing,
+  done,
+  total,
+});
 
 export const jobSchema = z.object({
   state: z.enum(['running', 'done', 'failed']),

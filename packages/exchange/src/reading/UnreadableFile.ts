@@ -1,9 +1,11 @@
-/** A file that holds no table we can read. Its message is written for the person who sent it. */
+import { inEnglish, type Message } from '@sfr/messages';
+
+/** A file that holds no table we can read. `why` is for the person who sent it. */
 export class UnreadableFile extends Error {
   constructor(
-    message: string,
+    readonly why: Message,
     readonly isTooLarge = false,
   ) {
-    super(message);
+    super(inEnglish(why));
   }
 }

@@ -6,19 +6,16 @@ import { BadCell, type Convention, type Spelled } from './reading';
 export interface Question {
   setting: 'dateOrder' | 'decimalMark';
   answers: readonly [Convention, Convention];
+  /** What is said of a cell that leaves it open. */
+  code: 'cell_either_date' | 'cell_either_number';
 }
 
-export const DATE_ORDER: Question = { setting: 'dateOrder', answers: ['dmy', 'mdy'] };
-export const DECIMAL_MARK: Question = { setting: 'decimalMark', answers: ['point', 'comma'] };
-
-const DESCRIPTIONS: Record<Convention, string> = {
-  dmy: 'the day first',
-  mdy: 'the month first',
-  point: 'a decimal point',
-  comma: 'a decimal comma',
+export const DATE_ORDER: Question = { setting: 'dateOrder', answers: ['dmy', 'mdy'], code: 'cell_either_date' };
+export const DECIMAL_MARK: Question = {
+  setting: 'decimalMark',
+  answers: ['point', 'comma'],
+  code: 'cell_either_number',
 };
-
-const SETTING_NAMES = { dateOrder: 'date order', decimalMark: 'decimal mark' };
 
 /** What the plain cells of each column have shown about a question, which settles the cells that could go either way. */
 export class Evidence {
@@ -32,7 +29,7 @@ export class Evidence {
   /** The cell's value, or undefined when it has to wait for the rest of the file. */
   read<Value extends string | number>(column: string, { values }: Spelled<Value>): Value | BadCell | undefined {
     const chosen = this.settings[this.question.setting];
-    if (chosen) return values[chosen] ?? new BadCell(`This is not written with ${DESCRIPTIONS[chosen]}`);
+    if (chosen) return values[chosen] ?? new BadCell({ code: 'cell_other_convention', params: { convention: chosen } });
 
     const [first, second] = this.question.answers;
     if (values[first] !== undefined && values[second] !== undefined) return undefined;
@@ -51,10 +48,8 @@ export class Evidence {
     const value = convention && shown.size === 1 ? values[convention] : undefined;
     if (value !== undefined) return value;
 
-    const readings = this.question.answers.map((answer) => `${values[answer]} with ${DESCRIPTIONS[answer]}`);
-    const cause = shown.size === 0 ? 'nothing else in the file says which' : 'the file mixes both';
-    return new BadCell(
-      `This is ${readings.join(' or ')}, and ${cause}. Set the ${SETTING_NAMES[this.question.setting]}`,
-    );
+    const [first = '', second = ''] = this.question.answers.map((answer) => String(values[answer]));
+    const cause = { code: shown.size === 0 ? 'file_shows_neither' : 'file_mixes_both' };
+    return new BadCell({ code: this.question.code, params: { first, second, cause } });
   }
 }

@@ -50,9 +50,13 @@ const cellIndexesOf = (kind: ImportKind, names: string[], choices: HeadingChoice
     const cellIndex = names.includes(heading) ? names.indexOf(heading) : keys.indexOf(headingKey(heading));
     if (heading !== '' && cellIndex >= 0) cellIndexes.set(column, cellIndex);
   }
-  for (const [column, { label }] of columnsOf(kind).filter(([name]) => !choices.has(name))) {
-    const taken = new Set(cellIndexes.values());
-    const cellIndex = [...(LEADING_HEADINGS[`${kind}.${column}`] ?? []), column, label, ...(usual[column] ?? [])]
+  const columns = new Map(columnsOf(kind));
+  for (const [column, { label, type }] of columnsOf(kind).filter(([name]) => !choices.has(name))) {
+    // A heading chosen for one column still fills its usual one, unless both are prose: a name is not also a contact.
+    const isRival = (other: string) => !choices.has(other) || (type === 'text' && columns.get(other)?.type === 'text');
+    const taken = new Set([...cellIndexes].flatMap(([other, cellIndex]) => (isRival(other) ? cellIndex : [])));
+    const cellIndex = [...(LEADING_HEADINGS[`${kind}.${column}`] ?? []), column, label.en, ...(usual[column] ?? [])]
+      .concat(label.es)
       .map(headingKey)
       .flatMap((key) => [keys.indexOf(key), looseKeys.indexOf(key)])
       .find((candidate) => candidate >= 0 && !taken.has(candidate));

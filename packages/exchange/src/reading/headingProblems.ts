@@ -1,6 +1,8 @@
 import { columnsOf, type ImportKind } from '@sfr/contract';
+import type { Message } from '@sfr/messages';
 
 import type { Headings } from './findHeadings';
+import { columnNamed, withCommas } from './phrases';
 
 const HEADINGS_LISTED = 30;
 
@@ -14,20 +16,23 @@ const EITHER_COLUMN: Partial<Record<ImportKind, string[]>> = {
 const isNeeded = (kind: ImportKind, name: string) => !(kind === 'portfolio' && name === 'customer');
 
 /** Why the rows under these headings cannot be read; empty when they can. */
-export const headingProblems = (kind: ImportKind, { names, cellIndexes, choices }: Headings): string[] => {
+export const headingProblems = (kind: ImportKind, { names, cellIndexes, choices }: Headings): Message[] => {
   const columns = columnsOf(kind);
   const columnNames = columns.map(([name]) => name);
-  const found = `The file's headings are: ${names.slice(0, HEADINGS_LISTED).join(', ')}`;
+  const headings = names.slice(0, HEADINGS_LISTED);
 
-  const wrongChoices = [...choices].flatMap(([name, heading]) => {
-    if (!columnNames.includes(name)) return [`There is no column "${name}". The columns are ${columnNames.join(', ')}`];
-    return heading === '' || cellIndexes.has(name) ? [] : [`There is no heading "${heading}" for ${name}. ${found}`];
+  const wrongChoices = [...choices].flatMap(([name, heading]): Message[] => {
+    if (!columnNames.includes(name))
+      return [{ code: 'column_unknown', params: { column: name, columns: columnNames } }];
+    return heading === '' || cellIndexes.has(name)
+      ? []
+      : [{ code: 'heading_unknown', params: { heading, column: columnNamed(name), headings } }];
   });
   if (wrongChoices.length > 0) return wrongChoices;
 
   const needs = columns.filter(([name, { required }]) => required && isNeeded(kind, name)).map(([name]) => [name]);
   const missing = [...needs, EITHER_COLUMN[kind] ?? []]
     .filter((either) => either.length > 0 && !either.some((name) => cellIndexes.has(name)))
-    .map((either) => either.join(' or '));
-  return missing.length === 0 ? [] : [`No heading was found for ${missing.join(', ')}. ${found}`];
+    .map((either) => either.map(columnNamed).reduce((one, other) => ({ code: 'either', params: { one, other } })));
+  return missing.length === 0 ? [] : [{ code: 'heading_missing', params: { columns: withCommas(missing), headings } }];
 };

@@ -7,3 +7,4 @@ export { headingChoicesOf, readTable } from './readTable';
 export type { ReportFacts, Table } from './table';
 export { UnreadableFile } from './UnreadableFile';
 export { writeTable } from './writeTable';
+export { columnNamed, someOf, withCommas } from './phrases';

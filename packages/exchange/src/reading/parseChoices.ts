@@ -26,15 +26,15 @@ const DOCUMENT_KINDS = meaningsOf<DocumentKind | null>(
 const isWholeDigit = (text: string) => /^\d([.,]0+)?$/.test(text);
 
 export const parseFlag = (text: string): 0 | 1 | BadCell =>
-  FLAGS.get(isWholeDigit(text) ? text.charAt(0) : headingKey(text)) ?? new BadCell('Write yes or no');
+  FLAGS.get(isWholeDigit(text) ? text.charAt(0) : headingKey(text)) ?? new BadCell({ code: 'cell_not_a_flag' });
 
 export const parseWeekday = (text: string): Weekday | BadCell => {
   if (isWholeDigit(text) && /^[1-7]/.test(text)) return Number(text.charAt(0)) as Weekday;
-  return weekdayNamed(text) ?? new BadCell("Write the weekday's name, or 1 for Monday to 7 for Sunday");
+  return weekdayNamed(text) ?? new BadCell({ code: 'cell_not_a_weekday' });
 };
 
 export const parseDocumentKind = (text: string): DocumentKind | null | BadCell => {
   const kind = DOCUMENT_KINDS.get(headingKey(text));
   if (kind !== undefined) return kind;
-  return new BadCell('Write invoice, credit_note or payment, or leave this column unread to let the sign decide');
+  return new BadCell({ code: 'cell_not_a_kind' });
 };

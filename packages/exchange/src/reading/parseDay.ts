@@ -13,7 +13,7 @@ const LAST_DAY = '2199-12-31';
 const WORKBOOK_EPOCH = '1899-12-30';
 const SERIALS = { min: 25_569, max: 73_050 };
 
-const NOT_A_DATE = new BadCell('This is not a date');
+const NOT_A_DATE = new BadCell({ code: 'cell_not_a_date' });
 
 const fullYearOf = (year: string): string => {
   if (year.length !== 2) return year;

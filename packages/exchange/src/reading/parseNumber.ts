@@ -14,7 +14,7 @@ const SPELLINGS: Record<DecimalMark, RegExp> = {
   comma: /^(?<whole>\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(?<fraction>\d*))?$/,
 };
 
-const NOT_A_NUMBER = new BadCell('This is not a number');
+const NOT_A_NUMBER = new BadCell({ code: 'cell_not_a_number' });
 
 const valueUnder = (mark: DecimalMark, digits: string, sign: number): number | undefined => {
   const parts = SPELLINGS[mark].exec(digits)?.groups;

@@ -1,5 +1,5 @@
 import type { Cell, ImportColumn, NumberColumn, TextColumn } from '@sfr/contract';
-import { countOf, toUnits } from '@sfr/domain';
+import { toUnits } from '@sfr/domain';
 
 import { parseDocumentKind, parseFlag, parseWeekday } from './parseChoices';
 import { parseDay } from './parseDay';
@@ -13,9 +13,7 @@ const SHORTENED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 const FAILED_FORMULA = /^#(N\/[AD]|[^#]+[!?])$/;
 const NEEDS_CLEANING = /[^ -~]/;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/u;
-const DIGITS_LOST = new BadCell(
-  'A spreadsheet has shortened this code and lost its digits. Format the column as text and enter it again',
-);
+const DIGITS_LOST = new BadCell({ code: 'cell_digits_lost' });
 
 /** A workbook's number keeps 15 digits, and its sums are off by about this much. */
 const LARGEST_EXACT_CODE = 1e15;
@@ -24,22 +22,24 @@ const FLOAT_NOISE = 1e-7;
 const readText = (column: TextColumn, cell: Cell, written: string): Reading => {
   const isShortened = typeof cell === 'number' ? Math.abs(cell) >= LARGEST_EXACT_CODE : SHORTENED_CODE.test(written);
   if (column.type === 'code' && isShortened) return DIGITS_LOST;
-  if (column.type === 'code' && FAILED_FORMULA.test(written)) return new BadCell('This is a formula that failed');
+  if (column.type === 'code' && FAILED_FORMULA.test(written)) return new BadCell({ code: 'cell_failed_formula' });
 
   const isPlain = !NEEDS_CLEANING.test(written);
   const text = isPlain ? written : written.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').normalize();
-  if (!isPlain && CONTROL_CHARACTERS.test(text)) return new BadCell('This has a control character in it');
-  return text.length > column.maxLength ? new BadCell(`Use at most ${column.maxLength} characters`) : text;
+  if (!isPlain && CONTROL_CHARACTERS.test(text)) return new BadCell({ code: 'cell_control_character' });
+  return text.length > column.maxLength
+    ? new BadCell({ code: 'cell_too_long', params: { most: column.maxLength } })
+    : text;
 };
 
 export const checkNumber = ({ min, max, decimals }: NumberColumn, value: number): number | BadCell => {
-  if (value < min) return new BadCell(`The least allowed is ${min.toLocaleString('en')}`);
-  if (value > max) return new BadCell(`The most allowed is ${max.toLocaleString('en')}`);
+  if (value < min) return new BadCell({ code: 'cell_too_small', params: { least: min } });
+  if (value > max) return new BadCell({ code: 'cell_too_large', params: { most: max } });
   if (decimals === null) return value;
 
   const rounded = toUnits(value, decimals) / 10 ** decimals;
   if (Math.abs(rounded - value) < FLOAT_NOISE) return rounded;
-  return new BadCell(decimals === 0 ? 'Write a whole number' : `Use at most ${countOf(decimals, 'decimal')}`);
+  return new BadCell({ code: 'cell_too_precise', params: { decimals } });
 };
 
 const readNumber = (column: NumberColumn, cell: Cell, written: string): Reading => {

@@ -15,9 +15,7 @@ const NO_CELLS: string[] = [];
 const decode = (bytes: Buffer): string => {
   const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (encoding === null) {
-    throw new UnreadableFile(
-      `The file reads as ${mimeType}, not as a table. Save it as CSV or XLSX (in Excel, choose "CSV UTF-8").`,
-    );
+    throw new UnreadableFile({ code: 'file_not_a_table', params: { mediaType: mimeType ?? '' } });
   }
   return iconv.decode(bytes, encoding);
 };
@@ -43,7 +41,7 @@ export const readCsv = (bytes: Buffer, separator: FileSettings['separator']): Pr
       const isEndless = data.length === 0 && text.length > CHUNK_LENGTH;
       if (broken || isEndless) {
         const row = sheet.length + (broken?.row ?? 0) + 1;
-        throw new UnreadableFile(`Row ${row} does not end properly. Look for a quotation mark that is not closed.`);
+        throw new UnreadableFile({ code: 'file_open_quote', params: { row } });
       }
       for (const cells of data) {
         const isFilled = !isEmptyRow(cells);

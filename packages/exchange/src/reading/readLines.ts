@@ -7,7 +7,7 @@ import { cellReaderOf, checkNumber, type Value } from './readCell';
 import { BadCell, Spelled } from './reading';
 
 const LINES_BETWEEN_REPORTS = 5_000;
-const EMPTY = new BadCell('This cannot be empty');
+const EMPTY = new BadCell({ code: 'cell_empty' });
 
 type Setting = ImportProblem['setting'];
 
@@ -62,7 +62,7 @@ export const readLines = async (lines: readonly Line[], fields: Field[], reading
   const put = (row: RawRow, { name }: Reader, written: string, value: Value | BadCell, setting?: Setting) => {
     if (value instanceof BadCell) {
       faulty.add(row);
-      problems.add({ row: row.row, column: name, value: written, message: value.message, setting });
+      problems.add({ row: row.row, column: name, value: written, why: value.why, setting });
     } else {
       row[name] = value;
     }

@@ -18,7 +18,7 @@ export const readRecords = async <Kind extends ImportKind>(
   const lines = records.map((record, index) => {
     const row = index + 1;
     for (const key of Object.keys(record).filter((name) => !names.includes(name))) {
-      problems.add({ row, value: key, message: `There is no such column. The columns are ${names.join(', ')}` });
+      problems.add({ row, value: key, why: { code: 'column_unknown', params: { column: key, columns: names } } });
     }
     return { row, cells: names.map((name) => record[name]) };
   });

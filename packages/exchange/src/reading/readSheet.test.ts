@@ -74,7 +74,7 @@ test('sheets that were passed over are pointed out, unless they are empty or one
   await readSheet(bytes, { sheet: 'South' }, notices);
   expect(notices).toEqual([]);
   await readSheet(bytes, {}, notices);
-  expect(notices).toEqual([expect.stringContaining('2 sheets')]);
+  expect(notices).toEqual([{ code: 'workbook_other_sheets', params: { count: 2 } }]);
   await expect(readSheet(bytes, { sheet: 'East' })).rejects.toThrow(/^Sheet not found.*North.*South/);
 });
 

@@ -1,4 +1,5 @@
 import { type FileSettings, IMPORT_LIMITS } from '@sfr/contract';
+import type { Message } from '@sfr/messages';
 
 import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
@@ -7,18 +8,21 @@ import { UnreadableFile } from './UnreadableFile';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-const emptyFile = () => new UnreadableFile('The file is empty.');
+const emptyFile = () => new UnreadableFile({ code: 'file_empty' });
 
 export const refuseLargeFile = (byteLength: number): void => {
   if (byteLength <= IMPORT_LIMITS.fileBytes) return;
-  throw new UnreadableFile(`The file is larger than ${megabytesOf(IMPORT_LIMITS.fileBytes)}. Split it.`, true);
+  throw new UnreadableFile(
+    { code: 'file_too_large', params: { megabytes: megabytesOf(IMPORT_LIMITS.fileBytes) } },
+    true,
+  );
 };
 
 /** The cells of a CSV file or an XLSX workbook, whatever the file is called. */
 export const readSheet = async (
   bytes: Buffer,
   settings: Pick<FileSettings, 'separator' | 'sheet'> = {},
-  notices: string[] = [],
+  notices: Message[] = [],
 ) => {
   refuseLargeFile(bytes.length);
   if (bytes.length === 0) throw emptyFile();

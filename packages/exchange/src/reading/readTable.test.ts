@@ -18,7 +18,7 @@ describe('headings', () => {
       'Printed by the office',
     ]);
     expect(rows).toEqual([{ row: 4, code: '007', name: 'Café', price: 1250.5 }]);
-    expect(notices).toEqual([expect.stringContaining('Row 6'), expect.stringContaining('Row 7')]);
+    expect(notices).toMatchObject([6, 7].map((row) => ({ code: 'row_is_footer', params: { row } })));
   });
 
   test.each([
@@ -40,6 +40,13 @@ describe('headings', () => {
     const lines = ['code,name,Trade name,phone', 'C1,Acme Ltd,Acme,555'];
     const { rows } = await readText('customers', lines, { map: ['name=trade NAME', 'phone='] });
     expect(rows).toEqual([{ row: 2, code: 'C1', name: 'Acme' }]);
+  });
+
+  test('a chosen heading goes on filling its usual column', async () => {
+    const { rows } = await readText('portfolio', ['Customer,Num,Date,Balance', 'A,7,2026-12-01,5'], {
+      map: 'order=Num',
+    });
+    expect(rows).toMatchObject([{ number: '7', order: '7' }]);
   });
 
   test.each([

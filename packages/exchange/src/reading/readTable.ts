@@ -46,11 +46,7 @@ const linesUnder = (sheet: Sheet, headings: Headings, problems: ProblemList): Li
 
     const [stray] = cells.length > headingCells.length ? filledTextsOf(cells.slice(headingCells.length)) : [];
     if (stray === undefined) lines.push({ row: index + 1, cells });
-    else {
-      const message =
-        'This row has more cells than there are headings. Put quotes round a value that has the separator';
-      problems.add({ row: index + 1, value: stray, message });
-    }
+    else problems.add({ row: index + 1, value: stray, why: { code: 'row_too_wide' } });
   }
   return lines;
 };
@@ -72,10 +68,10 @@ export const readTable = async <Kind extends ImportKind>(
   const problems = new ProblemList();
   const table = { problems, notices: [], layout: layoutOf(sheet, headings), signature: headings.signature };
 
-  for (const message of headingProblems(kind, headings)) {
+  for (const why of headingProblems(kind, headings)) {
     problems.add({
       row: headings.index + 1,
-      message,
+      why,
       setting: looksUnparted(sheet, headings) ? 'separator' : 'mapping',
     });
   }

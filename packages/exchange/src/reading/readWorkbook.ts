@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 
 import { type Cell, IMPORT_LIMITS } from '@sfr/contract';
+import { type Message, plainText } from '@sfr/messages';
 import { type AsyncUnzipOptions, unzip, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { readSheet, SheetNotFoundError } from 'read-excel-file/node';
 
@@ -25,8 +26,8 @@ const unpack = (bytes: Buffer): Promise<Unzipped> => {
     },
   });
   if (size > IMPORT_LIMITS.unpackedBytes) {
-    const limit = megabytesOf(IMPORT_LIMITS.unpackedBytes);
-    throw new UnreadableFile(`The workbook unpacks to more than ${limit}. Save the one sheet as CSV.`, true);
+    const megabytes = megabytesOf(IMPORT_LIMITS.unpackedBytes);
+    throw new UnreadableFile({ code: 'workbook_too_large', params: { megabytes } }, true);
   }
   return promisify<Buffer, AsyncUnzipOptions, Unzipped>(unzip)(bytes, { filter: isPartOfTheTable });
 };
@@ -44,7 +45,7 @@ const refuseFarCells = async (xml: string): Promise<void> => {
     columns = Math.max(columns, columnNumberOf(letters));
     rows = Math.max(rows, Number(row));
     if (columns * rows > LARGEST_AREA) {
-      throw new UnreadableFile(`A sheet reaches to cell ${letters}${row}. Clear what lies outside the table.`, true);
+      throw new UnreadableFile({ code: 'workbook_far_cell', params: { cell: `${letters}${row}` } }, true);
     }
   });
 };
@@ -55,7 +56,11 @@ const withErrorsAsText = (xml: string): string => xml.replaceAll(' t="e"', ' t="
 const cellOf = (value: unknown): Cell => (value instanceof Date ? value.toISOString().slice(0, 10) : (value as Cell));
 
 /** Reads the named sheet. With none named it reads the first, and says so if others hold anything. */
-export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined, notices: string[]): Promise<Sheet> => {
+export const readWorkbook = async (
+  bytes: Buffer,
+  sheetName: string | undefined,
+  notices: Message[],
+): Promise<Sheet> => {
   try {
     const parts = await unpack(bytes);
     const styles = Buffer.from(parts['xl/styles.xml'] ?? []).toString('latin1');
@@ -67,7 +72,7 @@ export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined,
       parts[name] = Buffer.from(withPaddedNumbersAsText(withErrorsAsText(xml), styles), 'latin1');
     }
     if (sheetName === undefined && filledSheets > 1) {
-      notices.push(`The workbook has ${filledSheets} sheets with data, and only the first was read.`);
+      notices.push({ code: 'workbook_other_sheets', params: { count: filledSheets } });
     }
     // The reader gets the parts that were checked, not the sender's archive.
     const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })), sheetName ?? 1);
@@ -75,7 +80,7 @@ export const readWorkbook = async (bytes: Buffer, sheetName: string | undefined,
     return rows.map((cells) => cells.map(cellOf));
   } catch (error) {
     if (error instanceof UnreadableFile) throw error;
-    if (error instanceof SheetNotFoundError) throw new UnreadableFile(error.message);
-    throw new UnreadableFile(`The file cannot be read as an XLSX workbook: ${(error as Error).message}`);
+    if (error instanceof SheetNotFoundError) throw new UnreadableFile(plainText(error.message));
+    throw new UnreadableFile({ code: 'workbook_unreadable' });
   }
 };

@@ -1,6 +1,8 @@
+import type { Message } from '@sfr/messages';
+
 /** A cell that cannot be read, and why. */
 export class BadCell {
-  constructor(readonly message: string) {}
+  constructor(readonly why: Message) {}
 }
 
 export type DecimalMark = 'point' | 'comma';

@@ -12,12 +12,15 @@ export const filledTextsOf = (cells: readonly (Cell | undefined)[]): string[] =>
 
 export const isEmptyRow = (cells: readonly (Cell | undefined)[]): boolean => cells.every((cell) => textOf(cell) === '');
 
-export const megabytesOf = (bytes: number): string => `${bytes / 1024 / 1024} MB`;
+export const megabytesOf = (bytes: number): number => bytes / 1024 / 1024;
 
 /** Room for the titles, headings and totals around the largest table. */
 const SPARE_ROWS = 100;
 
 export const refuseTooManyRows = (count: number): void => {
   if (count <= IMPORT_LIMITS.rows + SPARE_ROWS) return;
-  throw new UnreadableFile(`The file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Split it.`, true);
+  throw new UnreadableFile(
+    { code: 'file_too_many_rows', params: { rows: IMPORT_LIMITS.rows.toLocaleString('en') } },
+    true,
+  );
 };

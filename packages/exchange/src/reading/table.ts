@@ -1,5 +1,6 @@
 import type { FileLayout, ImportKind, ImportRow } from '@sfr/contract';
 import type { Amount, Day } from '@sfr/domain';
+import type { Message } from '@sfr/messages';
 
 import type { ProblemList } from './ProblemList';
 import type { ReadLines } from './readLines';
@@ -18,7 +19,7 @@ export interface Table<Kind extends ImportKind> {
   /** Rows with a cell that could not be read. What they name can still be checked. */
   faultyRows: (Partial<ImportRow<Kind>> & { row: number })[];
   problems: ProblemList;
-  notices: string[];
+  notices: Message[];
   layout?: FileLayout;
   /** Tells files with these headings from others, for remembering how they were mapped. */
   signature?: string;

@@ -1,3 +1,5 @@
+import type { Message } from '@sfr/messages';
+
 import type { Field, Line } from './readLines';
 import { filledTextsOf, textOf } from './sheet';
 import { isBareTotal, isGrandTotal } from './totalWords';
@@ -18,14 +20,14 @@ const isNote = ({ cells }: Line): boolean => {
 };
 
 /** Leaves out the total and notes at the foot of a plain table, and says that it did. */
-export const withoutFooter = (lines: Line[], fields: Field[], notices: string[]): Line[] => {
+export const withoutFooter = (lines: Line[], fields: Field[], notices: Message[]): Line[] => {
   const footer: Line[] = [];
   for (const line of lines.slice(-LONGEST_FOOTER).reverse()) {
     if (!isTotal(line, fields) && !isNote(line)) break;
     footer.unshift(line);
   }
   for (const { row, cells } of footer) {
-    notices.push(`Row ${row} ("${filledTextsOf(cells)[0]?.slice(0, 60)}") was taken for a footer and left out.`);
+    notices.push({ code: 'row_is_footer', params: { row, text: filledTextsOf(cells)[0]?.slice(0, 60) ?? '' } });
   }
   return lines.slice(0, lines.length - footer.length);
 };

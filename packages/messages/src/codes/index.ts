@@ -3,6 +3,7 @@ import { billingCodes } from './billing';
 import { customerCodes } from './customers';
 import { exportCodes } from './export';
 import { fieldCodes } from './fields';
+import { fileCodes } from './files';
 import { importCodes } from './imports';
 import { orderCodes } from './orders';
 import { paymentCodes } from './payments';
@@ -17,6 +18,7 @@ export const CODES = {
   ...customerCodes,
   ...exportCodes,
   ...fieldCodes,
+  ...fileCodes,
   ...importCodes,
   ...orderCodes,
   ...paymentCodes,

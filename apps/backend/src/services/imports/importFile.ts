@@ -1,5 +1,6 @@
-import type { FileSettings, ImportKind, ImportResult, OfficeCompany } from '@sfr/contract';
+import { type FileSettings, type ImportKind, type ImportResult, type OfficeCompany, progressOf } from '@sfr/contract';
 import { headingChoicesOf, readSheet, readTable, UnreadableFile } from '@sfr/exchange';
+import type { Message } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import { invalid, tooLarge } from '../../errors';
@@ -20,18 +21,18 @@ type FileImport = (
 
 const refuseUnreadable = (error: unknown): never => {
   if (!(error instanceof UnreadableFile)) throw error;
-  throw error.isTooLarge ? tooLarge(error.message) : invalid(error.message);
+  throw error.isTooLarge ? tooLarge(error.why) : invalid(error.why);
 };
 
 const readFile = async (...[backend, company, kind, bytes, options]: Parameters<FileImport>) => {
-  options.onProgress?.({ step: 'Opening the file', done: 0, total: null });
-  const notices: string[] = [];
+  options.onProgress?.(progressOf({ code: 'import_opening' }));
+  const notices: Message[] = [];
   const sheet = await readSheet(bytes, options, notices).catch(refuseUnreadable);
   const remembered = await backend.db.read((sql) => rememberedMappings(sql, company.id, kind));
   const table = await readTable(kind, sheet, {
     settings: options,
     remembered,
-    onProgress: (done, total) => options.onProgress?.({ step: 'Reading rows', done, total }),
+    onProgress: (done, total) => options.onProgress?.(progressOf({ code: 'import_reading' }, done, total)),
   });
   table.notices.unshift(...notices);
   return { given: { backend, company, kind, table, options }, remembered };

@@ -1,5 +1,6 @@
-import type { ImportKind, ImportResult, OfficeCompany } from '@sfr/contract';
+import { type ImportKind, type ImportResult, type OfficeCompany, progressOf } from '@sfr/contract';
 import type { Table } from '@sfr/exchange';
+import { inEnglish, type Message, plainText } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -20,6 +21,8 @@ export interface Import<Kind extends ImportKind> {
   options: ImportOptions;
 }
 
+const coded = (said: Message | string) => (typeof said === 'string' ? plainText(said) : said);
+
 const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind, table, options }: Import<Kind>) => {
   const { problems, notices } = table;
   const rows = table.rows.length + table.faultyRows.length;
@@ -35,11 +38,12 @@ const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind,
     doubts: [],
   };
 
-  options.onProgress?.({ step: 'Comparing with the stored data', done: 0, total: null });
+  options.onProgress?.(progressOf({ code: 'import_comparing' }));
   const isUnreadable = rows === 0 && problems.count > 0;
   const planned = isUnreadable ? undefined : await PLANNERS[kind](planning, table);
-  if (rows === 0 && !isUnreadable) notices.push('There are no rows under the headings.');
+  if (rows === 0 && !isUnreadable) notices.push({ code: 'import_no_rows' });
 
+  const [codedDoubts, codedNotices] = [planning.doubts.map(coded), planning.notices.map(coded)];
   const result: ImportResult = {
     kind,
     rows,
@@ -47,8 +51,10 @@ const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind,
     changes: planning.changes.examples,
     problems: problems.byRow(),
     problemCount: problems.count,
-    doubts: planning.doubts,
-    notices,
+    doubts: codedDoubts.map((doubt) => inEnglish(doubt)),
+    notices: codedNotices.map((notice) => inEnglish(notice)),
+    codedDoubts,
+    codedNotices,
     layout: table.layout ?? null,
     portfolio: planned?.portfolio ?? null,
   };
@@ -77,7 +83,7 @@ export const runImport = async <Kind extends ImportKind>(
     const { result, write } = await plan(sql, given);
     const { rows, added, changed, removed, doubts } = allowed(result);
 
-    options.onProgress?.({ step: 'Saving', done: 0, total: null });
+    options.onProgress?.(progressOf({ code: 'import_saving' }));
     await alongside?.(sql, result);
     await write?.(writeNumber);
     await logImport(backend, sql, {

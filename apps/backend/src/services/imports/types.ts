@@ -8,6 +8,7 @@ import type {
 } from '@sfr/contract';
 import type { Day, Instant } from '@sfr/domain';
 import type { ProblemList, Table } from '@sfr/exchange';
+import type { Message } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 
@@ -33,8 +34,8 @@ export interface Planning {
   options: ImportOptions;
   problems: ProblemList;
   changes: ChangeList;
-  notices: string[];
-  doubts: string[];
+  notices: (Message | string)[];
+  doubts: (Message | string)[];
 }
 
 export interface Plan {

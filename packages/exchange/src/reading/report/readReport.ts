@@ -38,8 +38,8 @@ export const readReport = async (
 
   const all = documents.concat(undated);
   for (const document of all.filter((values) => !values.customer && !faulty.has(values))) {
-    const message = 'This names no customer, in a column or on a line above it';
-    reading.problems.add({ row: document.row, column: 'customer', value: '', message, setting: 'mapping' });
+    const why = { code: 'row_names_no_customer' } as const;
+    reading.problems.add({ row: document.row, column: 'customer', value: '', why, setting: 'mapping' });
     faulty.add(document);
   }
   return { rows: all, faulty, report: { ...totals, asOf: asOfInTitles(titles, dates) } };

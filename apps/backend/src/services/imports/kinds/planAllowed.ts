@@ -9,7 +9,7 @@ import type { Planner } from '../types';
 
 const REPLACING: Replacing<RecordOf<typeof selectAllowed>> = {
   columns: [],
-  subjectOf: ({ seller, product }) => `${product} for ${seller}`,
+  subjectOf: ({ seller, product }) => ({ code: 'subject_allowed', params: { product, seller } }),
   listOf: ({ seller }) => seller,
   keyOf: ({ seller, product }) => seller + KEY_GAP + product,
 };

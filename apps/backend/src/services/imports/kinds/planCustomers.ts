@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ImportRow } from '@sfr/contract';
-import { countOf, CUSTOMER_EDITABLE_FIELDS, type CustomerField, indexBy, toCents } from '@sfr/domain';
+import { CUSTOMER_EDITABLE_FIELDS, type CustomerField, indexBy, toCents } from '@sfr/domain';
+import { someOf } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
-import { customersByCode, customersByEarlierCode, listed } from '../planning/references';
+import { customersByCode, customersByEarlierCode } from '../planning/references';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
@@ -64,7 +65,7 @@ const underCurrentCodes = async ({ sql, company, notices }: Planning, rows: Row[
     const code = current.get(row.code)?.code ?? row.code;
     if (code === row.code) return [row];
     if (!codes.has(code)) return [{ ...row, code }];
-    notices.push(`Row ${row.row} was left out: ${row.code} is an earlier code of ${code}, which has its own row.`);
+    notices.push({ code: 'import_earlier_code', params: { row: row.row, earlier: row.code, code } });
     return [];
   });
 };
@@ -82,8 +83,8 @@ const keepSellersEdits = ({ notices }: Planning, rows: Map<string, Row>, stored:
     return overwritten.length > 0;
   });
   if (keptFor.length === 0) return;
-  const customers = `${countOf(keptFor.length, 'customer')} (${listed(keptFor.map(({ code }) => code))})`;
-  notices.push(`Sellers' edits to ${customers} have not been exported yet, and were kept.`);
+  const codes = someOf(keptFor.map(({ code }) => code));
+  notices.push({ code: 'import_edits_kept', params: { count: keptFor.length, codes } });
 };
 
 export const toCustomerRow = (
@@ -118,7 +119,7 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
   const { sql, company, options, notices } = planning;
   await matchSellers(planning, table.rows);
   const unpriced = await matchPriceLists(planning, table.rows);
-  if (unpriced.length > 0) notices.push(`Default prices apply until these lists have their own: ${listed(unpriced)}.`);
+  if (unpriced.length > 0) notices.push({ code: 'import_unpriced_lists', params: { lists: someOf(unpriced) } });
 
   const rows = await withoutRepeats(planning, await underCurrentCodes(planning, table.rows), ({ code }) => code);
   const stored: Stored[] = await loadInSteps(rows.keys(), (codes) =>

@@ -16,7 +16,7 @@ type Line = Omit<ImportRow<'history'>, 'row'> & { line: number; customerId: stri
 
 const REPLACING: Replacing<Line> = {
   columns: ['customer', 'date', 'qty', 'unit_price', 'discount_pct'],
-  subjectOf: ({ order, product }) => `${product} on ${order}`,
+  subjectOf: ({ order, product }) => ({ code: 'subject_line', params: { product, order } }),
   listOf: ({ order }) => order,
   keyOf: ({ order, product }) => order + KEY_GAP + product,
   complete: (line, stored) => {
@@ -32,7 +32,7 @@ export const planHistory: Planner<'history'> = async (planning, table) => {
   const { sql, company, problems, notices } = planning;
   const customers = await namedCustomers(planning, table);
   await namedProducts(planning, table);
-  if (looksLikeFractions(table.rows)) notices.push('Every discount is under 1%. They are percentages: 5 is 5%.');
+  if (looksLikeFractions(table.rows)) notices.push({ code: 'import_small_discounts' });
 
   const orders = new Map<string, { row: number; customerId: string; date: string; lines: number }>();
   const incoming: Line[] = [];
@@ -42,8 +42,8 @@ export const planHistory: Planner<'history'> = async (planning, table) => {
     const order = orders.get(row.order) ?? { row: row.row, customerId: customer.id, date: row.date, lines: 0 };
     if (order.lines === 0) orders.set(row.order, order);
     if (order.customerId !== customer.id || order.date !== row.date) {
-      const message = `Row ${order.row} gives this order another customer or date`;
-      problems.add({ row: row.row, column: 'order', value: row.order, message });
+      const why = { code: 'import_order_differs', params: { row: order.row } } as const;
+      problems.add({ row: row.row, column: 'order', value: row.order, why });
     }
     order.lines += 1;
     const { product, date, qty, unit_price, discount_pct } = row;

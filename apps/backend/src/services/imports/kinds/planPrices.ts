@@ -17,7 +17,7 @@ const keyOf = (price: Stored) => price.product + KEY_GAP + price.price_list;
 
 const MERGING: Merging<Stored> = {
   columns: ['product', 'price_list', 'price'],
-  subjectOf: (price) => `${price.product} in ${price.price_list}`,
+  subjectOf: ({ product, price_list: list }) => ({ code: 'subject_price', params: { product, list } }),
   blanks: {},
   defaults: {},
 };

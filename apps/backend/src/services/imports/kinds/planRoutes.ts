@@ -1,5 +1,5 @@
 import type { ImportRow } from '@sfr/contract';
-import { groupBy, type Weekday, WEEKDAY_NAMES } from '@sfr/domain';
+import { groupBy } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
@@ -19,8 +19,7 @@ const keyOf = (stop: Pick<Stop, 'seller' | 'slot' | 'customerId'>) => dayOf(stop
 
 const REPLACING: Replacing<Stop> = {
   columns: ['sequence', 'name'],
-  subjectOf: ({ seller, slot, customer }) =>
-    `${customer} on ${seller}'s ${WEEKDAY_NAMES[Number(slot) as Weekday] ?? slot}`,
+  subjectOf: ({ seller, slot, customer }) => ({ code: 'subject_stop', params: { customer, seller, slot } }),
   listOf: dayOf,
   keyOf,
 };
@@ -52,7 +51,7 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
   const placed = table.rows.flatMap((row): Row[] => {
     const slot = slotOf(row);
     const customer = customers.get(row.customer);
-    if (!slot) problems.add({ row: row.row, column: 'weekday', value: '', message: 'Give a date or a weekday' });
+    if (!slot) problems.add({ row: row.row, column: 'weekday', value: '', why: { code: 'import_stop_needs_day' } });
     return slot && customer ? [{ ...row, slot, customer: customer.code, customerId: customer.id }] : [];
   });
   const days = groupBy((await withoutRepeats(planning, placed, keyOf)).values(), dayOf);

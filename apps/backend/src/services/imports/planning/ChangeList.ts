@@ -1,4 +1,5 @@
 import type { Cell, ImportChange } from '@sfr/contract';
+import { inEnglish, type Message, plainText } from '@sfr/messages';
 
 const EXAMPLES_OF_EACH = 100;
 
@@ -7,7 +8,8 @@ export type Fields = Partial<Record<string, Cell>>;
 /** How records of one kind are compared and named. */
 export interface Comparison<Item> {
   columns: readonly (keyof Item & string)[];
-  subjectOf: (item: Item) => string;
+  /** A text is the record's own code and name, which read the same in any language. */
+  subjectOf: (item: Item) => Message | string;
 }
 
 /** Counts what an import adds, changes and removes, and keeps the first of each for the preview. */
@@ -26,7 +28,9 @@ export class ChangeList {
       const fields = how.columns
         .map((column) => ({ column, before: valueOf(before, column), after: valueOf(after, column) }))
         .filter((field) => field.before !== field.after);
-      this.examples.push({ action, subject: how.subjectOf(item), fields });
+      const subject = how.subjectOf(item);
+      const about = typeof subject === 'string' ? plainText(subject) : subject;
+      this.examples.push({ action, subject: inEnglish(about), about, fields });
     }
     return true;
   }

@@ -1,8 +1,7 @@
-import { countOf, foldText } from '@sfr/domain';
+import { foldText } from '@sfr/domain';
+import { someOf } from '@sfr/exchange';
 
 import type { Planning } from '../types';
-
-import { listed } from './references';
 
 /** Rewrites codes that differ from a known one only in case or accents. Gives the codes that are new. */
 const respell = <Column extends string>(
@@ -37,8 +36,7 @@ export const matchSellers = async ({ sql, company, notices }: Planning, rows: { 
     sellers.map(({ code }) => code),
   );
   if (unknown.length === 0) return;
-  const codes = `${countOf(unknown.length, 'seller')} not added yet: ${listed(unknown)}`;
-  notices.push(`This names ${codes}. Those rows reach no phone until a seller with that very code is added.`);
+  notices.push({ code: 'import_unknown_sellers', params: { count: unknown.length, codes: someOf(unknown) } });
 };
 
 /** "WHOLESALE" is the list "Wholesale", not a second one. Gives the lists that the rows name and that have no price yet. */

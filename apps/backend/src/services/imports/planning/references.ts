@@ -44,7 +44,11 @@ export const customersByCode = async (sql: Sql, companyId: string, codes: Iterab
   return customers;
 };
 
-const check = async <Column extends string, Row extends Record<Column, string> & { row: number }, Known>(
+const check = async <
+  Column extends 'customer' | 'product',
+  Row extends Record<Column, string> & { row: number },
+  Known,
+>(
   { problems }: Planning,
   { rows, faultyRows }: Rows<Row>,
   column: Column,
@@ -58,7 +62,7 @@ const check = async <Column extends string, Row extends Record<Column, string> &
   for (const row of all) {
     const value = row[column];
     if (value === undefined || known.has(value)) continue;
-    problems.add({ row: row.row, column, value, message: `No ${column} has this code. Import ${column}s first` });
+    problems.add({ row: row.row, column, value, why: { code: 'import_unknown_code', params: { column } } });
   }
   return known;
 };

@@ -1,4 +1,4 @@
-import { forEachPaced } from '@sfr/exchange';
+import { columnNamed, forEachPaced } from '@sfr/exchange';
 
 import type { Planning } from '../types';
 
@@ -19,8 +19,8 @@ export const withoutRepeats = async <Row extends { row: number }>(
     const [column, value] =
       Object.entries(row).find(([name, cell]) => name !== 'row' && cell !== (first as Fields)[name]) ?? [];
     if (column === undefined) return;
-    const message = `Row ${first.row} is the same record, with another ${column}. Keep one of the two`;
-    problems.add({ row: row.row, column, value: String(value ?? ''), message });
+    const why = { code: 'import_contradiction', params: { row: first.row, column: columnNamed(column) } } as const;
+    problems.add({ row: row.row, column, value: String(value ?? ''), why });
   });
   return firsts;
 };

@@ -56,7 +56,7 @@ const asOfDay = ({ options, today, notices }: Planning, { rows, report }: Table<
 const repeatNotices = (documents: Document[]): string[] => {
   const numbered = documents.filter(({ number }) => number !== '');
   const repeated = [...groupBy(numbered, REPLACING.keyOf).values()].flatMap(([first, second]) =>
-    first && first.balance === second?.balance ? REPLACING.subjectOf(first) : [],
+    first && first.balance === second?.balance ? `${first.number} of ${first.customer}` : [],
   );
   if (repeated.length === 0) return [];
   const count = countOf(repeated.length, 'document');

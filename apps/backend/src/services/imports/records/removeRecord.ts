@@ -1,5 +1,5 @@
 import type { MasterRecord, OfficeCompany, RemovableKind } from '@sfr/contract';
-import { readRecords } from '@sfr/exchange';
+import { readRecords, withCommas } from '@sfr/exchange';
 
 import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
@@ -9,11 +9,11 @@ import { fixPlans } from '../../visits/fixPlans';
 import { slotOf } from '../kinds/planRoutes';
 import { logImport } from '../logImport';
 import { customersByCode } from '../planning/references';
-import { describeProblem } from '../refusalOf';
+import { placedProblem } from '../refusalOf';
 
 const readOne = async <Kind extends RemovableKind>(kind: Kind, record: Partial<MasterRecord>) => {
   const { rows, problems } = await readRecords(kind, [record], {});
-  if (!rows[0] || problems.count > 0) throw invalid(problems.byRow().map(describeProblem).join('\n'));
+  if (!rows[0] || problems.count > 0) throw invalid(withCommas(problems.byRow().map(placedProblem)));
   return rows[0];
 };
 

@@ -18,7 +18,7 @@ export const Changes = ({ preview: { kind, changes, added, changed, removed } }:
       .map(({ column: name, before, after }) => {
         const shown = (cell: Cell) => cellText(declared.get(name), cell) || 'blank';
         const values = { added: [after], changed: [before, after], removed: [before] }[action];
-        return `${declared.get(name)?.label}: ${values.map(shown).join(' → ')}`;
+        return `${declared.get(name)?.label.en}: ${values.map(shown).join(' → ')}`;
       })
       .join(' · ');
 

@@ -1,11 +1,11 @@
 import { Button, Typography } from '@mui/material';
 import { type ImportLogEntry, importsApi } from '@sfr/contract';
+import { kindWords } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
 import { ConfirmDialog, DataTable, Loaded, Section, useColumns } from '../../../components';
-import { useNotify, usePaging } from '../../../hooks';
-import { KINDS } from '../kinds';
+import { useNotify, usePaging, useT } from '../../../hooks';
 
 const remarkOn = ({ undoneAt, forced }: ImportLogEntry): string => {
   if (undoneAt) return 'Undone';
@@ -18,6 +18,7 @@ export const ImportLog = () => {
   const undo = useOfficeAction(importsApi.undoPortfolio);
   const [undoing, setUndoing] = useState<ImportLogEntry | null>(null);
   const column = useColumns<ImportLogEntry>();
+  const t = useT();
   const notify = useNotify();
 
   const undoButton = (entry: ImportLogEntry) => (
@@ -27,7 +28,7 @@ export const ImportLog = () => {
   );
   const columns = [
     column.moment('importedAt', 'When', { width: 170 }),
-    column.code('kind', 'What', { valueGetter: (_kind, { kind }) => KINDS[kind].title, width: 130 }),
+    column.code('kind', 'What', { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 130 }),
     column.text('source', 'From'),
     column.text('importedBy', 'By'),
     column.number('rows', 'Rows', { width: 80 }),

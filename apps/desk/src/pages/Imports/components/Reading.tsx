@@ -2,6 +2,7 @@ import { Box, Divider, MenuItem, TextField } from '@mui/material';
 import { columnsOf, type ImportKind } from '@sfr/contract';
 
 import { Section } from '../../../components';
+import { useT } from '../../../hooks';
 import type { Draft, DraftSettings } from '../useImportDraft';
 
 import { ReadingSettings } from './ReadingSettings';
@@ -19,6 +20,13 @@ interface Props {
 export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
   const { headings = [], examples = [], mapping = {}, headingRow } = draft.preview?.layout ?? {};
   const chosen = draft.settings.headings;
+  const t = useT();
+
+  /** A column that is read from the same heading keeps it, so that a choice changes no other field. */
+  const choose = (name: string, heading: string) => {
+    const sharing = Object.entries(mapping).filter(([, read]) => read === heading);
+    onChange({ headings: { ...Object.fromEntries(sharing), ...chosen, [name]: heading } });
+  };
 
   const headingFields = columnsOf(kind)
     .filter(([name]) => name !== 'seen_batch' || name in mapping)
@@ -29,9 +37,9 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
         <TextField
           key={name}
           select
-          label={required ? `${label} *` : label}
+          label={required ? `${t(label)} *` : t(label)}
           value={cellIndex < 0 ? '' : heading}
-          onChange={(event) => onChange({ headings: { ...chosen, [name]: event.target.value } })}
+          onChange={(event) => choose(name, event.target.value)}
           helperText={examples[cellIndex] || ' '}
           slotProps={{
             inputLabel: { shrink: true },

@@ -22,7 +22,7 @@ const inFormWords = (kind: EditableKind, error: unknown): unknown => {
   const problems = importResultSchema.safeParse(failureOf(error).details).data?.problems;
   if (!problems) return error;
   const columns = new Map(columnsOf(kind));
-  const lines = problems.map(({ column, message }) => `${columns.get(column ?? '')?.label ?? 'Record'}: ${message}`);
+  const lines = problems.map(({ column, message }) => `${columns.get(column ?? '')?.label.en ?? 'Record'}: ${message}`);
   return new Error(lines.join('\n'));
 };
 

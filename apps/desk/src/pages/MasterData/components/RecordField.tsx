@@ -3,7 +3,7 @@ import { WEEKDAY_NAMES } from '@sfr/domain';
 import { useField } from 'formik';
 
 import { CheckField, ChoiceField, InputField } from '../../../components';
-import { useSellerChoices } from '../../../hooks';
+import { useSellerChoices, useT } from '../../../hooks';
 
 import { CodeField } from './CodeField';
 
@@ -30,7 +30,8 @@ const SellerField = ({ name, column, disabled }: Props) => {
 };
 
 export const RecordField = ({ name, column, disabled }: Props) => {
-  const field = { name, label: column.label, hint: column.hint, disabled };
+  const t = useT();
+  const field = { name, label: t(column.label), hint: column.hint && t(column.hint), disabled };
 
   if (name === 'seller') return <SellerField name={name} column={column} disabled={disabled} />;
   if (name === 'customer' && !disabled) return <CodeField kind="customers" name={name} label="Customer" />;

@@ -3,6 +3,7 @@ import { Chip, IconButton } from '@mui/material';
 import type { GridColDef } from '@mui/x-data-grid';
 import { columnsOf, type MasterRecord } from '@sfr/contract';
 
+import { useT } from '../../../hooks';
 import { useCellText } from '../useCellText';
 import { type ViewKind, VIEWS } from '../views';
 
@@ -32,20 +33,22 @@ const ORIGIN: GridColDef<Row> = {
 
 export const useRecordColumns = (kind: ViewKind, onRemove?: (record: MasterRecord) => void): GridColDef<Row>[] => {
   const cellText = useCellText();
+  const t = useT();
   const declared = new Map(columnsOf(kind));
 
   const columns = VIEWS[kind].shown.map((field): GridColDef<Row> => {
     const column = declared.get(field);
+    const label = column ? t(column.label) : '';
     const align = column?.type === 'number' ? 'right' : 'left';
     const isName = field.endsWith('name');
     return {
       field,
-      headerName: NAME_HEADINGS.get(field) ?? column?.label,
+      headerName: NAME_HEADINGS.get(field) ?? label,
       valueGetter: (_value, { record }) => cellText(column, record[field]),
       align,
       headerAlign: align,
       flex: isName ? 2 : 1,
-      minWidth: isName ? 160 : Math.max(80, (column?.label.length ?? 0) * 10),
+      minWidth: isName ? 160 : Math.max(80, label.length * 10),
     };
   });
 

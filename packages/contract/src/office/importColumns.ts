@@ -44,7 +44,13 @@ export interface ChoiceColumn extends Described {
   type: 'day' | 'weekday' | 'flag' | 'documentKind';
 }
 
-export type ImportColumn = TextColumn | NumberColumn | ChoiceColumn;
+/** Holds one of a few words, for which a file may have words of its own. */
+export interface WordColumn extends Described {
+  type: 'choice';
+  choices: readonly string[];
+}
+
+export type ImportColumn = TextColumn | NumberColumn | ChoiceColumn | WordColumn;
 
 const MAX_QUANTITY = 999_999_999;
 const QUANTITY_DECIMALS = 4;
@@ -62,6 +68,8 @@ const quantity = (label: Wording, min = -MAX_QUANTITY) => number(label, min, MAX
 const whole = (label: Wording, max = MAX_QUANTITY) => number(label, 0, max, 0);
 const day = (label: Wording) => ({ type: 'day', label }) as const;
 const flag = (label: Wording) => ({ type: 'flag', label }) as const;
+const choice = <const Choices extends string[]>(label: Wording, choices: Choices) =>
+  ({ type: 'choice', label, choices }) as const;
 const required = <Column extends ImportColumn>(column: Column) => ({ ...column, required: true as const });
 
 const seenBatch = { ...whole(columnWords.seenBatch), hint: columnHints.seenBatch };
@@ -136,6 +144,7 @@ export const IMPORT_COLUMNS = {
     amount: amount(columnWords.originalAmount),
     kind: { type: 'documentKind', label: columnWords.kind, hint: columnHints.kind },
     order: { ...text(columnWords.order), hint: columnHints.order },
+    status: { ...choice(columnWords.documentStatus, ['open', 'draft', 'void']), hint: columnHints.documentStatus },
     as_of: { ...day(columnWords.asOf), hint: columnHints.asOf },
   },
   history: {
@@ -158,7 +167,11 @@ export const columnsOf = (kind: ImportKind): [name: string, column: ImportColumn
 
 export type ColumnName<Kind extends ImportKind> = keyof (typeof IMPORT_COLUMNS)[Kind];
 
-type ValueOf<Column> = Column extends { type: keyof CellValues } ? CellValues[Column['type']] : never;
+type ValueOf<Column> = Column extends { choices: readonly (infer Choice)[] }
+  ? Choice
+  : Column extends { type: keyof CellValues }
+    ? CellValues[Column['type']]
+    : never;
 
 type Values<Columns> = {
   -readonly [Name in keyof Columns as Columns[Name] extends { required: true } ? Name : never]: ValueOf<Columns[Name]>;

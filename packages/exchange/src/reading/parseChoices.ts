@@ -38,3 +38,7 @@ export const parseDocumentKind = (text: string): DocumentKind | null | BadCell =
   if (kind !== undefined) return kind;
   return new BadCell({ code: 'cell_not_a_kind' });
 };
+
+export const parseChoice = (choices: readonly string[], text: string): string | BadCell =>
+  choices.find((choice) => headingKey(choice) === headingKey(text)) ??
+  new BadCell({ code: 'cell_not_a_choice', params: { choices } });

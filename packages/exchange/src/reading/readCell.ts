@@ -1,7 +1,7 @@
 import type { Cell, ImportColumn, NumberColumn, TextColumn } from '@sfr/contract';
 import { toUnits } from '@sfr/domain';
 
-import { parseDocumentKind, parseFlag, parseWeekday } from './parseChoices';
+import { parseChoice, parseDocumentKind, parseFlag, parseWeekday } from './parseChoices';
 import { parseDay } from './parseDay';
 import { parseNumber } from './parseNumber';
 import { BadCell, type Spelled } from './reading';
@@ -79,6 +79,8 @@ export const cellReaderOf = (column: ImportColumn, isNegated: boolean): ((cell: 
       return remembering(parseWeekday);
     case 'flag':
       return remembering((written) => (isNegated ? negated(parseFlag(written)) : parseFlag(written)));
+    case 'choice':
+      return remembering((written) => parseChoice(column.choices, written));
     case 'documentKind':
       return remembering(parseDocumentKind);
   }

@@ -117,4 +117,5 @@ export const fileCodes = defineWords({
   },
   file_shows_neither: { en: 'nothing else in the file says which', es: 'nada más en el archivo lo aclara' },
   file_mixes_both: { en: 'the file mixes both', es: 'el archivo mezcla ambas formas' },
+  cell_not_a_choice: { en: 'Write one of {choices}', es: 'Escriba uno de estos valores: {choices}' },
 });

@@ -36,7 +36,7 @@ export const readReport = async (
   signCredits(documents);
   const { undated, ...totals } = followGroups(entries);
 
-  const all = documents.concat(undated);
+  const all = documents.concat(undated).filter(({ status }) => status !== 'draft' && status !== 'void');
   for (const document of all.filter((values) => !values.customer && !faulty.has(values))) {
     const why = { code: 'row_names_no_customer' } as const;
     reading.problems.add({ row: document.row, column: 'customer', value: '', why, setting: 'mapping' });

@@ -1,5 +1,6 @@
 // What the phone and the desk can use: nothing here needs Node.
 export * from './reading/readTypedNumber';
+export * from './writing/codeFields';
 export { FIELDS as LAYOUT_FIELDS } from './writing/layouts/fields';
 export { builtInLayout } from './writing/layouts/builtInLayouts';
 export { codesOf, formatLabel, type FormatSummary, listFormats } from './writing/listFormats';

@@ -89,7 +89,7 @@ export const NumberInput = ({ value, onChange, problem, hint, min, max, decimals
 
 /** Moves the decimal point in the text, since multiplying would turn 0.07 into 7.000000000000001. */
 const shifted = (value: number | null, places: number) => {
-  if (value === null) return null;
+  if (value === null || !Number.isFinite(value)) return value;
   const [digits, exponent] = value.toExponential().split('e');
   return Number(`${digits}e${Number(exponent) + places}`);
 };

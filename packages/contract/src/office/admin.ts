@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { amountSchema, daySchema, idSchema, instantSchema } from '../primitives';
 
+import { editSchemaOf } from './edits';
 import { endpoint } from './endpoint';
 import { officeCompanySchema } from './session';
 import { apiKeyNameSchema, companySettingsSchema, emailSchema, newSellerSchema } from './settings';
@@ -64,7 +65,7 @@ export const companyApi = {
     path: '',
     summary: "Change the company's settings",
     access: 'administer',
-    body: companySettingsSchema.partial(),
+    body: editSchemaOf(companySettingsSchema),
     answer: officeCompanySchema,
   }),
   overview: endpoint({
@@ -98,7 +99,7 @@ export const sellersApi = {
     summary: 'Rename, disable or enable a seller in this company',
     access: 'office',
     params: byCode,
-    body: z.object({ name: newSellerSchema.shape.name, disabled: z.boolean() }).partial(),
+    body: editSchemaOf(z.object({ name: newSellerSchema.shape.name, disabled: z.boolean() })),
   }),
   link: endpoint({
     method: 'POST',

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { amountSchema, daySchema } from '../primitives';
 
+import { baseSchema } from './edits';
 import { endpoint } from './endpoint';
 import { BUILT_IN_FORMATS, layoutSchema } from './layoutSchema';
 
@@ -100,6 +101,15 @@ export const layoutsApi = {
     access: 'office',
     params: layoutParams,
     body: layoutSchema,
+    answer: layoutSchema,
+  }),
+  change: endpoint({
+    method: 'PATCH',
+    path: '/layouts/:name',
+    summary: "Change some of a layout's fields, and leave the others as they are",
+    access: 'office',
+    params: layoutParams,
+    body: z.looseObject({ base: baseSchema }),
     answer: layoutSchema,
   }),
   remove: endpoint({

@@ -2,6 +2,7 @@ import { LIMITS, MAX_DOCUMENT_START } from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
+import { baseSchema, editSchemaOf } from './edits';
 import { endpoint, flagParam, pageOf, pageQuery } from './endpoint';
 import { exportProfileSchema, formatCodesSchema } from './layouts';
 
@@ -15,8 +16,8 @@ const oneLine = (maxLength: number) =>
     .regex(/^\P{Cc}*$/u, saying({ code: 'field_not_one_line' }));
 
 /** What is left out stays as it is. */
-export const profileChangeSchema = z
-  .object({
+export const profileChangeSchema = editSchemaOf(
+  z.object({
     format: format.unwrap(),
     documentPrefix: documentPrefix.unwrap(),
     closedThrough: closedThrough.unwrap(),
@@ -25,8 +26,8 @@ export const profileChangeSchema = z
     nextDocument: z.int().min(1).max(MAX_DOCUMENT_START),
     /** Confirms one format's account and tax codes. */
     codes: formatCodesSchema,
-  })
-  .partial();
+  }),
+);
 
 export const savedProfileSchema = z.object({
   profile: exportProfileSchema,
@@ -40,12 +41,13 @@ export const ACCOUNTING_NAME_KINDS = ['customer', 'product'] as const;
 
 const ownCodeSchema = z.string().min(1).max(LIMITS.codeLength);
 
-/** What accounting calls the customer or product with our `code`. A blank keeps ours. */
+/** What accounting calls the customer or product with our `code`. A blank keeps ours, and what is left out stays. */
 export const accountingNameChangeSchema = z.object({
   kind: z.enum(ACCOUNTING_NAME_KINDS),
   code: ownCodeSchema,
-  accountingCode: oneLine(LIMITS.codeLength),
-  accountingName: oneLine(LIMITS.nameLength),
+  accountingCode: oneLine(LIMITS.codeLength).optional(),
+  accountingName: oneLine(LIMITS.nameLength).optional(),
+  base: baseSchema,
 });
 
 const accountingRecordSchema = z.object({
@@ -81,6 +83,14 @@ export const profileApi = {
     access: 'manage',
     body: profileChangeSchema,
     answer: savedProfileSchema,
+  }),
+  changeCodes: endpoint({
+    method: 'PATCH',
+    path: '/profile/codes/:format',
+    summary: "Confirm a format's codes, changing some. They are named as accounts, `tax:RATE` and `unit:UNIT`",
+    access: 'manage',
+    params: formatCodesSchema.pick({ format: true }),
+    body: z.object({ codes: z.record(z.string(), oneLine(LIMITS.nameLength)), base: baseSchema }),
   }),
   names: endpoint({
     method: 'GET',

@@ -1,4 +1,5 @@
 export * from '../portable';
+export * from './codeFields';
 export * from './customersFile';
 export * from './exampleOrders';
 export { findFormat } from './findFormat';

@@ -9,6 +9,7 @@ export const layoutHandlers: Handler[] = [
   handle(layoutsApi.list, ({ backend, company }) => listLayouts(backend, company)),
   handle(layoutsApi.create, ({ backend, company, body }) => addLayout(backend, company, body)),
   handle(layoutsApi.update, ({ backend, company, params, body }) => changeLayout(backend, company, params.name, body)),
+  handle(layoutsApi.change, ({ backend, company, params, body }) => changeLayout(backend, company, params.name, body)),
   handle(layoutsApi.remove, ({ backend, company, params }) => removeLayout(backend, company, params.name)),
   handle(layoutsApi.preview, ({ backend, company, body }) => tryLayout(backend, company, body)),
 ];

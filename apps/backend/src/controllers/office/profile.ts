@@ -2,13 +2,16 @@ import { profileApi } from '@sfr/contract';
 
 import { replaceCustomerCode } from '../../services/customers/replaceCustomerCode';
 import { listAccountingNames, setAccountingName } from '../../services/profile/accountingNames';
-import { changeProfile, getSavedProfile } from '../../services/profile/savedProfile';
+import { changeCodes, changeProfile, getSavedProfile } from '../../services/profile/savedProfile';
 
 import { handle, type Handler } from './handle';
 
 export const profileHandlers: Handler[] = [
   handle(profileApi.get, ({ backend, company }) => backend.db.read((sql) => getSavedProfile(sql, company.id))),
   handle(profileApi.change, ({ backend, company, body }) => changeProfile(backend, company, body)),
+  handle(profileApi.changeCodes, ({ backend, company, params, body }) =>
+    changeCodes(backend, company, params.format, body.codes, body.base),
+  ),
   handle(profileApi.names, ({ backend, company, query }) =>
     backend.db.read((sql) => listAccountingNames(sql, company.id, query)),
   ),

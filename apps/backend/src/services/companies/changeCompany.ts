@@ -1,10 +1,11 @@
 import { type CompanySettings, companySettingsSchema, type OfficeCompany } from '@sfr/contract';
-import { LIVE_ORDER_STATES } from '@sfr/domain';
+import { type Base, LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { conflict } from '../../errors';
 import { parseInput } from '../../parseInput';
+import { takeEdit } from '../../takeEdit';
 
 import { getCompany } from './getCompany';
 import { settingsColumns } from './settingsColumns';
@@ -13,10 +14,7 @@ import { settingsColumns } from './settingsColumns';
 const refuseNewCurrency = async (sql: Sql, { id, currency }: OfficeCompany) => {
   const orders = sql.selectFrom('orders').where('companyId', '=', id).where('state', 'in', LIVE_ORDER_STATES);
   if (await orders.select('document').limit(1).executeTakeFirst()) {
-    throw conflict(
-      'has_orders',
-      `The company has orders in ${currency}. Cancel them, or add a company for the new currency`,
-    );
+    throw conflict('has_orders', { code: 'company_has_orders', params: { currency } });
   }
 };
 
@@ -24,12 +22,11 @@ const refuseNewCurrency = async (sql: Sql, { id, currency }: OfficeCompany) => {
 export const changeCompany = (
   backend: Backend,
   { id }: Pick<OfficeCompany, 'id'>,
-  changes: Partial<CompanySettings>,
+  { base, ...changes }: Partial<CompanySettings> & { base?: Base },
 ): Promise<OfficeCompany> =>
   backend.db.write(id, async (sql) => {
-    const given = Object.entries(changes).filter(([, value]) => value !== undefined);
     const before = await getCompany(sql, id);
-    const settings = parseInput(companySettingsSchema, { ...before, ...Object.fromEntries(given) });
+    const settings = parseInput(companySettingsSchema, { ...before, ...takeEdit(before, changes, base) });
     if (settings.currency !== before.currency) await refuseNewCurrency(sql, before);
     const company = { id, ...settings };
     await sql.updateTable('companies').set(settingsColumns(company)).where('id', '=', id).execute();

@@ -1,12 +1,24 @@
-import { type ExportProfile, isBuiltInFormat, type Layout, type OfficeCompany, TABLE_FORMATS } from '@sfr/contract';
+import {
+  type ExportProfile,
+  isBuiltInFormat,
+  type Layout,
+  layoutSchema,
+  type OfficeCompany,
+  TABLE_FORMATS,
+} from '@sfr/contract';
+import { type Base } from '@sfr/domain';
 import { builtInLayout } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { conflict, notFound } from '../../errors';
-import { getProfile, updateProfile } from '../profile/profile';
+import { parseInput } from '../../parseInput';
+import { takeEdit } from '../../takeEdit';
+import { getProfile, saveProfile, updateProfile } from '../profile/profile';
 
 const requireLayout = ({ layouts }: ExportProfile, name: string) => {
-  if (!layouts.some((layout) => layout.name === name)) throw notFound(`There is no layout "${name}"`);
+  const layout = layouts.find((own) => own.name === name);
+  if (!layout) throw notFound(`There is no layout "${name}"`);
+  return layout;
 };
 
 const requireFreeName = (others: readonly Layout[], name: string) => {
@@ -43,21 +55,27 @@ export const addLayout = async (backend: Backend, company: OfficeCompany, layout
 };
 
 /** The profile's format and codes follow a layout that is renamed. */
-export const changeLayout = async (backend: Backend, company: OfficeCompany, name: string, layout: Layout) => {
-  const renamed = (format: string) => (format === name ? layout.name : format);
-  await updateProfile(backend, company, (profile) => {
-    requireLayout(profile, name);
+export const changeLayout = (
+  backend: Backend,
+  company: OfficeCompany,
+  name: string,
+  { base, ...changes }: Partial<Layout> & { base?: Base },
+) =>
+  backend.db.write(company.id, async (sql) => {
+    const profile = await getProfile(sql, company.id);
+    const stored = requireLayout(profile, name);
+    const layout = parseInput(layoutSchema, { ...stored, ...takeEdit(stored, changes, base) });
+    const renamed = (format: string) => (format === name ? layout.name : format);
     const others = profile.layouts.filter((own) => own.name !== name);
     requireFreeName(others, layout.name);
-    return {
+    await saveProfile(sql, company.id, {
       ...profile,
       format: renamed(profile.format),
       codes: profile.codes.map((codes) => ({ ...codes, format: renamed(codes.format) })),
       layouts: profile.layouts.map((own) => (own.name === name ? layout : own)),
-    };
+    });
+    return layout;
   });
-  return layout;
-};
 
 export const removeLayout = async (backend: Backend, company: OfficeCompany, name: string) => {
   await updateProfile(backend, company, (profile) => {

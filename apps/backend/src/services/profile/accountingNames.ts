@@ -6,6 +6,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import { notFound } from '../../errors';
+import { takeEdit } from '../../takeEdit';
 
 interface NamesQuery {
   kind: AccountingNameKind;
@@ -64,13 +65,17 @@ export const listAccountingNames = async (sql: Sql, companyId: string, query: Na
 
 export const setAccountingName = ({ db }: Backend, company: { id: string }, change: AccountingNameChange) =>
   db.write(company.id, async (sql) => {
-    const { kind, accountingCode: code, accountingName: name } = change;
+    const { kind, accountingCode, accountingName, base } = change;
     const record = await ownRecords(sql, company.id, kind).where('code', '=', change.code).executeTakeFirst();
     if (!record) throw notFound(`There is no ${kind} "${change.code}"`);
     const key = { companyId: company.id, kind, id: record.id };
-    await sql
+    const before = await sql
       .deleteFrom('accountingNames')
       .where((eb) => eb.and(key))
-      .execute();
+      .returning(['code as accountingCode', 'name as accountingName'])
+      .executeTakeFirst();
+    const stored = before ?? { accountingCode: '', accountingName: '' };
+    const taken = takeEdit(stored, { accountingCode, accountingName }, base);
+    const { accountingCode: code, accountingName: name } = { ...stored, ...taken };
     if (code !== '' || name !== '') await insertRows(sql, 'accountingNames', [{ ...key, code, name }]);
   });

@@ -1,8 +1,19 @@
-import type { OfficeCompany, ProfileChange, SavedProfile } from '@sfr/contract';
+import {
+  type ExportProfile,
+  type FormatCodes,
+  formatCodesSchema,
+  type OfficeCompany,
+  type ProfileChange,
+  type SavedProfile,
+} from '@sfr/contract';
+import { type Base } from '@sfr/domain';
+import { codeFieldsOf, codesOfFields, codesToConfirm } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { conflict, invalid } from '../../errors';
+import { parseInput } from '../../parseInput';
+import { takeEdit } from '../../takeEdit';
 import { companyToday } from '../companies';
 
 import { keptName } from './keptName';
@@ -61,10 +72,33 @@ const keepUncertainNames = (sql: Sql, companyId: string, prefix: string) =>
     .where('state', 'in', ['waiting', 'held'])
     .execute();
 
+const withCodes = (company: OfficeCompany, profile: ExportProfile, codes: FormatCodes): ExportProfile => {
+  requireFormat(codes.format, { company, profile });
+  return { ...profile, codes: [...profile.codes.filter(({ format }) => format !== codes.format), codes] };
+};
+
+export const changeCodes = (
+  backend: Backend,
+  company: OfficeCompany,
+  format: string,
+  changes: Record<string, string>,
+  base?: Base,
+): Promise<void> =>
+  backend.db.write(company.id, async (sql) => {
+    const saved = await getSavedProfile(sql, company.id);
+    const stored = codeFieldsOf(codesToConfirm(format, saved));
+    const codes = parseInput(
+      formatCodesSchema,
+      codesOfFields(format, { ...stored, ...takeEdit(stored, changes, base) }),
+    );
+    await saveProfile(sql, company.id, withCodes(company, saved.profile, codes));
+  });
+
 export const changeProfile = (backend: Backend, company: OfficeCompany, change: ProfileChange): Promise<SavedProfile> =>
   backend.db.write(company.id, async (sql) => {
-    const { nextDocument, codes, ...settings } = change;
+    const { nextDocument, codes, base, ...changes } = change;
     const saved = await getProfile(sql, company.id);
+    const settings = takeEdit(saved, changes, base);
     const profile = { ...saved, ...settings };
     if (profile.documentPrefix !== saved.documentPrefix)
       await keepUncertainNames(sql, company.id, saved.documentPrefix);
@@ -72,11 +106,7 @@ export const changeProfile = (backend: Backend, company: OfficeCompany, change: 
     if (settings.closedThrough && settings.closedThrough > companyToday(backend, company)) {
       throw invalid('The books cannot be closed through a day that has not come yet');
     }
-    if (codes) {
-      requireFormat(codes.format, { company, profile });
-      profile.codes = [...profile.codes.filter((confirmed) => confirmed.format !== codes.format), codes];
-    }
     if (nextDocument !== undefined) await startDocumentsAt(sql, company.id, nextDocument);
-    await saveProfile(sql, company.id, profile);
+    await saveProfile(sql, company.id, codes ? withCodes(company, profile, codes) : profile);
     return getSavedProfile(sql, company.id);
   });

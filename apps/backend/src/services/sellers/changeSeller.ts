@@ -1,8 +1,10 @@
 import { newSellerSchema } from '@sfr/contract';
+import { type Base } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
 import { parseInput } from '../../parseInput';
+import { takeEdit } from '../../takeEdit';
 import type { CompanyRef } from '../access';
 import { companyToday, getCompany } from '../companies';
 import { fixPlans } from '../visits/fixPlans';
@@ -14,17 +16,19 @@ export const changeSeller = (
   backend: Backend,
   company: CompanyRef,
   code: string,
-  changes: { name?: string; disabled?: boolean },
+  { base, ...changes }: { name?: string; disabled?: boolean; base?: Base },
 ): Promise<void> =>
   backend.db.write(company.id, async (sql, writeNumber) => {
     const seller = await getSeller(sql, company.id, code);
+    const stored = { name: seller.name, disabled: seller.disabled === 1 };
+    const { name, disabled } = { ...stored, ...takeEdit(stored, changes, base) };
     const today = companyToday(backend, await getCompany(sql, company.id));
     await fixPlans(sql, { companyId: company.id, today, writeNumber });
     await sql
       .updateTable('companySellers')
       .set({
-        name: parseInput(newSellerSchema.shape.name, changes.name ?? seller.name),
-        disabled: toFlag(changes.disabled ?? seller.disabled === 1),
+        name: parseInput(newSellerSchema.shape.name, name),
+        disabled: toFlag(disabled),
       })
       .where('companyId', '=', company.id)
       .where('code', '=', code)

@@ -1,4 +1,5 @@
-import { layoutsApi } from '@sfr/contract';
+import { type Layout, layoutsApi } from '@sfr/contract';
+import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
@@ -12,7 +13,10 @@ import { StartingPoints } from './components/StartingPoints';
 export const LayoutsPage = () => {
   const layouts = useOfficeQuery(layoutsApi.list);
   const [search] = useSearchParams();
-  const saved = layouts.data?.own.find(({ name }) => name === search.get('layout'));
+  // What was typed stays open when a colleague renames or removes the layout.
+  const [opened, setOpened] = useState<Layout>();
+  const saved = [...(layouts.data?.own ?? []), opened].find((layout) => layout?.name === search.get('layout'));
+  if (saved !== opened) setOpened(saved);
   const start = layouts.data?.builtIn.find(({ name }) => name === search.get('from'));
 
   if (saved) return <LayoutEditor key={saved.name} initial={saved} savedName={saved.name} />;

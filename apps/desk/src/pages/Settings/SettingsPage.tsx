@@ -1,13 +1,20 @@
 import { Page } from '../../components';
+import { useT } from '../../hooks';
 
 import { ApiKeysSection } from './components/ApiKeysSection';
 import { CompanySection } from './components/CompanySection';
+import { companyWords } from './components/companyWords';
+import { LanguageSection } from './components/LanguageSection';
 import { UsersSection } from './components/UsersSection';
 
-export const SettingsPage = () => (
-  <Page title="Settings" purpose="The company's rules, and who can reach its data.">
-    <CompanySection />
-    <UsersSection />
-    <ApiKeysSection />
-  </Page>
-);
+export const SettingsPage = () => {
+  const t = useT();
+  return (
+    <Page title={t(companyWords.pageTitle)} purpose={t(companyWords.purpose)}>
+      <CompanySection />
+      <LanguageSection />
+      <UsersSection />
+      <ApiKeysSection />
+    </Page>
+  );
+};

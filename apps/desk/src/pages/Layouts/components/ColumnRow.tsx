@@ -8,6 +8,7 @@ import { messageIn } from '@sfr/messages';
 import type { FormikErrors } from 'formik';
 import { memo } from 'react';
 
+import { NumberInput } from '../../../components';
 import { useT } from '../../../hooks';
 import { FIELD_GROUPS } from '../choices';
 import type { ColumnValues } from '../layoutForm';
@@ -42,16 +43,20 @@ export const ColumnRow = memo(({ column, index, count, errors, changeColumns }: 
   const moveTo = (place: number) =>
     changeColumns((columns) => [...others(columns).slice(0, place), column, ...others(columns).slice(place)]);
 
-  const input = (name: 'heading' | 'field' | 'value' | 'width', label: string): TextFieldProps => ({
+  const problemIn = (name: 'heading' | 'field' | 'value' | 'width') => errors?.[name] && t(messageIn(errors[name]));
+  const look = (label: string): Pick<TextFieldProps, 'fullWidth' | 'slotProps'> => ({
     fullWidth: true,
-    value: column[name] ?? '',
-    error: errors?.[name] !== undefined,
-    helperText: errors?.[name] && t(messageIn(errors[name])),
     slotProps: {
       htmlInput: { 'aria-label': `${label} of ${which}` },
       select: { native: true },
       formHelperText: { sx: { width: '1px', mx: 0, whiteSpace: 'nowrap' } },
     },
+  });
+  const input = (name: 'heading' | 'field' | 'value', label: string): TextFieldProps => ({
+    ...look(label),
+    value: column[name],
+    error: problemIn(name) !== undefined,
+    helperText: problemIn(name),
   });
 
   return (
@@ -75,10 +80,12 @@ export const ColumnRow = memo(({ column, index, count, errors, changeColumns }: 
         )}
       </TableCell>
       <TableCell sx={{ width: 100 }}>
-        <TextField
-          type="number"
-          {...input('width', 'Width')}
-          onChange={({ target }) => set({ width: target.value === '' ? null : Number(target.value) })}
+        <NumberInput
+          {...look('Width')}
+          decimals={0}
+          value={column.width}
+          problem={problemIn('width')}
+          onChange={(width) => set({ width })}
         />
       </TableCell>
       <TableCell>

@@ -1,10 +1,10 @@
 import AddIcon from '@mui/icons-material/Add';
 import { Button, Table, TableBody, TableCell, TableContainer, TableHead, TableRow } from '@mui/material';
-import { MAX_LAYOUT_COLUMNS } from '@sfr/contract';
+import { type LayoutColumn, MAX_LAYOUT_COLUMNS } from '@sfr/contract';
 import { getIn, useFormikContext } from 'formik';
 import { useCallback } from 'react';
 
-import { Section } from '../../../components';
+import { Section, useFieldLook } from '../../../components';
 import type { ColumnValues, LayoutValues } from '../layoutForm';
 
 import { type ChangeColumns, ColumnRow } from './ColumnRow';
@@ -34,6 +34,16 @@ export const ColumnsEditor = () => {
     [setValues],
   );
   const { columns } = values;
+  useFieldLook('columns', {
+    label: 'Columns',
+    describe: (held: LayoutColumn[]) =>
+      held
+        .map(
+          ({ heading, field, value, width, matched }) =>
+            `${heading} (${[field, value, width, matched && '✓'].filter(Boolean).join(' ')})`,
+        )
+        .join(', '),
+  });
 
   return (
     <Section flush title="Columns" hint={HINT}>

@@ -1,7 +1,7 @@
 import { Box } from '@mui/material';
 import { useFormikContext } from 'formik';
 
-import { CheckField, ChoiceField, InputField, Section } from '../../../components';
+import { CheckField, ChoiceField, InputField, NumberField, Section } from '../../../components';
 import { CHOICES } from '../choices';
 import type { LayoutValues } from '../layoutForm';
 
@@ -24,8 +24,8 @@ export const FileSettings = () => {
         />
         <ChoiceField name="dateStyle" label="Dates" choices={CHOICES.dateStyle} />
         <ChoiceField name="decimalMark" label="Decimals" choices={CHOICES.decimalMark} disabled={isWorkbook} />
-        <InputField name="rowsPerFile" label="Most rows in a file" type="number" />
-        <InputField name="ordersPerFile" label="Most orders in a file" type="number" />
+        <NumberField name="rowsPerFile" label="Most rows in a file" decimals={0} />
+        <NumberField name="ordersPerFile" label="Most orders in a file" decimals={0} />
         <CheckField name="headingRow" label="Heading row" />
       </Box>
     </Section>

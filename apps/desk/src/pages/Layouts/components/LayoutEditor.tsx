@@ -20,19 +20,20 @@ interface Props {
 
 export const LayoutEditor = ({ initial, savedName }: Props) => {
   const create = useOfficeAction(layoutsApi.create);
-  const update = useOfficeAction(layoutsApi.update);
+  const change = useOfficeAction(layoutsApi.change);
   const notify = useNotify();
   const navigate = useNavigate();
 
-  const save = async (values: LayoutValues) => {
-    const body = layoutOf(values);
-    const { name } = await (savedName ? update({ params: { name: savedName }, body }) : create({ body }));
+  const save = async (values: LayoutValues, edit: Partial<Layout>) => {
+    const { name } = await (savedName
+      ? change({ params: { name: savedName }, body: edit })
+      : create({ body: layoutOf(values) }));
     notify.success(`Saved ${name}`);
     await navigate('/layouts');
   };
 
   return (
-    <OfficeForm initialValues={valuesOf(initial)} validate={validateLayout} onSubmit={save}>
+    <OfficeForm initialValues={valuesOf(initial)} toFields={layoutOf} validate={validateLayout} onSubmit={save}>
       <Page
         title={savedName ?? 'New layout'}
         purpose={`Based on ${formatLabel(initial.basedOn)}. The preview follows every change.`}

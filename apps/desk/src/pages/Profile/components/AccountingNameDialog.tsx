@@ -27,8 +27,8 @@ export const AccountingNameDialog = ({ kind, record, onClose }: Props) => {
       submitLabel="Save"
       initialValues={{ kind, code, accountingCode, accountingName }}
       validate={validateWith(accountingNameChangeSchema)}
-      onSubmit={async (body) => {
-        await setName({ body });
+      onSubmit={async (_values, edit) => {
+        await setName({ body: { ...edit, kind, code } });
         notify.success(`Saved what accounting calls ${name}`);
       }}
       onClose={onClose}

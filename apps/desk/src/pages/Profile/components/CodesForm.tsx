@@ -1,10 +1,10 @@
 import { Alert, Box, Stack, Typography } from '@mui/material';
-import { type Account, type FormatCodes, profileApi, type SavedProfile } from '@sfr/contract';
-import { codesOf, type FormatSummary } from '@sfr/exchange/portable';
+import { type Account, profileApi, type SavedProfile } from '@sfr/contract';
+import { codeFieldsOf, codesToConfirm, type FormatSummary, taxCodeField, unitCodeField } from '@sfr/exchange/portable';
 
 import { useOfficeAction } from '../../../api';
-import { FormFailure, InputField, LeaveGuard, OfficeForm, SubmitButton } from '../../../components';
-import { useCompany, useFormats, useNotify } from '../../../hooks';
+import { FormFailure, InputField, LeaveGuard, OfficeForm, SubmitButton, useFieldLook } from '../../../components';
+import { useFormats, useNotify } from '../../../hooks';
 
 const ACCOUNT_LABELS: Record<Account, string> = {
   receivableAccount: 'Receivables account',
@@ -18,23 +18,14 @@ interface Props {
   saved: SavedProfile;
 }
 
-/** The saved or default codes, with a field for each rate and unit that orders can have. */
-const valuesOf = ({ format, saved: { profile, taxRates, units } }: Props, taxRate: number): FormatCodes => {
-  const codes = codesOf(format.name, profile, taxRate);
-  const taxCodeOf = (rate: number) =>
-    codesOf(format.name, profile, rate).taxCodes.find((tax) => tax.rate === rate)?.code;
-  const rates = new Set([...taxRates, ...codes.taxCodes.map((tax) => tax.rate)]);
-  const unitCodes = new Map(codes.unitCodes.map(({ unit, code }) => [unit, code]));
-  return {
-    ...codes,
-    taxCodes: [...rates].map((rate) => ({ rate, code: taxCodeOf(rate) ?? '' })),
-    unitCodes: [...new Set([...units, ...unitCodes.keys()])].map((unit) => ({ unit, code: unitCodes.get(unit) ?? '' })),
-  };
+/** `field` is the code's name in an edit. */
+const CodeField = ({ field, ...input }: { field: string; name: string; label: string }) => {
+  useFieldLook(field, input);
+  return <InputField {...input} />;
 };
 
 export const CodesForm = ({ format, saved }: Props) => {
-  const change = useOfficeAction(profileApi.change);
-  const { taxRate } = useCompany();
+  const change = useOfficeAction(profileApi.changeCodes);
   const formats = useFormats();
   const notify = useNotify();
   const { accounts, usesTaxCodes, usesUnitCodes, label } = format;
@@ -46,18 +37,15 @@ export const CodesForm = ({ format, saved }: Props) => {
     );
   }
 
-  const initialValues = valuesOf({ format, saved }, taxRate);
+  const initialValues = codesToConfirm(format.name, saved);
   const isConfirmed = saved.profile.codes.some((codes) => codes.format === format.name);
-  const filledIn = (values: FormatCodes) => ({
-    ...values,
-    unitCodes: values.unitCodes.filter(({ code }) => code.trim()),
-  });
 
   return (
     <OfficeForm
       initialValues={initialValues}
-      onSubmit={async (values) => {
-        await change({ body: { codes: filledIn(values) } });
+      toFields={codeFieldsOf}
+      onSubmit={async (_values, { base, ...codes }) => {
+        await change({ params: { format: format.name }, body: { codes: codes as Record<string, string>, base } });
         notify.success(`The codes for ${label} are confirmed`);
       }}
     >
@@ -70,12 +58,18 @@ export const CodesForm = ({ format, saved }: Props) => {
         ))}
         {usesTaxCodes &&
           initialValues.taxCodes.map(({ rate }, index) => (
-            <InputField key={rate} name={`taxCodes.${index}.code`} label={`Tax code for ${formats.percent(rate)}`} />
+            <CodeField
+              key={rate}
+              field={taxCodeField(rate)}
+              name={`taxCodes.${index}.code`}
+              label={`Tax code for ${formats.percent(rate)}`}
+            />
           ))}
         {usesUnitCodes &&
           initialValues.unitCodes.map(({ unit }, index) => (
-            <InputField
+            <CodeField
               key={unit}
+              field={unitCodeField(unit)}
               name={`unitCodes.${index}.code`}
               label={unit ? `Unit for "${unit}" (optional)` : 'Unit for products with none (optional)'}
             />

@@ -3,7 +3,6 @@ import { profileApi, profileChangeSchema, type SavedProfile } from '@sfr/contrac
 import { documentLabel } from '@sfr/domain';
 import { listFormats } from '@sfr/exchange/portable';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
 
 import { useOfficeAction } from '../../../api';
 import {
@@ -11,6 +10,7 @@ import {
   FormFailure,
   InputField,
   LeaveGuard,
+  NumberField,
   OfficeForm,
   Section,
   SubmitButton,
@@ -34,6 +34,8 @@ const valuesOf = ({ profile: { format, dateOrder, documentPrefix, closedThrough 
 
 type Values = ReturnType<typeof valuesOf>;
 
+const toFields = (values: Values) => ({ ...values, closedThrough: values.closedThrough || null });
+
 const Fields = ({ saved }: { saved: SavedProfile }) => {
   const { values } = useFormikContext<Values>();
   const followDateOrder = listFormats(saved.profile).filter((format) => format.usesDateOrder);
@@ -53,11 +55,11 @@ const Fields = ({ saved }: { saved: SavedProfile }) => {
       />
       <Stack direction="row" spacing={2}>
         <InputField name="documentPrefix" label="Document prefix" hint="Also for orders that are waiting." />
-        <InputField
+        <NumberField
           name="nextDocument"
           label="Next document number"
-          type="number"
-          hint={`The next order uploaded is ${documentLabel(values.nextDocument, values.documentPrefix)}.`}
+          decimals={0}
+          hint={`The next order uploaded is ${documentLabel(values.nextDocument || saved.nextDocument, values.documentPrefix)}.`}
         />
       </Stack>
       <InputField
@@ -78,22 +80,15 @@ const Fields = ({ saved }: { saved: SavedProfile }) => {
 export const GeneralForm = ({ saved }: { saved: SavedProfile }) => {
   const change = useOfficeAction(profileApi.change);
   const notify = useNotify();
-  const [initialValues] = useState(() => valuesOf(saved));
-
-  // Orders keep arriving, so a number that was not raised is already behind.
-  const changeOf = ({ nextDocument, closedThrough, ...values }: Values) => ({
-    ...values,
-    closedThrough: closedThrough || null,
-    nextDocument: [initialValues.nextDocument, saved.nextDocument].includes(nextDocument) ? undefined : nextDocument,
-  });
 
   return (
     <Section title="Format, numbering and closed books">
       <OfficeForm
-        initialValues={initialValues}
-        validate={validateWith(profileChangeSchema, changeOf)}
-        onSubmit={async (values) => {
-          await change({ body: changeOf(values) });
+        initialValues={valuesOf(saved)}
+        toFields={toFields}
+        validate={validateWith(profileChangeSchema, toFields)}
+        onSubmit={async (_values, edit) => {
+          await change({ body: edit });
           notify.success('The profile is saved');
         }}
       >

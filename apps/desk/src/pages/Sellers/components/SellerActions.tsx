@@ -77,7 +77,7 @@ export const SellerActions = ({ seller, onCodes }: Props) => {
           submitLabel="Save"
           initialValues={{ name: seller.name }}
           validate={validateWith(newSellerSchema.pick({ name: true }))}
-          onSubmit={(body) => change({ params, body })}
+          onSubmit={(_values, edit) => change({ params, body: edit })}
           onClose={closeDialog}
         >
           <InputField name="name" label="Name" autoFocus />

@@ -1,61 +1,62 @@
 import { Box, Stack } from '@mui/material';
-import { companyApi, companySettingsSchema, type OfficeCompany } from '@sfr/contract';
-import { parseTypedDecimal } from '@sfr/domain';
+import { companyApi, type CompanySettings, companySettingsSchema } from '@sfr/contract';
+import { DISCOUNT_DECIMALS, TAX_RATE_DECIMALS } from '@sfr/domain';
+import { LANGUAGE_NAMES, LANGUAGES } from '@sfr/messages';
 
 import { useOfficeAction } from '../../../api';
 import {
   CheckField,
+  ChoiceField,
   FormFailure,
   InputField,
   LeaveGuard,
+  NumberField,
   OfficeForm,
   Section,
   SubmitButton,
   validateWith,
 } from '../../../components';
-import { useCompany, useNotify } from '../../../hooks';
+import { useCan, useCompany, useNotify, useT } from '../../../hooks';
 
-/** Moves the decimal point in the text, since multiplying would turn 0.07 into 7.000000000000001. */
-const shifted = (value: number, places: number) => Number(`${value}e${places}`);
+import { companyWords } from './companyWords';
 
-const toValues = ({ id, ...company }: OfficeCompany) => ({
+const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+const toValues = ({ id, role, ...company }: ReturnType<typeof useCompany>) => ({
   ...company,
-  taxRate: String(shifted(company.taxRate, 2)),
-  maxDiscountPct: String(company.maxDiscountPct),
   ageingEdges: company.ageingEdges.join(', '),
 });
 
-type Values = ReturnType<typeof toValues>;
-
-const toSettings = (values: Values) => ({
+const toSettings = (values: ReturnType<typeof toValues>) => ({
   ...values,
-  taxRate: shifted(parseTypedDecimal(values.taxRate) ?? NaN, -2),
-  maxDiscountPct: parseTypedDecimal(values.maxDiscountPct) ?? NaN,
   ageingEdges: values.ageingEdges
     .split(/[\s,;]+/)
     .filter(Boolean)
     .map(Number),
 });
 
-const validate = (values: Values) => {
-  const errors = validateWith(companySettingsSchema, toSettings)(values);
-  return errors.taxRate ? { ...errors, taxRate: 'Enter a percentage from 0 to 100' } : errors;
-};
-
 export const CompanySection = () => {
   const company = useCompany();
   const change = useOfficeAction(companyApi.change);
   const notify = useNotify();
 
-  const save = async (values: Values) => {
-    await change({ body: toSettings(values) });
-    notify.success('Saved. Sellers get it with their next download.');
+  const t = useT();
+  const canChange = useCan()(companyApi.change);
+
+  const save = async (_values: unknown, edit: Partial<CompanySettings>) => {
+    await change({ body: edit });
+    notify.success(t(companyWords.saved));
   };
 
   return (
-    <Section title="Company">
-      <OfficeForm initialValues={toValues(company)} validate={validate} onSubmit={save}>
-        <Stack spacing={2}>
+    <Section title={t(companyWords.title)}>
+      <OfficeForm
+        initialValues={toValues(company)}
+        toFields={toSettings}
+        validate={validateWith(companySettingsSchema, toSettings)}
+        onSubmit={save}
+      >
+        <Stack component="fieldset" disabled={!canChange} spacing={2} sx={{ border: 0, m: 0, p: 0, minWidth: 0 }}>
           <Box
             sx={{
               display: 'grid',
@@ -64,43 +65,49 @@ export const CompanySection = () => {
               pt: 1,
             }}
           >
-            <InputField name="name" label="Name" hint="On receipts and statements." />
-            <InputField name="currency" label="Currency" hint="A code such as USD. Changing it converts nothing." />
-            <InputField
-              name="timeZone"
-              label="Time zone"
-              hint="It decides the company's day, such as America/Bogota."
+            <InputField name="name" label={t(companyWords.name)} hint={t(companyWords.nameHint)} />
+            <ChoiceField
+              name="language"
+              label={t(companyWords.language)}
+              hint={t(companyWords.languageHint)}
+              choices={LANGUAGE_CHOICES}
+              disabled={!canChange}
             />
-            <InputField name="taxRate" label="Tax rate, %" hint="Orders taken at an earlier rate are held for you." />
-            <InputField
+            <InputField name="currency" label={t(companyWords.currency)} hint={t(companyWords.currencyHint)} />
+            <InputField name="timeZone" label={t(companyWords.timeZone)} hint={t(companyWords.timeZoneHint)} />
+            <NumberField
+              name="taxRate"
+              asPercent
+              min={0}
+              max={100}
+              decimals={TAX_RATE_DECIMALS - 2}
+              label={t(companyWords.taxRate)}
+              hint={t(companyWords.taxRateHint)}
+            />
+            <NumberField
               name="maxDiscountPct"
-              label="Discount limit, %"
-              hint="The most that a seller may give on a line."
+              min={0}
+              max={100}
+              decimals={DISCOUNT_DECIMALS}
+              label={t(companyWords.discount)}
+              hint={t(companyWords.discountHint)}
             />
             <InputField
               name="defaultPriceListId"
-              label="Default price list"
-              hint="For customers with no list of their own."
+              label={t(companyWords.priceList)}
+              hint={t(companyWords.priceListHint)}
             />
-            <InputField
-              name="ageingEdges"
-              label="Ageing edges"
-              hint="The last day of each bucket, such as 30, 60, 90."
-            />
+            <InputField name="ageingEdges" label={t(companyWords.edges)} hint={t(companyWords.edgesHint)} />
           </Box>
           <CheckField
             name="blockOutOfStock"
-            label="Block out-of-stock products"
-            hint="Sellers cannot order a product whose stock is 0 or less."
+            label={t(companyWords.blockOutOfStock)}
+            hint={t(companyWords.blockOutOfStockHint)}
           />
-          <CheckField
-            name="trackingEnabled"
-            label="Track sellers' positions"
-            hint="Only while the app is open. Tell your sellers before you turn it on."
-          />
+          <CheckField name="trackingEnabled" label={t(companyWords.tracking)} hint={t(companyWords.trackingHint)} />
           <FormFailure />
           <LeaveGuard />
-          <SubmitButton sx={{ alignSelf: 'start' }}>Save settings</SubmitButton>
+          {canChange && <SubmitButton sx={{ alignSelf: 'start' }}>{t(companyWords.save)}</SubmitButton>}
         </Stack>
       </OfficeForm>
     </Section>

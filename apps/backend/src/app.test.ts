@@ -64,6 +64,39 @@ test('answers carry the protective headers, and are not cached', async () => {
   });
 });
 
+test.each(['/', '/desk/'])('the page at %s runs only our scripts, and talks only to its own server', async (page) => {
+  const { request } = await createWorld();
+  const { headers } = await request.get(page).set('Host', 'sales.example.com');
+  expect(headers['content-security-policy']!.split(';')).toEqual(
+    expect.arrayContaining(["default-src 'none'", "script-src 'self'", "connect-src 'self'", "base-uri 'none'"]),
+  );
+});
+
+test.each([
+  [{ Origin: 'https://sales.example.com', 'Sec-Fetch-Site': 'same-origin' }, true],
+  [{ 'X-Forwarded-Proto': 'https' }, true],
+  [{ Forwarded: 'for=192.0.2.1;proto=https' }, true],
+  [{ Origin: 'http://192.168.1.5:4600', 'Sec-Fetch-Site': 'same-origin' }, false],
+])("with no proxy set and %j, that the desk's cookie is Secure is %s", async (headers, isSecure) => {
+  const world = await createWorld();
+  await world.desk();
+  const signIn = world.request.post('/office/session').set(headers);
+  const answer = await signIn.send({ email: 'office@example.com', secret: PASSWORD }).expect(200);
+  expect(String(answer.headers['set-cookie']).includes('; secure')).toBe(isSecure);
+});
+
+test.each([
+  ['0', 1],
+  ['1', 0],
+])('with SFR_PROXIES=%s, forwarded headers are reported %i times', async (proxies, times) => {
+  const { log, text } = capturedLog();
+  const { request } = await createWorld({ log, environment: { SFR_PROXIES: proxies } });
+  await request.get('/health');
+  expect(text()).not.toContain('SFR_PROXIES');
+  for (const address of ['192.0.2.1', '192.0.2.2']) await request.get('/health').set('X-Forwarded-For', address);
+  expect(text().split('SFR_PROXIES')).toHaveLength(times + 1);
+});
+
 test('a body that is too large, not JSON or not the right shape gets a clear refusal', async () => {
   const world = await createWorld();
   const seller = await world.seller('S1');

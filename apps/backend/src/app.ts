@@ -7,6 +7,7 @@ import { deskCookie } from './middleware/deskCookie';
 import { logRequests } from './middleware/logRequests';
 import { securityHeaders } from './middleware/securityHeaders';
 import { serveWebBuilds } from './middleware/serveWebBuilds';
+import { warnOfIgnoredProxy } from './middleware/warnOfIgnoredProxy';
 import { officeRouter } from './routes/officeRouter';
 import { sellerRouter } from './routes/sellerRouter';
 import type { Serving } from './serving';
@@ -33,6 +34,7 @@ export const createApp = (serving: Serving): Koa => {
 
   app
     .use(logRequests(log))
+    .use(warnOfIgnoredProxy(log))
     .use(answerFailures(log))
     .use(securityHeaders())
     .use(allowOtherSites())

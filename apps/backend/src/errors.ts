@@ -24,7 +24,7 @@ export const invalid = (why: Reason, details?: unknown) => new Refusal(400, 'inv
 
 export const unauthorised = (code: string, why: Reason) => new Refusal(401, code, why);
 
-export const sessionExpired = () => unauthorised('session_expired', 'Your sign-in has ended. Sign in again.');
+export const sessionExpired = () => unauthorised('session_expired', { code: 'sign_in_ended' });
 
 export const forbidden = (why: Reason) => new Refusal(403, 'forbidden', why);
 

@@ -1,4 +1,4 @@
-import { type NewCompany, type OfficeCompany, type Scope, SCOPES } from '@sfr/contract';
+import { type NewCompany, type OfficeCompany, type Role, type Scope, SCOPES } from '@sfr/contract';
 import { orderNumber } from '@sfr/domain';
 import supertest from 'supertest';
 
@@ -80,8 +80,8 @@ export const openWorld = async (options: WorldOptions = {}) => {
     return { ...caller, code, token: body.token as string, order };
   };
 
-  const desk = async (email = 'office@example.com', companies: OfficeCompany[] = [company]) => {
-    await addDeskUser(backend, companies, email, 'provider', { password: PASSWORD });
+  const desk = async (email = 'office@example.com', companies: OfficeCompany[] = [company], role?: Role) => {
+    await addDeskUser(backend, companies, email, 'provider', { role, known: { password: PASSWORD } });
     const signedIn = await request.post('/office/session').send({ email, secret: PASSWORD }).expect(200);
     const [cookie = ''] = String(signedIn.headers['set-cookie']).split(';');
     return officeCallerOf(server.url, (companies[0] ?? company).id, { Cookie: cookie });

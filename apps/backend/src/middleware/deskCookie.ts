@@ -24,6 +24,13 @@ export const deskCookie = (app: Koa): Koa.Middleware =>
 
 export const deskToken = (ctx: Koa.Context): string | undefined => (ctx.session as DeskCookie | null)?.token;
 
+/** Believing a caller who claims HTTPS only makes their own cookie stricter, so this needs no trusted proxy. */
+const pageCameOverHttps = (ctx: Koa.Context): boolean =>
+  ctx.secure ||
+  ['Origin', 'Referer', 'X-Forwarded-Proto'].some((header) => /^https\b/i.test(ctx.get(header))) ||
+  /\bproto="?https/i.test(ctx.get('Forwarded'));
+
 export const setDeskToken = (ctx: Koa.Context, token: string | null): void => {
+  ctx.cookies.secure = pageCameOverHttps(ctx);
   ctx.session = token === null ? null : ({ token } satisfies DeskCookie);
 };

@@ -41,6 +41,7 @@ export const deskSession = async (backend: Backend, sql: Sql, ctx: Context): Pro
 const identifyKey = async (sql: Sql, key: string, needed: Permission[], companyId?: string): Promise<Caller> => {
   const found = await findApiKey(sql, key);
   if (!found) throw unauthorised('unknown_api_key', { code: 'unknown_api_key' });
+  if (found.switchedOff === 1) throw unauthorised('api_key_switched_off', { code: 'api_key_switched_off' });
   const scopes = scopesGranting(needed);
   if (scopes.length === 0) throw forbidden({ code: 'desk_users_only' });
   if (found.companyId !== companyId) throw forbidden({ code: 'key_of_another_company' });

@@ -24,7 +24,7 @@ export const identifySeller = (
   backend.db.read(async (sql) => {
     const { account } = await sellerSession(backend, sql, ctx);
     const place = (await placesOfSeller(sql, account.id)).find(({ company }) => company.id === companyId);
-    if (!place) throw forbidden('You have no access to this company. Ask the office.');
-    if (![companyId, ''].includes(ctx.get('X-Company-Id'))) throw forbidden('X-Company-Id names another company');
+    if (!place) throw forbidden({ code: 'not_this_sellers_company' });
+    if (![companyId, ''].includes(ctx.get('X-Company-Id'))) throw forbidden({ code: 'company_header_differs' });
     return place;
   });

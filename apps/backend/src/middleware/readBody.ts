@@ -1,5 +1,6 @@
 import { bodyParser } from '@koa/bodyparser';
 import { IMPORT_LIMITS } from '@sfr/contract';
+import type { Message } from '@sfr/messages';
 import type { Context } from 'koa';
 import readRawBody from 'raw-body';
 
@@ -22,15 +23,15 @@ const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/i;
 
 const sizeOf = (bytes: number) => (bytes < MB ? `${bytes / KB} KB` : `${bytes / MB} MB`);
 
-const refusalOf = (error: unknown, limit: number, expected: string) =>
+const refusalOf = (error: unknown, limit: number, unreadable: Message) =>
   (error as { status?: number }).status === 413
-    ? tooLarge(`This is larger than the limit of ${sizeOf(limit)}`)
-    : invalid(`The body could not be read as ${expected}`);
+    ? tooLarge({ code: 'body_too_large', params: { limit: sizeOf(limit) } })
+    : invalid(unreadable);
 
 /** The JSON body. Its text is made storable here, so that two ids never differ in memory and collide in the database. */
 export const readJson = async (ctx: Context, limit: number): Promise<unknown> => {
   if (ctx.is('json') === false && ctx.request.length !== 0) {
-    throw new Refusal(415, 'not_json', 'Send the body as application/json');
+    throw new Refusal(415, 'not_json', { code: 'body_not_json' });
   }
   try {
     const parse = bodyParser({ enableTypes: ['json'], jsonLimit: limit, parsedMethods: [ctx.method] });
@@ -38,7 +39,7 @@ export const readJson = async (ctx: Context, limit: number): Promise<unknown> =>
     const { rawBody = '', body } = ctx.request;
     return UNSTORABLE_ESCAPE.test(rawBody) ? JSON.parse(rawBody, (_key, value: unknown) => storable(value)) : body;
   } catch (error) {
-    throw refusalOf(error, limit, 'JSON');
+    throw refusalOf(error, limit, { code: 'unreadable_json' });
   }
 };
 
@@ -46,6 +47,6 @@ export const readFile = async (ctx: Context): Promise<Buffer> => {
   try {
     return await readRawBody(ctx.req, { length: ctx.request.length, limit: BODY_LIMITS.file });
   } catch (error) {
-    throw refusalOf(error, BODY_LIMITS.file, 'a whole file');
+    throw refusalOf(error, BODY_LIMITS.file, { code: 'body_cut_short' });
   }
 };

@@ -12,5 +12,5 @@ const comesFromElsewhere = (ctx: Context): boolean => {
 
 /** Stops another site's page, a sibling subdomain's included, from acting with the desk's cookie. */
 export const refuseCrossSite = (ctx: Context): void => {
-  if (comesFromElsewhere(ctx)) throw new Refusal(403, 'cross_site', 'The desk does not take requests from other sites');
+  if (comesFromElsewhere(ctx)) throw new Refusal(403, 'cross_site', { code: 'cross_site' });
 };

@@ -1,20 +1,38 @@
+import type { Middleware } from 'koa';
 import helmet from 'koa-helmet';
 
-export const securityHeaders = () =>
+const SELF = "'self'";
+const NONE = "'none'";
+
+const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
+
+/** Scripts come only from our own files, and a page can send what it holds nowhere but to `servers`. */
+const policyFor = (servers: string[]) =>
   helmet({
     contentSecurityPolicy: {
+      useDefaults: false,
       directives: {
-        // The phone app's web build can be pointed at another company's server.
-        connectSrc: ['*', 'blob:', 'data:'],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        frameSrc: ["'self'", 'blob:'],
-        // The demo and a trial on a local network run over plain HTTP.
-        upgradeInsecureRequests: null,
+        defaultSrc: [NONE],
+        scriptSrc: [SELF],
+        connectSrc: servers,
+        // MUI and React Native for Web write their style sheets at run time.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        imgSrc: [SELF, 'data:', 'blob:'],
+        fontSrc: [SELF, 'data:'],
+        // Receipts and reports are printed from a frame.
+        frameSrc: [SELF, 'blob:'],
+        frameAncestors: [SELF],
+        formAction: [SELF],
+        baseUri: [NONE],
       },
     },
     referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: { includeSubDomains: false },
   });
+
+/** On a developer's own machine, the phone's web build may also be pointed at another server there. */
+export const securityHeaders = (): Middleware => {
+  const strict = policyFor([SELF]);
+  const local = policyFor([SELF, ...LOOPBACK_HOSTS.map((host) => `http://${host}:*`)]);
+  return (ctx, next) => (ctx.path === '/' && LOOPBACK_HOSTS.includes(ctx.hostname) ? local : strict)(ctx, next);
+};

@@ -4,7 +4,8 @@ import * as z from 'zod';
 import { amountSchema, daySchema, idSchema, instantSchema } from '../primitives';
 
 import { editSchemaOf } from './edits';
-import { endpoint } from './endpoint';
+import { endpoint, flagParam } from './endpoint';
+import { DEFAULT_SCOPES, ROLES, SCOPES } from './permissions';
 import { officeCompanySchema } from './session';
 import { apiKeyNameSchema, companySettingsSchema, emailSchema, newSellerSchema } from './settings';
 
@@ -22,13 +23,18 @@ const sellerSchema = z.object({
 });
 const sellerCodesSchema = z.object({ accessCode: z.string(), oneTimeCode: z.string().nullable() });
 const userCodeSchema = z.object({ email: z.string(), oneTimeCode: z.string().nullable() });
-const userSchema = z.object({ id: z.string(), email: z.string(), hasPassword: z.boolean() });
+const userSchema = z.object({ id: z.string(), email: z.string(), role: z.enum(ROLES), hasPassword: z.boolean() });
 const apiKeySchema = z.object({
   id: z.string(),
   name: z.string(),
   prefix: z.string(),
   createdAt: instantSchema,
   createdBy: z.string(),
+  scopes: z.array(z.enum(SCOPES)),
+  /** By a restore that could not tell whether it had been revoked. */
+  switchedOff: z.boolean(),
+  /** Somebody who is no longer an administrator has seen it. */
+  makerHasLeft: z.boolean(),
 });
 
 const tallySchema = z.object({ orders: z.number(), total: amountSchema });
@@ -139,8 +145,16 @@ export const usersApi = {
     path: '/users',
     summary: 'Add a desk user',
     access: 'administer',
-    body: z.object({ email: emailSchema }),
+    body: z.object({ email: emailSchema, role: z.enum(ROLES).default('office') }),
     answer: userCodeSchema,
+  }),
+  change: endpoint({
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: "Change a desk user's role in this company",
+    access: 'administer',
+    params: byId,
+    body: z.object({ role: z.enum(ROLES) }),
   }),
   issueCode: endpoint({
     method: 'POST',
@@ -153,9 +167,10 @@ export const usersApi = {
   remove: endpoint({
     method: 'DELETE',
     path: '/users/:id',
-    summary: 'Remove a desk user from this company',
+    summary: 'Remove a desk user from this company, and revoke the keys that they made',
     access: 'administer',
     params: byId,
+    query: z.object({ keepKeys: flagParam.default(false) }),
   }),
 };
 
@@ -172,8 +187,21 @@ export const apiKeysApi = {
     path: '/api-keys',
     summary: 'Make an API key; it is shown only in this answer',
     access: 'administer',
-    body: z.object({ name: apiKeyNameSchema }),
+    body: z.object({
+      name: apiKeyNameSchema,
+      scopes: z
+        .array(z.enum(SCOPES))
+        .min(1)
+        .default([...DEFAULT_SCOPES]),
+    }),
     answer: apiKeySchema.extend({ key: z.string() }),
+  }),
+  switchOn: endpoint({
+    method: 'POST',
+    path: '/api-keys/:id/switch-on',
+    summary: 'Switch on an API key that a restore switched off',
+    access: 'administer',
+    params: byId,
   }),
   revoke: endpoint({
     method: 'DELETE',

@@ -5,6 +5,7 @@ import { companyCommands } from './company';
 import { demoCommand } from './demo';
 import { exportCommands } from './export';
 import { importCommands } from './import';
+import { keyCommands } from './key';
 import { orderCommands } from './order';
 import { reportCommand } from './report';
 import { sellerCommands } from './seller';
@@ -17,6 +18,7 @@ export const COMMANDS: CliCommand[] = [
   companyCommands,
   sellerCommands,
   userCommands,
+  keyCommands,
   importCommands,
   exportCommands,
   orderCommands,

@@ -3,11 +3,13 @@ import { apiKeysApi, companyApi, sellersApi, usersApi } from '@sfr/contract';
 import {
   addApiKey,
   addDeskUser,
+  changeRole,
   issueDeskUserCode,
   listApiKeys,
   listDeskUsers,
   removeDeskUser,
   revokeApiKey,
+  switchOnApiKey,
 } from '../../services/access';
 import { changeCompany, companyToday } from '../../services/companies';
 import { companyOverview } from '../../services/home/companyOverview';
@@ -30,7 +32,9 @@ export const adminHandlers: Handler[] = [
   ),
 
   handle(sellersApi.list, ({ backend, company }) => listSellers(backend, company)),
-  handle(sellersApi.add, ({ backend, company, body }) => addSeller(backend, [company], body)),
+  handle(sellersApi.add, ({ backend, company, actor, body }) =>
+    addSeller(backend, [company], body, undefined, { userId: actor.id }),
+  ),
   handle(sellersApi.change, ({ backend, company, params, body }) => changeSeller(backend, company, params.code, body)),
   handle(sellersApi.link, ({ backend, company, actor, params, body }) =>
     linkSeller(backend, company, params.code, { id: body.companyId }, { userId: actor.id }),
@@ -44,14 +48,18 @@ export const adminHandlers: Handler[] = [
 
   handle(usersApi.list, ({ backend, company }) => backend.db.read((sql) => listDeskUsers(sql, company.id))),
   handle(usersApi.add, ({ backend, company, actor, body }) =>
-    addDeskUser(backend, [company], body.email, { userId: actor.id }),
+    addDeskUser(backend, [company], body.email, { userId: actor.id }, { role: body.role }),
   ),
+  handle(usersApi.change, ({ backend, company, params, body }) => changeRole(backend, company, params.id, body.role)),
   handle(usersApi.issueCode, ({ backend, company, actor, params }) =>
     issueDeskUserCode(backend, company, params.id, { userId: actor.id }),
   ),
-  handle(usersApi.remove, ({ backend, company, params }) => removeDeskUser(backend, company, params.id)),
+  handle(usersApi.remove, ({ backend, company, params, query }) => removeDeskUser(backend, company, params.id, query)),
 
   handle(apiKeysApi.list, ({ backend, company }) => backend.db.read((sql) => listApiKeys(sql, company.id))),
-  handle(apiKeysApi.add, ({ backend, company, actor, body }) => addApiKey(backend, company, body.name, actor.name)),
+  handle(apiKeysApi.add, ({ backend, company, actor, body }) =>
+    addApiKey(backend, company, body.name, actor.name, body.scopes),
+  ),
+  handle(apiKeysApi.switchOn, ({ backend, company, params }) => switchOnApiKey(backend, company, params.id)),
   handle(apiKeysApi.revoke, ({ backend, company, params }) => revokeApiKey(backend, company, params.id)),
 ];

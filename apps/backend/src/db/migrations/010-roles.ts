@@ -4,5 +4,7 @@ import { addColumns } from '../addColumns';
 
 export const up = async (db: Kysely<unknown>): Promise<void> => {
   await addColumns(db, 'companyUsers', { role: ['text', 'administrator'] });
-  await addColumns(db, 'apiKeys', { scopes: ['text', 'read import billing'] });
+  await addColumns(db, 'apiKeys', { scopes: ['text', 'read import billing'], switchedOff: ['int', 0] });
+  await addColumns(db, 'accounts', { oneTimeCodeIssuedBy: 'text?' });
+  await addColumns(db, 'sessions', { codeIssuedBy: 'text?' });
 };

@@ -15,6 +15,8 @@ export interface AccessTables {
     passwordHash: string | null;
     oneTimeCodeHash: string | null;
     oneTimeCodeExpiresAt: Instant | null;
+    /** The desk user who issued the code, and so knows it. */
+    oneTimeCodeIssuedBy: string | null;
     createdAt: Instant;
   };
 
@@ -25,6 +27,8 @@ export interface AccessTables {
     accountId: string;
     /** It began with a one-time code, so it may choose a password without knowing the last one. */
     mustSetPassword: Flag;
+    /** The desk user who issued that code, until a password is chosen. */
+    codeIssuedBy: string | null;
     expiresAt: Instant;
   };
 
@@ -37,6 +41,8 @@ export interface AccessTables {
     prefix: string;
     /** Separated by spaces. */
     scopes: string;
+    /** By a restore that could not tell whether it had been revoked. */
+    switchedOff: Flag;
     createdAt: Instant;
     createdBy: string;
   };

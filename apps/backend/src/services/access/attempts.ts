@@ -1,4 +1,3 @@
-import { countOf } from '@sfr/domain';
 import { RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Backend } from '../../backend';
@@ -35,8 +34,8 @@ const count = async (backend: Backend, limit: Limit, key: string) => {
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     const retryAfter = Math.ceil(error.msBeforeNext / 1_000);
-    const wait = countOf(Math.ceil(retryAfter / 60), 'minute');
-    throw new Refusal(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`, { retryAfter });
+    const why = { code: 'reentry_wait_minutes', params: { count: Math.ceil(retryAfter / 60) } } as const;
+    throw new Refusal(429, 'too_many_attempts', why, { retryAfter });
   }
 };
 

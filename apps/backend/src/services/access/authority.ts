@@ -1,4 +1,5 @@
-import type { DeskCompany, OfficeCompany } from '@sfr/contract';
+import { type DeskCompany, holdsAny, type OfficeCompany, type Permission } from '@sfr/contract';
+import type { Message } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import { toCompany } from '../../db/entities';
@@ -22,11 +23,15 @@ export const companiesOfUser = async (sql: Sql, userId: string): Promise<DeskCom
   return rows.map((row) => ({ ...toCompany(row), role: row.role }));
 };
 
-/** Whoever holds an account's code gets into all its companies, so only someone who is in them all may have it. */
-export const requireAuthority = async (sql: Sql, authority: Authority, companyIds: string[], who: string) => {
+/** Whoever holds an account's code gets into all its companies, so only someone with the permission in them all may have it. */
+export const requireAuthority = async (
+  sql: Sql,
+  authority: Authority,
+  permission: Permission,
+  companyIds: string[],
+  refusal: Message,
+): Promise<void> => {
   if (authority === 'provider') return;
-  const own = new Set((await companiesOfUser(sql, authority.userId)).map((company) => company.id));
-  if (!companyIds.every((id) => own.has(id))) {
-    throw forbidden(`${who} also works for a company that you have no access to. Ask your provider to do this.`);
-  }
+  const own = (await companiesOfUser(sql, authority.userId)).filter((company) => holdsAny(company, [permission]));
+  if (!companyIds.every((id) => own.some((company) => company.id === id))) throw forbidden(refusal);
 };

@@ -1,4 +1,4 @@
-import { emailSchema } from '@sfr/contract';
+import { emailSchema, type OfficeApiKey, type OfficeUser, type Role } from '@sfr/contract';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -7,9 +7,9 @@ import { conflict, notFound } from '../../errors';
 import { parseInput } from '../../parseInput';
 import { getCompany } from '../companies';
 
+import { listApiKeys } from './apiKeys';
 import { type Authority, companiesOfUser, type CompanyRef, requireAuthority } from './authority';
-import { type KnownSecrets, newAccount } from './newAccount';
-import { type Account, newOneTimeCode } from './secrets';
+import { type KnownSecrets, newAccount, newOneTimeCode, NO_ONE_TIME_CODE } from './secrets';
 import { endSessions, findAccount } from './sessions';
 
 export interface DeskUserCode {
@@ -17,56 +17,74 @@ export interface DeskUserCode {
   oneTimeCode: string;
 }
 
-export const listDeskUsers = async (sql: Sql, companyId: string) => {
+export const listDeskUsers = async (sql: Sql, companyId: string): Promise<OfficeUser[]> => {
   const rows = await sql
     .selectFrom('accounts')
     .innerJoin('companyUsers', 'companyUsers.userId', 'accounts.id')
-    .select(['id', 'login', 'passwordHash'])
+    .select(['id', 'login', 'role', 'passwordHash'])
     .where('companyId', '=', companyId)
     .orderBy('login')
     .execute();
-  return rows.map(({ id, login, passwordHash }) => ({ id, email: login, hasPassword: passwordHash !== null }));
+  return rows.map(({ id, login, role, passwordHash }) => ({
+    id,
+    email: login,
+    role,
+    hasPassword: passwordHash !== null,
+  }));
 };
 
 const getDeskUser = async (sql: Sql, companyId: string, userId: string) => {
   const user = (await listDeskUsers(sql, companyId)).find(({ id }) => id === userId);
-  if (!user) throw notFound('This company has no such desk user');
+  if (!user) throw notFound({ code: 'no_such_desk_user' });
   return user;
 };
 
-const replaceOneTimeCode = async (
-  sql: Sql,
-  user: { id: string; email: string },
-  { oneTimeCodeHash, oneTimeCodeExpiresAt }: Pick<Account, 'oneTimeCodeHash' | 'oneTimeCodeExpiresAt'>,
-  authority: Authority,
-) => {
-  const companyIds = (await companiesOfUser(sql, user.id)).map((company) => company.id);
-  await requireAuthority(sql, authority, companyIds, user.email);
-  await sql.updateTable('accounts').set({ oneTimeCodeHash, oneTimeCodeExpiresAt }).where('id', '=', user.id).execute();
+const requireAuthorityOver = async (sql: Sql, authority: Authority, userId: string, email: string) => {
+  const companyIds = (await companiesOfUser(sql, userId)).map((company) => company.id);
+  await requireAuthority(sql, authority, 'administer', companyIds, { code: 'user_also_elsewhere', params: { email } });
 };
 
-/** A user who exists already gains the companies and a new code, and keeps their password. */
+/**
+ * A user who exists already gets a new code. One who gains a company also loses their password and their sign-ins: no
+ * mail proves who owns an address, so whoever had it until now may not be the person who is meant.
+ */
 export const addDeskUser = async (
   backend: Backend,
   companies: CompanyRef[],
   typedEmail: string,
   authority: Authority,
-  known?: KnownSecrets,
+  { role, known }: { role?: Role; known?: KnownSecrets } = {},
 ): Promise<DeskUserCode> => {
   const email = parseInput(emailSchema, typedEmail);
-  const { account, oneTimeCode } = await newAccount(backend, { kind: 'user', login: email }, known);
+  const { account, oneTimeCode, codeColumns } = await newAccount(
+    backend,
+    { kind: 'user', login: email },
+    authority,
+    known,
+  );
 
   await backend.db.writeShared(async (sql) => {
-    for (const { id } of companies) await getCompany(sql, id);
+    const companyIds = companies.map(({ id }) => id);
+    for (const id of companyIds) await getCompany(sql, id);
+    await requireAuthority(sql, authority, 'administer', companyIds, { code: 'role_forbids' });
     const existing = await findAccount(sql, 'user', email);
-    if (existing) await replaceOneTimeCode(sql, { id: existing.id, email }, account, authority);
-    else await insertRows(sql, 'accounts', [account]);
+    const userId = (existing ?? account).id;
 
-    const links = companies.map(({ id }) => ({
-      companyId: id,
-      userId: (existing ?? account).id,
-      role: 'administrator' as const,
-    }));
+    if (existing) {
+      await requireAuthorityOver(sql, authority, userId, email);
+      const kept = (await companiesOfUser(sql, userId)).filter(({ id }) => companyIds.includes(id));
+      if (role !== undefined && kept.some((company) => company.role !== role)) {
+        throw conflict('user_exists', { code: 'user_has_other_role', params: { email } });
+      }
+      const gainsCompany = kept.length < new Set(companyIds).size;
+      const secrets = gainsCompany ? { ...codeColumns, passwordHash: account.passwordHash } : codeColumns;
+      await sql.updateTable('accounts').set(secrets).where('id', '=', userId).execute();
+      if (gainsCompany) await endSessions(sql, userId);
+    } else {
+      await insertRows(sql, 'accounts', [account]);
+    }
+
+    const links = companyIds.map((companyId) => ({ companyId, userId, role: role ?? 'administrator' }));
     await insertRows(sql, 'companyUsers', links, { key: ['companyId', 'userId'] });
   });
   return { email, oneTimeCode };
@@ -78,24 +96,76 @@ export const issueDeskUserCode = async (
   userId: string,
   authority: Authority,
 ): Promise<DeskUserCode> => {
-  const { oneTimeCode, columns } = await newOneTimeCode(backend);
+  const { oneTimeCode, codeColumns } = await newOneTimeCode(backend, authority);
   return backend.db.writeShared(async (sql) => {
-    const user = await getDeskUser(sql, company.id, userId);
-    await replaceOneTimeCode(sql, user, columns, authority);
-    return { email: user.email, oneTimeCode };
+    const { email } = await getDeskUser(sql, company.id, userId);
+    await requireAuthorityOver(sql, authority, userId, email);
+    await sql.updateTable('accounts').set(codeColumns).where('id', '=', userId).execute();
+    return { email, oneTimeCode };
   });
 };
 
-/** With their last company the account goes too, so that adding the email again does not revive the old password. */
-export const removeDeskUser = (backend: Backend, company: CompanyRef, userId: string): Promise<void> =>
+const requireAnotherAdministrator = async (sql: Sql, companyId: string, userId: string) => {
+  const administrators = (await listDeskUsers(sql, companyId)).filter(({ role }) => role === 'administrator');
+  if (administrators.length === 1 && administrators[0]?.id === userId) {
+    throw conflict('last_user', { code: 'last_administrator' });
+  }
+};
+
+/** Cancels the codes that a user issued for a company's people, and the sign-ins that still rest on such a code. */
+const cancelIssuedCodes = async (sql: Sql, companyId: string, userId: string) => {
+  const people = sql
+    .selectFrom('companyUsers')
+    .select('userId as id')
+    .where('companyId', '=', companyId)
+    .union(sql.selectFrom('companySellers').select('sellerId as id').where('companyId', '=', companyId));
+  await sql
+    .updateTable('accounts')
+    .set(NO_ONE_TIME_CODE)
+    .where('oneTimeCodeIssuedBy', '=', userId)
+    .where('id', 'in', people)
+    .execute();
+  await sql.deleteFrom('sessions').where('codeIssuedBy', '=', userId).where('accountId', 'in', people).execute();
+};
+
+export const changeRole = (backend: Backend, company: CompanyRef, userId: string, role: Role): Promise<void> =>
   backend.db.writeShared(async (sql) => {
-    await getDeskUser(sql, company.id, userId);
-    if ((await listDeskUsers(sql, company.id)).length === 1) {
-      throw conflict('last_user', "This is the company's only desk user. Add another one first.");
+    if ((await getDeskUser(sql, company.id, userId)).role === role) return;
+    if (role !== 'administrator') {
+      await requireAnotherAdministrator(sql, company.id, userId);
+      await cancelIssuedCodes(sql, company.id, userId);
     }
+    await sql
+      .updateTable('companyUsers')
+      .set({ role })
+      .where('companyId', '=', company.id)
+      .where('userId', '=', userId)
+      .execute();
+  });
+
+/**
+ * Gives the keys that they made, which are revoked unless they are kept. With their last company the account goes too, so
+ * that adding the email again does not revive the old password.
+ */
+export const removeDeskUser = (
+  backend: Backend,
+  company: CompanyRef,
+  userId: string,
+  { keepKeys = false } = {},
+): Promise<OfficeApiKey[]> =>
+  backend.db.writeShared(async (sql) => {
+    const { email } = await getDeskUser(sql, company.id, userId);
+    await requireAnotherAdministrator(sql, company.id, userId);
+    await cancelIssuedCodes(sql, company.id, userId);
     await sql.deleteFrom('companyUsers').where('companyId', '=', company.id).where('userId', '=', userId).execute();
 
-    if ((await companiesOfUser(sql, userId)).length > 0) return;
-    await endSessions(sql, userId);
-    await sql.deleteFrom('accounts').where('id', '=', userId).execute();
+    const keys = (await listApiKeys(sql, company.id)).filter(({ createdBy }) => createdBy === email);
+    if (!keepKeys) {
+      await sql.deleteFrom('apiKeys').where('companyId', '=', company.id).where('createdBy', '=', email).execute();
+    }
+    if ((await companiesOfUser(sql, userId)).length === 0) {
+      await endSessions(sql, userId);
+      await sql.deleteFrom('accounts').where('id', '=', userId).execute();
+    }
+    return keys;
   });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { type Instant, LIMITS, plainCode } from '@sfr/domain';
 import bcrypt from 'bcrypt';
 
@@ -6,6 +8,7 @@ import type { Tables } from '../../db/tables';
 import { invalid } from '../../errors';
 import { daysFromNow } from '../daysFromNow';
 
+import type { Authority } from './authority';
 import { randomCode } from './codes';
 
 const STANDARD_COST = 10;
@@ -20,9 +23,9 @@ const fitsBcrypt = (password: string) => Buffer.byteLength(password) <= LIMITS.p
 
 export const hashPassword = async (backend: Backend, password: string): Promise<string> => {
   if (password.length < LIMITS.passwordMinLength) {
-    throw invalid(`A password needs at least ${LIMITS.passwordMinLength} characters`);
+    throw invalid({ code: 'password_too_short', params: { count: LIMITS.passwordMinLength } });
   }
-  if (!fitsBcrypt(password)) throw invalid(`A password can be ${LIMITS.passwordMaxBytes} bytes long at most`);
+  if (!fitsBcrypt(password)) throw invalid({ code: 'password_too_long', params: { count: LIMITS.passwordMaxBytes } });
   return hashSecret(backend, password);
 };
 
@@ -34,12 +37,39 @@ export const isOneTimeCodeOf = async (account: Account, secret: string, now: Ins
   now < (account.oneTimeCodeExpiresAt ?? now) &&
   bcrypt.compare(plainCode(secret), account.oneTimeCodeHash);
 
+export const NO_ONE_TIME_CODE = { oneTimeCodeHash: null, oneTimeCodeExpiresAt: null, oneTimeCodeIssuedBy: null };
+
 /** A fresh code to show once, and the account's columns that stand for it. */
-export const newOneTimeCode = async (backend: Backend) => {
+export const newOneTimeCode = async (backend: Backend, issuer: Authority) => {
   const oneTimeCode = randomCode();
-  const columns = {
+  const codeColumns = {
     oneTimeCodeHash: await hashSecret(backend, plainCode(oneTimeCode)),
     oneTimeCodeExpiresAt: daysFromNow(backend, ONE_TIME_CODE_DAYS),
+    oneTimeCodeIssuedBy: issuer === 'provider' ? null : issuer.userId,
   };
-  return { oneTimeCode, columns };
+  return { oneTimeCode, codeColumns };
+};
+
+/** For the demo and for tests. Real accounts start with a random code and no password. */
+export interface KnownSecrets {
+  accessCode?: string;
+  password: string;
+}
+
+/** The row of a new account. Hashing is slow, so this comes before the transaction that stores it. */
+export const newAccount = async (
+  backend: Backend,
+  identity: Pick<Account, 'kind' | 'login'>,
+  issuer: Authority,
+  known?: KnownSecrets,
+) => {
+  const code = await newOneTimeCode(backend, issuer);
+  const account: Account = {
+    id: randomUUID(),
+    ...identity,
+    passwordHash: known ? await hashPassword(backend, known.password) : null,
+    ...code.codeColumns,
+    createdAt: backend.now().toISOString(),
+  };
+  return { account, ...code };
 };

@@ -4,7 +4,7 @@ import type { Backend } from '../../backend';
 import { Refusal, sessionExpired } from '../../errors';
 
 import { limitAttempts } from './attempts';
-import { hashPassword, isPasswordOf } from './secrets';
+import { hashPassword, isPasswordOf, NO_ONE_TIME_CODE } from './secrets';
 import type { Session } from './sessions';
 
 /** Ends the account's other sessions and any unused code, since a password is often changed because it leaked. */
@@ -18,19 +18,15 @@ export const setPassword = async (
     await limitAttempts(backend, { login: account.id, address }, async () => {
       // Not 401, which would tell the phone that its sign-in has ended.
       if (!(await isPasswordOf(account, current)))
-        throw new Refusal(403, 'wrong_credentials', 'The current password is wrong');
+        throw new Refusal(403, 'wrong_credentials', { code: 'wrong_current_password' });
     });
   }
-  const secrets = {
-    passwordHash: await hashPassword(backend, password),
-    oneTimeCodeHash: null,
-    oneTimeCodeExpiresAt: null,
-  };
+  const secrets = { passwordHash: await hashPassword(backend, password), ...NO_ONE_TIME_CODE };
 
   await backend.db.writeShared(async (sql) => {
     const { numUpdatedRows } = await sql
       .updateTable('sessions')
-      .set({ mustSetPassword: 0 })
+      .set({ mustSetPassword: 0, codeIssuedBy: null })
       .where('tokenHash', '=', tokenHash)
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) throw sessionExpired();

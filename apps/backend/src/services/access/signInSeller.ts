@@ -33,14 +33,14 @@ export const signInSeller = async (
   const account = await backend.db.read((sql) => findAccount(sql, 'seller', plainCode(accessCode)));
   if (!account) {
     await countUnknownCode(backend, address);
-    throw unauthorised('unknown_access_code', 'Access code not recognised');
+    throw unauthorised('unknown_access_code', { code: 'unknown_access_code' });
   }
 
   const session = await limitAttempts(backend, { login: account.id, address }, () =>
     startSession(backend, account, secret, days),
   );
   const places = await backend.db.read((sql) => placesOfSeller(sql, account.id));
-  if (!places[0]) throw new Refusal(403, 'seller_disabled', 'Your access has been turned off. Ask the office.');
+  if (!places[0]) throw new Refusal(403, 'seller_disabled', { code: 'seller_disabled' });
 
   return {
     ...session,

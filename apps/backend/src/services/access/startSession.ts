@@ -5,9 +5,9 @@ import { unauthorised } from '../../errors';
 import { daysFromNow } from '../daysFromNow';
 
 import { randomToken, tokenHash } from './codes';
-import { type Account, isOneTimeCodeOf, isPasswordOf } from './secrets';
+import { type Account, isOneTimeCodeOf, isPasswordOf, NO_ONE_TIME_CODE } from './secrets';
 
-export const wrongCredentials = () => unauthorised('wrong_credentials', 'Wrong password or one-time code');
+export const wrongCredentials = () => unauthorised('wrong_credentials', { code: 'wrong_credentials' });
 
 /** Checks the password or one-time code and opens a session. A one-time code is spent by it. */
 export const startSession = async (backend: Backend, account: Account, secret: string, days: number) => {
@@ -24,15 +24,13 @@ export const startSession = async (backend: Backend, account: Account, secret: s
     const current = await sql.selectFrom('accounts').select(used).where('id', '=', account.id).executeTakeFirst();
     if (current?.[used] !== account[used]) throw wrongCredentials();
 
-    if (!byPassword) {
-      const spent = { oneTimeCodeHash: null, oneTimeCodeExpiresAt: null };
-      await sql.updateTable('accounts').set(spent).where('id', '=', account.id).execute();
-    }
+    if (!byPassword) await sql.updateTable('accounts').set(NO_ONE_TIME_CODE).where('id', '=', account.id).execute();
     await insertRows(sql, 'sessions', [
       {
         tokenHash: tokenHash(session.token),
         accountId: account.id,
         mustSetPassword: toFlag(session.mustSetPassword),
+        codeIssuedBy: byPassword ? null : account.oneTimeCodeIssuedBy,
         expiresAt: session.expiresAt,
       },
     ]);

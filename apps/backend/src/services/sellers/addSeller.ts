@@ -37,7 +37,7 @@ const addToCompany = async (
     .onConflict((existing) => existing.doNothing())
     .returning('code')
     .executeTakeFirst();
-  if (!added) throw conflict('seller_exists', `Company "${companyId}" already has a seller "${code}"`);
+  if (!added) throw conflict('seller_exists', { code: 'seller_exists', params: { code, companyId } });
   await startPlan(sql, { companyId, sellerCode: code, today: companyToday(backend, company) });
 };
 
@@ -46,10 +46,16 @@ export const addSeller = async (
   companies: CompanyRef[],
   input: NewSeller,
   known?: KnownSecrets,
+  issuer: Authority = 'provider',
 ): Promise<SellerCodes> => {
   const seller = parseInput(newSellerSchema, input);
   const accessCode = known?.accessCode ?? randomCode();
-  const { account, oneTimeCode } = await newAccount(backend, { kind: 'seller', login: plainCode(accessCode) }, known);
+  const { account, oneTimeCode } = await newAccount(
+    backend,
+    { kind: 'seller', login: plainCode(accessCode) },
+    issuer,
+    known,
+  );
 
   await backend.db.writeShared(async (sql) => {
     await insertRows(sql, 'accounts', [account]);
@@ -69,6 +75,6 @@ export const linkSeller = (
   authority: Authority,
 ): Promise<void> =>
   backend.db.writeShared(async (sql) => {
-    await requireAuthority(sql, authority, [toCompany.id], `Linked there, seller ${code}`);
+    await requireAuthority(sql, authority, 'office', [toCompany.id], { code: 'cannot_link_there' });
     await addToCompany(backend, sql, toCompany.id, await getSellerUnder(sql, company.id, code, authority));
   });

@@ -9,7 +9,7 @@ export const getSeller = async (sql: Sql, companyId: string, code: string) => {
     .where('companyId', '=', companyId)
     .where('code', '=', code)
     .executeTakeFirst();
-  if (!seller) throw notFound(`There is no seller "${code}" in company "${companyId}"`);
+  if (!seller) throw notFound({ code: 'no_such_seller_in_company', params: { code, companyId } });
   return seller;
 };
 
@@ -22,6 +22,6 @@ export const getSellerUnder = async (sql: Sql, companyId: string, code: string, 
     .where('sellerId', '=', seller.sellerId)
     .execute();
   const companyIds = places.map((place) => place.companyId);
-  await requireAuthority(sql, authority, companyIds, `Seller ${code}`);
+  await requireAuthority(sql, authority, 'office', companyIds, { code: 'seller_also_elsewhere', params: { code } });
   return seller;
 };

@@ -11,12 +11,12 @@ export const issueSellerCode = async (
   code: string,
   authority: Authority,
 ): Promise<SellerCodes> => {
-  const { oneTimeCode, columns } = await newOneTimeCode(backend);
+  const { oneTimeCode, codeColumns } = await newOneTimeCode(backend, authority);
   return backend.db.writeShared(async (sql) => {
     const { sellerId } = await getSellerUnder(sql, company.id, code, authority);
     const { login } = await sql
       .updateTable('accounts')
-      .set(columns)
+      .set(codeColumns)
       .where('id', '=', sellerId)
       .returning('login')
       .executeTakeFirstOrThrow();

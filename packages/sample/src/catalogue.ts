@@ -1,13 +1,9 @@
-import { type Price, type PriceList, type Product, scaleRounded } from '@sfr/domain';
+import { type Price, type Product, scaleRounded } from '@sfr/domain';
 
+import type { Market } from './markets/market';
 import type { Random } from './random';
-import { BRANDS, GOODS, type Trade, VARIETIES } from './vocabulary';
 
-export const DEFAULT_PRICE_LIST = 'default';
-
-const PERCENT_OF_DEFAULT = { [DEFAULT_PRICE_LIST]: 100, wholesale: 94, catering: 97 };
-
-export const PRICE_LISTS: PriceList[] = Object.keys(PERCENT_OF_DEFAULT).map((id) => ({ id, name: id }));
+const PERCENT_OF_DEFAULT = [100, 94, 97];
 
 /** An EAN-13 in the range that is reserved for use inside one company. */
 const barcodeOf = (serial: number): string => {
@@ -22,8 +18,8 @@ const stockOf = (random: Random, index: number): number => {
   return index % 12 === 11 ? random.between(2, 8) : random.between(60, 900);
 };
 
-export const generateCatalogue = (random: Random, trade: Trade, count: number) => {
-  const kinds = GOODS[trade].flatMap(({ name, sizes, cents }) =>
+export const generateCatalogue = (random: Random, market: Market, count: number) => {
+  const kinds = market.goods.flatMap(({ name, sizes, cents }) =>
     sizes.map((size, step) => ({ name, size, cents: cents + scaleRounded(cents, step * 7, 10) })),
   );
   const products: Product[] = [];
@@ -32,12 +28,14 @@ export const generateCatalogue = (random: Random, trade: Trade, count: number) =
 
   for (let index = 0; index < count; index += 1) {
     const kind = random.pick(kinds);
-    const brand = random.pick(BRANDS);
-    const variety = taken.size < kinds.length * 2 ? '' : random.pick(VARIETIES);
-    const names = [variety, ...VARIETIES].map((word) => [kind.name, word, brand, kind.size].filter(Boolean).join(' '));
+    const brand = random.pick(market.brands);
+    const variety = taken.size < kinds.length * 2 ? '' : random.pick(market.varieties);
+    const names = [variety, ...market.varieties].map((word) =>
+      [kind.name, word, brand, kind.size].filter(Boolean).join(' '),
+    );
     const name = names.find((candidate) => !taken.has(candidate)) ?? `${names[0]}, lot ${index + 1}`;
     const code = `P${String(index + 1).padStart(4, '0')}`;
-    const supplier = `${brand} ${trade === 'drinks' ? 'Bottling' : 'Foods'}`;
+    const supplier = market.supplierOf(brand);
 
     products.push({
       id: code,
@@ -47,15 +45,16 @@ export const generateCatalogue = (random: Random, trade: Trade, count: number) =
       supplierId: supplier,
       supplierName: supplier,
       packContent: random.pick([6, 12, 24]),
-      unit: 'case',
+      unit: market.unit,
       stock: stockOf(random, index),
       active: true,
     });
     taken.add(name);
 
     const listedCents = kind.cents + random.between(-15, 30) * 5;
-    for (const [priceListId, percent] of Object.entries(PERCENT_OF_DEFAULT)) {
-      prices.push({ productId: code, priceListId, price: scaleRounded(listedCents, percent, 100) / 100 });
+    for (const [list, priceListId] of market.priceLists.entries()) {
+      const price: number = market.money(scaleRounded(listedCents, PERCENT_OF_DEFAULT[list] ?? 100, 100));
+      prices.push({ productId: code, priceListId, price });
     }
   }
   return { products, prices };

@@ -1,11 +1,12 @@
 import { addDays, type Company, createPriceLookup, type Day, DEFAULT_AGEING_EDGES, DEFAULT_REASONS } from '@sfr/domain';
 
-import { DEFAULT_PRICE_LIST, generateCatalogue, PRICE_LISTS } from './catalogue';
+import { generateCatalogue } from './catalogue';
 import { generateCustomers, generateSellers, generateStops } from './customers';
+import { GROCERY } from './markets/english';
+import type { Market } from './markets/market';
 import { generatePortfolio } from './portfolio';
 import { createRandom, type Random } from './random';
 import type { SampleCompany, SamplePastOrder, SampleSize } from './types';
-import type { Trade } from './vocabulary';
 
 export const SMALL: SampleSize = { products: 96, customers: 112, documents: 260, sellers: 2, pastOrders: 4 };
 export const LARGE: SampleSize = { products: 20_000, customers: 5_000, documents: 50_000, sellers: 1, pastOrders: 3 };
@@ -16,7 +17,7 @@ export interface SampleOptions {
   today: Day;
   size?: Partial<SampleSize>;
   company?: Partial<Company>;
-  trade?: Trade;
+  market?: Market;
   /** How many products the first seller may sell; without it, all of them. */
   allowedProducts?: number;
   /** Days between today and the latest past order. */
@@ -26,11 +27,11 @@ export interface SampleOptions {
 /** Each customer reorders from a few favourites every week or so. Every tenth is new and has no history. */
 const generatePastOrders = (
   random: Random,
-  { customers, products, prices }: Pick<SampleCompany, 'customers' | 'products' | 'prices'>,
+  { market, customers, products, prices }: Pick<SampleCompany, 'market' | 'customers' | 'products' | 'prices'>,
   count: number,
   lastDay: Day,
 ): SamplePastOrder[] => {
-  const priceOf = createPriceLookup(prices, DEFAULT_PRICE_LIST);
+  const priceOf = createPriceLookup(prices, market.priceLists[0]);
   return customers
     .filter((_, index) => index % 10 !== 9)
     .flatMap((customer) => {
@@ -51,17 +52,18 @@ const generatePastOrders = (
 
 /** A believable wholesaler, the same for the same options. */
 export const generateCompany = (options: SampleOptions): SampleCompany => {
-  const { seed, today, trade = 'grocery', allowedProducts = 0, historyEndsDaysAgo = 2 } = options;
+  const { seed, today, market = GROCERY, allowedProducts = 0, historyEndsDaysAgo = 2 } = options;
   const size = { ...SMALL, ...options.size };
   const random = createRandom(seed);
 
-  const sellers = generateSellers(size.sellers);
-  const { products, prices } = generateCatalogue(random, trade, size.products);
-  const customers = generateCustomers(random, sellers, size.customers, today);
+  const sellers = generateSellers(market, size.sellers);
+  const { products, prices } = generateCatalogue(random, market, size.products);
+  const customers = generateCustomers(random, market, sellers, size.customers, today);
   const allowedEvery = products.length / allowedProducts;
 
   return {
     today,
+    market,
     company: {
       id: 'andina',
       name: 'Andina Wholesale',
@@ -69,25 +71,25 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
       taxRate: 0.19,
       maxDiscountPct: 15,
       blockOutOfStock: false,
-      defaultPriceListId: DEFAULT_PRICE_LIST,
+      defaultPriceListId: market.priceLists[0],
       language: 'en',
       ageingEdges: DEFAULT_AGEING_EDGES,
       ...options.company,
     },
     sellers,
-    priceLists: PRICE_LISTS,
+    priceLists: market.priceLists.map((id) => ({ id, name: id })),
     products,
     prices,
     sellerProducts: products
       .filter((_, index) => allowedProducts > 0 && index % allowedEvery < 1)
       .map(({ id }) => ({ sellerCode: sellers[0]?.code ?? '', productId: id })),
     customers,
-    stops: generateStops(customers),
+    stops: generateStops(market, customers),
     reasons: DEFAULT_REASONS,
-    invoices: generatePortfolio(random, customers, size.documents, today),
+    invoices: generatePortfolio(random, market, customers, size.documents, today),
     pastOrders: generatePastOrders(
       random,
-      { customers, products, prices },
+      { market, customers, products, prices },
       size.pastOrders,
       addDays(today, -historyEndsDaysAgo),
     ),

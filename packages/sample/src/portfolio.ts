@@ -1,17 +1,18 @@
-import { addDays, type Day, fromCents, type Invoice, scaleRounded } from '@sfr/domain';
+import { addDays, type Day, type Invoice, scaleRounded } from '@sfr/domain';
 
+import type { Market } from './markets/market';
 import type { Random } from './random';
 import type { SampleCustomer } from './types';
 
 /** How old a customer's open invoices get, in days: most pay on time, and a few very late. */
 const PAYING_HABITS = [14, 14, 28, 28, 50, 80, 160];
 
-const creditFor = (random: Random, serial: number, issueDate: Day) => {
-  const isPayment = random.chance(40);
-  const amount = fromCents(-random.between(1_000, 18_000));
+const creditFor = (random: Random, market: Market, serial: number, issueDate: Day) => {
+  const kind = random.chance(40) ? ('payment' as const) : ('credit_note' as const);
+  const amount = market.money(-random.between(1_000, 18_000));
   return {
-    number: `${isPayment ? 'RC' : 'CN'}-${serial}`,
-    kind: isPayment ? ('payment' as const) : ('credit_note' as const),
+    number: `${market.documentPrefixes[kind]}-${serial}`,
+    kind,
     issueDate,
     dueDate: null,
     amount,
@@ -19,19 +20,25 @@ const creditFor = (random: Random, serial: number, issueDate: Day) => {
   };
 };
 
-const invoiceFor = (random: Random, serial: number, issueDate: Day, termsDays: number) => {
+const invoiceFor = (random: Random, market: Market, serial: number, issueDate: Day, termsDays: number) => {
   const cents = random.between(6_000, 95_000);
   return {
-    number: `INV-${serial}`,
+    number: `${market.documentPrefixes.invoice}-${serial}`,
     kind: 'invoice' as const,
     issueDate,
     dueDate: addDays(issueDate, termsDays),
-    amount: fromCents(cents),
-    balance: fromCents(random.chance(20) ? scaleRounded(cents, random.between(20, 80), 100) : cents),
+    amount: market.money(cents),
+    balance: market.money(random.chance(20) ? scaleRounded(cents, random.between(20, 80), 100) : cents),
   };
 };
 
-export const generatePortfolio = (random: Random, customers: SampleCustomer[], count: number, today: Day) => {
+export const generatePortfolio = (
+  random: Random,
+  market: Market,
+  customers: SampleCustomer[],
+  count: number,
+  today: Day,
+) => {
   // One customer in six owes nothing, and one in twenty has only paid in advance.
   const accounts = customers
     .filter((_, index) => index % 6 !== 5)
@@ -45,8 +52,8 @@ export const generatePortfolio = (random: Random, customers: SampleCustomer[], c
       id: String(serial),
       customerId: customer.id,
       ...(isInCredit || random.chance(6)
-        ? creditFor(random, serial, issueDate)
-        : invoiceFor(random, serial, issueDate, customer.termsDays)),
+        ? creditFor(random, market, serial, issueDate)
+        : invoiceFor(random, market, serial, issueDate, customer.termsDays)),
     };
   });
 };

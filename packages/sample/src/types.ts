@@ -12,6 +12,8 @@ import type {
   Weekday,
 } from '@sfr/domain';
 
+import type { Market } from './markets/market';
+
 export interface SampleSize {
   products: number;
   customers: number;
@@ -48,6 +50,7 @@ export interface SamplePastOrder {
 
 export interface SampleCompany {
   today: Day;
+  market: Market;
   company: Company;
   sellers: SampleSeller[];
   priceLists: PriceList[];

@@ -5,8 +5,6 @@ import { createOrderMaker } from './orders';
 import { createRandom } from './random';
 import type { SampleCompany, SampleCustomer } from './types';
 
-const NOTES = ['Asked us to come back next week.', 'Another wholesaler offered 5% less.', 'Wants smaller packs.'];
-
 /** Makes a seller's uploads for one day of the route: mostly orders, some no-sales, and now and then a stop missed. */
 export const createWorkdayMaker = (sample: SampleCompany, sellerCode: string, seed: number) => {
   const random = createRandom(seed);
@@ -29,7 +27,7 @@ export const createWorkdayMaker = (sample: SampleCompany, sellerCode: string, se
       status: 'no_sale',
       nonSaleReasonId: reason.id,
       reasonLabel: reason.label,
-      note: reason.requiresNote ? random.pick(NOTES) : null,
+      note: reason.requiresNote ? random.pick(sample.market.notes) : null,
       visitedAt: `${date}T${random.between(10, 17)}:${random.between(10, 59)}:00.000Z`,
       lat: near(customer.lat),
       lng: near(customer.lng),

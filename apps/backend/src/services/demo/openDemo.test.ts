@@ -16,7 +16,7 @@ test('the demo fills an empty folder once, with past batches and orders left to 
   };
 
   const first = await contents();
-  expect(first.companies).toEqual(['andina', 'costa']);
+  expect(first.companies).toEqual(['andina', 'costa', 'sabana']);
   expect(new Set(first.orders.map(({ state }) => state))).toEqual(new Set(['exported', 'waiting']));
   expect(await contents()).toEqual(first);
 });

@@ -21,8 +21,8 @@ const sellerSchema = z.object({
   hasPassword: z.boolean(),
   signIns: z.number(),
 });
-const sellerCodesSchema = z.object({ accessCode: z.string(), oneTimeCode: z.string().nullable() });
-const userCodeSchema = z.object({ email: z.string(), oneTimeCode: z.string().nullable() });
+const sellerCodesSchema = z.object({ accessCode: z.string(), oneTimeCode: z.string() });
+const userCodeSchema = z.object({ email: z.string(), oneTimeCode: z.string() });
 const userSchema = z.object({ id: z.string(), email: z.string(), role: z.enum(ROLES), hasPassword: z.boolean() });
 const apiKeySchema = z.object({
   id: z.string(),
@@ -154,7 +154,7 @@ export const usersApi = {
     summary: "Change a desk user's role in this company",
     access: 'administer',
     params: byId,
-    body: z.object({ role: z.enum(ROLES) }),
+    body: editSchemaOf(z.object({ role: z.enum(ROLES) })),
   }),
   issueCode: endpoint({
     method: 'POST',

@@ -42,7 +42,7 @@ export const userCommands: CliCommand = (program, cli) => {
     .action((email: string, role: Role, options: CompanyOptions) =>
       cli.withCompany(options, async (backend, company) => {
         const user = await userWith(backend, company, email);
-        await changeRole(backend, company, user.id, role);
+        await changeRole(backend, company, user.id, { role });
         cli.print(options, { email: user.email, role }, `The role of ${user.email} in ${company.id} is now ${role}.`);
       }),
     );

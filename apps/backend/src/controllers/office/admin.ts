@@ -50,7 +50,7 @@ export const adminHandlers: Handler[] = [
   handle(usersApi.add, ({ backend, company, actor, body }) =>
     addDeskUser(backend, [company], body.email, { userId: actor.id }, { role: body.role }),
   ),
-  handle(usersApi.change, ({ backend, company, params, body }) => changeRole(backend, company, params.id, body.role)),
+  handle(usersApi.change, ({ backend, company, params, body }) => changeRole(backend, company, params.id, body)),
   handle(usersApi.issueCode, ({ backend, company, actor, params }) =>
     issueDeskUserCode(backend, company, params.id, { userId: actor.id }),
   ),

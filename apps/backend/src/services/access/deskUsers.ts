@@ -1,10 +1,12 @@
 import { emailSchema, type OfficeApiKey, type OfficeUser, type Role } from '@sfr/contract';
+import type { Base } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import { conflict, notFound } from '../../errors';
 import { parseInput } from '../../parseInput';
+import { takeEdit } from '../../takeEdit';
 import { getCompany } from '../companies';
 
 import { listApiKeys } from './apiKeys';
@@ -128,9 +130,16 @@ const cancelIssuedCodes = async (sql: Sql, companyId: string, userId: string) =>
   await sql.deleteFrom('sessions').where('codeIssuedBy', '=', userId).where('accountId', 'in', people).execute();
 };
 
-export const changeRole = (backend: Backend, company: CompanyRef, userId: string, role: Role): Promise<void> =>
+export const changeRole = (
+  backend: Backend,
+  company: CompanyRef,
+  userId: string,
+  { base, ...changes }: { role?: Role; base?: Base },
+): Promise<void> =>
   backend.db.writeShared(async (sql) => {
-    if ((await getDeskUser(sql, company.id, userId)).role === role) return;
+    const user = await getDeskUser(sql, company.id, userId);
+    const { role = user.role } = takeEdit({ role: user.role }, changes, base);
+    if (role === user.role) return;
     if (role !== 'administrator') {
       await requireAnotherAdministrator(sql, company.id, userId);
       await cancelIssuedCodes(sql, company.id, userId);

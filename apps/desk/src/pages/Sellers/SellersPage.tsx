@@ -1,7 +1,8 @@
 import AddIcon from '@mui/icons-material/Add';
 import { Button } from '@mui/material';
 import { newSellerSchema, type OfficeSeller, type SellerCodes, sellersApi } from '@sfr/contract';
-import { countOf, foldText } from '@sfr/domain';
+import { foldText } from '@sfr/domain';
+import type { Translator } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeAction, useOfficeQuery } from '../../api';
@@ -17,17 +18,20 @@ import {
   useColumns,
   validateWith,
 } from '../../components';
-import { useFilters } from '../../hooks';
+import { useCan, useFilters, useT } from '../../hooks';
 
 import { SellerActions } from './components/SellerActions';
+import { sellerWords } from './words';
 
-const statusOf = ({ disabled, hasPassword, signIns }: OfficeSeller) => {
-  if (disabled) return 'Disabled';
-  if (signIns > 0) return `Signed in on ${countOf(signIns, 'phone')}`;
-  return hasPassword ? 'Signed out' : 'Has not signed in yet';
+const statusOf = ({ disabled, hasPassword, signIns }: OfficeSeller, t: Translator) => {
+  if (disabled) return t(sellerWords.disabled);
+  if (signIns > 0) return t(sellerWords.signedIn, { count: signIns });
+  return hasPassword ? t(sellerWords.signedOut) : t(sellerWords.notSignedIn);
 };
 
 export const SellersPage = () => {
+  const t = useT();
+  const mayManage = useCan()(sellersApi.add);
   const sellers = useOfficeQuery(sellersApi.list);
   const addSeller = useOfficeAction(sellersApi.add);
   const column = useColumns<OfficeSeller>();
@@ -36,71 +40,72 @@ export const SellersPage = () => {
   const [codes, setCodes] = useState<SellerCodes | null>(null);
 
   const columns = [
-    column.code('code', 'Code'),
-    column.text('name', 'Name'),
-    column.text('companyIds', 'Companies', { valueGetter: (_, seller) => seller.companyIds.join(', ') }),
-    column.text('status', 'Status', { minWidth: 170, valueGetter: (_, seller) => statusOf(seller) }),
-    column.moment('lastSyncAt', 'Last sync'),
-    column.code('actions', 'Actions', {
-      width: 90,
-      sortable: false,
-      renderCell: ({ row }) => <SellerActions seller={row} onCodes={setCodes} />,
-    }),
+    column.code('code', t(sellerWords.code)),
+    column.text('name', t(sellerWords.name)),
+    column.text('companyIds', t(sellerWords.companies), { valueGetter: (_, seller) => seller.companyIds.join(', ') }),
+    column.text('status', t(sellerWords.status), { minWidth: 170, valueGetter: (_, seller) => statusOf(seller, t) }),
+    column.moment('lastSyncAt', t(sellerWords.lastSync)),
   ];
+  const actions = column.code('actions', t(sellerWords.actions), {
+    width: 90,
+    sortable: false,
+    renderCell: ({ row }) => <SellerActions seller={row} onCodes={setCodes} />,
+  });
 
   return (
     <Page
-      title="Sellers"
-      purpose="Who can sign in on the phone app, and when each last synced."
+      title={t(sellerWords.title)}
+      purpose={t(sellerWords.purpose)}
       actions={
-        <Button variant="contained" startIcon={<AddIcon />} onClick={() => setAdding(true)}>
-          Add seller
-        </Button>
+        mayManage && (
+          <Button variant="contained" startIcon={<AddIcon />} onClick={() => setAdding(true)}>
+            {t(sellerWords.addSeller)}
+          </Button>
+        )
       }
     >
       <Loaded query={sellers}>
         {(rows) => (
           <Section flush>
             <DataTable
-              label="Sellers"
-              columns={columns}
+              label={t(sellerWords.title)}
+              columns={mayManage ? [...columns, actions] : columns}
               rows={rows.filter(({ code, name }) => foldText(`${code} ${name}`).includes(foldText(search.trim())))}
               idOf={(seller) => seller.code}
-              empty={
-                rows.length === 0 ? 'No sellers yet. Add one to get the codes for the phone app.' : 'No seller matches.'
+              empty={rows.length === 0 ? t(sellerWords.none) : t(sellerWords.noMatch)}
+              toolbar={
+                <SearchFilter
+                  label={t(sellerWords.search)}
+                  value={search}
+                  onChange={(text) => setFilters({ search: text })}
+                />
               }
-              toolbar={<SearchFilter label="Search" value={search} onChange={(text) => setFilters({ search: text })} />}
             />
           </Section>
         )}
       </Loaded>
       {isAdding && (
         <FormDialog
-          title="Add seller"
-          submitLabel="Add"
+          title={t(sellerWords.addSeller)}
+          submitLabel={t(sellerWords.add)}
           initialValues={{ code: '', name: '' }}
           validate={validateWith(newSellerSchema)}
           onSubmit={(body) => addSeller({ body }).then(setCodes)}
           onClose={() => setAdding(false)}
         >
-          <InputField
-            name="code"
-            label="Seller code"
-            hint="As your customer and route files name the seller. It starts each order number."
-            autoFocus
-          />
-          <InputField name="name" label="Name" />
+          <InputField name="code" label={t(sellerWords.sellerCode)} hint={t(sellerWords.sellerCodeHint)} autoFocus />
+          <InputField name="name" label={t(sellerWords.name)} />
         </FormDialog>
       )}
       {codes && (
         <SecretsDialog
-          title="Codes for the phone app"
+          title={t(sellerWords.codesTitle)}
           values={{
-            Server: window.location.origin,
-            'Access code': codes.accessCode,
-            'One-time code': codes.oneTimeCode ?? '',
+            [t(sellerWords.server)]: window.location.origin,
+            [t(sellerWords.accessCode)]: codes.accessCode,
+            [t(sellerWords.oneTimeCode)]: codes.oneTimeCode,
           }}
-          advice="Give these to the seller now: the one-time code is not shown again. It works once, and the seller then chooses a password."
+          advice={t(sellerWords.giveNow)}
           onClose={() => setCodes(null)}
         />
       )}

@@ -1,5 +1,7 @@
+import { apiKeysApi, usersApi } from '@sfr/contract';
+
 import { Page } from '../../components';
-import { useT } from '../../hooks';
+import { useCan, useT } from '../../hooks';
 
 import { ApiKeysSection } from './components/ApiKeysSection';
 import { CompanySection } from './components/CompanySection';
@@ -9,12 +11,13 @@ import { UsersSection } from './components/UsersSection';
 
 export const SettingsPage = () => {
   const t = useT();
+  const can = useCan();
   return (
     <Page title={t(companyWords.pageTitle)} purpose={t(companyWords.purpose)}>
       <CompanySection />
       <LanguageSection />
-      <UsersSection />
-      <ApiKeysSection />
+      {can(usersApi.list) && <UsersSection />}
+      {can(apiKeysApi.list) && <ApiKeysSection />}
     </Page>
   );
 };

@@ -1,11 +1,13 @@
 import MoreIcon from '@mui/icons-material/MoreVert';
 import { IconButton, Menu, MenuItem, Typography } from '@mui/material';
 import { newSellerSchema, type OfficeSeller, type SellerCodes, sellersApi, sessionApi } from '@sfr/contract';
+import { saying } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
 import { ChoiceField, ConfirmDialog, FormDialog, InputField, validateWith } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT } from '../../../hooks';
+import { sellerWords } from '../words';
 
 interface Props {
   seller: OfficeSeller;
@@ -13,6 +15,7 @@ interface Props {
 }
 
 const LinkDialog = ({ seller, onClose }: { seller: OfficeSeller; onClose: () => void }) => {
+  const t = useT();
   const link = useOfficeAction(sellersApi.link);
   const companies = useOfficeQuery(sessionApi.current).data?.session?.companies ?? [];
   const choices = companies
@@ -21,28 +24,25 @@ const LinkDialog = ({ seller, onClose }: { seller: OfficeSeller; onClose: () => 
 
   return (
     <FormDialog
-      title={`Link ${seller.name} to a company`}
-      submitLabel="Link"
+      title={t(sellerWords.linkTitle, { name: seller.name })}
+      submitLabel={t(sellerWords.link)}
       initialValues={{ companyId: '' }}
-      validate={({ companyId }) => (companyId ? {} : { companyId: 'Choose a company' })}
+      validate={({ companyId }) => (companyId ? {} : { companyId: saying({ code: 'choose_a_company' }) })}
       onSubmit={(body) => link({ params: { code: seller.code }, body })}
       onClose={onClose}
     >
       <ChoiceField
         name="companyId"
-        label="Company"
+        label={t(sellerWords.company)}
         choices={choices}
-        hint={
-          choices.length === 0
-            ? 'The seller already works for all of your companies.'
-            : 'The seller sees it after signing in again.'
-        }
+        hint={choices.length === 0 ? t(sellerWords.linkedToAll) : t(sellerWords.linkHint)}
       />
     </FormDialog>
   );
 };
 
 export const SellerActions = ({ seller, onCodes }: Props) => {
+  const t = useT();
   const [button, setButton] = useState<HTMLElement | null>(null);
   const [dialog, setDialog] = useState<'rename' | 'link' | 'endSignIns' | 'disable' | null>(null);
   const change = useOfficeAction(sellersApi.change);
@@ -55,61 +55,60 @@ export const SellerActions = ({ seller, onCodes }: Props) => {
   return (
     // The grid would take the arrow keys and spaces typed in these dialogs for its own.
     <div onKeyDown={(event) => dialog && event.stopPropagation()}>
-      <IconButton aria-label={`Actions for ${seller.name}`} onClick={(event) => setButton(event.currentTarget)}>
+      <IconButton
+        aria-label={t(sellerWords.actionsFor, { name: seller.name })}
+        onClick={(event) => setButton(event.currentTarget)}
+      >
         <MoreIcon fontSize="small" />
       </IconButton>
       <Menu open={button !== null} anchorEl={button} onClose={() => setButton(null)} onClick={() => setButton(null)}>
-        <MenuItem onClick={() => issueCode({ params }).then(onCodes, notify.failure)}>Issue a one-time code</MenuItem>
-        <MenuItem onClick={() => setDialog('rename')}>Rename</MenuItem>
-        <MenuItem onClick={() => setDialog('link')}>Link to another company</MenuItem>
-        <MenuItem onClick={() => setDialog('endSignIns')}>End sign-ins</MenuItem>
+        <MenuItem onClick={() => issueCode({ params }).then(onCodes, notify.failure)}>
+          {t(sellerWords.issueCode)}
+        </MenuItem>
+        <MenuItem onClick={() => setDialog('rename')}>{t(sellerWords.rename)}</MenuItem>
+        <MenuItem onClick={() => setDialog('link')}>{t(sellerWords.linkToAnother)}</MenuItem>
+        <MenuItem onClick={() => setDialog('endSignIns')}>{t(sellerWords.endSignIns)}</MenuItem>
         {seller.disabled ? (
           <MenuItem onClick={() => change({ params, body: { disabled: false } }).catch(notify.failure)}>
-            Enable
+            {t(sellerWords.enable)}
           </MenuItem>
         ) : (
-          <MenuItem onClick={() => setDialog('disable')}>Disable</MenuItem>
+          <MenuItem onClick={() => setDialog('disable')}>{t(sellerWords.disable)}</MenuItem>
         )}
       </Menu>
       {dialog === 'rename' && (
         <FormDialog
-          title={`Rename ${seller.name}`}
-          submitLabel="Save"
+          title={t(sellerWords.renameTitle, { name: seller.name })}
+          submitLabel={t(sellerWords.save)}
           initialValues={{ name: seller.name }}
           validate={validateWith(newSellerSchema.pick({ name: true }))}
           onSubmit={(_values, edit) => change({ params, body: edit })}
           onClose={closeDialog}
         >
-          <InputField name="name" label="Name" autoFocus />
+          <InputField name="name" label={t(sellerWords.name)} autoFocus />
         </FormDialog>
       )}
       {dialog === 'link' && <LinkDialog seller={seller} onClose={closeDialog} />}
       {dialog === 'endSignIns' && (
         <ConfirmDialog
           danger
-          title={`End ${seller.name}'s sign-ins?`}
-          submitLabel="End sign-ins"
+          title={t(sellerWords.endSignInsTitle, { name: seller.name })}
+          submitLabel={t(sellerWords.endSignIns)}
           onConfirm={() => endSignIns({ params })}
           onClose={closeDialog}
         >
-          <Typography>
-            Use this for a lost phone. No phone can sync as this seller until the seller signs in again. Unsent orders
-            stay on the phone.
-          </Typography>
+          <Typography>{t(sellerWords.endSignInsEffect)}</Typography>
         </ConfirmDialog>
       )}
       {dialog === 'disable' && (
         <ConfirmDialog
           danger
-          title={`Disable ${seller.name}?`}
-          submitLabel="Disable"
+          title={t(sellerWords.disableTitle, { name: seller.name })}
+          submitLabel={t(sellerWords.disable)}
           onConfirm={() => change({ params, body: { disabled: true } })}
           onClose={closeDialog}
         >
-          <Typography>
-            The seller can no longer sync with this company, so have them upload their orders first. Past orders and
-            visits stay, and the seller's routes stop counting as planned.
-          </Typography>
+          <Typography>{t(sellerWords.disableEffect)}</Typography>
         </ConfirmDialog>
       )}
     </div>

@@ -1,58 +1,88 @@
 import { Button, Typography } from '@mui/material';
-import { emailSchema, type OfficeUser, usersApi } from '@sfr/contract';
+import { apiKeysApi, type OfficeUser, type Role, ROLES, usersApi } from '@sfr/contract';
+import { useField } from 'formik';
 import { useState } from 'react';
-import * as z from 'zod';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
 import {
-  ConfirmDialog,
+  CheckField,
+  ChoiceField,
   DataTable,
   FormDialog,
   InputField,
   Loaded,
-  type Secrets,
   SecretsDialog,
   Section,
   useColumns,
   validateWith,
 } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT } from '../../../hooks';
+
+import { roleHints, roleWords, userWords } from './accessWords';
+
+const NEW_USER: { email: string; role: Role } = { email: '', role: 'office' };
+
+const RoleField = () => {
+  const t = useT();
+  const [{ value }] = useField<Role>('role');
+  const choices = ROLES.map((role) => ({ value: role, label: t(roleWords[role]) }));
+  return <ChoiceField name="role" label={t(userWords.role)} choices={choices} hint={t(roleHints[value])} />;
+};
+
+const RemoveDialog = ({ user, onClose }: { user: OfficeUser; onClose: () => void }) => {
+  const t = useT();
+  const remove = useOfficeAction(usersApi.remove);
+  const keys = useOfficeQuery(apiKeysApi.list).data ?? [];
+  const names = keys.filter(({ createdBy }) => createdBy === user.email).map(({ name }) => name);
+
+  return (
+    <FormDialog
+      danger
+      title={t(userWords.removeTitle, { email: user.email })}
+      submitLabel={t(userWords.remove)}
+      initialValues={{ revokeKeys: true }}
+      onSubmit={({ revokeKeys }) => remove({ params: { id: user.id }, query: { keepKeys: !revokeKeys } })}
+      onClose={onClose}
+    >
+      <Typography>{t(userWords.removeEffect)}</Typography>
+      {names.length > 0 && (
+        <CheckField name="revokeKeys" label={t(userWords.revokeKeys, { names })} hint={t(userWords.revokeKeysHint)} />
+      )}
+    </FormDialog>
+  );
+};
 
 export const UsersSection = () => {
+  const t = useT();
   const users = useOfficeQuery(usersApi.list);
   const add = useOfficeAction(usersApi.add);
+  const change = useOfficeAction(usersApi.change);
   const issueCode = useOfficeAction(usersApi.issueCode);
-  const remove = useOfficeAction(usersApi.remove);
   const notify = useNotify();
   const column = useColumns<OfficeUser>();
   const [isAdding, setAdding] = useState(false);
+  const [changing, setChanging] = useState<OfficeUser | null>(null);
   const [leaving, setLeaving] = useState<OfficeUser | null>(null);
-  const [secrets, setSecrets] = useState<Secrets | null>(null);
-
-  const showCode = ({ email, oneTimeCode }: { email: string; oneTimeCode: string | null }) => {
-    if (oneTimeCode === null) return notify.success(`${email} can now open this company with their own password.`);
-    setSecrets({
-      title: `Sign-in for ${email}`,
-      values: { 'One-time code': oneTimeCode },
-      advice: 'Pass it on now: it is not shown again. It works once, and they then choose a password.',
-    });
-  };
+  const [issued, setIssued] = useState<{ email: string; oneTimeCode: string } | null>(null);
 
   const columns = [
-    column.text('email', 'Email'),
-    column.text('status', 'Status', {
-      valueGetter: (_, user) => (user.hasPassword ? 'Active' : 'Has not signed in yet'),
+    column.text('email', t(userWords.email)),
+    column.code('role', t(userWords.role), { width: 130, valueGetter: (_, user) => t(roleWords[user.role]) }),
+    column.code('status', t(userWords.status), {
+      width: 170,
+      valueGetter: (_, user) => t(user.hasPassword ? userWords.active : userWords.notSignedIn),
     }),
-    column.code('actions', 'Actions', {
-      width: 260,
+    column.code('actions', t(userWords.actions), {
+      width: 400,
       sortable: false,
       renderCell: ({ row }) => (
         <>
-          <Button onClick={() => issueCode({ params: { id: row.id } }).then(showCode, notify.failure)}>
-            Issue a one-time code
+          <Button onClick={() => setChanging(row)}>{t(userWords.changeRole)}</Button>
+          <Button onClick={() => void issueCode({ params: { id: row.id } }).then(setIssued, notify.failure)}>
+            {t(userWords.issueCode)}
           </Button>
           <Button color="error" onClick={() => setLeaving(row)}>
-            Remove
+            {t(userWords.remove)}
           </Button>
         </>
       ),
@@ -62,49 +92,58 @@ export const UsersSection = () => {
   return (
     <Section
       flush
-      title="Desk users"
-      hint="Each can do everything on this desk for this company."
+      title={t(userWords.title)}
+      hint={t(userWords.hint)}
       actions={
         <Button variant="outlined" onClick={() => setAdding(true)}>
-          Add user
+          {t(userWords.addUser)}
         </Button>
       }
     >
       <Loaded query={users}>
         {(rows) => (
-          <DataTable label="Desk users" columns={columns} rows={rows} idOf={(user) => user.id} empty="No desk users." />
+          <DataTable
+            label={t(userWords.title)}
+            columns={columns}
+            rows={rows}
+            idOf={(user) => user.id}
+            empty={t(userWords.none)}
+          />
         )}
       </Loaded>
       {isAdding && (
         <FormDialog
-          title="Add desk user"
-          submitLabel="Add"
-          initialValues={{ email: '' }}
-          validate={validateWith(z.object({ email: emailSchema }))}
-          onSubmit={(body) => add({ body }).then(showCode)}
+          title={t(userWords.addTitle)}
+          submitLabel={t(userWords.add)}
+          initialValues={NEW_USER}
+          validate={validateWith(usersApi.add.body)}
+          onSubmit={(body) => add({ body }).then(setIssued)}
           onClose={() => setAdding(false)}
         >
-          <InputField
-            name="email"
-            label="Email"
-            type="email"
-            hint="No mail is sent. You get a code to pass on."
-            autoFocus
-          />
+          <InputField name="email" label={t(userWords.email)} type="email" hint={t(userWords.emailHint)} autoFocus />
+          <RoleField />
         </FormDialog>
       )}
-      {leaving && (
-        <ConfirmDialog
-          danger
-          title={`Remove ${leaving.email}?`}
-          submitLabel="Remove"
-          onConfirm={() => remove({ params: { id: leaving.id } })}
-          onClose={() => setLeaving(null)}
+      {changing && (
+        <FormDialog
+          title={t(userWords.roleTitle, { email: changing.email })}
+          submitLabel={t(userWords.save)}
+          initialValues={{ role: changing.role }}
+          onSubmit={(_values, edit) => change({ params: { id: changing.id }, body: edit })}
+          onClose={() => setChanging(null)}
         >
-          <Typography>They lose access to this company at once.</Typography>
-        </ConfirmDialog>
+          <RoleField />
+        </FormDialog>
       )}
-      {secrets && <SecretsDialog {...secrets} onClose={() => setSecrets(null)} />}
+      {leaving && <RemoveDialog user={leaving} onClose={() => setLeaving(null)} />}
+      {issued && (
+        <SecretsDialog
+          title={t(userWords.codeTitle, { email: issued.email })}
+          values={{ [t(userWords.oneTimeCode)]: issued.oneTimeCode }}
+          advice={t(userWords.passOnNow)}
+          onClose={() => setIssued(null)}
+        />
+      )}
     </Section>
   );
 };

@@ -1,22 +1,28 @@
 import { LIMITS } from '@sfr/domain';
+import { saying } from '@sfr/messages';
 import { object, ref, string } from 'yup';
 
 import { InputField } from '../../../components/fields';
+import { useT } from '../../../hooks';
+import { signInWords } from '../words';
 
 export const NEW_PASSWORD_VALUES = { password: '', repeated: '' };
 
 export const newPasswordSchema = object({
   password: string()
-    .required('Enter a password')
-    .min(LIMITS.passwordMinLength, `Use at least ${LIMITS.passwordMinLength} characters`),
+    .required(saying({ code: 'enter_new_password' }))
+    .min(LIMITS.passwordMinLength, saying({ code: 'field_too_short', params: { least: LIMITS.passwordMinLength } })),
   repeated: string()
-    .required('Enter the password again')
-    .oneOf([ref('password')], 'The two passwords differ'),
+    .required(saying({ code: 'repeat_new_password' }))
+    .oneOf([ref('password')], saying({ code: 'passwords_differ' })),
 });
 
-export const NewPasswordFields = () => (
-  <>
-    <InputField name="password" label="New password" type="password" autoComplete="new-password" />
-    <InputField name="repeated" label="Repeat it" type="password" autoComplete="new-password" />
-  </>
-);
+export const NewPasswordFields = () => {
+  const t = useT();
+  return (
+    <>
+      <InputField name="password" label={t(signInWords.newPassword)} type="password" autoComplete="new-password" />
+      <InputField name="repeated" label={t(signInWords.repeatIt)} type="password" autoComplete="new-password" />
+    </>
+  );
+};

@@ -63,6 +63,7 @@ const ROOMS = [
   'reconciliation',
   'receivables',
   'customers',
+  'cover',
   'downloads',
   'uploads',
   'imports',

@@ -1,5 +1,6 @@
 export * from './admin';
 export * from './batches';
+export * from './cover';
 export * from './edits';
 export * from './endpoint';
 export * from './exportCheck';

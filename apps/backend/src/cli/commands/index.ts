@@ -8,6 +8,7 @@ import { importCommands } from './import';
 import { keyCommands } from './key';
 import { orderCommands } from './order';
 import { reportCommand } from './report';
+import { routeCommands } from './route';
 import { sellerCommands } from './seller';
 import { serveCommand } from './serve';
 import { userCommands } from './user';
@@ -17,6 +18,7 @@ export const COMMANDS: CliCommand[] = [
   serveCommand,
   companyCommands,
   sellerCommands,
+  routeCommands,
   userCommands,
   keyCommands,
   importCommands,

@@ -2,6 +2,7 @@ import { openApiEndpoint } from '@sfr/contract';
 
 import { adminHandlers } from './admin';
 import { batchHandlers } from './batches';
+import { coverHandlers } from './cover';
 import { feedHandlers } from './feeds';
 import { handle, type Handler } from './handle';
 import { importHandlers } from './imports';
@@ -20,6 +21,7 @@ export const OFFICE_HANDLERS: Handler[] = [
   ...importHandlers,
   ...receivableHandlers,
   ...visitHandlers,
+  ...coverHandlers,
   ...orderHandlers,
   ...batchHandlers,
   ...profileHandlers,

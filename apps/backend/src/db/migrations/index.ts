@@ -12,6 +12,7 @@ import * as writeNumbers from './009-write-numbers';
 import * as roles from './010-roles';
 import * as exportedNames from './011-exported-names';
 import * as baskets from './012-baskets';
+import * as cover from './013-cover';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-roles': roles,
   '011-exported-names': exportedNames,
   '012-baskets': baskets,
+  '013-cover': cover,
 };

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@sfr/domain';
+import type { Day, Instant, Weekday } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -34,7 +34,31 @@ export interface VisitTables {
     sellerCode: string;
     /** Days up to this one have their plan in `visits`. Later days still follow `routeStops`. */
     fixedThrough: Day;
-    /** A JSON array with a fingerprint of each coming day's plan, as last sent to the seller's phone. */
-    delivered: string;
+  };
+
+  /** A day on which a seller's route is not theirs to work. */
+  absences: {
+    companyId: string;
+    date: Day;
+    /** Empty for a holiday. */
+    sellerCode: string;
+    /** The day's weekday, as a slot of `routeStops`. */
+    weekday: `${Weekday}`;
+    /** Null for a day off, whose stops are nobody's. */
+    coveredBy: string | null;
+    by: string;
+  };
+
+  /** What one write changed in a seller's plan on the day itself. */
+  planChanges: {
+    companyId: string;
+    date: Day;
+    writeNumber: number;
+    sellerCode: string;
+    /** JSON arrays of customer codes. */
+    added: string;
+    removed: string;
+    at: Instant;
+    by: string | null;
   };
 }

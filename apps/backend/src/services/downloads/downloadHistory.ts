@@ -8,11 +8,11 @@ import type { Sql } from '../../db/database';
 import { sellingState, type SellingState } from '../catalogue';
 import { companyToday } from '../companies';
 import { getProfile } from '../profile/profile';
+import { sellerCustomerIds } from '../visits';
 import { recentOutcomes } from '../visits/downloads';
 
 import { acceptedHistory } from './acceptedHistory';
 import { importedHistory } from './importedHistory';
-import { sellerCustomerIds } from './sellerCustomers';
 
 /** More than are kept, since an order can be in both sources, and under different dates. */
 const ORDERS_COMPARED = HISTORY_ORDERS_KEPT + 5;

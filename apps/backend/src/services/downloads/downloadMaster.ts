@@ -14,10 +14,8 @@ import { companyToday } from '../companies';
 import { portfolioForDownload } from '../receivables/portfolioForDownload';
 import { markSynced } from '../sellers';
 import { versionOf } from '../versionOf';
-import { routesForDownload } from '../visits/downloads';
-import { deliverPlans } from '../visits/fixPlans';
-
-import { sellerCustomers, type SellerDay } from './sellerCustomers';
+import { routesForDownload, fixPlans } from '../visits';
+import { sellerCustomers, type SellerDay } from '../visits';
 
 type Versions = MasterAnswer['versions'];
 
@@ -75,7 +73,7 @@ export const downloadMaster = async (
   const companyId = company.id;
   const scope = { companyId, sellerCode, today: companyToday(backend, company) };
   const noteDownload = async (sql: Sql, writeNumber: number) => {
-    await deliverPlans(sql, { ...scope, writeNumber });
+    await fixPlans(sql, { ...scope, writeNumber });
     await markSynced(sql, companyId, sellerCode, backend.now());
   };
   await backend.db.write(companyId, noteDownload, { routine: true });

@@ -3,8 +3,7 @@ import type { OfficeCompany, PortfolioAnswer } from '@sfr/contract';
 import type { Backend } from '../../backend';
 import { companyToday } from '../companies';
 import { portfolioForDownload } from '../receivables/portfolioForDownload';
-
-import { sellerCustomerIds } from './sellerCustomers';
+import { sellerCustomerIds } from '../visits';
 
 export const downloadPortfolio = (
   backend: Backend,

@@ -1,4 +1,3 @@
 export * from './downloadHistory';
 export * from './downloadMaster';
 export * from './downloadPortfolio';
-export * from './sellerCustomers';

@@ -15,7 +15,7 @@ import {
   requireAuthority,
 } from '../access';
 import { companyToday, getCompany } from '../companies';
-import { startPlan } from '../visits/fixPlans';
+import { startPlan } from '../visits';
 
 import { getSellerUnder } from './getSeller';
 

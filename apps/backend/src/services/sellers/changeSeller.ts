@@ -7,7 +7,7 @@ import { parseInput } from '../../parseInput';
 import { takeEdit } from '../../takeEdit';
 import type { CompanyRef } from '../access';
 import { companyToday, getCompany } from '../companies';
-import { fixPlans } from '../visits/fixPlans';
+import { changePlans } from '../visits';
 
 import { getSeller } from './getSeller';
 
@@ -23,14 +23,16 @@ export const changeSeller = (
     const stored = { name: seller.name, disabled: seller.disabled === 1 };
     const { name, disabled } = { ...stored, ...takeEdit(stored, changes, base) };
     const today = companyToday(backend, await getCompany(sql, company.id));
-    await fixPlans(sql, { companyId: company.id, today, writeNumber });
-    await sql
-      .updateTable('companySellers')
-      .set({
-        name: parseInput(newSellerSchema.shape.name, name),
-        disabled: toFlag(disabled),
-      })
-      .where('companyId', '=', company.id)
-      .where('code', '=', code)
-      .execute();
+    const change = { companyId: company.id, today, writeNumber, now: backend.now().toISOString(), by: null };
+    await changePlans(sql, change, () =>
+      sql
+        .updateTable('companySellers')
+        .set({
+          name: parseInput(newSellerSchema.shape.name, name),
+          disabled: toFlag(disabled),
+        })
+        .where('companyId', '=', company.id)
+        .where('code', '=', code)
+        .execute(),
+    );
   });

@@ -13,7 +13,7 @@ import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { sellingState, type SellingState } from '../catalogue';
 import { companyToday } from '../companies';
-import type { SellerDay } from '../downloads/sellerCustomers';
+import type { SellerDay } from '../visits';
 
 import { findCustomers } from './findCustomers';
 import { loadEarlierAnswers } from './loadEarlierAnswers';

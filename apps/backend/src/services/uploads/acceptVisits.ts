@@ -6,8 +6,8 @@ import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 import { companyToday } from '../companies/companyToday';
-import type { SellerDay } from '../downloads/sellerCustomers';
 import { markSynced } from '../sellers/markSynced';
+import type { SellerDay } from '../visits';
 import { blankRow, idOf, NO_OUTCOME, OUTCOME_COLUMNS, saveVisitRows, type VisitRow } from '../visits/visitRows';
 
 import { findCustomers } from './findCustomers';

@@ -2,7 +2,7 @@ import { addDays, indexBy } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
-import { sellerCustomers, type SellerDay } from '../downloads/sellerCustomers';
+import { sellerCustomers, type SellerDay } from '../visits';
 
 import { resolveCustomerIds } from './resolveCustomerIds';
 

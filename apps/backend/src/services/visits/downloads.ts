@@ -3,7 +3,7 @@ import {
   compareKeys,
   type Day,
   groupBy,
-  indexBy,
+  isPlanned,
   LIVE_ORDER_STATES,
   newestFirst,
   type Route,
@@ -14,18 +14,13 @@ import {
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 
-import { DAYS_PLANNED_AHEAD } from './fixPlans';
 import { loadVisits, standingNoSales } from './loadVisits';
+import type { SellerDay } from './sellerCustomers';
 import { type OfficeVisit, toOfficeVisit } from './visitRows';
 
+const DAYS_PLANNED_AHEAD = 7;
 const RECENT_DAYS = 120;
 const RECENT_PER_CUSTOMER = 10;
-
-interface SellerDay {
-  companyId: string;
-  sellerCode: string;
-  today: Day;
-}
 
 const toSellerVisit = ({ sellerCode, routeName, distance, made, ...visit }: OfficeVisit): Visit => visit;
 
@@ -64,24 +59,18 @@ export const routesForDownload = async (sql: Sql, scope: SellerDay): Promise<{ r
   const followUps = await openFollowUps(sql, scope).selectAll('visits').execute();
   coming.sort(inVisitOrder);
 
-  const routes = coming.flatMap(({ date, routeName }) =>
-    routeName === null ? [] : [{ id: routeIdFor(sellerCode, date), sellerCode, date, name: routeName }],
-  );
+  // A day that covers for a colleague has both routes' names.
+  const routes = [...groupBy(coming.filter(isPlanned), (visit) => visit.date)].map(([date, stops]) => ({
+    id: routeIdFor(sellerCode, date),
+    sellerCode,
+    date,
+    name: [...new Set(stops.map((stop) => stop.routeName))].filter(Boolean).join(' + '),
+  }));
   return {
-    routes: [...indexBy(routes, (route) => route.id).values()],
+    routes,
     visits: [...followUps.map(toOfficeVisit).sort(inVisitOrder), ...coming].map(toSellerVisit),
   };
 };
-
-/** A subquery for the customers on the seller's fixed plan, which stands even after the routes have changed. */
-export const plannedCustomerIds = (sql: Sql, { companyId, sellerCode, today }: SellerDay) =>
-  sql
-    .selectFrom('visits')
-    .select('visits.customerId')
-    .where('visits.companyId', '=', companyId)
-    .where('visits.sellerCode', '=', sellerCode)
-    .where('visits.date', '>=', today)
-    .where('visits.routeName', 'is not', null);
 
 /** These customers' latest no-sales, whoever recorded them. Where a seller stood is for the office alone. */
 export const recentOutcomes = async (

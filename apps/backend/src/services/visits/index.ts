@@ -1,3 +1,4 @@
-export { plannedCustomerIds, recentOutcomes, routesForDownload } from './downloads';
-export { backdatePlans, deliverPlans, fixPlans } from './fixPlans';
+export { recentOutcomes, routesForDownload } from './downloads';
 export { mergeCustomerVisits } from './mergeCustomerVisits';
+export { backdatePlans, changePlans, fixPlans, type PlanChange, startPlan } from './plans';
+export { sellerCustomerIds, sellerCustomers, type SellerDay } from './sellerCustomers';

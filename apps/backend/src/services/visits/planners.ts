@@ -1,14 +1,26 @@
 import { addDays, compareKeys, type Day, type DayRange, daysIn, groupBy, indexBy, weekdayOf } from '@sfr/domain';
+import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
+import type { Tables } from '../../db/tables';
 
 import type { PlannedStop } from './visitRows';
+
+export type RouteStop = Tables['routeStops'];
+
+/** In place of a seller's code, it makes a day off a holiday. */
+export const EVERY_SELLER = '';
+
+export const isWeekdaySlot = fragment<boolean>`length(slot) = 1`;
 
 /** One seller's routes as they stand now, and how much of the past has been fixed already. */
 export interface Planner {
   sellerCode: string;
   fixedThrough: Day;
-  delivered: string[];
+  /** The seller's own route of that day, whoever works it. */
+  routeOn: (day: Day) => RouteStop[];
+  /** Where the seller is expected that day. */
   stopsOn: (day: Day) => PlannedStop[];
 }
 
@@ -18,6 +30,30 @@ export interface PlannerScope {
   /** Without one, every seller. */
   sellerCode?: string;
 }
+
+/** Puts stops at the end of a route, less those with customers whom it has already. */
+export const appendStops = (route: readonly RouteStop[], stops: readonly RouteStop[]): RouteStop[] => {
+  const known = new Set(route.map((stop) => stop.customerId));
+  const last = Math.max(0, ...route.map((stop) => stop.sequence));
+  const added = stops.filter((stop) => !known.has(stop.customerId));
+  return [...route, ...added.map((stop, index) => ({ ...stop, sequence: last + index + 1 }))];
+};
+
+export const inRouteOrder = (a: RouteStop, b: RouteStop): number =>
+  a.sequence - b.sequence || compareKeys(a.customerId, b.customerId);
+
+const loadRoutes = async (sql: Sql, companyId: string, sellerCodes: string[], from: Day) => {
+  const stops = await sql
+    .selectFrom('routeStops')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'sellerCode', sellerCodes))
+    .where((eb) => eb('slot', '>=', from).or(isWeekdaySlot))
+    .execute();
+  const bySlot = groupBy(stops.sort(inRouteOrder), (stop) => `${stop.slot} ${stop.sellerCode}`);
+  return (sellerCode: string, day: Day): RouteStop[] =>
+    bySlot.get(`${day} ${sellerCode}`) ?? bySlot.get(`${weekdayOf(day)} ${sellerCode}`) ?? [];
+};
 
 export const loadPlanners = async (sql: Sql, { companyId, today, sellerCode }: PlannerScope): Promise<Planner[]> => {
   const sellers = await sql
@@ -30,35 +66,42 @@ export const loadPlanners = async (sql: Sql, { companyId, today, sellerCode }: P
     .selectAll()
     .where((eb) => eb.and({ companyId, sellerCode }))
     .execute();
-  const stops = await sql
-    .selectFrom('routeStops')
-    .selectAll()
-    .where((eb) => eb.and({ companyId, sellerCode }))
-    .execute();
-
-  stops.sort((a, b) => a.sequence - b.sequence || compareKeys(a.customerId, b.customerId));
-  const stopsBySeller = groupBy(stops, (stop) => stop.sellerCode);
   const planBySeller = indexBy(plans, (plan) => plan.sellerCode);
+  const from = plans.reduce((first, { fixedThrough }) => (fixedThrough < first ? fixedThrough : first), today);
 
-  return sellers.map(({ code, disabled }) => {
-    const plan = planBySeller.get(code);
+  const absences = await sql
+    .selectFrom('absences')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('date', '>=', from)
+    .orderBy('sellerCode')
+    .execute();
+  const absencesByDay = groupBy(absences, (absence) => absence.date);
+  const routeOwners = [...sellers.map(({ code }) => code), ...absences.map((absence) => absence.sellerCode)];
+  const routeOf = await loadRoutes(sql, companyId, routeOwners, from);
+
+  const expectedOf = (code: string, day: Day): RouteStop[] => {
+    const absent = absencesByDay.get(day) ?? [];
+    if (absent.some((absence) => absence.sellerCode === code || absence.sellerCode === EVERY_SELLER)) return [];
+    return absent
+      .filter(({ coveredBy }) => coveredBy === code)
+      .reduce((route, covered) => appendStops(route, routeOf(covered.sellerCode, day)), routeOf(code, day));
+  };
+
+  return sellers.map(({ code, disabled }) => ({
+    sellerCode: code,
+    fixedThrough: planBySeller.get(code)?.fixedThrough ?? addDays(today, -1),
+    routeOn: (day) => routeOf(code, day),
     // A disabled seller keeps the routes, for a return, but is expected nowhere.
-    const expected = disabled === 1 ? [] : (stopsBySeller.get(code) ?? []);
-    const bySlot = groupBy(expected, (stop) => stop.slot);
-    return {
-      sellerCode: code,
-      fixedThrough: plan?.fixedThrough ?? addDays(today, -1),
-      delivered: plan ? (JSON.parse(plan.delivered) as string[]) : [],
-      stopsOn: (date) =>
-        (bySlot.get(date) ?? bySlot.get(`${weekdayOf(date)}`) ?? []).map(({ customerId, routeName, sequence }) => ({
-          sellerCode: code,
-          date,
-          customerId,
-          routeName,
-          sequence,
-        })),
-    };
-  });
+    stopsOn: (date) =>
+      (disabled === 1 ? [] : expectedOf(code, date)).map(({ customerId, routeName, sequence }) => ({
+        sellerCode: code,
+        date,
+        customerId,
+        routeName,
+        sequence,
+      })),
+  }));
 };
 
 /** The stops of those days of the range whose plan is not in `visits` yet. */

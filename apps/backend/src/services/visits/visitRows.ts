@@ -35,6 +35,8 @@ export const NO_OUTCOME = {
 
 export const OUTCOME_COLUMNS = [...(Object.keys(NO_OUTCOME) as (keyof typeof NO_OUTCOME)[]), 'revisions'] as const;
 
+export const NO_PLAN = { routeName: null, sequence: 0 } as const satisfies Partial<VisitRow>;
+
 export const PLAN_COLUMNS = ['routeName', 'sequence'] as const;
 
 export const idOf = ({ sellerCode, date, customerId }: VisitKey): string => visitIdFor(sellerCode, date, customerId);
@@ -44,8 +46,7 @@ export const blankRow = (companyId: string, { sellerCode, date, customerId }: Vi
   sellerCode,
   date,
   customerId,
-  routeName: null,
-  sequence: 0,
+  ...NO_PLAN,
   ...NO_OUTCOME,
   revisions: '[]',
   writeNumber: 0,

@@ -136,13 +136,13 @@ describe('routes', () => {
     ]);
   });
 
-  test('a day that a phone has begun keeps its stops', async () => {
+  test('a day that a phone has begun follows a change', async () => {
     const seller = await world.seller('S1');
     await load('routes', ['seller,customer,weekday', 'S1,C1,Wednesday']);
     await seller.get('/master').expect(200);
     await load('routes', ['seller,customer,weekday', 'S1,C2,Wednesday']);
     expect((await seller.get('/master')).body.visits).toMatchObject([
-      { date: '2027-01-06', customerId: 'C1' },
+      { date: '2027-01-06', customerId: 'C2' },
       { date: '2027-01-13', customerId: 'C2' },
     ]);
   });

@@ -3,7 +3,7 @@ import { groupBy } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { fixPlans } from '../../visits/fixPlans';
+import { changePlans } from '../../visits';
 import { matchSellers } from '../planning/knownSpellings';
 import { namedCustomers } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
@@ -66,9 +66,7 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
   );
   const { lists, items } = await replaceLists(planning, incoming, stored, REPLACING);
 
-  const write = async (writeNumber: number) => {
-    if (lists.size === 0) return;
-    await fixPlans(sql, { companyId: company.id, today, writeNumber });
+  const replaceStops = async () => {
     for (const [sellerCode, stops] of groupBy(items, ({ seller }) => seller)) {
       await sql
         .deleteFrom('routeStops')
@@ -81,6 +79,10 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
       return { companyId: company.id, sellerCode: seller, slot, customerId, sequence, routeName: name };
     });
     await insertRows(sql, 'routeStops', stops);
+  };
+  const write = async (writeNumber: number) => {
+    const change = { companyId: company.id, today, writeNumber, now: planning.now, by: options.by };
+    if (lists.size > 0) await changePlans(sql, change, replaceStops);
   };
   return { write };
 };

@@ -5,7 +5,7 @@ import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
 import { invalid, notFound } from '../../../errors';
 import { companyToday } from '../../companies';
-import { fixPlans } from '../../visits/fixPlans';
+import { changePlans, type PlanChange } from '../../visits';
 import { slotOf } from '../kinds/planRoutes';
 import { logImport } from '../logImport';
 import { customersByCode } from '../planning/references';
@@ -17,11 +17,8 @@ const readOne = async <Kind extends RemovableKind>(kind: Kind, record: Partial<M
   return rows[0];
 };
 
-interface Removing {
+interface Removing extends PlanChange {
   sql: Sql;
-  companyId: string;
-  today: string;
-  writeNumber: number;
 }
 
 const REMOVERS = {
@@ -46,14 +43,15 @@ const REMOVERS = {
   routes: async ({ sql, ...write }, record) => {
     const stop = await readOne('routes', record);
     const customers = await customersByCode(sql, write.companyId, new Set([stop.customer]));
-    await fixPlans(sql, write);
-    return sql
-      .deleteFrom('routeStops')
-      .where('companyId', '=', write.companyId)
-      .where('sellerCode', '=', stop.seller)
-      .where('slot', '=', slotOf(stop) ?? '')
-      .where('customerId', '=', customers.get(stop.customer)?.id ?? '')
-      .executeTakeFirstOrThrow();
+    return changePlans(sql, write, () =>
+      sql
+        .deleteFrom('routeStops')
+        .where('companyId', '=', write.companyId)
+        .where('sellerCode', '=', stop.seller)
+        .where('slot', '=', slotOf(stop) ?? '')
+        .where('customerId', '=', customers.get(stop.customer)?.id ?? '')
+        .executeTakeFirstOrThrow(),
+    );
   },
 } satisfies Record<RemovableKind, (removing: Removing, record: MasterRecord) => Promise<{ numDeletedRows: bigint }>>;
 
@@ -64,7 +62,8 @@ export const removeRecord = (
   { record, by }: { record: MasterRecord; by: string },
 ): Promise<void> =>
   backend.db.write(company.id, async (sql, writeNumber) => {
-    const removing = { sql, companyId: company.id, today: companyToday(backend, company), writeNumber };
+    const today = companyToday(backend, company);
+    const removing = { sql, companyId: company.id, today, writeNumber, now: backend.now().toISOString(), by };
     const { numDeletedRows } = await REMOVERS[kind](removing, record);
     if (numDeletedRows === 0n) throw notFound('There is no such record. It may have been removed already.');
     await logImport(backend, sql, {

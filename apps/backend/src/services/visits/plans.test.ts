@@ -1,6 +1,6 @@
 import type { Visit } from '@sfr/domain';
 
-import { createVisitsWorld, TODAY, type VisitsWorld, WEDNESDAY } from '../../../test/visitsWorld';
+import { createVisitsWorld, noSaleOf, TODAY, type VisitsWorld, WEDNESDAY } from '../../../test/visitsWorld';
 
 const WEEKLY = { weekday: WEDNESDAY };
 const NEXT_WEEK = '2027-01-13';
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 const stopsOn = async (day: string) =>
   (await world.north.master()).visits
-    .filter((visit: Visit) => visit.date === day)
+    .filter((visit: Visit) => visit.date === day && visit.routeId !== null)
     .map((visit: Visit) => visit.customerId);
 
 const plannedByDay = async () =>
@@ -42,23 +42,45 @@ test('a download has today and seven more days, a date beats a weekday, and ids 
   expect((await world.north.master()).visits[0].id).toBe(visits[2].id);
 });
 
-test("today's plan can change until a phone has it, and not after", async () => {
-  expect(await stopsOn(TODAY)).toEqual([]);
-  await world.planRoute(WEEKLY, ['C1']);
-  await world.planRoute(WEEKLY, ['C2', 'C5']);
-  expect(await stopsOn(TODAY)).toEqual(['C2', 'C5']);
+test("today's stops follow a change until they are visited, and the change is on record", async () => {
+  await world.planRoute(WEEKLY, ['C1', 'C2', 'C3']);
+  await world.north.upload(noSaleOf('C1', 'STOCKED'));
+  await world.north.sell('C2');
+  await world.planRoute(WEEKLY, ['C5']);
 
-  await world.planRoute(WEEKLY, ['C3']);
-  expect(await stopsOn(TODAY)).toEqual(['C2', 'C5']);
-  expect(await stopsOn(NEXT_WEEK)).toEqual(['C3']);
+  expect((await stopsOn(TODAY)).sort()).toEqual(['C1', 'C2', 'C5']);
+  expect(await stopsOn(NEXT_WEEK)).toEqual(['C5']);
+  const { rows } = (await (await world.desk()).get('/plan-changes')).body;
+  expect(rows[0]).toMatchObject({ seller: 'S1', added: ['C5'], removed: ['C3'], by: 'test' });
+  world.setDay('2027-01-07');
+  await world.planRoute(WEEKLY, ['C4']);
+  expect(await plannedByDay()).toEqual({ [TODAY]: 3 });
 });
 
-test('a plan that a phone got in advance is fixed when its day begins', async () => {
+test('routes recover when a clock that was ahead does', async () => {
   await world.planRoute(WEEKLY, ['C1', 'C2']);
-  await world.north.master();
-  world.setDay(NEXT_WEEK);
+  world.setDay('2027-03-01');
+  await world.planRoute(WEEKLY, ['C4']);
+  world.setDay(TODAY);
+  expect(await stopsOn(TODAY)).toEqual(['C4']);
+
   await world.planRoute(WEEKLY, ['C3']);
-  expect(await stopsOn(NEXT_WEEK)).toEqual(['C1', 'C2']);
+  expect([await stopsOn(TODAY), await stopsOn(NEXT_WEEK)]).toEqual([['C3'], ['C3']]);
+  world.setDay('2027-01-21');
+  await world.north.master();
+  expect(await plannedByDay()).toEqual({ [TODAY]: 1, [NEXT_WEEK]: 1, '2027-01-20': 1 });
+});
+
+test('a clock that falls behind leaves worked days as they were', async () => {
+  await world.planRoute(WEEKLY, ['C1', 'C2']);
+  await world.north.sell('C1');
+  world.setDay('2027-01-07');
+  await world.planRoute(WEEKLY, ['C3']);
+  for (const day of ['1970-01-01', '2027-01-01', '2027-01-07']) {
+    world.setDay(day);
+    await world.north.master();
+  }
+  expect(await plannedByDay()).toEqual({ [TODAY]: 2 });
 });
 
 test("changing a route never changes a past day's figures, even if no phone ever had them", async () => {

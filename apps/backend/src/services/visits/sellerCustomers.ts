@@ -1,0 +1,55 @@
+import type { Day } from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+
+import { isWeekdaySlot } from './planners';
+
+export interface SellerDay {
+  companyId: string;
+  sellerCode: string;
+  today: Day;
+}
+
+/** A subquery for the customers whom the seller calls on from today: by route, by cover, or by a plan that stands. */
+export const calledOnIds = (sql: Sql, { companyId, sellerCode, today }: SellerDay) => {
+  const onRoutes = sql
+    .selectFrom('routeStops')
+    .select('customerId')
+    .where((eb) => eb.and({ companyId, sellerCode }))
+    .where((eb) => eb('slot', '>=', today).or(isWeekdaySlot));
+  const covered = sql
+    .selectFrom('absences')
+    .innerJoin('routeStops', (join) =>
+      join
+        .onRef('routeStops.companyId', '=', 'absences.companyId')
+        .onRef('routeStops.sellerCode', '=', 'absences.sellerCode')
+        .on((eb) => eb('slot', '=', eb.ref('absences.date')).or('slot', '=', eb.ref('absences.weekday'))),
+    )
+    .select('customerId')
+    .where('absences.companyId', '=', companyId)
+    .where('absences.date', '>=', today)
+    .where('coveredBy', '=', sellerCode);
+  const planned = sql
+    .selectFrom('visits')
+    .select('customerId')
+    .where((eb) => eb.and({ companyId, sellerCode }))
+    .where('date', '>=', today)
+    .where('routeName', 'is not', null);
+  return onRoutes.unionAll(covered).unionAll(planned);
+};
+
+/** The one filter on what a seller sees: their own customers, those with no seller, and those whom they call on. */
+export const sellerCustomers = (sql: Sql, scope: SellerDay) =>
+  sql
+    .selectFrom('customers')
+    .where('customers.companyId', '=', scope.companyId)
+    .where((eb) =>
+      eb.or([
+        eb('customers.sellerCode', '=', scope.sellerCode),
+        eb('customers.sellerCode', 'is', null),
+        eb('customers.id', 'in', calledOnIds(sql, scope)),
+      ]),
+    );
+
+export const sellerCustomerIds = async (sql: Sql, scope: SellerDay): Promise<Set<string>> =>
+  new Set((await sellerCustomers(sql, scope).select('customers.id').execute()).map((customer) => customer.id));

@@ -1,9 +1,11 @@
 import type { Kysely } from 'kysely';
 
+import { addColumns } from '../addColumns';
 import { createTable } from '../columns';
 
 export const up = async (db: Kysely<unknown>): Promise<void> => {
   await db.schema.alterTable('sellerPlans').dropColumn('delivered').execute();
+  await addColumns(db, 'visits', { dropped: ['int', 0] });
 
   await createTable(db, 'absences', {
     columns: { companyId: 'text', date: 'text', sellerCode: 'text', weekday: 'text', coveredBy: 'text?', by: 'text' },

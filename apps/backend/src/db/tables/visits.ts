@@ -12,6 +12,8 @@ export interface VisitTables {
     /** Null off the route. */
     routeName: string | null;
     sequence: number;
+    /** It was a stop, and was taken off the plan. */
+    dropped: Flag;
     /** Null while there is no no-sale. */
     reasonCode: string | null;
     reasonLabel: string | null;

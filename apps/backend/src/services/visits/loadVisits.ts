@@ -58,8 +58,7 @@ export const loadVisits = async (sql: Sql, scope: VisitScope, plannedThrough = s
     .selectAll()
     .where((eb) => eb.and({ companyId, sellerCode, customerId }))
     .where((eb) => eb.between('date', from, to))
-    // A stop that left the plan untouched keeps its row only to tell the feed.
-    .where((eb) => eb('routeName', 'is not', null).or('revisions', '!=', '[]'))
+    .where((eb) => eb('dropped', '=', 0).or('reasonCode', 'is not', null))
     .execute();
   const ordered = await orderedVisits(sql, companyId)
     .where((eb) => eb.and({ sellerCode, customerId }))

@@ -12,8 +12,13 @@ interface CustomerMerge {
 }
 
 const mergeRows = (absorbed: VisitRow, kept: VisitRow = absorbed): VisitRow => {
-  const { routeName, sequence } = kept.routeName === null ? absorbed : kept;
-  return { ...(kept.reasonCode === null && absorbed.reasonCode !== null ? absorbed : kept), routeName, sequence };
+  const { routeName, sequence, dropped } = kept.routeName === null ? absorbed : kept;
+  return {
+    ...(kept.reasonCode === null && absorbed.reasonCode !== null ? absorbed : kept),
+    routeName,
+    sequence,
+    dropped,
+  };
 };
 
 /** Moves one customer's visits to another. Where both were visited on one day, the kept customer's outcome stands. */

@@ -6,7 +6,16 @@ import { isAnyOf } from '../../db/isAnyOf';
 
 import { loadVisits } from './loadVisits';
 import { loadPlanners, type Planner, type PlannerScope, unfixedStops } from './planners';
-import { blankRow, idOf, NO_PLAN, PLAN_COLUMNS, type PlannedStop, saveVisitRows, type VisitKey } from './visitRows';
+import {
+  blankRow,
+  idOf,
+  DROPPED,
+  PLAN_COLUMNS,
+  type PlannedStop,
+  saveVisitRows,
+  type VisitKey,
+  type VisitRow,
+} from './visitRows';
 
 // Nothing runs at midnight. Until routes change they still say what was planned, so the days through today are copied
 // into `visits` just before a change, or at a download. Past days then stay as they are, and today follows each change.
@@ -24,7 +33,7 @@ export interface PlanChange extends Omit<PlanWrite, 'sellerCode'> {
 /** A machine that has lost its clock starts before this day. Its "today" must not undo what has been planned since. */
 const FIRST_CREDIBLE_DAY = '2020-01-01';
 
-const savePlan = (sql: Sql, write: PlanWrite, stops: readonly (VisitKey & Partial<PlannedStop>)[]) => {
+const savePlan = (sql: Sql, write: PlanWrite, stops: readonly (VisitKey & Partial<VisitRow>)[]) => {
   const rows = stops.map((stop) => ({ ...blankRow(write.companyId, stop), ...stop, writeNumber: write.writeNumber }));
   return saveVisitRows(sql, rows, PLAN_COLUMNS);
 };
@@ -48,11 +57,13 @@ const replanToday = async (sql: Sql, { companyId, today, writeNumber }: PlanWrit
     .filter((stop) => storedById.has(idOf(stop)) || !visited.has(stop.customerId));
   const wantedIds = new Set(wanted.map(idOf));
 
-  const isStored = (stop: PlannedStop) =>
-    PLAN_COLUMNS.every((column) => storedById.get(idOf(stop))?.[column] === stop[column]);
+  const isStored = (stop: PlannedStop) => {
+    const visit = storedById.get(idOf(stop));
+    return visit?.routeName === stop.routeName && visit.sequence === stop.sequence;
+  };
   const removed = stored
     .filter((visit) => !visit.made && !wantedIds.has(visit.id))
-    .map(({ sellerCode, date, customerId }) => ({ sellerCode, date, customerId }));
+    .map(({ sellerCode, date, customerId }) => ({ sellerCode, date, customerId, ...DROPPED }));
   await savePlan(sql, { companyId, today, writeNumber }, [...wanted.filter((stop) => !isStored(stop)), ...removed]);
   return { added: wanted.filter((stop) => !storedById.has(idOf(stop))), removed };
 };
@@ -70,9 +81,10 @@ const releaseComingDays = async (sql: Sql, { companyId, today, writeNumber }: Pl
     .execute();
   await sql
     .updateTable('visits')
-    .set({ ...NO_PLAN, writeNumber })
+    .set({ ...DROPPED, writeNumber })
     .where((eb) => eb.and({ companyId, sellerCode }))
     .where('date', '>', today)
+    .where('routeName', 'is not', null)
     .where((eb) =>
       eb.not(
         isAnyOf(

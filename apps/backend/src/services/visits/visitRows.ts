@@ -35,9 +35,10 @@ export const NO_OUTCOME = {
 
 export const OUTCOME_COLUMNS = [...(Object.keys(NO_OUTCOME) as (keyof typeof NO_OUTCOME)[]), 'revisions'] as const;
 
-export const NO_PLAN = { routeName: null, sequence: 0 } as const satisfies Partial<VisitRow>;
+/** A stop that leaves the plan keeps its row, so that the feed tells of it. */
+export const DROPPED = { routeName: null, sequence: 0, dropped: 1 } as const satisfies Partial<VisitRow>;
 
-export const PLAN_COLUMNS = ['routeName', 'sequence'] as const;
+export const PLAN_COLUMNS = ['routeName', 'sequence', 'dropped'] as const;
 
 export const idOf = ({ sellerCode, date, customerId }: VisitKey): string => visitIdFor(sellerCode, date, customerId);
 
@@ -46,7 +47,9 @@ export const blankRow = (companyId: string, { sellerCode, date, customerId }: Vi
   sellerCode,
   date,
   customerId,
-  ...NO_PLAN,
+  routeName: null,
+  sequence: 0,
+  dropped: 0,
   ...NO_OUTCOME,
   revisions: '[]',
   writeNumber: 0,

@@ -16,4 +16,3 @@ export * from './search';
 export * from './text';
 export * from './tracking';
 export * from './visits';
-export * from './weekdayNames';

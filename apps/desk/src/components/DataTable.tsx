@@ -2,9 +2,10 @@ import { Box, Typography } from '@mui/material';
 import { DataGrid, type GridColDef, type GridValidRowModel } from '@mui/x-data-grid';
 import { type ReactNode, useMemo } from 'react';
 
-import type { Paging } from '../hooks';
+import { type Paging, useT } from '../hooks';
 
 import { widenFigures } from './widenFigures';
+import { kitWords } from './words';
 
 const PAGE_SIZES = [25, 50, 100];
 
@@ -26,6 +27,7 @@ interface Props<Row extends GridValidRowModel> {
 }
 
 export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
+  const t = useT();
   const { label, columns, rows, idOf, empty, loading = false, toolbar, totals, onOpen, server } = props;
   const fitted = useMemo(() => columns.map((column) => widenFigures(column, rows)), [columns, rows]);
   const paging = server
@@ -43,7 +45,7 @@ export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
       {toolbar && <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5, p: 2 }}>{toolbar}</Box>}
       {rows.length === 0 ? (
         <Typography component="div" color="textSecondary" sx={{ p: 4, textAlign: 'center' }}>
-          {loading ? 'Loading…' : empty}
+          {loading ? t(kitWords.loadingRows) : empty}
         </Typography>
       ) : (
         <Box sx={{ display: 'flex', flexDirection: 'column' }}>
@@ -73,7 +75,7 @@ export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
       {totals && rows.length > 0 && (
         <Box
           role="group"
-          aria-label="Totals"
+          aria-label={t(kitWords.totals)}
           sx={{
             display: 'flex',
             flexWrap: 'wrap',

@@ -2,10 +2,11 @@ import { Box, LinearProgress, Typography } from '@mui/material';
 import type { JobProgress } from '@sfr/contract';
 import { knownOr } from '@sfr/messages';
 
-import { useFormats, useT } from '../hooks';
+import { useT } from '../hooks';
+
+import { kitWords } from './words';
 
 export const JobProgressBar = ({ progress }: { progress: JobProgress | null }) => {
-  const formats = useFormats();
   const t = useT();
   if (!progress) return null;
 
@@ -14,7 +15,7 @@ export const JobProgressBar = ({ progress }: { progress: JobProgress | null }) =
   return (
     <Box role="status">
       <Typography variant="body2" color="textSecondary" sx={{ mb: 0.5 }}>
-        {total ? `${step}: ${formats.number(done)} of ${formats.number(total)}` : `${step}…`}
+        {total ? t(kitWords.progress, { step, done, total }) : `${step}…`}
       </Typography>
       <LinearProgress
         aria-label={step}

@@ -1,6 +1,8 @@
 import { Box, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 
+export const PRODUCT_NAME = 'Sales Force Route';
+
 interface Props {
   title: string;
   /** One line on what the page is for. */
@@ -11,7 +13,7 @@ interface Props {
 
 export const Page = ({ title, purpose, actions, children }: Props) => (
   <Stack spacing={2}>
-    <title>{`${title} · Sales Force Route`}</title>
+    <title>{`${title} · ${PRODUCT_NAME}`}</title>
     <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
       <Box sx={{ flex: '1 1 320px', overflowWrap: 'anywhere' }}>
         <Typography variant="h1">{title}</Typography>

@@ -1,21 +1,23 @@
 import { Box } from '@mui/material';
 import { addDays, type Day, type DayRange, firstOfMonth, weekdayOf } from '@sfr/domain';
+import { type Wording } from '@sfr/messages';
 
-import { useToday } from '../hooks';
+import { useT, useToday } from '../hooks';
 
 import { ChoiceFilter, DayFilter } from './filters';
+import { kitWords } from './words';
 
-const ALL_DAYS = { label: 'All days', from: '', to: '' };
+const ALL_DAYS = { label: kitWords.allDays, from: '', to: '' };
 
-const periodsUpTo = (today: Day): (DayRange & { label: string })[] => {
+const periodsUpTo = (today: Day): (DayRange & { label: Wording })[] => {
   const endOfLastMonth = addDays(firstOfMonth(today), -1);
   return [
-    { label: 'This month', from: firstOfMonth(today), to: today },
-    { label: 'Today', from: today, to: today },
-    { label: 'This week', from: addDays(today, 1 - weekdayOf(today)), to: today },
-    { label: 'Last 14 days', from: addDays(today, -13), to: today },
-    { label: 'Last month', from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
-    { label: 'This year', from: `${today.slice(0, 4)}-01-01`, to: today },
+    { label: kitWords.thisMonth, from: firstOfMonth(today), to: today },
+    { label: kitWords.today, from: today, to: today },
+    { label: kitWords.thisWeek, from: addDays(today, 1 - weekdayOf(today)), to: today },
+    { label: kitWords.last14Days, from: addDays(today, -13), to: today },
+    { label: kitWords.lastMonth, from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
+    { label: kitWords.thisYear, from: `${today.slice(0, 4)}-01-01`, to: today },
   ];
 };
 
@@ -26,7 +28,11 @@ interface Props extends DayRange {
 }
 
 export const PeriodFilters = ({ from, to, openEnded = false, onChange }: Props) => {
-  const periods = [...(openEnded ? [ALL_DAYS] : []), ...periodsUpTo(useToday())];
+  const t = useT();
+  const periods = [...(openEnded ? [ALL_DAYS] : []), ...periodsUpTo(useToday())].map((period) => ({
+    ...period,
+    label: t(period.label),
+  }));
   const choose = (label: string) => {
     const period = periods.find((candidate) => candidate.label === label);
     if (period) onChange({ from: period.from, to: period.to });
@@ -34,13 +40,16 @@ export const PeriodFilters = ({ from, to, openEnded = false, onChange }: Props) 
   return (
     <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1.5 }}>
       <ChoiceFilter
-        label="Period"
+        label={t(kitWords.period)}
         value={periods.find((period) => period.from === from && period.to === to)?.label ?? ''}
         onChange={choose}
-        choices={[...periods.map(({ label }) => ({ value: label, label })), { value: '', label: 'Other days' }]}
+        choices={[
+          ...periods.map(({ label }) => ({ value: label, label })),
+          { value: '', label: t(kitWords.otherDays) },
+        ]}
       />
-      <DayFilter label="From" value={from} onChange={(day) => onChange({ from: day })} />
-      <DayFilter label="To" value={to} onChange={(day) => onChange({ to: day })} />
+      <DayFilter label={t(kitWords.from)} value={from} onChange={(day) => onChange({ from: day })} />
+      <DayFilter label={t(kitWords.to)} value={to} onChange={(day) => onChange({ to: day })} />
     </Box>
   );
 };

@@ -10,7 +10,7 @@ export interface Secrets {
 
 /** Codes and keys that are stored only as hashes, and so can be shown only now. */
 export const SecretsDialog = ({ title, advice, values, onClose }: Secrets & { onClose: () => void }) => (
-  <DetailDialog title={title} width="sm" onClose={onClose}>
+  <DetailDialog title={title} width="sm" isShownOnce onClose={onClose}>
     {Object.entries(values).map(([label, value]) => (
       <Box key={label}>
         <Typography variant="body2" color="textSecondary">

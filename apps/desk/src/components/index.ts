@@ -19,3 +19,4 @@ export * from './Stat';
 export * from './useColumns';
 export * from './validateWith';
 export * from './widenFigures';
+export * from './words';

@@ -23,7 +23,7 @@ const readerOf = (language: Language, locale: string, currency: string, timeZone
 /** The reader's language: the one chosen in Settings, else the browser's. */
 export const useLanguage = () => {
   const dispatch = useDeskDispatch();
-  const chosen = useDeskSelector((state) => state.language);
+  const chosen = useDeskSelector(languageSlice.selectSlice);
   const language = chosen ?? languageOf(navigator.language);
   const choose = (choice: Language | null) => {
     localStorage.setItem(LANGUAGE_KEY, choice ?? '');

@@ -2,19 +2,28 @@ import { Button } from '@mui/material';
 import { Link } from 'react-router';
 
 import { Page } from '../components/Page';
+import { useT } from '../hooks';
 
-export const MissingPage = () => (
-  <Page title="No such page" purpose="The address may be mistyped or out of date.">
-    <Button component={Link} to="/" sx={{ alignSelf: 'start' }}>
-      Go to Home
-    </Button>
-  </Page>
-);
+import { shellWords } from './words';
 
-export const PageCrash = () => (
-  <Page title="This page stopped working" purpose="Nothing that was saved is lost.">
-    <Button variant="contained" onClick={() => window.location.reload()} sx={{ alignSelf: 'start' }}>
-      Reload
-    </Button>
-  </Page>
-);
+export const MissingPage = () => {
+  const t = useT();
+  return (
+    <Page title={t(shellWords.missing)} purpose={t(shellWords.missingWhy)}>
+      <Button component={Link} to="/" sx={{ alignSelf: 'start' }}>
+        {t(shellWords.goHome)}
+      </Button>
+    </Page>
+  );
+};
+
+export const PageCrash = () => {
+  const t = useT();
+  return (
+    <Page title={t(shellWords.crashed)} purpose={t(shellWords.nothingLost)}>
+      <Button variant="contained" onClick={() => window.location.reload()} sx={{ alignSelf: 'start' }}>
+        {t(shellWords.reload)}
+      </Button>
+    </Page>
+  );
+};

@@ -3,14 +3,16 @@ import type { DeskSession } from '@sfr/contract';
 import { useState } from 'react';
 import { Outlet } from 'react-router';
 
-import { CompanyContext } from '../hooks';
+import { CompanyContext, useT } from '../hooks';
 
 import { NoticeBar } from './NoticeBar';
 import { Sidebar } from './Sidebar';
 import { TopBar } from './TopBar';
 import { usePickedCompany } from './usePickedCompany';
+import { shellWords } from './words';
 
 export const Shell = ({ session }: { session: DeskSession }) => {
+  const t = useT();
   const [companyId, pickCompany] = usePickedCompany();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const company = session.companies.find(({ id }) => id === companyId) ?? session.companies[0];
@@ -26,7 +28,7 @@ export const Shell = ({ session }: { session: DeskSession }) => {
             <Outlet />
           </CompanyContext>
         ) : (
-          <Alert severity="info">Your account belongs to no company. Ask a colleague to add you again.</Alert>
+          <Alert severity="info">{t(shellWords.noCompany)}</Alert>
         )}
       </Box>
       <NoticeBar />

@@ -10,11 +10,15 @@ import {
 } from '@mui/material';
 import { Link, matchPath, useLocation } from 'react-router';
 
+import { useT } from '../hooks';
+
 import { PAGE_GROUPS, PAGES } from './pages';
+import { groupWords, shellWords } from './words';
 
 const WIDTH = 216;
 
 export const Sidebar = ({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) => {
+  const t = useT();
   const isWide = useMediaQuery((theme) => theme.breakpoints.up('md'), { noSsr: true });
   const { pathname } = useLocation();
 
@@ -27,11 +31,11 @@ export const Sidebar = ({ isOpen, onClose }: { isOpen: boolean; onClose: () => v
       sx={{ width: WIDTH, displayPrint: 'none' }}
     >
       <Toolbar variant="dense" />
-      <Box component="nav" aria-label="Pages" sx={{ p: 1 }}>
+      <Box component="nav" aria-label={t(shellWords.pages)} sx={{ p: 1 }}>
         {PAGE_GROUPS.map((group) => (
           <Box key={group} sx={{ mb: 1 }}>
             <Typography component="div" variant="overline" color="textSecondary" sx={{ px: 1.5 }}>
-              {group}
+              {group && t(groupWords[group])}
             </Typography>
             {PAGES.filter((page) => page.group === group).map(({ path, link = path, title, icon: Icon }) => {
               const isCurrent = matchPath(path, pathname) !== null;
@@ -49,7 +53,7 @@ export const Sidebar = ({ isOpen, onClose }: { isOpen: boolean; onClose: () => v
                   <ListItemIcon sx={{ minWidth: 34, color: isCurrent ? 'inherit' : undefined }}>
                     <Icon fontSize="small" />
                   </ListItemIcon>
-                  <ListItemText primary={title} />
+                  <ListItemText primary={t(title)} />
                 </ListItemButton>
               );
             })}

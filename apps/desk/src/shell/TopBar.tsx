@@ -5,8 +5,11 @@ import { type DeskSession, sessionApi } from '@sfr/contract';
 import { useState } from 'react';
 
 import { useOfficeAction } from '../api';
-import { useNotify } from '../hooks';
+import { PRODUCT_NAME } from '../components/Page';
+import { useNotify, useT } from '../hooks';
 import { ChangePasswordDialog } from '../pages/SignIn';
+
+import { shellWords } from './words';
 
 interface Props {
   session: DeskSession;
@@ -16,6 +19,7 @@ interface Props {
 }
 
 export const TopBar = ({ session, companyId = '', onCompany, onMenu }: Props) => {
+  const t = useT();
   const [accountButton, setAccountButton] = useState<HTMLElement | null>(null);
   const [isChangingPassword, setChangingPassword] = useState(false);
   const signOut = useOfficeAction(sessionApi.signOut);
@@ -24,18 +28,24 @@ export const TopBar = ({ session, companyId = '', onCompany, onMenu }: Props) =>
   return (
     <AppBar elevation={0} sx={{ zIndex: (theme) => theme.zIndex.drawer + 1, displayPrint: 'none' }}>
       <Toolbar variant="dense" sx={{ gap: 1 }}>
-        <IconButton color="inherit" edge="start" aria-label="Menu" onClick={onMenu} sx={{ display: { md: 'none' } }}>
+        <IconButton
+          color="inherit"
+          edge="start"
+          aria-label={t(shellWords.menu)}
+          onClick={onMenu}
+          sx={{ display: { md: 'none' } }}
+        >
           <MenuIcon />
         </IconButton>
         <Typography noWrap sx={{ flex: 1, fontWeight: 500 }}>
-          Sales Force Route
+          {PRODUCT_NAME}
         </Typography>
         <Select
           variant="standard"
           disableUnderline
           value={companyId}
           onChange={(event) => onCompany(event.target.value)}
-          inputProps={{ 'aria-label': 'Company' }}
+          inputProps={{ 'aria-label': t(shellWords.company) }}
           sx={{ color: 'inherit', maxWidth: '45%', '& svg': { color: 'inherit' } }}
         >
           {session.companies.map(({ id, name }) => (
@@ -47,7 +57,7 @@ export const TopBar = ({ session, companyId = '', onCompany, onMenu }: Props) =>
         <IconButton
           color="inherit"
           edge="end"
-          aria-label="Account"
+          aria-label={t(shellWords.account)}
           onClick={(event) => setAccountButton(event.currentTarget)}
         >
           <AccountIcon />
@@ -59,9 +69,11 @@ export const TopBar = ({ session, companyId = '', onCompany, onMenu }: Props) =>
           onClick={() => setAccountButton(null)}
         >
           <ListSubheader>{session.email}</ListSubheader>
-          <MenuItem onClick={() => setChangingPassword(true)}>Change password</MenuItem>
+          <MenuItem onClick={() => setChangingPassword(true)}>{t(shellWords.changePassword)}</MenuItem>
           {/* A reload leaves none of this user's figures in memory for the next. */}
-          <MenuItem onClick={() => signOut().then(() => window.location.reload(), notify.failure)}>Sign out</MenuItem>
+          <MenuItem onClick={() => signOut().then(() => window.location.reload(), notify.failure)}>
+            {t(shellWords.signOut)}
+          </MenuItem>
         </Menu>
       </Toolbar>
       {isChangingPassword && <ChangePasswordDialog onClose={() => setChangingPassword(false)} />}

@@ -14,15 +14,18 @@ import MasterDataIcon from '@mui/icons-material/StorageOutlined';
 import ProfileIcon from '@mui/icons-material/TuneOutlined';
 import ImportsIcon from '@mui/icons-material/UploadFileOutlined';
 import LayoutsIcon from '@mui/icons-material/ViewColumnOutlined';
+import { type Wording } from '@sfr/messages';
 import type { ComponentType } from 'react';
 
-export const PAGE_GROUPS = ['', 'Accounting', 'Analysis', 'Data', 'Company'] as const;
+import { pageWords } from './words';
+
+export const PAGE_GROUPS = ['', 'accounting', 'analysis', 'data', 'company'] as const;
 
 export interface DeskPage {
   path: string;
   /** Where the sidebar leads, when the path has parameters. */
   link?: string;
-  title: string;
+  title: Wording;
   group: (typeof PAGE_GROUPS)[number];
   icon: SvgIconComponent;
   load: () => Promise<ComponentType>;
@@ -30,103 +33,109 @@ export interface DeskPage {
 
 /** The sidebar and the router both read this table. Each page loads on first use. */
 export const PAGES: DeskPage[] = [
-  { path: '/', title: 'Home', group: '', icon: HomeIcon, load: async () => (await import('../pages/Home')).HomePage },
+  {
+    path: '/',
+    title: pageWords.home,
+    group: '',
+    icon: HomeIcon,
+    load: async () => (await import('../pages/Home')).HomePage,
+  },
   {
     path: '/orders',
-    title: 'Orders',
-    group: 'Accounting',
+    title: pageWords.orders,
+    group: 'accounting',
     icon: OrdersIcon,
     load: async () => (await import('../pages/Orders')).OrdersPage,
   },
   {
     path: '/export',
-    title: 'Export',
-    group: 'Accounting',
+    title: pageWords.export,
+    group: 'accounting',
     icon: ExportIcon,
     load: async () => (await import('../pages/Export')).ExportPage,
   },
   {
     path: '/batches',
-    title: 'Batches',
-    group: 'Accounting',
+    title: pageWords.batches,
+    group: 'accounting',
     icon: BatchesIcon,
     load: async () => (await import('../pages/Batches')).BatchesPage,
   },
   {
     path: '/reconciliation',
-    title: 'Reconciliation',
-    group: 'Accounting',
+    title: pageWords.reconciliation,
+    group: 'accounting',
     icon: ReconciliationIcon,
     load: async () => (await import('../pages/Reconciliation')).ReconciliationPage,
   },
   {
     path: '/profile',
-    title: 'Export profile',
-    group: 'Accounting',
+    title: pageWords.profile,
+    group: 'accounting',
     icon: ProfileIcon,
     load: async () => (await import('../pages/Profile')).ProfilePage,
   },
   {
     path: '/ageing',
-    title: 'Ageing',
-    group: 'Analysis',
+    title: pageWords.ageing,
+    group: 'analysis',
     icon: AgeingIcon,
     load: async () => (await import('../pages/Ageing')).AgeingPage,
   },
   {
     path: '/sellers',
-    title: 'Sellers',
-    group: 'Company',
+    title: pageWords.sellers,
+    group: 'company',
     icon: SellersIcon,
     load: async () => (await import('../pages/Sellers')).SellersPage,
   },
   {
     path: '/settings',
-    title: 'Settings',
-    group: 'Company',
+    title: pageWords.settings,
+    group: 'company',
     icon: SettingsIcon,
     load: async () => (await import('../pages/Settings')).SettingsPage,
   },
   {
     path: '/layouts',
-    title: 'Layouts',
-    group: 'Accounting',
+    title: pageWords.layouts,
+    group: 'accounting',
     icon: LayoutsIcon,
     load: async () => (await import('../pages/Layouts')).LayoutsPage,
   },
   {
     path: '/reports',
-    title: 'Reports',
-    group: 'Analysis',
+    title: pageWords.reports,
+    group: 'analysis',
     icon: ReportsIcon,
     load: async () => (await import('../pages/Reports')).ReportsPage,
   },
   {
     path: '/visits',
-    title: 'Visits',
-    group: 'Analysis',
+    title: pageWords.visits,
+    group: 'analysis',
     icon: VisitsIcon,
     load: async () => (await import('../pages/Visits')).VisitsPage,
   },
   {
     path: '/imports',
-    title: 'Imports',
-    group: 'Data',
+    title: pageWords.imports,
+    group: 'data',
     icon: ImportsIcon,
     load: async () => (await import('../pages/Imports')).ImportsPage,
   },
   {
     path: '/data/:kind',
     link: '/data/customers',
-    title: 'Master data',
-    group: 'Data',
+    title: pageWords.masterData,
+    group: 'data',
     icon: MasterDataIcon,
     load: async () => (await import('../pages/MasterData')).MasterDataPage,
   },
   {
     path: '/reasons',
-    title: 'Reasons',
-    group: 'Data',
+    title: pageWords.reasons,
+    group: 'data',
     icon: ReasonsIcon,
     load: async () => (await import('../pages/Reasons')).ReasonsPage,
   },

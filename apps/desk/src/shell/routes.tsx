@@ -1,5 +1,7 @@
 import type { RouteObject } from 'react-router';
 
+import { PRODUCT_NAME } from '../components/Page';
+
 import { PAGES } from './pages';
 import { MissingPage, PageCrash } from './ProblemPages';
 import { SessionGate } from './SessionGate';
@@ -8,7 +10,7 @@ export const routes: RouteObject[] = [
   {
     Component: SessionGate,
     ErrorBoundary: PageCrash,
-    hydrateFallbackElement: <title>Sales Force Route</title>,
+    hydrateFallbackElement: <title>{PRODUCT_NAME}</title>,
     children: [
       ...PAGES.map(({ path, load }) => ({ path, lazy: { Component: load }, ErrorBoundary: PageCrash })),
       { path: '*', Component: MissingPage },

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { daySchema } from '../primitives';
 
+import { baseSchema } from './edits';
 import { endpoint, FILE, flagParam, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 import { importKindSchema, importLogEntrySchema, importResultSchema, recordSchema } from './importResults';
 import { jobStartedSchema } from './jobs';
@@ -23,6 +24,16 @@ export const IMPORT_LIMITS = {
 /** The kinds whose single records the desk can add and correct, and those that it can also remove. */
 export const EDITABLE_KINDS = ['customers', 'products', 'prices', 'stock', 'allowed', 'routes'] as const;
 export const REMOVABLE_KINDS = ['prices', 'allowed', 'routes'] as const;
+
+/** The columns that tell a record from the others. They cannot be changed. */
+export const RECORD_KEYS: Record<EditableKind, string[]> = {
+  customers: ['code'],
+  products: ['code'],
+  prices: ['product', 'price_list'],
+  stock: ['product'],
+  allowed: ['seller', 'product'],
+  routes: ['seller', 'customer', 'weekday', 'date'],
+};
 
 export const importSettingsSchema = z.object({
   dateOrder: z.enum(['dmy', 'mdy']).optional(),
@@ -151,7 +162,7 @@ export const masterDataApi = {
     access: 'office',
     accessByKind: { routes: 'routes' },
     params: z.object({ kind: z.enum(EDITABLE_KINDS) }),
-    body: z.object({ record: recordSchema, isNew: z.boolean() }),
+    body: z.object({ record: recordSchema, isNew: z.boolean(), base: baseSchema }),
     answer: importResultSchema,
   }),
   remove: endpoint({

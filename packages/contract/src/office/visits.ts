@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { amountSchema, daySchema } from '../primitives';
 import { reasonSchema } from '../seller/entities';
 
+import { editSchemaOf } from './edits';
 import { endpoint, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 
 export const MAX_ANALYSIS_DAYS = 366;
@@ -39,6 +40,8 @@ export const reasonInputSchema = z.object({
   countsAsVisited: z.boolean(),
   active: z.boolean(),
 });
+
+const reasonEditSchema = editSchemaOf(reasonInputSchema).required({ code: true });
 
 const reasonUseSchema = reasonSchema.extend({ uses: z.number(), lastUsedOn: daySchema.nullable() });
 
@@ -122,6 +125,20 @@ export const visitsApi = {
     access: 'import',
     body: z.object({ reasons: z.array(reasonInputSchema).min(1).max(MAX_REASONS_PER_CALL) }),
   }),
+  addReason: endpoint({
+    method: 'POST',
+    path: '/reasons',
+    summary: 'Add a reason under a code that no other has',
+    access: 'import',
+    body: reasonInputSchema,
+  }),
+  changeReasons: endpoint({
+    method: 'PATCH',
+    path: '/reasons',
+    summary: 'Change some fields of some reasons, all of them or none',
+    access: 'import',
+    body: z.object({ reasons: z.array(reasonEditSchema).min(1).max(MAX_REASONS_PER_CALL) }),
+  }),
   noSales: endpoint({
     method: 'GET',
     path: '/analysis/no-sales',
@@ -159,6 +176,7 @@ export const visitsApi = {
   }),
 };
 
+export type ReasonEdit = z.infer<typeof reasonEditSchema>;
 export type ReasonInput = z.infer<typeof reasonInputSchema>;
 export type ReasonUse = z.infer<typeof reasonUseSchema>;
 export type NoSaleTrend = z.infer<typeof noSaleTrendSchema>;

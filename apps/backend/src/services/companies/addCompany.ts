@@ -54,7 +54,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
       .onConflict((existing) => existing.column('id').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!added) throw conflict('company_exists', `There is already a company "${company.id}"`);
+    if (!added) throw conflict('company_exists', { code: 'company_exists', params: { id: company.id } });
     await insertRows(sql, 'reasons', startingReasons(company.id));
   });
   return company;

@@ -6,7 +6,7 @@ import { notFound } from '../../errors';
 
 export const getCompany = async (sql: Sql, companyId: string): Promise<OfficeCompany> => {
   const row = await sql.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirst();
-  if (!row) throw notFound(`There is no company "${companyId}"`);
+  if (!row) throw notFound({ code: 'no_such_company', params: { id: companyId } });
   return toCompany(row);
 };
 

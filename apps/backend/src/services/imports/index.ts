@@ -8,3 +8,4 @@ export { listRecords } from './records/listRecords';
 export { removeRecord } from './records/removeRecord';
 export { saveRecord } from './records/saveRecord';
 export { describeProblems } from './refusalOf';
+export { importWithin } from './runImport';

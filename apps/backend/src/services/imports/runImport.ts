@@ -65,39 +65,49 @@ const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind,
 export const previewImport = <Kind extends ImportKind>(given: Import<Kind>): Promise<ImportResult> =>
   given.backend.db.read(async (sql) => (await plan(sql, given)).result);
 
+const allowed = (result: ImportResult, { force }: ImportOptions) => {
+  const refusal = refusalOf(result, force);
+  if (refusal) throw refusal;
+  return result;
+};
+
+type Alongside = (sql: Sql, result: ImportResult) => Promise<void>;
+
+/** Plans under the company's write lock, which the caller holds, so that no edit can come between plan and write. */
+export const importWithin = async <Kind extends ImportKind>(
+  sql: Sql,
+  writeNumber: number,
+  given: Import<Kind>,
+  alongside?: Alongside,
+): Promise<ImportResult> => {
+  const { backend, company, kind, options } = given;
+  const { result, write } = await plan(sql, given);
+  const { rows, added, changed, removed, doubts } = allowed(result, options);
+
+  options.onProgress?.(progressOf({ code: 'import_saving' }));
+  await alongside?.(sql, result);
+  await write?.(writeNumber);
+  await logImport(backend, sql, {
+    companyId: company.id,
+    writeNumber,
+    kind,
+    source: options.source,
+    importedBy: options.by,
+    rows,
+    added,
+    changed,
+    removed,
+    forced: toFlag(doubts.length > 0),
+  });
+  return result;
+};
+
 /** Imports all of the table, or throws and changes nothing. `alongside` runs in the same transaction, first. */
 export const runImport = async <Kind extends ImportKind>(
   given: Import<Kind>,
-  alongside?: (sql: Sql, result: ImportResult) => Promise<void>,
+  alongside?: Alongside,
 ): Promise<ImportResult> => {
-  const { backend, company, kind, table, options } = given;
-  const allowed = (result: ImportResult) => {
-    const refusal = refusalOf(result, options.force);
-    if (refusal) throw refusal;
-    return result;
-  };
-  if (options.dryRun || table.problems.count > 0) return allowed(await previewImport(given));
-
-  // The plan is made under the company's write lock, so that no seller's edit can come between it and the write.
-  return backend.db.write(company.id, async (sql, writeNumber) => {
-    const { result, write } = await plan(sql, given);
-    const { rows, added, changed, removed, doubts } = allowed(result);
-
-    options.onProgress?.(progressOf({ code: 'import_saving' }));
-    await alongside?.(sql, result);
-    await write?.(writeNumber);
-    await logImport(backend, sql, {
-      companyId: company.id,
-      writeNumber,
-      kind,
-      source: options.source,
-      importedBy: options.by,
-      rows,
-      added,
-      changed,
-      removed,
-      forced: toFlag(doubts.length > 0),
-    });
-    return result;
-  });
+  const { backend, company, table, options } = given;
+  if (options.dryRun || table.problems.count > 0) return allowed(await previewImport(given), options);
+  return backend.db.write(company.id, (sql, writeNumber) => importWithin(sql, writeNumber, given, alongside));
 };

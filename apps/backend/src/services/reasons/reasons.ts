@@ -1,9 +1,12 @@
-import type { OfficeCompany, ReasonInput, ReasonUse } from '@sfr/contract';
-import { compareReasons, indexBy } from '@sfr/domain';
+import { type OfficeCompany, type ReasonEdit, type ReasonInput, type ReasonUse } from '@sfr/contract';
+import { compareReasons, foldText, indexBy } from '@sfr/domain';
+import { readRecords } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { toReason } from '../../db/entities';
-import { importRows } from '../imports';
+import { conflict, notFound } from '../../errors';
+import { takeEdit } from '../../takeEdit';
+import { importWithin } from '../imports';
 import { standingNoSales } from '../visits/loadVisits';
 
 export const listReasons = (backend: Backend, company: OfficeCompany): Promise<ReasonUse[]> =>
@@ -32,5 +35,44 @@ const toImportRow = ({ requiresNote, asksFollowUp, countsAsVisited, ...sameNames
 });
 
 /** An edit on the desk is a small import, with the same checks and the same log. */
+const writeReasons = (
+  backend: Backend,
+  company: OfficeCompany,
+  by: string,
+  reasonsOver: (stored: ReasonInput[]) => ReasonInput[],
+) =>
+  backend.db.write(company.id, async (sql, writeNumber) => {
+    const rows = await sql.selectFrom('reasons').selectAll().where('companyId', '=', company.id).execute();
+    const stored = rows.map((row) => {
+      const { id, ...reason } = toReason(row);
+      return reason;
+    });
+    const table = await readRecords('reasons', reasonsOver(stored).map(toImportRow), {});
+    await importWithin(sql, writeNumber, {
+      backend,
+      company,
+      kind: 'reasons',
+      table,
+      options: { by, source: 'Reasons page' },
+    });
+  });
+
 export const saveReasons = (backend: Backend, company: OfficeCompany, reasons: ReasonInput[], by: string) =>
-  importRows(backend, company, 'reasons', reasons.map(toImportRow), { by, source: 'Reasons page' });
+  writeReasons(backend, company, by, () => reasons);
+
+export const addReason = (backend: Backend, company: OfficeCompany, reason: ReasonInput, by: string) =>
+  writeReasons(backend, company, by, (stored) => {
+    if (stored.some(({ code }) => foldText(code) === foldText(reason.code))) {
+      throw conflict('already_exists', { code: 'reason_code_taken' });
+    }
+    return [reason];
+  });
+
+export const changeReasons = (backend: Backend, company: OfficeCompany, edits: ReasonEdit[], by: string) =>
+  writeReasons(backend, company, by, (stored) =>
+    edits.map(({ base, ...changes }) => {
+      const reason = stored.find(({ code }) => code === changes.code);
+      if (!reason) throw notFound({ code: 'record_gone' });
+      return { ...reason, ...takeEdit(reason, changes, base) };
+    }),
+  );

@@ -1,14 +1,15 @@
 import { companyApi } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../api';
 import { Loaded, Page, Stat, StatRow } from '../../components';
-import { useCompany, useFormats, useToday } from '../../hooks';
+import { useCompany, useFormats, useT, useToday } from '../../hooks';
 
 import { AttentionList } from './components/AttentionList';
 import { SetupList } from './components/SetupList';
+import { homeWords } from './words';
 
 export const HomePage = () => {
+  const t = useT();
   const overview = useOfficeQuery(companyApi.overview);
   const formats = useFormats();
 
@@ -22,19 +23,19 @@ export const HomePage = () => {
               <>
                 <StatRow>
                   <Stat
-                    label="Sold today"
+                    label={t(homeWords.soldToday)}
                     value={formats.money(answer.today.total)}
-                    hint={`${countOf(answer.today.orders, 'order')} uploaded so far`}
+                    hint={t(homeWords.uploaded, { count: answer.today.orders })}
                   />
                   <Stat
-                    label="Waiting for export"
+                    label={t(homeWords.waiting)}
                     value={formats.money(answer.waiting.total)}
-                    hint={countOf(answer.waiting.orders, 'order')}
+                    hint={t(homeWords.orders, { count: answer.waiting.orders })}
                   />
                   <Stat
-                    label="Portfolio as of"
-                    value={answer.portfolioAsOf ? formats.day(answer.portfolioAsOf) : 'Not loaded'}
-                    hint="The debts that sellers see"
+                    label={t(homeWords.portfolioAsOf)}
+                    value={answer.portfolioAsOf ? formats.day(answer.portfolioAsOf) : t(homeWords.notLoaded)}
+                    hint={t(homeWords.portfolioHint)}
                   />
                 </StatRow>
                 <AttentionList overview={answer} />

@@ -1,52 +1,54 @@
 import AddIcon from '@mui/icons-material/Add';
 import UploadIcon from '@mui/icons-material/UploadFileOutlined';
 import { Button, Tab, Tabs } from '@mui/material';
-import { EDITABLE_KINDS, type MasterRecord } from '@sfr/contract';
+import { EDITABLE_KINDS, importsApi, masterDataApi, type MasterRecord } from '@sfr/contract';
+import { kindWords } from '@sfr/messages';
 import { useState } from 'react';
 import { Link, Navigate, useParams } from 'react-router';
 
 import { Page, Section } from '../../components';
-import { KINDS } from '../Imports/kinds';
+import { useCan, useT } from '../../hooks';
 
 import { RecordDialog } from './components/RecordDialog';
 import { RecordTable } from './components/RecordTable';
 import { isAmong, isViewKind, type View, type ViewKind, VIEWS } from './views';
+import { dataWords } from './words';
 
 export const MasterDataPage = () => {
+  const t = useT();
+  const can = useCan();
   const { kind } = useParams();
   const [editing, setEditing] = useState<{ kind: ViewKind; record?: MasterRecord } | null>(null);
   if (!isViewKind(kind)) return <Navigate replace to="/data/customers" />;
 
-  const { noun, canAdd }: View = VIEWS[kind];
+  const { add }: View = VIEWS[kind];
+  const isEditable = isAmong(EDITABLE_KINDS, kind) && can(masterDataApi.save, { kind });
   const actions = (
     <>
-      <Button variant="outlined" startIcon={<UploadIcon />} component={Link} to={`/imports?kind=${kind}`}>
-        Import a file
-      </Button>
-      {canAdd && (
+      {can(importsApi.importFile, { kind }) && (
+        <Button variant="outlined" startIcon={<UploadIcon />} component={Link} to={`/imports?kind=${kind}`}>
+          {t(dataWords.importFile)}
+        </Button>
+      )}
+      {add && isEditable && (
         <Button variant="contained" startIcon={<AddIcon />} onClick={() => setEditing({ kind })}>
-          Add {noun}
+          {t(add)}
         </Button>
       )}
     </>
   );
-  const isEditable = isAmong(EDITABLE_KINDS, kind);
 
   return (
-    <Page
-      title="Master data"
-      purpose="What the phones download. Stock is accounting's figure, before our orders."
-      actions={actions}
-    >
+    <Page title={t(dataWords.title)} purpose={t(dataWords.purpose)} actions={actions}>
       <Section flush>
         <Tabs
           value={kind}
           variant="scrollable"
-          aria-label="Kind of data"
+          aria-label={t(dataWords.kinds)}
           sx={{ borderBottom: 1, borderColor: 'divider' }}
         >
           {(Object.keys(VIEWS) as ViewKind[]).map((name) => (
-            <Tab key={name} value={name} label={KINDS[name].title} component={Link} to={`/data/${name}`} />
+            <Tab key={name} value={name} label={t(kindWords[name])} component={Link} to={`/data/${name}`} />
           ))}
         </Tabs>
         <RecordTable

@@ -1,10 +1,13 @@
 import type { Cell, ImportColumn } from '@sfr/contract';
-import { DOCUMENT_KIND_LABELS, type DocumentKind, WEEKDAY_NAMES, type Weekday } from '@sfr/domain';
+import { DOCUMENT_KIND_LABELS, type DocumentKind, type Weekday } from '@sfr/domain';
+import { weekdayWords } from '@sfr/messages';
 
-import { useFormats } from '../../hooks';
+import { kitWords } from '../../components';
+import { useFormats, useT } from '../../hooks';
 
 /** How a value of an import column reads. A blank is the empty text. */
 export const useCellText = () => {
+  const t = useT();
   const formats = useFormats();
 
   return (column: ImportColumn | undefined, cell: Cell | undefined): string => {
@@ -16,9 +19,9 @@ export const useCellText = () => {
       case 'day':
         return formats.day(String(cell));
       case 'weekday':
-        return WEEKDAY_NAMES[cell as Weekday];
+        return t(weekdayWords[cell as Weekday]);
       case 'flag':
-        return cell ? 'Yes' : 'No';
+        return t(cell ? kitWords.yes : kitWords.no);
       case 'documentKind':
         return DOCUMENT_KIND_LABELS[cell as DocumentKind];
       default:

@@ -1,74 +1,69 @@
 import type { ImportKind } from '@sfr/contract';
+import { type Wording } from '@sfr/messages';
+
+import { dataWords } from './words';
 
 export interface View {
-  /** What one record is called. */
-  noun: string;
-  /** The columns that tell a record from the others. They cannot be changed. */
-  key: string[];
+  /** The titles of its dialogs. Without `add`, no record can be added. */
+  add?: Wording;
+  edit?: Wording;
+  remove?: Wording;
   /** The table's columns. `product_name` and `customer_name` come with their codes. */
   shown: string[];
-  empty: string;
-  canAdd?: boolean;
+  empty: Wording;
   /** What removing a record leads to. */
-  removal?: string;
+  removal?: Wording;
 }
 
 export const VIEWS = {
   customers: {
-    noun: 'customer',
-    key: ['code'],
+    edit: dataWords.editCustomers,
+    add: dataWords.addCustomers,
     shown: ['code', 'name', 'tax_id', 'area', 'seller', 'price_list', 'credit_limit'],
-    empty: 'There are no customers yet.',
-    canAdd: true,
+    empty: dataWords.noCustomers,
   },
   products: {
-    noun: 'product',
-    key: ['code'],
+    edit: dataWords.editProducts,
+    add: dataWords.addProducts,
     shown: ['code', 'name', 'barcode', 'supplier', 'stock', 'price', 'active'],
-    empty: 'There are no products yet.',
-    canAdd: true,
+    empty: dataWords.noProducts,
   },
   prices: {
-    noun: 'price',
-    key: ['product', 'price_list'],
+    edit: dataWords.editPrices,
+    add: dataWords.addPrices,
+    remove: dataWords.removePrices,
     shown: ['product', 'product_name', 'price_list', 'price'],
-    empty: 'There are no prices yet, so nothing can be ordered.',
-    canAdd: true,
-    removal: "The default list's price applies instead. A product with no price cannot be ordered.",
+    empty: dataWords.noPrices,
+    removal: dataWords.priceRemoval,
   },
   stock: {
-    noun: 'stock',
-    key: ['product'],
+    edit: dataWords.editStock,
     shown: ['product', 'product_name', 'stock'],
-    empty: 'There are no products yet.',
+    empty: dataWords.noProducts,
   },
   allowed: {
-    noun: 'allowed product',
-    key: ['seller', 'product'],
+    edit: dataWords.editAllowed,
+    add: dataWords.addAllowed,
+    remove: dataWords.removeAllowed,
     shown: ['seller', 'product', 'product_name'],
-    empty: 'No seller has a list, so every seller may sell every product.',
-    canAdd: true,
-    removal: 'The seller can no longer sell it. A seller whose list becomes empty may sell every product.',
+    empty: dataWords.noAllowed,
+    removal: dataWords.allowedRemoval,
   },
   routes: {
-    noun: 'route stop',
-    key: ['seller', 'customer', 'weekday', 'date'],
+    edit: dataWords.editRoutes,
+    add: dataWords.addRoutes,
+    remove: dataWords.removeRoutes,
     shown: ['seller', 'weekday', 'date', 'sequence', 'customer', 'customer_name', 'name'],
-    empty: 'There are no routes yet.',
-    canAdd: true,
-    removal: 'A day that a phone has already begun keeps the stop.',
+    empty: dataWords.noRoutes,
+    removal: dataWords.routeRemoval,
   },
   portfolio: {
-    noun: 'document',
-    key: [],
     shown: ['customer', 'customer_name', 'number', 'kind', 'issue_date', 'due_date', 'balance'],
-    empty: 'No portfolio is loaded.',
+    empty: dataWords.noPortfolio,
   },
   history: {
-    noun: 'order line',
-    key: [],
     shown: ['order', 'date', 'customer_name', 'product_name', 'qty', 'unit_price'],
-    empty: 'No past orders have been imported.',
+    empty: dataWords.noHistory,
   },
 } satisfies Partial<Record<ImportKind, View>>;
 

@@ -1,7 +1,7 @@
 import AddIcon from '@mui/icons-material/Add';
 import ImportIcon from '@mui/icons-material/UploadFileOutlined';
 import { Alert, Button } from '@mui/material';
-import { type ReasonInput, type ReasonUse, visitsApi } from '@sfr/contract';
+import { type ReasonEdit, type ReasonInput, type ReasonUse, visitsApi } from '@sfr/contract';
 import { groupReasons, type ReasonGroup, renumberReasons } from '@sfr/domain';
 import { useState } from 'react';
 import { Link } from 'react-router';
@@ -16,14 +16,24 @@ import { ReasonsTable } from './components/ReasonsTable';
 export const ReasonsPage = () => {
   const notify = useNotify();
   const query = useOfficeQuery(visitsApi.reasons);
-  const saveReasons = useOfficeAction(visitsApi.saveReasons);
+  const add = useOfficeAction(visitsApi.addReason);
+  const changeReasons = useOfficeAction(visitsApi.changeReasons);
   const [editing, setEditing] = useState<ReasonUse | 'new' | null>(null);
 
-  const save = (reasons: ReasonInput[]) => saveReasons({ body: { reasons } });
-  const reorder = (groups: ReasonGroup<ReasonUse>[]) =>
-    void save(renumberReasons(groups.flatMap((group) => group.reasons))).catch(notify.failure);
+  const change = (reasons: ReasonEdit[]) => changeReasons({ body: { reasons } });
+  const save = async (reason: ReasonInput, edit: Partial<ReasonEdit>) => {
+    await (editing === 'new' ? add({ body: reason }) : change([{ ...edit, code: reason.code }]));
+    notify.success(`“${reason.label}” is saved`);
+  };
+  const reorder = (groups: ReasonGroup<ReasonUse>[]) => {
+    const ordered = groups.flatMap((group) => group.reasons);
+    const moves = renumberReasons(ordered)
+      .map(({ code, position }, index) => ({ code, position, base: { position: ordered[index]?.position } }))
+      .filter(({ position, base }) => position !== base.position);
+    if (moves.length > 0) change(moves).catch(notify.failure);
+  };
   const setActive = (reason: ReasonUse, active: boolean) =>
-    void save([{ ...reason, active }]).then(
+    void change([{ code: reason.code, active, base: { active: reason.active } }]).then(
       () => notify.success(`“${reason.label}” is ${active ? 'offered again' : 'retired'}`),
       notify.failure,
     );
@@ -70,7 +80,7 @@ export const ReasonsPage = () => {
                 <ReasonDialog
                   reason={editing === 'new' ? null : editing}
                   reasons={reasons}
-                  onSave={(reason) => save([reason]).then(() => notify.success(`“${reason.label}” is saved`))}
+                  onSave={save}
                   onClose={() => setEditing(null)}
                 />
               )}

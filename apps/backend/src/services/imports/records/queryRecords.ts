@@ -16,6 +16,8 @@ const NAMED_TABLES = new Map([
 export interface RecordFilter {
   search?: string;
   createdBySellers?: boolean;
+  /** Columns, and the value that each must hold. */
+  exactly?: MasterRecord;
 }
 
 const columnOf = (name: string) => fragment.ref(`records.${name}`);
@@ -43,6 +45,10 @@ export const queryRecords = (sql: Sql, company: OfficeCompany, kind: ImportKind,
       )})`,
   );
   if (kind === 'customers' && filter.createdBySellers) conditions.push(fragment`created_by is not null`);
+  for (const [name, cell] of Object.entries(filter.exactly ?? {})) {
+    const column = fragment`cast(${columnOf(name)} as text)`;
+    conditions.push((cell ?? '') === '' ? fragment`${column} is null` : fragment`${column} = ${String(cell)}`);
+  }
   const where = fragment.join([fragment`1 = 1`, ...conditions], fragment` and `);
   const source = fragment`from ${select(sql, company)} as records where ${where}`;
 

@@ -1,72 +1,75 @@
 import AttentionIcon from '@mui/icons-material/ErrorOutlineOutlined';
 import { List, Typography } from '@mui/material';
 import type { CompanyOverview } from '@sfr/contract';
-import { countOf, type Day, daysBetween, type Formats, FRESH_DAYS } from '@sfr/domain';
+import { type Day, daysBetween, type Formats, FRESH_DAYS } from '@sfr/domain';
+import { type Translator } from '@sfr/messages';
 
 import { Section } from '../../../components';
-import { useFormats, useToday } from '../../../hooks';
+import { useFormats, useT, useToday } from '../../../hooks';
+import { homeWords } from '../words';
 
 import { type Task, TaskRow } from './TaskRow';
 
-const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats): Task[] => {
+const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats, t: Translator): Task[] => {
   const { undeliveredBatches, waiting, held, portfolioAsOf, unsyncedSellers, missingSellers, newCustomers } = overview;
   const portfolioAge = portfolioAsOf ? daysBetween(portfolioAsOf, today) : 0;
   const lastSyncs = unsyncedSellers.map(
-    ({ name, lastSyncAt }) => `${name}: ${lastSyncAt ? formats.moment(lastSyncAt) : 'never'}`,
+    ({ name, lastSyncAt }) => `${name}: ${lastSyncAt ? formats.moment(lastSyncAt) : t(homeWords.never)}`,
   );
 
   return [
     undeliveredBatches > 0 && {
-      title: `${countOf(undeliveredBatches, 'batch', 'batches')} never downloaded`,
-      detail: 'Accounting does not have those orders yet.',
-      action: 'Download',
+      title: t(homeWords.undelivered, { count: undeliveredBatches }),
+      detail: t(homeWords.undeliveredDetail),
+      action: t(homeWords.download),
       to: '/export',
     },
     waiting.orders > 0 && {
-      title: `${countOf(waiting.orders, 'order')} waiting for export`,
-      detail: `${formats.money(waiting.total)} with tax.`,
-      action: 'Export',
+      title: t(homeWords.waitingOrders, { count: waiting.orders }),
+      detail: t(homeWords.withTax, { total: waiting.total }),
+      action: t(homeWords.export),
       to: '/export',
     },
     held.orders > 0 && {
-      title: `${countOf(held.orders, 'order')} on hold`,
-      detail: `${formats.money(held.total)} stays out of every batch until you release or cancel it.`,
-      action: 'Review',
+      title: t(homeWords.held, { count: held.orders }),
+      detail: t(homeWords.heldDetail, { total: held.total }),
+      action: t(homeWords.review),
       to: '/orders?state=held',
     },
     portfolioAge > FRESH_DAYS && {
-      title: `The portfolio is ${portfolioAge} days old`,
-      detail: 'Sellers may be asking for money that has been paid.',
-      action: 'Import portfolio',
+      title: t(homeWords.oldPortfolio, { days: portfolioAge }),
+      detail: t(homeWords.oldPortfolioDetail),
+      action: t(homeWords.importPortfolio),
       to: '/imports?kind=portfolio',
     },
     unsyncedSellers.length > 0 && {
-      title: `${countOf(unsyncedSellers.length, 'seller')} not synced since before yesterday`,
+      title: t(homeWords.unsynced, { count: unsyncedSellers.length }),
       detail: lastSyncs.join(' · '),
-      action: 'See sellers',
+      action: t(homeWords.seeSellers),
       to: '/sellers',
     },
     missingSellers.length > 0 && {
-      title: `Customers or routes name ${countOf(missingSellers.length, 'seller')} who cannot sign in`,
-      detail: `Add or enable ${missingSellers.join(', ')}, or give their customers and routes to another seller.`,
-      action: 'See sellers',
+      title: t(homeWords.missingSellers, { count: missingSellers.length }),
+      detail: t(homeWords.missingSellersDetail, { codes: missingSellers }),
+      action: t(homeWords.seeSellers),
       to: '/sellers',
     },
     newCustomers > 0 && {
-      title: `${countOf(newCustomers, 'new customer')} from sellers`,
-      detail: 'They go to accounting with the next batch. Check them for duplicates first.',
-      action: 'See customers',
+      title: t(homeWords.newCustomers, { count: newCustomers }),
+      detail: t(homeWords.newCustomersDetail),
+      action: t(homeWords.seeCustomers),
       to: '/data/customers',
     },
   ].filter((task) => task !== false);
 };
 
 export const AttentionList = ({ overview }: { overview: CompanyOverview }) => {
-  const tasks = tasksOf(overview, useToday(), useFormats());
+  const t = useT();
+  const tasks = tasksOf(overview, useToday(), useFormats(), t);
   return (
-    <Section flush={tasks.length > 0} title="Needs attention">
+    <Section flush={tasks.length > 0} title={t(homeWords.attention)}>
       {tasks.length === 0 ? (
-        <Typography color="textSecondary">Nothing. Every order has gone to accounting.</Typography>
+        <Typography color="textSecondary">{t(homeWords.nothing)}</Typography>
       ) : (
         <List disablePadding>
           {tasks.map((task) => (

@@ -2,49 +2,48 @@ import DoneIcon from '@mui/icons-material/CheckCircle';
 import OpenIcon from '@mui/icons-material/RadioButtonUnchecked';
 import { List } from '@mui/material';
 import type { CompanyOverview } from '@sfr/contract';
+import { kindWords, type Wording } from '@sfr/messages';
 
 import { Section } from '../../../components';
+import { useT } from '../../../hooks';
+import { homeWords } from '../words';
 
-import { type Task, TaskRow } from './TaskRow';
+import { TaskRow } from './TaskRow';
 
 type Loaded = CompanyOverview['loaded'];
 
-const importStep = (kind: keyof Loaded, title: string, detail: string) => ({
-  kind,
-  title,
-  detail,
-  action: `Import ${kind}`,
-  to: `/imports?kind=${kind}`,
-});
-
-const STEPS: (Task & { kind: keyof Loaded })[] = [
-  importStep('customers', 'Customers', 'The customer list of your accounting system, as CSV or Excel.'),
-  importStep('products', 'Products', 'The same file can carry their prices and stock.'),
-  importStep('prices', 'Prices', 'A product with no price cannot be ordered.'),
-  {
-    kind: 'sellers',
-    title: 'Sellers',
-    detail: 'Each gets codes to sign in on the phone.',
-    action: 'Add a seller',
-    to: '/sellers',
-  },
-  importStep('routes', 'Routes', 'Without one, sellers pick customers from the list.'),
-  importStep('portfolio', 'Portfolio', "Your accounting system's report of open invoices, as it saves it."),
+const STEPS: { kind: keyof Loaded; title: Wording; detail: Wording; action: Wording }[] = [
+  { kind: 'customers', title: kindWords.customers, detail: homeWords.customersStep, action: homeWords.importCustomers },
+  { kind: 'products', title: kindWords.products, detail: homeWords.productsStep, action: homeWords.importProducts },
+  { kind: 'prices', title: kindWords.prices, detail: homeWords.pricesStep, action: homeWords.importPrices },
+  { kind: 'sellers', title: homeWords.sellers, detail: homeWords.sellersStep, action: homeWords.addSeller },
+  { kind: 'routes', title: kindWords.routes, detail: homeWords.routesStep, action: homeWords.importRoutes },
+  { kind: 'portfolio', title: kindWords.portfolio, detail: homeWords.portfolioStep, action: homeWords.importPortfolio },
 ];
 
 export const SetupList = ({ loaded }: { loaded: Loaded }) => {
+  const t = useT();
   const doneCount = STEPS.filter(({ kind }) => loaded[kind]).length;
   if (doneCount === STEPS.length) return null;
 
   return (
-    <Section flush title="Get your sellers working" hint={`${doneCount} of ${STEPS.length} done`}>
+    <Section flush title={t(homeWords.setUp)} hint={t(homeWords.stepsDone, { done: doneCount, all: STEPS.length })}>
       <List disablePadding>
-        {STEPS.map(({ kind, ...task }) => (
+        {STEPS.map(({ kind, title, detail, action }) => (
           <TaskRow
             key={kind}
-            {...task}
+            title={t(title)}
+            detail={t(detail)}
+            action={t(action)}
+            to={kind === 'sellers' ? '/sellers' : `/imports?kind=${kind}`}
             isDone={loaded[kind]}
-            icon={loaded[kind] ? <DoneIcon color="success" titleAccess="Done" /> : <OpenIcon titleAccess="To do" />}
+            icon={
+              loaded[kind] ? (
+                <DoneIcon color="success" titleAccess={t(homeWords.done)} />
+              ) : (
+                <OpenIcon titleAccess={t(homeWords.toDo)} />
+              )
+            }
           />
         ))}
       </List>

@@ -5,6 +5,9 @@ import { useField } from 'formik';
 import { useState } from 'react';
 
 import { useOfficeQuery } from '../../../api';
+import { useFieldProblem } from '../../../components';
+import { useT } from '../../../hooks';
+import { dataWords } from '../words';
 
 const OPTIONS_SHOWN = 20;
 
@@ -17,11 +20,12 @@ interface Props {
 
 /** Finds a customer or product by any of its texts. The form's value is its code. */
 export const CodeField = ({ kind, name, label, hint }: Props) => {
-  const [, { touched, error }, { setValue }] = useField<string>(name);
+  const t = useT();
+  const [, , { setValue }] = useField<string>(name);
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<MasterRecord | null>(null);
   const found = useOfficeQuery(masterDataApi.list, { params: { kind }, query: { search, pageSize: OPTIONS_SHOWN } });
-  const problem = touched ? error : undefined;
+  const problem = useFieldProblem(name);
 
   return (
     <Autocomplete<MasterRecord>
@@ -32,7 +36,7 @@ export const CodeField = ({ kind, name, label, hint }: Props) => {
       filterOptions={(options) => options}
       getOptionLabel={(record) => `${record.code} ${record.name}`}
       isOptionEqualToValue={(option, value) => option.code === value.code}
-      noOptionsText="Nothing matches"
+      noOptionsText={t(dataWords.noOption)}
       onInputChange={(_event, text) => setSearch(text.slice(0, LIMITS.nameLength))}
       onChange={(_event, record) => {
         setChosen(record);

@@ -1,12 +1,22 @@
 import { Alert, Box } from '@mui/material';
-import { columnsOf, type EditableKind, importResultSchema, masterDataApi, type MasterRecord } from '@sfr/contract';
+import {
+  columnsOf,
+  type EditableKind,
+  importResultSchema,
+  masterDataApi,
+  type MasterRecord,
+  RECORD_KEYS,
+} from '@sfr/contract';
+import { type Base } from '@sfr/domain';
+import { type Translator } from '@sfr/messages';
 import { Link } from 'react-router';
 
 import { failureOf, useOfficeAction } from '../../../api';
 import { FormDialog } from '../../../components';
-import { useNotify } from '../../../hooks';
-import { fieldsOf, formSchemaOf, type FormValues, recordToSave, valuesOf } from '../recordForm';
-import { VIEWS } from '../views';
+import { useNotify, useT } from '../../../hooks';
+import { fieldsOf, formSchemaOf, valuesOf } from '../recordForm';
+import { type View, VIEWS } from '../views';
+import { dataWords } from '../words';
 
 import { RecordField } from './RecordField';
 
@@ -18,31 +28,38 @@ interface Props {
 }
 
 /** The importer speaks of rows and columns; a form has fields. */
-const inFormWords = (kind: EditableKind, error: unknown): unknown => {
+const inFormWords = (kind: EditableKind, error: unknown, t: Translator): unknown => {
   const problems = importResultSchema.safeParse(failureOf(error).details).data?.problems;
   if (!problems) return error;
   const columns = new Map(columnsOf(kind));
-  const lines = problems.map(({ column, message }) => `${columns.get(column ?? '')?.label.en ?? 'Record'}: ${message}`);
-  return new Error(lines.join('\n'));
+  const lines = problems.map(({ column, why }) =>
+    column
+      ? { code: 'field_problem', params: { field: t(columns.get(column)?.label ?? dataWords.title), problem: why } }
+      : why,
+  );
+  return { ...failureOf(error), why: { code: 'field_problems', params: { problems: lines } } };
 };
 
 export const RecordDialog = ({ kind, stored, onClose }: Props) => {
   const save = useOfficeAction(masterDataApi.save);
   const notify = useNotify();
-  const { noun, key } = VIEWS[kind];
+  const t = useT();
+  const { add, edit }: View = VIEWS[kind];
+  const key = RECORD_KEYS[kind];
 
-  const submit = async (values: FormValues) => {
-    const body = { record: recordToSave(kind, values, stored), isNew: !stored };
-    const { notices } = await save({ params: { kind }, body }).catch((error) =>
-      Promise.reject(inFormWords(kind, error)),
+  const submit = async (values: MasterRecord, { base, ...changes }: { base: Base }) => {
+    const named = Object.fromEntries(key.map((name) => [name, values[name] ?? null]));
+    const body = stored ? { record: { ...changes, ...named }, isNew: false, base } : { record: values, isNew: true };
+    const { codedNotices } = await save({ params: { kind }, body }).catch((error) =>
+      Promise.reject(inFormWords(kind, error, t)),
     );
-    notify.success(['Saved.', ...notices].join(' '));
+    notify.success([t(dataWords.saved), ...codedNotices.map((notice) => t(notice))].join(' '));
   };
 
   return (
     <FormDialog
-      title={`${stored ? 'Edit' : 'Add'} ${noun}`}
-      submitLabel="Save"
+      title={t((stored ? edit : add) ?? dataWords.title)}
+      submitLabel={t(dataWords.save)}
       initialValues={valuesOf(kind, stored)}
       validationSchema={formSchemaOf(kind)}
       onSubmit={submit}
@@ -50,14 +67,13 @@ export const RecordDialog = ({ kind, stored, onClose }: Props) => {
     >
       {stored?.likely_duplicates && (
         <Alert severity="warning">
-          Seller {stored.created_by} created this customer, who may be {stored.likely_duplicates}. To merge the two,
-          give it the other&apos;s code on the{' '}
-          <Link to={`/profile?tab=customer&search=${encodeURIComponent(String(stored.code))}`}>export profile</Link>.
+          {t(dataWords.mayBeDuplicate, { seller: String(stored.created_by), others: String(stored.likely_duplicates) })}{' '}
+          <Link to={`/profile?tab=customer&search=${encodeURIComponent(String(stored.code))}`}>
+            {t(dataWords.howToMerge)}
+          </Link>
         </Alert>
       )}
-      {kind === 'allowed' && !stored && (
-        <Alert severity="info">A seller with any allowed product may sell only the allowed ones.</Alert>
-      )}
+      {kind === 'allowed' && !stored && <Alert severity="info">{t(dataWords.allowedNote)}</Alert>}
       <Box sx={{ display: 'grid', gridTemplateColumns: { sm: '1fr 1fr' }, gap: 2 }}>
         {fieldsOf(kind).map(([name, column]) => (
           <RecordField key={name} name={name} column={column} disabled={Boolean(stored) && key.includes(name)} />

@@ -1,18 +1,12 @@
 import type { ImportColumn } from '@sfr/contract';
-import { WEEKDAY_NAMES } from '@sfr/domain';
+import { columnWords, weekdayWords } from '@sfr/messages';
 import { useField } from 'formik';
 
-import { CheckField, ChoiceField, InputField } from '../../../components';
+import { CheckField, ChoiceField, InputField, NumberField } from '../../../components';
 import { useSellerChoices, useT } from '../../../hooks';
+import { dataWords } from '../words';
 
 import { CodeField } from './CodeField';
-
-const WEEKDAY_CHOICES = [
-  { value: '', label: 'None' },
-  ...Object.entries(WEEKDAY_NAMES).map(([value, label]) => ({ value, label })),
-];
-
-const INPUT_TYPES: Partial<Record<ImportColumn['type'], string>> = { number: 'number', day: 'date' };
 
 interface Props {
   name: string;
@@ -21,12 +15,13 @@ interface Props {
 }
 
 const SellerField = ({ name, column, disabled }: Props) => {
+  const t = useT();
   const [{ value }] = useField<string>(name);
   const choices = useSellerChoices().filter((choice) => choice.value !== '' || !column.required);
   // A file can name a seller who has not been added yet.
   if (value !== '' && !choices.some((choice) => choice.value === value)) choices.push({ value, label: value });
-  const hint = choices.length === 0 ? 'Add a seller on the Sellers page first' : undefined;
-  return <ChoiceField name={name} label="Seller" hint={hint} choices={choices} disabled={disabled} />;
+  const hint = choices.length === 0 ? t(dataWords.addSellerFirst) : undefined;
+  return <ChoiceField name={name} label={t(columnWords.seller)} hint={hint} choices={choices} disabled={disabled} />;
 };
 
 export const RecordField = ({ name, column, disabled }: Props) => {
@@ -34,9 +29,17 @@ export const RecordField = ({ name, column, disabled }: Props) => {
   const field = { name, label: t(column.label), hint: column.hint && t(column.hint), disabled };
 
   if (name === 'seller') return <SellerField name={name} column={column} disabled={disabled} />;
-  if (name === 'customer' && !disabled) return <CodeField kind="customers" name={name} label="Customer" />;
-  if (name === 'product' && !disabled) return <CodeField kind="products" name={name} label="Product" />;
+  if (name === 'customer' && !disabled)
+    return <CodeField kind="customers" name={name} label={t(columnWords.customer)} />;
+  if (name === 'product' && !disabled) return <CodeField kind="products" name={name} label={t(dataWords.product)} />;
   if (column.type === 'flag') return <CheckField {...field} />;
-  if (column.type === 'weekday') return <ChoiceField {...field} choices={WEEKDAY_CHOICES} />;
-  return <InputField {...field} type={INPUT_TYPES[column.type]} required={column.required} />;
+  if (column.type === 'weekday') {
+    const days = Object.entries(weekdayWords).map(([value, day]) => ({ value, label: t(day) }));
+    return <ChoiceField {...field} choices={[{ value: '', label: t(dataWords.none) }, ...days]} />;
+  }
+  if (column.type === 'number') {
+    const { min, max, decimals, required } = column;
+    return <NumberField {...field} {...{ min, max, decimals, required }} />;
+  }
+  return <InputField {...field} type={column.type === 'day' ? 'date' : 'text'} required={column.required} />;
 };

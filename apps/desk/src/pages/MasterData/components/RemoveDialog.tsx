@@ -1,10 +1,12 @@
 import { Typography } from '@mui/material';
-import { columnsOf, masterDataApi, type MasterRecord, type RemovableKind } from '@sfr/contract';
+import { columnsOf, masterDataApi, type MasterRecord, RECORD_KEYS, type RemovableKind } from '@sfr/contract';
 
 import { useOfficeAction } from '../../../api';
 import { ConfirmDialog } from '../../../components';
+import { useT } from '../../../hooks';
 import { useCellText } from '../useCellText';
 import { VIEWS } from '../views';
+import { dataWords } from '../words';
 
 interface Props {
   kind: RemovableKind;
@@ -13,17 +15,19 @@ interface Props {
 }
 
 export const RemoveDialog = ({ kind, record, onClose }: Props) => {
+  const t = useT();
   const remove = useOfficeAction(masterDataApi.remove);
   const cellText = useCellText();
-  const { noun, key, removal } = VIEWS[kind];
+  const view = VIEWS[kind];
+  const key = RECORD_KEYS[kind];
   const keyColumns = columnsOf(kind).filter(([name]) => key.includes(name));
   const named = Object.fromEntries(key.map((name) => [name, record[name] ?? null]));
 
   return (
     <ConfirmDialog
       danger
-      title={`Remove this ${noun}?`}
-      submitLabel="Remove"
+      title={t(view.remove)}
+      submitLabel={t(dataWords.remove)}
       onConfirm={() => remove({ params: { kind }, body: { record: named } })}
       onClose={onClose}
     >
@@ -35,7 +39,7 @@ export const RemoveDialog = ({ kind, record, onClose }: Props) => {
           .filter(Boolean)
           .join(' · ')}
       </Typography>
-      <Typography>{removal}</Typography>
+      <Typography>{t(view.removal)}</Typography>
     </ConfirmDialog>
   );
 };

@@ -1,16 +1,16 @@
 import { Stack } from '@mui/material';
-import { type ReasonInput, reasonInputSchema, type ReasonUse } from '@sfr/contract';
+import { type ReasonEdit, type ReasonInput, reasonInputSchema, type ReasonUse } from '@sfr/contract';
 import { categoryOf, foldText, REASON_POSITION_STEP } from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import { useId } from 'react';
 
-import { CheckField, FormDialog, InputField, validateWith } from '../../../components';
+import { CheckField, FormDialog, InputField, NumberField, validateWith } from '../../../components';
 
 interface Props {
   /** Null for a new one. */
   reason: ReasonUse | null;
   reasons: ReasonUse[];
-  onSave: (reason: ReasonInput) => Promise<unknown>;
+  onSave: (reason: ReasonInput, edit: Partial<ReasonEdit>) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -58,7 +58,7 @@ export const ReasonDialog = ({ reason, reasons, onSave, onClose }: Props) => {
           hint="Groups the phone’s list"
           slotProps={{ htmlInput: { list: categoriesId } }}
         />
-        <InputField name="position" label="Position" type="number" hint="Lowest first" sx={{ maxWidth: 120 }} />
+        <NumberField name="position" label="Position" decimals={0} hint="Lowest first" sx={{ maxWidth: 120 }} />
       </Stack>
       <datalist id={categoriesId}>
         {[...new Set(reasons.map(categoryOf))].map((category) => (

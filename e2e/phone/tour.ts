@@ -4,7 +4,7 @@ import type { BrowserContextOptions, Page } from 'playwright-core';
 
 import { type Browser, expectText } from '../support/browser';
 
-import { fitBarcodeDecoder, showBarcode } from './camera';
+import { fitCamera, showBarcode } from './camera';
 import { choose, dialog, expectScreen, goBack, openTab, row, search, tap, tapRow } from './controls';
 import { confirmOrder, typeOnKeypad } from './ordering';
 import { signIn, sync } from './session';
@@ -42,7 +42,7 @@ export const tourPhone = async (browser: Browser, url: string, context: BrowserC
     await goBack(page);
   };
 
-  await fitBarcodeDecoder(page);
+  await fitCamera(page);
   await page.goto(url);
   await stopAt('sign-in', 'Sales Force Route');
   await signIn(page, DEMO_ACCOUNTS.accessCodes.S01, DEMO_ACCOUNTS.password);

@@ -3,7 +3,7 @@ import type { BrowserContextOptions, Page } from 'playwright-core';
 import { PHONE } from '../support/browser';
 import { withProductAndBrowser } from '../support/suite';
 
-import { fitBarcodeDecoder } from './camera';
+import { fitCamera } from './camera';
 import { tapRow } from './controls';
 import { choosePassword, signIn, switchCompany, sync } from './session';
 import { setUpTwoCompanies } from './twoCompanies';
@@ -32,7 +32,7 @@ export const withSyncedPhone = () => {
 
   const install = async (storage: string, options: BrowserContextOptions = {}) => {
     const page = await running.browser.newPage({ ...PHONE, permissions: ['camera'], ...options });
-    await fitBarcodeDecoder(page);
+    await fitCamera(page);
     await page.addInitScript(fillingStorage(storage));
     await page.goto(running.product.url);
     return page;

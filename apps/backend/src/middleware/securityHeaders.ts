@@ -13,7 +13,8 @@ const policyFor = (servers: string[]) =>
       useDefaults: false,
       directives: {
         defaultSrc: [NONE],
-        scriptSrc: [SELF],
+        // The phone's barcode decoder is WebAssembly. This does not allow `eval`.
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
         connectSrc: servers,
         // MUI and React Native for Web write their style sheets at run time.
         styleSrc: [SELF, "'unsafe-inline'"],

@@ -2,13 +2,12 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { CameraAccess, CameraFeedProps } from './types';
 
-// expo-camera's web version loads its decoder from a CDN, so this uses the browser's own, where there is one.
-declare const BarcodeDetector: new () => { detect: (video: HTMLVideoElement) => Promise<{ rawValue: string }[]> };
+// expo-camera's web version loads its decoder from a CDN, so this reads the camera itself.
 
 const FRAME_MS = 120;
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
-const canScan = () => 'BarcodeDetector' in window && 'mediaDevices' in navigator;
+const canScan = () => 'mediaDevices' in navigator;
 
 const openCamera = () => navigator.mediaDevices.getUserMedia({ audio: false, video: { facingMode: 'environment' } });
 
@@ -33,9 +32,9 @@ const scan = async (video: HTMLVideoElement, signal: AbortSignal, onCode: (code:
     if (signal.aborted) return;
     video.srcObject = stream;
     await video.play();
-    const detector = new BarcodeDetector();
+    const { decoder } = await import('./decoder.web');
     while (!signal.aborted) {
-      for (const { rawValue } of await detector.detect(video)) onCode(rawValue);
+      for (const { rawValue } of await decoder.detect(video)) onCode(rawValue);
       await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
     }
   } finally {

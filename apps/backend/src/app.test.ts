@@ -68,7 +68,12 @@ test.each(['/', '/desk/'])('the page at %s runs only our scripts, and talks only
   const { request } = await createWorld();
   const { headers } = await request.get(page).set('Host', 'sales.example.com');
   expect(headers['content-security-policy']!.split(';')).toEqual(
-    expect.arrayContaining(["default-src 'none'", "script-src 'self' 'wasm-unsafe-eval'", "connect-src 'self'", "base-uri 'none'"]),
+    expect.arrayContaining([
+      "default-src 'none'",
+      "script-src 'self' 'wasm-unsafe-eval'",
+      "connect-src 'self'",
+      "base-uri 'none'",
+    ]),
   );
 });
 

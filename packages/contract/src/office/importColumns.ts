@@ -24,6 +24,8 @@ interface Described {
   label: Wording;
   required?: boolean;
   hint?: Wording;
+  /** It helps to read a row and is not stored, so forms and downloads lack it. */
+  isAside?: boolean;
 }
 
 export interface TextColumn extends Described {
@@ -70,6 +72,7 @@ const day = (label: Wording) => ({ type: 'day', label }) as const;
 const flag = (label: Wording) => ({ type: 'flag', label }) as const;
 const choice = <const Choices extends string[]>(label: Wording, choices: Choices) =>
   ({ type: 'choice', label, choices }) as const;
+const aside = <Column extends ImportColumn>(column: Column) => ({ ...column, isAside: true });
 const required = <Column extends ImportColumn>(column: Column) => ({ ...column, required: true as const });
 
 const seenBatch = { ...whole(columnWords.seenBatch), hint: columnHints.seenBatch };
@@ -144,7 +147,10 @@ export const IMPORT_COLUMNS = {
     amount: amount(columnWords.originalAmount),
     kind: { type: 'documentKind', label: columnWords.kind, hint: columnHints.kind },
     order: { ...text(columnWords.order), hint: columnHints.order },
-    status: { ...choice(columnWords.documentStatus, ['open', 'draft', 'void']), hint: columnHints.documentStatus },
+    status: {
+      ...aside(choice(columnWords.documentStatus, ['open', 'draft', 'void'])),
+      hint: columnHints.documentStatus,
+    },
     as_of: { ...day(columnWords.asOf), hint: columnHints.asOf },
   },
   history: {
@@ -162,8 +168,12 @@ export type ImportKind = keyof typeof IMPORT_COLUMNS;
 
 export const IMPORT_KINDS = Object.keys(IMPORT_COLUMNS) as [ImportKind, ...ImportKind[]];
 
-export const columnsOf = (kind: ImportKind): [name: string, column: ImportColumn][] =>
+/** Every column that a file or a push may have. */
+export const fileColumnsOf = (kind: ImportKind): [name: string, column: ImportColumn][] =>
   Object.entries(IMPORT_COLUMNS[kind]);
+
+/** The columns of a stored record. */
+export const columnsOf = (kind: ImportKind) => fileColumnsOf(kind).filter(([, { isAside }]) => !isAside);
 
 export type ColumnName<Kind extends ImportKind> = keyof (typeof IMPORT_COLUMNS)[Kind];
 

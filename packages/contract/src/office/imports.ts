@@ -18,6 +18,9 @@ export const IMPORT_LIMITS = {
   unpackedBytes: 250 * MEGABYTE,
   rows: 500_000,
   columns: 200,
+  cells: 10_000_000,
+  /** From a sheet's first cell to its farthest value. */
+  workbookArea: 30_000_000,
   pushedRows: 50_000,
 } as const;
 

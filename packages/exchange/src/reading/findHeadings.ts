@@ -1,10 +1,8 @@
-import { columnsOf, IMPORT_LIMITS, type ImportKind } from '@sfr/contract';
+import { fileColumnsOf, IMPORT_LIMITS, type ImportKind } from '@sfr/contract';
 import { foldText } from '@sfr/domain';
 
-import { type Sheet, textOf } from './sheet';
+import { type Sheet, textOf, TOP_ROWS } from './sheet';
 import { AGEING_HEADINGS, LEADING_HEADINGS, NEGATED_HEADINGS, USUAL_HEADINGS } from './usualHeadings';
-
-const ROWS_SEARCHED = 50;
 
 /** A heading for each column that the user chose one for; an empty heading leaves the column out. */
 export type HeadingChoices = ReadonlyMap<string, string>;
@@ -19,6 +17,8 @@ export interface Headings {
   /** Where each column that was found is. */
   cellIndexes: Map<string, number>;
   choices: HeadingChoices;
+  /** How many columns they name. */
+  score: number;
 }
 
 export const headingKey = (heading: string): string => foldText(heading).replace(/[^\p{L}\p{N}]|[ºª]/gu, '');
@@ -50,8 +50,8 @@ const cellIndexesOf = (kind: ImportKind, names: string[], choices: HeadingChoice
     const cellIndex = names.includes(heading) ? names.indexOf(heading) : keys.indexOf(headingKey(heading));
     if (heading !== '' && cellIndex >= 0) cellIndexes.set(column, cellIndex);
   }
-  const columns = new Map(columnsOf(kind));
-  for (const [column, { label, type }] of columnsOf(kind).filter(([name]) => !choices.has(name))) {
+  const columns = new Map(fileColumnsOf(kind));
+  for (const [column, { label, type }] of fileColumnsOf(kind).filter(([name]) => !choices.has(name))) {
     // A heading chosen for one column still fills its usual one, unless both are prose: a name is not also a contact.
     const isRival = (other: string) => !choices.has(other) || (type === 'text' && columns.get(other)?.type === 'text');
     const taken = new Set([...cellIndexes].flatMap(([other, cellIndex]) => (isRival(other) ? cellIndex : [])));
@@ -79,7 +79,7 @@ export const findHeadings = (
   chosen: HeadingChoices,
   remembered: ReadonlyMap<string, HeadingChoices>,
 ): Headings => {
-  const candidates = sheet.slice(0, ROWS_SEARCHED).map((cells, index) => {
+  const candidates = (sheet.length > 0 ? sheet.slice(0, TOP_ROWS) : [[]]).map((cells, index) => {
     const names = namesOf(cells);
     const signature = names.map(headingKey).join();
     const choices = new Map([...(remembered.get(signature) ?? []), ...chosen]);

@@ -1,4 +1,4 @@
-import { columnsOf, type ImportKind } from '@sfr/contract';
+import { fileColumnsOf, type ImportKind } from '@sfr/contract';
 import type { Message } from '@sfr/messages';
 
 import type { Headings } from './findHeadings';
@@ -17,7 +17,7 @@ const isNeeded = (kind: ImportKind, name: string) => !(kind === 'portfolio' && n
 
 /** Why the rows under these headings cannot be read; empty when they can. */
 export const headingProblems = (kind: ImportKind, { names, cellIndexes, choices }: Headings): Message[] => {
-  const columns = columnsOf(kind);
+  const columns = fileColumnsOf(kind);
   const columnNames = columns.map(([name]) => name);
   const headings = names.slice(0, HEADINGS_LISTED);
 

@@ -5,6 +5,7 @@ import { parseChoice, parseDocumentKind, parseFlag, parseWeekday } from './parse
 import { parseDay } from './parseDay';
 import { parseNumber } from './parseNumber';
 import { BadCell, type Spelled } from './reading';
+import { UNCALCULATED } from './sheet';
 
 export type Value = string | number | null;
 export type Reading = Value | Spelled<string | number> | BadCell;
@@ -43,6 +44,7 @@ export const checkNumber = ({ min, max, decimals }: NumberColumn, value: number)
 };
 
 const readNumber = (column: NumberColumn, cell: Cell, written: string): Reading => {
+  if (cell === UNCALCULATED) return new BadCell({ code: 'cell_uncalculated' });
   const number = typeof cell === 'number' ? cell : parseNumber(written);
   if (typeof number === 'number') return checkNumber(column, number);
   if (number instanceof BadCell || column.max >= 1_000) return number;

@@ -3,37 +3,49 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
-import { isEmptyRow, refuseTooManyRows, type Sheet } from './sheet';
+import { type FitOf, isEmptyRow, NO_CELLS, refuseLargeSheet, type Sheet, SPREADSHEET_ROWS, TOP_ROWS } from './sheet';
 import { UnreadableFile } from './UnreadableFile';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const SEPARATORS = { comma: ',', semicolon: ';', tab: '\t', bar: '|' } as const;
 const CHUNK_LENGTH = 512 * 1024;
-const SPREADSHEET_ROWS = 1_048_576;
-const NO_CELLS: string[] = [];
+
+/** The detector takes a text that starts with "BM" or "MZ" for a picture or a program. Two spaces keep UTF-16 in step. */
+const MARGIN = Buffer.from('  ');
+
+/** How other code pages look in Windows-1252: a Cyrillic word is all accented letters, and DOS's "ñ" is "¤". */
+const GARBLED = /(?<![A-Za-zÀ-ÿ])[À-ÖØ-öø-ÿ][À-ÿ]{2,40}(?![A-Za-zÀ-ÿ])|[a-z][¤¢‡‚][a-z]/;
 
 const decode = (bytes: Buffer): string => {
-  const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  const { encoding, mimeType } = chardet.detect(Buffer.concat([MARGIN, bytes]), {
+    includeEncodings: ENCODINGS,
+    maxBytes: MARGIN.length + bytes.length,
+  });
   if (encoding === null) {
     throw new UnreadableFile({ code: 'file_not_a_table', params: { mediaType: mimeType ?? '' } });
   }
-  return iconv.decode(bytes, encoding);
+  const text = iconv.decode(bytes, encoding);
+  const [garbled] = (encoding.startsWith('utf') ? null : GARBLED.exec(text)) ?? [];
+  if (garbled) throw new UnreadableFile({ code: 'file_other_encoding', params: { garbled } });
+  return text;
 };
 
-// Empty rows would spoil the parser's guess, but must stay in the table to keep its row numbers.
-const separatorOf = (text: string): string =>
-  Papa.parse(text.slice(0, CHUNK_LENGTH), {
-    preview: 1,
-    skipEmptyLines: 'greedy',
-    delimitersToGuess: Object.values(SEPARATORS),
-  }).meta.delimiter;
+/** The one under which the most headings are found; failing that, the one that parts the most rows. */
+const separatorOf = (text: string, fitOf: FitOf): string => {
+  const trials = Object.values(SEPARATORS).map((delimiter) => {
+    const top = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), { delimiter, newline: '\n', preview: TOP_ROWS }).data;
+    return { delimiter, fit: fitOf(top), parted: top.filter((cells) => cells.length > 1).length };
+  });
+  return trials.sort((a, b) => b.fit - a.fit || b.parted - a.parted)[0]?.delimiter ?? SEPARATORS.comma;
+};
 
 /** Parses a chunk at a time, so that the server answers sellers in between. */
-export const readCsv = (bytes: Buffer, separator: FileSettings['separator']): Promise<Sheet> =>
+export const readCsv = (bytes: Buffer, separator: FileSettings['separator'], fitOf: FitOf): Promise<Sheet> =>
   new Promise((resolve, reject) => {
     const text = decode(bytes).replace(/\r\n?/g, '\n');
     const sheet: Sheet = [];
     let filledRows = 0;
+    let cellCount = 0;
 
     const take = ({ data, errors }: Papa.ParseResult<string[]>) => {
       // An error on the row that the chunk cut short says nothing: that row is parsed again with the next chunk.
@@ -46,14 +58,16 @@ export const readCsv = (bytes: Buffer, separator: FileSettings['separator']): Pr
       for (const cells of data) {
         const isFilled = !isEmptyRow(cells);
         sheet.push(isFilled ? cells : NO_CELLS);
-        if (isFilled) filledRows += 1;
+        if (!isFilled) continue;
+        filledRows += 1;
+        cellCount += cells.length;
       }
       // A spreadsheet can save a million empty rows under the table.
-      refuseTooManyRows(Math.max(filledRows, sheet.length - SPREADSHEET_ROWS));
+      refuseLargeSheet(Math.max(filledRows, sheet.length - SPREADSHEET_ROWS), cellCount);
     };
 
     Papa.parse<string[]>(text, {
-      delimiter: separator ? SEPARATORS[separator] : separatorOf(text),
+      delimiter: separator ? SEPARATORS[separator] : separatorOf(text, fitOf),
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
       chunk: (results: Papa.ParseResult<string[]>, parser: Papa.Parser) => {

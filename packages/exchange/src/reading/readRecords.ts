@@ -1,4 +1,4 @@
-import { columnsOf, type ImportKind, type ImportSettings, type MasterRecord } from '@sfr/contract';
+import { fileColumnsOf, type ImportKind, type ImportSettings, type MasterRecord } from '@sfr/contract';
 
 import { ProblemList } from './ProblemList';
 import { readLines } from './readLines';
@@ -12,7 +12,7 @@ export const readRecords = async <Kind extends ImportKind>(
   settings: ImportSettings,
 ): Promise<Table<Kind>> => {
   const problems = new ProblemList();
-  const fields = columnsOf(kind).map(([name, column], cellIndex) => ({ name, column, cellIndex }));
+  const fields = fileColumnsOf(kind).map(([name, column], cellIndex) => ({ name, column, cellIndex }));
   const names = fields.map(({ name }) => name);
 
   const lines = records.map((record, index) => {

@@ -5,11 +5,12 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import writeWorkbook from 'write-excel-file/node';
 
-import { readSheet } from './readSheet';
+import { readSheet as open } from './readSheet';
 
 const SHEET_PART = 'xl/worksheets/sheet1.xml';
 const UNPACKED_SIZE_OFFSET = 24;
 
+const readSheet = async (...call) => (await open(...call)).sheet;
 const read = (text: string) => readSheet(Buffer.from(text));
 
 const smallWorkbook = () => writeWorkbook([[{ value: 'code' }], [{ value: 7 }]]).toBuffer();
@@ -22,7 +23,7 @@ describe('text files', () => {
     ['utf-16le', true],
     ['utf-16be', true],
   ])('short files in %s keep their letters (byte-order mark: %s)', async (encoding, addBOM) => {
-    for (const name of ['Peña', 'Niño', 'Ñ', 'Café – 5 €', 'São João', 'Müller']) {
+    for (const name of ['Peña', 'Niño', 'Ñ', 'Café – 5 €', 'São João', 'Müller', 'Ñáñez']) {
       const bytes = iconv.encode(`code,name\n1,${name}`, encoding, { addBOM });
       expect(await readSheet(bytes)).toEqual([
         ['code', 'name'],
@@ -70,22 +71,25 @@ test('sheets that were passed over are pointed out, unless they are empty or one
     { sheet: 'South', data },
     { sheet: 'Spare', data: [] },
   ]).toBuffer();
-  const notices = [];
-  await readSheet(bytes, { sheet: 'South' }, notices);
-  expect(notices).toEqual([]);
-  await readSheet(bytes, {}, notices);
-  expect(notices).toEqual([{ code: 'workbook_other_sheets', params: { count: 2 } }]);
+  expect((await open(bytes, { sheet: 'south' })).notices).toEqual([]);
+  expect((await open(bytes)).notices).toMatchObject([{ params: { count: 2, sheet: 'North' } }]);
   await expect(readSheet(bytes, { sheet: 'East' })).rejects.toThrow(/^Sheet not found.*North.*South/);
 });
 
-test('a number that a workbook pads with zeros is read as it is shown', async () => {
+test('a code or a percentage that a workbook keeps as a number is read as it is shown', async () => {
   const cells = [
     { value: 7, format: '000' },
     { value: 1234, format: '000' },
     { value: 7, format: '0.00' },
     { value: 'A7', format: '@' },
+    { value: 12, format: '"C"000' },
+    { value: 12, format: '0" kg"' },
+    { value: 1200, format: '"$"#,##0' },
+    { value: 0.075, format: '0.0%' },
   ];
-  expect(await readSheet(await writeWorkbook([cells]).toBuffer())).toEqual([['007', '1234', 7, 'A7']]);
+  expect(await readSheet(await writeWorkbook([cells]).toBuffer())).toEqual([
+    ['007', '1234', 7, 'A7', 'C012', 12, 1200, '7.5%'],
+  ]);
 });
 
 test("a workbook's failed formula is not a blank", async () => {
@@ -95,15 +99,54 @@ test("a workbook's failed formula is not a blank", async () => {
   expect(await readSheet(bytes)).toEqual([['code'], ['#N/A']]);
 });
 
+test('the first sheet with headings is read, not a cover before it', async () => {
+  const bytes = await writeWorkbook([
+    { sheet: 'Export tips', data: [['Read me']] },
+    { sheet: 'Report', data: [['code', 'name']] },
+  ]).toBuffer();
+  expect(await readSheet(bytes, {}, ([cells]) => cells.length)).toEqual([['code', 'name']]);
+});
+
+test('sums that were saved with no result, or with 0, are worked out', async () => {
+  const formula = (value) => ({ type: 'Formula', value });
+  const parts = unzipSync(
+    await writeWorkbook([
+      [formula('A5-B2'), formula('VLOOKUP(A2,A2:B3,2)')],
+      [10.1, 1, formula('SUM(A2:B2)')],
+      [20.2, 2, formula('(A3)+($B$3)')],
+      [formula('ROUND(SUM(A2:A3),5)'), formula('SUBTOTAL(9,B2:B3)')],
+      [formula('A4'), formula('SUBTOTAL(9,B2:B4)')],
+    ]).toBuffer(),
+  );
+  for (const result of ['', '<v>0</v>']) {
+    const xml = strFromU8(parts[SHEET_PART]).replaceAll('</f>', `</f>${result}`);
+    expect(await readSheet(Buffer.from(zipSync({ ...parts, [SHEET_PART]: strToU8(xml) })))).toEqual([
+      [29.3, result ? 0 : '#UNCALCULATED!', null],
+      [10.1, 1, 11.1],
+      [20.2, 2, 22.2],
+      [30.3, 3, null],
+      [30.3, 3, null],
+    ]);
+  }
+});
+
+test('a value merged down a column belongs to each of its rows', async () => {
+  const bytes = await writeWorkbook([['C1', { value: 'North', rowSpan: 2 }], ['C2', null], ['C3']]).toBuffer();
+  expect((await readSheet(bytes)).map((cells) => cells.join())).toEqual(['C1,North', 'C2,North', 'C3,']);
+});
+
 describe('refusals', () => {
   test.each(['', ' \n,,\n', '\ufeff'])('an empty file: %j', (text) => expect(read(text)).rejects.toThrow('is empty'));
 
   test('a PDF', () => expect(read('%PDF-1.7\n1 0 obj\n')).rejects.toThrow(/application\/pdf.*CSV or XLSX/));
 
-  test('a title that starts like a picture, until the file is saved as the refusal says', async () => {
-    await expect(read('BM Stores,\ncode,name')).rejects.toThrow('"CSV UTF-8"');
-    expect((await read('\ufeffBM Stores,\ncode,name'))[0]).toEqual(['BM Stores', '']);
-  });
+  test.each([
+    ['Магазин Ромашка', 'windows-1251'],
+    ['Παντοπωλείο', 'windows-1253'],
+    ['Peña', 'cp850'],
+  ])('%s in %s, which would be stored garbled', (name, encoding) =>
+    expect(readSheet(iconv.encode(`code,name\n1,${name}`, encoding))).rejects.toThrow(/Windows-1251.*UTF-8/),
+  );
 
   test('a zip that is no workbook, and half a workbook', async () => {
     const whole = await smallWorkbook();

@@ -1,14 +1,18 @@
 import { type FileSettings, IMPORT_LIMITS } from '@sfr/contract';
-import type { Message } from '@sfr/messages';
 
 import { readCsv } from './readCsv';
-import { readWorkbook } from './readWorkbook';
-import { isEmptyRow, megabytesOf, type Sheet } from './sheet';
+import { type FitOf, isEmptyRow, megabytesOf, type OpenedFile } from './sheet';
 import { UnreadableFile } from './UnreadableFile';
+import { readWorkbook } from './workbook/readWorkbook';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-const emptyFile = () => new UnreadableFile({ code: 'file_empty' });
+/** What else accounting packages save their reports as. A workbook with a password starts as an old one does. */
+const OTHER_FILES = {
+  'application/pdf': /^%PDF-/,
+  'application/vnd.ms-excel': /^\xd0\xcf.\xe0/,
+  'text/html': /^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table|meta)/i,
+};
 
 export const refuseLargeFile = (byteLength: number): void => {
   if (byteLength <= IMPORT_LIMITS.fileBytes) return;
@@ -22,15 +26,16 @@ export const refuseLargeFile = (byteLength: number): void => {
 export const readSheet = async (
   bytes: Buffer,
   settings: Pick<FileSettings, 'separator' | 'sheet'> = {},
-  notices: Message[] = [],
-) => {
+  fitOf: FitOf = () => 0,
+): Promise<OpenedFile> => {
   refuseLargeFile(bytes.length);
-  if (bytes.length === 0) throw emptyFile();
+  const start = bytes.toString('latin1', 0, 100);
+  const [mediaType] = Object.entries(OTHER_FILES).find(([, signature]) => signature.test(start)) ?? [];
+  if (mediaType) throw new UnreadableFile({ code: 'file_not_a_table', params: { mediaType } });
 
-  const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-  const sheet: Sheet = await (isWorkbook
-    ? readWorkbook(bytes, settings.sheet, notices)
-    : readCsv(bytes, settings.separator));
-  if (sheet.every(isEmptyRow)) throw emptyFile();
-  return sheet;
+  const opened = start.startsWith(ZIP_SIGNATURE)
+    ? await readWorkbook(bytes, settings.sheet, fitOf)
+    : { sheet: await readCsv(bytes, settings.separator, fitOf), notices: [] };
+  if (opened.sheet.every(isEmptyRow)) throw new UnreadableFile({ code: 'file_empty' });
+  return opened;
 };

@@ -66,10 +66,12 @@ describe('headings', () => {
     ]);
   });
 
-  test('a separator that the file does not show can be named', async () => {
-    const lines = ['Stock, on hand', 'Warehouse one', 'product;stock', 'P1;5'];
-    expect((await readText('stock', lines)).problems).toMatchObject([{ setting: 'separator' }]);
-    expect((await readText('stock', lines, { separator: 'semicolon' })).rows).toMatchObject([{ stock: 5 }]);
+  test.each([
+    ['Stock, on hand', 'Warehouse one', 'product;stock', 'P1;5'],
+    ['A, B, C and Sons', 'sep=;', 'product;stock;note', 'P1;5,0;a, b, c', 'P2;5,0;a, b, c'],
+    ['BM Distribuciones', '', 'product|stock', 'P1|5'],
+  ])('show which separator a file has: %s', async (...lines) => {
+    expect((await readText('stock', lines)).rows[0]).toMatchObject({ product: 'P1', stock: 5 });
   });
 });
 
@@ -155,7 +157,7 @@ test.each(['csv', 'xlsx'] as const)('whatever is written as %s reads back the sa
 
   await fc.assert(
     fc.asyncProperty(products, async (records) => {
-      const sheet = await readSheet(await writeTable('products', records, format));
+      const { sheet } = await readSheet(await writeTable('products', records, format));
       expect((await readTable('products', sheet, { settings: {} })).rows).toMatchObject(records);
     }),
     { numRuns: format === 'csv' ? 200 : 25 },

@@ -1,10 +1,11 @@
-import { type Cell, columnsOf, type FileLayout, type FileSettings, type ImportKind } from '@sfr/contract';
+import { type Cell, fileColumnsOf, type FileLayout, type FileSettings, type ImportKind } from '@sfr/contract';
 
 import { writtenIn } from './cellText';
 import { findHeadings, type HeadingChoices, type Headings, isNegatedHeading } from './findHeadings';
 import { headingProblems } from './headingProblems';
 import { ProblemList } from './ProblemList';
 import { type Line, type LineReading, readLines } from './readLines';
+import { readSheet } from './readSheet';
 import { readReport } from './report/readReport';
 import { filledTextsOf, isEmptyRow, type Sheet, textOf } from './sheet';
 import { rowsOf, type Table } from './table';
@@ -77,7 +78,7 @@ export const readTable = async <Kind extends ImportKind>(
   }
   if (problems.count > 0) return { ...table, rows: [], faultyRows: [] };
 
-  const fields = columnsOf(kind).flatMap(([name, column]) => {
+  const fields = fileColumnsOf(kind).flatMap(([name, column]) => {
     const cellIndex = headings.cellIndexes.get(name);
     if (cellIndex === undefined) return [];
     return [{ name, column, cellIndex, isNegated: isNegatedHeading(headings.names[cellIndex] ?? '') }];
@@ -90,4 +91,18 @@ export const readTable = async <Kind extends ImportKind>(
     return { ...table, ...rowsOf<Kind>(read), report };
   }
   return { ...table, ...rowsOf<Kind>(await readLines(withoutFooter(lines, fields, table.notices), fields, reading)) };
+};
+
+/** Opens a file, and reads the table in it as one kind. */
+export const readFile = async <Kind extends ImportKind>(kind: Kind, bytes: Buffer, reading: TableReading) => {
+  const { settings, remembered = new Map() } = reading;
+  const chosen = headingChoicesOf(settings.map);
+  const { sheet, notices } = await readSheet(
+    bytes,
+    settings,
+    (top) => findHeadings(kind, top, chosen, remembered).score,
+  );
+  const table = await readTable(kind, sheet, reading);
+  table.notices.unshift(...notices);
+  return table;
 };

@@ -11,6 +11,14 @@ export const fileCodes = defineWords({
     en: 'The file has more than {rows} rows. Split it.',
     es: 'El archivo tiene más de {rows} filas. Divídalo.',
   },
+  file_too_many_cells: {
+    en: 'The file has more than 10 million cells. Delete the columns that are not needed, or split it.',
+    es: 'El archivo tiene más de 10 millones de celdas. Borre las columnas que no hacen falta o divídalo.',
+  },
+  file_other_encoding: {
+    en: 'The text reads as "{garbled}", so it is in an encoding such as Windows-1251 or DOS. Save it as XLSX, or as "CSV UTF-8".',
+    es: 'El texto se lee como “{garbled}”: usa una codificación como Windows-1251 o DOS. Guárdelo como XLSX o como “CSV UTF-8”.',
+  },
   file_not_a_table: {
     en: 'The file reads as {mediaType}, not as a table. Save it as CSV or XLSX (in Excel, choose "CSV UTF-8").',
     es: 'El archivo se lee como {mediaType}, no como una tabla. Guárdelo como CSV o XLSX (en Excel, elija “CSV UTF-8”).',
@@ -31,9 +39,13 @@ export const fileCodes = defineWords({
     en: 'A sheet reaches to cell {cell}. Clear what lies outside the table.',
     es: 'Una hoja llega hasta la celda {cell}. Borre lo que esté fuera de la tabla.',
   },
+  workbook_no_such_sheet: {
+    en: 'Sheet not found: "{sheet}". The sheets are {sheets}.',
+    es: 'No existe la hoja “{sheet}”. Las hojas son {sheets}.',
+  },
   workbook_other_sheets: {
-    en: 'The workbook has {count, number} sheets with data, and only the first was read.',
-    es: 'El libro tiene {count, number} hojas con datos y solo se leyó la primera.',
+    en: 'The workbook has {count, number} sheets with data, and only "{sheet}" was read.',
+    es: 'El libro tiene {count, number} hojas con datos y solo se leyó “{sheet}”.',
   },
 
   /** English keeps the name that `--map` and JSON use. */
@@ -93,6 +105,10 @@ export const fileCodes = defineWords({
     es: 'Una hoja de cálculo acortó este código y perdió sus dígitos. Dé formato de texto a la columna y escríbalo de nuevo',
   },
   cell_failed_formula: { en: 'This is a formula that failed', es: 'Es una fórmula con error' },
+  cell_uncalculated: {
+    en: 'This formula was saved without its result. Open the workbook in a spreadsheet, and save it again',
+    es: 'Esta fórmula se guardó sin su resultado. Abra el libro en una hoja de cálculo y guárdelo de nuevo',
+  },
   cell_control_character: { en: 'This has a control character in it', es: 'Contiene un carácter de control' },
   cell_too_long: { en: 'Use at most {most} characters', es: 'Use máximo {most} caracteres' },
   cell_too_small: { en: 'The least allowed is {least, number}', es: 'El mínimo permitido es {least, number}' },

@@ -1,6 +1,5 @@
 import { type FileSettings, type ImportKind, type ImportResult, type OfficeCompany, progressOf } from '@sfr/contract';
-import { headingChoicesOf, readSheet, readTable, UnreadableFile } from '@sfr/exchange';
-import type { Message } from '@sfr/messages';
+import { headingChoicesOf, readFile, UnreadableFile } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { invalid, tooLarge } from '../../errors';
@@ -24,26 +23,23 @@ const refuseUnreadable = (error: unknown): never => {
   throw error.isTooLarge ? tooLarge(error.why) : invalid(error.why);
 };
 
-const readFile = async (...[backend, company, kind, bytes, options]: Parameters<FileImport>) => {
+const readGiven = async (...[backend, company, kind, bytes, options]: Parameters<FileImport>) => {
   options.onProgress?.(progressOf({ code: 'import_opening' }));
-  const notices: Message[] = [];
-  const sheet = await readSheet(bytes, options, notices).catch(refuseUnreadable);
   const remembered = await backend.db.read((sql) => rememberedMappings(sql, company.id, kind));
-  const table = await readTable(kind, sheet, {
+  const table = await readFile(kind, bytes, {
     settings: options,
     remembered,
     onProgress: (done, total) => options.onProgress?.(progressOf({ code: 'import_reading' }, done, total)),
-  });
-  table.notices.unshift(...notices);
+  }).catch(refuseUnreadable);
   return { given: { backend, company, kind, table, options }, remembered };
 };
 
 /** What importing the file would do. Problems in its rows are part of the answer, not thrown. */
-export const previewFile: FileImport = async (...call) => previewImport((await readFile(...call)).given);
+export const previewFile: FileImport = async (...call) => previewImport((await readGiven(...call)).given);
 
 /** Imports a CSV or XLSX file whole, or throws a refusal whose details are the result. */
 export const importFile: FileImport = async (...call) => {
-  const { given, remembered } = await readFile(...call);
+  const { given, remembered } = await readGiven(...call);
   const { company, kind, table, options } = given;
   const chosen = headingChoicesOf(options.map);
 

@@ -1,5 +1,5 @@
 import { Box, Divider, MenuItem, TextField } from '@mui/material';
-import { columnsOf, type ImportKind } from '@sfr/contract';
+import { fileColumnsOf, type ImportKind } from '@sfr/contract';
 
 import { Section } from '../../../components';
 import { useT } from '../../../hooks';
@@ -28,7 +28,7 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
     onChange({ headings: { ...Object.fromEntries(sharing), ...chosen, [name]: heading } });
   };
 
-  const headingFields = columnsOf(kind)
+  const headingFields = fileColumnsOf(kind)
     .filter(([name]) => name !== 'seen_batch' || name in mapping)
     .map(([name, { label, required }]) => {
       const heading = chosen?.[name] ?? mapping[name] ?? '';

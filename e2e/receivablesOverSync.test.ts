@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { addDays, createFormats, creditLeftOf } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 import {
   deleteOrder,
   refreshDebts,
@@ -65,7 +66,10 @@ describe('phone, desk, statement and `sfr report ageing`', () => {
   };
 
   const printedFigures = (statement) => {
-    const page = statementPage(statement, { ...createFormats('USD'), money: (amount) => `[${amount}]` });
+    const page = statementPage(statement, {
+      t: inEnglish,
+      formats: { ...createFormats('USD'), money: (amount) => `[${amount}]` },
+    });
     const amountsIn = (part: RegExp) =>
       [...part.exec(page)![0].matchAll(/\[(.*?)\]/g)].map(([, amount]) => Number(amount));
     const [notDue, ...rest] = amountsIn(/<table class="ageing">.*?<\/table>/s);
@@ -187,6 +191,16 @@ describe('credit', () => {
     await phone.run(uploadWork());
     expect(creditLeft(phone)).toBe(1_000);
   });
+});
+
+test('a search finds the customer of a just-paid invoice, who owes nothing now', async () => {
+  const { world, phone } = await setUp();
+  await loadPortfolio(world, [{ customer: 'C0', number: 'FV-1177', due_date: TODAY, balance: 5 }]);
+  await loadPortfolio(world, []);
+  await phone.run(refreshDebts());
+
+  const found = (query: string) => selectDebtList(phone.state, { today: TODAY, filter: 'all', sort: 'amount', query });
+  expect([found(''), found('#1177')]).toMatchObject([[], [{ customer: { code: 'C0' } }]]);
 });
 
 test('with no portfolio, a debt is unknown and not zero', async () => {

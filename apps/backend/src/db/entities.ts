@@ -24,6 +24,7 @@ export const toCompany = (row: Tables['companies']): OfficeCompany => ({
   blockOutOfStock: row.blockOutOfStock === 1,
   defaultPriceListId: row.defaultPriceListId,
   ageingEdges: JSON.parse(row.ageingEdges) as number[],
+  unbilledDays: row.unbilledDays,
   timeZone: row.timeZone,
   trackingEnabled: row.trackingEnabled === 1,
 });
@@ -49,7 +50,7 @@ export const toCustomer = (row: Tables['customers']): Customer => ({
 
 /** With the imported stock, which does not allow for orders taken since. */
 export const toProduct = (
-  row: Omit<Tables['products'], 'companyId' | 'stockSeenBatch' | 'stockWriteNumber'>,
+  row: Omit<Tables['products'], 'companyId' | 'stockSeenBatch' | 'stockWriteNumber' | 'stockDay'>,
 ): Product => ({
   id: row.code,
   code: row.code,

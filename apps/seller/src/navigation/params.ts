@@ -16,7 +16,7 @@ export type StackParams = {
   Visit: { customerId: string };
   /** `editing` opens today's no-sale at its note; `closingDay` returns to Close the day instead of Route. */
   NoSale: { customerId: string; editing?: boolean; closingDay?: boolean };
-  Portfolio: { customerId: string; find?: string };
+  Portfolio: { customerId: string; find?: string; isReduced?: boolean };
   History: { customerId: string; orderId?: string };
   CloseDay: undefined;
   OrderEditor: { customerId: string } | { orderId: string };

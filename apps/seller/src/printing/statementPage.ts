@@ -1,16 +1,12 @@
-import {
-  type AgedDocument,
-  bandsOf,
-  type Debt,
-  DOCUMENT_KIND_LABELS,
-  type Formats,
-  sortDocuments,
-  standingOf,
-} from '@sfr/domain';
+import { type AgedDocument, bandsOf, type Debt, sortDocuments, standingOf } from '@sfr/domain';
 import { html, printPage } from '@sfr/exchange/portable';
+import { debtWords, documentKindWords, type Translator } from '@sfr/messages';
 import type { Statement } from '@sfr/offline';
 
+import type { Reader } from '../hooks/useLanguage';
+
 import { letterhead } from './letterhead';
+import { statementWords } from './statementWords';
 
 // Seven columns must fit a portrait page even with nine-digit amounts.
 const STYLE = html`<style>
@@ -40,18 +36,19 @@ const STYLE = html`<style>
   }
 </style>`;
 
-const headline = (debt: Debt, { money }: Formats) => {
+const headline = (debt: Debt, { t, formats: { money } }: Reader) => {
   const standing = standingOf(debt);
-  if (standing === 'inCredit') return html`<span>In credit <strong>${money(Math.abs(debt.total))}</strong></span>`;
-  return html`<span>Total due <strong>${money(debt.total)}</strong></span>
-    ${standing === 'overdue' && html`<span class="danger">Overdue <strong>${money(debt.overdue)}</strong></span>`}`;
+  if (standing === 'inCredit')
+    return html`<span>${t(debtWords.inCredit)} <strong>${money(Math.abs(debt.total))}</strong></span>`;
+  return html`<span>${t(debtWords.totalDue)} <strong>${money(debt.total)}</strong></span>
+    ${standing === 'overdue' && html`<span class="danger">${t(debtWords.overdue)} <strong>${money(debt.overdue)}</strong></span>`}`;
 };
 
-const ageingTable = ({ debt, company }: Statement, { money }: Formats) => {
+const ageingTable = ({ debt, company }: Statement, { t, formats: { money } }: Reader) => {
   const bands = bandsOf(debt, company.ageingEdges);
   return html`<table class="ageing">
     <tr>
-      ${bands.map(({ label }) => html`<th class="figure">${label}</th>`)}
+      ${bands.map(({ label }) => html`<th class="figure">${t(label)}</th>`)}
     </tr>
     <tr>
       ${bands.map(({ amount }) => html`<td class="figure">${money(amount)}</td>`)}
@@ -59,9 +56,9 @@ const ageingTable = ({ debt, company }: Statement, { money }: Formats) => {
   </table>`;
 };
 
-const documentRow = (document: AgedDocument, { day, money }: Formats) =>
+const documentRow = (document: AgedDocument, { t, formats: { day, money } }: Reader) =>
   html`<tr>
-    <td><span class="muted">${DOCUMENT_KIND_LABELS[document.kind]}</span> ${document.number}</td>
+    <td><span class="muted">${t(documentKindWords[document.kind])}</span> ${document.number}</td>
     <td class="day">${document.issueDate !== null && day(document.issueDate)}</td>
     <td class="day">${document.dueDate !== null && day(document.dueDate)}</td>
     <td class="figure danger">${document.daysOverdue > 0 && document.daysOverdue}</td>
@@ -70,54 +67,54 @@ const documentRow = (document: AgedDocument, { day, money }: Formats) =>
     <td class="figure">${money(document.balance)}</td>
   </tr>`;
 
-const documentTable = ({ documents, debt }: Statement, formats: Formats) =>
+const documentTable = ({ documents, debt }: Statement, { t, formats }: Reader) =>
   html`<table class="documents">
     <thead>
       <tr>
-        <th>Document</th>
-        <th>Issued</th>
-        <th>Due</th>
-        <th class="figure">Days overdue</th>
-        <th class="figure">Amount</th>
-        <th class="figure">Paid</th>
-        <th class="figure">Balance</th>
+        <th>${t(statementWords.document)}</th>
+        <th>${t(debtWords.issued)}</th>
+        <th>${t(debtWords.due)}</th>
+        <th class="figure">${t(debtWords.daysOverdue)}</th>
+        <th class="figure">${t(debtWords.amount)}</th>
+        <th class="figure">${t(debtWords.paid)}</th>
+        <th class="figure">${t(debtWords.balance)}</th>
       </tr>
     </thead>
     <tbody>
-      ${sortDocuments(documents, 'due').map((document) => documentRow(document, formats))}
+      ${sortDocuments(documents, 'due').map((document) => documentRow(document, { t, formats }))}
       <tr class="total">
-        <td colspan="6">Balance of the account</td>
+        <td colspan="6">${t(debtWords.accountBalance)}</td>
         <td class="figure">${formats.money(debt.total)}</td>
       </tr>
     </tbody>
   </table>`;
 
-export const statementTitle = ({ customer, today }: Statement): string => `Statement ${today} ${customer.name}`;
+export const statementTitle = ({ customer, today }: Statement, t: Translator): string =>
+  t(statementWords.fileName, { day: today, customer: customer.name });
 
 /** For the customer's eyes, so the credit limit is not on it. */
-export const statementPage = (statement: Statement, formats: Formats): string => {
+export const statementPage = (statement: Statement, reader: Reader): string => {
+  const { t, formats } = reader;
   const { company, customer, debt, documents, freshness, today } = statement;
   const balancesAsOf = freshness.asOf === null ? formats.moment(freshness.syncedAt) : formats.day(freshness.asOf);
   const head = letterhead({
     companyName: company.name,
-    title: 'Statement of account',
+    title: t(statementWords.title),
     customer,
     facts: [
-      ['Date', formats.day(today)],
-      ['Balances as of', balancesAsOf],
-      ['Last sync', formats.moment(freshness.syncedAt)],
+      [t(statementWords.date), formats.day(today)],
+      [t(statementWords.balancesAsOf), balancesAsOf],
+      [t(statementWords.lastSync), formats.moment(freshness.syncedAt)],
     ],
   });
 
   return printPage(
-    statementTitle(statement),
+    statementTitle(statement, t),
     html`${STYLE}${head}
-      <p class="headline">${headline(debt, formats)}</p>
-      ${ageingTable(statement, formats)}
-      ${documents.length > 0 ? documentTable(statement, formats) : html`<p class="note">No open documents.</p>`}
-      <p class="note muted">
-        Payments and invoices entered after ${balancesAsOf} are not shown. Days overdue are counted to
-        ${formats.day(today)}.
-      </p>`,
+      <p class="headline">${headline(debt, reader)}</p>
+      ${ageingTable(statement, reader)}
+      ${documents.length > 0 ? documentTable(statement, reader) : html`<p class="note">${t(statementWords.noDocuments)}</p>`}
+      <p class="note muted">${t(statementWords.note, { asOf: balancesAsOf, today })}</p>`,
+    t.language,
   );
 };

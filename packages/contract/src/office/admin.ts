@@ -51,6 +51,8 @@ const overviewSchema = z.object({
   waiting: tallySchema,
   held: tallySchema,
   undeliveredBatches: z.number(),
+  /** Delivered days ago, and the portfolio shows nothing of them. */
+  unbilledBatches: z.array(z.object({ batch: z.number(), deliveredOn: daySchema })),
   portfolioAsOf: daySchema.nullable(),
   unsyncedSellers: z.array(sellerSchema.pick({ code: true, name: true, lastSyncAt: true })),
   /** Seller codes that customers or routes name, whose seller is not added or is disabled. */

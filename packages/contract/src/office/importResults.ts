@@ -1,3 +1,4 @@
+import type { BillingSummary } from '@sfr/domain';
 import * as z from 'zod';
 
 import { amountSchema, daySchema, instantSchema, messageSchema } from '../primitives';
@@ -52,7 +53,16 @@ const accountSchema = z.object({
 
 const portfolioSummarySchema = z.object({
   asOf: daySchema,
+  /** The last export batch that the office has called posted. */
   throughBatch: z.number(),
+  billing: z.object({
+    exported: z.number(),
+    billed: z.number(),
+    billedShort: z.number(),
+    posted: z.number(),
+    counting: z.number(),
+    postableBatch: z.number().nullable(),
+  }) satisfies z.ZodType<BillingSummary>,
   /** Of every document in the file, ignored accounts included. */
   totalRead: amountSchema,
   fileTotal: amountSchema.nullable(),

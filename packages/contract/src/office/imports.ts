@@ -42,7 +42,7 @@ export const importSettingsSchema = z.object({
   dateOrder: z.enum(['dmy', 'mdy']).optional(),
   decimalMark: z.enum(['point', 'comma']).optional(),
   asOf: daySchema.optional(),
-  throughBatch: wholeNumberParam.optional(),
+  throughBatch: z.union([z.literal('last'), wholeNumberParam]).optional(),
   force: flagParam.optional(),
 });
 

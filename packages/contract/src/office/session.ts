@@ -9,6 +9,7 @@ import { ROLES } from './permissions';
 
 export const officeCompanySchema = companySchema.extend({
   defaultPriceListId: z.string(),
+  unbilledDays: z.number(),
   timeZone: z.string(),
   trackingEnabled: z.boolean(),
 });

@@ -1,4 +1,11 @@
-import { DISCOUNT_DECIMALS, hasAtMostDecimals, isTimeZone, LIMITS, TAX_RATE_DECIMALS } from '@sfr/domain';
+import {
+  BILLING_WINDOW_DAYS,
+  DISCOUNT_DECIMALS,
+  hasAtMostDecimals,
+  isTimeZone,
+  LIMITS,
+  TAX_RATE_DECIMALS,
+} from '@sfr/domain';
 import { LANGUAGES, type Message, saying } from '@sfr/messages';
 import * as z from 'zod';
 
@@ -7,6 +14,7 @@ const MAX_AGEING_DAYS = 3_650;
 
 const TAX_RATE = saying({ code: 'bad_tax_rate' });
 const DISCOUNT = saying({ code: 'bad_discount_limit' });
+const UNBILLED_DAYS = saying({ code: 'bad_unbilled_days', params: { most: BILLING_WINDOW_DAYS } });
 const EDGES = saying({ code: 'bad_ageing_edges', params: { most: MAX_AGEING_EDGES } });
 
 const requiredText = (whenEmpty: Message, longest: number) => z.string().trim().min(1, saying(whenEmpty)).max(longest);
@@ -42,6 +50,7 @@ export const companySettingsSchema = z.object({
     .max(MAX_AGEING_EDGES, EDGES)
     .refine(isRising, EDGES)
     .readonly(),
+  unbilledDays: z.int(UNBILLED_DAYS).min(1, UNBILLED_DAYS).max(BILLING_WINDOW_DAYS, UNBILLED_DAYS),
   defaultPriceListId: requiredText({ code: 'enter_default_list' }, LIMITS.codeLength),
 });
 
@@ -51,6 +60,7 @@ export const newCompanySchema = companySettingsSchema
     blockOutOfStock: true,
     trackingEnabled: true,
     ageingEdges: true,
+    unbilledDays: true,
     defaultPriceListId: true,
   })
   .extend({

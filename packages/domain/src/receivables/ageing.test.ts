@@ -1,9 +1,10 @@
+import { inEnglish } from '@sfr/messages';
 import fc from 'fast-check';
 
 import { addDays, dayInZone } from '../days';
 import { sumOf } from '../money';
 
-import { addAgeings, bandsOf, bucketLabels, debtOf, standingOf } from './ageing';
+import { addAgeings, bandsOf, debtOf, standingOf } from './ageing';
 import { ageDocument, findByNumber, sortDocuments } from './documents';
 import type { Invoice } from './types';
 
@@ -81,7 +82,8 @@ test('a company sets its own edges', () => {
   expect(debtOf([invoice(1, 7), invoice(2, 8), invoice(4, 16)], 0, { today: TODAY, edges: [7, 15] }).buckets).toEqual([
     1, 2, 4,
   ]);
-  expect(bucketLabels([7, 15])).toEqual(['1–7 days', '8–15 days', 'Over 15 days']);
+  const labels = bandsOf(addAgeings([], [7, 15]), [7, 15]).map(({ label }) => inEnglish(label));
+  expect(labels).toEqual(['Not due', '1–7 days', '8–15 days', 'Over 15 days', 'Credits']);
 });
 
 test('with no due date, a document is due by the terms; a credit never is', () => {

@@ -1,3 +1,5 @@
+import { ageingWords, type Message, type Translator } from '@sfr/messages';
+
 import { dayNumber } from '../days';
 import { type Amount, fromCents, sumOf, toCents } from '../money';
 
@@ -82,11 +84,9 @@ export const AGEING_GROUPINGS = ['customer', 'seller', 'area'] as const;
 
 export type AgeingGrouping = (typeof AGEING_GROUPINGS)[number];
 
-export const AGEING_GROUPING_LABELS: Record<AgeingGrouping, string> = {
-  customer: 'Customer',
-  seller: 'Seller',
-  area: 'Area',
-};
+/** Customers with no seller or no area share a row, whose key is empty. */
+export const ageingRowLabel = (row: { key: string; label: string }, by: AgeingGrouping, t: Translator): string =>
+  row.key === '' ? t(by === 'area' ? ageingWords.noArea : ageingWords.noSeller) : row.label;
 
 export type Standing = 'overdue' | 'current' | 'settled' | 'inCredit';
 
@@ -97,21 +97,31 @@ export const standingOf = ({ total, overdue }: Pick<Ageing, 'total' | 'overdue'>
   return overdue > 0 ? 'overdue' : 'current';
 };
 
-/** "1–30 days", "31–60 days", "Over 60 days". */
-export const bucketLabels = (edges: readonly number[]): string[] => [
-  ...edges.map((edge, index) => `${(edges[index - 1] ?? 0) + 1}–${edge} days`),
-  edges.length === 0 ? 'Overdue' : `Over ${edges[edges.length - 1]} days`,
-];
-
 export interface BandAmount {
   band: Band;
-  label: string;
+  /** "1–30 days", "Over 90 days". */
+  label: Message;
+  /** Without the word "days", for a legend or an axis. */
+  shortLabel: Message;
   amount: Amount;
 }
 
+const named = (label: Message) => ({ label, shortLabel: label });
+
+const bucketLabels = (edges: readonly number[], bucket: number): Pick<BandAmount, 'label' | 'shortLabel'> => {
+  const [after, to] = [edges[bucket - 1] ?? 0, edges[bucket]];
+  const range: Message =
+    to === undefined
+      ? { code: 'band_over', params: { days: after } }
+      : { code: 'band_range', params: { from: after + 1, to } };
+  return edges.length === 0
+    ? named({ code: 'band_overdue' })
+    : { label: { code: 'band_days', params: { range } }, shortLabel: range };
+};
+
 /** An ageing as the columns that every screen and page shows, in their order. */
 export const bandsOf = (ageing: Ageing, edges: readonly number[]): BandAmount[] => [
-  { band: 'notDue', label: 'Not due', amount: ageing.notDue },
-  ...bucketLabels(edges).map((label, band) => ({ band, label, amount: ageing.buckets[band] ?? 0 })),
-  { band: 'credits', label: 'Credits', amount: ageing.credits },
+  { band: 'notDue', ...named({ code: 'band_not_due' }), amount: ageing.notDue },
+  ...ageing.buckets.map((amount, band) => ({ band, ...bucketLabels(edges, band), amount })),
+  { band: 'credits', ...named({ code: 'band_credits' }), amount: ageing.credits },
 ];

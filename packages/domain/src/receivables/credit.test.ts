@@ -1,6 +1,8 @@
+import { createTranslator } from '@sfr/messages';
+
 import { createFormats } from '../formats';
 
-import { creditLeftOf, creditWarningOf, creditWarningText } from './credit';
+import { creditLeftOf, creditWarningMessage, creditWarningOf } from './credit';
 
 const standing = (creditLimit: number | null, totalDue = 0, unseenOrders = 0) => ({
   creditLimit,
@@ -21,8 +23,13 @@ test.each([
   expect(creditWarningOf(credit, orderTotal)?.kind).toBe(warning);
 });
 
-test('the two warnings are worded apart', () => {
-  const textOf = (credit) => creditWarningText(creditWarningOf(credit, 600)!, createFormats('USD', 'en-US'));
+test('the warnings are worded apart, and give both parts of the editor’s figure', () => {
+  const t = createTranslator('en', createFormats('USD', 'en-US'));
+  const textOf = (credit) => t(creditWarningMessage(creditWarningOf(credit, 600)!));
+  expect(creditLeftOf(standing(1_000, 700, 220), 600)).toBe(-520);
+  expect(textOf(standing(1_000, 700, 220))).toMatch(
+    /^Over the credit limit by \$520.00: .* \$300.00 above .* \$220.00/,
+  );
   expect(textOf(standing(1_000, 500))).toBe(
     'Over the credit limit: the total due plus this order is $100.00 above the limit of $1,000.00.',
   );

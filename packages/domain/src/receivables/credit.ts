@@ -1,5 +1,6 @@
+import type { Message } from '@sfr/messages';
+
 import { indexBy } from '../collections';
-import type { Formats } from '../formats';
 import { addAmounts, type Amount, subtractAmounts } from '../money';
 
 import type { UninvoicedOrder } from './types';
@@ -39,12 +40,17 @@ export const creditWarningOf = (standing: CreditStanding, orderTotal: Amount): C
   return null;
 };
 
-export const creditWarningText = (warning: CreditWarning, { money }: Pick<Formats, 'money'>): string =>
-  warning.kind === 'overLimit'
-    ? `Over the credit limit: the total due plus this order is ${money(warning.excess)} above the limit of ` +
-      `${money(warning.creditLimit)}.`
-    : `Earlier orders of ${money(warning.unseenOrders)} are not invoiced yet. With them, this order passes the limit ` +
-      `of ${money(warning.creditLimit)} by ${money(warning.excess)}.`;
+/** With unseen orders it gives both parts of the figure that the editor shows as over the limit. */
+export const creditWarningMessage = ({
+  kind,
+  excess,
+  creditLimit: limit,
+  unseenOrders: unseen,
+}: CreditWarning): Message => {
+  if (kind === 'withUnseenOrders') return { code: 'over_limit_with_unseen', params: { unseen, limit, excess } };
+  if (unseen === 0) return { code: 'over_limit', params: { excess, limit } };
+  return { code: 'over_limit_in_parts', params: { total: addAmounts(excess, unseen), excess, limit, unseen } };
+};
 
 interface UnseenOrderSources {
   /** The backend's list, from the last download. */

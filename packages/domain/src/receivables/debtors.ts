@@ -4,7 +4,6 @@ import { createSearch, type Search } from '../search';
 
 import { type Debt, standingOf } from './ageing';
 import { referenceKey } from './documents';
-import type { Invoice } from './types';
 
 /** A row of the Debts list. */
 export interface Debtor {
@@ -44,15 +43,19 @@ const byAge = (a: Debtor, b: Debtor) =>
 export const sortDebtors = (debtors: readonly Debtor[], sort: DebtSort): Debtor[] =>
   [...debtors].sort(sort === 'amount' ? byAmount : byAge);
 
-/** By name, code, tax ID or the number of any open document, with or without its punctuation. */
-export const createDebtorSearch = (
-  customers: readonly Customer[],
-  invoicesByCustomer: ReadonlyMap<string, readonly Invoice[]>,
-): Search<Customer> =>
-  createSearch(customers, {
+type Numbered = ReadonlyMap<string, readonly { number: string }[]>;
+
+/** By name, code, tax ID or the number of any open or just reduced document, with or without its punctuation. */
+export const createDebtorSearch = (customers: readonly Customer[], ...documents: Numbered[]): Search<Customer> => {
+  const numbersOf = (id: string) =>
+    documents
+      .flatMap((some) => some.get(id) ?? [])
+      .map(({ number }) => number)
+      .join('|');
+  const search = createSearch(customers, {
     name: (customer) => customer.name,
-    details: ({ id, code, taxId }) => {
-      const numbers = (invoicesByCustomer.get(id) ?? []).map(({ number }) => number).join('|');
-      return `${code} ${taxId} ${taxIdKey(taxId)} ${numbers} ${referenceKey(numbers)}`;
-    },
+    details: ({ id, name, code, taxId }) =>
+      [name.replace(/\s+/g, '|'), code, taxId, taxIdKey(taxId), numbersOf(id)].map(referenceKey).join('|'),
   });
+  return (query) => search(query.split(/\s+/).map(referenceKey).join(' ').trim() || query);
+};

@@ -2,15 +2,9 @@ import { addDays, type Day, daysBetween } from '../days';
 import { type Amount, fromCents, toCents } from '../money';
 import { compareKeys, foldText } from '../text';
 
-import type { DocumentKind, Invoice } from './types';
+import type { Invoice } from './types';
 
 export const DUE_SOON_DAYS = 7;
-
-export const DOCUMENT_KIND_LABELS: Record<DocumentKind, string> = {
-  invoice: 'Invoice',
-  credit_note: 'Credit note',
-  payment: 'Payment on account',
-};
 
 /** What documents are aged against. */
 export interface AgeingBasis {
@@ -55,8 +49,12 @@ const bandOf = (invoice: Invoice, daysOverdue: number, edges: readonly number[])
   return daysOverdue > 0 ? bucketOf(daysOverdue, edges) : 'notDue';
 };
 
-const paidPartOf = ({ amount, balance }: Invoice): Amount | null =>
-  amount === null ? null : fromCents(Math.max(0, Math.abs(toCents(amount)) - Math.abs(toCents(balance))));
+/** An overpaid invoice has been paid more than its amount. A credit is used up towards zero. */
+const paidPartOf = ({ kind, amount, balance }: Invoice): Amount | null => {
+  if (amount === null) return null;
+  const left = kind === 'invoice' && amount > 0 ? toCents(balance) : Math.abs(toCents(balance));
+  return fromCents(Math.max(0, Math.abs(toCents(amount)) - left));
+};
 
 export const ageDocument = (invoice: Invoice, termsDays: number, { today, edges }: AgeingBasis): AgedDocument => {
   const dueDate = dueDateOf(invoice, termsDays);

@@ -1,13 +1,17 @@
-import { recentReductions, reductionsBetween } from './reductions';
+import { pairDocuments } from './pairing';
+import { recentReductions, reductionsIn } from './reductions';
 
 const DAY = '2027-01-06';
 
 const open = (number: string, balance: number, dueDate = '2026-12-01', customerId = 'C1') => ({
   customerId,
   number,
+  issueDate: null,
   dueDate,
   balance,
 });
+
+const reductionsBetween = (before, after, day) => reductionsIn(pairDocuments(before, after), day);
 
 const changes = (before, after) =>
   reductionsBetween(before, after, DAY).map(({ number, previousBalance, balance }) => [
@@ -32,13 +36,28 @@ test('tells instalments and customers apart', () => {
   ]);
 });
 
-test('compares rows that look alike as one, in any order', () => {
+test('tells rows with no number apart by their balances, in any order', () => {
   expect(changes([open('', 0.1), open('', 0.2)], [open('', 0.2), open('', 0.1)])).toEqual([]);
-  expect(changes([open('', 0.1), open('', 0.2)], [open('', 0.2)])).toEqual([['', 0.3, 0.2]]);
+  expect(changes([open('', 0.1), open('', 0.2)], [open('', 0.2)])).toEqual([['', 0.1, 0]]);
 });
 
 test('shows 30 days, newest first, without what accounting took back', () => {
   const gone = (number: string, noticedOn: string) => reductionsBetween([open(number, 100)], [], noticedOn);
   const all = [gone('old', '2026-12-06'), gone('edge', '2026-12-07'), gone('back', DAY), gone('new', DAY)].flat();
   expect(recentReductions(all, [open('back', 100)], DAY).map(({ number }) => number)).toEqual(['new', 'edge']);
+});
+
+test.each([
+  ['a due date moves', [open('A', 100)], [open('A', 100, '2027-02-01')], []],
+  ['it moves, and part is paid', [open('A', 100)], [open('A', 70, '2027-02-01')], [['A', 100, 70]]],
+  ['an invoice is split into instalments', [open('A', 100)], [open('A', 50), open('A', 50, '2027-02-01')], []],
+  ['instalments are joined', [open('A', 50), open('A', 50, '2027-02-01')], [open('A', 100, '2027-03-01')], []],
+  ['its account is matched to another customer', [open('A', 100)], [open('A', 100, '2026-12-01', 'C2')], []],
+  ['numbers go unread', [open('A', 100), open('B', 50)], [open('', 50), open('', 100)], []],
+  ['they go unread, and one is paid', [open('A', 100), open('B', 100)], [open('', 100)], [['B', 100, 0]]],
+  ['they are read again', [open('', 100), open('', 50)], [open('A', 100), open('B', 20)], [['', 50, 20]]],
+  ['one is paid as its like is issued', [open('A', 100)], [open('B', 100)], [['A', 100, 0]]],
+  ['it is overpaid', [open('A', 100)], [open('A', -20)], [['A', 100, 0]]],
+])('only debt that really fell is listed when %s', (_, before, after, expected) => {
+  expect(changes(before, after)).toEqual(expected);
 });

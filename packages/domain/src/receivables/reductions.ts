@@ -1,48 +1,51 @@
+import { groupBy } from '../collections';
 import { addDays, type Day } from '../days';
-import { addAmounts } from '../money';
+import { addAmounts, sumOf } from '../money';
 import { compareKeys } from '../text';
 
-import type { Invoice, Reduction } from './types';
+import type { Listed, Pairing } from './pairing';
+import type { Reduction } from './types';
 
 export const REDUCTION_DAYS = 30;
 
-type Compared = Pick<Invoice, 'customerId' | 'number' | 'dueDate' | 'balance'>;
+const balanceOf = (rows: readonly Listed[]) => sumOf(rows, ({ balance }) => balance);
 
-const keyOf = ({ customerId, number, dueDate }: Omit<Compared, 'balance'>) =>
+const keyOf = ({ customerId, number, dueDate }: Pick<Listed, 'customerId' | 'number' | 'dueDate'>) =>
   JSON.stringify([customerId, number, dueDate]);
 
-/** Rows that share a customer, number and due date cannot be told apart, so they are compared as one. */
-const debtsByKey = (documents: Iterable<Compared>): Map<string, Compared> => {
-  const debts = new Map<string, Compared>();
-  for (const document of documents) {
-    if (document.balance <= 0) continue;
-    const key = keyOf(document);
-    const same = debts.get(key);
-    debts.set(key, same ? { ...same, balance: addAmounts(same.balance, document.balance) } : document);
-  }
-  return debts;
-};
+const likenessOf = ({ number, issueDate, dueDate, balance }: Listed) =>
+  JSON.stringify(number === '' ? [issueDate, dueDate, balance] : [number, issueDate ?? dueDate]);
 
-/** The debts that one import shows smaller than the import before, or no longer lists. */
-export const reductionsBetween = (before: Iterable<Compared>, after: Iterable<Compared>, noticedOn: Day) => {
-  const remaining = debtsByKey(after);
-  const reductions: Reduction[] = [];
-  for (const [key, { customerId, number, dueDate, balance: previousBalance }] of debtsByKey(before)) {
-    const balance = remaining.get(key)?.balance ?? 0;
-    if (balance < previousBalance)
-      reductions.push({ customerId, number, dueDate, previousBalance, balance, noticedOn });
-  }
-  return reductions;
+/**
+ * The debts that really fell between two imports. A document that is now under another account has only moved, and
+ * so has one among `setAside`, the file's rows of ignored accounts.
+ */
+export const reductionsIn = (pairing: Pairing<Listed>, noticedOn: Day, setAside: Listed[] = []): Reduction[] => {
+  const elsewhere = groupBy(
+    pairing.added.concat(setAside).filter(({ balance }) => balance > 0),
+    likenessOf,
+  );
+  const gone = pairing.gone.filter((row) => row.balance > 0 && !elsewhere.get(likenessOf(row))?.pop());
+  const emptied = [...groupBy(gone, keyOf).values()].map((before) => ({ before, after: [] }));
+
+  return [...pairing.changed, ...emptied].flatMap(({ before, after }) => {
+    const [previousBalance, balance] = [balanceOf(before), balanceOf(after)];
+    const [first] = before;
+    if (!first || previousBalance <= 0 || balance >= previousBalance) return [];
+    const { customerId, number, dueDate } = first;
+    return { customerId, number, dueDate, previousBalance, balance, noticedOn };
+  });
 };
 
 export const firstReductionDay = (today: Day): Day => addDays(today, -REDUCTION_DAYS);
 
 /** Newest first. A reduction that accounting has since taken back, as with a bounced cheque, is left out. */
-export const recentReductions = (reductions: readonly Reduction[], open: Iterable<Compared>, today: Day) => {
+export const recentReductions = (reductions: readonly Reduction[], open: Iterable<Listed>, today: Day) => {
   const firstDay = firstReductionDay(today);
-  const debts = debtsByKey(open);
+  const debts = new Map<string, number>();
+  for (const row of open) debts.set(keyOf(row), addAmounts(debts.get(keyOf(row)) ?? 0, Math.max(0, row.balance)));
   return reductions
     .filter((reduction) => reduction.noticedOn >= firstDay)
-    .filter((reduction) => (debts.get(keyOf(reduction))?.balance ?? 0) < reduction.previousBalance)
+    .filter((reduction) => (debts.get(keyOf(reduction)) ?? 0) < reduction.previousBalance)
     .sort((a, b) => compareKeys(b.noticedOn, a.noticedOn) || compareKeys(a.number, b.number));
 };

@@ -38,7 +38,6 @@ export const reportWords = defineWords({
     es: 'Lo que deben los clientes, según los días de vencido.',
   },
   ageingBy: { en: 'Ageing by {by}', es: 'Cartera por {by}' },
-  notDue: { en: 'Not due', es: 'Por vencer' },
   overdue: { en: 'Overdue', es: 'Vencido' },
   credits: { en: 'Credits', es: 'A favor' },
   totalDue: { en: 'Total due', es: 'Saldo total' },

@@ -19,7 +19,7 @@ import { selectCustomersById } from '../customers/selectors';
 import type { SellerState } from '../state';
 
 import { selectUnseenOrdersByCustomer } from './creditSelectors';
-import { selectAgeingEdges } from './portfolioSelectors';
+import { selectAgeingEdges, selectReductionsByCustomer } from './portfolioSelectors';
 
 // Each step is remembered by itself. Documents are aged once for a download and a day; a new order only changes the
 // credit left; and a filter, a sort or a search only goes over the debtors.
@@ -44,15 +44,17 @@ const selectDebts = createSelector(
   },
 );
 
-/** Every customer with an open document, or with orders that use up credit. */
-const selectDebtors = createSelector([selectDebts, selectUnseenOrdersByCustomer], (debts, unseen): Debtor[] =>
-  debts
-    .filter(({ customer, debt }) => debt.documentCount > 0 || unseen.has(customer.id))
-    .map(({ customer, debt }) => {
-      const unseenOrders = sumOf(unseen.get(customer.id) ?? [], ({ total }) => total);
-      const creditLeft = creditLeftOf({ creditLimit: customer.creditLimit, totalDue: debt.total, unseenOrders });
-      return { customer, debt, creditLeft };
-    }),
+/** Every customer with an open or just paid document, or with orders that use up credit. */
+const selectDebtors = createSelector(
+  [selectDebts, selectUnseenOrdersByCustomer, selectReductionsByCustomer],
+  (debts, unseen, reduced): Debtor[] =>
+    debts
+      .filter(({ customer, debt }) => debt.documentCount > 0 || unseen.has(customer.id) || reduced.has(customer.id))
+      .map(({ customer, debt }) => {
+        const unseenOrders = sumOf(unseen.get(customer.id) ?? [], ({ total }) => total);
+        const creditLeft = creditLeftOf({ creditLimit: customer.creditLimit, totalDue: debt.total, unseenOrders });
+        return { customer, debt, creditLeft };
+      }),
 );
 
 const selectSortedDebtors = createSelector(
@@ -65,8 +67,9 @@ const selectRouteCustomerIds = createSelector([selectDownloadedVisits, dayOf], (
   return new Set(planned.map(({ customerId }) => customerId));
 });
 
-const selectSearch = createSelector([selectCustomersById, selectInvoicesByCustomer], (customers, invoices) =>
-  createDebtorSearch([...customers.values()], invoices),
+const selectSearch = createSelector(
+  [selectCustomersById, selectInvoicesByCustomer, selectReductionsByCustomer],
+  (customers, invoices, reductions) => createDebtorSearch([...customers.values()], invoices, reductions),
 );
 
 const selectFoundIds = createSelector(
@@ -93,7 +96,7 @@ const narrow = (
 ): Debtor[] => {
   const passes = DEBTOR_TESTS[filter];
   if (found === null) return debtors.filter((debtor) => passes(debtor, onRoute));
-  // A search for an invoice must find it even when its customer is in credit.
+  // A search for an invoice must find it even when its customer is in credit, or has just paid it.
   return debtors.filter((debtor) => found.has(debtor.customer.id) && (filter === 'all' || passes(debtor, onRoute)));
 };
 

@@ -68,7 +68,7 @@ export const selectStatement = createSelector(
 
 export type Statement = NonNullable<ReturnType<typeof selectStatement>>;
 
-const selectReductionsByCustomer = createSelector([selectReductions], (reductions) =>
+export const selectReductionsByCustomer = createSelector([selectReductions], (reductions) =>
   groupBy(reductions, ({ customerId }) => customerId),
 );
 

@@ -29,6 +29,7 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
     .option('--no-block-out-of-stock', 'take orders for products with no stock')
     .addOption(new Option('--tracking <state>', "record sellers' positions").choices(['on', 'off']))
     .option('--ageing-edges <days>', 'the last day of each ageing bucket, such as 30,60,90', edgesArgument)
+    .option('--unbilled-days <days>', 'how long a delivered order with no invoice uses credit', wholeNumberArgument)
     .option('--default-price-list <code>', 'the list for customers who have none');
 };
 
@@ -45,6 +46,7 @@ const describeCompany = (company: OfficeCompany): string =>
     `  ${company.currency}, tax rate ${company.taxRate}, discounts up to ${company.maxDiscountPct}%, ${company.timeZone}, language ${company.language}`,
     `  out-of-stock products ${company.blockOutOfStock ? 'blocked' : 'allowed'}, tracking ${company.trackingEnabled ? 'on' : 'off'}`,
     `  ageing edges ${company.ageingEdges.join(',')}, default price list "${company.defaultPriceListId}"`,
+    `  an order with no invoice uses credit for ${company.unbilledDays} days after its batch is delivered`,
   ].join('\n');
 
 export const companyCommands: CliCommand = (program, cli) => {

@@ -11,8 +11,9 @@ import {
   type ImportResult,
   type JobProgress,
 } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
+import { billingMessages, countOf } from '@sfr/domain';
 import { refuseLargeFile } from '@sfr/exchange';
+import { inEnglish } from '@sfr/messages';
 import { Argument, Option } from 'commander';
 
 import { invalid, Refusal } from '../../errors';
@@ -65,9 +66,10 @@ const reportTo =
 const describeResult = ({ rows, added, changed, removed, portfolio }: ImportResult, isDryRun = false): string => {
   const lines = [`${countOf(rows, 'row')}: ${added} added, ${changed} changed, ${removed} removed.`];
   if (portfolio) {
-    const { asOf, total, totalRead, fileTotal, throughBatch } = portfolio;
+    const { asOf, total, totalRead, fileTotal, billing } = portfolio;
     lines.push(`Read ${totalRead.toFixed(2)}; the file's own total is ${fileTotal?.toFixed(2) ?? 'not given'}.`);
-    lines.push(`The portfolio is ${total.toFixed(2)} as of ${asOf}, allowing for orders up to batch ${throughBatch}.`);
+    lines.push(`The portfolio is ${total.toFixed(2)} as of ${asOf}.`);
+    lines.push(...billingMessages(billing).map((message) => inEnglish(message)));
   }
   if (isDryRun) lines.push('This was a dry run: nothing was saved.');
   return lines.join('\n');
@@ -90,6 +92,8 @@ const readImportFile = async (file: string): Promise<Buffer> => {
   return readFile(file);
 };
 
+const batchArgument = (text: string) => (text === 'last' ? text : wholeNumberArgument(text));
+
 const choiceOf = (flags: string, description: string, setting: 'dateOrder' | 'decimalMark' | 'separator') =>
   new Option(flags, description).choices(fileSettingsSchema.shape[setting].unwrap().options);
 
@@ -103,7 +107,7 @@ export const importCommands: CliCommand = (program, cli) => {
     .addOption(choiceOf('--separator <name>', "what parts a CSV file's cells", 'separator'))
     .option('--sheet <name>', "a workbook's sheet, when not the first")
     .option('--as-of <day>', "the day of accounting's stock or balances", dayArgument)
-    .option('--through-batch <number>', 'the last export batch that they allow for', wholeNumberArgument)
+    .option('--through-batch <number|last>', 'the last export batch that accounting has posted', batchArgument)
     .option('--match <account=code>', "give a portfolio account's documents to this customer", repeated)
     .option('--create <account>', 'create a customer for a portfolio account', repeated)
     .option('--ignore <account>', 'leave a portfolio account out', repeated)

@@ -13,6 +13,7 @@ import * as roles from './010-roles';
 import * as exportedNames from './011-exported-names';
 import * as baskets from './012-baskets';
 import * as cover from './013-cover';
+import * as billing from './014-billing';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011-exported-names': exportedNames,
   '012-baskets': baskets,
   '013-cover': cover,
+  '014-billing': billing,
 };

@@ -33,6 +33,8 @@ export interface BatchTables {
     renderingId: string | null;
     deliveredAt: Instant | null;
     deliveredBy: string | null;
+    /** Figures that were imported before this write cannot allow for the batch. */
+    deliveredWriteNumber: number | null;
     /** The export that is working on it, and until when it is believed to be alive. */
     leaseId: string | null;
     leasedUntil: Instant | null;

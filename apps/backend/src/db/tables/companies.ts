@@ -17,6 +17,8 @@ export interface CompanyTables {
     /** A JSON array of days. */
     ageingEdges: string;
     defaultPriceListId: string;
+    /** How long after its batch's delivery an order with no invoice counts against credit. */
+    unbilledDays: number;
     /** Raised first by every write. It orders writers, and rows record it as their `writeNumber`. */
     counter: number;
     /** Raised by every write that is not routine, so that what was worked out from the catalogue can be kept. */

@@ -47,6 +47,8 @@ export interface MasterDataTables {
     stockSeenBatch: number;
     /** The company's counter when the stock was imported. */
     stockWriteNumber: number;
+    /** The day of the count, which also allows for what was booked by then. Null when the office named the batch. */
+    stockDay: Day | null;
   };
 
   /** A price list exists while it has a price. */
@@ -93,7 +95,7 @@ export interface MasterDataTables {
     companyId: string;
     id: string;
     asOf: Day;
-    /** Its documents already allow for orders up to this export batch. */
+    /** The last export batch that the office has called posted. */
     seenBatch: number;
     previousId: string | null;
     importedAt: Instant;

@@ -35,8 +35,17 @@ export interface OrderTables {
     /** The name that accounting was given, kept for ever. An exported order always has one. */
     exportedName: string | null;
     priceDiffers: Flag;
-    /** The company's counter when an imported invoice first named it. */
+    /** The import whose invoice billed it, or the write in which the office marked it as billed. */
     invoicedWriteNumber: number | null;
+    /** Of that invoice. */
+    invoiceNumber: string | null;
+    billedCents: Cents | null;
+    /** Billed for less than its total, beyond rounding. */
+    billedShort: Flag;
+    /** The import that took it as booked with no invoice: its batch was posted, or it is a cash sale in a billed one. */
+    postedWriteNumber: number | null;
+    /** The first day on which the books are known to have it. */
+    bookedOn: Day | null;
     writeNumber: number;
   };
 

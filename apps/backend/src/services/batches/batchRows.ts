@@ -22,7 +22,7 @@ export const selectBatches = (sql: Sql, companyId: string) =>
     .selectFrom('batches')
     .select(['companyId', 'number', 'day', 'createdAt', 'createdBy', 'format', 'currency', 'firstDate', 'lastDate'])
     .select(['orders', 'lines', 'subtotalCents', 'taxCents', 'totalCents', 'voidedOrders', 'voidedCents'])
-    .select(['renderingId', 'deliveredAt', 'deliveredBy', 'leaseId', 'leasedUntil'])
+    .select(['renderingId', 'deliveredAt', 'deliveredBy', 'deliveredWriteNumber', 'leaseId', 'leasedUntil'])
     .where('companyId', '=', companyId);
 
 export const getBatchRow = async (sql: Sql, companyId: string, number: number): Promise<BatchRow> => {

@@ -79,7 +79,7 @@ export const voidBatch = (backend: Backend, company: OfficeCompany, number: numb
 
     const orders = await sql
       .updateTable('orders')
-      .set({ state: 'waiting', batch: null, writeNumber })
+      .set({ state: 'waiting', batch: null, postedWriteNumber: null, writeNumber })
       .where('companyId', '=', companyId)
       .where(isAnyOf(sql, 'document', documents))
       .returning(TOTALLED_COLUMNS)

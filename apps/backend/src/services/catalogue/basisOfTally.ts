@@ -19,17 +19,19 @@ export const basisOfTally = async (sql: Sql, companyId: string): Promise<string>
   // No order returns to being live, to a batch or to an import of invoices that it left, so sizes show every change.
   const groups = await sql
     .selectFrom('orders')
-    .select(({ fn }) => ['state', 'batch', 'invoicedWriteNumber', fn.countAll().as('size')])
+    .select(({ fn }) => ['state', 'batch', 'invoicedWriteNumber', 'postedWriteNumber', fn.countAll().as('size')])
     .where('companyId', '=', companyId)
     .where((eb) =>
       eb('state', 'not in', LIVE_ORDER_STATES)
         .or('batch', '<=', lastSeenBatch)
-        .or('invoicedWriteNumber', 'is not', null),
+        .or('invoicedWriteNumber', 'is not', null)
+        .or('postedWriteNumber', 'is not', null),
     )
-    .groupBy(['state', 'batch', 'invoicedWriteNumber'])
+    .groupBy(['state', 'batch', 'invoicedWriteNumber', 'postedWriteNumber'])
     .orderBy('state')
     .orderBy('batch')
     .orderBy('invoicedWriteNumber')
+    .orderBy('postedWriteNumber')
     .execute();
   return versionOf([products, groups]);
 };

@@ -15,10 +15,32 @@ export interface Catalogue {
   priceOf: PriceLookup;
 }
 
+const batchSeenByAll = async (sql: Sql, companyId: string): Promise<number> => {
+  const oldest = await sql
+    .selectFrom('products')
+    .select(({ fn }) => [
+      fn.min<number | null>('stockSeenBatch').as('batch'),
+      fn.min<number | null>('stockWriteNumber').as('writeNumber'),
+    ])
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow();
+  const firstMissed = await sql
+    .selectFrom('batches')
+    .select('number')
+    .where('companyId', '=', companyId)
+    .where('number', '<=', oldest.batch ?? 0)
+    .where((eb) => eb('deliveredWriteNumber', 'is', null).or('deliveredWriteNumber', '>', oldest.writeNumber ?? 0))
+    .whereRef('voidedOrders', '<', 'orders')
+    .orderBy('number')
+    .limit(1)
+    .executeTakeFirst();
+  return firstMissed ? firstMissed.number - 1 : (oldest.batch ?? 0);
+};
+
 export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceListId: string): Promise<Catalogue> => {
   const productRows = await sql
     .selectFrom('products')
-    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock', 'stockSeenBatch'])
+    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock'])
     .where('companyId', '=', companyId)
     .orderBy('code')
     .execute();
@@ -35,7 +57,7 @@ export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceLis
   return {
     products: indexBy(productRows.map(toProduct), (product) => product.code),
     places: new Map(productRows.map(({ code }, place) => [code, place])),
-    batchSeenByAll: productRows.reduce((least, row) => Math.min(least, row.stockSeenBatch), Number.MAX_SAFE_INTEGER),
+    batchSeenByAll: await batchSeenByAll(sql, companyId),
     prices,
     priceListIds: new Set([defaultPriceListId, ...listsWithPrices]),
     priceOf: createPriceLookup(prices, defaultPriceListId),

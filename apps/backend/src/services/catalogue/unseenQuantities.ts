@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { chunksOf, LIVE_ORDER_STATES } from '@sfr/domain';
+import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
@@ -13,6 +14,17 @@ interface Span {
   batchSeenByAll: number;
 }
 
+const WAS_DELIVERED = fragment`batches."deliveredWriteNumber" < products."stockWriteNumber"`;
+
+/** Whether a product's count allows for an order. A count of the morning cannot, whatever the evening's books say. */
+const IS_ALLOWED_FOR = fragment`(
+  (${WAS_DELIVERED} and orders.batch <= products."stockSeenBatch")
+  or (orders."invoicedWriteNumber" < products."stockWriteNumber"
+    and coalesce(orders."bookedOn" <= products."stockDay", true))
+  or (${WAS_DELIVERED} and orders."bookedOn" <= products."stockDay"
+    and coalesce(orders."invoicedWriteNumber", orders."postedWriteNumber") is not null)
+)`;
+
 const sumUnseen = (sql: Sql, companyId: string, documents: number[]) =>
   sql
     .selectFrom('orderLines as lines')
@@ -22,24 +34,17 @@ const sumUnseen = (sql: Sql, companyId: string, documents: number[]) =>
     .innerJoin('products', (join) =>
       join.onRef('products.companyId', '=', 'lines.companyId').onRef('products.code', '=', 'lines.productCode'),
     )
+    .leftJoin('batches', (join) =>
+      join.onRef('batches.companyId', '=', 'orders.companyId').onRef('batches.number', '=', 'orders.batch'),
+    )
     .select(({ fn }) => ['lines.productCode', fn.sum<number>('lines.qty').as('qty')])
     .where('lines.companyId', '=', companyId)
     .where(isAnyOf(sql, 'lines.document', documents))
-    .where((eb) => eb('orders.batch', 'is', null).or('orders.batch', '>', eb.ref('products.stockSeenBatch')))
-    .where((eb) =>
-      eb('orders.invoicedWriteNumber', 'is', null).or(
-        'orders.invoicedWriteNumber',
-        '>',
-        eb.ref('products.stockWriteNumber'),
-      ),
-    )
+    .where(fragment<boolean>`${IS_ALLOWED_FOR} is not true`)
     .groupBy('lines.productCode')
     .execute();
 
-/**
- * For each product, the quantity in live orders that its imported stock does not allow for: those in no batch that the
- * import had seen, and on no invoice that was known by then.
- */
+/** For each product, the quantity in live orders that its imported stock does not allow for. */
 export const unseenQuantities = async (sql: Sql, companyId: string, span: Span): Promise<Map<string, number>> => {
   const orders = await sql
     .selectFrom('orders')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type NewCompany, newCompanySchema, type OfficeCompany } from '@sfr/contract';
-import { DEFAULT_AGEING_EDGES, DEFAULT_REASONS } from '@sfr/domain';
+import { DEFAULT_AGEING_EDGES, DEFAULT_REASONS, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -34,6 +34,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
     blockOutOfStock: settings.blockOutOfStock ?? false,
     trackingEnabled: settings.trackingEnabled ?? false,
     ageingEdges: settings.ageingEdges ?? DEFAULT_AGEING_EDGES,
+    unbilledDays: settings.unbilledDays ?? DEFAULT_UNBILLED_DAYS,
     defaultPriceListId: settings.defaultPriceListId ?? DEFAULT_PRICE_LIST,
   };
 

@@ -2,7 +2,7 @@ import type { CompanyOverview, OfficeCompany } from '@sfr/contract';
 import { type Day, dayInZone, daysBetween, fromCents, LIVE_ORDER_STATES, type OrderState } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
-import { currentPortfolio } from '../receivables/portfolios';
+import { currentPortfolio, unbilledBatches } from '../receivables';
 
 /** A seller who synced yesterday may simply not have started yet. */
 const DAYS_BEFORE_UNSYNCED = 2;
@@ -69,6 +69,7 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     waiting: await tallyOrders(sql, id, ['waiting']),
     held: await tallyOrders(sql, id, ['held']),
     undeliveredBatches: (await countUndeliveredBatches(sql, id)).count,
+    unbilledBatches: portfolio ? await unbilledBatches(sql, company, today) : [],
     portfolioAsOf: portfolio?.asOf ?? null,
     unsyncedSellers: working
       .filter((seller) => isUnsynced(seller.lastSyncAt))

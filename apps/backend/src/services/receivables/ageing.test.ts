@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { createWorld } from '../../../test/createWorld';
 import { loadPortfolio } from '../../../test/loadPortfolio';
 
@@ -81,8 +84,14 @@ test('a month-end is run again from the portfolio kept for it', async () => {
   expect((await report('--as-of', '2026-12-31')).totals).toMatchObject({ buckets: [0, 300, 0, 0] });
   expect((await report()).totals).toMatchObject({ total: 100, portfolioAsOf: '2027-01-05' });
 
-  const { stdout } = await world.sfr('report', 'ageing', '--company', 'acme', '--as-of', '2026-10-31');
-  expect(stdout).toContain('balances of 2026-11-30, since no earlier portfolio is kept');
+  const asOf = (...args: string[]) => world.sfr('report', 'ageing', '--company', 'acme', '--as-of', ...args);
+  expect(await asOf('2026-10-31')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('The earliest day is 2026-11-30'),
+  });
+  const file = path.join(world.folder, 'ageing.csv');
+  await asOf('2026-12-05', '--out', file);
+  expect(readFileSync(file, 'utf8')).toMatch(/,Balances of\s.*,2026-11-30\s/s);
 });
 
 test('no portfolio is not the same as no debts', async () => {

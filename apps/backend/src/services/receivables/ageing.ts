@@ -10,18 +10,21 @@ import {
   ageDocument,
   type AgeingGrouping,
   compareKeys,
+  type Day,
   groupBy,
   sortDocuments,
   standingOf,
   sumOf,
 } from '@sfr/domain';
+import { ageingWords, inEnglish } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
+import { invalid } from '../../errors';
 import { companyToday } from '../companies';
 
 import { type CustomerDebt, customerDebts, type DebtCustomer } from './customerDebts';
-import { keptPortfolios } from './portfolios';
+import { keptPortfolios, type Portfolio } from './portfolios';
 
 /** Customers with no seller or no area share the empty key. */
 const KEYS: Record<AgeingGrouping, (customer: DebtCustomer) => string> = {
@@ -32,13 +35,19 @@ const KEYS: Record<AgeingGrouping, (customer: DebtCustomer) => string> = {
 
 const labelsFor = async (sql: Sql, companyId: string, by: AgeingGrouping, debts: readonly CustomerDebt[]) => {
   if (by === 'customer') return new Map(debts.map(({ customer }) => [customer.code, customer.name]));
-  if (by === 'area') return new Map([['', 'No area']]);
+  if (by === 'area') return new Map([['', inEnglish(ageingWords.noArea)]]);
   const sellers = await sql
     .selectFrom('companySellers')
     .select(['code', 'name'])
     .where('companyId', '=', companyId)
     .execute();
-  return new Map(sellers.map(({ code, name }) => [code, name])).set('', 'No seller');
+  return new Map(sellers.map(({ code, name }) => [code, name])).set('', inEnglish(ageingWords.noSeller));
+};
+
+/** They would show invoices that were not yet issued, and miss those that have since been paid. */
+const refuseLaterBooks = (portfolio: Portfolio | undefined, day: Day) => {
+  if (portfolio && portfolio.asOf > day)
+    throw invalid({ code: 'ageing_too_early', params: { day, earliest: portfolio.asOf } });
 };
 
 const figuresOf = (rows: readonly CustomerDebt[], edges: readonly number[]) => {
@@ -58,6 +67,7 @@ export const ageingOf = (backend: Backend, company: OfficeCompany, { by, asOf }:
     const day = asOf ?? companyToday(backend, company);
     const edges = company.ageingEdges;
     const { portfolio, rows: debts } = await customerDebts(sql, company, day);
+    refuseLaterBooks(portfolio, day);
     const labels = await labelsFor(sql, company.id, by, debts);
     const kept = await keptPortfolios(sql, company.id);
 
@@ -84,7 +94,8 @@ export const ageingDocuments = (
   backend.db.read(async (sql) => {
     const basis = { today: asOf ?? companyToday(backend, company), edges: company.ageingEdges };
     const isInRow = key === undefined ? undefined : (customer: DebtCustomer) => KEYS[by](customer) === key;
-    const { rows: debts } = await customerDebts(sql, company, basis.today, isInRow);
+    const { portfolio, rows: debts } = await customerDebts(sql, company, basis.today, isInRow);
+    refuseLaterBooks(portfolio, basis.today);
 
     const documents = debts
       .flatMap(({ customer, invoices }) =>

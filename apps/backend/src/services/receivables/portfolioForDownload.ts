@@ -9,14 +9,13 @@ import {
   type Reduction,
   type UninvoicedOrder,
 } from '@sfr/domain';
-import type { ExpressionBuilder } from 'kysely';
 
 import type { Sql } from '../../db/database';
 import { toInvoice, toReduction } from '../../db/entities';
 import { isAnyOf } from '../../db/isAnyOf';
-import type { Tables } from '../../db/tables';
 
-import { currentPortfolio, type Portfolio, selectInvoices } from './portfolios';
+import { currentPortfolio, selectInvoices } from './portfolios';
+import { selectUnseenOrders } from './unseenOrders';
 
 /** How long a phone is told that an order was invoiced, in case it never heard that the order had arrived. */
 const INVOICED_NOTICE_DAYS = 30;
@@ -35,13 +34,6 @@ export interface PortfolioDownload {
   uninvoiced: UninvoicedOrder[];
   invoiced: string[];
 }
-
-/** The portfolio reflects an order when it covers its batch, or when it or an earlier one named it on an invoice. */
-const isReflectedIn = (portfolio: Portfolio | undefined, eb: ExpressionBuilder<Tables, 'orders'>) =>
-  eb.or([
-    eb('batch', 'is not', null).and('batch', '<=', portfolio?.seenBatch ?? 0),
-    eb('invoicedWriteNumber', 'is not', null).and('invoicedWriteNumber', '<=', portfolio?.writeNumber ?? 0),
-  ]);
 
 /** A customer's id is a UUID, which compresses only when its rows lie together. */
 const byCustomer = <Row extends { customerId: string }>(rows: Row[]): Row[] =>
@@ -73,22 +65,21 @@ export const portfolioForDownload = async (
         .execute()
     : [];
 
-  const liveOrders = sql
-    .selectFrom('orders')
-    .where('companyId', '=', companyId)
-    .where('state', 'in', LIVE_ORDER_STATES)
-    .orderBy('document');
-  const uninvoiced = await liveOrders
+  const { query: unseen } = await selectUnseenOrders(sql, companyId, scope.today);
+  const uninvoiced = await unseen
     .select(['id', 'customerId', 'totalCents'])
-    .where((eb) => eb.not(isReflectedIn(portfolio, eb)))
     .where(isAnyOf(sql, 'customerId', scope.customerIds))
+    .orderBy('document')
     .execute();
-  const invoiced = await liveOrders
-    .select('id')
-    .where((eb) => isReflectedIn(portfolio, eb))
-    .where('sellerCode', '=', scope.sellerCode)
+  const recent = await sql
+    .selectFrom('orders')
+    .select(['document', 'id'])
+    .where((eb) => eb.and({ companyId, sellerCode: scope.sellerCode }))
     .where('date', '>=', addDays(scope.today, -INVOICED_NOTICE_DAYS))
+    .where('state', 'in', LIVE_ORDER_STATES)
+    .where('document', 'not in', unseen.select('document'))
     .execute();
+  const invoiced = recent.sort((a, b) => a.document - b.document);
 
   return {
     portfolioAsOf: portfolio?.asOf ?? null,

@@ -2,24 +2,23 @@ import type { AgeingAnswer, AgeingRow } from '@sfr/contract';
 import {
   AGEING_GROUPINGS,
   type AgeingGrouping,
-  bucketLabels,
+  ageingRowLabel,
+  bandsOf,
   type ReportColumnOf,
   reportTableOf,
   groupedBy,
 } from '@sfr/domain';
-import { groupingWords, reportWords, type Translator } from '@sfr/messages';
+import { ageingWords, groupingWords, reportWords, type Translator } from '@sfr/messages';
 
 import { ageingOf } from '../receivables/ageing';
 
 import type { ReportDefinition } from './definition';
 
-const subtitleOf = ({ day, portfolioAsOf }: AgeingAnswer): string => {
-  if (portfolioAsOf === null) return 'No portfolio loaded';
-  const balances = `Days counted to ${day}; balances of ${portfolioAsOf}`;
-  return portfolioAsOf > day ? `${balances}, since no earlier portfolio is kept` : balances;
-};
-
-const columnsOf = (by: AgeingGrouping, { edges, totals }: AgeingAnswer, t: Translator): ReportColumnOf<AgeingRow>[] => {
+const columnsOf = (
+  by: AgeingGrouping,
+  { edges, totals, portfolioAsOf }: AgeingAnswer,
+  t: Translator,
+): ReportColumnOf<AgeingRow>[] => {
   const amount = (heading: string, value: (figures: typeof totals) => number): ReportColumnOf<AgeingRow> => ({
     heading,
     kind: 'amount',
@@ -29,13 +28,18 @@ const columnsOf = (by: AgeingGrouping, { edges, totals }: AgeingAnswer, t: Trans
   const code: ReportColumnOf<AgeingRow> = { heading: t(reportWords.code), kind: 'text', value: ({ key }) => key };
 
   return [
-    { heading: t(groupingWords[by]), kind: 'text', value: ({ label }) => label },
+    { heading: t(groupingWords[by]), kind: 'text', value: (row) => ageingRowLabel(row, by, t) },
     ...(by === 'area' ? [] : [code]),
-    amount(t(reportWords.notDue), ({ notDue }) => notDue),
-    ...bucketLabels(edges).map((label, bucket) => amount(label, ({ buckets }) => buckets[bucket] ?? 0)),
+    ...bandsOf(totals, edges).flatMap(({ band, label }) =>
+      band === 'credits'
+        ? []
+        : amount(t(label), ({ notDue, buckets }) => (band === 'notDue' ? notDue : (buckets[band] ?? 0))),
+    ),
     amount(t(reportWords.overdue), ({ overdue }) => overdue),
     amount(t(reportWords.credits), ({ credits }) => credits),
     amount(t(reportWords.totalDue), ({ total }) => total),
+    // A CSV file has no subtitle to say it.
+    { heading: t(ageingWords.balancesOf), kind: 'day', value: () => portfolioAsOf },
   ];
 };
 
@@ -51,7 +55,10 @@ export const ageingReport: ReportDefinition<AgeingGrouping> = {
     const { rows, totals, portfolioAsOf } = ageing;
     const table = reportTableOf(t, {
       title: t(reportWords.ageingBy, groupedBy(by, t)),
-      subtitle: subtitleOf(ageing),
+      subtitle:
+        portfolioAsOf === null
+          ? t(ageingWords.noPortfolio)
+          : t(ageingWords.subtitle, { day: ageing.day, asOf: portfolioAsOf }),
       columns: columnsOf(by, ageing, t),
       rows,
     });

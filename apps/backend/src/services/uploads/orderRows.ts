@@ -71,6 +71,11 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
     exportedName: null,
     priceDiffers: toFlag(lines.some((line) => line.unitPrice !== line.listPrice)),
     invoicedWriteNumber: null,
+    invoiceNumber: null,
+    billedCents: null,
+    billedShort: 0,
+    postedWriteNumber: null,
+    bookedOn: null,
     writeNumber: receipt.writeNumber,
   };
   return { header, lines };

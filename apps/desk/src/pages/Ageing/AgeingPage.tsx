@@ -1,12 +1,13 @@
 import { Alert, Button } from '@mui/material';
-import { receivablesApi } from '@sfr/contract';
-import { AGEING_GROUPING_LABELS, AGEING_GROUPINGS, isDay } from '@sfr/domain';
-import { useState } from 'react';
+import { importsApi, receivablesApi } from '@sfr/contract';
+import { AGEING_GROUPINGS, ageingRowLabel, isDay } from '@sfr/domain';
+import { groupingWords } from '@sfr/messages';
+import { useMemo, useState } from 'react';
 import { Link } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
 import { ChoiceFilter, DayFilter, FilterBar, Loaded, Page, ReportExportButtons } from '../../components';
-import { useFilters, useFormats, useToday } from '../../hooks';
+import { useCan, useFilters, useFormats, useToday, useT } from '../../hooks';
 
 import { AgeingCharts } from './components/AgeingCharts';
 import { AgeingStats } from './components/AgeingStats';
@@ -14,17 +15,12 @@ import { AgeingTable } from './components/AgeingTable';
 import { DocumentsDialog } from './components/DocumentsDialog';
 import { PortfolioAge } from './components/PortfolioAge';
 import type { Selection } from './selection';
-
-const GROUPINGS = AGEING_GROUPINGS.map((value) => ({ value, label: AGEING_GROUPING_LABELS[value] }));
-
-const IMPORT_LINK = (
-  <Button component={Link} to="/imports?kind=portfolio" color="inherit" size="small">
-    Import the portfolio
-  </Button>
-);
+import { ageingPageWords } from './words';
 
 export const AgeingPage = () => {
+  const t = useT();
   const formats = useFormats();
+  const can = useCan();
   const today = useToday();
   const [filters, setFilters] = useFilters({ by: 'customer', asOf: today });
   const [selection, setSelection] = useState<Selection | null>(null);
@@ -33,40 +29,61 @@ export const AgeingPage = () => {
   const asOf = isDay(filters.asOf) ? filters.asOf : today;
   const ageing = useOfficeQuery(receivablesApi.ageing, { query: { by, asOf } });
 
+  const ageingInWords = useMemo(
+    () =>
+      ageing.data && {
+        ...ageing.data,
+        rows: ageing.data.rows.map((row) => ({ ...row, label: ageingRowLabel(row, by, t) })),
+      },
+    [ageing.data, by, t],
+  );
+
   const keptDays = (ageing.data?.keptDays ?? []).filter((day) => day !== today);
   const books = [
-    { value: '', label: 'Another day' },
-    { value: today, label: 'Today' },
+    { value: '', label: t(ageingPageWords.anotherDay) },
+    { value: today, label: t(ageingPageWords.today) },
     ...keptDays.map((day) => ({ value: day, label: formats.day(day) })),
   ];
 
+  const groupings = AGEING_GROUPINGS.map((value) => ({ value, label: t(groupingWords[value]) }));
+  const importLink = can(importsApi.importFile, { kind: 'portfolio' }) && (
+    <Button component={Link} to="/imports?kind=portfolio" color="inherit" size="small">
+      {t(ageingPageWords.import)}
+    </Button>
+  );
+
   return (
     <Page
-      title="Ageing"
-      purpose="What customers owe and for how long. Click a figure or a bar to see its documents."
+      title={t(ageingPageWords.title)}
+      purpose={t(ageingPageWords.purpose)}
       actions={<ReportExportButtons name="ageing" query={{ by, asOf }} disabled={!ageing.data?.portfolioAsOf} />}
     >
       <FilterBar>
-        <ChoiceFilter label="Group by" value={by} choices={GROUPINGS} onChange={(value) => setFilters({ by: value })} />
-        <DayFilter label="As of" value={filters.asOf} onChange={(day) => setFilters({ asOf: day })} />
+        <ChoiceFilter
+          label={t(ageingPageWords.groupBy)}
+          value={by}
+          choices={groupings}
+          onChange={(value) => setFilters({ by: value })}
+        />
+        <DayFilter label={t(ageingPageWords.asOf)} value={filters.asOf} onChange={(day) => setFilters({ asOf: day })} />
         {keptDays.length > 0 && (
           <ChoiceFilter
-            label="Kept portfolios"
+            label={t(ageingPageWords.kept)}
             value={asOf}
             choices={books}
             onChange={(day) => day && setFilters({ asOf: day })}
           />
         )}
       </FilterBar>
-      <Loaded query={ageing}>
+      <Loaded query={{ ...ageing, data: ageingInWords }}>
         {(answer) =>
           answer.portfolioAsOf === null ? (
-            <Alert severity="warning" action={IMPORT_LINK}>
-              No portfolio loaded. Until there is one, neither the office nor the sellers can see what is owed.
+            <Alert severity="warning" action={importLink}>
+              {t(ageingPageWords.noPortfolio)}
             </Alert>
           ) : (
             <>
-              <PortfolioAge day={answer.day} portfolioAsOf={answer.portfolioAsOf} action={IMPORT_LINK} />
+              <PortfolioAge day={answer.day} portfolioAsOf={answer.portfolioAsOf} action={importLink} />
               <AgeingStats ageing={answer} />
               {answer.rows.length > 0 && <AgeingCharts ageing={answer} by={by} onOpen={setSelection} />}
               <AgeingTable ageing={answer} by={by} loading={ageing.isFetching} onOpen={setSelection} />

@@ -103,4 +103,9 @@ export const homeWords = defineWords({
   setUp: { en: 'Get your sellers working', es: 'Ponga a trabajar a sus vendedores' },
   done: { en: 'Done', es: 'Listo' },
   toDo: { en: 'To do', es: 'Pendiente' },
+  unbilledBatch: { en: 'Batch {batch} has no invoice yet', es: 'El lote {batch} aún no tiene facturas' },
+  unbilledBatchDetail: {
+    en: 'It was delivered on {day, date, day}. Ask accounting, and if it is posted, say so at the next portfolio import.',
+    es: 'Se entregó el {day, date, day}. Consulte a contabilidad y, si ya lo registró, indíquelo en la próxima importación de cartera.',
+  },
 });

@@ -1,6 +1,6 @@
 import type { Cell, ImportColumn } from '@sfr/contract';
-import { DOCUMENT_KIND_LABELS, type DocumentKind, type Weekday } from '@sfr/domain';
-import { weekdayWords } from '@sfr/messages';
+import { type DocumentKind, type Weekday } from '@sfr/domain';
+import { documentKindWords, weekdayWords } from '@sfr/messages';
 
 import { kitWords } from '../../components';
 import { useFormats, useT } from '../../hooks';
@@ -23,7 +23,7 @@ export const useCellText = () => {
       case 'flag':
         return t(cell ? kitWords.yes : kitWords.no);
       case 'documentKind':
-        return DOCUMENT_KIND_LABELS[cell as DocumentKind];
+        return t(documentKindWords[cell as DocumentKind]);
       default:
         return String(cell);
     }

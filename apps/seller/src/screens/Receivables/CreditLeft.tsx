@@ -1,41 +1,52 @@
 import { creditLeftOf } from '@sfr/domain';
 import { selectCreditStanding, selectOrder } from '@sfr/offline';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, Text } from '../../components';
-import { useAppSelector, useFormats } from '../../hooks';
+import { useAppSelector, useFormats, useT } from '../../hooks';
 
 import { DataAge } from './components/DataAge';
+import { creditLeftLook } from './looks';
 import { useFreshness } from './useFreshness';
-import { creditLeftLook, NO_PORTFOLIO } from './wording';
+import { receivableWords } from './words';
 
 /** The credit left once this order is counted. It draws nothing for a customer with no limit. */
 export const CreditLeft = ({ customerId, orderId }: { customerId: string; orderId: string }) => {
+  const t = useT();
   const formats = useFormats();
   const freshness = useFreshness();
-  const left = useAppSelector((state) =>
-    creditLeftOf(selectCreditStanding(state, customerId, orderId), selectOrder(state, orderId)?.total),
+  const standing = useAppSelector((state) => selectCreditStanding(state, customerId, orderId));
+  const left = creditLeftOf(
+    standing,
+    useAppSelector((state) => selectOrder(state, orderId)?.total),
   );
   if (left === null) return null;
 
-  const { label, value, tone } = creditLeftLook(left, formats);
+  const { label, value, tone } = creditLeftLook(left, t, formats);
   return (
     <View testID="credit-left">
       <Row spread accessible role="group" aria-label={`${label}: ${value}`}>
-        <Text variant="detail" tone={tone}>
-          {label} with this order
+        <Text variant="detail" tone={tone} style={styles.label}>
+          {t(left < 0 ? receivableWords.overLimitWithOrder : receivableWords.creditLeftWithOrder)}
         </Text>
         <Text variant="label" tone={tone}>
           {value}
         </Text>
       </Row>
+      {left < 0 && standing.unseenOrders > 0 && (
+        <Text variant="caption">{t(receivableWords.withUnseenOrders, { amount: standing.unseenOrders })}</Text>
+      )}
       {freshness ? (
         <DataAge freshness={freshness} flagStale />
       ) : (
         <Text variant="caption" tone="warning">
-          {NO_PORTFOLIO}, so debts are not counted
+          {t(receivableWords.noPortfolioUncounted)}
         </Text>
       )}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

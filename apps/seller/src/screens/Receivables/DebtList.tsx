@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chips, Column, EmptyState, Footer, IconButton, List, Row } from '../../components';
-import { useAppSelector, useToday } from '../../hooks';
+import { useAppSelector, useToday, useT } from '../../hooks';
 import { SPACE, useColors } from '../../theme';
 
 import { AgeingBar } from './components/AgeingBar';
@@ -16,23 +16,13 @@ import { NoPortfolio } from './components/NoPortfolio';
 import { SortChoice } from './components/SortChoice';
 import { useFreshness } from './useFreshness';
 import { useRefreshDebts } from './useRefreshDebts';
+import { debtFilterWords, debtSortWords, noDebtorWords, receivableWords } from './words';
 
-const FILTERS: Record<DebtFilter, { label: string; none: string }> = {
-  all: { label: 'All', none: 'Nobody owes anything' },
-  overdue: { label: 'Overdue', none: 'Nobody is overdue' },
-  overLimit: { label: 'Over the limit', none: 'Nobody is over the credit limit' },
-  dueSoon: { label: 'Due this week', none: 'Nothing falls due in the next 7 days' },
-  onRoute: { label: 'On today’s route', none: 'Nobody on today’s route owes anything' },
-  inCredit: { label: 'In credit', none: 'Nobody is in credit' },
-};
-
-const SORTS = [
-  { value: 'amount', label: 'Amount' },
-  { value: 'age', label: 'Age' },
-] as const;
+const SORTS: readonly DebtSort[] = ['amount', 'age'];
 
 /** All of the seller's debtors. It fills its parent, whose header owns the search. */
 export const DebtList = ({ query }: { query: string }) => {
+  const t = useT();
   const colors = useColors();
   const today = useToday();
   const [filter, setFilter] = useState<DebtFilter>('all');
@@ -46,14 +36,19 @@ export const DebtList = ({ query }: { query: string }) => {
   const refresh = useRefreshDebts();
   if (!freshness) return <NoPortfolio />;
 
-  const options = DEBT_FILTERS.map((value) => ({ value, label: FILTERS[value].label, count: counts.get(value) }));
+  const options = DEBT_FILTERS.map((value) => ({ value, label: t(debtFilterWords[value]), count: counts.get(value) }));
   const isSearching = query.trim() !== '';
 
   const header = (
     <View style={[styles.header, { borderColor: colors.line }]}>
       <StaleNotice freshness={freshness} />
       <Row spread>
-        <SortChoice label="Sort debtors by" options={SORTS} value={sort} onChange={setSort} />
+        <SortChoice
+          label={t(receivableWords.sortDebtors)}
+          options={SORTS.map((value) => ({ value, label: t(debtSortWords[value]) }))}
+          value={sort}
+          onChange={setSort}
+        />
         <IconButton {...refresh} />
       </Row>
     </View>
@@ -61,7 +56,7 @@ export const DebtList = ({ query }: { query: string }) => {
 
   return (
     <View style={styles.fill}>
-      <Chips label="Show debtors" options={options} value={filter} onChange={setFilter} />
+      <Chips label={t(receivableWords.showDebtors)} options={options} value={filter} onChange={setFilter} />
       <List
         items={debtors}
         keyOf={({ customer }) => customer.id}
@@ -69,9 +64,13 @@ export const DebtList = ({ query }: { query: string }) => {
         header={header}
         empty={
           isSearching ? (
-            <EmptyState icon="magnify" title="No debtor matches" text="Try a name, code, tax ID or invoice number." />
+            <EmptyState
+              icon="magnify"
+              title={t(receivableWords.noDebtorMatches)}
+              text={t(receivableWords.searchHint)}
+            />
           ) : (
-            <EmptyState icon="check-circle-outline" tone="success" title={FILTERS[filter].none} />
+            <EmptyState icon="check-circle-outline" tone="success" title={t(noDebtorWords[filter])} />
           )
         }
         resetKey={`${filter} ${sort} ${query}`}

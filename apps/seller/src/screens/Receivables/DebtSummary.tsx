@@ -2,7 +2,7 @@ import { type Standing, standingOf } from '@sfr/domain';
 import { selectCustomerDebt } from '@sfr/offline';
 
 import { Card, Column, Icon, Notice, Row } from '../../components';
-import { useAppNavigation, useAppSelector, useToday } from '../../hooks';
+import { useAppNavigation, useAppSelector, useToday, useT } from '../../hooks';
 import type { Tone } from '../../theme';
 
 import { AgeingBar } from './components/AgeingBar';
@@ -12,7 +12,7 @@ import { DebtAges } from './components/DebtAges';
 import { DebtFigures } from './components/DebtFigures';
 import { useFreshness } from './useFreshness';
 import { useRefreshDebts } from './useRefreshDebts';
-import { NO_PORTFOLIO } from './wording';
+import { receivableWords } from './words';
 
 const EDGES: Record<Standing, Tone> = {
   overdue: 'danger',
@@ -23,6 +23,7 @@ const EDGES: Record<Standing, Tone> = {
 
 /** What the customer owes, since when, and how much more can be sold. A tap opens the invoices. */
 export const DebtSummary = ({ customerId }: { customerId: string }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const today = useToday();
   const debt = useAppSelector((state) => selectCustomerDebt(state, customerId, today));
@@ -34,9 +35,9 @@ export const DebtSummary = ({ customerId }: { customerId: string }) => {
       <Notice
         tone="warning"
         icon="file-question-outline"
-        title={NO_PORTFOLIO}
-        text="What this customer owes is unknown."
-        action={{ label: 'Refresh', onPress: refresh }}
+        title={t(receivableWords.noPortfolio)}
+        text={t(receivableWords.debtUnknown)}
+        action={{ label: t(receivableWords.refresh), onPress: refresh }}
       />
     );
   }

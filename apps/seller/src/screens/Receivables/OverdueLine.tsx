@@ -2,20 +2,20 @@ import { standingOf } from '@sfr/domain';
 import { selectCustomerDebt } from '@sfr/offline';
 
 import { Text } from '../../components';
-import { useAppSelector, useFormats, useToday } from '../../hooks';
+import { useAppSelector, useToday, useT } from '../../hooks';
 
-import { overdueText } from './wording';
+import { overdueText } from './looks';
 
 /** A line for a customer's row. It draws nothing unless the customer is overdue. */
 export const OverdueLine = ({ customerId }: { customerId: string }) => {
+  const t = useT();
   const today = useToday();
-  const formats = useFormats();
   const debt = useAppSelector((state) => selectCustomerDebt(state, customerId, today));
   if (!debt || standingOf(debt) !== 'overdue') return null;
 
   return (
     <Text variant="detail" tone="danger">
-      {overdueText(debt, formats)}
+      {overdueText(debt, t)}
     </Text>
   );
 };

@@ -3,7 +3,7 @@ import { selectCustomer, selectCustomerReductions, selectStatement } from '@sfr/
 import { useMemo, useState } from 'react';
 
 import { Button, EmptyState, Notice, Row, Screen, Segments } from '../../components';
-import { useAppSelector, useFormats, useToday } from '../../hooks';
+import { useAppSelector, useCustomerReader, useToday, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 import { statementPage, statementTitle, usePrinting } from '../../printing';
 
@@ -11,18 +11,20 @@ import { NoPortfolio } from './components/NoPortfolio';
 import { OpenDocuments } from './components/OpenDocuments';
 import { RecentReductions } from './components/RecentReductions';
 import { useRefreshDebts } from './useRefreshDebts';
+import { receivableWords } from './words';
 
 export const PortfolioScreen = ({ route }: ScreenProps<'Portfolio'>) => {
-  const { customerId, find = '' } = route.params;
+  const { customerId, find = '', isReduced } = route.params;
+  const t = useT();
   const today = useToday();
-  const formats = useFormats();
+  const reader = useCustomerReader();
   const refresh = useRefreshDebts();
   const { print, sharePdf } = usePrinting();
   const [typed, setTyped] = useState('');
   // A number searched for in Debts stays out of the header, which would hide the customer and open the keyboard.
   const [handedOver, setHandedOver] = useState(find);
   const query = typed || handedOver;
-  const [view, setView] = useState<'open' | 'reduced'>('open');
+  const [view, setView] = useState<'open' | 'reduced'>(isReduced ? 'reduced' : 'open');
 
   const customer = useAppSelector((state) => selectCustomer(state, customerId));
   const statement = useAppSelector((state) => selectStatement(state, customerId, today));
@@ -32,37 +34,38 @@ export const PortfolioScreen = ({ route }: ScreenProps<'Portfolio'>) => {
 
   if (!statement) {
     return (
-      <Screen title="Portfolio" subtitle={customer?.name}>
-        {customer ? (
-          <NoPortfolio />
-        ) : (
-          <EmptyState icon="account-off-outline" title="This customer is no longer yours" />
-        )}
+      <Screen title={t(receivableWords.portfolio)} subtitle={customer?.name}>
+        {customer ? <NoPortfolio /> : <EmptyState icon="account-off-outline" title={t(receivableWords.notYours)} />}
       </Screen>
     );
   }
 
-  const page = () => statementPage(statement, formats);
+  const page = () => statementPage(statement, reader);
   const views = [
-    { value: 'open', label: 'Open', count: foundDocuments.length },
-    { value: 'reduced', label: 'Recently reduced', count: foundReductions.length },
+    { value: 'open', label: t(receivableWords.open), count: foundDocuments.length },
+    { value: 'reduced', label: t(receivableWords.reduced), count: foundReductions.length },
   ] as const;
 
   return (
     <Screen
-      title="Portfolio"
+      title={t(receivableWords.portfolio)}
       subtitle={statement.customer.name}
-      search={{ label: 'Find an invoice', value: typed, onChange: setTyped }}
+      search={{ label: t(receivableWords.findInvoice), value: typed, onChange: setTyped }}
       actions={[refresh]}
-      top={<Segments label="Documents" options={views} value={view} onChange={setView} />}
+      top={<Segments label={t(receivableWords.documents)} options={views} value={view} onChange={setView} />}
       footer={
         <Row>
-          <Button mode="outlined" icon="printer-outline" label="Print" onPress={() => void print(page())} />
+          <Button
+            mode="outlined"
+            icon="printer-outline"
+            label={t(receivableWords.print)}
+            onPress={() => void print(page())}
+          />
           <Button
             grow
             icon="share-variant-outline"
-            label="Share statement"
-            onPress={() => void sharePdf(statementTitle(statement), page())}
+            label={t(receivableWords.shareStatement)}
+            onPress={() => void sharePdf(statementTitle(statement, reader.t), page())}
           />
         </Row>
       }
@@ -70,8 +73,8 @@ export const PortfolioScreen = ({ route }: ScreenProps<'Portfolio'>) => {
       {typed === '' && handedOver !== '' && (
         <Notice
           icon="magnify"
-          text={`Only numbers with “${handedOver.trim()}”`}
-          action={{ label: 'Show all', onPress: () => setHandedOver('') }}
+          text={t(receivableWords.onlyNumbers, { text: handedOver.trim() })}
+          action={{ label: t(receivableWords.showAll), onPress: () => setHandedOver('') }}
         />
       )}
       {view === 'open' ? (

@@ -1,18 +1,17 @@
-import { countOf } from '@sfr/domain';
 import { selectOverdueOf } from '@sfr/offline';
 import { View } from 'react-native';
 
 import { Text } from '../../components';
-import { useAppSelector, useFormats, useToday } from '../../hooks';
+import { useAppSelector, useToday, useT } from '../../hooks';
 
 import { DataAge } from './components/DataAge';
 import { useFreshness } from './useFreshness';
-import { NO_PORTFOLIO } from './wording';
+import { receivableWords } from './words';
 
 /** What is overdue on the route, and how old that figure is. Keep `customerIds` the same array between renders. */
 export const RouteOverdue = ({ customerIds }: { customerIds: readonly string[] }) => {
+  const t = useT();
   const today = useToday();
-  const { money } = useFormats();
   const freshness = useFreshness();
   const { amount, customers } = useAppSelector((state) => selectOverdueOf(state, customerIds, today));
   const isOverdue = customers > 0;
@@ -22,13 +21,15 @@ export const RouteOverdue = ({ customerIds }: { customerIds: readonly string[] }
       {freshness ? (
         <>
           <Text variant="label" tone={isOverdue ? 'danger' : 'success'}>
-            {isOverdue ? `${money(amount)} overdue at ${countOf(customers, 'stop')}` : 'Nothing overdue on this route'}
+            {isOverdue
+              ? t(receivableWords.routeOverdue, { amount, count: customers })
+              : t(receivableWords.routeNotOverdue)}
           </Text>
           <DataAge freshness={freshness} flagStale />
         </>
       ) : (
         <Text variant="label" tone="warning">
-          {NO_PORTFOLIO}: debts are unknown
+          {t(receivableWords.noPortfolioUnknown)}
         </Text>
       )}
     </View>

@@ -1,10 +1,10 @@
-import { indexBy } from '@sfr/domain';
+import { type Day, indexBy } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { loadInSteps } from '../planning/loadInSteps';
 import { mergeRows, type Merging } from '../planning/mergeRows';
-import { seenBatchOf } from '../planning/seenBatchOf';
+import { stockBasisOf } from '../planning/seenBatchOf';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectProducts } from '../records/selectRecords';
 import type { Planner } from '../types';
@@ -12,7 +12,7 @@ import type { Planner } from '../types';
 import { isNewCount } from './isNewCount';
 import { writePrices } from './planPrices';
 
-type Stored = RecordOf<typeof selectProducts> & { stockWriteNumber: number };
+type Stored = RecordOf<typeof selectProducts> & { stockWriteNumber: number; stockDay: Day | null };
 
 const MERGING: Merging<Stored> = {
   columns: ['code', 'name', 'barcode', 'supplier', 'pack_content', 'unit', 'stock', 'price', 'active'],
@@ -22,17 +22,17 @@ const MERGING: Merging<Stored> = {
 };
 
 export const planProducts: Planner<'products'> = async (planning, table) => {
-  const { sql, company, options, today } = planning;
+  const { sql, company } = planning;
   const rows = await withoutRepeats(planning, table.rows, ({ code }) => code);
   const stored = await loadInSteps(rows.keys(), (codes) =>
     selectProducts(sql, company)
-      .select('stockWriteNumber')
+      .select(['stockWriteNumber', 'stockDay'])
       .where(isAnyOf(sql, 'code', codes))
       .execute(),
   );
   const byCode = indexBy(stored, ({ code }) => code);
   const merged = await mergeRows(planning, rows, byCode, MERGING);
-  const seenBatch = await seenBatchOf(planning, options.asOf ?? today);
+  const basis = await stockBasisOf(planning);
 
   const write = async (writeNumber: number) => {
     const products = merged
@@ -50,7 +50,8 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
           unit: after.unit,
           active: after.active,
           stock: after.stock,
-          stockSeenBatch: lastCount?.seen_batch ?? seenBatch,
+          stockSeenBatch: lastCount?.seen_batch ?? basis.stockSeenBatch,
+          stockDay: lastCount ? lastCount.stockDay : basis.stockDay,
           stockWriteNumber: lastCount?.stockWriteNumber ?? writeNumber,
         };
       });
@@ -65,6 +66,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
         'active',
         'stock',
         'stockSeenBatch',
+        'stockDay',
         'stockWriteNumber',
       ],
     });

@@ -5,7 +5,7 @@ import { isAnyOf } from '../../../db/isAnyOf';
 import { loadInSteps } from '../planning/loadInSteps';
 import { mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
-import { seenBatchOf } from '../planning/seenBatchOf';
+import { stockBasisOf } from '../planning/seenBatchOf';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectStock } from '../records/selectRecords';
 import type { Planner } from '../types';
@@ -23,7 +23,7 @@ const MERGING: Merging<RecordOf<typeof selectStock>> = {
 const UNUSED_COLUMNS = { name: '', supplier: '', packContent: 1, unit: '', active: 1 } as const;
 
 export const planStock: Planner<'stock'> = async (planning, table) => {
-  const { sql, company, options, today } = planning;
+  const { sql, company } = planning;
   const products = await namedProducts(planning, table);
   const rows = await withoutRepeats(planning, table.rows, ({ product }) => product);
   const stored = await loadInSteps(products.keys(), (codes) =>
@@ -33,7 +33,7 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
   );
   const byCode = indexBy(stored, ({ product }) => product);
   const counts = (await mergeRows(planning, rows, byCode, MERGING)).filter(isNewCount);
-  const stockSeenBatch = await seenBatchOf(planning, options.asOf ?? today);
+  const basis = await stockBasisOf(planning);
 
   return {
     write: (stockWriteNumber) =>
@@ -44,11 +44,11 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
           companyId: company.id,
           code: after.product,
           stock: after.stock,
-          stockSeenBatch,
+          ...basis,
           stockWriteNumber,
           ...UNUSED_COLUMNS,
         })),
-        { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockWriteNumber'] },
+        { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockDay', 'stockWriteNumber'] },
       ),
   };
 };

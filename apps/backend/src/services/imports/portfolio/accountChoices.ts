@@ -26,7 +26,7 @@ export const checkedChoices = async (
   const customers = await customersByCode(sql, companyId, new Set(choices.map(({ customer }) => customer ?? '')));
   const rows = choices.map(({ account, action, customer = '' }) => {
     if (action === 'match' && !customers.has(customer)) {
-      throw invalid(`"${account}" cannot be matched: no customer has the code "${customer}"`);
+      throw invalid({ code: 'account_match_unknown', params: { account, customer } });
     }
     return { companyId, accountKey: accountKeyOf(account), action, customerCode: action === 'match' ? customer : null };
   });

@@ -1,35 +1,41 @@
 import type { PortfolioImportSummary } from '@sfr/contract';
-import { type Amount, AMOUNT_DECIMALS, countOf, type Day } from '@sfr/domain';
-import type { ReportFacts } from '@sfr/exchange';
+import type { Day } from '@sfr/domain';
+import { type ReportFacts, someOf } from '@sfr/exchange';
+import type { Message } from '@sfr/messages';
 
-import { listed } from '../planning/references';
-
-const shown = (amount: Amount) => amount.toLocaleString('en', { minimumFractionDigits: AMOUNT_DECIMALS });
+import type { Document } from './placeDocuments';
 
 interface Compared {
   summary: PortfolioImportSummary;
   report: ReportFacts | undefined;
-  documents: number;
-  current: { asOf: Day; documents: number } | undefined;
+  documents: Document[];
+  current: { asOf: Day; documents: Document[] } | undefined;
 }
 
-/** Signs that this is the wrong file, or only part of one. */
-export const doubtsAbout = ({ summary, report, documents, current }: Compared): string[] => {
+const hasNumbers = (documents: Document[]) => documents.some(({ number }) => number !== '');
+
+/** Signs that this is the wrong file, only part of one, or read wrongly. */
+export const doubtsAbout = ({ summary, report, documents, current }: Compared): Message[] => {
   const { fileTotal, totalRead, asOf } = summary;
-  const doubts: string[] = [];
+  const doubts: Message[] = [];
 
   if (fileTotal !== null && fileTotal !== totalRead) {
-    doubts.push(`The documents add up to ${shown(totalRead)}, but the file's own total is ${shown(fileTotal)}.`);
+    doubts.push({ code: 'portfolio_total_differs', params: { read: totalRead, stated: fileTotal } });
   }
-  const subtotals = report?.wrongSubtotals.map(({ row, stated }) => `row ${row} says ${shown(stated)}`) ?? [];
-  if (subtotals.length > 0) doubts.push(`Subtotals differ from the documents above them: ${listed(subtotals)}.`);
+  const subtotals = (report?.wrongSubtotals ?? []).map(({ row, stated }): Message => ({
+    code: 'portfolio_subtotal',
+    params: { row, stated },
+  }));
+  if (subtotals.length > 0)
+    doubts.push({ code: 'portfolio_subtotals_differ', params: { subtotals: someOf(subtotals) } });
 
-  if (current && asOf < current.asOf) {
-    doubts.push(`The file is as of ${asOf}, which is older than the current portfolio, of ${current.asOf}.`);
+  if (!current) return documents.length === 0 ? [...doubts, { code: 'portfolio_is_empty' }] : doubts;
+  if (asOf < current.asOf) doubts.push({ code: 'portfolio_is_older', params: { asOf, current: current.asOf } });
+  if (documents.length * 2 < current.documents.length) {
+    doubts.push({ code: 'portfolio_is_short', params: { count: documents.length, current: current.documents.length } });
   }
-  if (current && documents * 2 < current.documents) {
-    doubts.push(`The file has ${countOf(documents, 'document')}, under half of the current ${current.documents}.`);
+  if (documents.length > 0 && !hasNumbers(documents) && hasNumbers(current.documents)) {
+    doubts.push({ code: 'portfolio_loses_numbers' });
   }
-  if (!current && documents === 0) doubts.push('The file has no documents, so every customer would owe nothing.');
   return doubts;
 };

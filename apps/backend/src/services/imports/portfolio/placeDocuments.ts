@@ -1,36 +1,43 @@
 import type { ImportRow, PortfolioAccount } from '@sfr/contract';
-import { type Amount, groupBy, sumOf } from '@sfr/domain';
-import { forEachPaced, type Table } from '@sfr/exchange';
+import { type DocumentKind, groupBy, sumOf } from '@sfr/domain';
+import { forEachPaced, someOf, type Table } from '@sfr/exchange';
+import type { Message } from '@sfr/messages';
 
-import { listed } from '../planning/references';
 import type { RecordOf, selectPortfolio } from '../records/selectRecords';
 import type { Planning } from '../types';
 
+import { accountKeyOf } from './accountChoices';
 import type { Placement } from './createAccountFinder';
 
 export type Document = Omit<RecordOf<typeof selectPortfolio>, 'as_of' | 'line'>;
 
 const CANDIDATES_SHOWN = 20;
 
-const problemWith = ({ state, customers }: Placement): string | undefined => {
-  if (state === 'unknown') return 'No customer has this code, tax ID or name. Match, create or ignore the account';
+const problemWith = ({ state, customers }: Placement): Message | undefined => {
+  if (state === 'unknown') return { code: 'account_unknown' };
   if (state !== 'ambiguous') return undefined;
-  return `This could be any of ${listed(customers.map(({ code }) => code))}. Match the account to one`;
+  return { code: 'account_ambiguous', params: { codes: someOf(customers.map(({ code }) => code)) } };
 };
 
-/** Reports print a credit's original amount with or without its sign. */
-const signedLike = (balance: Amount, amount: Amount | null): Amount | null =>
-  amount !== null && balance < 0 && amount > 0 ? 0 - amount : amount;
+type Row = ImportRow<'portfolio'>;
 
-const documentOf = (row: ImportRow<'portfolio'>, customer: { id: string; code: string }): Document => ({
+/** Whether the file prints a credit's original amount without its sign, as an unused credit shows. */
+const hasUnsignedCredits = (rows: readonly Row[]) =>
+  rows.some(({ amount, balance }) => balance < 0 && amount === -balance);
+
+/** With no kind, a balance below zero is a credit's, unless its amount shows an invoice that was overpaid. */
+const kindOf = ({ kind, amount, balance }: Row, areCreditsUnsigned: boolean): DocumentKind =>
+  kind ?? (balance >= 0 || ((amount ?? 0) > 0 && !areCreditsUnsigned) ? 'invoice' : 'credit_note');
+
+const documentOf = (row: Row, kind: DocumentKind, customer: { id: string; code: string }): Document => ({
   customer: customer.code,
   customerId: customer.id,
   number: row.number ?? '',
-  kind: row.kind ?? (row.balance < 0 ? 'credit_note' : 'invoice'),
+  kind,
   issue_date: row.issue_date ?? null,
   // Packages print a credit with its own date as due date, or with none. Both are the same document.
   due_date: row.due_date ?? (row.balance < 0 ? row.issue_date : null) ?? null,
-  amount: signedLike(row.balance, row.amount ?? null),
+  amount: row.amount && kind !== 'invoice' && row.balance < 0 ? -Math.abs(row.amount) : (row.amount ?? null),
   balance: row.balance,
   order: row.order ?? null,
 });
@@ -49,11 +56,11 @@ export const placeDocuments = async (
   await forEachPaced(byAccount, ([account, documents]) => {
     const placement = place(account);
     const { state, customers } = placement;
-    const message = problemWith(placement);
-    if (message === undefined) placements.set(account, placement);
+    const why = problemWith(placement);
+    if (why === undefined) placements.set(account, placement);
     else
       for (const { row } of documents)
-        problems.add({ row, column: 'customer', value: account, message, setting: 'accounts' });
+        problems.add({ row, column: 'customer', value: account, why, setting: 'accounts' });
     if (state === 'found') return;
     accounts.push({
       account,
@@ -65,13 +72,23 @@ export const placeDocuments = async (
   });
 
   const documents: Document[] = [];
+  const setAside: Document[] = [];
+  const areCreditsUnsigned = hasUnsignedCredits(rows);
   await forEachPaced(rows, (row) => {
     const placement = placements.get(row.customer);
     const customer = placement?.customers[0];
     if (!row.issue_date && !row.due_date && placement?.state !== 'ignore') {
-      problems.add({ row: row.row, column: 'issue_date', value: '', message: 'Give an issue date or a due date' });
+      problems.add({ row: row.row, column: 'issue_date', value: '', why: { code: 'document_needs_date' } });
     }
-    if (customer) documents.push(documentOf(row, customer));
+    const kind = kindOf(row, areCreditsUnsigned);
+    if (customer) documents.push(documentOf(row, kind, customer));
+    else setAside.push(documentOf(row, kind, { id: '', code: row.customer }));
   });
-  return { documents, accounts };
+
+  const customerIds = new Map<string, string>();
+  for (const [account, { customers }] of placements) {
+    for (const { id, code, name } of customers)
+      for (const key of [name, code, account]) customerIds.set(accountKeyOf(key), id);
+  }
+  return { documents, setAside, accounts, customerIdOf: (account: string) => customerIds.get(accountKeyOf(account)) };
 };

@@ -1,28 +1,34 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { countOf, type Day, groupBy, sumOf } from '@sfr/domain';
-import type { Table } from '@sfr/exchange';
+import { type Day, groupBy, sumOf } from '@sfr/domain';
+import { someOf, type Table } from '@sfr/exchange';
+import type { Message } from '@sfr/messages';
 
 import { insertRows } from '../../../db/insertRows';
 import { currentPortfolio } from '../../receivables/portfolios';
 import { toCustomerRow } from '../kinds/planCustomers';
 import { ROWS_PER_STEP } from '../planning/loadInSteps';
-import { listed } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
-import { seenBatchOf } from '../planning/seenBatchOf';
+import { namedBatchOf } from '../planning/seenBatchOf';
 import { selectPortfolio } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
 
 import { checkedChoices, saveChoices } from './accountChoices';
+import { compareBooks } from './compareBooks';
 import { createAccountFinder } from './createAccountFinder';
 import { doubtsAbout } from './doubtsAbout';
-import { newlyInvoicedOrders } from './newlyInvoicedOrders';
 import { type Document, placeDocuments } from './placeDocuments';
+import { planBilling } from './planBilling';
 import { writePortfolio } from './writePortfolio';
+
+const subjectOf = ({ customer, number }: Document): Message =>
+  number === ''
+    ? { code: 'unnumbered_of_customer', params: { customer } }
+    : { code: 'document_of_customer', params: { number, customer } };
 
 const REPLACING: Replacing<Document> = {
   columns: ['balance', 'issue_date', 'due_date', 'amount', 'kind', 'order'],
-  subjectOf: ({ customer, number }) => `${number || 'No number'} of ${customer}`,
+  subjectOf,
   listOf: () => 'portfolio',
   keyOf: (document) => document.customerId + KEY_GAP + document.number + KEY_GAP + document.due_date,
 };
@@ -48,21 +54,18 @@ const asOfDay = ({ options, today, notices }: Planning, { rows, report }: Table<
   const stated = rows[0]?.as_of ?? report?.asOf ?? today;
   // A report run to the month's end is still today's books.
   const asOf = options.asOf ?? (stated < today ? stated : today);
-  if (asOf > today) notices.push(`${asOf} is in the future. Until then, ageing reports use the portfolio before.`);
+  if (asOf > today) notices.push({ code: 'portfolio_in_future', params: { asOf } });
   return asOf;
 };
 
 /** A list with a row for each invoice line repeats the invoice's balance, and would multiply the debt. */
-const repeatNotices = (documents: Document[]): string[] => {
+const repeatNotices = (documents: Document[]): Message[] => {
   const numbered = documents.filter(({ number }) => number !== '');
   const repeated = [...groupBy(numbered, REPLACING.keyOf).values()].flatMap(([first, second]) =>
-    first && first.balance === second?.balance ? `${first.number} of ${first.customer}` : [],
+    first && first.balance === second?.balance ? subjectOf(first) : [],
   );
   if (repeated.length === 0) return [];
-  const count = countOf(repeated.length, 'document');
-  return [
-    `Rows repeat, and each counts as a debt, for ${count}: ${listed(repeated)}. Is there a row per invoice line?`,
-  ];
+  return [{ code: 'portfolio_rows_repeat', params: { count: repeated.length, documents: someOf(repeated) } }];
 };
 
 export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
@@ -71,7 +74,6 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   const { place, created } = await createAccountFinder(planning, choices);
   const placed = await placeDocuments(planning, table, place);
   const documents = placed.documents.filter(({ balance }) => balance !== 0);
-  const invoicedOrders = await newlyInvoicedOrders(planning, placed.documents);
 
   const current = await currentPortfolio(sql, company.id);
   const currentDocuments = await loadCurrentDocuments(planning);
@@ -79,12 +81,15 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
 
   const asOf = asOfDay(planning, table);
   const isSameBooks = current?.asOf === asOf && lists.size === 0;
-  const keepsBatch = isSameBooks && options.throughBatch === undefined;
-  const seenBatch = keepsBatch ? current.seenBatch : await seenBatchOf(planning, asOf);
+  const { invoices, reductions } = compareBooks({ ...placed, asOf, current, currentDocuments });
+  const postedThrough = await namedBatchOf(planning);
+  const seenBatch = Math.max(postedThrough ?? 0, current?.seenBatch ?? 0);
+  const billing = await planBilling(planning, { asOf, invoices, postedThrough, customerIdOf: placed.customerIdOf });
   const ignored = placed.accounts.filter(({ state }) => state === 'ignore');
   const summary = {
     asOf,
     throughBatch: seenBatch,
+    billing: billing.summary,
     totalRead: totalOf(table.faultyRows.concat(table.rows)),
     fileTotal: table.report?.total ?? null,
     ignored: totalOf(ignored),
@@ -94,25 +99,23 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   };
 
   if (ignored.length > 0) {
-    notices.push(`Ignored: ${listed(ignored.map(({ account, balance }) => `${account} (${balance.toFixed(2)})`))}.`);
+    const accounts = someOf(ignored.map(({ account, balance }) => `${account} (${balance.toFixed(2)})`));
+    notices.push({ code: 'portfolio_ignored', params: { accounts } });
   }
   if (summary.fileTotal === null && lists.size > 0) notices.push(...repeatNotices(documents));
   // With rows unread or unplaced, the totals and counts would raise false doubts.
   if (problems.count === 0) {
-    const compared = current && { asOf: current.asOf, documents: currentDocuments.length };
-    doubts.push(...doubtsAbout({ summary, report: table.report, documents: documents.length, current: compared }));
+    const compared = current && { asOf: current.asOf, documents: currentDocuments };
+    doubts.push(...doubtsAbout({ summary, report: table.report, documents, current: compared }));
   }
 
   const write = async (writeNumber: number) => {
     await saveChoices(sql, choices);
-    if (isSameBooks && seenBatch === current.seenBatch && invoicedOrders.length === 0) return;
+    if (isSameBooks && seenBatch === current.seenBatch && !billing.isChanged) return;
     const customers = [...created.values()].map((customer) => toCustomerRow(planning, writeNumber, customer));
     await insertRows(sql, 'customers', customers);
-    await writePortfolio(
-      planning,
-      { asOf, seenBatch, documents, current, currentDocuments, invoicedOrders },
-      writeNumber,
-    );
+    await writePortfolio(planning, { asOf, seenBatch, documents, current, reductions }, writeNumber);
+    await billing.write(writeNumber);
   };
   return { write, portfolio: summary };
 };

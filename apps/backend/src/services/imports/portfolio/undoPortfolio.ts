@@ -6,6 +6,7 @@ import { conflict } from '../../../errors';
 import { currentPortfolio, type Portfolio } from '../../receivables/portfolios';
 
 import { deletePortfolios } from './keptPortfolios';
+import { undoBilling } from './planBilling';
 
 /** The current portfolio, when the one that it replaced is still kept or there was none. */
 export const undoablePortfolio = async (sql: Sql, companyId: string): Promise<Portfolio | undefined> => {
@@ -24,9 +25,9 @@ export const undoablePortfolio = async (sql: Sql, companyId: string): Promise<Po
 export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany, writeNumber?: number) =>
   backend.db.write(companyId, async (sql) => {
     const undone = await undoablePortfolio(sql, companyId);
-    if (!undone) throw conflict('cannot_undo', 'There is no portfolio import left to undo');
+    if (!undone) throw conflict('cannot_undo', { code: 'nothing_to_undo' });
     if (writeNumber !== undefined && writeNumber !== undone.writeNumber) {
-      throw conflict('cannot_undo', 'Only the last portfolio import can be undone');
+      throw conflict('cannot_undo', { code: 'undo_only_last' });
     }
 
     await sql.updateTable('companies').set({ portfolioId: undone.previousId }).where('id', '=', companyId).execute();
@@ -36,12 +37,7 @@ export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany
       .where('companyId', '=', companyId)
       .where('portfolioId', '=', undone.id)
       .execute();
-    await sql
-      .updateTable('orders')
-      .set({ invoicedWriteNumber: null })
-      .where('companyId', '=', companyId)
-      .where('invoicedWriteNumber', '=', undone.writeNumber)
-      .execute();
+    await undoBilling(sql, companyId, undone.writeNumber);
     await sql
       .updateTable('imports')
       .set({ undoneAt: backend.now().toISOString() })

@@ -1,8 +1,6 @@
-import { type Day, groupBy, type Reduction, reductionsBetween, toCents } from '@sfr/domain';
-import { forEachPaced } from '@sfr/exchange';
+import { type Day, type Reduction, toCents } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
-import { isAnyOf } from '../../../db/isAnyOf';
 import type { Portfolio } from '../../receivables/portfolios';
 import type { Planning } from '../types';
 
@@ -14,25 +12,8 @@ export interface Replacement {
   seenBatch: number;
   documents: Document[];
   current: Portfolio | undefined;
-  currentDocuments: Document[];
-  invoicedOrders: number[];
+  reductions: Reduction[];
 }
-
-const comparable = (documents: Document[]) =>
-  documents.map(({ customerId, number, due_date: dueDate, balance }) => ({ customerId, number, dueDate, balance }));
-
-const reductionsOf = async ({ asOf, documents, current, currentDocuments }: Replacement): Promise<Reduction[]> => {
-  // What an older file lacks had not been invoiced yet; it was not paid.
-  if (!current || asOf < current.asOf) return [];
-
-  const byCustomer = (some: Document[]) => groupBy(some, ({ customerId }) => customerId);
-  const remaining = byCustomer(documents);
-  const reductions: Reduction[][] = [];
-  await forEachPaced(byCustomer(currentDocuments), ([customerId, before]) =>
-    reductions.push(reductionsBetween(comparable(before), comparable(remaining.get(customerId) ?? []), asOf)),
-  );
-  return reductions.flat();
-};
 
 /** Stores the documents beside the current ones and makes them current. */
 export const writePortfolio = async (
@@ -41,7 +22,7 @@ export const writePortfolio = async (
   writeNumber: number,
 ): Promise<void> => {
   const { sql, company, today, now } = planning;
-  const { asOf, seenBatch, documents, current, invoicedOrders } = replacement;
+  const { asOf, seenBatch, documents, current } = replacement;
   const companyId = company.id;
   const portfolioId = String(writeNumber);
 
@@ -65,7 +46,7 @@ export const writePortfolio = async (
   }));
   await insertRows(sql, 'invoices', invoices);
 
-  const reductions = (await reductionsOf(replacement)).map((reduction, index) => ({
+  const reductions = replacement.reductions.map((reduction, index) => ({
     companyId,
     portfolioId,
     line: index + 1,
@@ -78,11 +59,5 @@ export const writePortfolio = async (
   }));
   await insertRows(sql, 'reductions', reductions);
 
-  await sql
-    .updateTable('orders')
-    .set({ invoicedWriteNumber: writeNumber })
-    .where('companyId', '=', companyId)
-    .where(isAnyOf(sql, 'document', invoicedOrders))
-    .execute();
   await sql.updateTable('companies').set({ portfolioId }).where('id', '=', companyId).execute();
 };

@@ -1,16 +1,16 @@
 import { Box } from '@mui/material';
 import { BarChart } from '@mui/x-charts/BarChart';
 import type { AgeingAnswer } from '@sfr/contract';
-import { type AgeingGrouping, bandColor, bandsOf } from '@sfr/domain';
+import { type AgeingGrouping, bandColor, bandsOf, groupedBy } from '@sfr/domain';
 
 import { Section } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
 import type { Selection } from '../selection';
+import { ageingPageWords } from '../words';
 
 const HEIGHT = 240;
 const THICKEST_BAR = 48;
 const LARGEST_ROWS = 8;
-const SHORT = new Intl.NumberFormat(undefined, { notation: 'compact', maximumFractionDigits: 1 });
 
 interface Props {
   ageing: AgeingAnswer;
@@ -20,12 +20,14 @@ interface Props {
 
 /** Pictures of figures that the table also has, which is where a keyboard or a screen reader finds them. */
 export const AgeingCharts = ({ ageing: { rows, totals, edges }, by, onOpen }: Props) => {
+  const t = useT();
   const { money } = useFormats();
   const showAmount = (amount: number | null) => money(amount ?? 0);
-  const amountAxis = { valueFormatter: (amount: number) => SHORT.format(amount), tickNumber: 5 };
+  const short = new Intl.NumberFormat(t.language, { notation: 'compact', maximumFractionDigits: 1 });
+  const amountAxis = { valueFormatter: (amount: number) => short.format(amount), tickNumber: 5 };
 
   const bands = bandsOf(totals, edges);
-  const labels = bands.map(({ label }) => label.replace(' days', ''));
+  const labels = bands.map(({ shortLabel }) => t(shortLabel));
   const colors = bands.map(({ band }) => bandColor(band, edges, 'light'));
   const largest = rows.filter(({ total }) => total > 0).slice(0, LARGEST_ROWS);
   const nameOf = (key: string) => largest.find((row) => row.key === key)?.label ?? key;
@@ -34,19 +36,19 @@ export const AgeingCharts = ({ ageing: { rows, totals, edges }, by, onOpen }: Pr
     <Box
       sx={{ display: 'grid', gap: 2, gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'repeat(2, minmax(0, 1fr))' } }}
     >
-      <Section title="By days overdue">
+      <Section title={t(ageingPageWords.byDays)}>
         <BarChart
           height={HEIGHT}
           skipAnimation
           grid={{ horizontal: true }}
           margin={{ left: 0, right: 0, bottom: 0, top: 8 }}
           xAxis={[{ data: labels, colorMap: { type: 'ordinal', values: labels, colors } }]}
-          yAxis={[{ ...amountAxis, width: 52 }]}
+          yAxis={[{ ...amountAxis, width: 72 }]}
           series={[{ data: bands.map(({ amount }) => amount), valueFormatter: showAmount }]}
           onItemClick={(_, { dataIndex }) => onOpen({ band: bands[dataIndex]?.band })}
         />
       </Section>
-      <Section title={`Largest debts by ${by}`}>
+      <Section title={t(ageingPageWords.largest, groupedBy(by, t))}>
         <BarChart
           height={Math.min(HEIGHT, (largest.length + 1) * THICKEST_BAR)}
           layout="horizontal"
@@ -58,7 +60,7 @@ export const AgeingCharts = ({ ageing: { rows, totals, edges }, by, onOpen }: Pr
           yAxis={[{ data: largest.map(({ key }) => key), valueFormatter: nameOf, width: 150 }]}
           series={bands.map(({ label }, index) => ({
             id: String(index),
-            label,
+            label: t(label),
             stack: 'total',
             color: colors[index],
             data: largest.map((row) => bandsOf(row, edges)[index]?.amount ?? 0),

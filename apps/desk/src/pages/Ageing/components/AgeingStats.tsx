@@ -1,24 +1,30 @@
 import type { AgeingAnswer } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
+import { debtWords } from '@sfr/messages';
 
 import { Stat, StatRow } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+import { ageingPageWords } from '../words';
 
 export const AgeingStats = ({ ageing: { totals } }: { ageing: AgeingAnswer }) => {
+  const t = useT();
   const { money } = useFormats();
-  const late = `${countOf(totals.overdueCustomers, 'customer')}, up to ${countOf(totals.worstDaysOverdue, 'day')}`;
+  const late = t(ageingPageWords.late, { count: totals.overdueCustomers, days: totals.worstDaysOverdue });
 
   return (
     <StatRow>
-      <Stat label="Total due" value={money(totals.total)} hint={countOf(totals.customers, 'customer')} />
       <Stat
-        label="Overdue"
+        label={t(debtWords.totalDue)}
+        value={money(totals.total)}
+        hint={t(ageingPageWords.customers, { count: totals.customers })}
+      />
+      <Stat
+        label={t(debtWords.overdue)}
         value={money(totals.overdue)}
         tone={totals.overdue > 0 ? 'error' : undefined}
-        hint={totals.overdueCustomers > 0 ? late : 'No debtor is late'}
+        hint={totals.overdueCustomers > 0 ? late : t(ageingPageWords.noneLate)}
       />
-      <Stat label="Not due" value={money(totals.notDue)} hint="Due on the day or later" />
-      <Stat label="Credits" value={money(totals.credits)} hint="Credit notes and payments on account" />
+      <Stat label={t({ code: 'band_not_due' })} value={money(totals.notDue)} hint={t(ageingPageWords.notDueHint)} />
+      <Stat label={t({ code: 'band_credits' })} value={money(totals.credits)} hint={t(ageingPageWords.creditsHint)} />
     </StatRow>
   );
 };

@@ -1,11 +1,13 @@
 import { Link } from '@mui/material';
 import type { AgeingAnswer, AgeingRow } from '@sfr/contract';
-import { AGEING_GROUPING_LABELS, type AgeingGrouping, bandsOf, createSearch, standingOf } from '@sfr/domain';
+import { type AgeingGrouping, bandsOf, createSearch, groupedBy, standingOf } from '@sfr/domain';
+import { debtWords, groupingWords, reportWords } from '@sfr/messages';
 import { type MouseEvent, useMemo, useState } from 'react';
 
 import { DataTable, SearchFilter, Section, useColumns, widthOfText } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
 import type { Selection } from '../selection';
+import { ageingPageWords } from '../words';
 
 interface Props {
   ageing: AgeingAnswer;
@@ -15,13 +17,14 @@ interface Props {
 }
 
 export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOpen }: Props) => {
+  const t = useT();
   const { money } = useFormats();
   const column = useColumns<AgeingRow>();
   const [query, setQuery] = useState('');
   const search = useMemo(() => createSearch(rows, { name: (row) => row.label, details: (row) => row.key }), [rows]);
   const isSearching = query.trim() !== '';
 
-  const bands = bandsOf(totals, edges);
+  const bands = bandsOf(totals, edges).map((band) => ({ ...band, label: t(band.label) }));
 
   const bandColumns = bands.map(({ band, label }, index) =>
     column.money(`band${index}`, label, {
@@ -54,25 +57,29 @@ export const AgeingTable = ({ ageing: { rows, totals, edges }, by, loading, onOp
   return (
     <Section flush>
       <DataTable
-        label={`Ageing by ${by}`}
+        label={t(reportWords.ageingBy, groupedBy(by, t))}
         columns={[
-          column.text('label', AGEING_GROUPING_LABELS[by], { minWidth: 140 }),
-          ...(by === 'area' ? [] : [column.code('key', 'Code', { width: 80 })]),
-          ...bandColumns,
-          column.money('total', 'Total due', {
+          column.text('label', t(groupingWords[by]), { minWidth: 140 }),
+          ...(by === 'area' ? [] : [column.code('key', t(reportWords.code), { width: 80 })]),
+          // Before the bands, which long amounts push out of view.
+          column.money('total', t(debtWords.totalDue), {
             width: 100,
             renderCell: ({ row }) => <strong>{money(row.total)}</strong>,
           }),
+          ...bandColumns,
         ]}
         rows={isSearching ? search(query) : rows}
         idOf={(row) => `row ${row.key}`}
         loading={loading}
-        empty={isSearching ? 'Nothing matches the search.' : 'The portfolio has no open documents.'}
-        toolbar={<SearchFilter label="Search by name or code" value={query} onChange={setQuery} />}
+        empty={t(isSearching ? ageingPageWords.noMatch : ageingPageWords.noDocuments)}
+        toolbar={<SearchFilter label={t(ageingPageWords.search)} value={query} onChange={setQuery} />}
         totals={
           isSearching
             ? undefined
-            : [...bands.map(({ label, amount }) => [label, money(amount)] as const), ['Total due', money(totals.total)]]
+            : [
+                ...bands.map(({ label, amount }) => [label, money(amount)] as const),
+                [t(debtWords.totalDue), money(totals.total)],
+              ]
         }
         onOpen={(row) => onOpen({ row })}
       />

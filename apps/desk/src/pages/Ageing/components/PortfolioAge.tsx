@@ -1,8 +1,9 @@
 import { Alert, Typography } from '@mui/material';
-import { countOf, type Day, daysBetween, FRESH_DAYS } from '@sfr/domain';
+import { type Day, daysBetween, FRESH_DAYS } from '@sfr/domain';
 import type { ReactNode } from 'react';
 
-import { useFormats, useToday } from '../../../hooks';
+import { useToday, useT } from '../../../hooks';
+import { ageingPageWords } from '../words';
 
 interface Props {
   day: Day;
@@ -13,16 +14,15 @@ interface Props {
 
 /** Says which books the figures come from, loudly when they are not that day's. */
 export const PortfolioAge = ({ day, portfolioAsOf, action }: Props) => {
-  const formats = useFormats();
+  const t = useT();
   const today = useToday();
   const daysOld = daysBetween(portfolioAsOf, day);
-  const source = `Balances from the books of ${formats.day(portfolioAsOf)}, with days counted to ${formats.day(day)}.`;
+  const source = t(ageingPageWords.source, { asOf: portfolioAsOf, day });
 
-  if (daysOld < 0) return <Alert severity="warning">No portfolio that early is kept. {source}</Alert>;
   if (daysOld > FRESH_DAYS) {
     return (
       <Alert severity="warning" action={day === today && action}>
-        {source} They miss {countOf(daysOld, 'day')} of invoices and payments.
+        {source} {t(ageingPageWords.missing, { count: daysOld })}
       </Alert>
     );
   }

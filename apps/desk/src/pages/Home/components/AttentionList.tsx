@@ -10,6 +10,8 @@ import { homeWords } from '../words';
 
 import { type Task, TaskRow } from './TaskRow';
 
+const UNBILLED_BATCHES_SHOWN = 3;
+
 const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats, t: Translator): Task[] => {
   const { undeliveredBatches, waiting, held, portfolioAsOf, unsyncedSellers, missingSellers, newCustomers } = overview;
   const portfolioAge = portfolioAsOf ? daysBetween(portfolioAsOf, today) : 0;
@@ -24,6 +26,14 @@ const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats, t: Tra
       action: t(homeWords.download),
       to: '/export',
     },
+    ...overview.unbilledBatches
+      .map(({ batch, deliveredOn }) => ({
+        title: t(homeWords.unbilledBatch, { batch: String(batch) }),
+        detail: t(homeWords.unbilledBatchDetail, { day: deliveredOn }),
+        action: t(homeWords.review),
+        to: `/orders?batch=${batch}`,
+      }))
+      .slice(-UNBILLED_BATCHES_SHOWN),
     waiting.orders > 0 && {
       title: t(homeWords.waitingOrders, { count: waiting.orders }),
       detail: t(homeWords.withTax, { total: waiting.total }),

@@ -7,6 +7,7 @@ import { KINDS } from '../kinds';
 import { useImportDraft } from '../useImportDraft';
 
 import { Accounts } from './Accounts';
+import { Billing } from './Billing';
 import { Changes } from './Changes';
 import { FileChooser } from './FileChooser';
 import { PortfolioTotals } from './PortfolioTotals';
@@ -46,6 +47,14 @@ export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: st
             onCancel={discard}
           />
           {preview.portfolio && <PortfolioTotals summary={preview.portfolio} isComplete={preview.problemCount === 0} />}
+          {preview.portfolio && preview.problemCount === 0 && (
+            <Billing
+              billing={preview.portfolio.billing}
+              isPosting={draft.settings.throughBatch !== undefined}
+              disabled={isBusy}
+              onPost={(throughBatch) => change({ throughBatch })}
+            />
+          )}
           {preview.portfolio && <Accounts accounts={preview.portfolio.accounts} onChosen={() => change({})} />}
           {!isLongList && <Problems preview={preview} />}
         </>

@@ -5,7 +5,7 @@ import { Stat, StatRow } from '../../../components';
 import { useFormats } from '../../../hooks';
 
 export const PortfolioTotals = ({ summary, isComplete }: { summary: PortfolioImportSummary; isComplete: boolean }) => {
-  const { totalRead, fileTotal, ignored, total, previousTotal, asOf, throughBatch } = summary;
+  const { totalRead, fileTotal, ignored, total, previousTotal, asOf } = summary;
   const { money, day } = useFormats();
   const difference = subtractAmounts(fileTotal ?? totalRead, totalRead);
 
@@ -27,11 +27,7 @@ export const PortfolioTotals = ({ summary, isComplete }: { summary: PortfolioImp
         value={isComplete ? money(total) : '–'}
         hint={previousTotal === null ? 'None is loaded now' : `Now ${money(previousTotal)}`}
       />
-      <Stat
-        label="As of"
-        value={day(asOf)}
-        hint={throughBatch === 0 ? 'Allows for no export batch' : `Allows for orders up to batch ${throughBatch}`}
-      />
+      <Stat label="As of" value={day(asOf)} />
     </StatRow>
   );
 };

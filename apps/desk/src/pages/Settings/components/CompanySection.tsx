@@ -1,6 +1,6 @@
 import { Box, Stack } from '@mui/material';
 import { companyApi, type CompanySettings, companySettingsSchema } from '@sfr/contract';
-import { DISCOUNT_DECIMALS, TAX_RATE_DECIMALS } from '@sfr/domain';
+import { BILLING_WINDOW_DAYS, DISCOUNT_DECIMALS, TAX_RATE_DECIMALS } from '@sfr/domain';
 import { LANGUAGE_NAMES, LANGUAGES } from '@sfr/messages';
 
 import { useOfficeAction } from '../../../api';
@@ -98,6 +98,14 @@ export const CompanySection = () => {
               hint={t(companyWords.priceListHint)}
             />
             <InputField name="ageingEdges" label={t(companyWords.edges)} hint={t(companyWords.edgesHint)} />
+            <NumberField
+              name="unbilledDays"
+              min={1}
+              max={BILLING_WINDOW_DAYS}
+              decimals={0}
+              label={t(companyWords.unbilledDays)}
+              hint={t(companyWords.unbilledDaysHint)}
+            />
           </Box>
           <CheckField
             name="blockOutOfStock"

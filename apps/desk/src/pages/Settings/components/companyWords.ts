@@ -56,4 +56,9 @@ export const companyWords = defineWords({
   thisBrowser: { en: 'This browser', es: 'Este navegador' },
   deskLanguage: { en: 'Language', es: 'Idioma' },
   followBrowser: { en: "The browser's", es: 'El del navegador' },
+  unbilledDays: { en: 'Days to wait for an invoice', es: 'Días de espera de la factura' },
+  unbilledDaysHint: {
+    en: 'An exported order with no invoice uses credit for this long.',
+    es: 'Un pedido exportado sin factura ocupa cupo durante este tiempo.',
+  },
 });

@@ -2,8 +2,9 @@ import { type Ageing, type Band, bandsOf } from '@sfr/domain';
 import { selectAgeingEdges } from '@sfr/offline';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector, useFormats } from '../../../hooks';
+import { useAppSelector, useFormats, useT } from '../../../hooks';
 import { useBandColors } from '../useBandColors';
+import { receivableWords } from '../words';
 
 interface Props {
   ageing: Ageing;
@@ -14,6 +15,7 @@ interface Props {
 
 /** What is owed, from not due at the left to the oldest at the right. Credits have no length, so they are not in it. */
 export const AgeingBar = ({ ageing, chosen = null, thin }: Props) => {
+  const t = useT();
   const edges = useAppSelector(selectAgeingEdges);
   const colorOf = useBandColors();
   const { money } = useFormats();
@@ -21,10 +23,15 @@ export const AgeingBar = ({ ageing, chosen = null, thin }: Props) => {
   if (owed.length === 0) return null;
 
   const largest = Math.max(...owed.map(({ amount }) => amount));
-  const description = owed.map(({ label, amount }) => `${label}: ${money(amount)}`).join('; ');
+  const description = owed.map(({ label, amount }) => `${t(label)}: ${money(amount)}`).join('; ');
 
   return (
-    <View accessible role="img" aria-label={`Ageing. ${description}`} style={[styles.bar, thin && styles.thin]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t(receivableWords.ageingBar, { bands: description })}
+      style={[styles.bar, thin && styles.thin]}
+    >
       {owed.map(({ band, amount }) => (
         <View
           key={band}

@@ -3,8 +3,9 @@ import { selectAgeingEdges } from '@sfr/offline';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row, Text, Touchable } from '../../../components';
-import { useAppSelector, useFormats } from '../../../hooks';
+import { useAppSelector, useFormats, useT } from '../../../hooks';
 import { CORNER, SPACE, tintOf, useColors } from '../../../theme';
+import { receivableWords } from '../words';
 
 import { Swatch } from './Swatch';
 
@@ -19,6 +20,7 @@ interface Props {
 
 /** Each band with its amount. A tap shows only its documents, and a second tap all of them again. */
 export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
+  const t = useT();
   const colors = useColors();
   const { money } = useFormats();
   const { fontScale } = useWindowDimensions();
@@ -26,7 +28,7 @@ export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
   const isWide = bands.some(({ amount }) => money(amount).length * fontScale > NARROW_TILE_LENGTH);
 
   return (
-    <View role="group" aria-label="Filter by age" style={styles.grid}>
+    <View role="group" aria-label={t(receivableWords.filterByAge)} style={styles.grid}>
       {bands.map(({ band, label, amount }) => {
         const isChosen = band === chosen;
         const isEmpty = amount === 0;
@@ -35,7 +37,7 @@ export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
             key={band}
             role="checkbox"
             aria-checked={isChosen}
-            aria-label={`${label}: ${money(amount)}`}
+            aria-label={`${t(label)}: ${money(amount)}`}
             onPress={() => onChoose(isChosen ? null : band)}
             style={[
               styles.tile,
@@ -46,8 +48,8 @@ export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
           >
             <Row gap="xs">
               <Swatch band={band} />
-              <Text variant="caption" numberOfLines={1}>
-                {label}
+              <Text variant="caption" style={styles.label}>
+                {t(label)}
               </Text>
             </Row>
             <Text variant={isEmpty ? 'detail' : 'label'}>{isEmpty ? '–' : money(amount)}</Text>
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER,
   },
+  label: { flexShrink: 1 },
   wide: { flexBasis: '45%' },
 });

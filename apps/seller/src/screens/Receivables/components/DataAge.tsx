@@ -2,28 +2,26 @@ import type { Freshness } from '@sfr/domain';
 import { StyleSheet } from 'react-native';
 
 import { Notice, Text } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useT } from '../../../hooks';
 import { useRefreshDebts } from '../useRefreshDebts';
-import { ageText, days } from '../wording';
+import { receivableWords, staleAdviceWords } from '../words';
 
 /** Goes with every figure: accounting's date and the last sync. `flagStale` is for where no `StaleNotice` fits. */
 export const DataAge = ({ freshness, flagStale }: { freshness: Freshness; flagStale?: boolean }) => {
-  const text = ageText(freshness, useFormats());
+  const t = useT();
+  const { asOf, syncedAt: at, daysOld } = freshness;
+  const age = asOf === null ? t(receivableWords.synced, { at }) : t(receivableWords.booksOf, { asOf, at });
   const isFlagged = flagStale && freshness.staleBecause !== null;
 
   return (
     <Text variant="caption" tone={isFlagged ? 'warning' : 'muted'} style={styles.age}>
-      {isFlagged ? `${days(freshness.daysOld)} old. ${text}` : text}
+      {isFlagged ? t(receivableWords.oldBooks, { count: daysOld, age }) : age}
     </Text>
   );
 };
 
-const STALE_ADVICE = {
-  notSynced: 'Payments since then are missing.',
-  notImported: 'At the last sync the office had loaded nothing newer.',
-};
-
 export const StaleNotice = ({ freshness }: { freshness: Freshness }) => {
+  const t = useT();
   const { onPress } = useRefreshDebts();
   if (freshness.staleBecause === null) return null;
 
@@ -31,9 +29,9 @@ export const StaleNotice = ({ freshness }: { freshness: Freshness }) => {
     <Notice
       tone="warning"
       icon="clock-alert-outline"
-      title={`These debts are ${days(freshness.daysOld)} old`}
-      text={STALE_ADVICE[freshness.staleBecause]}
-      action={{ label: 'Refresh', onPress }}
+      title={t(receivableWords.staleTitle, { count: freshness.daysOld })}
+      text={t(staleAdviceWords[freshness.staleBecause])}
+      action={{ label: t(receivableWords.refresh), onPress }}
     />
   );
 };

@@ -3,22 +3,38 @@ import { selectCreditStanding } from '@sfr/offline';
 import { StyleSheet } from 'react-native';
 
 import { Figure, Row } from '../../../components';
-import { useAppSelector, useFormats } from '../../../hooks';
+import { useAppSelector, useFormats, useT } from '../../../hooks';
 import { SPACE } from '../../../theme';
-import { creditLeftLook, days } from '../wording';
+import { creditLeftLook } from '../looks';
+import { receivableWords } from '../words';
 
 /** Since when the customer owes, and how much more they can buy. */
 export const DebtAges = ({ customerId, debt }: { customerId: string; debt: Debt }) => {
+  const t = useT();
   const formats = useFormats();
   const creditLeft = creditLeftOf(useAppSelector((state) => selectCreditStanding(state, customerId)));
-  const credit = creditLeft === null ? { label: 'Credit', value: 'No limit' } : creditLeftLook(creditLeft, formats);
+  const credit =
+    creditLeft === null
+      ? { label: t(receivableWords.credit), value: t(receivableWords.noLimit) }
+      : creditLeftLook(creditLeft, t, formats);
   const { oldestInvoiceDays } = debt;
   const isLate = standingOf(debt) === 'overdue';
 
   return (
     <Row spread wrap style={styles.figures}>
-      {oldestInvoiceDays !== null && <Figure label="Oldest invoice" value={`${days(oldestInvoiceDays)} old`} />}
-      {isLate && <Figure label="Worst overdue" value={days(debt.worstDaysOverdue)} tone="danger" />}
+      {oldestInvoiceDays !== null && (
+        <Figure
+          label={t(receivableWords.oldestInvoice)}
+          value={t(receivableWords.daysOld, { count: oldestInvoiceDays })}
+        />
+      )}
+      {isLate && (
+        <Figure
+          label={t(receivableWords.worstOverdue)}
+          value={t(receivableWords.days, { count: debt.worstDaysOverdue })}
+          tone="danger"
+        />
+      )}
       <Figure {...credit} align={isLate || oldestInvoiceDays !== null ? 'right' : undefined} />
     </Row>
   );

@@ -1,12 +1,13 @@
 import { type Debtor, findByNumber, type Standing, standingOf } from '@sfr/domain';
-import { selectCustomerInvoices } from '@sfr/offline';
+import { selectCustomerInvoices, selectReductionsByCustomer } from '@sfr/offline';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Mark, type MarkLook, Row, Text, Touchable } from '../../../components';
-import { useAppNavigation, useAppSelector, useFormats } from '../../../hooks';
+import { useAppNavigation, useAppSelector, useFormats, useT } from '../../../hooks';
 import { SPACE, useColors } from '../../../theme';
-import { overdueText, totalLook } from '../wording';
+import { overdueText, totalLook } from '../looks';
+import { receivableWords } from '../words';
 
 import { AgeingBar } from './AgeingBar';
 
@@ -21,24 +22,33 @@ const MARKS: Record<Standing, MarkLook> = {
 const LEAST_NUMBER_LENGTH = 3;
 
 const DebtorRowView = ({ debtor: { customer, debt, creditLeft }, query }: { debtor: Debtor; query: string }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const colors = useColors();
   const formats = useFormats();
   const invoices = useAppSelector((state) => selectCustomerInvoices(state, customer.id));
+  const reductions = useAppSelector((state) => selectReductionsByCustomer(state).get(customer.id));
   const standing = standingOf(debt);
-  const total = totalLook(debt, formats);
-  const [match] = query.trim().length >= LEAST_NUMBER_LENGTH ? findByNumber(invoices, query) : [];
+  const total = totalLook(debt, t, formats);
+  const isNumber = query.trim().length >= LEAST_NUMBER_LENGTH;
+  const [open] = isNumber ? findByNumber(invoices, query) : [];
+  const [reduced] = isNumber && !open ? findByNumber(reductions ?? [], query) : [];
+  const match =
+    (open && t(receivableWords.hasNumber, { number: open.number })) ??
+    (reduced && t(receivableWords.reducedNumber, { number: reduced.number }));
 
   return (
     <Touchable
       testID="debtor"
-      onPress={() => navigation.navigate('Portfolio', { customerId: customer.id, find: match && query })}
+      onPress={() =>
+        navigation.navigate('Portfolio', { customerId: customer.id, find: match && query, isReduced: Boolean(reduced) })
+      }
       style={[styles.row, { borderBottomColor: colors.line }]}
     >
       <Mark {...MARKS[standing]} />
       <View style={styles.fill}>
-        <Row style={styles.heading}>
-          <Text variant="name" numberOfLines={2} style={styles.fill}>
+        <Row wrap style={styles.heading}>
+          <Text variant="name" numberOfLines={2} style={styles.name}>
             {customer.name}
           </Text>
           <Text variant="name" tone={total.tone}>
@@ -47,15 +57,15 @@ const DebtorRowView = ({ debtor: { customer, debt, creditLeft }, query }: { debt
         </Row>
         <Row>
           <Text variant="detail" numberOfLines={1} style={styles.fill}>
-            {[customer.code, match ? `has ${match.number}` : customer.area].filter(Boolean).join(' · ')}
+            {[customer.code, match ?? customer.area].filter(Boolean).join(' · ')}
           </Text>
           {standing === 'inCredit' && <Badge tone="success" label={total.label} />}
-          {creditLeft !== null && creditLeft < 0 && <Badge tone="warning" label="Over limit" />}
+          {creditLeft !== null && creditLeft < 0 && <Badge tone="warning" label={receivableWords.overLimitBadge} />}
         </Row>
         {standing === 'overdue' && (
           <View style={styles.lateness}>
             <Text variant="detail" tone="danger">
-              {overdueText(debt, formats)}
+              {overdueText(debt, t)}
             </Text>
             <AgeingBar thin ageing={debt} />
           </View>
@@ -77,6 +87,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   fill: { flex: 1 },
-  heading: { alignItems: 'flex-start' },
+  // A long amount takes a line of its own rather than run off the row.
+  heading: { alignItems: 'flex-start', rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   lateness: { gap: SPACE.xs, paddingBottom: SPACE.xs },
 });

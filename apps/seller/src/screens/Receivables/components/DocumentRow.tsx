@@ -1,43 +1,44 @@
-import { type AgedDocument, DOCUMENT_KIND_LABELS, type Formats, isCredit } from '@sfr/domain';
+import { type AgedDocument, isCredit } from '@sfr/domain';
+import { documentKindWords, type Translator } from '@sfr/messages';
 
 import { Badge, Text } from '../../../components';
-import { useFormats } from '../../../hooks';
-import { days } from '../wording';
+import { useFormats, useT } from '../../../hooks';
+import { receivableWords } from '../words';
 
 import { LedgerRow } from './LedgerRow';
 import { Swatch } from './Swatch';
 
-const storyOf = (document: AgedDocument, { day, money }: Formats): string => {
-  const { kind, amount, paid, issueDate } = document;
-  const label = DOCUMENT_KIND_LABELS[kind];
+const storyOf = (document: AgedDocument, t: Translator): string => {
+  const { amount, paid, issueDate } = document;
+  const kind = t(documentKindWords[document.kind]);
   return [
-    amount === null ? label : `${label} of ${money(Math.abs(amount))}`,
-    issueDate !== null && `issued ${day(issueDate)}`,
-    paid && `${money(paid)}\u00a0${isCredit(document) ? 'used' : 'paid'}`,
+    amount === null ? kind : t(receivableWords.documentOf, { kind, amount: Math.abs(amount) }),
+    issueDate !== null && t(receivableWords.issuedOn, { day: issueDate }),
+    paid && t(document.kind === 'invoice' ? receivableWords.paidPart : receivableWords.usedPart, { amount: paid }),
   ]
     .filter(Boolean)
     .join(' · ');
 };
 
 const Lateness = ({ document: { daysOverdue, dueInDays, band } }: { document: AgedDocument }) => {
+  const t = useT();
   if (daysOverdue > 0) {
     return (
       <Text variant="label" tone="danger">
-        {days(daysOverdue)} overdue
+        {t(receivableWords.daysOverdue, { count: daysOverdue })}
       </Text>
     );
   }
   if (dueInDays !== null) {
-    return (
-      <Badge tone="info" icon="clock-outline" label={dueInDays === 0 ? 'Due today' : `Due in ${days(dueInDays)}`} />
-    );
+    return <Badge tone="info" icon="clock-outline" label={t(receivableWords.dueIn, { count: dueInDays })} />;
   }
-  return band === 'notDue' ? <Text variant="detail">Not due</Text> : null;
+  return band === 'notDue' ? <Text variant="detail">{t({ code: 'band_not_due' })}</Text> : null;
 };
 
 export const DocumentRow = ({ document }: { document: AgedDocument }) => {
+  const t = useT();
   const formats = useFormats();
-  const undated = isCredit(document) ? 'In the customer’s favour' : 'No due date';
+  const undated = t(isCredit(document) ? receivableWords.inFavour : receivableWords.noDueDate);
 
   return (
     <LedgerRow
@@ -46,9 +47,9 @@ export const DocumentRow = ({ document }: { document: AgedDocument }) => {
       number={document.number}
       amount={formats.money(document.balance)}
       amountTone={isCredit(document) ? 'success' : 'text'}
-      when={document.dueDate === null ? undated : `Due ${formats.day(document.dueDate)}`}
+      when={document.dueDate === null ? undated : t(receivableWords.dueOn, { day: document.dueDate })}
       status={<Lateness document={document} />}
-      story={storyOf(document, formats)}
+      story={storyOf(document, t)}
     />
   );
 };

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row, Text } from '../../../components';
+import { useT } from '../../../hooks';
 import { SPACE, type Tone, useColors } from '../../../theme';
+import { receivableWords } from '../words';
 
 interface Props {
   /** Before the number. */
@@ -18,6 +20,7 @@ interface Props {
 
 /** One document on three lines: its number and amount, when it is due and how that stands, and the rest in words. */
 export const LedgerRow = ({ lead, number, amount, amountTone, when, status, story, testID }: Props) => {
+  const t = useT();
   const colors = useColors();
 
   return (
@@ -25,7 +28,7 @@ export const LedgerRow = ({ lead, number, amount, amountTone, when, status, stor
       <Row>
         {lead}
         <Text variant="name" numberOfLines={2} style={styles.number}>
-          {number || 'No number'}
+          {number || t(receivableWords.noNumber)}
         </Text>
         <Text variant="name" tone={amountTone}>
           {amount}

@@ -1,13 +1,18 @@
 import { EmptyState } from '../../../components';
+import { useT } from '../../../hooks';
 import { useRefreshDebts } from '../useRefreshDebts';
-import { NO_PORTFOLIO } from '../wording';
+import { receivableWords } from '../words';
 
-export const NoPortfolio = () => (
-  <EmptyState
-    icon="file-question-outline"
-    tone="warning"
-    title={NO_PORTFOLIO}
-    text="Debts are unknown, which does not mean that nothing is owed. Ask the office to load them, then refresh."
-    action={useRefreshDebts()}
-  />
-);
+export const NoPortfolio = () => {
+  const t = useT();
+  const refresh = useRefreshDebts();
+  return (
+    <EmptyState
+      icon="file-question-outline"
+      tone="warning"
+      title={t(receivableWords.noPortfolio)}
+      text={t(receivableWords.noPortfolioHelp)}
+      action={refresh}
+    />
+  );
+};

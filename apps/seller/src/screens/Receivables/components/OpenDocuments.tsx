@@ -1,10 +1,12 @@
-import { type AgedDocument, type Band, countOf, type DocumentSort, sortDocuments } from '@sfr/domain';
+import { type AgedDocument, type Band, type DocumentSort, sortDocuments } from '@sfr/domain';
 import type { Statement } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, EmptyState, List, Row, Text } from '../../../components';
+import { useT } from '../../../hooks';
 import { SPACE, useColors } from '../../../theme';
+import { debtSortWords, receivableWords } from '../words';
 
 import { AgeingBar } from './AgeingBar';
 import { BandPicker } from './BandPicker';
@@ -14,11 +16,7 @@ import { DebtFigures } from './DebtFigures';
 import { DocumentRow } from './DocumentRow';
 import { SortChoice } from './SortChoice';
 
-const SORTS = [
-  { value: 'due', label: 'Due date' },
-  { value: 'newest', label: 'Newest' },
-  { value: 'balance', label: 'Balance' },
-] as const;
+const SORTS: readonly DocumentSort[] = ['due', 'newest', 'balance'];
 
 interface Props {
   statement: Statement;
@@ -29,6 +27,7 @@ interface Props {
 
 export const OpenDocuments = ({ statement, found, query }: Props) => {
   const { customer, debt, freshness } = statement;
+  const t = useT();
   const colors = useColors();
   const [chosenBand, setBand] = useState<Band | null>(null);
   const [sort, setSort] = useState<DocumentSort>('due');
@@ -53,9 +52,16 @@ export const OpenDocuments = ({ statement, found, query }: Props) => {
       {found.length > 0 && (
         <Row spread wrap style={[styles.tools, { borderColor: colors.line }]}>
           <Text variant="detail">
-            {band === null ? countOf(shown.length, 'item') : `${shown.length} of ${found.length}`}
+            {band === null
+              ? t(receivableWords.items, { count: shown.length })
+              : t(receivableWords.someItems, { shown: shown.length, count: found.length })}
           </Text>
-          <SortChoice label="Sort documents by" options={SORTS} value={sort} onChange={setSort} />
+          <SortChoice
+            label={t(receivableWords.sortDocuments)}
+            options={SORTS.map((value) => ({ value, label: t(debtSortWords[value]) }))}
+            value={sort}
+            onChange={setSort}
+          />
         </Row>
       )}
     </View>
@@ -63,11 +69,14 @@ export const OpenDocuments = ({ statement, found, query }: Props) => {
 
   const empty = () => {
     if (isSearching) {
-      return <EmptyState icon="magnify" title="No open document has that number" text="Look under Recently reduced." />;
+      return (
+        <EmptyState icon="magnify" title={t(receivableWords.noSuchNumber)} text={t(receivableWords.lookUnderReduced)} />
+      );
     }
-    if (found.length === 0) return <EmptyState icon="check-circle-outline" tone="success" title="Owes nothing" />;
-    const showAll = { label: 'Show all', onPress: () => setBand(null) };
-    return <EmptyState icon="filter-outline" title="Nothing of that age" action={showAll} />;
+    if (found.length === 0)
+      return <EmptyState icon="check-circle-outline" tone="success" title={t(receivableWords.owesNothing)} />;
+    const showAll = { label: t(receivableWords.showAll), onPress: () => setBand(null) };
+    return <EmptyState icon="filter-outline" title={t(receivableWords.noneOfThatAge)} action={showAll} />;
   };
 
   return (

@@ -1,17 +1,21 @@
 import { type Reduction, subtractAmounts } from '@sfr/domain';
 
 import { Badge } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+import { receivableWords } from '../words';
 
 import { LedgerRow } from './LedgerRow';
 import { Swatch } from './Swatch';
 
 /** Accounting does not say why a debt shrank, so the row does not call it a payment. */
 export const ReductionRow = ({ reduction }: { reduction: Reduction }) => {
-  const { day, money } = useFormats();
+  const t = useT();
+  const { money } = useFormats();
   const { number, dueDate, previousBalance, balance, noticedOn } = reduction;
   const isGone = balance === 0;
-  const change = isGone ? `Was ${money(previousBalance)}` : `From ${money(previousBalance)} to ${money(balance)}`;
+  const change = isGone
+    ? t(receivableWords.was, { before: previousBalance })
+    : t(receivableWords.fellTo, { before: previousBalance, after: balance });
 
   return (
     <LedgerRow
@@ -20,15 +24,15 @@ export const ReductionRow = ({ reduction }: { reduction: Reduction }) => {
       number={number}
       amount={money(subtractAmounts(balance, previousBalance))}
       amountTone="success"
-      when={`Seen ${day(noticedOn)}`}
+      when={t(receivableWords.seenOn, { day: noticedOn })}
       status={
         <Badge
           tone="success"
           icon={isGone ? 'check-bold' : 'arrow-down'}
-          label={isGone ? 'No longer listed' : 'Reduced'}
+          label={isGone ? receivableWords.noLongerListed : receivableWords.fell}
         />
       }
-      story={dueDate === null ? change : `${change} · due ${day(dueDate)}`}
+      story={dueDate === null ? change : `${change} · ${t(receivableWords.wasDue, { day: dueDate })}`}
     />
   );
 };

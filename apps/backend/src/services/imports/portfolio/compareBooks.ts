@@ -1,0 +1,43 @@
+import { type BillingRow, type Day, pairDocuments, reductionsIn } from '@sfr/domain';
+
+import type { Portfolio } from '../../receivables/portfolios';
+
+import type { Document } from './placeDocuments';
+
+interface Compared {
+  asOf: Day;
+  /** Settled ones included. */
+  documents: Document[];
+  /** The rows of ignored accounts. */
+  setAside: Document[];
+  current: Portfolio | undefined;
+  currentDocuments: Document[];
+}
+
+const listedOf = (document: Document): BillingRow & Pick<Document, 'kind'> => ({
+  customerId: document.customerId,
+  number: document.number,
+  kind: document.kind,
+  issueDate: document.issue_date,
+  dueDate: document.due_date,
+  amount: document.amount,
+  balance: document.balance,
+  order: document.order,
+  isNew: false,
+});
+
+/** What a file has that the current portfolio lacks, and which debts it shows smaller. */
+export const compareBooks = ({ asOf, documents, setAside, current, currentDocuments }: Compared) => {
+  const rows = documents.map(listedOf);
+  const pairing = pairDocuments(currentDocuments.map(listedOf), rows);
+  // A further instalment, or an invoice that is now overpaid, is a new row and no new invoice.
+  const known = new Set(currentDocuments.map(({ customerId, number }) => number && customerId + number));
+  for (const row of pairing.added) row.isNew = !known.has(row.customerId + row.number);
+
+  // What an older file lacks had not been invoiced yet; it was not paid.
+  const isLater = current !== undefined && asOf >= current.asOf;
+  return {
+    invoices: rows.filter(({ kind }) => kind === 'invoice'),
+    reductions: isLater ? reductionsIn(pairing, asOf, setAside.map(listedOf)) : [],
+  };
+};

@@ -4,6 +4,8 @@ import * as z from 'zod';
 
 export const amountSchema: z.ZodType<Amount, number> = z.number();
 export const unitPriceSchema: z.ZodType<UnitPrice, number> = z.number();
+/** A fraction: 0.19 is 19%. */
+export const taxRateSchema = z.number().min(0).max(1);
 export const daySchema: z.ZodType<Day, string> = z.iso.date();
 export const instantSchema: z.ZodType<Instant, string> = z.iso.datetime({ offset: true });
 export const idSchema = z.string().min(1).max(LIMITS.idLength);

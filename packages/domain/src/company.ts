@@ -1,5 +1,7 @@
 import type { Language } from '@sfr/messages';
 
+import type { Decimals } from './money';
+
 export const DEFAULT_AGEING_EDGES: readonly number[] = [30, 60, 90];
 
 export interface Company {
@@ -9,8 +11,11 @@ export interface Company {
   currency: string;
   /** Of what customers receive: receipts and statements. */
   language: Language;
-  /** A fraction: 0.19 is 19%. */
+  /** A fraction: 0.19 is 19%. A product can have its own. */
   taxRate: number;
+  decimals: Decimals;
+  /** Only how the phone shows them: prices are always net underneath. */
+  showPricesWithTax: boolean;
   maxDiscountPct: number;
   blockOutOfStock: boolean;
   /** Null from a server that names none; the first price list then stands in. */

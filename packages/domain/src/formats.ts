@@ -1,5 +1,5 @@
 import { type Day, type Instant, localNoon } from './days';
-import { type Amount, AMOUNT_DECIMALS, PRICE_DECIMALS, type UnitPrice } from './money';
+import { type Amount, AMOUNT_DECIMALS, decimalsOf, PRICE_DECIMALS, type UnitPrice } from './money';
 
 /** How figures read on screens and on paper. */
 export interface Formats {
@@ -21,18 +21,19 @@ const onFirstUse = <Made>(make: () => Made): (() => Made) => {
 
 /** Formatters are slow to make, so keep the result. Without a locale or a time zone, they are the device's own. */
 export const createFormats = (currency: string, locale?: string, timeZone?: string): Formats => {
-  const inCurrency = (maximumFractionDigits: number) =>
+  const inCurrency = (minimumFractionDigits: number, maximumFractionDigits: number) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
-      minimumFractionDigits: AMOUNT_DECIMALS,
+      minimumFractionDigits,
       maximumFractionDigits,
     });
   const date = { year: 'numeric', month: 'short', day: 'numeric' } as const;
   const clock = { hour: 'numeric', minute: '2-digit', timeZone } as const;
 
-  const money = onFirstUse(() => inCurrency(AMOUNT_DECIMALS));
-  const price = onFirstUse(() => inCurrency(PRICE_DECIMALS));
+  const money = onFirstUse(() => inCurrency(AMOUNT_DECIMALS, AMOUNT_DECIMALS));
+  const price = onFirstUse(() => inCurrency(AMOUNT_DECIMALS, PRICE_DECIMALS));
+  const wholeMoney = onFirstUse(() => inCurrency(0, 0));
   const number = onFirstUse(() => new Intl.NumberFormat(locale, { maximumFractionDigits: PRICE_DECIMALS }));
   const percent = onFirstUse(() => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 }));
   const day = onFirstUse(() => new Intl.DateTimeFormat(locale, date));
@@ -40,9 +41,13 @@ export const createFormats = (currency: string, locale?: string, timeZone?: stri
   const time = onFirstUse(() => new Intl.DateTimeFormat(locale, clock));
   const moment = onFirstUse(() => new Intl.DateTimeFormat(locale, { ...date, ...clock }));
 
+  // The Colombian peso has cents on paper, and nobody writes them.
+  const hidesZeroCents = decimalsOf(currency) === 0 || currency.toUpperCase() === 'COP';
+  const isWhole = (value: number) => hidesZeroCents && Number.isInteger(value);
+
   return {
-    money: (value) => money().format(value),
-    price: (value) => price().format(value),
+    money: (value) => (isWhole(value) ? wholeMoney : money)().format(value),
+    price: (value) => (isWhole(value) ? wholeMoney : price)().format(value),
     number: (value) => number().format(value),
     percent: (value) => percent().format(value),
     day: (value) => day().format(localNoon(value)),

@@ -18,6 +18,20 @@ export const PRICE_DECIMALS = 4;
 export const DISCOUNT_DECIMALS = 2;
 export const TAX_RATE_DECIMALS = 6;
 
+/** What a company rounds its orders to: whole units, or cents. */
+export const ORDER_DECIMALS = [0, AMOUNT_DECIMALS] as const;
+
+export type Decimals = (typeof ORDER_DECIMALS)[number];
+
+/** By ISO 4217. */
+const WITHOUT_MINOR_UNIT = new Set('BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'.split(' '));
+
+export const decimalsOf = (currency: string): Decimals =>
+  WITHOUT_MINOR_UNIT.has(currency.toUpperCase()) ? 0 : AMOUNT_DECIMALS;
+
+/** The cents in the smallest amount that has these decimals. */
+export const stepOf = (decimals: Decimals): Cents => 10 ** (AMOUNT_DECIMALS - decimals);
+
 /** The decimal as a whole number of its smallest unit: `toUnits(1.25, 2)` is 125. Never negative zero. */
 export const toUnits = (value: number, decimals: number): number => Math.round(value * 10 ** decimals) + 0;
 
@@ -58,14 +72,18 @@ export const scaleRounded = (value: number, numerator: number, denominator: numb
 };
 
 /** Splits an amount in proportion to the weights by largest remainder, so that the parts add up to it exactly. */
-export const shareAmount = (amount: Amount, weights: readonly Amount[]): Amount[] => {
-  const cents = toCents(amount);
+export const shareAmount = (
+  amount: Amount,
+  weights: readonly Amount[],
+  decimals: Decimals = AMOUNT_DECIMALS,
+): Amount[] => {
+  const steps = toUnits(amount, decimals);
   const totalWeight = toCents(sumOf(weights, (weight) => weight));
   if (totalWeight === 0) return weights.map(() => 0);
 
-  const parts = weights.map((weight, index) => ({ index, ...divideProduct(cents, toCents(weight), totalWeight) }));
-  const spareCents = parts.reduce((left, part) => left - part.quotient, cents);
+  const parts = weights.map((weight, index) => ({ index, ...divideProduct(steps, toCents(weight), totalWeight) }));
+  const spareSteps = parts.reduce((left, part) => left - part.quotient, steps);
   const byRemainder = [...parts].sort((a, b) => b.remainder - a.remainder || a.index - b.index);
-  for (const part of byRemainder.slice(0, spareCents)) part.quotient += 1;
-  return parts.map((part) => fromCents(part.quotient));
+  for (const part of byRemainder.slice(0, spareSteps)) part.quotient += 1;
+  return parts.map((part) => fromCents(part.quotient * stepOf(decimals)));
 };

@@ -13,7 +13,7 @@ export const frozen = ({ lines = [{}], customer = {}, document = 1, taxRate = 0.
     .map((line, index) => ({ qty: 2, unitPrice: 5, discountPct: 0, productCode: `P${index + 1}`, ...line }))
     .map((line) => ({ ...line, lineTotal: lineTotalOf(line) }));
   const totals = orderTotalsOf(priced, taxRate);
-  const taxes = lineTaxesOf({ lines: priced, tax: totals.tax });
+  const taxes = lineTaxesOf({ lines: priced, taxRate, decimals: 2 });
   return {
     document,
     documentName: `SO-${document}`,

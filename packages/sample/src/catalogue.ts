@@ -1,9 +1,10 @@
-import { type Price, type Product, scaleRounded } from '@sfr/domain';
+import { type Price, type PriceBreak, type Product, scaleRounded } from '@sfr/domain';
 
 import type { Market } from './markets/market';
 import type { Random } from './random';
 
 const PERCENT_OF_DEFAULT = [100, 94, 97];
+const PERCENT_BY_THE_CASE = 96;
 
 /** An EAN-13 in the range that is reserved for use inside one company. */
 const barcodeOf = (serial: number): string => {
@@ -19,11 +20,12 @@ const stockOf = (random: Random, index: number): number => {
 };
 
 export const generateCatalogue = (random: Random, market: Market, count: number) => {
-  const kinds = market.goods.flatMap(({ name, sizes, cents }) =>
-    sizes.map((size, step) => ({ name, size, cents: cents + scaleRounded(cents, step * 7, 10) })),
+  const kinds = market.goods.flatMap(({ sizes, cents, ...goods }) =>
+    sizes.map((size, step) => ({ ...goods, size, cents: cents + scaleRounded(cents, step * 7, 10) })),
   );
   const products: Product[] = [];
   const prices: Price[] = [];
+  const priceBreaks: PriceBreak[] = [];
   const taken = new Set<string>();
 
   for (let index = 0; index < count; index += 1) {
@@ -36,6 +38,7 @@ export const generateCatalogue = (random: Random, market: Market, count: number)
     const name = names.find((candidate) => !taken.has(candidate)) ?? `${names[0]}, lot ${index + 1}`;
     const code = `P${String(index + 1).padStart(4, '0')}`;
     const supplier = market.supplierOf(brand);
+    const packed = random.pick([6, 12, 24]);
 
     products.push({
       id: code,
@@ -44,18 +47,28 @@ export const generateCatalogue = (random: Random, market: Market, count: number)
       name,
       supplierId: supplier,
       supplierName: supplier,
-      packContent: random.pick([6, 12, 24]),
+      packContent: market.hasCases ? 1 : packed,
+      caseQty: market.hasCases ? packed : null,
+      category: kind.category ?? null,
+      taxRate: kind.taxRate ?? null,
       unit: market.unit,
       stock: stockOf(random, index),
       active: true,
     });
     taken.add(name);
 
-    const listedCents = kind.cents + random.between(-15, 30) * 5;
+    const listedCents = kind.cents + random.between(-15, 30) * (market.hasCases ? 1 : 5);
     for (const [list, priceListId] of market.priceLists.entries()) {
       const price: number = market.money(scaleRounded(listedCents, PERCENT_OF_DEFAULT[list] ?? 100, 100));
       prices.push({ productId: code, priceListId, price });
+      if (market.hasCases)
+        priceBreaks.push({
+          productId: code,
+          priceListId,
+          minQty: packed,
+          price: scaleRounded(price, PERCENT_BY_THE_CASE, 100),
+        });
     }
   }
-  return { products, prices };
+  return { products, prices, priceBreaks };
 };

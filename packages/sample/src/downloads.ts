@@ -50,6 +50,7 @@ export const masterOf = (sample: SampleCompany, sellerCode = 'S01'): SampleMaste
     customers,
     products: sample.products,
     prices: sample.prices,
+    priceBreaks: sample.priceBreaks,
     sellerProducts: sample.sellerProducts.filter((allowed) => allowed.sellerCode === sellerCode),
     ...planOf(sample, sellerCode),
     reasons: [...sample.reasons],
@@ -68,7 +69,11 @@ export const historyOf = (sample: SampleCompany, sellerCode = 'S01'): HistoryAns
   const history = sample.pastOrders
     .filter(({ customerId }) => customerIds.has(customerId))
     .flatMap(({ number, customerId, date, lines }) => {
-      const totalled = lines.map((line) => ({ ...line, lineTotal: lineTotalOf(line) }));
+      const totalled = lines.map((line) => ({
+        ...line,
+        taxRate: products.get(line.productId)?.taxRate,
+        lineTotal: lineTotalOf(line),
+      }));
       const { total } = orderTotalsOf(totalled, sample.company.taxRate);
       return totalled.map(({ productId, qty, lineTotal }, index) => ({
         id: `${number}:${index + 1}`,

@@ -1,4 +1,4 @@
-import { indexBy } from '@sfr/domain';
+import { indexBy, toUnits } from '@sfr/domain';
 import Papa from 'papaparse';
 
 import type { SampleCompany } from './types';
@@ -12,7 +12,7 @@ export const filesOf = (sample: SampleCompany) => {
 
   return {
     products: csv(
-      'code name barcode supplier pack_content unit stock',
+      'code name barcode supplier pack_content unit stock tax_pct category case_qty',
       sample.products.map((product) => [
         product.code,
         product.name,
@@ -21,11 +21,19 @@ export const filesOf = (sample: SampleCompany) => {
         product.packContent,
         product.unit,
         product.stock,
+        typeof product.taxRate === 'number' ? toUnits(product.taxRate, 4) / 100 : null,
+        product.category,
+        product.caseQty,
       ]),
     ),
     prices: csv(
-      'product price_list price',
-      sample.prices.map(({ productId, priceListId, price }) => [productId, priceListId, price.toFixed(2)]),
+      'product price_list price min_qty',
+      [...sample.prices, ...sample.priceBreaks].map((row) => [
+        row.productId,
+        row.priceListId,
+        row.price.toFixed(2),
+        'minQty' in row ? row.minQty : null,
+      ]),
     ),
     stock: csv(
       'product stock',

@@ -42,7 +42,7 @@ const generatePastOrders = (
         lines: random.several(favourites, random.between(3, 4)).map(({ id }) => ({
           productId: id,
           qty: random.between(1, 9),
-          unitPrice: priceOf(id, customer.priceListId) ?? 0,
+          unitPrice: priceOf(id, customer.priceListId).price ?? 0,
           discountPct: 0,
         })),
       }));
@@ -57,7 +57,7 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
   const random = createRandom(seed);
 
   const sellers = generateSellers(market, size.sellers);
-  const { products, prices } = generateCatalogue(random, market, size.products);
+  const { products, prices, priceBreaks } = generateCatalogue(random, market, size.products);
   const customers = generateCustomers(random, market, sellers, size.customers, today);
   const allowedEvery = products.length / allowedProducts;
 
@@ -69,6 +69,8 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
       name: 'Andina Wholesale',
       currency: 'USD',
       taxRate: 0.19,
+      decimals: 2,
+      showPricesWithTax: false,
       maxDiscountPct: 15,
       blockOutOfStock: false,
       defaultPriceListId: market.priceLists[0],
@@ -80,6 +82,7 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
     priceLists: market.priceLists.map((id) => ({ id, name: id })),
     products,
     prices,
+    priceBreaks,
     sellerProducts: products
       .filter((_, index) => allowedProducts > 0 && index % allowedEvery < 1)
       .map(({ id }) => ({ sellerCode: sellers[0]?.code ?? '', productId: id })),

@@ -5,9 +5,12 @@ import {
   type Day,
   isAllowed,
   lineTotalOf,
+  NO_DETAILS,
   type Order,
   orderNumber,
   orderTotalsOf,
+  priceAt,
+  taxRateFor,
 } from '@sfr/domain';
 
 import { createRandom } from './random';
@@ -16,8 +19,8 @@ import type { SampleCompany } from './types';
 /** Makes a seller's ready orders, numbered in turn, that the backend will accept. */
 export const createOrderMaker = (sample: SampleCompany, sellerCode: string, seed: number) => {
   const random = createRandom(seed);
-  const { taxRate, maxDiscountPct, defaultPriceListId } = sample.company;
-  const priceOf = createPriceLookup(sample.prices, defaultPriceListId);
+  const { taxRate, decimals, maxDiscountPct, defaultPriceListId } = sample.company;
+  const priceOf = createPriceLookup(sample.prices, defaultPriceListId, sample.priceBreaks);
   const allowedIds = new Set(
     sample.sellerProducts.filter((allowed) => allowed.sellerCode === sellerCode).map(({ productId }) => productId),
   );
@@ -26,9 +29,10 @@ export const createOrderMaker = (sample: SampleCompany, sellerCode: string, seed
 
   return (customer: Customer, date: Day, lineCount: number): Order => {
     const lines = random.several(sellable, lineCount).map((product, index) => {
+      const qty = random.between(1, 6);
       const terms = {
-        qty: random.between(1, 6),
-        unitPrice: priceOf(product.id, customer.priceListId) ?? 0,
+        qty,
+        unitPrice: priceAt(priceOf(product.id, customer.priceListId), qty) ?? 0,
         discountPct: Math.min(maxDiscountPct, random.pick([0, 0, 0, 0, 2.5, 5, 10])),
       };
       return {
@@ -37,8 +41,10 @@ export const createOrderMaker = (sample: SampleCompany, sellerCode: string, seed
         productCode: product.code,
         productName: product.name,
         supplierName: product.supplierName,
+        caseQty: product.caseQty ?? null,
         ...terms,
-        lineTotal: lineTotalOf(terms),
+        taxRate: taxRateFor(product, customer, sample.company),
+        lineTotal: lineTotalOf(terms, decimals),
       };
     });
     sequence += 1;
@@ -52,8 +58,10 @@ export const createOrderMaker = (sample: SampleCompany, sellerCode: string, seed
       date,
       status: 'ready',
       taxRate,
+      decimals,
+      ...NO_DETAILS,
       lines,
-      ...orderTotalsOf(lines, taxRate),
+      ...orderTotalsOf(lines, taxRate, decimals),
       rejectReason: null,
       cancelReason: null,
       printedCount: 0,

@@ -6,6 +6,7 @@ import type {
   LineTerms,
   NonSaleReason,
   Price,
+  PriceBreak,
   PriceList,
   Product,
   SellerProduct,
@@ -56,6 +57,7 @@ export interface SampleCompany {
   priceLists: PriceList[];
   products: Product[];
   prices: Price[];
+  priceBreaks: PriceBreak[];
   sellerProducts: SellerProduct[];
   customers: SampleCustomer[];
   stops: WeeklyStop[];

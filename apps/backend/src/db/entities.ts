@@ -7,6 +7,7 @@ import {
   type NonSaleReason,
   type Price,
   type Product,
+  rateOfPercent,
   type Reduction,
 } from '@sfr/domain';
 
@@ -20,6 +21,8 @@ export const toCompany = (row: Tables['companies']): OfficeCompany => ({
   currency: row.currency,
   language: row.language,
   taxRate: row.taxRate,
+  decimals: row.decimals,
+  showPricesWithTax: row.showPricesWithTax === 1,
   maxDiscountPct: row.maxDiscountPct,
   blockOutOfStock: row.blockOutOfStock === 1,
   defaultPriceListId: row.defaultPriceListId,
@@ -42,6 +45,7 @@ export const toCustomer = (row: Tables['customers']): Customer => ({
   priceListId: row.priceListId,
   creditLimit: amountOrNull(row.creditLimitCents),
   termsDays: row.termsDays,
+  taxExempt: row.taxExempt === 1,
   lat: row.lat,
   lng: row.lng,
   syncState: 'synced',
@@ -60,6 +64,9 @@ export const toProduct = (
   supplierName: row.supplier,
   packContent: row.packContent,
   unit: row.unit,
+  taxRate: rateOfPercent(row.taxPct),
+  category: row.category || null,
+  caseQty: row.caseQty,
   stock: row.stock,
   active: row.active === 1,
 });

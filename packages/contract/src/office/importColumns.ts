@@ -5,6 +5,7 @@ import {
   type DocumentKind,
   LIMITS,
   PRICE_DECIMALS,
+  TAX_RATE_DECIMALS,
   type Weekday,
 } from '@sfr/domain';
 import { columnHints, columnWords, type Wording } from '@sfr/messages';
@@ -90,6 +91,7 @@ export const IMPORT_COLUMNS = {
     price_list: { ...code(columnWords.priceList), hint: columnHints.priceList },
     credit_limit: { ...amount(columnWords.creditLimit, 0), hint: columnHints.creditLimit },
     terms_days: whole(columnWords.terms, 3_650),
+    tax_exempt: flag(columnWords.taxExempt),
     seller: { ...code(columnWords.seller), hint: columnHints.seller },
     lat: number(columnWords.latitude, -90, 90, null),
     lng: number(columnWords.longitude, -180, 180, null),
@@ -104,12 +106,16 @@ export const IMPORT_COLUMNS = {
     stock: quantity(columnWords.stock),
     price: { ...price(columnWords.price), hint: columnHints.price },
     active: flag(columnWords.active),
+    tax_pct: { ...number(columnWords.taxPct, 0, 100, TAX_RATE_DECIMALS - 2), hint: columnHints.taxPct },
+    category: text(columnWords.category),
+    case_qty: whole(columnWords.caseQty, LIMITS.qty),
     seen_batch: seenBatch,
   },
   prices: {
     product: required(code(columnWords.productCode)),
     price_list: required(code(columnWords.priceList)),
     price: required(price(columnWords.price)),
+    min_qty: { ...whole(columnWords.minQty, LIMITS.qty), hint: columnHints.minQty },
   },
   stock: {
     product: required(code(columnWords.productCode)),

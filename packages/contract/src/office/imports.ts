@@ -32,7 +32,7 @@ export const REMOVABLE_KINDS = ['prices', 'allowed', 'routes'] as const;
 export const RECORD_KEYS: Record<EditableKind, string[]> = {
   customers: ['code'],
   products: ['code'],
-  prices: ['product', 'price_list'],
+  prices: ['product', 'price_list', 'min_qty'],
   stock: ['product'],
   allowed: ['seller', 'product'],
   routes: ['seller', 'customer', 'weekday', 'date'],
@@ -43,6 +43,7 @@ export const importSettingsSchema = z.object({
   decimalMark: z.enum(['point', 'comma']).optional(),
   asOf: daySchema.optional(),
   throughBatch: z.union([z.literal('last'), wholeNumberParam]).optional(),
+  pricesIncludeTax: flagParam.optional(),
   force: flagParam.optional(),
 });
 

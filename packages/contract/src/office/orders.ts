@@ -19,6 +19,9 @@ export const officeOrderSchema = z.object({
   customerName: z.string(),
   currency: z.string(),
   taxRate: z.number(),
+  note: z.string().nullable(),
+  deliveryDate: daySchema.nullable(),
+  poNumber: z.string().nullable(),
   lineCount: z.number(),
   subtotal: amountSchema,
   tax: amountSchema,
@@ -42,6 +45,7 @@ const officeOrderLineSchema = z.object({
   unitPrice: unitPriceSchema,
   listPrice: unitPriceSchema.nullable(),
   discountPct: z.number(),
+  taxRate: z.number(),
   net: amountSchema,
   tax: amountSchema,
 });

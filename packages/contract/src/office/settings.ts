@@ -4,6 +4,7 @@ import {
   hasAtMostDecimals,
   isTimeZone,
   LIMITS,
+  ORDER_DECIMALS,
   TAX_RATE_DECIMALS,
 } from '@sfr/domain';
 import { LANGUAGES, type Message, saying } from '@sfr/messages';
@@ -33,6 +34,8 @@ export const companySettingsSchema = z.object({
   taxRate: z
     .number(TAX_RATE)
     .refine((rate) => rate >= 0 && rate <= 1 && hasAtMostDecimals(rate, TAX_RATE_DECIMALS), TAX_RATE),
+  decimals: z.literal(ORDER_DECIMALS, saying({ code: 'bad_decimals' })),
+  showPricesWithTax: z.boolean(),
   maxDiscountPct: z
     .number(DISCOUNT)
     .refine((limit) => limit >= 0 && limit <= 100 && hasAtMostDecimals(limit, DISCOUNT_DECIMALS), DISCOUNT),
@@ -57,6 +60,8 @@ export const companySettingsSchema = z.object({
 export const newCompanySchema = companySettingsSchema
   .partial({
     language: true,
+    decimals: true,
+    showPricesWithTax: true,
     blockOutOfStock: true,
     trackingEnabled: true,
     ageingEdges: true,

@@ -7,6 +7,7 @@ import {
   customerSchema,
   historyOrderSchema,
   invoiceSchema,
+  priceBreakSchema,
   priceListSchema,
   priceSchema,
   productSchema,
@@ -51,6 +52,8 @@ export const MASTER_SECTIONS = sectionsSchema.keyof().options;
  */
 export const masterAnswerSchema = sectionsSchema.partial().extend({
   company: companySchema.optional(),
+  /** Sent whenever `prices` is, under its version: the first release's phones refuse a version that they do not know. */
+  priceBreaks: z.array(priceBreakSchema).optional(),
   epoch: orNull(z.string()),
   trackingEnabled: z.boolean().optional(),
   lastOrderSequence: z.number().default(0),

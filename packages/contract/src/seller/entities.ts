@@ -1,4 +1,5 @@
 import {
+  AMOUNT_DECIMALS,
   type Company,
   type Customer,
   DEFAULT_AGEING_EDGES,
@@ -6,7 +7,9 @@ import {
   type HistoryOrder,
   type Invoice,
   type NonSaleReason,
+  ORDER_DECIMALS,
   type Price,
+  type PriceBreak,
   type PriceList,
   type Product,
   type Reduction,
@@ -17,7 +20,7 @@ import {
 import { LANGUAGES } from '@sfr/messages';
 import * as z from 'zod';
 
-import { amountSchema, daySchema, orNull, unitPriceSchema } from '../primitives';
+import { amountSchema, daySchema, orNull, taxRateSchema, unitPriceSchema } from '../primitives';
 
 // Fields beyond the spec's data model have defaults, so that a server with only the spec's fields reads too.
 
@@ -26,7 +29,9 @@ export const companySchema = z.object({
   name: z.string(),
   currency: z.string().regex(/^[A-Za-z]{3}$/),
   language: z.enum(LANGUAGES).catch('en'),
-  taxRate: z.number().min(0).max(1),
+  taxRate: taxRateSchema,
+  decimals: z.literal(ORDER_DECIMALS).default(AMOUNT_DECIMALS),
+  showPricesWithTax: z.boolean().default(false),
   maxDiscountPct: z.number().min(0).max(100),
   blockOutOfStock: z.boolean(),
   defaultPriceListId: orNull(z.string()),
@@ -46,6 +51,7 @@ export const customerSchema = z.object({
   priceListId: orNull(z.string()),
   creditLimit: orNull(amountSchema),
   termsDays: z.number().default(0),
+  taxExempt: z.boolean().optional(),
   lat: orNull(z.number()),
   lng: orNull(z.number()),
   syncState: z.enum(['synced', 'new', 'edited']).default('synced'),
@@ -63,6 +69,9 @@ export const productSchema = z.object({
   unit: z.string(),
   stock: z.number(),
   active: z.boolean(),
+  taxRate: taxRateSchema.nullish(),
+  category: z.string().nullish(),
+  caseQty: z.int().nonnegative().nullish(),
 }) satisfies z.ZodType<Product>;
 
 export const priceListSchema = z.object({ id: z.string(), name: z.string() }) satisfies z.ZodType<PriceList>;
@@ -72,6 +81,8 @@ export const priceSchema = z.object({
   priceListId: z.string(),
   price: unitPriceSchema,
 }) satisfies z.ZodType<Price>;
+
+export const priceBreakSchema = priceSchema.extend({ minQty: z.number() }) satisfies z.ZodType<PriceBreak>;
 
 export const sellerProductSchema = z.object({
   sellerCode: z.string(),

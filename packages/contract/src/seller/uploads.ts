@@ -1,4 +1,4 @@
-import { CUSTOMER_EDITABLE_FIELDS, LIMITS } from '@sfr/domain';
+import { CUSTOMER_EDITABLE_FIELDS, LIMITS, ORDER_DECIMALS } from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
@@ -10,6 +10,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   orNull,
+  taxRateSchema,
   unitPriceSchema,
 } from '../primitives';
 
@@ -53,7 +54,11 @@ export const orderUploadSchema = revisedSchema.extend({
   visitId: orNull(z.string().max(LIMITS.nameLength)),
   createdAt: instantSchema,
   date: daySchema.nullish(),
-  taxRate: z.number().min(0).max(1).nullish(),
+  taxRate: taxRateSchema.nullish(),
+  decimals: z.literal(ORDER_DECIMALS).nullish(),
+  note: orNull(z.string().max(LIMITS.noteLength)),
+  deliveryDate: orNull(daySchema),
+  poNumber: orNull(z.string().max(LIMITS.codeLength)),
   /** A server once accepted it, and it goes up again because the `epoch` changed. */
   resent: z.boolean().optional(),
   subtotal: amountSchema,
@@ -67,6 +72,7 @@ export const orderUploadSchema = revisedSchema.extend({
       qty: z.number(),
       unitPrice: unitPriceSchema,
       discountPct: z.number().default(0),
+      taxRate: taxRateSchema.nullish(),
       lineTotal: amountSchema,
     }),
     saying({ code: 'order_too_many_lines', params: { most: LIMITS.linesPerOrder } }),

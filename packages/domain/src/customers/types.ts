@@ -31,6 +31,8 @@ export interface Customer {
   /** Null is no limit; 0 is no credit. */
   creditLimit: Amount | null;
   termsDays: number;
+  /** Pays no tax on any line. */
+  taxExempt?: boolean;
   lat: number | null;
   lng: number | null;
   syncState: 'synced' | 'new' | 'edited';

@@ -9,18 +9,26 @@ const TERMS: AcceptanceTerms = {
   offerOf: (id) => ({ product: { id, active: true }, name: id, price: 20, stock: id === 'Rice' ? 1 : 0 }),
 };
 
-const LINE = { productId: 'Rice', qty: 30, unitPrice: 21.05, discountPct: 5, lineTotal: 599.93 };
+const LINE = { productId: 'Rice', qty: 30, unitPrice: 21.05, discountPct: 5, taxRate: 0.19, lineTotal: 599.93 };
 
 const ORDER: ArrivingOrder = {
   date: '2027-01-06',
   taxRate: 0.19,
+  decimals: 2,
   lines: [LINE],
   subtotal: 599.93,
   tax: 113.99,
   total: 713.92,
 };
 
-const ARRIVAL = { today: '2027-01-06', companyTaxRate: 0.19, isSellersCustomer: true, mayPredateRestore: false };
+const ARRIVAL = {
+  today: '2027-01-06',
+  company: { taxRate: 0.19, decimals: 2 },
+  customer: {},
+  productOf: (name) => ({ name }),
+  isSellersCustomer: true,
+  mayPredateRestore: false,
+};
 
 test('an order at another price than the list, and above the stock, is neither rejected nor held', () => {
   expect(rejectionReason(ORDER, TERMS)).toBeNull();
@@ -40,7 +48,7 @@ test('a rejection names the first five products, and counts the rest', () => {
 });
 
 test('a hold gives every reason for it', () => {
-  const reasons = holdReasons(ORDER, { ...ARRIVAL, companyTaxRate: 0.16, today: '2027-01-05' });
+  const reasons = holdReasons(ORDER, { ...ARRIVAL, company: { taxRate: 0.16, decimals: 2 }, today: '2027-01-05' });
   expect(reasons).toEqual([
     { code: 'held_for_tax_rate', params: { taken: 0.19, current: 0.16 } },
     { code: 'held_for_future_date', params: { date: '2027-01-06' } },

@@ -1,8 +1,18 @@
 import type { Message } from '@sfr/messages';
 
-import { PRODUCT_BLOCK_MESSAGES, productBlock, type ProductOffer, type SellingPolicy } from '../catalogue';
+import {
+  PRODUCT_BLOCK_MESSAGES,
+  productBlock,
+  type ProductOffer,
+  type Product,
+  type SellingPolicy,
+  taxRateFor,
+} from '../catalogue';
+import { indexBy } from '../collections';
+import type { Company } from '../company';
+import type { Customer } from '../customers';
 import type { Day } from '../days';
-import type { Amount } from '../money';
+import { type Amount, AMOUNT_DECIMALS, type Decimals } from '../money';
 
 import { lineProblem, orderSizeProblem } from './checks';
 import { lineTotalOf, orderTotalsOf } from './totals';
@@ -10,6 +20,7 @@ import type { LineTerms, OrderTotals } from './types';
 
 interface ArrivingLine extends LineTerms {
   productId: string;
+  taxRate: number;
   lineTotal: Amount;
 }
 
@@ -17,6 +28,7 @@ interface ArrivingLine extends LineTerms {
 export interface ArrivingOrder extends OrderTotals {
   date: Day;
   taxRate: number;
+  decimals: Decimals;
   lines: readonly ArrivingLine[];
 }
 
@@ -28,18 +40,18 @@ export interface AcceptanceTerms extends SellingPolicy {
 
 const PROBLEMS_NAMED = 5;
 
-const arrivingLineProblem = (line: ArrivingLine, terms: AcceptanceTerms): Message | null => {
+const arrivingLineProblem = (line: ArrivingLine, decimals: Decimals, terms: AcceptanceTerms): Message | null => {
   const block = productBlock(terms.offerOf(line.productId), terms);
   if (block) return PRODUCT_BLOCK_MESSAGES[block];
   const problem = lineProblem(line, terms.maxDiscountPct);
   if (problem) return problem;
-  const total = lineTotalOf(line);
+  const total = lineTotalOf(line, decimals);
   return line.lineTotal === total ? null : { code: 'wrong_line_total', params: { total } };
 };
 
-const linesProblem = (lines: readonly ArrivingLine[], terms: AcceptanceTerms): Message | null => {
+const linesProblem = ({ lines, decimals }: ArrivingOrder, terms: AcceptanceTerms): Message | null => {
   const problems = lines.flatMap((line): Message[] => {
-    const problem = arrivingLineProblem(line, terms);
+    const problem = arrivingLineProblem(line, decimals, terms);
     return problem ? [{ code: 'line_problem', params: { product: terms.offerOf(line.productId).name, problem } }] : [];
   });
   if (problems.length === 0) return null;
@@ -48,7 +60,7 @@ const linesProblem = (lines: readonly ArrivingLine[], terms: AcceptanceTerms): M
 };
 
 const totalsProblem = (order: ArrivingOrder): Message | null => {
-  const { subtotal, tax, total } = orderTotalsOf(order.lines, order.taxRate);
+  const { subtotal, tax, total } = orderTotalsOf(order.lines, order.taxRate, order.decimals);
   return order.subtotal === subtotal && order.tax === tax && order.total === total
     ? null
     : { code: 'wrong_order_totals', params: { subtotal, tax, total } };
@@ -56,11 +68,23 @@ const totalsProblem = (order: ArrivingOrder): Message | null => {
 
 /** Why the backend rejects an order: only ever something that the seller can fix. Null when it is accepted. */
 export const rejectionReason = (order: ArrivingOrder, terms: AcceptanceTerms): Message | null =>
-  orderSizeProblem(order) ?? linesProblem(order.lines, terms) ?? totalsProblem(order);
+  orderSizeProblem(order) ?? linesProblem(order, terms) ?? totalsProblem(order);
+
+/** For an order that does not say how it was rounded. The first release's phones know only cents. */
+export const likelyDecimals = (order: Omit<ArrivingOrder, 'decimals'>, companyDecimals: Decimals): Decimals => {
+  const addsUp = (decimals: Decimals) =>
+    order.lines.every((line) => !lineProblem(line, 100) && line.lineTotal === lineTotalOf(line, decimals)) &&
+    totalsProblem({ ...order, decimals }) === null;
+  return companyDecimals !== AMOUNT_DECIMALS && !addsUp(companyDecimals) && addsUp(AMOUNT_DECIMALS)
+    ? AMOUNT_DECIMALS
+    : companyDecimals;
+};
 
 export interface Arrival {
   today: Day;
-  companyTaxRate: number;
+  company: Pick<Company, 'taxRate' | 'decimals'>;
+  customer: Pick<Customer, 'taxExempt'>;
+  productOf: (productId: string) => Pick<Product, 'name' | 'taxRate'> | undefined;
   isSellersCustomer: boolean;
   /** The backend was restored from a backup, and may have had and exported this order before that. */
   mayPredateRestore: boolean;
@@ -68,13 +92,25 @@ export interface Arrival {
 
 export const RESTORE_HOLD_REASON: Message = { code: 'held_after_restore' };
 
+const taxReasons = (lines: ArrivingOrder['lines'], { company, customer, productOf }: Arrival): Message[] => {
+  const reasons = lines.flatMap(({ productId, taxRate: taken }): Message[] => {
+    const product = productOf(productId);
+    const current = taxRateFor(product, customer, company);
+    if (taken === current) return [];
+    if (customer.taxExempt) return [{ code: 'held_for_exempt_customer' }];
+    return (product?.taxRate ?? null) === null
+      ? [{ code: 'held_for_tax_rate', params: { taken, current } }]
+      : [{ code: 'held_for_product_tax', params: { product: product?.name ?? productId, taken, current } }];
+  });
+  return [...indexBy(reasons, (reason) => JSON.stringify(reason)).values()].slice(0, PROBLEMS_NAMED);
+};
+
 /** Why an accepted order waits for the office before it can be exported. Empty when it need not. */
-export const holdReasons = (order: Pick<ArrivingOrder, 'date' | 'taxRate'>, arrival: Arrival): Message[] => {
+export const holdReasons = (order: ArrivingOrder, arrival: Arrival): Message[] => {
   const reasons: Message[] = [];
   if (arrival.mayPredateRestore) reasons.push(RESTORE_HOLD_REASON);
-  if (order.taxRate !== arrival.companyTaxRate) {
-    reasons.push({ code: 'held_for_tax_rate', params: { taken: order.taxRate, current: arrival.companyTaxRate } });
-  }
+  reasons.push(...taxReasons(order.lines, arrival));
+  if (order.decimals !== arrival.company.decimals) reasons.push({ code: 'held_for_rounding' });
   if (!arrival.isSellersCustomer) reasons.push({ code: 'held_for_other_seller' });
   if (order.date > arrival.today) reasons.push({ code: 'held_for_future_date', params: { date: order.date } });
   return reasons;

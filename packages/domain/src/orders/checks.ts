@@ -1,9 +1,10 @@
 import type { Message } from '@sfr/messages';
 
+import type { Day } from '../days';
 import { LIMITS } from '../limits';
 import { DISCOUNT_DECIMALS, hasAtMostDecimals, PRICE_DECIMALS, type UnitPrice } from '../money';
 
-import type { LineTerms, OrderTotals } from './types';
+import type { LineTerms, OrderDetails, OrderTotals } from './types';
 
 // Each check returns what is wrong, or null.
 
@@ -39,3 +40,8 @@ export const orderSizeProblem = ({
 
 /** Only a warning: the order can still be confirmed. */
 export const exceedsStock = (qty: number, stock: number): boolean => qty > stock;
+
+export const deliveryProblem = ({ deliveryDate }: Pick<OrderDetails, 'deliveryDate'>, today: Day): Message | null =>
+  deliveryDate !== null && deliveryDate < today
+    ? { code: 'delivery_date_passed', params: { date: deliveryDate } }
+    : null;

@@ -1,27 +1,36 @@
 import type { Product } from '../catalogue';
-import type { UnitPrice } from '../money';
+import type { Decimals } from '../money';
 
 import { lineTotalOf, orderTotalsOf } from './totals';
 import type { LineTerms, Order, OrderLine } from './types';
 
 // An order has one line a product. Every edit leaves the other lines as the same objects, so they need no new render.
 
-export const newLine = (id: string, product: Product, unitPrice: UnitPrice, qty: number): OrderLine => {
-  const terms = { qty, unitPrice, discountPct: 0 };
-  return {
-    id,
-    productId: product.id,
-    productCode: product.code,
-    productName: product.name,
-    supplierName: product.supplierName,
-    ...terms,
-    lineTotal: lineTotalOf(terms),
-  };
-};
+type SoldTerms = LineTerms & Pick<OrderLine, 'taxRate'>;
 
-export const withTerms = (line: OrderLine, terms: Partial<LineTerms>): OrderLine => {
-  const { qty = line.qty, unitPrice = line.unitPrice, discountPct = line.discountPct } = terms;
-  return { ...line, qty, unitPrice, discountPct, lineTotal: lineTotalOf({ qty, unitPrice, discountPct }) };
+export const newLine = (id: string, product: Product, terms: SoldTerms, decimals: Decimals): OrderLine => ({
+  id,
+  productId: product.id,
+  productCode: product.code,
+  productName: product.name,
+  supplierName: product.supplierName,
+  caseQty: product.caseQty ?? null,
+  ...terms,
+  lineTotal: lineTotalOf(terms, decimals),
+});
+
+/** The same object when nothing about it changes. */
+export const withTerms = (line: OrderLine, terms: Partial<SoldTerms>, decimals: Decimals): OrderLine => {
+  const { qty = line.qty, unitPrice = line.unitPrice, discountPct = line.discountPct, taxRate = line.taxRate } = terms;
+  const figures = {
+    qty,
+    unitPrice,
+    discountPct,
+    taxRate,
+    lineTotal: lineTotalOf({ qty, unitPrice, discountPct }, decimals),
+  };
+  const isSame = Object.entries(figures).every(([name, figure]) => line[name as keyof typeof figures] === figure);
+  return isSame ? line : { ...line, ...figures };
 };
 
 export const lineOf = ({ lines }: Pick<Order, 'lines'>, productId: string): OrderLine | undefined =>
@@ -30,7 +39,7 @@ export const lineOf = ({ lines }: Pick<Order, 'lines'>, productId: string): Orde
 export const withLines = <Edited extends Order>(order: Edited, lines: OrderLine[]): Edited => ({
   ...order,
   lines,
-  ...orderTotalsOf(lines, order.taxRate),
+  ...orderTotalsOf(lines, order.taxRate, order.decimals),
 });
 
 /** Replaces the product's line where it stands, or adds it at the end. */

@@ -14,22 +14,26 @@ export interface LineNotice {
   stockLeft: number | null;
   /** The price before a download changed it. */
   previousPrice: UnitPrice | null;
+  previousRate: number | null;
 }
 
 /** By product id, for the lines that have one. */
 export const lineNoticesOf = (
-  order: Pick<RepriceableOrder, 'lines' | 'priceChanges'>,
+  order: Pick<RepriceableOrder, 'lines' | 'priceChanges' | 'taxChanges'>,
   offerOf: (productId: string) => { block: ProductBlock | null; stock: number },
   maxDiscountPct: number,
 ): Map<string, LineNotice> => {
   const previousPrices = new Map(order.priceChanges.map((change) => [change.productId, change.previousPrice]));
+  const previousRates = new Map(order.taxChanges.map((change) => [change.productId, change.previousRate]));
   const notices = new Map<string, LineNotice>();
   for (const line of order.lines) {
     const { block, stock } = offerOf(line.productId);
     const flag = block === null ? lineProblem(line, maxDiscountPct) : PRODUCT_BLOCK_MESSAGES[block];
     const stockLeft = block === null && exceedsStock(line.qty, stock) ? stock : null;
     const previousPrice = previousPrices.get(line.productId) ?? null;
-    if ((flag ?? stockLeft ?? previousPrice) !== null) notices.set(line.productId, { flag, stockLeft, previousPrice });
+    const previousRate = previousRates.get(line.productId) ?? null;
+    const notice = { flag, stockLeft, previousPrice, previousRate };
+    if (Object.values(notice).some((part) => part !== null)) notices.set(line.productId, notice);
   }
   return notices;
 };

@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { describeWithData, outsideData } from '../../../../test/outsideData';
-import { addAmounts, toCents } from '../money';
+import { priceWithoutTax } from '../catalogue';
+import { addAmounts, decimalsOf, toCents } from '../money';
 
-import { lineTaxesOf, lineTotalOf, orderTotalsOf } from './totals';
+import { lineTaxesOf, lineTotalOf, orderTotalsOf, taxesOf } from './totals';
 
 test.each([
   [30, 21.05, 5, 599.93],
@@ -33,7 +34,45 @@ test("tax is rounded once, and the lines' shares add up to it", () => {
   const lines = [25.06, 25.61, 25.63].map((lineTotal) => ({ lineTotal }));
   const totals = orderTotalsOf(lines, 0.15);
   expect(totals).toEqual({ subtotal: 76.3, tax: 11.45, total: 87.75 });
-  expect(lineTaxesOf({ lines, ...totals })).toEqual([3.76, 3.84, 3.85]);
+  expect(lineTaxesOf({ lines, taxRate: 0.15, decimals: 2 })).toEqual([3.76, 3.84, 3.85]);
+});
+
+test('4 × 15.59 at 9% is taxed 5.61, where four taxed units would make 5.60', () => {
+  const lineTotal = lineTotalOf({ qty: 4, unitPrice: 15.59, discountPct: 0 });
+  expect(orderTotalsOf([{ lineTotal }], 0.09).tax).toBe(5.61);
+});
+
+test('shelf prices of 45 and 49 that include 21% come to 94.00', () => {
+  const lines = [45, 49].map((price) => ({
+    lineTotal: lineTotalOf({ qty: 1, unitPrice: priceWithoutTax(price, 0.21), discountPct: 0 }),
+  }));
+  expect(orderTotalsOf(lines, 0.21).total).toBe(94);
+});
+
+test.each([
+  ['JPY', 0.1, 1_240],
+  ['CLP', 0.19, 1_341],
+  ['COP', 0.19, 1_341.13],
+])('1,127 %s at %d comes to %d', (currency, taxRate, total) => {
+  expect(orderTotalsOf([{ lineTotal: 1_127 }], taxRate, decimalsOf(currency)).total).toBe(total);
+});
+
+test('in whole units, line totals and the shares of tax are whole too', () => {
+  const lines = [1, 1, 3].map((qty) => ({ lineTotal: lineTotalOf({ qty, unitPrice: 840.3361, discountPct: 0 }, 0) }));
+  expect(lines.map((line) => line.lineTotal)).toEqual([840, 840, 2_521]);
+  expect(lineTaxesOf({ lines, taxRate: 0.19, decimals: 0 })).toEqual([160, 159, 479]);
+});
+
+test("each rate is rounded once, as in EN 16931's examples", () => {
+  const lines = [{ lineTotal: 100, taxRate: 0.06 }, { lineTotal: 46.37 }, { lineTotal: 83.23, taxRate: 0.06 }];
+  const basket = { lines, taxRate: 0.21, decimals: 2 } as const;
+  expect(taxesOf(basket)).toEqual([
+    { taxRate: 0.06, net: 183.23, tax: 10.99 },
+    { taxRate: 0.21, net: 46.37, tax: 9.74 },
+  ]);
+  expect(lineTaxesOf(basket)).toEqual([6, 9.74, 4.99]);
+  expect(orderTotalsOf(lines, 0.21).total).toBe(250.33);
+  expect(orderTotalsOf([{ lineTotal: 1_460.5 }], 0.25).tax).toBe(365.13);
 });
 
 describeWithData('northwind')('Northwind', () => {

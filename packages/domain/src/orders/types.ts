@@ -1,5 +1,5 @@
 import type { Day, Instant } from '../days';
-import type { Amount, UnitPrice } from '../money';
+import type { Amount, Decimals, UnitPrice } from '../money';
 
 export type OrderStatus = 'draft' | 'ready' | 'sent' | 'rejected';
 
@@ -10,13 +10,16 @@ export interface LineTerms {
   discountPct: number;
 }
 
-/** The product's code, name and supplier are kept as they were when the line was taken. */
+/** The product's code, name, supplier and case are kept as they were when the line was taken. */
 export interface OrderLine extends LineTerms {
   id: string;
   productId: string;
   productCode: string;
   productName: string;
   supplierName: string;
+  caseQty: number | null;
+  /** The rate that it was sold at. */
+  taxRate: number;
   lineTotal: Amount;
 }
 
@@ -26,17 +29,37 @@ export interface OrderTotals {
   total: Amount;
 }
 
-export interface Order extends OrderTotals {
+/** What is sold at one rate of tax. */
+export interface RateTotals {
+  taxRate: number;
+  net: Amount;
+  tax: Amount;
+}
+
+/** What the customer asked for, beside the goods. */
+export interface OrderDetails {
+  note: string | null;
+  deliveryDate: Day | null;
+  /** The customer's own purchase order number. */
+  poNumber: string | null;
+}
+
+export const NO_DETAILS: OrderDetails = { note: null, deliveryDate: null, poNumber: null };
+
+export interface Order extends OrderTotals, OrderDetails {
   id: string;
   number: string;
   customerId: string;
   customerName: string;
   visitId: string | null;
+  /** Stamped again at Confirm, until its first upload. */
   createdAt: Instant;
   /** The phone's own day, stamped again at Confirm. */
   date: Day;
   status: OrderStatus;
+  /** The company's rate. A line can have another. */
   taxRate: number;
+  decimals: Decimals;
   lines: OrderLine[];
   rejectReason: string | null;
   /** Set when the office cancelled it after it was sent. */

@@ -9,7 +9,7 @@ const orderOf = (date, status, lines, cancelReason = null) => {
     ...{ productCode, productName: `Product ${productCode}`, supplierName, qty },
     lineTotal: lineTotalOf({ qty, unitPrice, discountPct: 0 }),
   }));
-  return { date, status, cancelReason, lines: priced, ...orderTotalsOf(priced, 0.15) };
+  return { date, status, cancelReason, taxRate: 0.15, decimals: 2, lines: priced, ...orderTotalsOf(priced, 0.15) };
 };
 
 const orders = [

@@ -20,7 +20,7 @@ export const exampleOrders = ({ company, profile }: FormatContext, today: Day): 
     const code = `C00${document}`;
     const priced = basket.map((terms) => ({ ...terms, lineTotal: lineTotalOf(terms) }));
     const totals = orderTotalsOf(priced, company.taxRate);
-    const taxes = lineTaxesOf({ lines: priced, tax: totals.tax });
+    const taxes = lineTaxesOf({ lines: priced, taxRate: company.taxRate, decimals: 2 });
     return {
       ...totals,
       document,

@@ -1,10 +1,11 @@
 import type { MasterSections } from '@sfr/contract';
-import type { Company, Day, HistoryOrder, Instant, Invoice, Visit } from '@sfr/domain';
+import type { Company, Day, HistoryOrder, Instant, Invoice, PriceBreak, Visit } from '@sfr/domain';
 
 import type { Problem } from '../problems';
 
 export interface Sections extends Omit<MasterSections, 'visits'> {
   visits: Visit[];
+  priceBreaks: PriceBreak[];
   /** A copy of the invoices of the customers on routes, so that Route need not wait for the whole portfolio. */
   routeInvoices: Invoice[];
   history: HistoryOrder[];

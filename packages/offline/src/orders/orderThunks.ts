@@ -1,5 +1,13 @@
-import { canDeleteOrder, canEditOrder, orderNumber, orderSizeProblem, sequenceOf } from '@sfr/domain';
-import { inEnglish } from '@sfr/messages';
+import {
+  canDeleteOrder,
+  canEditOrder,
+  deliveryProblem,
+  NO_DETAILS,
+  type OrderDetails,
+  orderNumber,
+  orderSizeProblem,
+  sequenceOf,
+} from '@sfr/domain';
 
 import { selectCustomer } from '../customers/selectors';
 import { Refusal } from '../problems';
@@ -10,17 +18,19 @@ import { clearNoSale } from '../visits/lifecycle';
 import { selectVisitId } from '../visits/selectors';
 import type { Workspace } from '../workspace/types';
 
-import { changeOrder, existing, orderThunk } from './changeOrder';
+import { discardIfBlank } from './blankDrafts';
+import { changeOrder, editOrder, existing, orderThunk, refuseIf } from './changeOrder';
 import { atTodaysPrices } from './repriceDrafts';
 import { selectLineNotices } from './selectLineNotices';
-import { selectOrder, selectUnsentOrders } from './selectors';
+import { canReopen, selectOrder, selectUnsentOrders } from './selectors';
 import { selectLastSequence } from './sequence';
 import type { LocalOrder } from './types';
 
 const newDraft = (workspace: Workspace, customerId: string): LocalOrder => {
   const state = workspace.getState();
   const customer = selectCustomer(state, customerId);
-  if (!customer) throw new Refusal('unknown_customer', 'This customer is no longer on your list.');
+  if (!customer) throw new Refusal({ code: 'unknown_customer' });
+  const { taxRate, decimals } = selectCompany(state);
   return {
     id: workspace.newUuid(),
     number: orderNumber(workspace.sellerCode, selectLastSequence(state) + 1),
@@ -30,7 +40,11 @@ const newDraft = (workspace: Workspace, customerId: string): LocalOrder => {
     createdAt: workspace.now().toISOString(),
     date: workspace.today(),
     status: 'draft',
-    taxRate: selectCompany(state).taxRate,
+    priceListId: customer.priceListId,
+    taxExempt: customer.taxExempt ?? false,
+    taxRate,
+    decimals,
+    ...NO_DETAILS,
     lines: [],
     subtotal: 0,
     tax: 0,
@@ -39,6 +53,7 @@ const newDraft = (workspace: Workspace, customerId: string): LocalOrder => {
     cancelReason: null,
     printedCount: 0,
     priceChanges: [],
+    taxChanges: [],
     confirmedAtDownload: null,
     acknowledgedAtDownload: null,
     wasUploaded: false,
@@ -56,31 +71,46 @@ export const startOrder = orderThunk(async (workspace, customerId: string) => {
 });
 
 export const discardEmptyDraft = orderThunk(async (workspace, orderId: string) => {
-  await workspace.change('orders', orderId, (order) =>
-    order?.status === 'draft' && order.lines.length === 0 ? undefined : order,
-  );
+  await discardIfBlank(workspace, orderId);
+});
+
+/** For an order that is opened: it may have been rejected, or its customer edited, since the last download. */
+export const refreshPrices = orderThunk((workspace, orderId: string) =>
+  changeOrder(workspace, orderId, (order, state) => atTodaysPrices(state, order)),
+);
+
+export const setOrderDetails = orderThunk((workspace, { orderId, ...details }: OrderDetails & { orderId: string }) => {
+  refuseIf(deliveryProblem(details, workspace.today()));
+  return editOrder(workspace, orderId, (order) => ({
+    ...order,
+    note: details.note?.trim() || null,
+    deliveryDate: details.deliveryDate,
+    poNumber: details.poNumber?.trim() || null,
+  }));
 });
 
 const confirmed = (workspace: Workspace, order: LocalOrder): LocalOrder => {
   const state = workspace.getState();
-  const sizeProblem = orderSizeProblem(order);
-  if (sizeProblem !== null) throw new Refusal('invalid_order', inEnglish(sizeProblem));
+  refuseIf(orderSizeProblem(order));
   const notices = selectLineNotices(state, order.id);
   for (const { productId, productName } of order.lines) {
     const flag = notices.get(productId)?.flag;
-    if (flag)
-      throw new Refusal('flagged_line', `${productName}: ${inEnglish(flag)}. Change or remove that line first.`);
+    if (flag) throw new Refusal({ code: 'flagged_line', params: { product: productName, problem: flag } });
   }
 
   const date = workspace.today();
+  refuseIf(deliveryProblem(order, date));
   return {
     ...order,
     status: 'ready',
+    // The server judges by this moment whether a restore may have lost the order, so an upload fixes it.
+    createdAt: order.wasUploaded ? order.createdAt : workspace.now().toISOString(),
     date,
     visitId: selectVisitId(state, order.customerId, date),
     customerName: selectCustomer(state, order.customerId)?.name ?? order.customerName,
     rejectReason: null,
     priceChanges: [],
+    taxChanges: [],
     confirmedAtDownload: selectDownloadCounter(state),
   };
 };
@@ -90,32 +120,48 @@ export const confirmOrder = orderThunk(async (workspace, orderId: string) => {
   const order = await changeOrder(workspace, orderId, (current, state) => {
     if (!canEditOrder(current)) return current;
     const repriced = atTodaysPrices(state, current);
-    return repriced === current ? confirmed(workspace, current) : repriced;
+    const isAsShown =
+      repriced.lines.every((line, index) => line === current.lines[index]) && repriced.total === current.total;
+    return isAsShown ? confirmed(workspace, repriced) : repriced;
   });
-  if (order.status === 'draft')
-    throw new Refusal('prices_changed', 'Prices have changed. Check them and confirm again.');
+  if (canEditOrder(order)) throw new Refusal({ code: 'prices_changed' });
 
   // The order is saved, and outranks a no-sale in any case. If this fails, deleting the order clears it first.
   await clearNoSale(workspace, order).catch(() => undefined);
   return order;
 });
 
+/** Its number may be on a receipt, so no later order takes it. */
+const retireNumber = (workspace: Workspace, { number }: LocalOrder) =>
+  changeSyncNotes(workspace, ({ retiredSequence }) => ({
+    retiredSequence: Math.max(retiredSequence, sequenceOf(number)),
+  }));
+
+/** Makes a confirmed order a draft again, which gives its stock back and takes it off the next upload. */
+export const reopenOrder = orderThunk(async (workspace, orderId: string) => {
+  const reopenable = (order: LocalOrder) => {
+    if (!canReopen(order)) throw new Refusal({ code: 'order_uploaded' });
+    return order;
+  };
+
+  const order = reopenable(existing(selectOrder(workspace.getState(), orderId)));
+  await clearNoSale(workspace, order);
+  await retireNumber(workspace, order);
+  return changeOrder(workspace, orderId, (current, state) =>
+    atTodaysPrices(state, { ...reopenable(current), status: 'draft', visitId: null, confirmedAtDownload: null }),
+  );
+});
+
 /** An order that was ever uploaded may be on the server, so it stays on the phone as a withdrawal. */
 export const deleteOrder = orderThunk(async (workspace, orderId: string) => {
   const deletable = (order: LocalOrder | undefined) => {
-    if (!canDeleteOrder(existing(order)))
-      throw new Refusal('order_sent', 'A sent order cannot be deleted. Ring the office.');
+    if (!canDeleteOrder(existing(order))) throw new Refusal({ code: 'order_sent' });
     return existing(order);
   };
 
   const order = deletable(selectOrder(workspace.getState(), orderId));
   if (order.status === 'ready') await clearNoSale(workspace, order);
-  // Its number may be on a printed receipt.
-  if (order.status !== 'draft') {
-    await changeSyncNotes(workspace, ({ retiredSequence }) => ({
-      retiredSequence: Math.max(retiredSequence, sequenceOf(order.number)),
-    }));
-  }
+  if (order.status !== 'draft') await retireNumber(workspace, order);
 
   const left = await workspace.change('orders', orderId, (stored): LocalOrder | undefined => {
     const current = deletable(stored);

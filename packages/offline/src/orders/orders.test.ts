@@ -59,9 +59,9 @@ describe('taking an order', () => {
     [{ qty: 0 }, 'invalid_qty'],
     [{ qty: 1.5 }, 'invalid_qty'],
     [{ qty: 10_000 }, 'invalid_qty'],
-    [{ discountPct: 15.01 }, 'invalid_discount'],
-    [{ discountPct: NaN }, 'invalid_discount'],
-    [{ productId: 'constructor' }, 'product_blocked'],
+    [{ discountPct: 15.01 }, 'discount_out_of_range'],
+    [{ discountPct: NaN }, 'discount_out_of_range'],
+    [{ productId: 'constructor' }, 'product_discontinued'],
   ])('a line with %o is refused and the order stays as it was', async (input, code) => {
     const { phone, customerId } = await syncedPhone();
     const orderId = await draftOrder(phone, customerId);
@@ -81,10 +81,10 @@ describe('taking an order', () => {
     expect(selectOrderableMatches(phone.state, 'P0003')).toEqual([]);
     expect(selectProductMatches(phone.state, 'P0003')).toMatchObject([{ id: 'P0003' }]);
     expect(await phone.attempt(setLine({ orderId, productId: 'P0003' }))).toEqual(
-      failure('product_blocked', 'Not on your product list'),
+      failure('product_restricted', 'Not on your product list'),
     );
     expect(await phone.attempt(addByBarcode({ orderId, barcode: '12345670' }))).toEqual(
-      failure('product_blocked', 'Out of stock'),
+      failure('product_out_of_stock', 'Out of stock'),
     );
     expect(await phone.attempt(addByBarcode({ orderId, barcode: '1' }))).toEqual(
       failure('unknown_barcode', 'Product not in catalogue'),
@@ -129,7 +129,7 @@ describe('taking an order', () => {
   test('an empty draft cannot be confirmed, and leaves no trace or gap', async () => {
     const { phone, customerId } = await syncedPhone();
     const emptyId = await phone.run(startOrder(customerId));
-    expect(await phone.attempt(confirmOrder(emptyId))).toEqual(failure('invalid_order'));
+    expect(await phone.attempt(confirmOrder(emptyId))).toEqual(failure('order_is_empty'));
     await phone.run(discardEmptyDraft(emptyId));
 
     await phone.run(discardEmptyDraft(await draftOrder(phone, customerId)));
@@ -213,7 +213,8 @@ describe('after a download', () => {
 
     expect(selectOrder(phone.state, draftId)).toMatchObject({ subtotal: 25, tax: 2.5, total: 27.5 });
     expect([...selectLineNotices(phone.state, draftId)]).toEqual([
-      ['P0001', { flag: null, stockLeft: null, previousPrice: 5 }],
+      ['P0001', { flag: null, stockLeft: null, previousPrice: 5, previousRate: 0.19 }],
+      ['P0002', { flag: null, stockLeft: null, previousPrice: null, previousRate: 0.19 }],
     ]);
     expect(selectOrder(phone.state, readyId)).toMatchObject({ subtotal: 5, taxRate: 0.19 });
   });

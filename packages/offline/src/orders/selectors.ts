@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { compareKeys, isConfirmed, sequenceOf } from '@sfr/domain';
+import { canEditOrder, compareKeys, isConfirmed, sequenceOf } from '@sfr/domain';
 
 import type { SellerState } from '../state';
 
@@ -26,9 +26,15 @@ export const selectOrders = ordersWhere(isKept);
 
 export const selectConfirmedOrders = ordersWhere((order) => isKept(order) && isConfirmed(order));
 
+/** Those that can no longer be edited, whatever has become of them. */
+export const selectClosedOrders = ordersWhere((order) => !isKept(order) || !canEditOrder(order));
+
 export const selectUnsentOrders = ordersWhere((order) => isKept(order) && order.status !== 'sent');
 
 export const selectPendingWithdrawals = ordersWhere((order) => order.withdrawal === 'pending');
+
+/** An upload with no answer may have arrived, so only an order that never left the phone can be changed again. */
+export const canReopen = ({ status, wasUploaded }: LocalOrder) => status === 'ready' && !wasUploaded;
 
 export const awaitsUpload = (order: LocalOrder) => isKept(order) && (order.status === 'ready' || order.resend);
 

@@ -2,6 +2,9 @@ import type { RepriceableOrder } from '@sfr/domain';
 
 /** An order as the phone keeps it. All that can happen to it is in this one record, so each step is one write. */
 export interface LocalOrder extends RepriceableOrder {
+  /** The customer's terms when it was last priced. They stand in once the customer has left the seller's list. */
+  priceListId: string | null;
+  taxExempt: boolean;
   /** The download counter at Confirm. The stock of any download begun by then does not reflect the order. */
   confirmedAtDownload: number | null;
   /** The download counter when the server accepted it. */

@@ -17,8 +17,8 @@ export const orderProblem = (order: LocalOrder, reason: string): SyncProblem => 
 });
 
 const uploadOf = (order: LocalOrder, customerId: string): OrderUpload => {
-  const { id, number, visitId, createdAt, date, taxRate, subtotal, tax, total } = order;
-  const lines = order.lines.map(({ productCode, productName, supplierName, ...line }) => line);
+  const { id, number, visitId, createdAt, date, taxRate, decimals, subtotal, tax, total } = order;
+  const lines = order.lines.map(({ productCode, productName, supplierName, caseQty, ...line }) => line);
   return {
     id,
     number,
@@ -27,6 +27,10 @@ const uploadOf = (order: LocalOrder, customerId: string): OrderUpload => {
     createdAt,
     date,
     taxRate,
+    decimals,
+    note: order.note,
+    deliveryDate: order.deliveryDate,
+    poNumber: order.poNumber,
     subtotal,
     tax,
     total,

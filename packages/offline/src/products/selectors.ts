@@ -5,11 +5,13 @@ import {
   createProductSearch,
   indexBy,
   isAllowed,
+  type Pricing,
   type Product,
   type ProductBlock,
   productBlock,
   type ProductOffer,
   quantitiesOrdered,
+  taxRateFor,
 } from '@sfr/domain';
 
 import { selectDefaultPriceListId, selectMasterStamp } from '../cached/selectors';
@@ -18,8 +20,9 @@ import { selectSellerCode } from '../session/selectors';
 import type { SellerState } from '../state';
 
 /** A product as this seller can offer it now. Its stock is the download's, less the orders confirmed since. */
-export interface Offer extends ProductOffer {
+export interface Offer extends ProductOffer, Pricing {
   product: Product | undefined;
+  taxRate: number;
   restricted: boolean;
   block: ProductBlock | null;
 }
@@ -44,7 +47,11 @@ const selectAllowedIds = createSelector(
 );
 
 const selectPriceLookup = createSelector(
-  [(state: SellerState) => state.cached.sections.prices, selectDefaultPriceListId],
+  [
+    (state: SellerState) => state.cached.sections.prices,
+    selectDefaultPriceListId,
+    (state: SellerState) => state.cached.sections.priceBreaks,
+  ],
   createPriceLookup,
 );
 
@@ -69,10 +76,16 @@ export const selectOffers = createSelector(
   [selectProductsById, selectPriceLookup, selectAllowedIds, selectOrderedSinceDownload, selectMasterStamp],
   (productsById, priceOf, allowedIds, ordered, master) => {
     const policy = { allowedIds, blockOutOfStock: master?.company.blockOutOfStock ?? false };
-    return (productId: string, priceListId: string | null): Offer => {
+    const company = master?.company ?? { taxRate: 0 };
+    return (productId: string, priceListId: string | null, taxExempt = false): Offer => {
       const product = productsById.get(productId);
       const stock = (product?.stock ?? 0) - (ordered.get(productId) ?? 0);
-      const offer = { product, price: priceOf(productId, priceListId), stock };
+      const offer = {
+        product,
+        ...priceOf(productId, priceListId),
+        stock,
+        taxRate: taxRateFor(product, { taxExempt }, company),
+      };
       return { ...offer, restricted: !isAllowed(productId, allowedIds), block: productBlock(offer, policy) };
     };
   },

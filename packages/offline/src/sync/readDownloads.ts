@@ -42,6 +42,7 @@ export const masterSectionsOf = (answer: MasterAnswer, known: MasterAnswer['vers
       serverId: customer.serverId ?? customer.id,
     }));
   }
+  if (sections.prices) sections.priceBreaks = answer.priceBreaks ?? [];
   // The spec's server names its price lists only in its prices.
   if (sections.prices && sections.priceLists?.length === 0) {
     sections.priceLists = [...new Set(sections.prices.map((price) => price.priceListId))].map((id) => ({

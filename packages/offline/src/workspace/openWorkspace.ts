@@ -1,4 +1,5 @@
 import { buildIndexes, loadEarlyCache, loadLateCache } from '../cached/loadCache';
+import { discardBlankDrafts } from '../orders/blankDrafts';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import type { StoreContext } from '../runtime';
 import type { Account } from '../session/types';
@@ -18,6 +19,7 @@ export const closeWorkspace = async ({ dispatch, runtime }: StoreContext) => {
 };
 
 const finishLoading = async (workspace: Workspace, pointer: Pointer | null) => {
+  await discardBlankDrafts(workspace);
   if (pointer) await loadLateCache(workspace, pointer);
   await workspace.cache.sweep();
 };

@@ -3,30 +3,36 @@ import { goods, type Market } from './market';
 const PESOS_A_CENT = 40;
 const SMALLEST_COIN = 50;
 
+const BY_WEIGHT = ['500 g', '1 kg', '2 kg'];
+const BY_VOLUME = ['250 ml', '500 ml', '1 L'];
+const SMALL_PACKS = ['125 g', '250 g', '400 g'];
+
 export const COLOMBIAN_GROCERY: Market = {
   goods: [
-    ...goods(['500 g', '1 kg', '2 kg'], {
-      'Arroz blanco': 1140,
-      'Harina de maíz': 890,
-      'Azúcar morena': 1020,
-      Lenteja: 1560,
-      'Fríjol cargamanto': 1380,
-      Panela: 1290,
-      'Sal refinada': 640,
-    }),
-    ...goods(['250 ml', '500 ml', '1 L'], { 'Aceite de girasol': 1620, 'Vinagre blanco': 980, Lavaloza: 1240 }),
-    ...goods(['125 g', '250 g', '400 g'], {
-      'Café molido': 2860,
-      'Galletas de soda': 1330,
-      'Chocolate de mesa': 2105,
-      'Atún en aceite': 2470,
-      'Bocadillo de guayaba': 1580,
-    }),
+    ...goods(
+      BY_WEIGHT,
+      { 'Arroz blanco': 228, Lenteja: 312, 'Fríjol cargamanto': 276, Panela: 258, 'Sal refinada': 128 },
+      { category: 'Granos y básicos', taxRate: 0 },
+    ),
+    ...goods(BY_WEIGHT, { 'Harina de maíz': 178, 'Azúcar morena': 204 }, { category: 'Despensa', taxRate: 0.05 }),
+    ...goods(BY_VOLUME, { 'Aceite de girasol': 324, 'Vinagre blanco': 196 }, { category: 'Despensa' }),
+    ...goods(BY_VOLUME, { Lavaloza: 248 }, { category: 'Aseo' }),
+    ...goods(
+      SMALL_PACKS,
+      { 'Café molido': 572, 'Chocolate de mesa': 420 },
+      { category: 'Café y chocolate', taxRate: 0.05 },
+    ),
+    ...goods(
+      SMALL_PACKS,
+      { 'Galletas de soda': 266, 'Atún en aceite': 494, 'Bocadillo de guayaba': 316 },
+      { category: 'Despensa' },
+    ),
   ],
   brands: ['Solvara', 'Brisa Alta', 'Tres Lomas', 'La Cosechera', 'Valle Claro'],
   varieties: ['', 'Tradicional', 'Selecto', 'Familiar', 'Económico'],
   supplierOf: (brand) => `Alimentos ${brand}`,
-  unit: 'caja',
+  unit: 'unidad',
+  hasCases: true,
   priceLists: ['tienda', 'mayorista', 'restaurante'],
   shopNames: ['La Esquina', 'El Paisa', 'La Peña', 'El Cañón', 'Los Andes', 'La Economía', 'El Porvenir', 'La Ceiba'],
   shopKinds: ['Tienda', 'Minimercado', 'Cafetería', 'Panadería', 'Granero', 'Autoservicio', 'Cigarrería'],

@@ -5,10 +5,16 @@ export interface Goods {
   sizes: readonly string[];
   /** The price of the smallest size, in the cents of a dollar. */
   cents: number;
+  category?: string;
+  /** Without it, the company's. */
+  taxRate?: number;
 }
 
-export const goods = (sizes: readonly string[], prices: Record<string, number>): Goods[] =>
-  Object.entries(prices).map(([name, cents]) => ({ name, sizes, cents }));
+export const goods = (
+  sizes: readonly string[],
+  prices: Record<string, number>,
+  shelf: Pick<Goods, 'category' | 'taxRate'> = {},
+): Goods[] => Object.entries(prices).map(([name, cents]) => ({ name, sizes, cents, ...shelf }));
 
 /** The words, places and money of a sample company. Every business in one is invented. */
 export interface Market {
@@ -17,6 +23,8 @@ export interface Market {
   varieties: readonly string[];
   supplierOf: (brand: string) => string;
   unit: string;
+  /** Its goods are sold singly and by the case, which is cheaper. */
+  hasCases?: boolean;
   /** The default list comes first. */
   priceLists: readonly [string, string, string];
   shopNames: readonly string[];

@@ -25,6 +25,9 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
   for (const option of essentials) command.addOption(option.makeOptionMandatory(isNew));
   return withJson(command)
     .addOption(new Option('--language <code>', 'of receipts and statements').choices(LANGUAGES))
+    .option('--decimals <0|2>', 'round orders to whole units or to cents', wholeNumberArgument)
+    .option('--show-prices-with-tax', 'the phone shows shelf prices')
+    .option('--no-show-prices-with-tax', 'the phone shows net prices')
     .option('--block-out-of-stock', 'refuse orders for products with no stock')
     .option('--no-block-out-of-stock', 'take orders for products with no stock')
     .addOption(new Option('--tracking <state>', "record sellers' positions").choices(['on', 'off']))
@@ -44,6 +47,7 @@ const describeCompany = (company: OfficeCompany): string =>
   [
     `${company.id}: ${company.name}`,
     `  ${company.currency}, tax rate ${company.taxRate}, discounts up to ${company.maxDiscountPct}%, ${company.timeZone}, language ${company.language}`,
+    `  orders rounded to ${company.decimals} decimals, prices shown ${company.showPricesWithTax ? 'with' : 'without'} tax`,
     `  out-of-stock products ${company.blockOutOfStock ? 'blocked' : 'allowed'}, tracking ${company.trackingEnabled ? 'on' : 'off'}`,
     `  ageing edges ${company.ageingEdges.join(',')}, default price list "${company.defaultPriceListId}"`,
     `  an order with no invoice uses credit for ${company.unbilledDays} days after its batch is delivered`,

@@ -108,6 +108,7 @@ export const importCommands: CliCommand = (program, cli) => {
     .option('--sheet <name>', "a workbook's sheet, when not the first")
     .option('--as-of <day>', "the day of accounting's stock or balances", dayArgument)
     .option('--through-batch <number|last>', 'the last export batch that accounting has posted', batchArgument)
+    .option('--prices-include-tax', "the file has shelf prices: take each product's tax out of them")
     .option('--match <account=code>', "give a portfolio account's documents to this customer", repeated)
     .option('--create <account>', 'create a customer for a portfolio account', repeated)
     .option('--ignore <account>', 'leave a portfolio account out', repeated)

@@ -1,4 +1,4 @@
-import type { Instant } from '@sfr/domain';
+import type { Decimals, Instant } from '@sfr/domain';
 import type { Language } from '@sfr/messages';
 
 import type { Flag } from '../columns';
@@ -10,6 +10,8 @@ export interface CompanyTables {
     currency: string;
     language: Language;
     taxRate: number;
+    decimals: Decimals;
+    showPricesWithTax: Flag;
     maxDiscountPct: number;
     blockOutOfStock: Flag;
     timeZone: string;

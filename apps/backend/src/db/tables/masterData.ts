@@ -17,6 +17,7 @@ export interface MasterDataTables {
     priceListId: string | null;
     creditLimitCents: Cents | null;
     termsDays: number;
+    taxExempt: Flag;
     sellerCode: string | null;
     lat: number | null;
     lng: number | null;
@@ -41,6 +42,10 @@ export interface MasterDataTables {
     supplier: string;
     packContent: number;
     unit: string;
+    /** 5 is 5%; null is the company's rate. */
+    taxPct: number | null;
+    category: string;
+    caseQty: number | null;
     active: Flag;
     /** The imported figure, which already allows for orders up to this export batch. */
     stock: number;
@@ -53,6 +58,8 @@ export interface MasterDataTables {
 
   /** A price list exists while it has a price. */
   prices: { companyId: string; priceListId: string; productCode: string; price: UnitPrice };
+
+  priceBreaks: { companyId: string; priceListId: string; productCode: string; minQty: number; price: UnitPrice };
 
   allowedProducts: { companyId: string; sellerCode: string; productCode: string };
 

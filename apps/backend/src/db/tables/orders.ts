@@ -1,4 +1,4 @@
-import type { Cents, Day, Instant, OrderState, UnitPrice } from '@sfr/domain';
+import type { Cents, Day, Decimals, Instant, OrderState, UnitPrice } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -18,7 +18,12 @@ export interface OrderTables {
     createdAt: Instant;
     receivedAt: Instant;
     currency: string;
+    /** The rate of all its lines, or else the company's when it was taken. */
     taxRate: number;
+    decimals: Decimals;
+    note: string | null;
+    deliveryDate: Day | null;
+    poNumber: string | null;
     lineCount: number;
     subtotalCents: Cents;
     taxCents: Cents;
@@ -64,6 +69,7 @@ export interface OrderTables {
     /** The list's price when the order arrived. */
     listPrice: UnitPrice | null;
     discountPct: number;
+    taxRate: number;
     netCents: Cents;
     taxCents: Cents;
   };

@@ -1,4 +1,4 @@
-import { createPriceLookup, indexBy, type Price, type PriceLookup, type Product } from '@sfr/domain';
+import { createPriceLookup, indexBy, type Price, type PriceBreak, type PriceLookup, type Product } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { toPrice, toProduct } from '../../db/entities';
@@ -11,6 +11,7 @@ export interface Catalogue {
   /** The last export batch that every product's stock allows for. */
   batchSeenByAll: number;
   prices: Price[];
+  priceBreaks: PriceBreak[];
   priceListIds: ReadonlySet<string>;
   priceOf: PriceLookup;
 }
@@ -41,6 +42,7 @@ export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceLis
   const productRows = await sql
     .selectFrom('products')
     .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock'])
+    .select(['taxPct', 'category', 'caseQty'])
     .where('companyId', '=', companyId)
     .orderBy('code')
     .execute();
@@ -51,15 +53,24 @@ export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceLis
     .orderBy('productCode')
     .orderBy('priceListId')
     .execute();
+  const priceBreaks = await sql
+    .selectFrom('priceBreaks')
+    .select(['productCode as productId', 'priceListId', 'minQty', 'price'])
+    .where('companyId', '=', companyId)
+    .orderBy('productCode')
+    .orderBy('priceListId')
+    .orderBy('minQty')
+    .execute();
 
   const prices = priceRows.map(toPrice);
-  const listsWithPrices = [...new Set(prices.map((price) => price.priceListId))].sort();
+  const listsWithPrices = [...new Set([...prices, ...priceBreaks].map((price) => price.priceListId))].sort();
   return {
     products: indexBy(productRows.map(toProduct), (product) => product.code),
     places: new Map(productRows.map(({ code }, place) => [code, place])),
     batchSeenByAll: await batchSeenByAll(sql, companyId),
     prices,
+    priceBreaks,
     priceListIds: new Set([defaultPriceListId, ...listsWithPrices]),
-    priceOf: createPriceLookup(prices, defaultPriceListId),
+    priceOf: createPriceLookup(prices, defaultPriceListId, priceBreaks),
   };
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type NewCompany, newCompanySchema, type OfficeCompany } from '@sfr/contract';
-import { DEFAULT_AGEING_EDGES, DEFAULT_REASONS, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
+import { decimalsOf, DEFAULT_AGEING_EDGES, DEFAULT_REASONS, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -32,6 +32,8 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
     ...settings,
     language: settings.language ?? 'en',
     blockOutOfStock: settings.blockOutOfStock ?? false,
+    decimals: settings.decimals ?? decimalsOf(settings.currency),
+    showPricesWithTax: settings.showPricesWithTax ?? false,
     trackingEnabled: settings.trackingEnabled ?? false,
     ageingEdges: settings.ageingEdges ?? DEFAULT_AGEING_EDGES,
     unbilledDays: settings.unbilledDays ?? DEFAULT_UNBILLED_DAYS,

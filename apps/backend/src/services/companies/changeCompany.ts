@@ -1,5 +1,5 @@
 import { type CompanySettings, companySettingsSchema, type OfficeCompany } from '@sfr/contract';
-import { type Base, LIVE_ORDER_STATES } from '@sfr/domain';
+import { type Base, decimalsOf, LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -27,7 +27,10 @@ export const changeCompany = (
   backend.db.write(id, async (sql) => {
     const before = await getCompany(sql, id);
     const settings = parseInput(companySettingsSchema, { ...before, ...takeEdit(before, changes, base) });
-    if (settings.currency !== before.currency) await refuseNewCurrency(sql, before);
+    if (settings.currency !== before.currency) {
+      await refuseNewCurrency(sql, before);
+      settings.decimals = changes.decimals ?? decimalsOf(settings.currency);
+    }
     const company = { id, ...settings };
     await sql.updateTable('companies').set(settingsColumns(company)).where('id', '=', id).execute();
     return company;

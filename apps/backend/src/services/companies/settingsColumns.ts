@@ -5,6 +5,7 @@ import { toFlag } from '../../db/columns';
 export const settingsColumns = (company: OfficeCompany) => ({
   ...company,
   blockOutOfStock: toFlag(company.blockOutOfStock),
+  showPricesWithTax: toFlag(company.showPricesWithTax),
   trackingEnabled: toFlag(company.trackingEnabled),
   ageingEdges: JSON.stringify(company.ageingEdges),
 });

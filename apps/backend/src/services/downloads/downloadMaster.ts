@@ -24,7 +24,7 @@ const catalogueVersions = new WeakMap<Catalogue, Versions>();
 const versionsOfCatalogue = (catalogue: Catalogue): Versions => {
   const versions = catalogueVersions.get(catalogue) ?? {
     products: versionOf([...catalogue.products.values()].map(({ stock, ...product }) => product)),
-    prices: versionOf(catalogue.prices),
+    prices: versionOf([catalogue.prices, catalogue.priceBreaks]),
   };
   catalogueVersions.set(catalogue, versions);
   return versions;
@@ -111,6 +111,7 @@ export const downloadMaster = async (
       portfolioAsOf,
       versions,
       ...sent,
+      ...(sent.prices && { priceBreaks: catalogue.priceBreaks }),
     };
   });
 };

@@ -1,5 +1,13 @@
 import type { OfficeCompany } from '@sfr/contract';
-import { groupBy, type HistoryOrder, lineTotalOf, orderTotalsOf, qtyProblem } from '@sfr/domain';
+import {
+  type Decimals,
+  groupBy,
+  type HistoryOrder,
+  lineTotalOf,
+  orderTotalsOf,
+  qtyProblem,
+  taxRateFor,
+} from '@sfr/domain';
 import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
@@ -7,19 +15,30 @@ import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 import type { Catalogue } from '../catalogue';
 
-type Line = Omit<Tables['historyLines'], 'companyId'>;
+type Line = Omit<Tables['historyLines'], 'companyId'> & Pick<Tables['customers'], 'taxExempt'>;
 
-const newestFirst = fragment<number>`dense_rank() over (partition by "customerId" order by date desc, "orderNumber" desc)`;
+interface Selling {
+  company: OfficeCompany;
+  catalogue: Catalogue;
+}
+
+/** The longer number is the later one, so that 100 comes after 99. */
+const newestFirst = fragment<number>`dense_rank() over (partition by "customerId" order by date desc, length("orderNumber") desc, "orderNumber" desc)`;
 
 /** Null for a line that no order of ours could hold, such as a return or one with no price. */
-const totalOf = ({ qty, unitPrice, discountPct }: Line) =>
-  unitPrice === null || qtyProblem(qty) ? null : lineTotalOf({ qty, unitPrice, discountPct });
+const totalOf = ({ qty, unitPrice, discountPct }: Line, decimals: Decimals) =>
+  unitPrice === null || qtyProblem(qty) ? null : lineTotalOf({ qty, unitPrice, discountPct }, decimals);
 
-/** A history file has no tax, so an order's total takes the company's present rate. */
-const toRows = (lines: Line[], taxRate: number, catalogue: Catalogue): HistoryOrder[] => {
-  const lineTotals = lines.map(totalOf);
-  const totalled = lineTotals.flatMap((lineTotal) => (lineTotal === null ? [] : [{ lineTotal }]));
-  const orderTotal = totalled.length === lines.length ? orderTotalsOf(totalled, taxRate).total : null;
+/** A history file has no tax, so an order's total takes the rates that its lines would have today. */
+const toRows = (lines: Line[], { company, catalogue }: Selling): HistoryOrder[] => {
+  const lineTotals = lines.map((line) => totalOf(line, company.decimals));
+  const totalled = lines.flatMap(({ productCode, taxExempt }, index) => {
+    const lineTotal = lineTotals[index] ?? null;
+    const taxRate = taxRateFor(catalogue.products.get(productCode), { taxExempt: taxExempt === 1 }, company);
+    return lineTotal === null ? [] : [{ lineTotal, taxRate }];
+  });
+  const isPriced = totalled.length === lines.length;
+  const orderTotal = isPriced ? orderTotalsOf(totalled, company.taxRate, company.decimals).total : null;
 
   return lines.map((line, index) => ({
     id: `${line.orderNumber}:${line.line}`,
@@ -36,12 +55,8 @@ const toRows = (lines: Line[], taxRate: number, catalogue: Catalogue): HistoryOr
 };
 
 /** Each customer's last `count` orders that came from history files, newest first. */
-export const importedHistory = async (
-  sql: Sql,
-  { company, catalogue }: { company: OfficeCompany; catalogue: Catalogue },
-  customerIds: ReadonlySet<string>,
-  count: number,
-) => {
+export const importedHistory = async (sql: Sql, selling: Selling, customerIds: ReadonlySet<string>, count: number) => {
+  const { company } = selling;
   const ranked = sql
     .selectFrom('historyLines')
     .select(['orderNumber', 'line', 'customerId', 'date', 'productCode', 'qty', 'unitPrice', 'discountPct'])
@@ -50,7 +65,11 @@ export const importedHistory = async (
     .where(isAnyOf(sql, 'customerId', customerIds));
   const lines = await sql
     .selectFrom(ranked.as('ranked'))
-    .selectAll()
+    .innerJoin('customers', (join) =>
+      join.on('customers.companyId', '=', company.id).onRef('customers.id', '=', 'customerId'),
+    )
+    .selectAll('ranked')
+    .select('taxExempt')
     .where('place', '<=', count)
     .orderBy('customerId')
     .orderBy('place')
@@ -62,7 +81,7 @@ export const importedHistory = async (
       number,
       customerId,
       date,
-      rows: toRows(ofOrder, company.taxRate, catalogue),
+      rows: toRows(ofOrder, selling),
     })),
   );
 };

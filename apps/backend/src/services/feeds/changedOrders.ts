@@ -10,7 +10,8 @@ import { readCursor, writeCursor } from './cursor';
 const linesByDocument = async (sql: Sql, companyId: string, documents: number[]) => {
   const lines = await sql
     .selectFrom('orderLines')
-    .select(['document', 'productCode', 'productName', 'qty', 'unitPrice', 'discountPct', 'netCents', 'taxCents'])
+    .select(['document', 'productCode', 'productName', 'qty', 'unitPrice', 'discountPct'])
+    .select(['taxRate', 'netCents', 'taxCents'])
     .where('companyId', '=', companyId)
     .where(isAnyOf(sql, 'document', documents))
     .orderBy('document')
@@ -59,6 +60,9 @@ export const changedOrders = async (sql: Sql, companyId: string, { cursor, limit
     receivedAt: order.receivedAt,
     currency: order.currency,
     taxRate: order.taxRate,
+    note: order.note,
+    deliveryDate: order.deliveryDate,
+    poNumber: order.poNumber,
     subtotal: fromCents(order.subtotalCents),
     tax: fromCents(order.taxCents),
     total: fromCents(order.totalCents),

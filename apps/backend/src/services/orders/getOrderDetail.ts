@@ -22,7 +22,7 @@ export const getOrderDetail = async (sql: Sql, company: OfficeCompany, document:
   const lines = await sql
     .selectFrom('orderLines')
     .select(['line', 'productCode', 'productName', 'qty', 'unitPrice', 'listPrice', 'discountPct'])
-    .select(['netCents', 'taxCents'])
+    .select(['taxRate', 'netCents', 'taxCents'])
     .where((eb) => eb.and({ companyId: company.id, document }))
     .orderBy('line')
     .execute();

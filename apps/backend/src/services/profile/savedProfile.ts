@@ -6,6 +6,7 @@ import {
   type ProfileChange,
   type SavedProfile,
 } from '@sfr/contract';
+import { rateOfPercent } from '@sfr/domain';
 import { type Base } from '@sfr/domain';
 import { codeFieldsOf, codesOfFields, codesToConfirm } from '@sfr/exchange';
 
@@ -28,23 +29,27 @@ export const getSavedProfile = async (sql: Sql, companyId: string): Promise<Save
     .executeTakeFirstOrThrow();
   const unexported = await sql
     .selectFrom('orders')
-    .select('taxRate')
+    .innerJoin('orderLines as lines', (join) =>
+      join.onRef('lines.companyId', '=', 'orders.companyId').onRef('lines.document', '=', 'orders.document'),
+    )
+    .select('lines.taxRate')
     .distinct()
-    .where('companyId', '=', companyId)
+    .where('orders.companyId', '=', companyId)
     .where('state', 'in', ['waiting', 'held'])
     .execute();
   const products = await sql
     .selectFrom('products')
-    .select('unit')
+    .select(['unit', 'taxPct'])
     .distinct()
     .where('companyId', '=', companyId)
     .orderBy('unit')
     .execute();
+  const ownRates = products.flatMap(({ taxPct }) => rateOfPercent(taxPct) ?? []);
   return {
     profile: await getProfile(sql, companyId),
     nextDocument: lastDocument + 1,
-    taxRates: [...new Set([taxRate, ...unexported.map((order) => order.taxRate)])],
-    units: products.map((product) => product.unit),
+    taxRates: [...new Set([taxRate, ...unexported.map((line) => line.taxRate), ...ownRates])],
+    units: [...new Set(products.map((product) => product.unit))],
   };
 };
 

@@ -118,7 +118,7 @@ describe('uploading orders', () => {
       [withLine({ discountPct: 10.01 }), /Discount must be from 0 to 10%/],
       [withLine({ unitPrice: -1 }), /Price/],
       [withLine({ lineTotal: 9.99 }), /line total should be 10/],
-      [orderOf({ ...ONE_UNIT, tax: 1.89 }), /the tax 1.9 /],
+      [orderOf({ ...ONE_UNIT, tax: 1.89 }), /the tax 1.90 /],
       [orderOf({ ...ONE_UNIT, lines: [] }), /at least one product/],
       [orderOf({ ...ONE_UNIT, lines: Array(501).fill({ productId: 'P1' }) }), /500 lines at most/],
       [orderOf({ ...ONE_UNIT, date: '0001-01-01' }), /clock/],

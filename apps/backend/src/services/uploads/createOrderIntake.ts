@@ -1,5 +1,5 @@
 import type { OrderUpload } from '@sfr/contract';
-import { type Day, dayInZone, holdReasons, isDay, rejectionReason } from '@sfr/domain';
+import { type Day, dayInZone, holdReasons, isDay, likelyDecimals, rejectionReason } from '@sfr/domain';
 import { inEnglish } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
@@ -44,7 +44,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
     offerOf: (productId: string) => {
       const product = catalogue.products.get(productId);
       const stock = product && tally ? tally.stockOf(product) - (takenHere.get(productId) ?? 0) : 0;
-      return { product, name: product?.name ?? productId, price: catalogue.priceOf(productId, priceListId), stock };
+      return { product, name: product?.name ?? productId, ...catalogue.priceOf(productId, priceListId), stock };
     },
   });
 
@@ -53,7 +53,9 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
       restoredAt !== null && (order.resent === true || Date.parse(order.createdAt) < Date.parse(restoredAt));
     const arrival = {
       today,
-      companyTaxRate: company.taxRate,
+      company,
+      customer: { taxExempt: customer.taxExempt === 1 },
+      productOf: (productId: string) => catalogue.products.get(productId),
       isSellersCustomer: isSellers(customer.id),
       mayPredateRestore,
     };
@@ -74,7 +76,10 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
       const date = sent.date ?? dayInZone(new Date(sent.createdAt), company.timeZone);
       if (!isPlausible(date)) return "The order's date is impossible. Set the phone's clock and confirm it again";
 
-      const order = { ...sent, date, taxRate: sent.taxRate ?? company.taxRate };
+      const taxRate = sent.taxRate ?? company.taxRate;
+      const lines = sent.lines.map((line) => ({ ...line, taxRate: line.taxRate ?? taxRate }));
+      const taxed = { ...sent, date, taxRate, lines };
+      const order = { ...taxed, decimals: sent.decimals ?? likelyDecimals(taxed, company.decimals) };
       const reason = rejectionReason(order, termsFor(customer));
       if (reason === null) accept(order, customer);
       return reason && inEnglish(reason);

@@ -1,5 +1,5 @@
 import type { OrderUpload } from '@sfr/contract';
-import { type Day, type Instant, lineTaxesOf, sequenceOf, toCents } from '@sfr/domain';
+import { type ArrivingOrder, type Instant, lineTaxesOf, priceAt, sequenceOf, soleRateOf, toCents } from '@sfr/domain';
 import type { Message } from '@sfr/messages';
 
 import { toFlag } from '../../db/columns';
@@ -7,7 +7,8 @@ import { storedHoldReasons } from '../../db/stateReasons';
 import type { Tables } from '../../db/tables';
 import type { SellingState } from '../catalogue';
 
-export type CompleteOrder = OrderUpload & { date: Day; taxRate: number };
+export type CompleteOrder = Omit<OrderUpload, keyof ArrivingOrder> &
+  Omit<ArrivingOrder, 'lines'> & { lines: (OrderUpload['lines'][number] & { taxRate: number })[] };
 
 export interface Receipt {
   document: number;
@@ -37,8 +38,9 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
       unit: product?.unit ?? '',
       qty: line.qty,
       unitPrice: line.unitPrice,
-      listPrice: catalogue.priceOf(line.productId, customer.priceListId),
+      listPrice: priceAt(catalogue.priceOf(line.productId, customer.priceListId), line.qty),
       discountPct: line.discountPct,
+      taxRate: line.taxRate,
       netCents: toCents(line.lineTotal),
       taxCents: toCents(taxes[index] ?? 0),
     };
@@ -58,7 +60,11 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
     createdAt: new Date(order.createdAt).toISOString(),
     receivedAt: receipt.receivedAt,
     currency: company.currency,
-    taxRate: order.taxRate,
+    taxRate: soleRateOf(lines) ?? order.taxRate,
+    decimals: order.decimals,
+    note: order.note?.trim() || null,
+    deliveryDate: order.deliveryDate,
+    poNumber: order.poNumber?.trim() || null,
     lineCount: lines.length,
     subtotalCents: toCents(order.subtotal),
     taxCents: toCents(order.tax),

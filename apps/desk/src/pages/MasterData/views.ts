@@ -25,14 +25,14 @@ export const VIEWS = {
   products: {
     edit: dataWords.editProducts,
     add: dataWords.addProducts,
-    shown: ['code', 'name', 'barcode', 'supplier', 'stock', 'price', 'active'],
+    shown: ['code', 'name', 'barcode', 'supplier', 'stock', 'price', 'tax_pct', 'active'],
     empty: dataWords.noProducts,
   },
   prices: {
     edit: dataWords.editPrices,
     add: dataWords.addPrices,
     remove: dataWords.removePrices,
-    shown: ['product', 'product_name', 'price_list', 'price'],
+    shown: ['product', 'product_name', 'price_list', 'min_qty', 'price'],
     empty: dataWords.noPrices,
     removal: dataWords.priceRemoval,
   },

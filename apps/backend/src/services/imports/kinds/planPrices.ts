@@ -1,4 +1,5 @@
-import { indexBy } from '@sfr/domain';
+import { indexBy, priceWithoutTax, rateOfPercent, type UnitPrice } from '@sfr/domain';
+import { someOf } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
@@ -11,40 +12,85 @@ import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectPrices } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
 
-type Stored = RecordOf<typeof selectPrices>;
+type Stored = Omit<RecordOf<typeof selectPrices>, 'fromQty'>;
 
-const keyOf = (price: Stored) => price.product + KEY_GAP + price.price_list;
+const keyOf = (price: Stored) => price.product + KEY_GAP + price.price_list + KEY_GAP + price.min_qty;
 
 const MERGING: Merging<Stored> = {
-  columns: ['product', 'price_list', 'price'],
-  subjectOf: ({ product, price_list: list }) => ({ code: 'subject_price', params: { product, list } }),
+  columns: ['product', 'price_list', 'min_qty', 'price'],
+  subjectOf: ({ product, price_list: list, min_qty: minQty }) =>
+    minQty === null
+      ? { code: 'subject_price', params: { product, list } }
+      : { code: 'subject_price_break', params: { product, list, minQty } },
   blanks: {},
   defaults: {},
 };
 
-export const writePrices = ({ sql, company }: Planning, prices: Stored[]): Promise<void> =>
-  insertRows(
-    sql,
-    'prices',
-    prices.map((price) => ({
-      companyId: company.id,
-      productCode: price.product,
-      priceListId: price.price_list,
-      price: price.price,
-    })),
-    { key: ['companyId', 'productCode', 'priceListId'], update: ['price'] },
-  );
+/** A price from the file as it is stored: without tax. */
+export const netPrice = ({ company, options }: Planning, price: UnitPrice, taxPct: number | null): UnitPrice =>
+  options.pricesIncludeTax ? priceWithoutTax(price, rateOfPercent(taxPct) ?? company.taxRate) : price;
+
+/** A price from one unit on is the ordinary price, and no break. */
+export const breakQtyOf = ({ min_qty: minQty }: { min_qty?: number | null }): number | null =>
+  minQty && minQty > 1 ? minQty : null;
+
+export const writePrices = async ({ sql, company }: Planning, prices: Stored[]): Promise<void> => {
+  const rowOf = ({ product, price_list, price }: Stored) => ({
+    companyId: company.id,
+    productCode: product,
+    priceListId: price_list,
+    price,
+  });
+  const key = ['companyId', 'productCode', 'priceListId'] as const;
+  const ordinary = prices.filter((price) => price.min_qty === null).map(rowOf);
+  const breaks = prices.flatMap((price) => (price.min_qty === null ? [] : { ...rowOf(price), minQty: price.min_qty }));
+  await insertRows(sql, 'prices', ordinary, { key: [...key], update: ['price'] });
+  await insertRows(sql, 'priceBreaks', breaks, { key: [...key, 'minQty'], update: ['price'] });
+};
+
+const ownTaxes = async ({ sql, company, options }: Planning) => {
+  if (!options.pricesIncludeTax) return new Map<string, number | null>();
+  const products = await sql
+    .selectFrom('products')
+    .select(['code', 'taxPct'])
+    .where('companyId', '=', company.id)
+    .where('taxPct', 'is not', null)
+    .execute();
+  return new Map(products.map(({ code, taxPct }) => [code, taxPct]));
+};
+
+/** A break that is no cheaper than the ordinary price, or has none to fall from, is stored and never applies. */
+const noteIdleBreaks = ({ company, notices }: Planning, changed: Stored[], stored: Map<string, Stored>) => {
+  const breaks = changed.filter((price) => price.min_qty !== null);
+  if (breaks.length === 0) return;
+  const prices = new Map([...stored, ...indexBy(changed, keyOf)]);
+  const ordinaryIn = (list: string, price: Stored) => prices.get(keyOf({ ...price, price_list: list, min_qty: null }));
+  const idle = breaks.filter((price) => {
+    const ordinary = ordinaryIn(price.price_list, price) ?? ordinaryIn(company.defaultPriceListId, price);
+    return !ordinary || price.price >= ordinary.price;
+  });
+  const products = [...new Set(idle.map(({ product }) => product))];
+  if (products.length > 0) notices.push({ code: 'idle_price_breaks', params: { products: someOf(products) } });
+};
 
 export const planPrices: Planner<'prices'> = async (planning, table) => {
   const { sql, company } = planning;
   const products = await namedProducts(planning, table);
   await matchPriceLists(planning, table.rows);
-  const rows = await withoutRepeats(planning, table.rows, keyOf);
-  const stored = await loadInSteps(products.keys(), (codes) =>
+  const taxPcts = await ownTaxes(planning);
+  const netRows = table.rows.map((row) => ({
+    ...row,
+    min_qty: breakQtyOf(row),
+    price: netPrice(planning, row.price, taxPcts.get(row.product) ?? null),
+  }));
+  const rows = await withoutRepeats(planning, netRows, keyOf);
+  const stored: Stored[] = await loadInSteps(products.keys(), (codes) =>
     selectPrices(sql, company)
       .where(isAnyOf(sql, 'productCode', codes))
       .execute(),
   );
-  const changed = changedOf(await mergeRows(planning, rows, indexBy(stored, keyOf), MERGING));
+  const byKey = indexBy(stored, keyOf);
+  const changed = changedOf(await mergeRows(planning, rows, byKey, MERGING));
+  noteIdleBreaks(planning, changed, byKey);
   return { write: () => writePrices(planning, changed) };
 };

@@ -10,14 +10,27 @@ import { type RecordOf, selectProducts } from '../records/selectRecords';
 import type { Planner } from '../types';
 
 import { isNewCount } from './isNewCount';
-import { writePrices } from './planPrices';
+import { netPrice, writePrices } from './planPrices';
 
 type Stored = RecordOf<typeof selectProducts> & { stockWriteNumber: number; stockDay: Day | null };
 
 const MERGING: Merging<Stored> = {
-  columns: ['code', 'name', 'barcode', 'supplier', 'pack_content', 'unit', 'stock', 'price', 'active'],
+  columns: [
+    'code',
+    'name',
+    'barcode',
+    'supplier',
+    'pack_content',
+    'unit',
+    'stock',
+    'price',
+    'active',
+    'tax_pct',
+    'category',
+    'case_qty',
+  ],
   subjectOf: ({ code, name }) => `${code} ${name}`,
-  blanks: { barcode: null, supplier: '', unit: '' },
+  blanks: { barcode: null, supplier: '', unit: '', tax_pct: null, category: '', case_qty: null },
   defaults: { pack_content: 1, stock: 0, active: 1 },
 };
 
@@ -31,6 +44,10 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
       .execute(),
   );
   const byCode = indexBy(stored, ({ code }) => code);
+  for (const row of rows.values()) {
+    const taxPct = row.tax_pct === undefined ? (byCode.get(row.code)?.tax_pct ?? null) : row.tax_pct;
+    if (row.price) row.price = netPrice(planning, row.price, taxPct);
+  }
   const merged = await mergeRows(planning, rows, byCode, MERGING);
   const basis = await stockBasisOf(planning);
 
@@ -48,6 +65,9 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
           supplier: after.supplier,
           packContent: after.pack_content,
           unit: after.unit,
+          taxPct: after.tax_pct,
+          category: after.category,
+          caseQty: after.case_qty,
           active: after.active,
           stock: after.stock,
           stockSeenBatch: lastCount?.seen_batch ?? basis.stockSeenBatch,
@@ -63,6 +83,9 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
         'supplier',
         'packContent',
         'unit',
+        'taxPct',
+        'category',
+        'caseQty',
         'active',
         'stock',
         'stockSeenBatch',
@@ -72,7 +95,9 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
     });
 
     const prices = merged.flatMap(({ before, after: { code, price } }) =>
-      price === null || price === before?.price ? [] : { product: code, price_list: company.defaultPriceListId, price },
+      price === null || price === before?.price
+        ? []
+        : { product: code, price_list: company.defaultPriceListId, min_qty: null, price },
     );
     await writePrices(planning, prices);
   };

@@ -20,7 +20,7 @@ const MERGING: Merging<RecordOf<typeof selectStock>> = {
 };
 
 /** An insert that meets its row is the quickest bulk update. Every product exists, so these are never stored. */
-const UNUSED_COLUMNS = { name: '', supplier: '', packContent: 1, unit: '', active: 1 } as const;
+const UNUSED_COLUMNS = { name: '', supplier: '', packContent: 1, unit: '', category: '', active: 1 } as const;
 
 export const planStock: Planner<'stock'> = async (planning, table) => {
   const { sql, company } = planning;

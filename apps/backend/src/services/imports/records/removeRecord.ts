@@ -6,6 +6,7 @@ import type { Sql } from '../../../db/database';
 import { invalid, notFound } from '../../../errors';
 import { companyToday } from '../../companies';
 import { changePlans, type PlanChange } from '../../visits';
+import { breakQtyOf } from '../kinds/planPrices';
 import { slotOf } from '../kinds/planRoutes';
 import { logImport } from '../logImport';
 import { customersByCode } from '../planning/references';
@@ -24,8 +25,10 @@ interface Removing extends PlanChange {
 const REMOVERS = {
   prices: async ({ sql, companyId }, record) => {
     const price = await readOne('prices', { price: 0, ...record });
+    const minQty = breakQtyOf(price);
     return sql
-      .deleteFrom('prices')
+      .deleteFrom(minQty === null ? 'prices' : 'priceBreaks')
+      .$if(minQty !== null, (breaks) => breaks.where('minQty', '=', minQty))
       .where('companyId', '=', companyId)
       .where('productCode', '=', price.product)
       .where('priceListId', '=', price.price_list)

@@ -1,5 +1,5 @@
 import type { ImportKind, OfficeCompany } from '@sfr/contract';
-import { sql as fragment } from 'kysely';
+import { type RawBuilder, sql as fragment } from 'kysely';
 
 import type { Sql } from '../../../db/database';
 
@@ -12,7 +12,14 @@ export const selectCustomers = (sql: Sql, company: OfficeCompany) =>
     .selectFrom('customers')
     .select(['code', 'name', 'taxId as tax_id', 'contact', 'phone', 'address', 'area', 'priceListId as price_list'])
     .select(amountOf('creditLimitCents').as('credit_limit'))
-    .select(['termsDays as terms_days', 'sellerCode as seller', 'lat', 'lng', 'createdBy as created_by'])
+    .select([
+      'termsDays as terms_days',
+      'taxExempt as tax_exempt',
+      'sellerCode as seller',
+      'lat',
+      'lng',
+      'createdBy as created_by',
+    ])
     .where('companyId', '=', company.id);
 
 export const selectProducts = (sql: Sql, company: OfficeCompany) =>
@@ -25,14 +32,23 @@ export const selectProducts = (sql: Sql, company: OfficeCompany) =>
         .on('prices.priceListId', '=', company.defaultPriceListId),
     )
     .select(['code', 'name', 'barcode', 'supplier', 'packContent as pack_content', 'unit', 'stock', 'price', 'active'])
+    .select(['taxPct as tax_pct', 'category', 'caseQty as case_qty'])
     .select('stockSeenBatch as seen_batch')
     .where('products.companyId', '=', company.id);
 
-export const selectPrices = (sql: Sql, company: OfficeCompany) =>
-  sql
-    .selectFrom('prices')
-    .select(['productCode as product', 'priceListId as price_list', 'price'])
-    .where('companyId', '=', company.id);
+/** The ordinary prices, which have no `min_qty`, with the breaks among them. */
+export const selectPrices = (sql: Sql, company: OfficeCompany) => {
+  const pricesFrom = (table: 'prices' | 'priceBreaks', minQty: RawBuilder<number>) =>
+    sql
+      .selectFrom(table)
+      .select(['productCode', 'priceListId', 'price', minQty.as('fromQty')])
+      .where('companyId', '=', company.id);
+  const all = pricesFrom('prices', fragment`1`).unionAll(pricesFrom('priceBreaks', fragment.ref('minQty')));
+  return sql
+    .selectFrom(all.as('prices'))
+    .select(['productCode as product', 'priceListId as price_list', 'price', 'fromQty'])
+    .select(fragment<number | null>`nullif("fromQty", 1)`.as('min_qty'));
+};
 
 export const selectStock = (sql: Sql, company: OfficeCompany) =>
   sql
@@ -94,7 +110,7 @@ export const selectHistory = (sql: Sql, company: OfficeCompany) =>
 export const RECORD_SOURCES = {
   customers: { select: selectCustomers, orderBy: ['code'] },
   products: { select: selectProducts, orderBy: ['code'] },
-  prices: { select: selectPrices, orderBy: ['product', 'price_list'] },
+  prices: { select: selectPrices, orderBy: ['product', 'price_list', 'fromQty'] },
   stock: { select: selectStock, orderBy: ['product'] },
   allowed: { select: selectAllowed, orderBy: ['seller', 'product'] },
   routes: { select: selectRoutes, orderBy: ['seller', 'slot', 'sequence', 'customer'] },

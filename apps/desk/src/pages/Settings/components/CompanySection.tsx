@@ -1,6 +1,6 @@
 import { Box, Stack } from '@mui/material';
 import { companyApi, type CompanySettings, companySettingsSchema } from '@sfr/contract';
-import { BILLING_WINDOW_DAYS, DISCOUNT_DECIMALS, TAX_RATE_DECIMALS } from '@sfr/domain';
+import { BILLING_WINDOW_DAYS, type Decimals, DISCOUNT_DECIMALS, ORDER_DECIMALS, TAX_RATE_DECIMALS } from '@sfr/domain';
 import { LANGUAGE_NAMES, LANGUAGES } from '@sfr/messages';
 
 import { useOfficeAction } from '../../../api';
@@ -24,11 +24,13 @@ const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAME
 
 const toValues = ({ id, role, ...company }: ReturnType<typeof useCompany>) => ({
   ...company,
+  decimals: String(company.decimals),
   ageingEdges: company.ageingEdges.join(', '),
 });
 
 const toSettings = (values: ReturnType<typeof toValues>) => ({
   ...values,
+  decimals: Number(values.decimals) as Decimals,
   ageingEdges: values.ageingEdges
     .split(/[\s,;]+/)
     .filter(Boolean)
@@ -84,6 +86,16 @@ export const CompanySection = () => {
               label={t(companyWords.taxRate)}
               hint={t(companyWords.taxRateHint)}
             />
+            <ChoiceField
+              name="decimals"
+              label={t(companyWords.decimals)}
+              hint={t(companyWords.decimalsHint)}
+              choices={ORDER_DECIMALS.map((decimals) => ({
+                value: String(decimals),
+                label: t(companyWords.roundedTo, { decimals }),
+              }))}
+              disabled={!canChange}
+            />
             <NumberField
               name="maxDiscountPct"
               min={0}
@@ -112,6 +124,7 @@ export const CompanySection = () => {
             label={t(companyWords.blockOutOfStock)}
             hint={t(companyWords.blockOutOfStockHint)}
           />
+          <CheckField name="showPricesWithTax" label={t(companyWords.withTax)} hint={t(companyWords.withTaxHint)} />
           <CheckField name="trackingEnabled" label={t(companyWords.tracking)} hint={t(companyWords.trackingHint)} />
           <FormFailure />
           <LeaveGuard />

@@ -21,6 +21,17 @@ export const companyWords = defineWords({
     en: 'Orders taken at an earlier rate are held for you.',
     es: 'Los pedidos tomados con una tarifa anterior quedan retenidos.',
   },
+  decimals: { en: 'Round orders to', es: 'Redondear los pedidos a' },
+  decimalsHint: {
+    en: 'Line totals and tax. Prices keep their decimals.',
+    es: 'Líneas e impuesto. Los precios conservan sus decimales.',
+  },
+  roundedTo: {
+    en: '{decimals, plural, =0 {Whole units} other {# decimals}}',
+    es: '{decimals, plural, =0 {Unidades enteras} other {# decimales}}',
+  },
+  withTax: { en: 'Show prices with tax on the phone', es: 'Mostrar precios con impuesto en el teléfono' },
+  withTaxHint: { en: 'Orders and exports stay the same.', es: 'Los pedidos y las exportaciones no cambian.' },
   discount: { en: 'Discount limit, %', es: 'Descuento máximo, %' },
   discountHint: {
     en: 'The most that a seller may give on a line.',

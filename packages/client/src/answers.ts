@@ -1,7 +1,7 @@
-import { failureSchema } from '@sfr/contract';
+import { failureSchema, type UploadName, type UploadResultOf, UPLOADS } from '@sfr/contract';
 import { indexBy } from '@sfr/domain';
 import type { AxiosResponse } from 'axios';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { ApiError, type ApiFailure } from './ApiError';
 
@@ -38,14 +38,16 @@ export const readAnswer = <Answer>(response: Response, schema: z.ZodType<Answer>
 };
 
 /** The result of each record that was sent, in the order of sending. */
-export const resultsFor = <Result extends { id: string }>(
+export const readResults = <Name extends UploadName>(
+  response: Response,
+  name: Name,
   sent: readonly { id: string }[],
-  { results }: { results: Result[] },
-): Result[] => {
+): UploadResultOf<Name>[] => {
+  const { results } = readAnswer(response, z.object({ results: z.array(UPLOADS[name].result) }));
   const byId = indexBy(results, (result) => result.id);
   return sent.map(({ id }) => {
     const result = byId.get(id);
     if (!result) throw new ApiError('unreadable_answer');
-    return result;
+    return result as UploadResultOf<Name>;
   });
 };

@@ -33,7 +33,7 @@ afterAll(() => {
 test('a call carries the token and the company, and its results follow the order of the records', async () => {
   answer = { status: 200, body: { results: ['b', 'stranger', 'a'].map(accepted) } };
 
-  expect(await api().uploadOrders(ORDERS)).toEqual(['a', 'b'].map(accepted));
+  expect(await api().upload('orders', ORDERS)).toEqual(['a', 'b'].map(accepted));
   expect(received.url).toBe('/companies/a%2Fb/orders');
   expect(received.headers).toMatchObject({ authorization: 'Bearer token', 'x-company-id': 'a/b' });
 });
@@ -51,7 +51,7 @@ test.each([
   ['a gateway error', 502, '', 'server_error'],
 ])('%s is a failure', async (_, status, body, failure) => {
   answer = { status, body };
-  await expect(api().uploadOrders(ORDERS)).rejects.toMatchObject({ failure });
+  await expect(api().upload('orders', ORDERS)).rejects.toMatchObject({ failure });
 });
 
 describe('a large download', () => {
@@ -82,7 +82,9 @@ describe('a large download', () => {
 
 test('a server that never answers meets the deadline', async () => {
   answer = null;
-  await expect(api({ ...DEADLINES, upload: 20 }).uploadOrders(ORDERS)).rejects.toMatchObject({ failure: 'no_answer' });
+  await expect(api({ ...DEADLINES, upload: 20 }).upload('orders', ORDERS)).rejects.toMatchObject({
+    failure: 'no_answer',
+  });
 });
 
 test('a withdrawal is done only on a 204', async () => {

@@ -1,15 +1,13 @@
 import {
-  customersAnswerSchema,
   historyAnswerSchema,
   loginAnswerSchema,
   masterAnswerSchema,
   pingsAnswerSchema,
   portfolioAnswerSchema,
-  uploadAnswerSchema,
 } from '@sfr/contract';
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { expectNoContent, expectSuccess, readAnswer, resultsFor } from './answers';
+import { expectNoContent, expectSuccess, readAnswer, readResults } from './answers';
 import { ApiError } from './ApiError';
 import { readInSlices } from './readInSlices';
 import type { CompanyAccess, CompanyApi, SellerClient } from './types';
@@ -56,12 +54,7 @@ export const createSellerClient = (
       },
       getPortfolio: async (onRowsRead) => readInSlices(await download('portfolio'), portfolioAnswerSchema, onRowsRead),
       getHistory: async (onRowsRead) => readInSlices(await download('history'), historyAnswerSchema, onRowsRead),
-      uploadCustomers: async (customers) =>
-        resultsFor(customers, readAnswer(await upload('customers', { customers }), customersAnswerSchema)),
-      uploadOrders: async (orders) =>
-        resultsFor(orders, readAnswer(await upload('orders', { orders }), uploadAnswerSchema)),
-      uploadVisits: async (visits) =>
-        resultsFor(visits, readAnswer(await upload('visits', { visits }), uploadAnswerSchema)),
+      upload: async (name, records) => readResults(await upload(name, { [name]: records }), name, records),
       uploadPings: async (pings) => {
         readAnswer(await upload('locations', { pings }), pingsAnswerSchema);
       },

@@ -1,16 +1,14 @@
 import type {
-  CustomersAnswer,
-  CustomerUpload,
   HistoryAnswer,
   LoginAnswer,
   LoginRequest,
   MasterAnswer,
-  OrderUpload,
   PasswordRequest,
   PingUpload,
   PortfolioAnswer,
-  UploadResult,
-  VisitUpload,
+  UploadName,
+  UploadOf,
+  UploadResultOf,
 } from '@sfr/contract';
 
 export interface CompanyAccess {
@@ -28,9 +26,7 @@ export interface CompanyApi {
   getMaster: (known?: MasterAnswer['versions'], onRowsRead?: OnRowsRead) => Promise<MasterAnswer>;
   getPortfolio: (onRowsRead?: OnRowsRead) => Promise<PortfolioAnswer>;
   getHistory: (onRowsRead?: OnRowsRead) => Promise<HistoryAnswer>;
-  uploadCustomers: (customers: CustomerUpload[]) => Promise<CustomersAnswer['results']>;
-  uploadOrders: (orders: OrderUpload[]) => Promise<UploadResult[]>;
-  uploadVisits: (visits: VisitUpload[]) => Promise<UploadResult[]>;
+  upload: <Name extends UploadName>(name: Name, records: UploadOf<Name>[]) => Promise<UploadResultOf<Name>[]>;
   uploadPings: (pings: PingUpload[]) => Promise<void>;
   withdrawOrder: (orderId: string) => Promise<'withdrawn' | 'already_exported'>;
 }

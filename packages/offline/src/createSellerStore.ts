@@ -6,7 +6,7 @@ import { cachedReducer } from './cached/slice';
 import { ownedReducer } from './owned/slice';
 import type { Device, Runtime } from './runtime';
 import { sessionSlice } from './session/slice';
-import { syncSlice } from './sync/slice';
+import { syncReducer } from './sync/slice';
 
 export type SellerStoreOptions = Pick<Device, 'storage' | 'secrets' | 'randomBytes'> & Partial<Device>;
 
@@ -34,7 +34,7 @@ export const createSellerStore = ({
     sessionQueue: pLimit(1),
   };
   return configureStore({
-    reducer: { session: sessionSlice.reducer, owned: ownedReducer, cached: cachedReducer, sync: syncSlice.reducer },
+    reducer: { session: sessionSlice.reducer, owned: ownedReducer, cached: cachedReducer, sync: syncReducer },
     // The development checks would walk the whole catalogue at every action.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),

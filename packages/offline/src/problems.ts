@@ -55,5 +55,3 @@ export const resultOf = <Value>(work: () => Promise<Value>): Promise<Result<Valu
     (value) => ({ ok: true, value }),
     (error: unknown) => ({ ok: false, error: problemOf(error) }),
   );
-
-export const NO_REASON_GIVEN = 'Refused by the server, with no reason given';

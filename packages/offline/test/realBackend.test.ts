@@ -90,7 +90,7 @@ test('one that accounting has already comes back as sent, and the seller is told
 
   expect(selectOrder(phone.state, orderId)?.status).toBe('sent');
   expect(selectSyncResults(phone.state)[0]?.problems).toMatchObject([
-    { orderId, reason: expect.stringContaining('accounting') },
+    { orderId, reason: { code: 'withdrawal_too_late' } },
   ]);
 });
 

@@ -104,22 +104,22 @@ describe.each([
       { id: bad.id, status: 'rejected', reason: expect.stringMatching(/do not add up/) },
       { id: good.id, status: 'accepted', reason: null },
     ];
-    expect(await api.uploadOrders([bad, good])).toEqual(expected);
-    expect(await api.uploadOrders([bad, good])).toEqual(expected);
+    expect(await api.upload('orders', [bad, good])).toEqual(expected);
+    expect(await api.upload('orders', [bad, good])).toEqual(expected);
     expect((await api.getMaster()).products!.find(({ id }) => id === product.id)!.stock).toBe(product.stock - 3);
-    expect(await api.uploadOrders([order({ id: bad.id })])).toMatchObject([{ status: 'accepted' }]);
+    expect(await api.upload('orders', [order({ id: bad.id })])).toMatchObject([{ status: 'accepted' }]);
   });
 
   test('gives a new customer one server id, under which orders and edits reach it', async () => {
     const { api, order } = await signIn();
     const kiosk = newCustomer('Corner kiosk');
-    const [created, refused] = await api.uploadCustomers([kiosk, newCustomer(' ')]);
+    const [created, refused] = await api.upload('customers', [kiosk, newCustomer(' ')]);
     const serverId = created!.serverId!;
     expect(refused).toMatchObject({ status: 'rejected', reason: expect.stringMatching(/business name/) });
-    expect(await api.uploadCustomers([kiosk])).toEqual([created]);
+    expect(await api.upload('customers', [kiosk])).toEqual([created]);
 
-    await api.uploadCustomers([{ ...kiosk, serverId, changed: ['phone'], phone: '777', name: 'Not changed' }]);
-    expect(await api.uploadOrders([order({ customerId: serverId })])).toMatchObject([{ status: 'accepted' }]);
+    await api.upload('customers', [{ ...kiosk, serverId, changed: ['phone'], phone: '777', name: 'Not changed' }]);
+    expect(await api.upload('orders', [order({ customerId: serverId })])).toMatchObject([{ status: 'accepted' }]);
     const kiosks = (await api.getMaster()).customers!.filter(({ name }) => name === 'Corner kiosk');
     expect(kiosks).toMatchObject([{ id: serverId, serverId, phone: '777', creditLimit: null }]);
   });

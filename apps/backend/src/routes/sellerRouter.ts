@@ -1,4 +1,5 @@
 import Router, { type RouterContext } from '@koa/router';
+import { type UploadName, UPLOADS } from '@sfr/contract';
 
 import { authController } from '../controllers/seller/auth';
 import { downloadsController as downloads } from '../controllers/seller/downloads';
@@ -43,10 +44,10 @@ export const sellerRouter = (serving: Serving): Router => {
   router.get('/companies/:companyId/master', download(downloads.master));
   router.get('/companies/:companyId/history', download(downloads.history));
   router.get('/companies/:companyId/portfolio', download(downloads.portfolio));
-  router.post('/companies/:companyId/customers', upload(uploads.customers));
-  router.post('/companies/:companyId/orders', upload(uploads.orders));
+  for (const name of Object.keys(UPLOADS) as UploadName[]) {
+    router.post(`/companies/:companyId/${name}`, upload(uploads.records(name)));
+  }
   router.delete('/companies/:companyId/orders/:orderId', upload(uploads.withdrawal));
-  router.post('/companies/:companyId/visits', upload(uploads.visits));
   router.post('/companies/:companyId/locations', upload(uploads.locations));
   return router;
 };

@@ -20,7 +20,7 @@ export const OrderRow = ({ order, titledBy = 'customer' }: Props) => {
   const formats = useFormats();
   const look = orderLook(order);
   const summary = `${formats.day(order.date)} · ${t(kitWords.lines, { count: order.lines.length })}`;
-  const reason = order.cancelReason ?? order.rejectReason;
+  const reason = order.cancelReason ?? (order.rejectReason && t(order.rejectReason));
 
   return (
     <ListRow

@@ -1,6 +1,11 @@
+import { knownOr } from '@sfr/messages';
 import type { Problem } from '@sfr/offline';
+
+import { useT } from '../hooks/useLanguage';
 
 import { Notice } from './Notice';
 
-export const ProblemNotice = ({ problem }: { problem: Problem | null }) =>
-  problem && <Notice tone="danger" text={problem.message} />;
+export const ProblemNotice = ({ problem }: { problem: Problem | null }) => {
+  const t = useT();
+  return problem && <Notice tone="danger" text={t(knownOr(problem, problem.message))} />;
+};

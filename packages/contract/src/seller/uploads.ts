@@ -9,6 +9,7 @@ import {
   instantSchema,
   latitudeSchema,
   longitudeSchema,
+  messageSchema,
   orNull,
   taxRateSchema,
   unitPriceSchema,
@@ -107,14 +108,21 @@ export const pingUploadSchema = z.object({
 export const uploadResultSchema = z.object({
   id: z.string(),
   status: z.enum(['accepted', 'rejected']),
+  /** In English. `code` and `params` say the same, for the reader to word. */
   reason: orNull(z.string()),
+  ...messageSchema.partial().shape,
 });
 
-export const uploadAnswerSchema = z.object({ results: z.array(uploadResultSchema) });
-
-export const customersAnswerSchema = z.object({
-  results: z.array(uploadResultSchema.extend({ serverId: orNull(z.string()) })),
-});
+/** `POST /companies/{id}/NAME` takes `{ NAME: [records] }`, and answers `{ results }` with one for each. */
+export const UPLOADS = {
+  customers: {
+    record: customerUploadSchema,
+    result: uploadResultSchema.extend({ serverId: orNull(z.string()) }),
+    perBatch: LIMITS.customersPerBatch,
+  },
+  orders: { record: orderUploadSchema, result: uploadResultSchema, perBatch: LIMITS.ordersPerBatch },
+  visits: { record: visitUploadSchema, result: uploadResultSchema, perBatch: LIMITS.visitsPerBatch },
+};
 
 export const pingsAnswerSchema = z.object({ accepted: z.number() });
 
@@ -124,5 +132,10 @@ export type OrderUpload = z.infer<typeof orderUploadSchema>;
 export type VisitUpload = z.infer<typeof visitUploadSchema>;
 export type PingUpload = z.infer<typeof pingUploadSchema>;
 export type UploadResult = z.infer<typeof uploadResultSchema>;
-export type UploadAnswer = z.infer<typeof uploadAnswerSchema>;
-export type CustomersAnswer = z.infer<typeof customersAnswerSchema>;
+export type UploadName = keyof typeof UPLOADS;
+export type UploadOf<Name extends UploadName> = z.infer<(typeof UPLOADS)[Name]['record']>;
+export type UploadResultOf<Name extends UploadName> = z.infer<(typeof UPLOADS)[Name]['result']>;
+
+export interface UploadAnswer {
+  results: UploadResult[];
+}

@@ -10,9 +10,6 @@ export const canEditOrder = ({ status }: WithStatus): boolean => status === 'dra
 
 export const canDeleteOrder = ({ status }: WithStatus): boolean => status !== 'sent';
 
-/** Orders that a reset would lose although the seller confirmed them. */
-export const blocksReset = ({ status }: WithStatus): boolean => status === 'ready' || status === 'rejected';
-
 /** The backend's orders that still stand. */
 export const LIVE_ORDER_STATES = ['waiting', 'held', 'exported'] as const satisfies readonly OrderState[];
 

@@ -1,3 +1,5 @@
+import type { Coded } from '@sfr/messages';
+
 import type { Day, Instant } from '../days';
 import type { Amount, Decimals, UnitPrice } from '../money';
 
@@ -61,7 +63,7 @@ export interface Order extends OrderTotals, OrderDetails {
   taxRate: number;
   decimals: Decimals;
   lines: OrderLine[];
-  rejectReason: string | null;
+  rejectReason: Coded | null;
   /** Set when the office cancelled it after it was sent. */
   cancelReason: string | null;
   printedCount: number;

@@ -84,4 +84,181 @@ export const syncCodes = defineWords({
     en: 'The phone gave a position that is not on the map.',
     es: 'El teléfono dio una ubicación que no está en el mapa.',
   },
+  sync_stopped: {
+    en: 'The sync stopped, because its company was closed. Nothing is lost.',
+    es: 'La sincronización se detuvo porque se cerró su empresa. No se perdió nada.',
+  },
+  reset_blocked: { en: 'Reset would lose work: {work}.', es: 'Al restablecer se perdería trabajo: {work}.' },
+  sync_step: { en: '{label}: {result}', es: '{label}: {result}' },
+  sync_starting: { en: 'Starting', es: 'Iniciando' },
+  sync_customers: { en: 'Customers', es: 'Clientes' },
+  sync_withdrawals: { en: 'Deleted orders', es: 'Pedidos eliminados' },
+  sync_orders: { en: 'Orders', es: 'Pedidos' },
+  sync_visits: { en: 'Visits', es: 'Visitas' },
+  sync_pings: { en: 'Positions', es: 'Ubicaciones' },
+  sync_master: { en: 'Master data', es: 'Datos maestros' },
+  sync_history: { en: 'History', es: 'Historial' },
+  sync_debts: { en: 'Debts', es: 'Cartera' },
+  uploading_customers: { en: 'Uploading customers', es: 'Enviando clientes' },
+  uploading_withdrawals: { en: 'Withdrawing deleted orders', es: 'Retirando pedidos eliminados' },
+  uploading_orders: { en: 'Uploading orders', es: 'Enviando pedidos' },
+  uploading_visits: { en: 'Uploading visits', es: 'Enviando visitas' },
+  uploading_pings: { en: 'Uploading positions', es: 'Enviando ubicaciones' },
+  downloading_master: { en: 'Downloading master data', es: 'Descargando datos maestros' },
+  downloading_history: { en: 'Fetching history', es: 'Descargando el historial' },
+  downloading_debts: { en: 'Refreshing debts', es: 'Actualizando la cartera' },
+  checking_download: { en: 'Checking the download', es: 'Revisando la descarga' },
+  saving_download: { en: 'Saving the download', es: 'Guardando la descarga' },
+  got_master: {
+    en: '{customers, plural, one {# customer} other {# customers}}, {products, plural, one {# product} other {# products}}',
+    es: '{customers, plural, one {# cliente} other {# clientes}}, {products, plural, one {# producto} other {# productos}}',
+  },
+  got_master_after_restore: {
+    en: '{customers, plural, one {# customer} other {# customers}}, {products, plural, one {# product} other {# products}}. The server was restored from a backup, so your work goes up again.',
+    es: '{customers, plural, one {# cliente} other {# clientes}}, {products, plural, one {# producto} other {# productos}}. El servidor se restauró desde una copia de seguridad, así que su trabajo se envía de nuevo.',
+  },
+  got_debts: {
+    en: '{count, plural, one {# open document} other {# open documents}}',
+    es: '{count, plural, one {# documento pendiente} other {# documentos pendientes}}',
+  },
+  got_history: {
+    en: '{count, plural, one {# past order} other {# past orders}}',
+    es: '{count, plural, one {# pedido anterior} other {# pedidos anteriores}}',
+  },
+  nothing_to_upload: { en: 'Nothing to upload', es: 'Nada por enviar' },
+  all_sent: { en: '{sent, number} sent', es: '{sent, plural, one {# enviado} other {# enviados}}' },
+  some_need_attention: {
+    en: '{count, plural, one {# needs attention} other {# need attention}}',
+    es: '{count, plural, one {# requiere atención} other {# requieren atención}}',
+  },
+  sent_but_for_some: {
+    en: '{sent, number} sent, {count, plural, one {# needs attention} other {# need attention}}',
+    es: '{sent, plural, one {# enviado} other {# enviados}}, {count, plural, one {# requiere atención} other {# requieren atención}}',
+  },
+  sent_then_stopped: {
+    en: '{sent, number} sent. {why}',
+    es: '{sent, plural, one {# enviado} other {# enviados}}. {why}',
+  },
+  seen_to_since: { en: 'Nothing needs attention now', es: 'Ya nada requiere atención' },
+  no_reason_given: {
+    en: 'Refused by the server, with no reason given',
+    es: 'El servidor lo rechazó sin indicar el motivo',
+  },
+  waits_for_customer: {
+    en: 'Waits for its new customer, which is not uploaded yet',
+    es: 'Espera a su cliente nuevo, que aún no se ha enviado',
+  },
+  waits_for_refused_customer: {
+    en: 'Waits for its new customer, which was refused: {why}',
+    es: 'Espera a su cliente nuevo, que fue rechazado: {why}',
+  },
+  withdrawal_too_late: {
+    en: 'Could not be deleted: accounting has it already. It is back as sent; ring the office to cancel it.',
+    es: 'No se pudo eliminar: contabilidad ya lo tiene. Vuelve a figurar como enviado; llame a la oficina para cancelarlo.',
+  },
+  withdrawal_unsupported: {
+    en: 'Deleted here, but it may have reached the office. Ring the office to cancel it.',
+    es: 'Se eliminó aquí, pero pudo haber llegado a la oficina. Llame a la oficina para cancelarlo.',
+  },
+  office_cancelled_order: { en: 'Cancelled by the office: {reason}', es: 'Cancelado por la oficina: {reason}' },
+  visit_to_customer: { en: 'Visit to {name}', es: 'Visita a {name}' },
+  visit_to_former_customer: { en: 'Visit to a former customer', es: 'Visita a un antiguo cliente' },
+  unsent_orders: {
+    en: '{count, plural, one {# order} other {# orders}}',
+    es: '{count, plural, one {# pedido} other {# pedidos}}',
+  },
+  unsent_rejected: {
+    en: '{count, plural, one {# rejected order} other {# rejected orders}}',
+    es: '{count, plural, one {# pedido rechazado} other {# pedidos rechazados}}',
+  },
+  unsent_drafts: {
+    en: '{count, plural, one {# draft} other {# drafts}}',
+    es: '{count, plural, one {# borrador} other {# borradores}}',
+  },
+  unsent_withdrawals: {
+    en: '{count, plural, one {# deleted order} other {# deleted orders}}',
+    es: '{count, plural, one {# pedido eliminado} other {# pedidos eliminados}}',
+  },
+  unsent_customers: {
+    en: '{count, plural, one {# customer} other {# customers}}',
+    es: '{count, plural, one {# cliente} other {# clientes}}',
+  },
+  unsent_rejected_customers: {
+    en: '{count, plural, one {# rejected customer} other {# rejected customers}}',
+    es: '{count, plural, one {# cliente rechazado} other {# clientes rechazados}}',
+  },
+  unsent_visits: {
+    en: '{count, plural, one {# visit outcome} other {# visit outcomes}}',
+    es: '{count, plural, one {# resultado de visita} other {# resultados de visita}}',
+  },
+  unsent_rejected_visits: {
+    en: '{count, plural, one {# rejected visit outcome} other {# rejected visit outcomes}}',
+    es: '{count, plural, one {# resultado de visita rechazado} other {# resultados de visita rechazados}}',
+  },
+  unsent_pings: {
+    en: '{count, plural, one {# position} other {# positions}}',
+    es: '{count, plural, one {# ubicación} other {# ubicaciones}}',
+  },
+  orders_to_upload: {
+    en: '{count, plural, one {# order ready to upload} other {# orders ready to upload}}',
+    es: '{count, plural, one {# pedido listo para enviar} other {# pedidos listos para enviar}}',
+  },
+  withdrawals_to_upload: {
+    en: '{count, plural, one {# deleted order to withdraw} other {# deleted orders to withdraw}}',
+    es: '{count, plural, one {# pedido eliminado por retirar} other {# pedidos eliminados por retirar}}',
+  },
+  customers_to_upload: {
+    en: '{count, plural, one {# customer to upload} other {# customers to upload}}',
+    es: '{count, plural, one {# cliente por enviar} other {# clientes por enviar}}',
+  },
+  visits_to_upload: {
+    en: '{count, plural, one {# visit to upload} other {# visits to upload}}',
+    es: '{count, plural, one {# visita por enviar} other {# visitas por enviar}}',
+  },
+  upload_unreadable: {
+    en: 'The server cannot read this ({why})',
+    es: 'El servidor no puede leer este registro ({why})',
+  },
+  upload_overtaken: {
+    en: 'A later version of this has arrived already',
+    es: 'Ya llegó una versión más reciente de este registro',
+  },
+  upload_anothers_order: {
+    en: "This order's id belongs to another seller's order. Take it again as a new order",
+    es: 'El identificador de este pedido es de un pedido de otro vendedor. Tómelo otra vez como pedido nuevo',
+  },
+  upload_order_withdrawn: {
+    en: 'This order was deleted. Take it again as a new order',
+    es: 'Este pedido fue eliminado. Tómelo otra vez como pedido nuevo',
+  },
+  upload_customer_first: {
+    en: 'The office does not have this customer. Upload the customer first',
+    es: 'La oficina no tiene este cliente. Envíe primero el cliente',
+  },
+  upload_impossible_date: {
+    en: "The order's date is impossible. Set the phone's clock and confirm it again",
+    es: 'La fecha del pedido es imposible. Ajuste el reloj del teléfono y confírmelo de nuevo',
+  },
+  upload_unknown_reason: {
+    en: 'The office does not have this reason. Download master data and choose again',
+    es: 'La oficina no tiene este motivo. Descargue los datos maestros y elija de nuevo',
+  },
+  upload_customer_gone: {
+    en: 'The office does not have this customer. Download master data',
+    es: 'La oficina no tiene este cliente. Descargue los datos maestros',
+  },
+  upload_anothers_customer: { en: 'This customer belongs to another seller', es: 'Este cliente es de otro vendedor' },
+  upload_needs_list: {
+    en: 'The body needs a list named "{name}"',
+    es: 'El cuerpo necesita una lista llamada "{name}"',
+  },
+  upload_too_many: {
+    en: 'Send at most {most} {name} at a time',
+    es: 'Envíe como máximo {most} registros de "{name}" a la vez',
+  },
+  withdrawal_anothers_order: { en: "This is another seller's order", es: 'Este pedido es de otro vendedor' },
+  withdrawal_exported: {
+    en: 'This order has already gone to accounting. Ask the office to cancel it.',
+    es: 'Este pedido ya pasó a contabilidad. Pida a la oficina que lo cancele.',
+  },
 });

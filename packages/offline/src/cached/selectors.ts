@@ -9,6 +9,8 @@ export const selectMasterStamp = (state: SellerState) => state.cached.stamps.mas
 export const selectPortfolioStamp = (state: SellerState) => state.cached.stamps.portfolio;
 export const selectHistoryStamp = (state: SellerState) => state.cached.stamps.history;
 
+export const selectMasterDownload = (state: SellerState) => selectMasterStamp(state)?.download ?? 0;
+
 export const selectHasMasterData = (state: SellerState) => selectMasterStamp(state) !== null;
 export const selectIsLoadingCache = (state: SellerState) => state.cached.isLoading;
 export const selectCacheProblem = (state: SellerState) => state.cached.problem;

@@ -1,3 +1,4 @@
+import { plainText } from '@sfr/messages';
 import type { AxiosResponse } from 'axios';
 
 import {
@@ -116,7 +117,7 @@ test('a refused customer can be given up, once it has no orders', async () => {
   const orderId = await readyOrder(phone, id);
   server.rejections.set(id, 'Not in your area');
   await phone.run(uploadWork());
-  expect(selectCustomerRejection(phone.state, id)).toBe('Not in your area');
+  expect(selectCustomerRejection(phone.state, id)).toEqual(plainText('Not in your area'));
 
   expect(await phone.attempt(discardCustomerChange(id))).toEqual(failure('customer_has_orders'));
   await phone.run(deleteOrder(orderId));

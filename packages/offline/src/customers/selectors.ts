@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createCustomerSearch, type Customer, groupBy, indexBy, taxIdKey } from '@sfr/domain';
 
+import { selectMasterDownload } from '../cached/selectors';
+import { isInDownload } from '../owned/isInDownload';
 import type { SellerState } from '../state';
 
 import type { CustomerChange } from './types';
@@ -8,12 +10,6 @@ import type { CustomerChange } from './types';
 export const selectCustomerChanges = (state: SellerState) => state.owned.customers;
 
 const selectDownloadedCustomers = (state: SellerState) => state.cached.sections.customers;
-
-const selectMasterDownload = (state: SellerState) => state.cached.stamps.master?.download ?? 0;
-
-/** A download that began after the server accepted the change has it, or something newer. */
-export const isInDownload = ({ acknowledgedAtDownload }: CustomerChange, download: number) =>
-  acknowledgedAtDownload !== null && download > acknowledgedAtDownload;
 
 const laidOver = (downloaded: Customer | undefined, { customer, changed }: CustomerChange): Customer => {
   if (!downloaded) return customer;
@@ -61,10 +57,6 @@ export const selectCustomerWithTaxId = (state: SellerState, taxId: string, excep
 
 export const selectCustomerRejection = (state: SellerState, customerId: string) =>
   selectCustomerChanges(state).get(customerId)?.rejectReason ?? null;
-
-export const selectUnsentCustomers = createSelector([selectCustomerChanges], (changes) =>
-  [...changes.values()].filter((change) => change.acknowledgedAtDownload === null),
-);
 
 /** The id by which the server knows the customer, or null while it does not. */
 export const selectServerCustomerId = (state: SellerState, customerId: string): string | null => {

@@ -6,15 +6,16 @@ import {
   customerProblems,
 } from '@sfr/domain';
 
-import { selectMasterStamp } from '../cached/selectors';
+import { selectMasterDownload } from '../cached/selectors';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectCustomerOrders } from '../orders/selectors';
+import { isInDownload } from '../owned/isInDownload';
 import { Refusal } from '../problems';
 import { selectDownloadCounter } from '../syncNotes/selectors';
 import type { Workspace } from '../workspace/types';
 import { workspaceThunk } from '../workspace/workspaceThunk';
 
-import { isInDownload, selectCustomer } from './selectors';
+import { selectCustomer } from './selectors';
 import type { CustomerChange } from './types';
 
 const UNSENT = { rejectReason: null, acknowledgedAtDownload: null };
@@ -57,7 +58,7 @@ const edited = (workspace: Workspace, id: string, details: CustomerDetails, earl
 
   const serverId = earlier ? earlier.customer.serverId : shown.serverId;
   const syncState = serverId === null ? 'new' : 'edited';
-  const isEarlierShown = earlier && !isInDownload(earlier, selectMasterStamp(state)?.download ?? 0);
+  const isEarlierShown = earlier && !isInDownload(earlier, selectMasterDownload(state));
   return {
     id,
     customer: { ...shown, ...details, serverId, syncState, updatedAt: workspace.now().toISOString() },

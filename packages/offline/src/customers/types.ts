@@ -1,4 +1,5 @@
 import type { Customer, CustomerField } from '@sfr/domain';
+import type { Coded } from '@sfr/messages';
 
 /** A customer that the seller created or edited. It stays after its upload, to link the phone's id to the server's. */
 export interface CustomerChange {
@@ -11,7 +12,7 @@ export interface CustomerChange {
   changed: CustomerField[];
   /** The fields that the server has not accepted yet. */
   unsent: CustomerField[];
-  rejectReason: string | null;
+  rejectReason: Coded | null;
   /** The download counter when the server accepted it; null while something is unsent. */
   acknowledgedAtDownload: number | null;
 }

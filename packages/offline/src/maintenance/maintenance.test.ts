@@ -1,4 +1,5 @@
 import { addDays, localNoon } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 
 import {
   clearCache,
@@ -11,6 +12,7 @@ import {
   selectOrders,
   selectReasons,
   selectResetBlockers,
+  selectResetLosses,
   selectWasPurged,
   syncAll,
   uploadWork,
@@ -63,9 +65,9 @@ test('a reset is refused while it would lose work, but not for what the server c
   const orderId = await readyOrder(phone, customerId);
   const newId = await phone.run(saveCustomer({ details: newCustomer() }));
   await phone.run(recordNoSale({ customerId: newId, reasonId: selectReasons(phone.state)[0]!.id, note: 'Shut' }));
-  expect(selectResetBlockers(phone.state)).toEqual([
-    '1 order ready to upload',
+  expect(selectResetBlockers(phone.state).map((work) => inEnglish(work))).toEqual([
     '1 customer to upload',
+    '1 order ready to upload',
     '1 visit to upload',
   ]);
 
@@ -76,9 +78,19 @@ test('a reset is refused while it would lose work, but not for what the server c
   );
 
   await phone.run(deleteOrder(orderId));
-  expect(selectResetBlockers(phone.state)).toEqual(['1 deleted order to withdraw']);
+  expect(selectResetBlockers(phone.state).map((work) => inEnglish(work))).toEqual(['1 deleted order to withdraw']);
   await phone.run(uploadWork());
   expect(selectResetBlockers(phone.state)).toEqual([]);
+});
+
+test('a reset warns of a rejected new customer, and of drafts', async () => {
+  const { phone, server, customerId } = await syncedPhone();
+  server.rejections.set(await phone.run(saveCustomer({ details: newCustomer() })), 'Not in your area');
+  await draftOrder(phone, customerId);
+  await phone.run(uploadWork());
+
+  expect(selectResetBlockers(phone.state)).toEqual([]);
+  expect(selectResetLosses(phone.state).map((work) => inEnglish(work))).toEqual(['1 rejected customer', '1 draft']);
 });
 
 test('a reset leaves only the counters', async () => {
@@ -89,7 +101,7 @@ test('a reset leaves only the counters', async () => {
 
   await phone.run(resetCompanyData());
   expect(selectHasMasterData(phone.state)).toBe(false);
-  expect([...phone.device.values.keys()]).toEqual(['sfr/device', expect.stringContaining('/owned/ledger/')]);
+  expect([...phone.device.values.keys()]).toEqual(['sfr/device', expect.stringContaining('/owned/syncNotes/')]);
 
   await phone.run(syncAll());
   await draftOrder(phone, customerId);

@@ -8,7 +8,7 @@ import type { LocalOrder } from './types';
 const areSameOrders = (a: readonly LocalOrder[], b: readonly LocalOrder[]) =>
   a.length === b.length && a.every((order, index) => order === b[index]);
 
-const newestFirst = (a: LocalOrder, b: LocalOrder) =>
+export const newestFirst = (a: LocalOrder, b: LocalOrder) =>
   compareKeys(b.createdAt, a.createdAt) || sequenceOf(b.number) - sequenceOf(a.number);
 
 /** Every stored order by id, with those that the seller deleted after an upload. */
@@ -31,14 +31,8 @@ export const selectClosedOrders = ordersWhere((order) => !isKept(order) || !canE
 
 export const selectUnsentOrders = ordersWhere((order) => isKept(order) && order.status !== 'sent');
 
-export const selectPendingWithdrawals = ordersWhere((order) => order.withdrawal === 'pending');
-
 /** An upload with no answer may have arrived, so only an order that never left the phone can be changed again. */
 export const canReopen = ({ status, wasUploaded }: LocalOrder) => status === 'ready' && !wasUploaded;
-
-export const awaitsUpload = (order: LocalOrder) => isKept(order) && (order.status === 'ready' || order.resend);
-
-export const selectOrdersToUpload = ordersWhere(awaitsUpload);
 
 export const selectOrder = (state: SellerState, orderId: string): LocalOrder | undefined => {
   const order = selectOrderRecords(state).get(orderId);

@@ -2,23 +2,19 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { workspaceClosed, workspaceOpened } from '../workspace/actions';
 
-import type { Collection, OwnedRecords, OwnedState } from './types';
+import { COLLECTIONS } from './kinds';
+import type { Collection, OwnedRecord, OwnedState } from './types';
 
-export const NOTHING_OWNED: OwnedState = {
-  orders: new Map(),
-  customers: new Map(),
-  visits: new Map(),
-  noteDrafts: new Map(),
-  dayPlans: new Map(),
-  pings: new Map(),
-  ledger: new Map(),
-};
+export const ownedStateOf = (recordsOf: (collection: Collection) => ReadonlyMap<string, OwnedRecord>) =>
+  Object.fromEntries(COLLECTIONS.map((collection) => [collection, recordsOf(collection)])) as OwnedState;
+
+const NOTHING_OWNED = ownedStateOf(() => new Map());
 
 /** Dispatched once the storage holds the change. No record means that it was removed. */
 export const recordWritten = createAction<{
   collection: Collection;
   id: string;
-  record: OwnedRecords[Collection] | undefined;
+  record: OwnedRecord | undefined;
 }>('owned/recordWritten');
 
 // A plain reducer: Immer would walk every order at each line edit.
@@ -28,7 +24,7 @@ export const ownedReducer = (state = NOTHING_OWNED, action: UnknownAction): Owne
   if (!recordWritten.match(action)) return state;
 
   const { collection, id, record } = action.payload;
-  const records = new Map<string, OwnedRecords[Collection]>(state[collection]);
+  const records = new Map<string, OwnedRecord>(state[collection]);
   if (record) records.set(id, record);
   else records.delete(id);
   return { ...state, [collection]: records };

@@ -13,9 +13,11 @@ export interface OwnedRecords {
   noteDrafts: NoteDraft;
   dayPlans: DayPlan;
   pings: LocationPing;
-  ledger: SyncNotes;
+  syncNotes: SyncNotes;
 }
 
 export type Collection = keyof OwnedRecords;
+
+export type OwnedRecord = OwnedRecords[Collection];
 
 export type OwnedState = { [Name in Collection]: ReadonlyMap<string, OwnedRecords[Name]> };

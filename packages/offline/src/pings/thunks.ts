@@ -1,11 +1,13 @@
 import { pingUploadSchema } from '@sfr/contract';
-import { chunksOf, LIMITS, type LocationPing } from '@sfr/domain';
+import { type LocationPing } from '@sfr/domain';
 
 import { Refusal } from '../problems';
 import { selectTrackingEnabled } from '../session/selectors';
-import type { SyncRun } from '../sync/types';
+import { runUpload } from '../sync/runUpload';
+import { unwatched } from '../sync/SyncRun';
 import { workspaceThunk } from '../workspace/workspaceThunk';
 
+import { pingUpload } from './pingKind';
 import { selectPings } from './selectors';
 
 /** About a week of driving with no connection. Past it the oldest go, so that pings never crowd out orders. */
@@ -27,15 +29,7 @@ export const recordPing = workspaceThunk(async (workspace, fix: Pick<LocationPin
   return ping;
 });
 
-export const uploadPings = async ({ workspace, api, accepted }: Pick<SyncRun, 'workspace' | 'api' | 'accepted'>) => {
-  for (const batch of chunksOf(selectPings(workspace.getState()), LIMITS.pingsPerBatch)) {
-    await api.uploadPings(batch);
-    for (const { id } of batch) await workspace.change('pings', id, () => undefined);
-    accepted(batch.length);
-  }
-};
-
 /** Sends the queue outside a sync, with no progress and no log. */
 export const sendPings = workspaceThunk((workspace) =>
-  workspace.online((api) => uploadPings({ workspace, api, accepted: () => undefined })),
+  workspace.online((api) => runUpload(unwatched(workspace, api), 'pings', pingUpload)),
 );

@@ -13,6 +13,7 @@ import { selectInvoiced, selectPortfolioStamp, selectUninvoiced } from '../cache
 import { selectCustomer } from '../customers/selectors';
 import { selectConfirmedOrders, selectOrder, selectOrderRecords } from '../orders/selectors';
 import type { LocalOrder } from '../orders/types';
+import { isInDownload } from '../owned/isInDownload';
 import type { SellerState } from '../state';
 
 import { selectCustomerInvoices } from './portfolioSelectors';
@@ -21,8 +22,7 @@ const NO_ORDERS: readonly UninvoicedOrder[] = [];
 
 const selectPortfolioDownload = (state: SellerState) => selectPortfolioStamp(state)?.download ?? 0;
 
-const isNewerThan = (download: number, { status, resend, acknowledgedAtDownload }: LocalOrder) =>
-  status === 'ready' || resend || (acknowledgedAtDownload !== null && acknowledgedAtDownload >= download);
+const isNewerThan = (download: number, order: LocalOrder) => order.resend || !isInDownload(order, download);
 
 const keepWhileSame = lruMemoize(
   (ids: string[]) => ids,

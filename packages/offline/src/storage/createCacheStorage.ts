@@ -1,7 +1,9 @@
+import { SECTION_SCHEMAS, stampsSchema } from '../cached/schemas';
 import type { SectionName, Sections, Stamps } from '../cached/types';
 
 import { jsonChunks } from './jsonChunks';
 import type { WorkspaceKeys } from './keys';
+import { FORMAT } from './migrations';
 import { reading, readRecord, writeRecord, writing } from './records';
 import type { KeyValueStorage } from './types';
 
@@ -9,10 +11,12 @@ export type SectionVersions = Partial<Record<SectionName, string>>;
 
 /** The one record that says which chunks make up the current download. */
 export interface Pointer {
+  /** Missing in format 1, as is that of a section. */
+  format?: number;
   stamps: Stamps;
   /** The server's version of each section, for asking only for what has changed. */
   versions: SectionVersions;
-  chunks: Partial<Record<SectionName, { download: number; count: number }>>;
+  chunks: Partial<Record<SectionName, { download: number; count: number; format?: number }>>;
 }
 
 export interface CacheUpdate {
@@ -37,7 +41,13 @@ export const createCacheStorage = (storage: KeyValueStorage, keys: WorkspaceKeys
     return Array.from({ length: count }, (_, index) => chunkKey(download, name, index));
   };
 
-  const readPointer = () => readRecord<Pointer>(storage, keys.pointer);
+  /** An earlier release dropped the fields that it did not know, so its versions are forgotten and all comes anew. */
+  const readPointer = () =>
+    reading(async (): Promise<Pointer | null> => {
+      const pointer = await readRecord<Pointer>(storage, keys.pointer);
+      if (!pointer || pointer.format === FORMAT) return pointer;
+      return { ...pointer, stamps: stampsSchema.parse(pointer.stamps), versions: {} };
+    });
 
   const readSections = (pointer: Pointer, names: readonly SectionName[], pause?: () => Promise<void>) =>
     reading(async () => {
@@ -46,7 +56,8 @@ export const createCacheStorage = (storage: KeyValueStorage, keys: WorkspaceKeys
         const chunks: unknown[][] = [];
         for (const key of keysOf(pointer, name)) {
           // A missing chunk is a failed read, and parsing '' throws.
-          chunks.push(JSON.parse((await storage.getItem(key)) ?? ''));
+          const rows = JSON.parse((await storage.getItem(key)) ?? '') as unknown[];
+          chunks.push(pointer.chunks[name]?.format === FORMAT ? rows : (SECTION_SCHEMAS[name].parse(rows) ?? []));
           await pause?.();
         }
         sections[name] = ([] as unknown[]).concat(...chunks);
@@ -78,7 +89,7 @@ export const createCacheStorage = (storage: KeyValueStorage, keys: WorkspaceKeys
         done += rowCount;
         await progress(done, total);
       }
-      chunks[name] = { download, count };
+      chunks[name] = { download, count, format: FORMAT };
     }
     return chunks;
   };
@@ -87,7 +98,8 @@ export const createCacheStorage = (storage: KeyValueStorage, keys: WorkspaceKeys
     const chunks = { ...current?.chunks, ...(await writeChunks(update, progress)) };
     const keptVersions = Object.entries(current?.versions ?? {}).filter(([name]) => !(name in update.sections));
     const versions = { ...Object.fromEntries(keptVersions), ...update.versions };
-    await writeRecord(storage, keys.pointer, { stamps: update.stamps, versions, chunks } satisfies Pointer);
+    const pointer: Pointer = { format: FORMAT, stamps: update.stamps, versions, chunks };
+    await writeRecord(storage, keys.pointer, pointer);
   };
 
   const clear = () => writing(storage.removeItem(keys.pointer));

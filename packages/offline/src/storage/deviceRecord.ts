@@ -1,12 +1,13 @@
+import { companySchema } from '@sfr/contract';
+import * as z from 'zod';
+
 import { Refusal } from '../problems';
 import type { Account } from '../session/types';
 
 import { DEVICE_KEY } from './keys';
-import { readRecord, writeRecord } from './records';
+import { FORMAT } from './migrations';
+import { reading, readRecord, writeRecord } from './records';
 import type { KeyValueStorage } from './types';
-
-/** The version of everything that is stored. A release that raises it must upgrade older data as it starts. */
-export const FORMAT_VERSION = 1;
 
 export interface DeviceRecord {
   /** The one that was last signed in to. */
@@ -14,15 +15,41 @@ export interface DeviceRecord {
   accounts: Account[];
 }
 
-/** Null on a fresh install. It is read before anything else, so data from a newer release is never touched. */
+const schema = (): z.ZodType<DeviceRecord> =>
+  z.object({
+    serverAddress: z.string(),
+    accounts: z.array(
+      z.object({
+        id: z.string(),
+        serverAddress: z.string(),
+        sellerCode: z.string(),
+        companies: z.array(companySchema),
+        activeCompanyId: z.string().nullable(),
+        trackingEnabled: z.boolean(),
+        mustSetPassword: z.boolean(),
+      }),
+    ),
+  });
+
+const writeDeviceRecord = (storage: KeyValueStorage, record: DeviceRecord) =>
+  writeRecord(storage, DEVICE_KEY, { ...record, format: FORMAT });
+
+/**
+ * Null on a fresh install. It is read before anything else, so data from a newer release is never touched, and it is
+ * the first to take a new format, so that an older release keeps off what follows.
+ */
 export const readDeviceRecord = async (storage: KeyValueStorage): Promise<DeviceRecord | null> => {
-  const record = await readRecord<DeviceRecord & { format: number }>(storage, DEVICE_KEY);
-  if (record && record.format > FORMAT_VERSION) throw new Refusal({ code: 'newer_format' });
+  const stored = await readRecord<DeviceRecord & { format: number }>(storage, DEVICE_KEY);
+  if (!stored || stored.format === FORMAT) return stored;
+  if (stored.format > FORMAT) throw new Refusal({ code: 'newer_format' });
+
+  const record = await reading(() => schema().parseAsync(stored));
+  // A full disk must not keep the seller from their work.
+  await writeDeviceRecord(storage, record).catch(() => undefined);
   return record;
 };
 
 export const saveAccount = async (storage: KeyValueStorage, account: Account) => {
   const others = (await readDeviceRecord(storage))?.accounts.filter(({ id }) => id !== account.id) ?? [];
-  const record: DeviceRecord = { serverAddress: account.serverAddress, accounts: [account, ...others] };
-  await writeRecord(storage, DEVICE_KEY, { format: FORMAT_VERSION, ...record });
+  await writeDeviceRecord(storage, { serverAddress: account.serverAddress, accounts: [account, ...others] });
 };

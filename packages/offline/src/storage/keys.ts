@@ -7,8 +7,11 @@ export const accountIdOf = (serverAddress: string, seller: string) =>
 
 export const workspaceKeys = (accountId: string, companyId: string) => {
   const root = `sfr/${accountId}/${encodeURIComponent(companyId)}`;
+  const owned = `${root}/owned/`;
   return {
-    collection: (collection: Collection) => `${root}/owned/${collection}/`,
+    owned,
+    record: (collection: Collection, id: string) => `${owned}${collection}/${id}`,
+    collectionOf: (key: string) => key.slice(owned.length, key.indexOf('/', owned.length)),
     pointer: `${root}/pointer`,
     chunks: `${root}/cached/`,
   };

@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { productSchema } from '@sfr/contract';
 import { localNoon } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 import { FAKE_SELLER } from '@sfr/sample/fake-api';
 
 import {
   downloadMaster,
   removeLine,
   selectCacheProblem,
+  selectCompany,
   selectCustomerMatches,
   selectHasMasterData,
   selectInvoicesByCustomer,
@@ -19,6 +22,7 @@ import {
   selectProductMatches,
   selectStage,
   selectStartProblem,
+  selectSyncLog,
   setLine,
   signIn,
   signOut,
@@ -31,6 +35,7 @@ import { draftOrder, failure, readyOrder, smallCompany, stockOf, syncedPhone, TO
 
 import { jsonChunks } from './jsonChunks';
 import { DEVICE_KEY } from './keys';
+import { FORMAT } from './migrations';
 
 const chunkKeys = (values: Map<string, string>) => [...values.keys()].filter((key) => key.includes('/cached/'));
 
@@ -206,6 +211,57 @@ describe('the stored format', () => {
     expect(stockOf(phone)).toBe(5);
   });
 
+  test('version 1 shows its sentences, and has the fields that came later', async () => {
+    const phone = await open(firstFormat());
+    await phone.settle();
+
+    const rejected = selectOrders(phone.state).find(({ status }) => status === 'rejected');
+    expect(inEnglish(rejected.rejectReason)).toBe('Not on your product list');
+    expect(inEnglish(selectSyncLog(phone.state)[0].steps[0])).toMatch(/^Orders: The server did not answer/);
+    expect(selectCompany(phone.state).language).toBe('en');
+    const { products } = phone.state.cached.sections;
+    expect(products).toEqual(productSchema.array().nonempty().parse(products));
+  });
+
+  test.each([true, false])(
+    'version 1 killed at any write of its migration (which lands: %s) opens the same',
+    async (lands) => {
+      const whole = await open(firstFormat());
+      expect(whole.device.writes).toBeGreaterThan(10);
+
+      for (let write = 1; write <= whole.device.writes; write += 1) {
+        const phone = await open(Object.assign(firstFormat(), { killAt: { write, lands } }));
+        expect(phone.isAlive()).toBe(false);
+        await phone.restart();
+        expect(phone.state.owned).toEqual(whole.state.owned);
+        expect(phone.device.values).toEqual(whole.device.values);
+      }
+    },
+  );
+
+  test('version 1 opens on a full phone, and is migrated only once there is room', async () => {
+    const phone = await open(Object.assign(firstFormat(), { capacity: 0 }));
+    expect(selectOrders(phone.state)).toHaveLength(4);
+
+    phone.device.capacity = Infinity;
+    await phone.restart();
+    const { writes } = phone.device;
+    await phone.restart();
+    expect(selectOrders(phone.state)).toHaveLength(4);
+    expect(phone.device.writes).toBe(writes);
+  });
+
+  test('a record that its schema refuses stops the start, and no record is rewritten', async () => {
+    const device = firstFormat();
+    const key = [...device.values.keys()].findLast((stored) => stored.includes('/owned/orders/'));
+    device.values.set(key, JSON.stringify({ ...JSON.parse(device.values.get(key)), lines: 'none' }));
+    const records = () => [...device.values].filter(([stored]) => stored !== DEVICE_KEY);
+    const before = records();
+
+    expect(selectStartProblem((await open(device)).state)?.code).toBe('unreadable_storage');
+    expect(records()).toEqual(before);
+  });
+
   test("version 1's password check still lets its seller in offline", async () => {
     const phone = await open(firstFormat());
     phone.network = OFFLINE;
@@ -218,7 +274,7 @@ describe('the stored format', () => {
 
   test('a newer version is refused untouched', async () => {
     const device = firstFormat();
-    device.values.set(DEVICE_KEY, JSON.stringify({ format: 2 }));
+    device.values.set(DEVICE_KEY, JSON.stringify({ format: FORMAT + 1 }));
     const phone = await open(device);
 
     expect(selectStartProblem(phone.state)?.code).toBe('newer_format');

@@ -20,7 +20,7 @@ import {
   uploadWork,
 } from '..';
 import type { TestPhone } from '../../test/createTestPhone';
-import { failure, readyOrder, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
+import { failure, readyOrder, saying, smallCompany, stockOf, syncedPhone, TODAY } from '../../test/fakeSetUp';
 
 const MASTER = {
   ...masterOf(smallCompany()),
@@ -108,9 +108,9 @@ test('an order that the office cancelled is reported once, and counts in no tota
   answerWith(phone, 'history', { ...historyOf(smallCompany()), cancelled: [{ id, reason: 'Duplicate' }] });
 
   expect(await phone.run(fetchHistory())).toMatchObject([
-    { problems: [{ reason: 'Cancelled by the office: Duplicate' }] },
+    { outcome: 'ok', problems: [], notices: [{ reason: saying('Cancelled by the office: Duplicate') }] },
   ]);
-  expect(await phone.run(fetchHistory())).toMatchObject([{ problems: [] }]);
+  expect(await phone.run(fetchHistory())).toMatchObject([{ notices: [] }]);
   expect(selectOrder(phone.state, id)?.cancelReason).toBe('Duplicate');
   expect(selectConfirmedOrders(phone.state)).toEqual([]);
 });
@@ -127,7 +127,7 @@ test('a new epoch sends the sent orders again, in the same "Sync all"', async ()
 
   expect([...server.orders.keys()]).toEqual([orderId]);
   expect(selectPendingCounts(phone.state).orders).toBe(0);
-  expect(selectSyncResults(phone.state)[1]?.message).toContain('restored from a backup');
+  expect(selectSyncResults(phone.state)[1]?.message.code).toBe('got_master_after_restore');
 });
 
 test('the sequence goes on from the last one that the server has', async () => {

@@ -1,13 +1,14 @@
 import type { MasterAnswer } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
+import type { Message } from '@sfr/messages';
 
 import { buildIndexes } from '../cached/loadCache';
 import { selectHasMasterData } from '../cached/selectors';
 import { cacheFilled } from '../cached/slice';
 import type { DownloadStamp, Sections, Stamps } from '../cached/types';
+import { subjectOfOrder } from '../orders/orderKind';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectOrder } from '../orders/selectors';
-import { orderProblem } from '../orders/uploadOrders';
+import { COLLECTIONS, kindOf } from '../owned/kinds';
 import { selectCompany } from '../session/selectors';
 import type { SectionVersions } from '../storage/createCacheStorage';
 import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
@@ -16,8 +17,7 @@ import { mergeVisits } from '../visits/lifecycle';
 import type { Workspace } from '../workspace/types';
 
 import { historySectionsOf, masterSectionsOf, portfolioDateOf, withPhoneIds, withRouteInvoices } from './readDownloads';
-import { resendAll } from './resendAll';
-import type { SyncRun } from './types';
+import type { SyncRun } from './SyncRun';
 
 interface Download {
   stamps: Partial<Stamps>;
@@ -29,7 +29,7 @@ const heldSections = (workspace: Workspace) => workspace.getState().cached.secti
 
 /** Shows how far a long stage has come, and lets the screen draw it. */
 const showing =
-  ({ workspace, progress }: SyncRun, activity: string) =>
+  ({ workspace, progress }: SyncRun, activity: Message) =>
   (done: number, total: number) => {
     progress(done, total, activity);
     return workspace.pause();
@@ -51,7 +51,7 @@ const beginDownload = async (run: SyncRun) => {
     const sections = withRouteInvoices(withPhoneIds(download.sections, state), state.cached.sections);
     try {
       const update = { download: downloadCounter, stamps, sections, versions };
-      await workspace.cache.commit(pointer, update, showing(run, 'Saving the download'));
+      await workspace.cache.commit(pointer, update, showing(run, { code: 'saving_download' }));
       workspace.dispatch(cacheFilled({ stamps, sections }));
     } finally {
       await workspace.cache.sweep();
@@ -60,9 +60,17 @@ const beginDownload = async (run: SyncRun) => {
   return {
     stamp,
     heldVersions: pointer?.versions ?? {},
-    onRowsRead: showing(run, 'Checking the download'),
+    onRowsRead: showing(run, { code: 'checking_download' }),
     makeCurrent,
   };
+};
+
+const resendAll = async ({ getState, change }: Workspace) => {
+  for (const collection of COLLECTIONS) {
+    for (const id of getState().owned[collection].keys()) {
+      await change(collection, id, (record) => record && kindOf(collection).afterRestore(record));
+    }
+  }
 };
 
 /** The records are marked before the new epoch is stored, so a kill in between only repeats the marking. */
@@ -84,7 +92,7 @@ const masterStampOf = (workspace: Workspace, answer: MasterAnswer, stamp: Downlo
   };
 };
 
-export const downloadMasterData = async (run: SyncRun, { whole = false } = {}) => {
+export const downloadMasterData = async (run: SyncRun, { whole = false } = {}): Promise<Message> => {
   const { workspace, api } = run;
   const { stamp, heldVersions, onRowsRead, makeCurrent } = await beginDownload(run);
   const known = whole ? {} : heldVersions;
@@ -102,22 +110,22 @@ export const downloadMasterData = async (run: SyncRun, { whole = false } = {}) =
   await repriceDrafts(workspace);
 
   const { customers, products } = heldSections(workspace);
-  const counts = `${countOf(customers.length, 'customer')}, ${countOf(products.length, 'product')}`;
-  return wasRestored ? `${counts}. The server was restored from a backup, so your work goes up again.` : counts;
+  const params = { customers: customers.length, products: products.length };
+  return wasRestored ? { code: 'got_master_after_restore', params } : { code: 'got_master', params };
 };
 
-export const downloadDebts = async (run: SyncRun) => {
+export const downloadDebts = async (run: SyncRun): Promise<Message> => {
   // Debts mean nothing without their customers.
   if (!selectHasMasterData(run.workspace.getState())) return downloadMasterData(run);
 
   const { stamp, onRowsRead, makeCurrent } = await beginDownload(run);
   const { portfolioAsOf, ...sections } = await run.api.getPortfolio(onRowsRead);
   await makeCurrent({ stamps: { portfolio: { ...stamp, ...portfolioDateOf({ portfolioAsOf }) } }, sections });
-  return countOf(sections.invoices.length, 'open document');
+  return { code: 'got_debts', params: { count: sections.invoices.length } };
 };
 
-export const downloadHistory = async (run: SyncRun) => {
-  const { workspace, api, problem } = run;
+export const downloadHistory = async (run: SyncRun): Promise<Message> => {
+  const { workspace, api, notice } = run;
   const { stamp, onRowsRead, makeCurrent } = await beginDownload(run);
   const answer = await api.getHistory(onRowsRead);
 
@@ -126,12 +134,10 @@ export const downloadHistory = async (run: SyncRun) => {
     if (order?.cancelReason !== null) continue;
     const cancelled = { status: 'sent', cancelReason: reason, resend: false } as const;
     await workspace.change('orders', id, (current) => current && { ...current, ...cancelled });
-    problem(orderProblem(order, `Cancelled by the office: ${reason}`));
+    notice({ ...subjectOfOrder(order), reason: { code: 'office_cancelled_order', params: { reason } } });
   }
 
   await makeCurrent({ stamps: { history: stamp }, sections: historySectionsOf(answer, heldSections(workspace)) });
-  return countOf(
-    new Set(answer.history.map((row) => row.orderId ?? `${row.customerId} ${row.date}`)).size,
-    'past order',
-  );
+  const orders = new Set(answer.history.map((row) => row.orderId ?? `${row.customerId} ${row.date}`));
+  return { code: 'got_history', params: { count: orders.size } };
 };

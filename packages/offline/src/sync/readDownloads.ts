@@ -62,7 +62,8 @@ export const historySectionsOf = ({ history, visits }: HistoryAnswer, held: Sect
 export const portfolioDateOf = ({ portfolioAsOf }: Pick<MasterAnswer, 'portfolioAsOf'>) =>
   ({ loaded: portfolioAsOf !== null, asOf: portfolioAsOf ?? null }) satisfies Partial<PortfolioStamp>;
 
-const NAMING_CUSTOMERS = ['visits', 'pastVisits', 'invoices', 'reductions', 'uninvoiced', 'history'] as const;
+const namesCustomer = (row: unknown): row is { customerId: string } =>
+  typeof row === 'object' && row !== null && 'customerId' in row;
 
 /** A customer created here keeps its id for good, so that no order or visit has to be rewritten when it is uploaded. */
 export const withPhoneIds = (sections: Partial<Sections>, state: SellerState): Partial<Sections> => {
@@ -73,9 +74,9 @@ export const withPhoneIds = (sections: Partial<Sections>, state: SellerState): P
 
   const translated = { ...sections };
   if (sections.customers) translated.customers = sections.customers.map((row) => ({ ...row, id: phoneIdOf(row.id) }));
-  for (const name of NAMING_CUSTOMERS) {
-    const rows = sections[name]?.map((row) => ({ ...row, customerId: phoneIdOf(row.customerId) }));
-    if (rows) Object.assign(translated, { [name]: rows });
+  for (const [name, rows] of Object.entries<unknown[]>(sections)) {
+    if (!rows.every(namesCustomer)) continue;
+    Object.assign(translated, { [name]: rows.map((row) => ({ ...row, customerId: phoneIdOf(row.customerId) })) });
   }
   return translated;
 };

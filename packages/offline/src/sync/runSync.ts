@@ -3,16 +3,21 @@ import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
 import type { SyncNotes, SyncLog } from '../syncNotes/types';
 import type { Workspace } from '../workspace/types';
 
-import { runStep, type StepReport } from './runStep';
+import { resultOfStep } from './resultOfStep';
+import { runStep } from './runStep';
 import { stepEnded, syncBegan, syncEnded } from './slice';
-import type { SyncJob, SyncResult } from './types';
+import type { SyncJob } from './SyncRun';
+import type { StepReport, SyncResult } from './types';
 
 const LOG_ENTRIES_KEPT = 30;
 
 /** After one of these, every later step would fail in the same way. */
-const FATAL_CODES = ['no_answer', 'unreadable_answer', 'session_expired', 'forbidden', 'no_company'];
+const FATAL_CODES = ['no_answer', 'unreadable_answer', 'session_expired', 'forbidden', 'no_company', 'sync_stopped'];
 
-const isFatal = ({ error }: SyncResult) => error !== null && FATAL_CODES.includes(error.code);
+const wasIdle = ({ error, summary, sent, problems }: StepReport) =>
+  !error && !summary && sent === 0 && problems.length === 0;
+
+const isFatal = ({ error }: StepReport) => error !== null && FATAL_CODES.includes(error.code);
 
 /** A call that the server lacks blocks nothing. */
 const failureOf = (results: readonly SyncResult[]): Problem | null =>
@@ -37,7 +42,7 @@ const overallResult = (results: readonly SyncResult[]): SyncLog['result'] => {
 };
 
 const withEntry = (notes: SyncNotes, entry: SyncLog, results: readonly SyncResult[]): Partial<SyncNotes> => {
-  const answered = results.filter(({ error }) => !error).map(({ part }): string => part);
+  const answered = results.filter(({ error }) => !error).map(({ part }) => part);
   const lacking = results.filter(({ outcome }) => outcome === 'unsupported').map(({ part }) => part);
   const hasUploaded = entry.kind === 'upload' && !failureOf(results);
   return {
@@ -51,12 +56,12 @@ const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<S
   const startedAt = workspace.now().toISOString();
   const results: SyncResult[] = [];
   for (const step of steps) {
-    const { wasIdle, ...result }: StepReport = await runStep(workspace, step);
+    const report = await runStep(workspace, step);
     // "Upload orders" always answers about orders, and about the rest only when there was some.
-    if (wasIdle && step.part !== 'orders') continue;
-    results.push(result);
-    workspace.dispatch(stepEnded(result));
-    if (isFatal(result)) break;
+    if (wasIdle(report) && step.part !== 'orders') continue;
+    results.push(resultOfStep(report));
+    workspace.dispatch(stepEnded(report));
+    if (isFatal(report)) break;
   }
 
   const entry: SyncLog = {
@@ -65,7 +70,7 @@ const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<S
     startedAt,
     finishedAt: workspace.now().toISOString(),
     result: overallResult(results),
-    message: results.map(({ label, message }) => `${label}: ${message}`).join('\n'),
+    steps: results.map(({ label, message }) => ({ code: 'sync_step', params: { label, result: message } })),
   };
   // A log that cannot be written does not undo a sync, whose results are on the screen.
   await changeSyncNotes(workspace, (notes) => withEntry(notes, entry, results)).catch(() => undefined);

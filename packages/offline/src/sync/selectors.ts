@@ -1,14 +1,31 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectUnsentCustomers } from '../customers/selectors';
-import { selectOrdersToUpload, selectPendingWithdrawals, selectUnsentOrders } from '../orders/selectors';
+import { kindOf } from '../owned/kinds';
+import type { OwnedState } from '../owned/types';
 import type { SellerState } from '../state';
 import { selectSyncNotes } from '../syncNotes/selectors';
-import { selectUnsentVisitCount } from '../visits/selectors';
+
+import { resultOfStep } from './resultOfStep';
+import type { SyncProblem } from './types';
 
 export const selectSyncProgress = (state: SellerState) => state.sync.progress;
 
-export const selectSyncResults = (state: SellerState) => state.sync.results;
+const stillStands = ({ record: { collection, id, pile } }: SyncProblem, owned: OwnedState) => {
+  const record = owned[collection].get(id);
+  return record !== undefined && kindOf(collection).pileOf(record) === pile;
+};
+
+/** What came of the last sync, less the problems that the seller has seen to since. */
+export const selectSyncResults = createSelector(
+  [(state: SellerState) => state.sync.reports, (state: SellerState) => state.owned],
+  (reports, owned) =>
+    reports.map((report) =>
+      resultOfStep(
+        report,
+        report.problems.filter((problem) => stillStands(problem, owned)),
+      ),
+    ),
+);
 
 export const selectLastSync = createSelector(
   [(state: SellerState) => state.cached.stamps, (state: SellerState) => selectSyncNotes(state).lastUploadAt],
@@ -17,29 +34,5 @@ export const selectLastSync = createSelector(
     upload,
     history: history?.syncedAt ?? null,
     debts: portfolio?.syncedAt ?? null,
-  }),
-);
-
-const unsentCount = (status: 'draft' | 'rejected') => (state: SellerState) =>
-  selectUnsentOrders(state).filter((order) => order.status === status).length;
-
-export const selectPendingCounts = createSelector(
-  [
-    (state: SellerState) => selectOrdersToUpload(state).length,
-    unsentCount('rejected'),
-    unsentCount('draft'),
-    (state: SellerState) => selectPendingWithdrawals(state).length,
-    (state: SellerState) => selectUnsentCustomers(state).length,
-    selectUnsentVisitCount,
-    (state: SellerState) => state.owned.pings.size,
-  ],
-  (orders, rejected, drafts, withdrawals, customers, visits, pings) => ({
-    orders,
-    rejected,
-    drafts,
-    withdrawals,
-    customers,
-    visits,
-    pings,
   }),
 );

@@ -1,32 +1,19 @@
-import { uploadCustomers } from '../customers/uploadCustomers';
-import { uploadOrders } from '../orders/uploadOrders';
-import { uploadWithdrawals } from '../orders/uploadWithdrawals';
-import { uploadPings } from '../pings/thunks';
+import { PILES } from '../owned/kinds';
 import type { SellerState } from '../state';
 import { selectSyncNotes } from '../syncNotes/selectors';
-import { uploadVisits } from '../visits/uploadVisits';
 import { workspaceThunk } from '../workspace/workspaceThunk';
 
 import { downloadDebts, downloadHistory, downloadMasterData } from './downloads';
 import { runSync } from './runSync';
-import type { SyncJob } from './types';
+import { runUpload } from './runUpload';
+import type { SyncJob } from './SyncRun';
 
-/** Orders and visits name customers, and a withdrawal gives back stock that an order may need. */
+/** Piles can share an upload, which then runs once. */
+const UPLOADS = new Map(PILES.flatMap(({ upload, collection }) => (upload ? [[upload, collection] as const] : [])));
+
 const UPLOAD: SyncJob = {
   kind: 'upload',
-  steps: [
-    { part: 'customers', label: 'Customers', activity: 'Uploading customers', run: uploadCustomers },
-    {
-      part: 'withdrawals',
-      label: 'Deleted orders',
-      activity: 'Withdrawing deleted orders',
-      isOptional: true,
-      run: uploadWithdrawals,
-    },
-    { part: 'orders', label: 'Orders', activity: 'Uploading orders', run: uploadOrders },
-    { part: 'visits', label: 'Visits', activity: 'Uploading visits', isOptional: true, run: uploadVisits },
-    { part: 'pings', label: 'Positions', activity: 'Uploading positions', run: uploadPings },
-  ],
+  steps: [...UPLOADS].map(([upload, collection]) => ({ ...upload, run: (run) => runUpload(run, collection, upload) })),
 };
 
 const masterJob = ({ whole }: { whole: boolean }): SyncJob => ({
@@ -34,8 +21,8 @@ const masterJob = ({ whole }: { whole: boolean }): SyncJob => ({
   steps: [
     {
       part: 'master',
-      label: 'Master data',
-      activity: 'Downloading master data',
+      label: { code: 'sync_master' },
+      activity: { code: 'downloading_master' },
       run: (run) => downloadMasterData(run, { whole }),
     },
   ],
@@ -43,12 +30,27 @@ const masterJob = ({ whole }: { whole: boolean }): SyncJob => ({
 
 const HISTORY: SyncJob = {
   kind: 'history',
-  steps: [{ part: 'history', label: 'History', activity: 'Fetching history', run: downloadHistory }],
+  steps: [
+    {
+      part: 'history',
+      label: { code: 'sync_history' },
+      activity: { code: 'downloading_history' },
+      run: downloadHistory,
+    },
+  ],
 };
 
 const DEBTS: SyncJob = {
   kind: 'debts',
-  steps: [{ part: 'debts', label: 'Debts', activity: 'Refreshing debts', isOptional: true, run: downloadDebts }],
+  steps: [
+    {
+      part: 'debts',
+      label: { code: 'sync_debts' },
+      activity: { code: 'downloading_debts' },
+      isOptional: true,
+      run: downloadDebts,
+    },
+  ],
 };
 
 export const uploadWork = workspaceThunk((workspace) => runSync(workspace, [UPLOAD]));

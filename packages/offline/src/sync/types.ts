@@ -1,32 +1,49 @@
-import type { CompanyApi } from '@sfr/client';
+import type { Coded, Message } from '@sfr/messages';
 
+import type { Collection } from '../owned/types';
 import type { Problem } from '../problems';
-import type { SellerState } from '../state';
-import type { SyncLog } from '../syncNotes/types';
-import type { Workspace } from '../workspace/types';
 
-export type SyncPart = 'customers' | 'withdrawals' | 'orders' | 'visits' | 'pings' | 'master' | 'history' | 'debts';
-
-/** One record that needs the seller's attention. */
-export interface SyncProblem {
-  subject: string;
-  reason: string;
+/** A record as Sync names it, and where a tap on it leads. */
+export interface SyncSubject {
+  subject: Message;
   orderId?: string;
   customerId?: string;
 }
 
-export interface SyncResult {
-  part: SyncPart;
-  label: string;
-  outcome: 'ok' | 'partial' | 'failed' | 'unsupported';
-  message: string;
+/** Something that the seller should know about one record. */
+export interface SyncNotice extends SyncSubject {
+  reason: Coded;
+}
+
+/** A record that did not go up. It needs attention for as long as it stays on that pile. */
+export interface SyncProblem extends SyncNotice {
+  record: { collection: Collection; id: string; pile: string | null };
+}
+
+/** What one step of a sync did. */
+export interface StepReport {
+  part: string;
+  label: Message;
+  /** How many records the server took. */
+  sent: number;
+  /** A download's own words. */
+  summary: Message | null;
   problems: SyncProblem[];
+  /** News from the office, which is no failure of the sync. */
+  notices: SyncNotice[];
   /** What stopped the step, if anything did. */
   error: Problem | null;
+  /** The error is only that the server lacks a call which it need not have. */
+  isUnsupported: boolean;
+}
+
+export interface SyncResult extends StepReport {
+  outcome: 'ok' | 'partial' | 'failed' | 'unsupported';
+  message: Coded;
 }
 
 export interface SyncProgress {
-  label: string;
+  activity: Message;
   done: number;
   /** 0 while it is unknown. */
   total: number;
@@ -34,35 +51,5 @@ export interface SyncProgress {
 
 export interface SyncState {
   progress: SyncProgress | null;
-  results: SyncResult[];
-}
-
-/** What a step of a sync works with and reports to. */
-export interface SyncRun {
-  workspace: Workspace;
-  api: CompanyApi;
-  /** `activity` replaces the step's own words. */
-  progress: (done: number, total: number, activity?: string) => void;
-  /** Adds to the number of records that the server took. */
-  accepted: (count: number) => void;
-  problem: (problem: SyncProblem) => void;
-}
-
-export interface SyncStep {
-  part: SyncPart;
-  label: string;
-  /** What the progress bar says meanwhile. */
-  activity: string;
-  /** Its call is not one of the spec's six, so a server may lack it. */
-  isOptional?: boolean;
-  /** A download resolves to its own summary. An upload is summed up from what it reported. */
-  run: (run: SyncRun) => Promise<unknown>;
-}
-
-/** The steps behind one button, which make one entry of the log. */
-export interface SyncJob {
-  kind: SyncLog['kind'];
-  steps: readonly SyncStep[];
-  /** Asked when its turn comes. */
-  isNeeded?: (state: SellerState) => boolean;
+  reports: StepReport[];
 }

@@ -25,7 +25,16 @@ import {
   uploadWork,
 } from '..';
 import { ONLINE } from '../../test/createTestPhone';
-import { draftOrder, failure, newCustomer, readyOrder, smallCompany, stockOf, syncedPhone } from '../../test/fakeSetUp';
+import {
+  draftOrder,
+  failure,
+  newCustomer,
+  readyOrder,
+  saying,
+  smallCompany,
+  stockOf,
+  syncedPhone,
+} from '../../test/fakeSetUp';
 
 const statusesOf = (phone: Parameters<typeof stockOf>[0]) =>
   selectOrders(phone.state)
@@ -116,8 +125,8 @@ test('of three orders the first is refused, the others are sent, and it goes up 
     {
       part: 'orders',
       outcome: 'partial',
-      message: '2 sent, 1 needs attention',
-      problems: [{ orderId, reason: 'Too many' }],
+      message: saying('2 sent, 1 needs attention'),
+      problems: [{ orderId, reason: saying('Too many') }],
     },
   ]);
   expect(stockOf(phone)).toBe(8);
@@ -125,6 +134,7 @@ test('of three orders the first is refused, the others are sent, and it goes up 
   server.rejections.clear();
   await phone.run(setLine({ orderId, productId: 'P0001', qty: 1 }));
   await phone.run(confirmOrder(orderId));
+  expect(selectSyncResults(phone.state)).toMatchObject([{ outcome: 'ok', message: saying('2 sent'), problems: [] }]);
   await phone.run(uploadWork());
   expect(selectOrder(phone.state, orderId)).toMatchObject({ status: 'sent', rejectReason: null });
   expect(server.orders.get(orderId)?.lines).toMatchObject([{ qty: 1 }]);
@@ -155,7 +165,7 @@ test('the order of a refused new customer waits with the reason, and the rest go
 
   expect(statusesOf(phone)).toEqual(['ready', 'sent']);
   expect(selectSyncResults(phone.state)[1]?.problems).toMatchObject([
-    { orderId: waitingId, reason: expect.stringContaining('Blocked by the office') },
+    { orderId: waitingId, reason: saying(expect.stringContaining('Blocked by the office')) },
   ]);
 });
 
@@ -172,8 +182,8 @@ test('an order deleted after an unanswered upload, on a server with no withdrawa
   expect(selectSyncResults(phone.state).slice(0, 2)).toMatchObject([
     {
       outcome: 'unsupported',
-      message: 'Not supported by this server',
-      problems: [{ reason: expect.stringContaining('Ring the office') }],
+      message: saying('Not supported by this server'),
+      problems: [{ reason: saying(expect.stringContaining('Ring the office')) }],
     },
     { part: 'orders', outcome: 'ok' },
   ]);
@@ -217,7 +227,7 @@ test('a company switch stops a sync, and its orders stay with their company', as
   while (!api.calls.includes('orders')) await phone.settle();
 
   await phone.run(chooseCompany('second'));
-  expect(await sync).toMatchObject({ ok: false });
+  expect(await sync).toEqual(failure('sync_stopped'));
   expect(selectActiveCompanyId(phone.state)).toBe('second');
   expect(selectOrders(phone.state)).toEqual([]);
   expect(selectSyncResults(phone.state)).toEqual([]);

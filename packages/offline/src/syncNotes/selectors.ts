@@ -5,12 +5,11 @@ import type { SellerState } from '../state';
 import type { SyncNotes } from './types';
 
 export const BLANK_SYNC_NOTES: SyncNotes = {
-  id: 'ledger',
+  id: 'notes',
   installId: '',
   downloadCounter: 0,
   uploadCounter: 0,
   retiredSequence: 0,
-  retiredRevision: 0,
   epoch: null,
   purgedDays: [],
   unsupported: [],
@@ -18,14 +17,10 @@ export const BLANK_SYNC_NOTES: SyncNotes = {
   log: [],
 };
 
-export const selectSyncNotes = (state: SellerState) => state.owned.ledger.get(BLANK_SYNC_NOTES.id) ?? BLANK_SYNC_NOTES;
-
-export const selectInstallId = (state: SellerState) => selectSyncNotes(state).installId;
+export const selectSyncNotes = (state: SellerState) =>
+  state.owned.syncNotes.get(BLANK_SYNC_NOTES.id) ?? BLANK_SYNC_NOTES;
 
 export const selectDownloadCounter = (state: SellerState) => selectSyncNotes(state).downloadCounter;
-
-/** A visit with no record may once have had one, so its revisions go on from here. */
-export const selectRetiredRevision = (state: SellerState) => selectSyncNotes(state).retiredRevision;
 
 export const selectSyncLog = (state: SellerState) => selectSyncNotes(state).log;
 

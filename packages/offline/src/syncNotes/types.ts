@@ -1,4 +1,5 @@
 import type { Day, Instant } from '@sfr/domain';
+import type { Coded } from '@sfr/messages';
 
 export interface SyncLog {
   id: string;
@@ -6,7 +7,8 @@ export interface SyncLog {
   startedAt: Instant;
   finishedAt: Instant;
   result: 'ok' | 'partial' | 'failed';
-  message: string;
+  /** What came of each step. */
+  steps: Coded[];
 }
 
 /** A workspace's counters and notes about itself, kept as one owned record. */
@@ -16,12 +18,10 @@ export interface SyncNotes {
   installId: string;
   /** Raised when a download begins. It tells before from after, which a phone's clock cannot be trusted to do. */
   downloadCounter: number;
-  /** Raised before each upload of customers or orders, and sent as their revision. */
+  /** Raised before each upload, and sent as its revision. */
   uploadCounter: number;
   /** The highest order sequence among orders that are no longer on the phone. */
   retiredSequence: number;
-  /** The highest revision among visit outcomes that are no longer on the phone. */
-  retiredRevision: number;
   /** The server's epoch at the last download. */
   epoch: string | null;
   /** The days that have lost orders to a purge or a reset. */

@@ -1,18 +1,12 @@
-import { type Day, groupBy, isPlanned, noSaleDetailsOf, NOTHING_RECORDED } from '@sfr/domain';
+import { groupBy, isPlanned, noSaleDetailsOf, NOTHING_RECORDED } from '@sfr/domain';
 
 import { selectDownloadedVisits, selectMasterStamp } from '../cached/selectors';
 import { selectCustomerOrders } from '../orders/selectors';
+import { isInDownload } from '../owned/isInDownload';
 import type { Workspace } from '../workspace/types';
 
 import { reviseVisit } from './reviseVisit';
-import {
-  isReflectedIn,
-  isUnsent,
-  selectDownloadedByKey,
-  selectFirstOrderByKey,
-  selectRecordedVisit,
-  selectOutcomes,
-} from './selectors';
+import { selectDownloadedByKey, selectFirstOrderByKey, selectRecordedVisit, selectOutcomes } from './selectors';
 import type { DayPlan, VisitRef } from './types';
 import { visitKey } from './visitKey';
 
@@ -42,7 +36,7 @@ const adoptDownloadedOutcomes = async (workspace: Workspace) => {
     if (!selectOutcomes(state).has(id)) continue;
     const details = visit.status === 'no_sale' ? noSaleDetailsOf(visit) : NOTHING_RECORDED;
     await workspace.change('visits', id, (record) =>
-      record && isReflectedIn(record, download) && !isSame(noSaleDetailsOf(record), details)
+      record && isInDownload(record, download) && !isSame(noSaleDetailsOf(record), details)
         ? { ...record, ...details }
         : record,
     );
@@ -69,30 +63,4 @@ const rememberPlans = async (workspace: Workspace) => {
 export const mergeVisits = async (workspace: Workspace): Promise<void> => {
   await adoptDownloadedOutcomes(workspace);
   await rememberPlans(workspace);
-};
-
-/** The backend was restored from a backup, so nothing that it acknowledged can be counted on. */
-export const resendVisits = async (workspace: Workspace): Promise<void> => {
-  for (const id of selectOutcomes(workspace.getState()).keys()) {
-    await workspace.change('visits', id, (record) =>
-      record && !isUnsent(record) ? { ...record, acknowledgedAtDownload: null, rejectReason: null } : record,
-    );
-  }
-};
-
-/** Removes what belongs to earlier days, except outcomes that are still to be uploaded. */
-export const purgeVisits = async (workspace: Workspace, beforeDay: Day): Promise<void> => {
-  const { visits, noteDrafts, dayPlans } = workspace.getState().owned;
-  const isOld = (day: Day) => day < beforeDay && day < workspace.today();
-
-  for (const { id, date } of visits.values()) {
-    if (isOld(date))
-      await workspace.change('visits', id, (record) => (record && isUnsent(record) ? record : undefined));
-  }
-  for (const { id, date } of noteDrafts.values()) {
-    if (isOld(date)) await workspace.change('noteDrafts', id, () => undefined);
-  }
-  for (const day of dayPlans.keys()) {
-    if (isOld(day)) await workspace.change('dayPlans', day, () => undefined);
-  }
 };

@@ -1,6 +1,5 @@
 import { type CountedVisit, type NoSaleDetails, noSaleDetailsOf } from '@sfr/domain';
 
-import { selectRetiredRevision } from '../syncNotes/selectors';
 import type { Workspace } from '../workspace/types';
 
 import { selectVisitLookup } from './selectors';
@@ -20,13 +19,12 @@ export const reviseVisit = async (
   await workspace.change('visits', id, (current) => {
     const details = revise(selectVisitLookup(workspace.getState())({ customerId, date }));
     if (details === null) return current;
-    const revision = (current?.revision ?? selectRetiredRevision(workspace.getState())) + 1;
     return {
       id,
       customerId,
       date,
       ...noSaleDetailsOf(details),
-      revision,
+      revision: null,
       acknowledgedAtDownload: null,
       rejectReason: null,
     };

@@ -13,6 +13,7 @@ import {
 
 import { selectDownloadedVisits, selectMasterStamp, selectReasons } from '../cached/selectors';
 import { selectConfirmedOrders } from '../orders/selectors';
+import { isInDownload } from '../owned/isInDownload';
 import { selectSellerCode } from '../session/selectors';
 import type { SellerState } from '../state';
 
@@ -28,13 +29,6 @@ export const selectDownloadedByKey = createSelector(selectDownloadedVisits, (vis
 /** Orders are listed newest first, so each visit is left with its earliest. */
 export const selectFirstOrderByKey = createSelector(selectConfirmedOrders, (orders) => indexBy(orders, visitKey));
 
-export const isUnsent = ({ acknowledgedAtDownload, rejectReason }: Outcome): boolean =>
-  acknowledgedAtDownload === null && rejectReason === null;
-
-/** True when the backend had the record before that download began, so that the download is the later word. */
-export const isReflectedIn = ({ acknowledgedAtDownload }: Outcome, download: number): boolean =>
-  acknowledgedAtDownload !== null && download > acknowledgedAtDownload;
-
 /** Lays the seller's own record over the visit as it was downloaded. Orders are not considered. */
 const selectOverlay = createSelector(
   [selectSellerCode, selectDownloadedByKey, selectMasterStamp],
@@ -42,7 +36,7 @@ const selectOverlay = createSelector(
     ({ customerId, date }: VisitRef, outcome: Outcome | undefined): Visit => {
       const downloaded = downloadedByKey.get(visitKey({ customerId, date }));
       const visit = downloaded ?? blankVisit(visitIdFor(sellerCode ?? '', date, customerId), date, customerId);
-      if (!outcome || (downloaded && isReflectedIn(outcome, stamp?.download ?? 0))) return visit;
+      if (!outcome || (downloaded && isInDownload(outcome, stamp?.download ?? 0))) return visit;
       return {
         ...visit,
         ...noSaleDetailsOf(outcome),
@@ -85,13 +79,8 @@ export const selectVisit = (state: SellerState, customerId: string, date: Day): 
 export const selectVisitId = (state: SellerState, customerId: string, date: Day): string =>
   selectVisit(state, customerId, date).id;
 
-export const selectUnsentVisitCount = createSelector(
-  selectOutcomes,
-  (records) => [...records.values()].filter(isUnsent).length,
-);
-
 /** Why the backend refused this visit's outcome, if it did. */
-export const selectVisitRejection = (state: SellerState, ref: VisitRef): string | null =>
+export const selectVisitRejection = (state: SellerState, ref: VisitRef) =>
   selectOutcomes(state).get(visitKey(ref))?.rejectReason ?? null;
 
 export const selectNoteDraft = (state: SellerState, ref: VisitRef): string | null =>

@@ -1,4 +1,5 @@
 import type { Day, NoSaleDetails } from '@sfr/domain';
+import type { Coded } from '@sfr/messages';
 
 /** Which visit: the seller has one a day with each customer. */
 export interface VisitRef {
@@ -9,11 +10,11 @@ export interface VisitRef {
 /** What the seller recorded at a visit. With no reason, it says that an earlier no-sale was taken back. */
 export interface Outcome extends VisitRef, NoSaleDetails {
   id: string;
-  /** Raised by every change, so that the backend can tell a late or repeated upload from a new one. */
-  revision: number;
+  /** That of its first upload, which repeats keep, so that they cannot undo what another phone has sent since. */
+  revision: number | null;
   /** The download counter when the backend took this revision; null while it has not. */
   acknowledgedAtDownload: number | null;
-  rejectReason: string | null;
+  rejectReason: Coded | null;
 }
 
 /** A note that was typed and not saved yet. */

@@ -10,7 +10,8 @@ import { sessionChanged } from '../session/slice';
 import type { Account } from '../session/types';
 import { createCacheStorage } from '../storage/createCacheStorage';
 import { workspaceKeys } from '../storage/keys';
-import { writeRecord, writing } from '../storage/records';
+import { writeOwned } from '../storage/ownedRecords';
+import { writing } from '../storage/records';
 import type { KeyValueStorage } from '../storage/types';
 
 import type { Workspace } from './types';
@@ -54,8 +55,8 @@ export const createWorkspace = (
       const record = update(current);
       if (record === current) return record;
 
-      const key = keys.collection(collection) + id;
-      await (record ? writeRecord(storage, key, record) : writing(storage.removeItem(key)));
+      if (record) await writeOwned(storage, keys, collection, record);
+      else await writing(storage.removeItem(keys.record(collection, id)));
       dispatch(recordWritten({ collection, id, record }));
       return record;
     });
@@ -68,6 +69,7 @@ export const createWorkspace = (
         runtime.connect(account.serverAddress).forCompany({ token, companyId, signal: requests.signal }),
       );
     } catch (error) {
+      if (requests.signal.aborted) throw new Refusal({ code: 'sync_stopped' });
       const hasExpired = error instanceof ApiError && error.failure === 'unauthorised' && token === runtime.token;
       if (hasExpired) dispatch(sessionChanged({ isExpired: true }));
       throw error;

@@ -5,7 +5,7 @@ import type { StoreContext } from '../runtime';
 import type { Account } from '../session/types';
 import type { Pointer } from '../storage/createCacheStorage';
 import { workspaceKeys } from '../storage/keys';
-import { readOwned } from '../storage/readOwned';
+import { readOwned } from '../storage/ownedRecords';
 
 import { workspaceClosed, workspaceOpened } from './actions';
 import { createWorkspace } from './createWorkspace';

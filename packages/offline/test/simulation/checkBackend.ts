@@ -89,7 +89,10 @@ export const checkBackend = async (history: History, company: Company): Promise<
 export const checkPhoneAtRest = (history: History, seat: Seat, stocks: number[]) => {
   const { state } = seat.handset.phone;
   const { drafts, ...pending } = selectPendingCounts(state);
-  assert.deepEqual(pending, { orders: 0, rejected: 0, withdrawals: 0, customers: 0, visits: 0, pings: 0 });
+  assert.deepEqual(
+    Object.entries(pending).filter(([, count]) => count > 0),
+    [],
+  );
   assert.deepEqual(
     PRODUCT_IDS.map((id) => selectOffers(state)(id, null).stock),
     stocks,

@@ -14,6 +14,7 @@ import * as exportedNames from './011-exported-names';
 import * as baskets from './012-baskets';
 import * as cover from './013-cover';
 import * as billing from './014-billing';
+import * as uploadVerdicts from './015-upload-verdicts';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -31,4 +32,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '012-baskets': baskets,
   '013-cover': cover,
   '014-billing': billing,
+  '015-upload-verdicts': uploadVerdicts,
 };

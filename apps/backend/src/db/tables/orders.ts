@@ -81,12 +81,13 @@ export interface OrderTables {
   uploadAnswers: {
     companyId: string;
     sellerCode: string;
-    kind: 'order' | 'customer';
+    /** The upload's name, such as `orders`. */
+    kind: string;
     recordId: string;
     installId: string;
     revision: number;
-    /** Null when it was accepted. */
-    reason: string | null;
+    /** The result, less its id, as JSON. */
+    verdict: string;
   };
 
   pings: {

@@ -26,8 +26,6 @@ export interface VisitTables {
     /** Whole metres from where the customer was then recorded to be. */
     distance: number | null;
     followUpOn: Day | null;
-    /** A JSON array of `[installId, revision]`: the highest that each phone has sent. */
-    revisions: string;
     writeNumber: number;
   };
 

@@ -4,8 +4,6 @@ import type { Backend } from '../../backend';
 import { insertRows } from '../../db/insertRows';
 import { daysFromNow } from '../daysFromNow';
 
-import { parseRecords, readableRecords } from './parseRecords';
-
 /**
  * Returns how many are now stored. None is while tracking is off. One that cannot be read is dropped, and so is one from a
  * clock more than a day ahead, which would pass for the latest position and outlast the retention.
@@ -18,7 +16,8 @@ export const acceptPings = async (
 ): Promise<number> => {
   if (!company.trackingEnabled) return 0;
   const latest = Date.parse(daysFromNow(backend, 1));
-  const rows = readableRecords(parseRecords(records, pingUploadSchema))
+  const rows = records
+    .flatMap((record) => pingUploadSchema.safeParse(record).data ?? [])
     .filter((ping) => Date.parse(ping.at) <= latest)
     .map((ping) => ({ ...ping, companyId: company.id, sellerCode, at: new Date(ping.at).toISOString() }));
 

@@ -1,19 +1,16 @@
-import { type OfficeCompany, type UploadResult, type VisitUpload, visitUploadSchema } from '@sfr/contract';
+import type { VisitUpload } from '@sfr/contract';
 import { cleanNote, followUpProblem, indexBy, metresBetween, positionOf } from '@sfr/domain';
+import { plainText } from '@sfr/messages';
 
-import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
-import { companyToday } from '../companies/companyToday';
-import { markSynced } from '../sellers/markSynced';
 import type { SellerDay } from '../visits';
 import { blankRow, idOf, NO_OUTCOME, OUTCOME_COLUMNS, saveVisitRows, type VisitRow } from '../visits/visitRows';
 
+import { defineIntake } from './defineIntake';
 import { findCustomers } from './findCustomers';
-import { parseRecords, readableRecords, resultOf } from './parseRecords';
-
-const INSTALLS_REMEMBERED = 20;
+import { ACCEPTED, rejected, type Verdict } from './verdicts';
 
 /** What the uploads of one batch refer to. */
 const loadReferences = async (sql: Sql, scope: SellerDay, uploads: VisitUpload[]) => {
@@ -51,54 +48,37 @@ const noSaleColumns = (upload: VisitUpload, reason: Tables['reasons'], customer:
   };
 };
 
-/** The row's revisions with this upload's added, or null when that phone has sent this or a later one before. */
-const revisionsWith = (row: VisitRow, { installId, revision }: VisitUpload): string | null => {
-  const revisions = JSON.parse(row.revisions) as [installId: string, revision: number][];
-  if (revisions.some(([install, highest]) => install === installId && highest >= revision)) return null;
-  const others = revisions.filter(([install]) => install !== installId);
-  return JSON.stringify([[installId, revision], ...others].slice(0, INSTALLS_REMEMBERED));
-};
-
 /** Within one install a visit's highest revision wins; between installs, the last to arrive. */
-export const acceptVisits = (
-  backend: Backend,
-  company: OfficeCompany,
-  sellerCode: string,
-  records: readonly unknown[],
-): Promise<UploadResult[]> =>
-  backend.db.write(
-    company.id,
-    async (sql, writeNumber) => {
-      const parsed = parseRecords(records, visitUploadSchema);
-      const scope = { companyId: company.id, sellerCode, today: companyToday(backend, company) };
-      const { customerOf, reasonByCode, rowById } = await loadReferences(sql, scope, readableRecords(parsed));
-      const changed = new Map<string, VisitRow>();
+export const acceptVisits = defineIntake({
+  name: 'visits',
+  extras: {},
+  revised: 'at every change',
+  open: async ({ sql, scope, writeNumber }, uploads) => {
+    const { companyId, sellerCode } = scope;
+    const { customerOf, reasonByCode, rowById } = await loadReferences(sql, scope, uploads);
+    const changed = new Map<string, VisitRow>();
 
-      /** Returns why the upload is refused, or null. */
-      const take = (upload: VisitUpload): string | null => {
-        const customer = customerOf(upload.customerId);
-        if (!customer) return 'The office does not have this customer. Upload the customer first';
+    const take = (upload: VisitUpload): Verdict => {
+      const customer = customerOf(upload.customerId);
+      if (!customer) return rejected({ code: 'upload_customer_first' });
 
-        const isNoSale = upload.status === 'no_sale';
-        const reason = isNoSale ? reasonByCode.get(upload.nonSaleReasonId ?? '') : undefined;
-        if (isNoSale && !reason) return 'The office does not have this reason. Download master data and choose again';
-        const problem = isNoSale ? followUpProblem(upload.followUpOn, upload.date) : null;
-        if (problem) return problem;
+      const isNoSale = upload.status === 'no_sale';
+      const reason = isNoSale ? reasonByCode.get(upload.nonSaleReasonId ?? '') : undefined;
+      if (isNoSale && !reason) return rejected({ code: 'upload_unknown_reason' });
+      const problem = isNoSale ? followUpProblem(upload.followUpOn, upload.date) : null;
+      if (problem) return rejected(plainText(problem));
 
-        const key = { sellerCode, date: upload.date, customerId: customer.id };
-        const row = changed.get(idOf(key)) ?? rowById.get(idOf(key)) ?? blankRow(company.id, key);
-        const revisions = revisionsWith(row, upload);
-        const outcome = reason ? noSaleColumns(upload, reason, customer) : NO_OUTCOME;
-        if (revisions !== null) changed.set(idOf(key), { ...row, ...outcome, revisions, writeNumber });
-        return null;
-      };
+      const key = { sellerCode, date: upload.date, customerId: customer.id };
+      const row = changed.get(idOf(key)) ?? rowById.get(idOf(key)) ?? blankRow(companyId, key);
+      const outcome = reason ? noSaleColumns(upload, reason, customer) : NO_OUTCOME;
+      changed.set(idOf(key), { ...row, ...outcome, writeNumber });
+      return ACCEPTED;
+    };
 
-      const results = parsed.map((entry) =>
-        'record' in entry ? resultOf(entry.record.id, take(entry.record)) : entry,
-      );
-      await saveVisitRows(sql, [...changed.values()], OUTCOME_COLUMNS);
-      await markSynced(sql, company.id, sellerCode, backend.now());
-      return results;
-    },
-    { routine: true },
-  );
+    return {
+      keyOf: ({ date, customerId }) => `${date}:${customerOf(customerId)?.id ?? customerId}`,
+      take,
+      store: () => saveVisitRows(sql, [...changed.values()], OUTCOME_COLUMNS),
+    };
+  },
+});

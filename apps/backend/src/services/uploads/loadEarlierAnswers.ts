@@ -6,9 +6,9 @@ import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 
-type Answer = Tables['uploadAnswers'];
+import type { Verdict } from './verdicts';
 
-const OVERTAKEN = 'A later version of this has arrived already';
+type Answer = Tables['uploadAnswers'];
 
 const keyOf = ({ recordId, installId }: Pick<Answer, 'recordId' | 'installId'>) =>
   JSON.stringify([recordId, installId]);
@@ -32,23 +32,29 @@ export const loadEarlierAnswers = async (
   const added = new Map<string, Answer>();
 
   return {
-    /** Why it is refused, null if it was accepted, or undefined when it is new. */
-    answerTo: (recordId: string, { installId = '', revision }: Revised): string | null | undefined => {
+    /** Undefined when the revision is new. */
+    answerTo: (recordId: string, { installId = '', revision }: Revised): Verdict | 'overtaken' | undefined => {
       const key = keyOf({ recordId, installId });
       const earlier = added.get(key) ?? stored.get(key);
       if (!earlier || revision === undefined || revision > earlier.revision) return undefined;
-      return revision === earlier.revision ? earlier.reason : OVERTAKEN;
+      return revision === earlier.revision ? (JSON.parse(earlier.verdict) as Verdict) : 'overtaken';
     },
 
-    add: (recordId: string, { installId = '', revision }: Revised, reason: string | null): void => {
+    add: (recordId: string, { installId = '', revision }: Revised, verdict: Verdict): void => {
       if (revision === undefined) return;
-      added.set(keyOf({ recordId, installId }), { ...scope, recordId, installId, revision, reason });
+      added.set(keyOf({ recordId, installId }), {
+        ...scope,
+        recordId,
+        installId,
+        revision,
+        verdict: JSON.stringify(verdict),
+      });
     },
 
     store: (): Promise<void> =>
       insertRows(sql, 'uploadAnswers', [...added.values()], {
         key: ['companyId', 'sellerCode', 'kind', 'recordId', 'installId'],
-        update: ['revision', 'reason'],
+        update: ['revision', 'verdict'],
       }),
   };
 };

@@ -16,9 +16,9 @@ export const withdrawOrder = (
       .select(['sellerCode', 'everExported'])
       .where((eb) => eb.and({ companyId, id: orderId }))
       .executeTakeFirst();
-    if (order && order.sellerCode !== sellerCode) throw forbidden("This is another seller's order");
+    if (order && order.sellerCode !== sellerCode) throw forbidden({ code: 'withdrawal_anothers_order' });
     if (order?.everExported) {
-      throw conflict('already_exported', 'This order has already gone to accounting. Ask the office to cancel it.');
+      throw conflict('already_exported', { code: 'withdrawal_exported' });
     }
 
     const withdrawal = { companyId, sellerCode, orderId, at: backend.now().toISOString() };

@@ -33,7 +33,7 @@ export const NO_OUTCOME = {
   followUpOn: null,
 } as const satisfies Partial<VisitRow>;
 
-export const OUTCOME_COLUMNS = [...(Object.keys(NO_OUTCOME) as (keyof typeof NO_OUTCOME)[]), 'revisions'] as const;
+export const OUTCOME_COLUMNS = Object.keys(NO_OUTCOME) as (keyof typeof NO_OUTCOME)[];
 
 /** A stop that leaves the plan keeps its row, so that the feed tells of it. */
 export const DROPPED = { routeName: null, sequence: 0, dropped: 1 } as const satisfies Partial<VisitRow>;
@@ -51,7 +51,6 @@ export const blankRow = (companyId: string, { sellerCode, date, customerId }: Vi
   sequence: 0,
   dropped: 0,
   ...NO_OUTCOME,
-  revisions: '[]',
   writeNumber: 0,
 });
 

@@ -1,20 +1,26 @@
 import { Button, EmptyState, Frame } from '../../components';
+import { useT } from '../../hooks';
+
+import { failureWords } from './words';
 
 interface Props {
   onRetry: () => void;
   onBack?: () => void;
 }
 
-export const CrashScreen = ({ onRetry, onBack }: Props) => (
-  <Frame scroll>
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title="This screen could not be shown"
-      text="Your orders and visits are saved on this phone."
-      action={{ label: 'Try again', onPress: onRetry }}
-    >
-      {onBack && <Button mode="outlined" label="Go back" onPress={onBack} />}
-    </EmptyState>
-  </Frame>
-);
+export const CrashScreen = ({ onRetry, onBack }: Props) => {
+  const t = useT();
+  return (
+    <Frame scroll>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t(failureWords.crashed)}
+        text={t(failureWords.workIsSaved)}
+        action={{ label: t(failureWords.tryAgain), onPress: onRetry }}
+      >
+        {onBack && <Button mode="outlined" label={t(failureWords.goBack)} onPress={onBack} />}
+      </EmptyState>
+    </Frame>
+  );
+};

@@ -1,9 +1,12 @@
 import { selectStartProblem, start } from '@sfr/offline';
 
 import { EmptyState, Frame, Text } from '../../components';
-import { useAppDispatch, useAppSelector } from '../../hooks';
+import { useAppDispatch, useAppSelector, useT } from '../../hooks';
+
+import { failureWords } from './words';
 
 export const StorageFailureScreen = () => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const problem = useAppSelector(selectStartProblem);
 
@@ -12,12 +15,12 @@ export const StorageFailureScreen = () => {
       <EmptyState
         icon="database-alert-outline"
         tone="danger"
-        title="Your saved data could not be opened"
-        text={problem?.message}
-        action={{ label: 'Try again', onPress: () => void dispatch(start()) }}
+        title={t(failureWords.unopened)}
+        text={problem ? t(problem) : undefined}
+        action={{ label: t(failureWords.tryAgain), onPress: () => void dispatch(start()) }}
       >
         <Text variant="caption" align="center">
-          Do not uninstall the app: that would erase orders that are not uploaded yet.
+          {t(failureWords.doNotUninstall)}
         </Text>
       </EmptyState>
     </Frame>

@@ -1,19 +1,24 @@
-import { countOf, parseTypedDecimal } from '@sfr/domain';
+import { parseTypedDecimal } from '@sfr/domain';
 import { DEFAULT_PURGE_DAYS, purgeSentOrders } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Button, Column, Field, Screen, Text, useSnackbar } from '../../components';
-import { useAppDispatch, useAppNavigation, useTask } from '../../hooks';
+import { useSelectOnFocus } from '../../device';
+import { useAppDispatch, useAppNavigation, useTask, useT } from '../../hooks';
+
+import { settingsWords } from './words';
 
 export const PurgeScreen = () => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
   const { run, busy, problem } = useTask();
   const [days, setDays] = useState(String(DEFAULT_PURGE_DAYS));
+  const selecting = useSelectOnFocus(days);
 
   const finish = (count: number) => {
-    showMessage(count === 0 ? 'There was nothing to purge' : `${countOf(count, 'order')} purged`);
+    showMessage(t(settingsWords.purged, { count }));
     navigation.goBack();
   };
 
@@ -21,22 +26,19 @@ export const PurgeScreen = () => {
 
   return (
     <Screen
-      title="Purge uploaded orders"
+      title={t(settingsWords.purge)}
       scroll
-      footer={<Button tone="danger" label="Purge" busy={busy} onPress={purge} />}
+      footer={<Button tone="danger" label={t(settingsWords.purgeNow)} busy={busy} onPress={purge} />}
     >
       <Column padded>
-        <Text tone="muted">
-          The office keeps these orders, but the reports on this phone will no longer count them. Drafts, ready and
-          rejected orders are never purged.
-        </Text>
+        <Text tone="muted">{t(settingsWords.purgeAdvice)}</Text>
         <Field
-          label="Older than, in days"
+          label={t(settingsWords.purgeDays)}
           value={days}
           onChangeText={setDays}
-          error={problem?.message}
+          error={problem ? t(problem) : undefined}
           inputMode="numeric"
-          selectTextOnFocus
+          {...selecting}
         />
       </Column>
     </Screen>

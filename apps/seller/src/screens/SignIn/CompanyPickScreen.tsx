@@ -2,18 +2,20 @@ import { chooseCompany, selectCompanies } from '@sfr/offline';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, Notice, ProblemNotice, Row, Text } from '../../components';
-import { useAppDispatch, useAppSelector, useTask } from '../../hooks';
+import { useAppDispatch, useAppSelector, useTask, useT } from '../../hooks';
 
 import { SignOutButton } from './components/SignOutButton';
 import { WelcomePage } from './components/WelcomePage';
+import { signInWords } from './words';
 
 export const CompanyPickScreen = () => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const companies = useAppSelector(selectCompanies);
   const { run, problem } = useTask();
 
   return (
-    <WelcomePage title="Choose a company" text="You can switch at any time in Settings.">
+    <WelcomePage title={t(signInWords.chooseCompany)} text={t(signInWords.switchLater)}>
       <Column gap="sm">
         {companies.map(({ id, name }) => (
           <Card key={id} onPress={() => void run(() => dispatch(chooseCompany(id)))}>
@@ -25,9 +27,7 @@ export const CompanyPickScreen = () => {
             </Row>
           </Card>
         ))}
-        {companies.length === 0 && (
-          <Notice tone="warning" text="No company is linked to your access code. Ask your office to link one." />
-        )}
+        {companies.length === 0 && <Notice tone="warning" text={t(signInWords.noCompany)} />}
         <ProblemNotice problem={problem} />
       </Column>
       <SignOutButton />

@@ -1,10 +1,16 @@
+import { useT } from '../../hooks';
+
 import { PasswordForm } from './components/PasswordForm';
 import { SignOutButton } from './components/SignOutButton';
 import { WelcomePage } from './components/WelcomePage';
+import { signInWords } from './words';
 
-export const FirstPasswordScreen = () => (
-  <WelcomePage title="Choose a password" text="Your code worked once. A password also lets you in with no signal.">
-    <PasswordForm asksCurrent={false} />
-    <SignOutButton />
-  </WelcomePage>
-);
+export const FirstPasswordScreen = () => {
+  const t = useT();
+  return (
+    <WelcomePage title={t(signInWords.choosePassword)} text={t(signInWords.whyPassword)}>
+      <PasswordForm asksCurrent={false} />
+      <SignOutButton />
+    </WelcomePage>
+  );
+};

@@ -1,15 +1,17 @@
 import { Column, Notice, Screen } from '../../components';
-import { useAppNavigation } from '../../hooks';
+import { useAppNavigation, useT } from '../../hooks';
 
 import { SignInForm } from './components/SignInForm';
+import { signInWords } from './words';
 
 export const SignInAgainScreen = () => {
+  const t = useT();
   const navigation = useAppNavigation();
 
   return (
-    <Screen title="Sign in again" scroll>
+    <Screen title={t(signInWords.signInAgain)} scroll>
       <Column padded>
-        <Notice text="Everything on this phone is kept, and you can go on taking orders. Only sync needs a sign-in." />
+        <Notice text={t(signInWords.allIsKept)} />
         <SignInForm onSignedIn={() => navigation.isFocused() && navigation.goBack()} />
       </Column>
     </Screen>

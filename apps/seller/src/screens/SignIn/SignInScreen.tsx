@@ -1,8 +1,14 @@
+import { useT } from '../../hooks';
+
 import { SignInForm } from './components/SignInForm';
 import { WelcomePage } from './components/WelcomePage';
+import { signInWords } from './words';
 
-export const SignInScreen = () => (
-  <WelcomePage title="Sales Force Route" text="Sign in with the access code that your company gave you.">
-    <SignInForm />
-  </WelcomePage>
-);
+export const SignInScreen = () => {
+  const t = useT();
+  return (
+    <WelcomePage title={t(signInWords.product)} text={t(signInWords.welcome)}>
+      <SignInForm />
+    </WelcomePage>
+  );
+};

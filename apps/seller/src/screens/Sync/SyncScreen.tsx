@@ -13,25 +13,31 @@ import {
 } from '@sfr/offline';
 
 import { Button, Column, Group, Icon, ListRow, Notice, ProblemNotice, Screen, useSnackbar } from '../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useFormats } from '../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useT } from '../../hooks';
 
 import { SyncProgress } from './components/SyncProgress';
 import { SyncResults } from './components/SyncResults';
 import { SyncStatus } from './components/SyncStatus';
+import { syncWords } from './words';
 
 const PARTS = [
-  { part: 'master', title: 'Download master data', icon: 'arrow-down-bold', sync: downloadMaster },
-  { part: 'upload', title: 'Upload orders', icon: 'arrow-up-bold', sync: uploadWork },
-  { part: 'history', title: 'Fetch history', icon: 'history', sync: fetchHistory },
+  { part: 'master', title: syncWords.downloadMaster, icon: 'arrow-down-bold', sync: downloadMaster },
+  { part: 'upload', title: syncWords.upload, icon: 'arrow-up-bold', sync: uploadWork },
+  { part: 'history', title: syncWords.fetchHistory, icon: 'history', sync: fetchHistory },
 ] as const;
 
-const hasProblems = ({ problems }: SyncResult) => problems.length > 0;
-const wentWrong = ({ outcome }: SyncResult) => outcome === 'failed' || outcome === 'partial';
+const needsReading = ({ outcome, notices }: SyncResult) =>
+  outcome === 'failed' || outcome === 'partial' || notices.length > 0;
+
+const endingOf = (results: SyncResult[]) => {
+  if (results.some(({ problems }) => problems.length > 0)) return syncWords.notAllWentUp;
+  return results.some(({ notices }) => notices.length > 0) ? syncWords.finishedWithNews : syncWords.finished;
+};
 
 export const SyncScreen = () => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const formats = useFormats();
+  const t = useT();
   const showMessage = useSnackbar();
   const company = useAppSelector(selectCompany);
   const lastSync = useAppSelector(selectLastSync);
@@ -39,23 +45,22 @@ export const SyncScreen = () => {
   const cacheProblem = useAppSelector(selectCacheProblem);
   const syncing = useAppSelector((state) => selectSyncProgress(state) !== null);
   // Results that need the seller move up, where a small screen shows them.
-  const needsAttention = useAppSelector((state) => selectSyncResults(state).some(wentWrong));
+  const needsAttention = useAppSelector((state) => selectSyncResults(state).some(needsReading));
 
   const start = async (sync: typeof syncAll) => {
     const result = await dispatch(sync());
-    if (!result.ok) return showMessage(result.error.message);
-    showMessage(result.value.some(hasProblems) ? 'Some records did not go up. See the results.' : 'Sync finished');
+    showMessage(result.ok ? t(endingOf(result.value)) : t(result.error));
   };
 
   return (
     <Screen
-      title="Sync"
+      title={t(syncWords.title)}
       subtitle={company.name}
       scroll
       footer={
         <>
           <SyncProgress />
-          <Button icon="sync" label="Sync all" busy={syncing} onPress={() => void start(syncAll)} />
+          <Button icon="sync" label={t(syncWords.syncAll)} busy={syncing} onPress={() => void start(syncAll)} />
         </>
       }
     >
@@ -63,22 +68,22 @@ export const SyncScreen = () => {
         {expired && (
           <Notice
             tone="warning"
-            title="Your sign-in has expired"
-            text="You can keep working. Sign in again to sync."
-            action={{ label: 'Sign in', onPress: () => navigation.navigate('SignInAgain') }}
+            title={t(syncWords.expired)}
+            text={t(syncWords.expiredAdvice)}
+            action={{ label: t(syncWords.signIn), onPress: () => navigation.navigate('SignInAgain') }}
           />
         )}
         <ProblemNotice problem={cacheProblem} />
         <SyncStatus />
       </Column>
       {needsAttention && <SyncResults />}
-      <Group title="One part at a time">
+      <Group title={t(syncWords.parts)}>
         {PARTS.map(({ part, title, icon, sync }) => (
           <ListRow
             key={part}
             mark={{ icon, tone: 'primary' }}
-            title={title}
-            detail={lastSync[part] ? `Last: ${formats.moment(lastSync[part])}` : 'Never done'}
+            title={t(title)}
+            detail={lastSync[part] ? t(syncWords.last, { at: lastSync[part] }) : t(syncWords.never)}
             disabled={syncing}
             right={<Icon name="play-circle-outline" />}
             onPress={() => void start(sync)}

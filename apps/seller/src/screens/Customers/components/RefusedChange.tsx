@@ -2,7 +2,7 @@ import { discardCustomerChange, selectCustomerRejection } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Dialog, Notice, ProblemNotice } from '../../../components';
-import { useAppDispatch, useAppSelector, useTask } from '../../../hooks';
+import { useAppDispatch, useAppSelector, useTask, useT } from '../../../hooks';
 
 interface Props {
   customerId: string;
@@ -11,6 +11,7 @@ interface Props {
 
 /** Why the server refused the seller's last change, with a way to give it up. */
 export const RefusedChange = ({ customerId, onDiscarded }: Props) => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const reason = useAppSelector((state) => selectCustomerRejection(state, customerId));
   const { run, busy, problem } = useTask();
@@ -24,7 +25,7 @@ export const RefusedChange = ({ customerId, onDiscarded }: Props) => {
       <Notice
         tone="danger"
         title="Rejected by the server"
-        text={reason}
+        text={t(reason)}
         action={{ label: 'Give up', onPress: () => setAsking(true) }}
       />
       {asking && (

@@ -3,11 +3,12 @@ import { applySuggestion, type LocalOrder, selectLineNotices } from '@sfr/offlin
 import { useCallback } from 'react';
 
 import { Button, Column, EmptyState, List, Notice, Row, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useT } from '../../../hooks';
 
 import { LineRow } from './LineRow';
 
 export const DraftLines = ({ order, onBrowse }: { order: LocalOrder; onBrowse: () => void }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
@@ -36,7 +37,7 @@ export const DraftLines = ({ order, onBrowse }: { order: LocalOrder; onBrowse: (
             <Notice
               tone="danger"
               title="Rejected: correct it and confirm again"
-              text={order.rejectReason ?? 'The server gave no reason.'}
+              text={t(order.rejectReason ?? { code: 'no_reason_given' })}
             />
           )}
           {repriced > 0 && <Notice text={`${countOf(repriced, 'price')} changed with the last download.`} />}

@@ -2,9 +2,11 @@ import { selectPendingCounts, selectSellerCode, signOut } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Dialog, Group, ListRow, Notice, ProblemNotice } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useTask } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useTask, useT } from '../../../hooks';
+import { settingsWords } from '../words';
 
 export const AccountSettings = () => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const sellerCode = useAppSelector(selectSellerCode);
@@ -13,22 +15,26 @@ export const AccountSettings = () => {
   const [signingOut, setSigningOut] = useState(false);
 
   return (
-    <Group title="Account" note={`Seller ${sellerCode}`}>
+    <Group title={t(settingsWords.account)} note={t(settingsWords.seller, { code: sellerCode })}>
       <ListRow
         mark={{ icon: 'key-variant', tone: 'primary' }}
-        title="Change password"
+        title={t(settingsWords.changePassword)}
         chevron
         onPress={() => navigation.navigate('Password')}
       />
-      <ListRow mark={{ icon: 'logout', tone: 'primary' }} title="Sign out" onPress={() => setSigningOut(true)} />
+      <ListRow
+        mark={{ icon: 'logout', tone: 'primary' }}
+        title={t(settingsWords.signOut)}
+        onPress={() => setSigningOut(true)}
+      />
       {signingOut && (
         <Dialog
-          title="Sign out?"
-          message="Your work stays on this phone, and is there when you sign in again."
-          confirm={{ label: 'Sign out', busy, onPress: () => void run(() => dispatch(signOut())) }}
+          title={t(settingsWords.signOutQuestion)}
+          message={t(settingsWords.signOutAdvice)}
+          confirm={{ label: t(settingsWords.signOut), busy, onPress: () => void run(() => dispatch(signOut())) }}
           onDismiss={() => setSigningOut(false)}
         >
-          {pending.orders > 0 && <Notice tone="warning" text="Some orders have not reached the office yet." />}
+          {pending.orders > 0 && <Notice tone="warning" text={t(settingsWords.ordersUnsent)} />}
           <ProblemNotice problem={problem} />
         </Dialog>
       )}

@@ -2,9 +2,11 @@ import { chooseCompany, selectActiveCompanyId, selectCompanies } from '@sfr/offl
 import { View } from 'react-native';
 
 import { Group, Icon, ListRow, ProblemNotice } from '../../../components';
-import { useAppDispatch, useAppSelector, useTask } from '../../../hooks';
+import { useAppDispatch, useAppSelector, useTask, useT } from '../../../hooks';
+import { settingsWords } from '../words';
 
 export const CompanySettings = () => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const companies = useAppSelector(selectCompanies);
   const activeId = useAppSelector(selectActiveCompanyId);
@@ -15,8 +17,8 @@ export const CompanySettings = () => {
   };
 
   return (
-    <Group title="Company" note={companies.length > 1 ? 'Unsent orders stay with their company' : undefined}>
-      <View role="radiogroup" aria-label="Company">
+    <Group title={t(settingsWords.company)} note={companies.length > 1 ? t(settingsWords.companyNote) : undefined}>
+      <View role="radiogroup" aria-label={t(settingsWords.company)}>
         {companies.map(({ id, name }) => (
           <ListRow
             key={id}

@@ -2,11 +2,13 @@ import { clearCache, DEFAULT_PURGE_DAYS } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Group, ListRow } from '../../../components';
-import { useAppDispatch, useAppNavigation } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useT } from '../../../hooks';
+import { settingsWords } from '../words';
 
 import { ResetDialog } from './ResetDialog';
 
 export const DataSettings = () => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [resetting, setResetting] = useState(false);
@@ -18,25 +20,25 @@ export const DataSettings = () => {
   };
 
   return (
-    <Group title="Data on this phone">
+    <Group title={t(settingsWords.data)}>
       <ListRow
         mark={{ icon: 'broom', tone: 'primary' }}
-        title="Purge uploaded orders"
-        detail={`Those older than ${DEFAULT_PURGE_DAYS} days, or as many as you choose.`}
+        title={t(settingsWords.purge)}
+        detail={t(settingsWords.purgeDetail, { days: DEFAULT_PURGE_DAYS })}
         chevron
         onPress={() => navigation.navigate('Purge')}
       />
       <ListRow
         mark={{ icon: 'cached', tone: 'primary' }}
-        title="Clear cache and download again"
-        detail="Your orders and visits stay. It needs a connection."
+        title={t(settingsWords.clearCache)}
+        detail={t(settingsWords.clearCacheDetail)}
         chevron
         onPress={downloadAgain}
       />
       <ListRow
         mark={{ icon: 'delete-outline', tone: 'danger' }}
-        title="Reset company data"
-        detail="Erases everything that this phone holds for this company."
+        title={t(settingsWords.reset)}
+        detail={t(settingsWords.resetDetail)}
         chevron
         onPress={() => setResetting(true)}
       />

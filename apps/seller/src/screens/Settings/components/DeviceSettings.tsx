@@ -2,33 +2,39 @@ import { selectTrackingEnabled } from '@sfr/offline';
 
 import { Badge, Group, ListRow } from '../../../components';
 import { canChoosePrinter } from '../../../device';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useT } from '../../../hooks';
+import { settingsWords } from '../words';
 
+import { LanguageSetting } from './LanguageSetting';
 import { PrinterSetting } from './PrinterSetting';
 
 export const DeviceSettings = () => {
+  const t = useT();
   const tracking = useAppSelector(selectTrackingEnabled);
 
   return (
-    <Group title="This phone">
+    <Group title={t(settingsWords.thisPhone)}>
+      <LanguageSetting />
       {canChoosePrinter ? (
         <PrinterSetting />
       ) : (
         <ListRow
           mark={{ icon: 'printer', tone: 'primary' }}
-          title="Printer"
-          detail="Pair it in the phone’s settings, then pick it in the print dialog."
+          title={t(settingsWords.printer)}
+          detail={t(settingsWords.pairPrinter)}
         />
       )}
       <ListRow
         mark={{ icon: 'map-marker-path', tone: 'primary' }}
-        title="GPS tracking"
-        detail={
-          tracking
-            ? 'Company policy: your position is sent while the app is open.'
-            : 'Company policy: your movements are not recorded.'
+        title={t(settingsWords.tracking)}
+        detail={tracking ? t(settingsWords.trackingOn) : t(settingsWords.trackingOff)}
+        right={
+          tracking ? (
+            <Badge label={t(settingsWords.on)} tone="info" />
+          ) : (
+            <Badge label={t(settingsWords.off)} tone="muted" />
+          )
         }
-        right={tracking ? <Badge label="On" tone="info" /> : <Badge label="Off" tone="muted" />}
       />
     </Group>
   );

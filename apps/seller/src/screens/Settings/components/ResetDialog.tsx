@@ -1,16 +1,17 @@
-import { countOf } from '@sfr/domain';
-import { resetCompanyData, selectCompany, selectPendingCounts, selectResetBlockers } from '@sfr/offline';
+import { resetCompanyData, selectCompany, selectResetBlockers, selectResetLosses } from '@sfr/offline';
 
 import { Dialog, Notice, ProblemNotice, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useTask } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useTask, useT } from '../../../hooks';
+import { settingsWords } from '../words';
 
 export const ResetDialog = ({ onDismiss }: { onDismiss: () => void }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
   const company = useAppSelector(selectCompany);
   const blockers = useAppSelector(selectResetBlockers);
-  const { drafts } = useAppSelector(selectPendingCounts);
+  const losses = useAppSelector(selectResetLosses);
   const { run, busy, problem } = useTask();
 
   const goToSync = () => {
@@ -19,36 +20,38 @@ export const ResetDialog = ({ onDismiss }: { onDismiss: () => void }) => {
   };
 
   const finish = () => {
-    showMessage(`The data of ${company.name} was erased from this phone`);
+    showMessage(t(settingsWords.resetDone, { company: company.name }));
     goToSync();
   };
 
   if (blockers.length > 0) {
     return (
       <Dialog
-        title="Reset is not possible yet"
-        message="The office does not have this work. Upload or delete it first."
-        confirm={{ label: 'Go to Sync', onPress: goToSync }}
+        title={t(settingsWords.resetBlocked)}
+        message={t(settingsWords.resetBlockedAdvice)}
+        confirm={{ label: t(settingsWords.goToSync), onPress: goToSync }}
         onDismiss={onDismiss}
       >
-        <Notice tone="warning" text={blockers.join('\n')} />
+        <Notice tone="warning" text={blockers.map((work) => t(work)).join('\n')} />
       </Dialog>
     );
   }
 
   return (
     <Dialog
-      title="Reset company data?"
-      message={`This erases the downloads and sent orders of ${company.name} from this phone. The office keeps its copy.`}
+      title={t(settingsWords.resetQuestion)}
+      message={t(settingsWords.resetAdvice, { company: company.name })}
       confirm={{
-        label: 'Reset',
+        label: t(settingsWords.resetNow),
         tone: 'danger',
         busy,
         onPress: () => void run(() => dispatch(resetCompanyData()), finish),
       }}
       onDismiss={onDismiss}
     >
-      {drafts > 0 && <Notice tone="warning" text={`${countOf(drafts, 'draft')} will be lost.`} />}
+      {losses.length > 0 && (
+        <Notice tone="warning" text={t(settingsWords.resetLoses, { work: losses.map((work) => t(work)).join(', ') })} />
+      )}
       <ProblemNotice problem={problem} />
     </Dialog>
   );

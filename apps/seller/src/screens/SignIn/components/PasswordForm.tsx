@@ -1,22 +1,23 @@
 import { LIMITS } from '@sfr/domain';
+import type { Message, Translator } from '@sfr/messages';
 import { setPassword } from '@sfr/offline';
 import { FormikProvider, useFormik } from 'formik';
 import { object, ref, string } from 'yup';
 
 import { Button, Column, FormField, ProblemNotice } from '../../../components';
-import { useAppDispatch, useTask } from '../../../hooks';
+import { useAppDispatch, useTask, useT } from '../../../hooks';
+import { signInWords } from '../words';
 
-const LENGTH_RULE = `Use at least ${LIMITS.passwordMinLength} characters`;
-const MISMATCH = 'The two passwords differ';
+const LENGTH_RULE: Message = { code: 'weak_password', params: { count: LIMITS.passwordMinLength } };
 
-const firstPasswordSchema = object({
-  password: string().required(LENGTH_RULE).min(LIMITS.passwordMinLength, LENGTH_RULE),
-  repeated: string()
-    .required(MISMATCH)
-    .oneOf([ref('password')], MISMATCH),
-});
-
-const changeSchema = firstPasswordSchema.shape({ current: string().required('Enter your current password') });
+const schemaOf = (t: Translator, asksCurrent: boolean) =>
+  object({
+    current: asksCurrent ? string().required(t(signInWords.currentMissing)) : string(),
+    password: string().required(t(LENGTH_RULE)).min(LIMITS.passwordMinLength, t(LENGTH_RULE)),
+    repeated: string()
+      .required(t(signInWords.mismatch))
+      .oneOf([ref('password')], t(signInWords.mismatch)),
+  });
 
 const SECRET = { secureTextEntry: true, autoCapitalize: 'none', maxLength: LIMITS.nameLength } as const;
 
@@ -27,12 +28,13 @@ interface Props {
 }
 
 export const PasswordForm = ({ asksCurrent, onSaved }: Props) => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const { run, busy, problem } = useTask();
 
   const form = useFormik({
     initialValues: { current: '', password: '', repeated: '' },
-    validationSchema: asksCurrent ? changeSchema : firstPasswordSchema,
+    validationSchema: schemaOf(t, asksCurrent),
     onSubmit: ({ password, current }) =>
       run(() => dispatch(setPassword({ password, current: asksCurrent ? current : undefined })), onSaved),
   });
@@ -42,18 +44,29 @@ export const PasswordForm = ({ asksCurrent, onSaved }: Props) => {
     <FormikProvider value={form}>
       <Column>
         {asksCurrent && (
-          <FormField name="current" label="Current password" autoComplete="current-password" {...SECRET} />
+          <FormField
+            name="current"
+            label={t(signInWords.currentPassword)}
+            autoComplete="current-password"
+            {...SECRET}
+          />
         )}
-        <FormField name="password" label="New password" hint={LENGTH_RULE} autoComplete="new-password" {...SECRET} />
+        <FormField
+          name="password"
+          label={t(signInWords.newPassword)}
+          hint={t(LENGTH_RULE)}
+          autoComplete="new-password"
+          {...SECRET}
+        />
         <FormField
           name="repeated"
-          label="Repeat the password"
+          label={t(signInWords.repeatPassword)}
           autoComplete="new-password"
           onSubmitEditing={submit}
           {...SECRET}
         />
         <ProblemNotice problem={problem} />
-        <Button label="Save password" busy={busy} onPress={submit} />
+        <Button label={t(signInWords.savePassword)} busy={busy} onPress={submit} />
       </Column>
     </FormikProvider>
   );

@@ -1,4 +1,5 @@
 import { LIMITS } from '@sfr/domain';
+import type { Translator } from '@sfr/messages';
 import { selectAccount, selectServerAddress, signIn } from '@sfr/offline';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
@@ -6,13 +7,15 @@ import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 
 import { Button, Column, FormField, Notice, Row, Text, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppSelector } from '../../../hooks';
+import { useAppDispatch, useAppSelector, useT } from '../../../hooks';
+import { signInWords } from '../words';
 
-const signInSchema = object({
-  serverAddress: string().trim().required('Enter the address that your company gave you'),
-  accessCode: string().trim().required('Enter your access code'),
-  secret: string().required('Enter your password or one-time code'),
-});
+const signInSchema = (t: Translator) =>
+  object({
+    serverAddress: string().trim().required(t(signInWords.serverMissing)),
+    accessCode: string().trim().required(t(signInWords.accessCodeMissing)),
+    secret: string().required(t(signInWords.secretMissing)),
+  });
 
 /** A refusal with any other code is about no one field. */
 const FIELD_AT_FAULT = new Map([
@@ -22,6 +25,7 @@ const FIELD_AT_FAULT = new Map([
 ]);
 
 export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
   const serverAddress = useAppSelector(selectServerAddress);
@@ -31,20 +35,20 @@ export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
 
   const form = useFormik({
     initialValues: { serverAddress, accessCode, secret: '' },
-    validationSchema: signInSchema,
+    validationSchema: signInSchema(t),
     // Checking on leaving a field would wipe the server's own message from it.
     validateOnBlur: false,
     onSubmit: async (values, { setFieldError }) => {
       setFailure(null);
       const result = await dispatch(signIn(values));
       if (result.ok) {
-        if (result.value.offline) showMessage('No connection: you are working offline');
+        if (result.value.offline) showMessage(t(signInWords.workingOffline));
         onSignedIn?.();
         return;
       }
       const field = FIELD_AT_FAULT.get(result.error.code);
-      if (field) setFieldError(field, result.error.message);
-      else setFailure(result.error.message);
+      if (field) setFieldError(field, t(result.error));
+      else setFailure(t(result.error));
       if (field === 'serverAddress') setServerShown(true);
     },
   });
@@ -56,8 +60,8 @@ export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
         {serverShown && (
           <FormField
             name="serverAddress"
-            label="Server address"
-            hint="For example, https://orders.example.com"
+            label={t(signInWords.serverAddress)}
+            hint={t(signInWords.serverHint)}
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
@@ -65,7 +69,7 @@ export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
         )}
         <FormField
           name="accessCode"
-          label="Access code"
+          label={t(signInWords.accessCode)}
           autoCapitalize="characters"
           autoComplete="username"
           autoCorrect={false}
@@ -73,7 +77,7 @@ export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
         />
         <FormField
           name="secret"
-          label="Password or one-time code"
+          label={t(signInWords.secret)}
           secureTextEntry
           autoCapitalize="none"
           autoComplete="current-password"
@@ -82,13 +86,13 @@ export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
           onSubmitEditing={submit}
         />
         {failure && <Notice tone="danger" text={failure} />}
-        <Button label="Sign in" busy={form.isSubmitting} onPress={submit} />
+        <Button label={t(signInWords.signIn)} busy={form.isSubmitting} onPress={submit} />
         {!serverShown && (
           <Row>
             <Text variant="caption" numberOfLines={2} style={styles.server}>
               {serverAddress}
             </Text>
-            <Button mode="text" label="Change server" onPress={() => setServerShown(true)} />
+            <Button mode="text" label={t(signInWords.changeServer)} onPress={() => setServerShown(true)} />
           </Row>
         )}
       </Column>

@@ -1,19 +1,21 @@
 import { selectSyncProgress } from '@sfr/offline';
 
 import { Column, Progress, Text } from '../../../components';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useT } from '../../../hooks';
+import { syncWords } from '../words';
 
 export const SyncProgress = () => {
+  const t = useT();
   const progress = useAppSelector(selectSyncProgress);
   if (!progress) return null;
 
-  const { label, done, total } = progress;
+  const { activity, done, total } = progress;
   return (
     <Column gap="xs">
       <Text aria-live="polite" variant="detail">
-        {total > 0 ? `${label}: ${done} of ${total}` : `${label}…`}
+        {total > 0 ? t(syncWords.doingOf, { activity, done, total }) : t(syncWords.doing, { activity })}
       </Text>
-      <Progress label={label} fraction={total > 0 ? done / total : null} />
+      <Progress label={t(activity)} fraction={total > 0 ? done / total : null} />
     </Column>
   );
 };

@@ -1,57 +1,55 @@
-import { countOf } from '@sfr/domain';
-import { selectHasMasterData, selectPendingCounts } from '@sfr/offline';
+import { countsInWords, selectHasMasterData, selectPendingCounts } from '@sfr/offline';
 
 import { Badge, Card, Icon, Row, type StatusLook, Text } from '../../../components';
 import { useIsConnected } from '../../../device';
-import { useAppNavigation, useAppSelector } from '../../../hooks';
+import { useAppNavigation, useAppSelector, useT } from '../../../hooks';
+import { syncWords } from '../words';
 
-const ONLINE: StatusLook = { label: 'Online', icon: 'wifi', tone: 'success' };
-const OFFLINE: StatusLook = { label: 'No connection', icon: 'wifi-off', tone: 'warning' };
-
-const listed = (counts: [count: number, noun: string][]) =>
-  counts.flatMap(([count, noun]) => (count > 0 ? countOf(count, noun) : [])).join(', ');
+const ONLINE: StatusLook = { label: syncWords.online, icon: 'wifi', tone: 'success' };
+const OFFLINE: StatusLook = { label: syncWords.offline, icon: 'wifi-off', tone: 'warning' };
 
 export const SyncStatus = () => {
+  const t = useT();
   const navigation = useAppNavigation();
   const isConnected = useIsConnected();
   const hasMasterData = useAppSelector(selectHasMasterData);
   const pending = useAppSelector(selectPendingCounts);
 
-  const alsoWaiting = listed([
-    [pending.customers, 'customer'],
-    [pending.visits, 'visit outcome'],
-    [pending.withdrawals, 'deleted order'],
-    [pending.pings, 'position'],
-  ]);
+  const listed = (picks: Parameters<typeof countsInWords>[1]) =>
+    countsInWords(pending, picks)
+      .map((count) => t(count))
+      .join(', ');
+  const alsoWaiting = listed(
+    ({ name, upload, isRefused, counted }) => name !== 'orders' && !!upload && !isRefused && counted,
+  );
+  const toCorrect = listed(({ isRefused = false, counted }) => isRefused && counted);
 
   return (
     <>
       {!hasMasterData && (
         <Card tone="warning">
-          <Text variant="total">No master data</Text>
-          <Text variant="detail">Download it to get your route, customers, products and debts.</Text>
+          <Text variant="total">{t(syncWords.noMasterData)}</Text>
+          <Text variant="detail">{t(syncWords.noMasterDataAdvice)}</Text>
         </Card>
       )}
       <Card tone={pending.orders > 0 ? 'info' : 'success'} onPress={() => navigation.navigate('Orders')}>
-        <Text variant="total">{countOf(pending.orders, 'order')} pending upload</Text>
-        {alsoWaiting !== '' && <Text variant="detail">Also waiting: {alsoWaiting}</Text>}
-        {pending.drafts > 0 && (
-          <Text variant="detail">{countOf(pending.drafts, 'draft')} will not go up until confirmed</Text>
-        )}
-        {pending.rejected > 0 && (
+        <Text variant="total">{t(syncWords.pending, { count: pending.orders })}</Text>
+        {alsoWaiting !== '' && <Text variant="detail">{t(syncWords.alsoWaiting, { work: alsoWaiting })}</Text>}
+        {pending.drafts > 0 && <Text variant="detail">{t(syncWords.drafts, { count: pending.drafts })}</Text>}
+        {toCorrect !== '' && (
           <Text variant="label" tone="danger">
-            {countOf(pending.rejected, 'rejected order')} to correct
+            {t(syncWords.toCorrect, { work: toCorrect })}
           </Text>
         )}
         <Row spread>
           {isConnected === null ? (
-            <Text variant="caption">Connection unknown</Text>
+            <Text variant="caption">{t(syncWords.connectionUnknown)}</Text>
           ) : (
             <Badge {...(isConnected ? ONLINE : OFFLINE)} />
           )}
           <Row gap="xs">
             <Text variant="label" tone="primary">
-              See orders
+              {t(syncWords.seeOrders)}
             </Text>
             <Icon name="chevron-right" />
           </Row>

@@ -1,10 +1,11 @@
 import type { SyncResult } from '@sfr/offline';
 
 import type { StatusLook } from '../../../components';
+import { syncWords } from '../words';
 
 export const OUTCOME_LOOKS: Record<SyncResult['outcome'], StatusLook> = {
-  ok: { label: 'Done', icon: 'check-bold', tone: 'success' },
-  partial: { label: 'Partial', icon: 'alert', tone: 'warning' },
-  failed: { label: 'Failed', icon: 'close-thick', tone: 'danger' },
-  unsupported: { label: 'Skipped', icon: 'minus-thick', tone: 'muted' },
+  ok: { label: syncWords.done, icon: 'check-bold', tone: 'success' },
+  partial: { label: syncWords.partial, icon: 'alert', tone: 'warning' },
+  failed: { label: syncWords.failed, icon: 'close-thick', tone: 'danger' },
+  unsupported: { label: syncWords.skipped, icon: 'minus-thick', tone: 'muted' },
 };

@@ -2,7 +2,7 @@ import { type Customer, distanceText, type Formats, metresBetween, positionOf, t
 import { removeNoSale, selectVisitRejection } from '@sfr/offline';
 
 import { Button, Card, Notice, ProblemNotice, Row, Text } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask, useT } from '../../../hooks';
 import { useUndoOffer } from '../../NoSale';
 
 const placeText = (visit: Visit, customer: Customer, formats: Formats): string => {
@@ -14,6 +14,7 @@ const placeText = (visit: Visit, customer: Customer, formats: Formats): string =
 
 /** Today's no-sale, which can still be changed or taken back. */
 export const NoSaleCard = ({ visit, customer }: { visit: Visit; customer: Customer }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
@@ -36,7 +37,7 @@ export const NoSaleCard = ({ visit, customer }: { visit: Visit; customer: Custom
       {visit.followUpOn !== null && (
         <Text variant="detail" tone="info">{`Follow-up on ${formats.longDay(visit.followUpOn)}`}</Text>
       )}
-      {rejection !== null && <Notice tone="danger" title="Not accepted by the office" text={rejection} />}
+      {rejection !== null && <Notice tone="danger" title="Not accepted by the office" text={t(rejection)} />}
       <ProblemNotice problem={problem} />
       <Row wrap gap="xs">
         <Button

@@ -1,37 +1,27 @@
 import type { OrderUpload } from '@sfr/contract';
 import { type Day, dayInZone, holdReasons, isDay, likelyDecimals, rejectionReason } from '@sfr/domain';
-import { inEnglish } from '@sfr/messages';
+import type { Message } from '@sfr/messages';
 
-import type { Backend } from '../../backend';
-import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { allowedProductIds, sellingState } from '../catalogue';
-import { companyToday } from '../companies';
 
+import type { Arrival } from './defineIntake';
 import { findCustomers } from './findCustomers';
 import { type CompleteOrder, orderRows } from './orderRows';
-
-interface Upload {
-  companyId: string;
-  sellerCode: string;
-  writeNumber: number;
-  orders: OrderUpload[];
-}
 
 /** A date outside these years comes from a broken clock, and no accounting system would take it. */
 const isPlausible = (day: Day) => isDay(day) && day >= '1970-01-01' && day < '3000-01-01';
 
 /** Checks new orders one after another, each against the stock that those before it left, and then stores them together. */
-export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Upload) => {
-  const { companyId, sellerCode, writeNumber } = upload;
+export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: Arrival, orders: OrderUpload[]) => {
+  const { companyId, sellerCode, today } = scope;
   const state = await sellingState(backend.db, sql, companyId);
   const { company, catalogue, restoredAt } = state;
-  const today = companyToday(backend, company);
   const receivedAt = backend.now().toISOString();
 
-  const customerIds = upload.orders.map((order) => order.customerId);
-  const { customerOf, isSellers } = await findCustomers(sql, { companyId, sellerCode, today }, customerIds);
+  const customerIds = orders.map((order) => order.customerId);
+  const { customerOf, isSellers } = await findCustomers(sql, scope, customerIds);
   const allowedIds = new Set(await allowedProductIds(sql, companyId, sellerCode));
   const tally = company.blockOutOfStock ? await state.countStock() : undefined;
 
@@ -69,12 +59,12 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
 
   return {
     /** Returns why the order is rejected, or null. */
-    take: (sent: OrderUpload): string | null => {
+    take: (sent: OrderUpload): Message | null => {
       const customer = customerOf(sent.customerId);
-      if (!customer) return 'The office does not have this customer. Upload the customer first';
+      if (!customer) return { code: 'upload_customer_first' };
 
       const date = sent.date ?? dayInZone(new Date(sent.createdAt), company.timeZone);
-      if (!isPlausible(date)) return "The order's date is impossible. Set the phone's clock and confirm it again";
+      if (!isPlausible(date)) return { code: 'upload_impossible_date' };
 
       const taxRate = sent.taxRate ?? company.taxRate;
       const lines = sent.lines.map((line) => ({ ...line, taxRate: line.taxRate ?? taxRate }));
@@ -82,7 +72,7 @@ export const createOrderIntake = async (backend: Backend, sql: Sql, upload: Uplo
       const order = { ...taxed, decimals: sent.decimals ?? likelyDecimals(taxed, company.decimals) };
       const reason = rejectionReason(order, termsFor(customer));
       if (reason === null) accept(order, customer);
-      return reason && inEnglish(reason);
+      return reason;
     },
 
     store: async (): Promise<void> => {

@@ -13,7 +13,7 @@ export const startProduct = async (command: 'demo' | 'serve' = 'demo') => {
   const folder = mkdtempSync(path.join(tmpdir(), 'sfr-e2e-'));
   const data = path.join(folder, 'data');
   const { DATABASE_URL, ...inherited } = process.env;
-  const env = { ...inherited, SFR_DATA: data };
+  const env = { ...inherited, SFR_DATA: data, SFR_BACKUPS: '0' };
 
   const server = spawn(process.execPath, [SFR, command, '--port', '0'], {
     env,

@@ -15,7 +15,7 @@ const buildBackend = async () => {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // The package installs only these, since they load native code. Everything else is in the bundle.
+    // The package installs only these, since they load native code or files of their own. Everything else is in the bundle.
     external: Object.keys(dependencies),
     logLevel: 'warning',
   });

@@ -142,7 +142,7 @@ test('the log holds no secret', async () => {
 test('a fault of ours is logged, and its cause is not told to the caller', async () => {
   const { log, text } = capturedLog();
   const world = await createWorld({ log });
-  const read = jest.spyOn(world.backend.db, 'read');
+  const read = jest.spyOn(world.backend.db, 'checkHealth');
 
   read.mockRejectedValue(new Error('a private cause'));
   expect((await world.request.get('/health').expect(500)).text).not.toContain('private');

@@ -9,7 +9,11 @@ export interface Backend {
   passwordCost?: number;
 }
 
-export const openBackend = async (location: DatabaseLocation, now = () => new Date()): Promise<Backend> => ({
-  db: await openDatabase(location),
+export const openBackend = async (
+  location: DatabaseLocation,
+  now = () => new Date(),
+  patienceMs?: number,
+): Promise<Backend> => ({
+  db: await openDatabase(location, patienceMs),
   now,
 });

@@ -1,5 +1,6 @@
 import winston from 'winston';
 
+import { troubleOf } from './db/troubleOf';
 import { busy, Refusal } from './errors';
 import type { Settings } from './settings';
 
@@ -14,18 +15,13 @@ export const createLog = (level: Settings['logLevel'], stream: NodeJS.WritableSt
     transports: [new winston.transports.Stream({ stream })],
   });
 
-/** A lost connection, a database that is restarting, a full disk, data that has moved: SQLite's, PostgreSQL's and the system's codes. */
-const UNAVAILABLE = /^(SQLITE_(FULL|IOERR|BUSY|CONSTRAINT_TRIGGER)|08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
-
-/** The PostgreSQL driver gives these failures no code. */
-const NO_CONNECTION = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
-
 /** What to tell the caller about an error. One that nobody meant is logged, and its text stays here. */
 export const refusalFor = (error: unknown, log: Log): Refusal => {
   if (error instanceof Refusal) return error;
   const { message, stack, code = '' } = error as NodeJS.ErrnoException;
-  log.error(message, { code, stack });
-  return UNAVAILABLE.test(code) || NO_CONNECTION.test(message)
-    ? busy({ code: 'database_unavailable' })
-    : new Refusal(500, 'internal', { code: 'server_fault' });
+  const trouble = troubleOf(error);
+  log.error(message, { code, trouble, stack });
+  if (trouble) return busy({ code: trouble });
+  if (code === 'ERR_WORKER_OUT_OF_MEMORY') return new Refusal(500, 'out_of_memory', { code: 'out_of_memory' });
+  return new Refusal(500, 'internal', { code: 'server_fault' });
 };

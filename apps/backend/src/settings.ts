@@ -18,6 +18,9 @@ const environmentSchema = z.object({
   SFR_PROXIES: wholeNumber(0, 10).default(0),
   SFR_SIGN_IN_DAYS: wholeNumber(1, 365).default(30),
   SFR_PING_DAYS: wholeNumber(1, 3_650).default(90),
+  SFR_LOCK_SECONDS: wholeNumber(1, 600).default(8),
+  SFR_BACKUPS: wholeNumber(0, 365).default(3),
+  SFR_BACKUP_FOLDER: z.string().optional(),
   SFR_LOG: z.enum(['silent', 'error', 'warn', 'info', 'http']).default('info'),
 });
 
@@ -27,14 +30,21 @@ export type Environment = Record<string, string | undefined>;
 export const readSettings = (environment: Environment) => {
   const given = Object.entries(environment).filter(([, value]) => value !== '');
   const variables = parseInput(environmentSchema, Object.fromEntries(given));
+  const dataFolder = path.resolve(variables.SFR_DATA ?? 'sfr-data');
   return {
-    dataFolder: path.resolve(variables.SFR_DATA ?? 'sfr-data'),
+    dataFolder,
     demoFolder: path.resolve(variables.SFR_DATA ?? 'sfr-demo'),
     databaseUrl: variables.DATABASE_URL,
     /** How many reverse proxies stand in front, whose forwarded address and protocol can be trusted. */
     proxies: variables.SFR_PROXIES,
     signInDays: variables.SFR_SIGN_IN_DAYS,
     pingDays: variables.SFR_PING_DAYS,
+    /** How long a request waits for another program's lock on the database. */
+    lockPatienceMs: variables.SFR_LOCK_SECONDS * 1_000,
+    backups: {
+      folder: path.resolve(variables.SFR_BACKUP_FOLDER ?? path.join(dataFolder, 'backups')),
+      kept: variables.SFR_BACKUPS,
+    },
     logLevel: variables.SFR_LOG,
   };
 };

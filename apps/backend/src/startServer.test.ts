@@ -44,8 +44,8 @@ const setUp = async (company = {}) => {
   });
   const [seller, key] = [await world.seller('S1'), await world.apiKey()];
 
-  const serve = async () => {
-    const server = await spawnServer(world.environment);
+  const serve = async (environment = {}) => {
+    const server = await spawnServer({ ...world.environment, ...environment });
     started.push(server);
     return {
       ...server,
@@ -159,9 +159,9 @@ describe('killed with SIGKILL', () => {
   });
 });
 
-test('on SIGTERM it finishes the request and the job in hand, and exits 0', async () => {
+test('on SIGTERM it finishes the request, the job and the backup in hand, and exits 0', async () => {
   const { world, seller, key, serve } = await setUp();
-  const server = await serve();
+  const server = await serve({ SFR_BACKUPS: '1' });
   const headers = { ...seller.headers, 'Content-Type': 'application/json', Expect: '100-continue' };
   const upload = httpRequest(`${server.url}/companies/acme/orders`, { method: 'POST', headers });
   await once(upload, 'continue');
@@ -182,6 +182,22 @@ test('on SIGTERM it finishes the request and the job in hand, and exits 0', asyn
   expect(await ended).toEqual({ code: 0, signal: null });
   expect((await key.get(`/jobs/${jobId}`)).body).toMatchObject({ state: 'done', result: { added: IMPORTED_ROWS } });
   expect(await countRows(world, 'orders')).toBe(1);
+  expect(await countRows(world, 'lastBackup')).toBe(1);
+});
+
+test('a restore is refused while it serves, and goes ahead once it has been killed', async () => {
+  const { world, serve } = await setUp();
+  const server = await serve();
+  const file = path.join(world.folder, 'backup');
+  await world.sfr('backup', file);
+
+  expect(await world.sfr('restore', file)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/server is running/),
+  });
+  await server.seller.get('/master').expect(200);
+  await server.signal('SIGKILL');
+  expect(await world.sfr('restore', file)).toMatchObject({ exitCode: 0 });
 });
 
 test("a worker thread's refusals and files reach the caller whole, however many ask at once", async () => {

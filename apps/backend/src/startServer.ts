@@ -6,7 +6,7 @@ import { createApp } from './app';
 import type { Backend } from './backend';
 import { createLog, type Log, refusalFor } from './log';
 import { createJobs } from './services/jobs/createJobs';
-import { removeExpired } from './services/maintenance/removeExpired';
+import { isDailyBackupDue, removeExpired } from './services/maintenance';
 import { readSettings, type Settings } from './settings';
 import { createWorkers } from './workers/createWorkers';
 
@@ -53,7 +53,12 @@ export const startServer = async (backend: Backend, options: ServerOptions): Pro
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => void answer(request, response));
   await once(http.listen(port, host), 'listening');
 
-  const tidy = () => removeExpired(backend, settings).catch((error: unknown) => refusalFor(error, log));
+  const { backups } = settings;
+  const backUpIfDue = async () => {
+    if (await isDailyBackupDue(backend, backups)) await workers.run({ backups });
+  };
+  const logFailure = (error: unknown) => void refusalFor(error, log);
+  const tidy = () => removeExpired(backend, settings).catch(logFailure).then(backUpIfDue).catch(logFailure);
   let tidying = tidy();
   const tidyTimer = setInterval(() => void (tidying = tidy()), TIDY_EVERY_MS);
 

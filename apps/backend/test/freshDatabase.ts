@@ -17,7 +17,13 @@ const runOn = async (url: string, statement: string) => {
 export const freshDatabase = async (serverUrl: string | null = process.env.TEST_DATABASE_URL || null) => {
   const folder = mkdtempSync(path.join(tmpdir(), 'sfr-test-'));
   const schema = `test_${randomUUID().replaceAll('-', '')}`;
-  const environment = { SFR_DATA: folder, DATABASE_URL: '', SFR_LOG: process.env.SFR_LOG ?? 'silent' };
+  const environment = {
+    SFR_DATA: folder,
+    DATABASE_URL: '',
+    SFR_BACKUPS: '0',
+    SFR_LOCK_SECONDS: '120',
+    SFR_LOG: process.env.SFR_LOG ?? 'silent',
+  };
 
   if (serverUrl) {
     await runOn(serverUrl, `create schema ${schema}`);

@@ -1,3 +1,5 @@
+import { setImmediate as letTheServerTidy } from 'node:timers/promises';
+
 import { type NewCompany, type OfficeCompany, type Role, type Scope, SCOPES } from '@sfr/contract';
 import { orderNumber } from '@sfr/domain';
 import supertest from 'supertest';
@@ -47,10 +49,11 @@ export const openWorld = async (options: WorldOptions = {}) => {
   let moment = START;
   const now = options.now ?? (() => new Date(moment));
 
-  const backend = { ...(await openBackend(database.location, now)), passwordCost: CHEAPEST_BCRYPT_COST };
+  const settings = readSettings(environment);
+  const open = () => openBackend(database.location, now, settings.lockPatienceMs);
+  const backend = { ...(await open()), passwordCost: CHEAPEST_BCRYPT_COST };
   const company = await addCompany(backend, { ...ACME, ...options.company });
   const address = { port: 0, host: '127.0.0.1' };
-  const settings = readSettings(environment);
   const server = await startServer(backend, { ...address, settings, webFolder: database.folder, log: options.log });
   const request = supertest(server.url);
 
@@ -92,6 +95,14 @@ export const openWorld = async (options: WorldOptions = {}) => {
     return officeCallerOf(server.url, owner.id, { Authorization: `Bearer ${key}` });
   };
 
+  /** As an operator would, it lets go of the data for a restore. */
+  const sfr = async (...args: string[]) => {
+    if (args[0] !== 'restore') return runSfr(environment, args, now);
+    await letTheServerTidy();
+    await backend.db.close();
+    return runSfr(environment, args, now).finally(async () => (backend.db = (await open()).db));
+  };
+
   return {
     backend,
     company,
@@ -108,7 +119,7 @@ export const openWorld = async (options: WorldOptions = {}) => {
     signIn,
     desk,
     apiKey,
-    sfr: (...args: string[]) => runSfr(environment, args, now),
+    sfr,
     close: async () => {
       await server.stop();
       await backend.db.close();

@@ -2,6 +2,7 @@ import type { OfficeCompany } from '@sfr/contract';
 import type { Command } from 'commander';
 
 import { type Backend, openBackend } from '../backend';
+import { whileSharing } from '../db/claimData';
 import { getCompany } from '../services/companies';
 import { databaseLocationOf, type Environment, readSettings, type Settings } from '../settings';
 
@@ -27,7 +28,7 @@ export interface Cli {
   settings: () => Settings;
   now: () => Date;
   /** Opens the database for the length of the work. */
-  withBackend: <Result>(work: (backend: Backend) => Promise<Result>) => Promise<Result>;
+  withBackend: <Result>(work: (backend: Backend) => Promise<Result>, patienceMs?: number) => Promise<Result>;
   withCompany: <Result>(
     options: CompanyOptions,
     work: (backend: Backend, company: OfficeCompany) => Promise<Result>,
@@ -45,13 +46,16 @@ export type CliCommand = (program: Command, cli: Cli) => void;
 export const createCli = ({ environment, writeOut, writeError, now = () => new Date() }: Terminal): Cli => {
   const settings = () => readSettings(environment);
 
-  const withBackend: Cli['withBackend'] = async (work) => {
-    const backend = await openBackend(databaseLocationOf(settings()), now);
-    try {
-      return await work(backend);
-    } finally {
-      await backend.db.close();
-    }
+  const withBackend: Cli['withBackend'] = (work, patienceMs) => {
+    const location = databaseLocationOf(settings());
+    return whileSharing(location, async () => {
+      const backend = await openBackend(location, now, patienceMs);
+      try {
+        return await work(backend);
+      } finally {
+        await backend.db.close();
+      }
+    });
   };
 
   return {

@@ -1,10 +1,10 @@
 #!/usr/bin/env node
-import { parentPort, workerData } from 'node:worker_threads';
-
-import type { DatabaseLocation } from '../db/database';
-import { serveAsWorker } from '../workers/serveAsWorker';
+import { isMainThread } from 'node:worker_threads';
 
 import { runCli } from './runCli';
+
+// The worker pool loads this same file, and calls this.
+export { runTask } from '../workers/runTask';
 
 const runCommand = async () => {
   // A reader that has seen enough, as `head` does, is no reason to stop halfway through a command.
@@ -19,4 +19,4 @@ const runCommand = async () => {
   });
 };
 
-void (parentPort ? serveAsWorker(parentPort, workerData as DatabaseLocation) : runCommand());
+if (isMainThread) void runCommand();

@@ -3,15 +3,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type SQLite from 'better-sqlite3';
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
 
-import { busy } from '../errors';
-
 import { openSqliteFile } from './openSqliteFile';
+import { troubleOf } from './troubleOf';
 
 const STATEMENTS_KEPT = 500;
-const LOCK_PATIENCE_MS = 120_000;
 const LOCK_RETRY_MS = 8;
-
-const isLocked = (error: unknown) => (error as { code?: string }).code?.startsWith('SQLITE_BUSY') === true;
 
 interface Prepared {
   statement: SQLite.Statement;
@@ -32,24 +28,16 @@ export class SqliteConnection implements DatabaseConnection {
   private readonly handle: SQLite.Database;
   private readonly statements = new Map<string, Prepared>();
 
-  constructor(file: string) {
+  constructor(
+    file: string,
+    private readonly patienceMs: number,
+  ) {
     this.handle = openSqliteFile(file);
   }
 
   /** Runs a script that needs a lock, trying again while another process holds it. */
   async runWhenUnlocked(script: string): Promise<void> {
-    const deadline = performance.now() + LOCK_PATIENCE_MS;
-    while (performance.now() < deadline) {
-      try {
-        this.handle.exec(script);
-        return;
-      } catch (error) {
-        this.rollBack();
-        if (!isLocked(error)) throw error;
-      }
-      await sleep(Math.random() * LOCK_RETRY_MS);
-    }
-    throw busy('Another program has kept the database locked for two minutes. Try again when it has finished.');
+    await this.whenUnlocked(() => this.handle.exec(script));
   }
 
   commit(): void {
@@ -61,7 +49,25 @@ export class SqliteConnection implements DatabaseConnection {
     if (this.handle.inTransaction) this.handle.exec('rollback');
   }
 
-  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+  /** Only the migrator runs statements outside a transaction, where each takes its own lock. */
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    return this.handle.inTransaction ? this.execute(query) : this.whenUnlocked(() => this.execute(query));
+  }
+
+  private async whenUnlocked<Result>(work: () => Result): Promise<Result> {
+    const deadline = performance.now() + this.patienceMs;
+    for (;;) {
+      try {
+        return work();
+      } catch (error) {
+        this.rollBack();
+        if (troubleOf(error) !== 'database_locked' || performance.now() > deadline) throw error;
+      }
+      await sleep(Math.random() * LOCK_RETRY_MS);
+    }
+  }
+
+  private execute<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
     const { statement, columns } = this.prepared(sql);
     // A migration can change which columns a kept `select *` has.
     if (/^(alter|drop) /.test(sql)) this.statements.clear();

@@ -18,7 +18,16 @@ const ROLES = {
       'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000; pragma journal_size_limit = 64000000',
     begin: 'begin immediate',
   },
+  // A new file that is thrown away unless it is finished needs no log.
+  filler: { setUp: 'pragma journal_mode = off; pragma synchronous = off; pragma cache_size = -64000', begin: 'begin' },
 };
+
+/** SQLite changes tables inside a transaction, though Kysely assumes that it does not. */
+class Adapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
 
 class Compiler extends SqliteQueryCompiler {
   protected override addParameter(parameter: unknown): void {
@@ -27,12 +36,16 @@ class Compiler extends SqliteQueryCompiler {
 }
 
 /** Gives each transaction a connection of its own, so that a long read holds up nobody. */
-const createDriver = (file: string, { setUp, begin }: (typeof ROLES)[keyof typeof ROLES]): Driver => {
+const createDriver = (
+  file: string,
+  { setUp, begin }: (typeof ROLES)[keyof typeof ROLES],
+  patienceMs: number,
+): Driver => {
   const idle: SqliteConnection[] = [];
   let isDestroyed = false;
 
   const connect = async () => {
-    const connection = new SqliteConnection(file);
+    const connection = new SqliteConnection(file, patienceMs);
     try {
       await connection.runWhenUnlocked(setUp);
       return connection;
@@ -63,13 +76,15 @@ const kyselyOver = (driver: Driver): Sql =>
   new Kysely({
     dialect: {
       createDriver: () => driver,
-      createAdapter: () => new SqliteAdapter(),
+      createAdapter: () => new Adapter(),
       createQueryCompiler: () => new Compiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
 
-export const connectSqlite = (file: string): Connections => ({
-  reader: kyselyOver(createDriver(file, ROLES.reader)),
-  writer: kyselyOver(createDriver(file, ROLES.writer)),
+export const connectSqlite = (file: string, patienceMs: number): Connections => ({
+  reader: kyselyOver(createDriver(file, ROLES.reader, patienceMs)),
+  writer: kyselyOver(createDriver(file, ROLES.writer, patienceMs)),
 });
+
+export const connectSqliteToFill = (file: string): Sql => kyselyOver(createDriver(file, ROLES.filler, 0));

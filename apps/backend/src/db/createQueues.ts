@@ -1,14 +1,11 @@
-/** Runs the tasks that share a key one after another, in the order in which they came. */
-export const createQueues = () => {
-  const lastTasks = new Map<string, Promise<unknown>>();
+import limitTo, { type Limit } from 'p-limit';
 
-  return async <Result>(key: string, task: () => Promise<Result>): Promise<Result> => {
-    const turn = (lastTasks.get(key) ?? Promise.resolve()).then(task, task);
-    lastTasks.set(key, turn);
-    try {
-      return await turn;
-    } finally {
-      if (lastTasks.get(key) === turn) lastTasks.delete(key);
-    }
+/** A queue for each key, which runs so many tasks at a time, in the order in which they came. */
+export const createQueues = (atATime: number) => {
+  const queues = new Map<string, Limit>();
+  return <Result>(key: string, task: () => Promise<Result>): Promise<Result> => {
+    const queue = queues.get(key) ?? limitTo(atATime);
+    queues.set(key, queue);
+    return queue(task);
   };
 };

@@ -32,5 +32,9 @@ export interface Database {
   ): Promise<Result>;
   /** A transaction on what belongs to no single company, such as accounts. */
   writeShared<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** While a worker of ours runs, a lock is likely its own and soon over, so writes go on waiting for it. */
+  bePatientDuring<Result>(work: Promise<Result>): Promise<Result>;
+  /** Throws what a read or a write would meet just now. */
+  checkHealth(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,12 +1,21 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { sql as fragment } from 'kysely';
 
 import { createWorld, PASSWORD } from '../../test/createWorld';
+import { dumpTables } from '../../test/dumpTables';
+import { freshDatabase } from '../../test/freshDatabase';
+import { listDeskUsers } from '../services/access';
 
+import { createTable } from './columns';
+import { connectPostgres } from './connectPostgres';
+import { insertUntypedRows } from './insertRows';
+import { MIGRATIONS } from './migrations';
 import { openDatabase } from './openDatabase';
+import { openSqliteFile } from './openSqliteFile';
+import { tableNames } from './tableNames';
 
 // Each fixture was written by test/makeFixture.ts at a release, and is never written again.
 
@@ -15,16 +24,30 @@ const FIXTURES = path.resolve(__dirname, '../../fixtures');
 const schemaOf = async (file: string) => {
   const db = await openDatabase({ file });
   const { rows } = await db
-    .read((sql) => fragment`select sql from sqlite_schema order by name`.execute(sql))
+    .read((sql) => fragment`select sql from sqlite_schema where tbl_name != 'migrations' order by name`.execute(sql))
     .finally(db.close);
   return rows;
+};
+
+/** Makes in PostgreSQL the database that the fixture's release would have kept there. */
+const loadIntoPostgres = async (file: string, url: string) => {
+  const kept = openSqliteFile(file);
+  const { writer } = connectPostgres(url, 0);
+  await createTable(writer, 'migrations', { columns: { name: 'text' }, key: ['name'] });
+  for (const name of kept.prepare('select name from migrations order by name').pluck().all())
+    await MIGRATIONS[name].up(writer);
+  for (const table of await tableNames(writer)) {
+    await insertUntypedRows(writer, table, kept.prepare(`select * from "${table}"`).all());
+  }
+  kept.close();
+  await writer.destroy();
 };
 
 describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')))(
   'the database kept in %s',
   (name) => {
     const setUp = async () => {
-      const world = await createWorld();
+      const world = await createWorld({ now: () => new Date('2027-01-06T18:00:00.000Z') });
       const file = path.join(world.folder, 'kept.sqlite');
       writeFileSync(file, gunzipSync(readFileSync(path.join(FIXTURES, name))));
       return { world, file };
@@ -41,6 +64,20 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')
         .read((sql) => sql.selectFrom('orders').select('exportedName').orderBy('document').execute())
         .finally(db.close);
       expect(orders.slice(0, 2)).toEqual([{ exportedName: '1' }, { exportedName: null }]);
+    });
+
+    test("opens in place on this run's database, where its users become administrators", async () => {
+      const { file } = await setUp();
+      const { location, remove } = await freshDatabase();
+      if ('file' in location) copyFileSync(file, location.file);
+      else await loadIntoPostgres(file, location.url);
+
+      const opened = await Promise.all([1, 2].map(() => openDatabase(location)));
+      const users = await opened[0]!.read((sql) => listDeskUsers(sql, 'acme'));
+      expect(users).toMatchObject([{ email: 'office@example.com', role: 'administrator' }]);
+      expect((await dumpTables(opened[1]!)).orders).toHaveLength(2);
+      for (const db of opened) await db.close();
+      await remove();
     });
 
     test('still has its accounts, master data, outcomes, orders and batch', async () => {

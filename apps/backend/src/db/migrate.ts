@@ -1,40 +1,56 @@
-import { sql as fragment, type Kysely } from 'kysely';
+import { plainText } from '@sfr/messages';
+import { sql as fragment, type Kysely, Migrator } from 'kysely';
 
 import { conflict } from '../errors';
 
-import { createTable } from './columns';
-import type { Database, Sql } from './database';
+import { addColumns } from './addColumns';
+import type { Connections, Sql } from './database';
+import { dialectOf } from './dialectOf';
 import { MIGRATIONS } from './migrations';
 import { tableNames } from './tableNames';
 
-export const MIGRATIONS_TABLE = 'migrations';
+/** The first release looks for this table, and so refuses our data as newer. */
+const LOG_TABLE = 'migrations';
+const LOCK_TABLE = 'migrationLock';
 
-const appliedMigrations = async (sql: Sql): Promise<string[]> => {
-  if (!(await tableNames(sql)).includes(MIGRATIONS_TABLE)) return [];
-  const { rows } = await fragment<{ name: string }>`select name from migrations`.execute(sql);
-  const applied = rows.map((row) => row.name);
+/** The tables that hold the companies' data, which is all but the migrator's own. */
+export const dataTableNames = async (sql: Sql): Promise<string[]> =>
+  (await tableNames(sql)).filter((name) => name !== LOG_TABLE && name !== LOCK_TABLE);
 
-  const unknown = applied.find((name) => !Object.hasOwn(MIGRATIONS, name));
-  if (unknown !== undefined) {
-    throw conflict('newer_data', `This data is from a newer version of sfr (it has "${unknown}"). Upgrade sfr.`);
-  }
-  return applied;
+const appliedMigrations = async (sql: Sql) => {
+  if (!(await tableNames(sql)).includes(LOG_TABLE)) return [];
+  return (await fragment<{ name: string; timestamp?: string }>`select * from migrations`.execute(sql)).rows;
 };
 
-/** Brings the database up to date in one transaction. Data from a newer version is refused before any write. */
-export const migrate = async (db: Database): Promise<void> => {
-  if ((await db.read(appliedMigrations)).length === Object.keys(MIGRATIONS).length) return;
-
-  await db.writeShared(async (sql) => {
-    // Read again under the lock: another process may have got there first.
-    const applied = await appliedMigrations(sql);
-    const schema = sql as unknown as Kysely<unknown>;
-    if (applied.length === 0) await createTable(schema, MIGRATIONS_TABLE, { columns: { name: 'text' }, key: ['name'] });
-
-    for (const [name, migration] of Object.entries(MIGRATIONS)) {
-      if (applied.includes(name)) continue;
-      await migration.up(schema);
-      await fragment`insert into migrations (name) values (${name})`.execute(sql);
-    }
+/** The first release logged only each migration's name, and the migrator also wants its time. */
+const addTimesToLog = (writer: Sql) =>
+  writer.transaction().execute(async (sql) => {
+    if (dialectOf(sql) === 'postgres') await fragment`lock table migrations`.execute(sql);
+    const [first] = await appliedMigrations(sql);
+    if (first?.timestamp !== undefined) return;
+    await addColumns(sql as unknown as Kysely<unknown>, LOG_TABLE, { timestamp: ['text', new Date(0).toISOString()] });
   });
+
+/** Brings the database up to date in one transaction. Data from a newer version is refused before any write. */
+export const migrate = async ({ reader, writer }: Connections): Promise<void> => {
+  const applied = await reader.transaction().execute(appliedMigrations);
+  const unknown = applied.find(({ name }) => !Object.hasOwn(MIGRATIONS, name));
+  if (unknown) {
+    throw conflict(
+      'newer_data',
+      plainText(`This data is from a newer version of sfr (it has "${unknown.name}"). Upgrade sfr.`),
+    );
+  }
+  if (applied.length === Object.keys(MIGRATIONS).length) return;
+  if (applied.some(({ timestamp }) => timestamp === undefined)) await addTimesToLog(writer);
+
+  const { error } = await new Migrator({
+    db: writer,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+    migrationTableName: LOG_TABLE,
+    migrationLockTableName: LOCK_TABLE,
+    // Otherwise a clock that was once set back would read as a corrupted log.
+    allowUnorderedMigrations: true,
+  }).migrateToLatest();
+  if (error) throw error;
 };

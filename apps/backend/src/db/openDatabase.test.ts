@@ -53,7 +53,7 @@ test("a write waits for another process's without stopping this one", async () =
   await locked.opened;
 
   const second = world.backend.db.write('acme', async (_sql, writeNumber) => writeNumber);
-  await world.request.get('/health').expect(200);
+  await world.request.get('/office/session').expect(200);
   expect(await Promise.race([second, sleep(50, 'still waiting')])).toBe('still waiting');
   released.open();
   expect(await Promise.all([first, second])).toEqual([1, 2]);
@@ -142,7 +142,9 @@ test('several openers of a new database migrate it once', async () => {
 test('data from a newer version is refused untouched', async () => {
   const { location, environment, remove } = await freshDatabase();
   const db = await openDatabase(location);
-  await db.writeShared((sql) => fragment`insert into migrations (name) values ('999-future')`.execute(sql));
+  await db.writeShared((sql) =>
+    fragment`insert into migrations (name, timestamp) values ('999-future', '2030-01-01')`.execute(sql),
+  );
   await db.close();
   const bytes = () => ('file' in location ? readFileSync(location.file).toString('base64') : null);
   const before = bytes();

@@ -30,14 +30,11 @@ const sendPacked = async (ctx: Context, answer: object) => {
  * time, and only the compressed bytes wait for a slow phone.
  */
 export const createDownloadLanes = () => {
-  const inTurn = createQueues();
-  let downloads = 0;
+  const inTurn = createQueues(LANES_PER_COMPANY);
 
-  return (ctx: Context, companyId: string, read: () => Promise<object>): Promise<void> => {
-    downloads += 1;
-    return inTurn(`${companyId} ${downloads % LANES_PER_COMPANY}`, async () => {
+  return (ctx: Context, companyId: string, read: () => Promise<object>): Promise<void> =>
+    inTurn(companyId, async () => {
       const callerStillWaits = ctx.writable;
       if (callerStillWaits) await sendPacked(ctx, await read());
     });
-  };
 };

@@ -7,6 +7,7 @@ import { identifyOffice } from '../middleware/identifyOffice';
 import { BODY_LIMITS, readFile, readJson } from '../middleware/readBody';
 import { parseInput } from '../parseInput';
 import type { Serving } from '../serving';
+import { routeOf } from '../workers/messages';
 
 import { sendDownload } from './sendDownload';
 
@@ -40,12 +41,13 @@ const serve =
       query: endpoint.query && parseInput(endpoint.query, ctx.query),
       body: await bodyOf(ctx, endpoint),
     };
+    const task = { route: routeOf(endpoint), request };
     const ways = {
       quick: () => handler.run({ ...request, backend, ctx } as never),
-      long: () => workers.run(handler, request),
+      long: () => workers.run(task),
       job: () => {
         ctx.status = 202;
-        return jobs.start(companyId, (onProgress) => workers.run(handler, request, onProgress));
+        return jobs.start(companyId, (onProgress) => workers.run(task, onProgress));
       },
     };
     sendAnswer(ctx, endpoint, await ways[handler.kind]());

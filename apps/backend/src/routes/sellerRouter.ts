@@ -35,7 +35,7 @@ export const sellerRouter = (serving: Serving): Router => {
 
   const router = new Router();
   router.get('/health', async (ctx) => {
-    await backend.db.read((sql) => sql.selectFrom('companies').select('id').limit(1).execute());
+    await backend.db.checkHealth();
     ctx.body = { status: 'ok' };
   });
   router.post('/auth/login', auth.login);

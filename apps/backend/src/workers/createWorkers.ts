@@ -1,82 +1,70 @@
-import { on, once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { MessageChannel } from 'node:worker_threads';
 
 import type { JobProgress } from '@sfr/contract';
-import limitTo from 'p-limit';
+import { Piscina } from 'piscina';
 
 import type { Backend } from '../backend';
-import type { Handler } from '../controllers/office/handle';
 
-import { type FromWorker, type LongRequest, routeOf, toError, type ToWorker } from './messages';
+import { type Outcome, type Task, toError, type ToWorker } from './messages';
+import { performTask } from './runTask';
 
 /** Each can hold a large file in memory. Further work waits for its turn. */
 const MOST_WORKERS = 3;
 
+/** An idle thread ends, and gives back the memory of its largest file. */
+const IDLE_MS = 900_000;
+
 /** The built `sfr` is one file, which its workers load too. Run from source, there is no such file. */
 const BUNDLE = __filename.endsWith('.cjs') ? __filename : undefined;
 
-type OnProgress = (progress: JobProgress) => void;
-
 export interface Workers {
-  run: (handler: Handler, request: LongRequest, onProgress?: OnProgress) => Promise<unknown>;
+  run: (task: Task, onProgress?: (progress: JobProgress) => void) => Promise<unknown>;
   /** Waits for the work in hand. */
   stop: () => Promise<void>;
 }
 
-const ask = async (worker: Worker, question: ToWorker, onProgress: OnProgress) => {
-  // This throws when the worker dies, as it does when it runs out of memory.
-  const messages = on(worker, 'message') as AsyncIterable<[FromWorker]>;
-  worker.postMessage(question);
-  for await (const [message] of messages) {
-    if (!('progress' in message)) return message;
-    onProgress(message.progress);
-  }
-  throw new Error('The worker gave no answer');
-};
-
-const dismiss = async (worker: Worker) => {
-  worker.postMessage(null satisfies ToWorker);
-  await once(worker, 'exit');
-};
-
 /** A thread does one thing at a time, so that one in a transaction is never held up by another's workbook. */
-const inThreads = (bundle: string, { db }: Backend): Workers => {
-  const inTurn = limitTo(MOST_WORKERS);
-  const idle = new Set<Worker>();
-  const inHand = new Set<Promise<unknown>>();
-
-  const start = () => {
-    const worker: Worker = new Worker(bundle, { workerData: db.location }).on('error', () => idle.delete(worker));
-    return worker;
-  };
-
-  const run = async (handler: Handler, request: LongRequest, onProgress: OnProgress) => {
-    const [worker = start()] = idle;
-    idle.delete(worker);
-    const outcome = await ask(worker, { route: routeOf(handler.endpoint), request }, onProgress);
-    idle.add(worker);
-    if ('failure' in outcome) throw toError(outcome.failure);
-    return outcome.answer;
-  };
+const inThreads = (filename: string, { db }: Backend): Workers => {
+  const pool = new Piscina<ToWorker, Outcome>({
+    filename,
+    name: 'runTask',
+    minThreads: 0,
+    maxThreads: MOST_WORKERS,
+    idleTimeout: IDLE_MS,
+    // An idle thread must still hear its connections close.
+    atomics: 'disabled',
+  });
+  // A thread that dies between tasks is replaced. Unheard, its event would end the process.
+  pool.on('error', () => undefined);
+  const inHand = new Set<Promise<Outcome>>();
 
   return {
-    run: (handler, request, onProgress = () => undefined) => {
-      const work = inTurn(run, handler, request, onProgress).finally(() => inHand.delete(work));
+    run: async (task, onProgress = () => undefined) => {
+      const { port1: heard, port2: progressPort } = new MessageChannel();
+      heard.on('message', onProgress);
+      const work = pool.run({ location: db.location, task, progressPort }, { transferList: [progressPort] });
       inHand.add(work);
-      return work;
+      try {
+        const outcome = await db.bePatientDuring(work);
+        if ('failure' in outcome) throw toError(outcome.failure);
+        return outcome.answer;
+      } finally {
+        inHand.delete(work);
+        heard.close();
+      }
     },
     stop: async () => {
       await Promise.allSettled(inHand);
-      await Promise.all([...idle].map(dismiss));
+      await pool.destroy();
     },
   };
 };
 
-const inThisThread = (backend: Backend): Workers => ({
-  run: ({ run }, request, onProgress = () => undefined) => run({ ...request, backend, onProgress } as never),
-  stop: () => Promise.resolve(),
-});
-
-/** Runs the office's long work away from the event loop that serves the sellers. */
-export const createWorkers = (backend: Backend): Workers =>
-  BUNDLE === undefined ? inThisThread(backend) : inThreads(BUNDLE, backend);
+/** Runs long work away from the event loop that serves the sellers. */
+export const createWorkers = (backend: Backend, bundle = BUNDLE): Workers =>
+  bundle === undefined
+    ? {
+        run: (task, onProgress = () => undefined) => performTask(backend, task, onProgress),
+        stop: () => Promise.resolve(),
+      }
+    : inThreads(bundle, backend);

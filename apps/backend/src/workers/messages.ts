@@ -1,17 +1,27 @@
-import { type Endpoint, fullPathOf, type JobProgress } from '@sfr/contract';
+import type { MessagePort } from 'node:worker_threads';
+
+import { type Endpoint, fullPathOf } from '@sfr/contract';
 
 import type { LongCall } from '../controllers/office/handle';
+import type { DatabaseLocation } from '../db/database';
 import { Refusal } from '../errors';
+import type { DailyBackups } from '../services/maintenance';
 
 /** What the router has checked and parsed. */
 export type LongRequest = Partial<Record<keyof Omit<LongCall<Endpoint>, 'backend' | 'onProgress'>, unknown>>;
 
-/** Null asks the worker to close its database and end. */
-export type ToWorker = { route: string; request: LongRequest } | null;
+/** A long endpoint's call, or the day's backup. */
+export type Task = { route: string; request: LongRequest } | { backups: DailyBackups };
+
+export interface ToWorker {
+  location: DatabaseLocation;
+  task: Task;
+  progressPort: MessagePort;
+}
 
 type Failure = Pick<Error, 'message' | 'stack'> & Partial<Pick<Refusal, 'status' | 'code' | 'why' | 'details'>>;
 
-export type FromWorker = { progress: JobProgress } | { answer: unknown } | { failure: Failure };
+export type Outcome = { answer: unknown } | { failure: Failure };
 
 export const routeOf = (endpoint: Endpoint): string => `${endpoint.method} ${fullPathOf(endpoint)}`;
 

@@ -1,4 +1,5 @@
 export * from './admin';
+export * from './backups';
 export * from './batches';
 export * from './cover';
 export * from './edits';

@@ -32,6 +32,6 @@ export const serveCommand: CliCommand = (program, cli) => {
       const stopped = untilStopped(server);
       cli.print({}, null, `Serving at ${server.url}\nThe desk is at ${server.url}/desk/`);
       await stopped;
-    }),
+    }, cli.settings().lockPatienceMs),
   );
 };

@@ -1,4 +1,4 @@
-import { apiKeysApi, companyApi, sellersApi, usersApi } from '@sfr/contract';
+import { apiKeysApi, backupsApi, companyApi, sellersApi, usersApi } from '@sfr/contract';
 
 import {
   addApiKey,
@@ -13,6 +13,7 @@ import {
 } from '../../services/access';
 import { changeCompany, companyToday } from '../../services/companies';
 import { companyOverview } from '../../services/home/companyOverview';
+import { lastBackup } from '../../services/maintenance';
 import {
   addSeller,
   changeSeller,
@@ -30,6 +31,7 @@ export const adminHandlers: Handler[] = [
   handle(companyApi.overview, ({ backend, company }) =>
     backend.db.read((sql) => companyOverview(sql, company, companyToday(backend, company))),
   ),
+  handle(backupsApi.last, ({ backend }) => backend.db.read(lastBackup)),
 
   handle(sellersApi.list, ({ backend, company }) => listSellers(backend, company)),
   handle(sellersApi.add, ({ backend, company, actor, body }) =>

@@ -49,6 +49,9 @@ export interface AccessTables {
 
   signInAttempts: { key: string; points: number; expiresAt: Instant };
 
+  /** One row at most. */
+  lastBackup: { madeAt: Instant };
+
   jobs: {
     companyId: string;
     id: string;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Job, JobProgress } from '@sfr/contract';
+import { inEnglish } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import { insertRows } from '../../db/insertRows';
@@ -17,10 +18,7 @@ const STARTED: Job = { state: 'running', progress: null, result: null, failure: 
 const INTERRUPTED: Job = {
   ...STARTED,
   state: 'failed',
-  failure: {
-    code: 'interrupted',
-    message: 'The server stopped during this work. It was done whole or not at all: look, then start it again.',
-  },
+  failure: { code: 'interrupted', message: inEnglish({ code: 'job_interrupted' }), why: { code: 'job_interrupted' } },
 };
 
 /** Starts long work, and stores how it is going so that any process can answer for it. */
@@ -47,15 +45,18 @@ export const createJobs = (backend: Backend, log: Log) => {
       job.status = { ...job.status, state: 'failed', failure: { code, message, why, details } };
     }
     clearInterval(heartbeat);
-    await saveQuietly();
-    running.delete(id);
+    // An end that cannot be stored, as on a full disk, is still told from memory.
+    await save(companyId, id, job.status).then(
+      () => running.delete(id),
+      (error: unknown) => refusalFor(error, log),
+    );
   };
 
   const stored = async (companyId: string, id: string): Promise<Job> => {
     const row = await backend.db.read((sql) =>
       sql.selectFrom('jobs').selectAll().where('companyId', '=', companyId).where('id', '=', id).executeTakeFirst(),
     );
-    if (!row) throw notFound('There is no such job');
+    if (!row) throw notFound({ code: 'no_such_job' });
     const status = JSON.parse(row.status) as Job;
     const isSilent = backend.now().getTime() - Date.parse(row.updatedAt) > PRESUMED_DEAD_AFTER_MS;
     return status.state === 'running' && isSilent ? INTERRUPTED : status;

@@ -3,8 +3,7 @@ import { sql as fragment, type Kysely } from 'kysely';
 import type { Sql } from '../../db/database';
 import { dialectOf } from '../../db/dialectOf';
 import { insertUntypedRows } from '../../db/insertRows';
-import { MIGRATIONS_TABLE } from '../../db/migrate';
-import { tableNames } from '../../db/tableNames';
+import { dataTableNames } from '../../db/migrate';
 
 const PAGE_ROWS = 500;
 
@@ -25,14 +24,23 @@ const forEachPage = async (sql: Sql, table: string, take: (rows: object[]) => Pr
   await fragment`close copied`.execute(sql);
 };
 
+export const countRows = async (sql: Sql): Promise<number> => {
+  let counted = 0;
+  for (const table of await dataTableNames(sql)) {
+    const { rows } = await fragment<{ n: number }>`select count(*) as n from ${fragment.table(table)}`.execute(sql);
+    counted += rows[0]?.n ?? 0;
+  }
+  return counted;
+};
+
 /**
  * Replaces every table's rows in one transaction with those of another, in flat memory, and returns how many there were.
  * One side is always SQLite, whose file holds our tables and nobody else's; so that side names them.
  */
 export const copyTables = async (from: Sql, to: Sql): Promise<number> => {
-  const tables = await tableNames(dialectOf(to) === 'sqlite' ? to : from);
+  const tables = await dataTableNames(dialectOf(to) === 'sqlite' ? to : from);
   let copied = 0;
-  for (const table of tables.filter((name) => name !== MIGRATIONS_TABLE)) {
+  for (const table of tables) {
     await (to as unknown as AnyTables).deleteFrom(table).execute();
     await forEachPage(from, table, (rows) => {
       copied += rows.length;

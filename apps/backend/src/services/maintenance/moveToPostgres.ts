@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import { plainText } from '@sfr/messages';
 import { sql as fragment } from 'kysely';
 
 import type { Database } from '../../db/database';
@@ -13,9 +14,12 @@ import { copyTables } from './copyTables';
 const REFUSE_WRITES = `create trigger if not exists moved before update on companies
   begin select raise(abort, 'This data has moved to PostgreSQL. Set DATABASE_URL.'); end`;
 
+/** A backup of moved data carries the trigger too. */
+export const ALLOW_WRITES = 'drop trigger if exists moved';
+
 /** Copies a SQLite file into an empty PostgreSQL database. Sign-ins and the epoch carry over, so phones notice nothing. */
 export const moveToPostgres = async (file: string, target: Database): Promise<{ rows: number }> => {
-  if (!existsSync(file)) throw notFound(`There is no SQLite data at ${file}`);
+  if (!existsSync(file)) throw notFound(plainText(`There is no SQLite data at ${file}`));
   const source = await openDatabase({ file });
 
   // The source's write lock is held throughout, so nothing can arrive there after it has been read.
@@ -24,7 +28,10 @@ export const moveToPostgres = async (file: string, target: Database): Promise<{ 
       await fragment.raw(REFUSE_WRITES).execute(from);
       return target.writeShared(async (to) => {
         if ((await listCompanies(to)).length > 0) {
-          throw conflict('not_empty', 'The PostgreSQL database already has companies. Move into an empty one.');
+          throw conflict(
+            'not_empty',
+            plainText('The PostgreSQL database already has companies. Move into an empty one.'),
+          );
         }
         return copyTables(from, to);
       });

@@ -8,6 +8,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { holdReasonsIn, storedHoldReasons } from '../../db/stateReasons';
 import type { Tables } from '../../db/tables';
+import { NO_ONE_TIME_CODE } from '../access';
 import { undeliveredBatches } from '../batches/batchRows';
 import { voidBatch } from '../batches/voidBatch';
 import { listCompanies } from '../companies';
@@ -83,7 +84,7 @@ export const prepareRestored = async (backup: Backend, replaced: ReadonlyMap<str
     await sql.deleteFrom('sessions').execute();
     await sql.deleteFrom('jobs').execute();
     // A code that was spent since the backup must not work a second time.
-    await sql.updateTable('accounts').set({ oneTimeCodeHash: null, oneTimeCodeExpiresAt: null }).execute();
+    await sql.updateTable('accounts').set(NO_ONE_TIME_CODE).execute();
     await sql.updateTable('batches').set({ leaseId: null, leasedUntil: null }).execute();
   });
 

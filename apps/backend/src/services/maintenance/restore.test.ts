@@ -1,7 +1,7 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createWorld, type World } from '../../../test/createWorld';
+import { createWorld, PASSWORD, type World } from '../../../test/createWorld';
 import { dumpTables } from '../../../test/dumpTables';
 import { freshDatabase } from '../../../test/freshDatabase';
 import { runSfr } from '../../../test/runSfr';
@@ -37,9 +37,10 @@ const dumpFile = async (file: string) => {
 describe('sfr backup', () => {
   test('holds every row of every table, and only its owner can read it', async () => {
     const { world, file } = await setUp();
+    const before = await dumpTables(world.backend.db);
     expect(await world.sfr('backup', file)).toMatchObject({ exitCode: 0 });
     expect(statSync(file).mode & 0o777).toBe(0o600);
-    expect(await dumpFile(file)).toEqual(await dumpTables(world.backend.db));
+    expect(await dumpFile(file)).toEqual(before);
   });
 
   test('is one snapshot while orders keep arriving', async () => {
@@ -69,6 +70,60 @@ describe('sfr backup', () => {
   });
 });
 
+describe('a restore lets nobody back in', () => {
+  const withPeople = async () => {
+    const { world, seller, file } = await setUp();
+    const boss = await world.desk('boss@example.com');
+    for (const email of ['clerk@example.com', 'leaver@example.com']) await world.desk(email);
+    const [kept, revoked] = [await world.apiKey(), (await boss.post('/api-keys', { name: 'Old job' })).body];
+    const fired = await world.seller('S2');
+    await world.sfr('backup', file);
+    return { world, seller, file, boss, kept, revoked, fired };
+  };
+  const deskLogin = ({ request }: World, email: string, secret = PASSWORD) =>
+    request.post('/office/session').send({ email, secret });
+
+  test('whose access ended since the backup', async () => {
+    const { world, seller, file, boss, kept, revoked, fired } = await withPeople();
+    await boss.delete(`/api-keys/${revoked.id}`).expect(204);
+    await boss.patch('/sellers/S2', { disabled: true }).expect(204);
+    await world.sfr('user', 'remove', 'leaver@example.com', '--company', 'acme');
+    await world.sfr('user', 'role', 'clerk@example.com', 'supervisor', '--company', 'acme');
+    await world.request
+      .put('/office/session/password')
+      .set(boss.headers)
+      .send({ current: PASSWORD, password: 'not leaked' });
+
+    const { json } = await world.sfr('restore', file, '--json');
+    expect(json.stillEnded.map(({ name }: { name: string }) => name)).toEqual(['leaver@example.com', 'Old job', 'S2']);
+    expect(json.review).toEqual([]);
+    await world.request.get('/office/companies/acme').auth(revoked.key, { type: 'bearer' }).expect(401);
+    await world.request.post('/auth/login').send({ accessCode: fired.accessCode, secret: PASSWORD }).expect(403);
+    await deskLogin(world, 'leaver@example.com').expect(401);
+    await deskLogin(world, 'boss@example.com').expect(401);
+
+    await deskLogin(world, 'boss@example.com', 'not leaked').expect(200);
+    expect((await deskLogin(world, 'clerk@example.com')).body.companies).toMatchObject([{ role: 'supervisor' }]);
+    await kept.get('').expect(200);
+    await world.signIn(seller.accessCode);
+  });
+
+  test('unseen: with the old data lost, keys are off until switched on, and every account is listed', async () => {
+    const { file, revoked } = await withPeople();
+    const replacement = await createWorld({ now: () => new Date('2027-01-07T15:00:00.000Z') });
+    const withKey = () => replacement.request.get('/office/companies/acme').auth(revoked.key, { type: 'bearer' });
+
+    const { stdout } = await replacement.sfr('restore', file);
+    for (const line of ['user  boss@', 'user  leaver@', 'seller  S1', 'seller  S2', 'key  Old job']) {
+      expect(stdout).toContain(`acme  ${line}`);
+    }
+    await replacement.sfr('restore', file);
+    expect((await withKey().expect(401)).body.code).toBe('api_key_switched_off');
+    await replacement.sfr('key', 'enable', 'Old job', '--company', 'acme');
+    await withKey().expect(200);
+  });
+});
+
 describe('sfr restore', () => {
   test('brings back the data of the backup, and keeps what it replaces', async () => {
     const { world, file } = await setUp();
@@ -79,7 +134,7 @@ describe('sfr restore', () => {
 
     const { json } = await world.sfr('restore', file, '--json');
     const changedOnPurpose = Object.fromEntries(
-      ['companies', 'orders', 'accounts'].map((table) => [table, expect.anything()]),
+      ['companies', 'orders', 'accounts', 'lastBackup'].map((table) => [table, expect.anything()]),
     );
     expect(await dumpTables(world.backend.db)).toEqual({ ...atBackup, ...changedOnPurpose, sessions: [] });
     expect(await dumpFile(json.replacedData)).toEqual(beforeRestore);

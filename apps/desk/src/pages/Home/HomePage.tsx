@@ -5,6 +5,7 @@ import { Loaded, Page, Stat, StatRow } from '../../components';
 import { useCompany, useFormats, useT, useToday } from '../../hooks';
 
 import { AttentionList } from './components/AttentionList';
+import { LastBackup } from './components/LastBackup';
 import { SetupList } from './components/SetupList';
 import { homeWords } from './words';
 
@@ -44,6 +45,7 @@ export const HomePage = () => {
           </>
         )}
       </Loaded>
+      <LastBackup />
     </Page>
   );
 };

@@ -11,6 +11,7 @@ describeInBrowser('a desk form saved from a stale page', () => {
 
   beforeAll(async () => {
     page = await openDesk(running.browser, running.product);
+    page.setDefaultTimeout(6000); // TEMP
     const { session } = await (await page.request.get(`${running.product.url}/office/session`)).json();
     companyUrl = `${running.product.url}/office/companies/${session.companies[0].id}`;
   });
@@ -41,13 +42,14 @@ describeInBrowser('a desk form saved from a stale page', () => {
 
   test('Settings', async () => {
     await goToPage(page, 'Settings');
-    await field('Name').fill('Mine Ltd');
+    await field('Name').fill('Zeta Ltd');
     await field('Tax rate, %').fill('8,5');
     await colleague('PATCH', '', { taxRate: 0.05, maxDiscountPct: 33 });
     await saveThroughClash('Save settings', 'Tax rate, %', ['5', '8.5'], 'theirs');
 
-    expect(await stored('')).toMatchObject({ name: 'Mine Ltd', taxRate: 0.05, maxDiscountPct: 33 });
+    expect(await stored('')).toMatchObject({ name: 'Zeta Ltd', taxRate: 0.05, maxDiscountPct: 33 });
     await page.locator('input[name=maxDiscountPct][value="33"]').waitFor();
+    await colleague('PATCH', '', { name: 'Acme' });
   });
 
   test('a customer, with a figure that could be either', async () => {
@@ -97,13 +99,13 @@ describeInBrowser('a desk form saved from a stale page', () => {
   });
 
   test("a format's codes", async () => {
-    await colleague('PATCH', '/profile/codes/iif', { codes: { salesAccount: 'Sales' } });
-    await open('/profile?tab=codes&format=iif');
+    await colleague('PATCH', '/profile/codes/quickbooks-iif', { codes: { salesAccount: 'Sales' } });
+    await open('/profile?tab=codes&format=quickbooks-iif');
     await field('Sales account').fill('My sales');
-    await colleague('PATCH', '/profile/codes/iif', { codes: { salesAccount: 'Their sales', taxAccount: 'VAT' } });
+    await colleague('PATCH', '/profile/codes/quickbooks-iif', { codes: { salesAccount: 'Their sales', taxAccount: 'VAT' } });
     await saveThroughClash('Save', 'Sales account', ['Their sales', 'My sales'], 'mine');
     expect((await stored('/profile')).profile.codes).toContainEqual(
-      expect.objectContaining({ format: 'iif', salesAccount: 'My sales', taxAccount: 'VAT' }),
+      expect.objectContaining({ format: 'quickbooks-iif', salesAccount: 'My sales', taxAccount: 'VAT' }),
     );
   });
 

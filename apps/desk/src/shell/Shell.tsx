@@ -13,9 +13,8 @@ import { shellWords } from './words';
 
 export const Shell = ({ session }: { session: DeskSession }) => {
   const t = useT();
-  const [companyId, pickCompany] = usePickedCompany();
+  const [company, pickCompany] = usePickedCompany(session.companies);
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const company = session.companies.find(({ id }) => id === companyId) ?? session.companies[0];
 
   return (
     <Box sx={{ display: 'flex' }}>

@@ -11,7 +11,6 @@ describeInBrowser('a desk form saved from a stale page', () => {
 
   beforeAll(async () => {
     page = await openDesk(running.browser, running.product);
-    page.setDefaultTimeout(6000); // TEMP
     const { session } = await (await page.request.get(`${running.product.url}/office/session`)).json();
     companyUrl = `${running.product.url}/office/companies/${session.companies[0].id}`;
   });
@@ -102,7 +101,9 @@ describeInBrowser('a desk form saved from a stale page', () => {
     await colleague('PATCH', '/profile/codes/quickbooks-iif', { codes: { salesAccount: 'Sales' } });
     await open('/profile?tab=codes&format=quickbooks-iif');
     await field('Sales account').fill('My sales');
-    await colleague('PATCH', '/profile/codes/quickbooks-iif', { codes: { salesAccount: 'Their sales', taxAccount: 'VAT' } });
+    await colleague('PATCH', '/profile/codes/quickbooks-iif', {
+      codes: { salesAccount: 'Their sales', taxAccount: 'VAT' },
+    });
     await saveThroughClash('Save', 'Sales account', ['Their sales', 'My sales'], 'mine');
     expect((await stored('/profile')).profile.codes).toContainEqual(
       expect.objectContaining({ format: 'quickbooks-iif', salesAccount: 'My sales', taxAccount: 'VAT' }),

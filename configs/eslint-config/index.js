@@ -64,6 +64,7 @@ const ROOMS = [
   'receivables',
   'customers',
   'cover',
+  'planner',
   'downloads',
   'uploads',
   'imports',

@@ -13,7 +13,7 @@ export interface Seed {
   products?: (Given<'products'> & { price?: number | null })[];
   prices?: Omit<Tables['prices'], 'companyId'>[];
   allowedProducts?: Omit<Tables['allowedProducts'], 'companyId'>[];
-  routeStops?: Omit<Tables['routeStops'], 'companyId'>[];
+  routeStops?: Partial<Tables['routeStops']>[];
   historyLines?: Omit<Tables['historyLines'], 'companyId'>[];
 }
 
@@ -27,6 +27,9 @@ const BLANK_CUSTOMER = {
   creditLimitCents: null,
   termsDays: 0,
   taxExempt: 0 as const,
+  shopName: '',
+  email: '',
+  status: 'active' as const,
   sellerCode: null,
   lat: null,
   lng: null,
@@ -74,6 +77,12 @@ export const seed = (backend: Backend, company: OfficeCompany, given: Seed) =>
     await insertRows(sql, 'products', products);
     await insertRows(sql, 'prices', ofCompany([...defaultPrices, ...(given.prices ?? [])]));
     await insertRows(sql, 'allowedProducts', ofCompany(given.allowedProducts));
-    await insertRows(sql, 'routeStops', ofCompany(given.routeStops));
+    await insertRows(
+      sql,
+      'routeStops',
+      ofCompany(
+        given.routeStops?.map((stop) => ({ everyWeeks: 1, week: 1, isExtra: 0, ...stop }) as Tables['routeStops']),
+      ),
+    );
     await insertRows(sql, 'historyLines', ofCompany(given.historyLines));
   });

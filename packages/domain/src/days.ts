@@ -70,3 +70,5 @@ export const isTimeZone = (name: string): boolean => {
     return false;
   }
 };
+
+export const mondayOf = (day: Day): Day => addDays(day, 1 - weekdayOf(day));

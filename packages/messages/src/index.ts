@@ -2,6 +2,7 @@ export * from './createTranslator';
 export * from './inEnglish';
 export * from './labels/ageingWords';
 export * from './labels/columnWords';
+export * from './labels/customerWords';
 export * from './labels/documentWords';
 export * from './labels/reportWords';
 export * from './labels/weekdayWords';

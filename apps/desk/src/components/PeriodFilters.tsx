@@ -1,5 +1,5 @@
 import { Box } from '@mui/material';
-import { addDays, type Day, type DayRange, firstOfMonth, weekdayOf } from '@sfr/domain';
+import { addDays, type Day, type DayRange, firstOfMonth, mondayOf } from '@sfr/domain';
 import { type Wording } from '@sfr/messages';
 
 import { useT, useToday } from '../hooks';
@@ -14,7 +14,7 @@ const periodsUpTo = (today: Day): (DayRange & { label: Wording })[] => {
   return [
     { label: kitWords.thisMonth, from: firstOfMonth(today), to: today },
     { label: kitWords.today, from: today, to: today },
-    { label: kitWords.thisWeek, from: addDays(today, 1 - weekdayOf(today)), to: today },
+    { label: kitWords.thisWeek, from: mondayOf(today), to: today },
     { label: kitWords.last14Days, from: addDays(today, -13), to: today },
     { label: kitWords.lastMonth, from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
     { label: kitWords.thisYear, from: `${today.slice(0, 4)}-01-01`, to: today },

@@ -44,6 +44,7 @@ export const importSettingsSchema = z.object({
   asOf: daySchema.optional(),
   throughBatch: z.union([z.literal('last'), wholeNumberParam]).optional(),
   pricesIncludeTax: flagParam.optional(),
+  add: flagParam.optional().describe('For routes: add these stops, and leave the others of their days'),
   force: flagParam.optional(),
 });
 

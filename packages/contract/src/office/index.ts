@@ -11,6 +11,7 @@ export * from './jobs';
 export * from './layouts';
 export * from './orders';
 export * from './permissions';
+export * from './planner';
 export * from './profile';
 export * from './receivables';
 export * from './reports';

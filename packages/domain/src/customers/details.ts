@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { foldText } from '../text';
 
-import { CUSTOMER_EDITABLE_FIELDS, type CustomerDetails, type CustomerField } from './types';
+import { type Customer, CUSTOMER_EDITABLE_FIELDS, type CustomerDetails, type CustomerField } from './types';
 
 const TEXT_LIMITS = {
   taxId: LIMITS.codeLength,
@@ -31,3 +31,6 @@ export const changedFields = (before: CustomerDetails, after: CustomerDetails): 
 
 /** Tax IDs are typed with and without their dots, dashes and spaces. */
 export const taxIdKey = (taxId: string): string => foldText(taxId).replace(/[\s./-]/g, '');
+
+/** What sellers call the customer. */
+export const shopNameOf = ({ shopName, name }: Pick<Customer, 'shopName' | 'name'>): string => shopName || name;

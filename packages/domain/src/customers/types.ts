@@ -16,6 +16,11 @@ export const CUSTOMER_EDITABLE_FIELDS = [
 
 export type CustomerField = (typeof CUSTOMER_EDITABLE_FIELDS)[number];
 
+/** A blocked customer is visited, but its orders are held. An inactive one is off routes and lists; its debts show. */
+export const CUSTOMER_STATUSES = ['active', 'blocked', 'inactive'] as const;
+
+export type CustomerStatus = (typeof CUSTOMER_STATUSES)[number];
+
 export interface Customer {
   id: string;
   serverId: string | null;
@@ -33,6 +38,11 @@ export interface Customer {
   termsDays: number;
   /** Pays no tax on any line. */
   taxExempt?: boolean;
+  /** The name over the door, where that is not the one on invoices. */
+  shopName?: string;
+  email?: string;
+  /** Active when a server names none. */
+  status?: CustomerStatus;
   lat: number | null;
   lng: number | null;
   syncState: 'synced' | 'new' | 'edited';

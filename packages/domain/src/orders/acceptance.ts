@@ -83,7 +83,7 @@ export const likelyDecimals = (order: Omit<ArrivingOrder, 'decimals'>, companyDe
 export interface Arrival {
   today: Day;
   company: Pick<Company, 'taxRate' | 'decimals'>;
-  customer: Pick<Customer, 'taxExempt'>;
+  customer: Pick<Customer, 'taxExempt' | 'status'>;
   productOf: (productId: string) => Pick<Product, 'name' | 'taxRate'> | undefined;
   isSellersCustomer: boolean;
   /** The backend was restored from a backup, and may have had and exported this order before that. */
@@ -111,6 +111,8 @@ export const holdReasons = (order: ArrivingOrder, arrival: Arrival): Message[] =
   if (arrival.mayPredateRestore) reasons.push(RESTORE_HOLD_REASON);
   reasons.push(...taxReasons(order.lines, arrival));
   if (order.decimals !== arrival.company.decimals) reasons.push({ code: 'held_for_rounding' });
+  if (arrival.customer.status === 'blocked') reasons.push({ code: 'held_for_blocked_customer' });
+  if (arrival.customer.status === 'inactive') reasons.push({ code: 'held_for_inactive_customer' });
   if (!arrival.isSellersCustomer) reasons.push({ code: 'held_for_other_seller' });
   if (order.date > arrival.today) reasons.push({ code: 'held_for_future_date', params: { date: order.date } });
   return reasons;

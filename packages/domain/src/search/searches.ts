@@ -16,9 +16,13 @@ export const createProductSearch = (products: readonly Product[]): Search<Produc
   });
 };
 
+/** Inactive customers are on no list. */
 export const createCustomerSearch = (customers: readonly Customer[]): Search<Customer> =>
-  createSearch(customers, {
-    name: (customer) => customer.name,
-    details: ({ code, taxId, area, contact, address }) =>
-      `${code} ${taxId} ${taxIdKey(taxId)} ${area} ${contact} ${address}`,
-  });
+  createSearch(
+    customers.filter(({ status }) => status !== 'inactive'),
+    {
+      name: (customer) => customer.name,
+      details: ({ code, taxId, area, contact, address, shopName = '' }) =>
+        `${shopName} ${code} ${taxId} ${taxIdKey(taxId)} ${area} ${contact} ${address}`,
+    },
+  );

@@ -7,5 +7,6 @@ export * from './officeRates';
 export * from './pastVisits';
 export * from './reasons';
 export * from './status';
+export * from './stopCycles';
 export * from './tally';
 export * from './types';

@@ -15,4 +15,8 @@ export const customerCodes = defineWords({
     en: 'This exists already. Find it in the table to change it.',
     es: 'Esto ya existe. Búsquelo en la tabla para cambiarlo.',
   },
+  held_for_blocked_customer: { en: 'The customer is blocked', es: 'El cliente está bloqueado' },
+  held_for_inactive_customer: { en: 'The customer is inactive', es: 'El cliente está inactivo' },
+  stop_interval_unknown: { en: 'A stop comes every 1, 2 or 4 weeks', es: 'Una parada se repite cada 1, 2 o 4 semanas' },
+  stop_week_too_late: { en: 'The week runs from 1 to {everyWeeks}', es: 'La semana va de 1 a {everyWeeks}' },
 });

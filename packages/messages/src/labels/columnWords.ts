@@ -53,6 +53,12 @@ export const columnWords = defineWords({
   unit: { en: 'Unit', es: 'Unidad' },
   unitPrice: { en: 'Unit price', es: 'Precio unitario' },
   weekday: { en: 'Weekday', es: 'Día de la semana' },
+  shopName: { en: 'Shop name', es: 'Nombre comercial' },
+  email: { en: 'Email', es: 'Correo electrónico' },
+  status: { en: 'Status', es: 'Estado' },
+  everyWeeks: { en: 'Every weeks', es: 'Cada cuántas semanas' },
+  week: { en: 'Week', es: 'Semana' },
+  extraStop: { en: 'Extra stop', es: 'Parada adicional' },
 });
 
 export const columnHints = defineWords({
@@ -81,6 +87,16 @@ export const columnHints = defineWords({
   seller: { en: "The seller's code; blank is every seller", es: 'Su código; en blanco es de todos los vendedores' },
   sequence: { en: 'Blank puts the stop last', es: 'En blanco, la parada va al final' },
   weekday: { en: 'For every week', es: 'Para todas las semanas' },
+  status: {
+    en: "A blocked customer's orders are held; an inactive one is off routes",
+    es: 'Los pedidos de un bloqueado se retienen; un inactivo sale de las rutas',
+  },
+  everyWeeks: { en: '1, 2 or 4; blank is every week', es: '1, 2 o 4; en blanco es todas las semanas' },
+  week: { en: 'Which week of those, from 1', es: 'Cuál de esas semanas, desde 1' },
+  extraStop: {
+    en: "The dated stop adds to that weekday's route",
+    es: 'La parada con fecha se suma a la ruta de ese día',
+  },
 });
 
 /** What each kind of import is called. */

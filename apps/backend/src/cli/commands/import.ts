@@ -109,6 +109,7 @@ export const importCommands: CliCommand = (program, cli) => {
     .option('--as-of <day>', "the day of accounting's stock or balances", dayArgument)
     .option('--through-batch <number|last>', 'the last export batch that accounting has posted', batchArgument)
     .option('--prices-include-tax', "the file has shelf prices: take each product's tax out of them")
+    .option('--add', "add the file's stops to their routes, in place of replacing those days")
     .option('--match <account=code>', "give a portfolio account's documents to this customer", repeated)
     .option('--create <account>', 'create a customer for a portfolio account', repeated)
     .option('--ignore <account>', 'leave a portfolio account out', repeated)

@@ -9,6 +9,7 @@ import { importHandlers } from './imports';
 import { layoutHandlers } from './layouts';
 import { openApiDocument } from './openApiDocument';
 import { orderHandlers } from './orders';
+import { plannerHandlers } from './planner';
 import { profileHandlers } from './profile';
 import { receivableHandlers } from './receivables';
 import { reportHandlers } from './reports';
@@ -22,6 +23,7 @@ export const OFFICE_HANDLERS: Handler[] = [
   ...receivableHandlers,
   ...visitHandlers,
   ...coverHandlers,
+  ...plannerHandlers,
   ...orderHandlers,
   ...batchHandlers,
   ...profileHandlers,

@@ -15,6 +15,7 @@ import * as baskets from './012-baskets';
 import * as cover from './013-cover';
 import * as billing from './014-billing';
 import * as uploadVerdicts from './015-upload-verdicts';
+import * as shopsAndStops from './016-shops-and-stops';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -33,4 +34,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '013-cover': cover,
   '014-billing': billing,
   '015-upload-verdicts': uploadVerdicts,
+  '016-shops-and-stops': shopsAndStops,
 };

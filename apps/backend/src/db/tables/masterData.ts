@@ -1,4 +1,12 @@
-import type { Cents, Day, DocumentKind, Instant, UnitPrice, Weekday } from '@sfr/domain';
+import {
+  type Cents,
+  type CustomerStatus,
+  type Day,
+  type DocumentKind,
+  type Instant,
+  type UnitPrice,
+  type Weekday,
+} from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -18,6 +26,9 @@ export interface MasterDataTables {
     creditLimitCents: Cents | null;
     termsDays: number;
     taxExempt: Flag;
+    shopName: string;
+    email: string;
+    status: CustomerStatus;
     sellerCode: string | null;
     lat: number | null;
     lng: number | null;
@@ -66,11 +77,14 @@ export interface MasterDataTables {
   routeStops: {
     companyId: string;
     sellerCode: string;
-    /** A day, or a weekday's number as text. A day's stops replace those of its weekday. */
+    /** A day, or a weekday's number as text. A day's stops replace those of its weekday, unless they are extra. */
     slot: Day | `${Weekday}`;
     customerId: string;
     sequence: number;
     routeName: string;
+    everyWeeks: number;
+    week: number;
+    isExtra: Flag;
   };
 
   reasons: {

@@ -1,5 +1,5 @@
 import type { HandOver, OfficeCompany } from '@sfr/contract';
-import { type Day, groupBy, isDay, type Weekday, weekdayOf } from '@sfr/domain';
+import { type Day, EVERY_WEEK, groupBy, isDay, type Weekday, weekdayOf } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -8,7 +8,7 @@ import { isAnyOf } from '../../db/isAnyOf';
 import { conflict } from '../../errors';
 import { getSeller } from '../sellers';
 import type { PlanChange } from '../visits';
-import { appendStops, inRouteOrder, isWeekdaySlot, loadPlanners } from '../visits/planners';
+import { appendStops, inRouteOrder, isWeekdaySlot, loadPlanners, replacesWeekday } from '../visits/planners';
 
 import { getTaker, writePlans } from './writePlans';
 
@@ -27,9 +27,10 @@ const moveStops = async (sql: Sql, { companyId, today }: PlanChange, { from, to,
   const affected = stops.filter(({ slot }) => weekday === null || weekdayOfSlot(slot) === weekday).sort(inRouteOrder);
 
   for (const [slot, ofSlot] of groupBy(affected, (stop) => stop.slot)) {
-    // A date's stops stand in for its weekday's, so where either seller has any, both routes of that date go in.
+    // Where either seller's dated stops stand in for the weekday's, both routes of that date go in.
+    const isWholeDay = isDay(slot) && replacesWeekday(ofSlot);
     const routeOf = (code: string) =>
-      isDay(slot)
+      isWholeDay
         ? (planners.find((planner) => planner.sellerCode === code)?.routeOn(slot) ?? [])
         : ofSlot.filter((stop) => stop.sellerCode === code);
     const route = appendStops(routeOf(to), routeOf(from));
@@ -42,7 +43,13 @@ const moveStops = async (sql: Sql, { companyId, today }: PlanChange, { from, to,
     await insertRows(
       sql,
       'routeStops',
-      route.map((stop) => ({ ...stop, sellerCode: to, slot, routeName })),
+      route.map((stop) => ({
+        ...stop,
+        sellerCode: to,
+        slot,
+        routeName,
+        ...(isWholeDay && { ...EVERY_WEEK, isExtra: 0 as const }),
+      })),
     );
   }
   return affected.filter((stop) => stop.sellerCode === from);

@@ -63,7 +63,15 @@ const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUplo
   const { companyId, sellerCode } = scope;
   const id = serverId ?? sentId;
   const code = await newCustomerCode(sql, companyId, id);
-  const terms = { creditLimitCents: null, termsDays: 0, taxExempt: 0 as const, sellerCode };
+  const terms = {
+    creditLimitCents: null,
+    termsDays: 0,
+    taxExempt: 0,
+    shopName: '',
+    email: '',
+    status: 'active',
+    sellerCode,
+  } as const;
   const origin = { createdBy: sellerCode, unexportedFields: null, awaitsAccounting: 1 } as const;
   await insertRows(sql, 'customers', [{ companyId, id, code, ...details, ...terms, ...origin, ...stamp }]);
   return accepted(id);

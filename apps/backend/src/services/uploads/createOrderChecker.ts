@@ -44,7 +44,7 @@ export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: A
     const arrival = {
       today,
       company,
-      customer: { taxExempt: customer.taxExempt === 1 },
+      customer: { taxExempt: customer.taxExempt === 1, status: customer.status },
       productOf: (productId: string) => catalogue.products.get(productId),
       isSellersCustomer: isSellers(customer.id),
       mayPredateRestore,

@@ -1,4 +1,14 @@
-import { addDays, compareKeys, type Day, type DayRange, daysIn, groupBy, indexBy, weekdayOf } from '@sfr/domain';
+import {
+  addDays,
+  compareKeys,
+  type Day,
+  type DayRange,
+  daysIn,
+  groupBy,
+  indexBy,
+  isDueOn,
+  weekdayOf,
+} from '@sfr/domain';
 import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
@@ -42,6 +52,10 @@ export const appendStops = (route: readonly RouteStop[], stops: readonly RouteSt
 export const inRouteOrder = (a: RouteStop, b: RouteStop): number =>
   a.sequence - b.sequence || compareKeys(a.customerId, b.customerId);
 
+/** Whether a date's stops stand in for those of its weekday, and do not just follow them. */
+export const replacesWeekday = (dated: readonly Pick<RouteStop, 'isExtra'>[]): boolean =>
+  dated.some((stop) => stop.isExtra === 0);
+
 const loadRoutes = async (sql: Sql, companyId: string, sellerCodes: string[], from: Day) => {
   const stops = await sql
     .selectFrom('routeStops')
@@ -49,10 +63,30 @@ const loadRoutes = async (sql: Sql, companyId: string, sellerCodes: string[], fr
     .where('companyId', '=', companyId)
     .where(isAnyOf(sql, 'sellerCode', sellerCodes))
     .where((eb) => eb('slot', '>=', from).or(isWeekdaySlot))
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('customers')
+            .select('id')
+            .where('customers.companyId', '=', companyId)
+            .whereRef('id', '=', 'routeStops.customerId')
+            .where('status', '=', 'inactive'),
+        ),
+      ),
+    )
     .execute();
   const bySlot = groupBy(stops.sort(inRouteOrder), (stop) => `${stop.slot} ${stop.sellerCode}`);
-  return (sellerCode: string, day: Day): RouteStop[] =>
-    bySlot.get(`${day} ${sellerCode}`) ?? bySlot.get(`${weekdayOf(day)} ${sellerCode}`) ?? [];
+  return (sellerCode: string, day: Day): RouteStop[] => {
+    const dated = bySlot.get(`${day} ${sellerCode}`) ?? [];
+    const weekly = (bySlot.get(`${weekdayOf(day)} ${sellerCode}`) ?? []).filter((stop) => isDueOn(stop, day));
+    return replacesWeekday(dated)
+      ? dated
+      : appendStops(
+          weekly,
+          dated.map((stop) => ({ ...stop, routeName: stop.routeName || (weekly[0]?.routeName ?? '') })),
+        );
+  };
 };
 
 export const loadPlanners = async (sql: Sql, { companyId, today, sellerCode }: PlannerScope): Promise<Planner[]> => {

@@ -1,6 +1,6 @@
 import type { Cell, ImportColumn } from '@sfr/contract';
-import { type DocumentKind, type Weekday } from '@sfr/domain';
-import { documentKindWords, weekdayWords } from '@sfr/messages';
+import { type CustomerStatus, type DocumentKind, type Weekday } from '@sfr/domain';
+import { customerStatusWords, documentKindWords, weekdayWords } from '@sfr/messages';
 
 import { kitWords } from '../../components';
 import { useFormats, useT } from '../../hooks';
@@ -24,6 +24,8 @@ export const useCellText = () => {
         return t(cell ? kitWords.yes : kitWords.no);
       case 'documentKind':
         return t(documentKindWords[cell as DocumentKind]);
+      case 'choice':
+        return t(customerStatusWords[cell as CustomerStatus]);
       default:
         return String(cell);
     }

@@ -19,7 +19,7 @@ export const VIEWS = {
   customers: {
     edit: dataWords.editCustomers,
     add: dataWords.addCustomers,
-    shown: ['code', 'name', 'tax_id', 'area', 'seller', 'price_list', 'credit_limit'],
+    shown: ['code', 'name', 'shop_name', 'tax_id', 'area', 'seller', 'price_list', 'credit_limit', 'status'],
     empty: dataWords.noCustomers,
   },
   products: {

@@ -6,6 +6,7 @@ import { someOf } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { changePlans } from '../../visits';
 import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
@@ -13,6 +14,8 @@ import { customersByCode, customersByEarlierCode } from '../planning/references'
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
+
+import { planChangeOf } from './planRoutes';
 
 type Row = ImportRow<'customers'>;
 type Stored = RecordOf<typeof selectCustomers> & {
@@ -34,6 +37,8 @@ const COLUMN_OF_FIELD = {
 } as const satisfies Record<CustomerField, keyof Row>;
 
 const BLANKS = {
+  shop_name: '',
+  email: '',
   tax_id: '',
   contact: '',
   phone: '',
@@ -49,10 +54,10 @@ const BLANKS = {
 };
 
 const MERGING: Merging<Stored> = {
-  columns: ['code', 'name', ...(Object.keys(BLANKS) as (keyof typeof BLANKS)[])],
+  columns: ['code', 'name', 'status', ...(Object.keys(BLANKS) as (keyof typeof BLANKS)[])],
   subjectOf: ({ code, name }) => `${code} ${name}`,
   blanks: BLANKS,
-  defaults: {},
+  defaults: { status: 'active' },
 };
 
 /** A row under an earlier code is about the customer who has it now, unless the file lists that customer too. */
@@ -108,6 +113,9 @@ export const toCustomerRow = (
     creditLimitCents: creditLimit === null ? null : toCents(creditLimit),
     termsDays: customer.terms_days ?? 0,
     taxExempt: customer.tax_exempt ?? 0,
+    shopName: customer.shop_name ?? '',
+    email: customer.email ?? '',
+    status: customer.status ?? 'active',
     sellerCode: customer.seller ?? null,
     lat: customer.lat ?? null,
     lng: customer.lng ?? null,
@@ -132,26 +140,35 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
   );
   if (!options.isCorrection) keepSellersEdits(planning, rows, stored);
   const byCode = indexBy(stored, ({ code }) => code);
-  const changed = changedOf(await mergeRows(planning, rows, byCode, MERGING));
+  const merged = await mergeRows(planning, rows, byCode, MERGING);
+  const changed = changedOf(merged);
 
+  const save = (writeNumber: number) =>
+    insertRows(
+      sql,
+      'customers',
+      changed.map((customer) => toCustomerRow(planning, writeNumber, customer)),
+      {
+        key: ['companyId', 'id'],
+        update: [
+          ...CUSTOMER_EDITABLE_FIELDS,
+          'creditLimitCents',
+          'termsDays',
+          'taxExempt',
+          'shopName',
+          'email',
+          'status',
+          'sellerCode',
+          'updatedAt',
+          'writeNumber',
+        ],
+      },
+    );
+  const movesRoutes = merged.some(
+    ({ before, after }) => before && (before.status === 'inactive') !== (after.status === 'inactive'),
+  );
   return {
     write: (writeNumber) =>
-      insertRows(
-        sql,
-        'customers',
-        changed.map((customer) => toCustomerRow(planning, writeNumber, customer)),
-        {
-          key: ['companyId', 'id'],
-          update: [
-            ...CUSTOMER_EDITABLE_FIELDS,
-            'creditLimitCents',
-            'termsDays',
-            'taxExempt',
-            'sellerCode',
-            'updatedAt',
-            'writeNumber',
-          ],
-        },
-      ),
+      movesRoutes ? changePlans(sql, planChangeOf(planning, writeNumber), () => save(writeNumber)) : save(writeNumber),
   };
 };

@@ -1,15 +1,17 @@
 import type { ImportRow } from '@sfr/contract';
-import { groupBy } from '@sfr/domain';
+import { groupBy, indexBy, isDay, isDueOn, STOP_INTERVALS, weekdayOf } from '@sfr/domain';
 
+import { toFlag } from '../../../db/columns';
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { changePlans } from '../../visits';
+import { changePlans, type PlanChange } from '../../visits';
+import { replacesWeekday } from '../../visits/planners';
 import { matchSellers } from '../planning/knownSpellings';
 import { namedCustomers } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectRoutes } from '../records/selectRecords';
-import type { Planner } from '../types';
+import { type Planner, type Planning } from '../types';
 
 type Stop = Omit<RecordOf<typeof selectRoutes>, 'date' | 'weekday'>;
 type Row = ImportRow<'routes'> & Pick<Stop, 'slot' | 'customerId'>;
@@ -18,7 +20,7 @@ const dayOf = ({ seller, slot }: Pick<Stop, 'seller' | 'slot'>) => seller + KEY_
 const keyOf = (stop: Pick<Stop, 'seller' | 'slot' | 'customerId'>) => dayOf(stop) + KEY_GAP + stop.customerId;
 
 const REPLACING: Replacing<Stop> = {
-  columns: ['sequence', 'name'],
+  columns: ['sequence', 'name', 'every_weeks', 'week', 'extra'],
   subjectOf: ({ seller, slot, customer }) => ({ code: 'subject_stop', params: { customer, seller, slot } }),
   listOf: dayOf,
   keyOf,
@@ -28,23 +30,70 @@ const REPLACING: Replacing<Stop> = {
 export const slotOf = ({ date, weekday }: Pick<ImportRow<'routes'>, 'date' | 'weekday'>): Stop['slot'] | undefined =>
   date ?? (weekday ? `${weekday}` : undefined);
 
-/** One day's rows as stops. The day has one name, and stops without a sequence go last, in the file's order. */
-const stopsOf = (rows: Row[], stored: Stop[], isCorrection: boolean): Stop[] => {
-  const isNameGiven = rows.some(({ name }) => name !== undefined);
-  const name = (isNameGiven ? rows.find((row) => row.name)?.name : stored[0]?.name) ?? '';
-  const keys = new Set(rows.map(keyOf));
-  const others = isCorrection ? stored.filter((stop) => !keys.has(keyOf(stop))) : [];
+export const planChangeOf = ({ company, today, now, options }: Planning, writeNumber: number): PlanChange => ({
+  companyId: company.id,
+  today,
+  writeNumber,
+  now,
+  by: options.by,
+});
 
-  const storedSequenceOf = (row: Row) => stored.find((stop) => keyOf(stop) === keyOf(row))?.sequence;
-  const all = [...others, ...(isCorrection ? rows.map((row) => ({ sequence: storedSequenceOf(row), ...row })) : rows)];
+/** A column that the file lacks leaves the stop's cycle alone. A dated stop has none. */
+const cycleOf = ({ problems }: Planning, row: Row, stored: Stop | undefined) => {
+  if (isDay(row.slot)) return { every_weeks: 1, week: 1 };
+  const every = (row.every_weeks === undefined ? stored?.every_weeks : row.every_weeks) ?? 1;
+  const week = (row.week === undefined && every === stored?.every_weeks ? stored.week : row.week) ?? 1;
+  if (!STOP_INTERVALS.includes(every)) {
+    problems.add({ row: row.row, column: 'every_weeks', value: `${every}`, why: { code: 'stop_interval_unknown' } });
+  } else if (week > every) {
+    problems.add({
+      row: row.row,
+      column: 'week',
+      value: `${week}`,
+      why: { code: 'stop_week_too_late', params: { everyWeeks: every } },
+    });
+  }
+  return { every_weeks: every, week };
+};
+
+/** One day's rows as stops. The day has one name, and stops without a sequence go last, in the file's order. */
+const stopsOf = (planning: Planning, rows: Row[], stored: Stop[]): Stop[] => {
+  const isAdding = Boolean(planning.options.add || planning.options.isCorrection);
+  const givenName = rows.find((row) => row.name)?.name;
+  const keepsName = planning.options.add || rows.every((row) => row.name === undefined);
+  const name = givenName ?? (keepsName ? stored[0]?.name : undefined) ?? '';
+  const storedByKey = indexBy(stored, keyOf);
+  const addsToWeekday = isAdding ? stored.every(({ extra }) => extra === 1) : rows.every(({ extra }) => extra === 1);
+
+  const given = rows.map((row) => {
+    const before = storedByKey.get(keyOf(row));
+    const sequence = isAdding ? (row.sequence ?? before?.sequence) : row.sequence;
+    return { ...row, ...cycleOf(planning, row, before), sequence, extra: toFlag(isDay(row.slot) && addsToWeekday) };
+  });
+  const keys = new Set(rows.map(keyOf));
+  const all = [...(isAdding ? stored.filter((stop) => !keys.has(keyOf(stop))) : []), ...given];
   let last = all.reduce((most, { sequence }) => Math.max(most, sequence ?? 0), 0);
-  return all.map(({ seller, customer, customerId, slot, sequence }) => {
-    return { seller, customer, customerId, slot, name, sequence: sequence ?? ++last };
+  return all.map(({ seller, customer, customerId, slot, sequence, every_weeks, week, extra }) => {
+    return { seller, customer, customerId, slot, name, sequence: sequence ?? ++last, every_weeks, week, extra };
   });
 };
 
+/** A date that gets a route of its own loses its weekday's other stops, so they count as removed. */
+const countDisplaced = ({ changes }: Planning, incoming: Stop[], storedDays: Map<string, Stop[]>) => {
+  const replaces = (stops: Stop[] = []) => replacesWeekday(stops.map(({ extra }) => ({ isExtra: extra })));
+  for (const [day, stops] of groupBy(incoming, dayOf)) {
+    const { seller, slot } = stops[0] as Stop;
+    if (!isDay(slot) || !replaces(stops) || replaces(storedDays.get(day))) continue;
+    const staying = new Set(stops.map(({ customerId }) => customerId));
+    for (const stop of storedDays.get(dayOf({ seller, slot: `${weekdayOf(slot)}` })) ?? []) {
+      const isDue = isDueOn({ everyWeeks: stop.every_weeks, week: stop.week }, slot);
+      if (isDue && !staying.has(stop.customerId)) changes.compare({ ...stop, slot }, undefined, REPLACING);
+    }
+  }
+};
+
 export const planRoutes: Planner<'routes'> = async (planning, table) => {
-  const { sql, company, today, options, problems } = planning;
+  const { sql, company, problems } = planning;
   const customers = await namedCustomers(planning, table);
   await matchSellers(planning, table.rows);
 
@@ -59,12 +108,11 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
     .where(isAnyOf(sql, 'stops.sellerCode', new Set(placed.map(({ seller }) => seller))))
     .execute();
   const stored = sellersStops.filter((stop) => days.has(dayOf(stop)));
-  const storedDays = groupBy(stored, dayOf);
+  const storedDays = groupBy(sellersStops, dayOf);
 
-  const incoming = [...days].flatMap(([day, rows]) =>
-    stopsOf(rows, storedDays.get(day) ?? [], options.isCorrection ?? false),
-  );
+  const incoming = [...days].flatMap(([day, rows]) => stopsOf(planning, rows, storedDays.get(day) ?? []));
   const { lists, items } = await replaceLists(planning, incoming, stored, REPLACING);
+  countDisplaced(planning, incoming, storedDays);
 
   const replaceStops = async () => {
     for (const [sellerCode, stops] of groupBy(items, ({ seller }) => seller)) {
@@ -75,14 +123,14 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
         .where(isAnyOf(sql, 'slot', new Set(stops.map(({ slot }) => slot))))
         .execute();
     }
-    const stops = items.map(({ seller, slot, customerId, sequence, name }) => {
-      return { companyId: company.id, sellerCode: seller, slot, customerId, sequence, routeName: name };
+    const stops = items.map(({ seller, slot, customerId, sequence, name, every_weeks, week, extra }) => {
+      const cycle = { everyWeeks: every_weeks, week, isExtra: extra };
+      return { companyId: company.id, sellerCode: seller, slot, customerId, sequence, routeName: name, ...cycle };
     });
     await insertRows(sql, 'routeStops', stops);
   };
   const write = async (writeNumber: number) => {
-    const change = { companyId: company.id, today, writeNumber, now: planning.now, by: options.by };
-    if (lists.size > 0) await changePlans(sql, change, replaceStops);
+    if (lists.size > 0) await changePlans(sql, planChangeOf(planning, writeNumber), replaceStops);
   };
   return { write };
 };

@@ -11,6 +11,7 @@ export const selectCustomers = (sql: Sql, company: OfficeCompany) =>
   sql
     .selectFrom('customers')
     .select(['code', 'name', 'taxId as tax_id', 'contact', 'phone', 'address', 'area', 'priceListId as price_list'])
+    .select(['shopName as shop_name', 'email', 'status'])
     .select(amountOf('creditLimitCents').as('credit_limit'))
     .select([
       'termsDays as terms_days',
@@ -69,6 +70,7 @@ export const selectRoutes = (sql: Sql, company: OfficeCompany) =>
       join.onRef('customers.companyId', '=', 'stops.companyId').onRef('customers.id', '=', 'stops.customerId'),
     )
     .select(['stops.sellerCode as seller', 'code as customer', 'sequence', 'routeName as name', 'slot', 'customerId'])
+    .select(['everyWeeks as every_weeks', 'week', 'isExtra as extra'])
     .select(fragment<string | null>`case when length(slot) > 1 then slot end`.as('date'))
     .select(fragment<number | null>`case when length(slot) = 1 then cast(slot as integer) end`.as('weekday'))
     .where('stops.companyId', '=', company.id);

@@ -4,6 +4,7 @@ import { useField } from 'formik';
 
 import { CheckField, ChoiceField, InputField, NumberField } from '../../../components';
 import { useSellerChoices, useT } from '../../../hooks';
+import { useCellText } from '../useCellText';
 import { dataWords } from '../words';
 
 import { CodeField } from './CodeField';
@@ -26,6 +27,7 @@ const SellerField = ({ name, column, disabled }: Props) => {
 
 export const RecordField = ({ name, column, disabled }: Props) => {
   const t = useT();
+  const cellText = useCellText();
   const field = { name, label: t(column.label), hint: column.hint && t(column.hint), disabled };
 
   if (name === 'seller') return <SellerField name={name} column={column} disabled={disabled} />;
@@ -36,6 +38,11 @@ export const RecordField = ({ name, column, disabled }: Props) => {
   if (column.type === 'weekday') {
     const days = Object.entries(weekdayWords).map(([value, day]) => ({ value, label: t(day) }));
     return <ChoiceField {...field} choices={[{ value: '', label: t(dataWords.none) }, ...days]} />;
+  }
+  if (column.type === 'choice') {
+    return (
+      <ChoiceField {...field} choices={column.choices.map((value) => ({ value, label: cellText(column, value) }))} />
+    );
   }
   if (column.type === 'number') {
     const { min, max, decimals, required } = column;

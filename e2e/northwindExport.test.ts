@@ -172,7 +172,7 @@ describeWithData('northwind')("Northwind's 830 orders, up through the seller API
     /** What the check says that Tryton will show less ours, order by order. */
     const predictedDifferences = async () => {
       const profile = exportProfileSchema.parse({});
-      const format = findFormat('tryton', { company: world.company, profile });
+      const format = findFormat('orders', 'tryton', { company: world.company, profile });
       const orders = await world.backend.db.read((sql) => sampleOrders(sql, world.company, profile, 830));
       return orders.map((order) => format.check(order)[0]?.difference ?? { net: 0, tax: 0, total: 0 });
     };

@@ -1,9 +1,9 @@
 // What the phone and the desk can use: nothing here needs Node.
 export * from './reading/readTypedNumber';
-export * from './writing/codeFields';
-export { FIELDS as LAYOUT_FIELDS } from './writing/layouts/fields';
+export { type CodeToConfirm, codesToStore, confirmedCodes } from './writing/codes';
+export { fieldOf } from './writing/layouts/columns';
 export { builtInLayout } from './writing/layouts/builtInLayouts';
-export { codesOf, formatLabel, type FormatSummary, listFormats } from './writing/listFormats';
+export { codesToConfirm, formatLabel, type FormatSummary, listFormats, usualFormat } from './writing/listFormats';
 export * from './writing/ordersCopyCsv';
 export * from './writing/reports/reportCsv';
 export * from './writing/reports/reportPage';

@@ -3,7 +3,7 @@ import { groupBy, lineTaxesOf, lineTotalOf, orderTotalsOf } from '@sfr/domain';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { findFormat, type FrozenOrder, writeOrders } from '../src/writing';
+import { findFormat, type FrozenOrder, writeFiles, codesToConfirm, codesToStore } from '../src/writing';
 
 export const COMPANY = { id: 'acme', name: 'Acme Wholesale', currency: 'USD', taxRate: 0.19 };
 
@@ -40,11 +40,12 @@ export const frozen = ({ lines = [{}], customer = {}, document = 1, taxRate = 0.
       },
       ...customer,
     },
-    lines: priced.map(({ lineTotal, ...line }, index) => ({
+    lines: priced.map(({ lineTotal, productName = 'Rice', ...line }, index) => ({
       ...{
         line: index + 1,
-        ownCode: line.productCode,
-        productName: 'Rice',
+        accountingCode: line.productCode,
+        accountingName: productName,
+        taxRate,
         barcode: null,
         supplier: 'Mill',
         unit: 'unit',
@@ -62,14 +63,24 @@ export const manyOrders = (count: number, linesEach: number) =>
 
 export const contextOf = (profile = {}) => ({ company: COMPANY, profile: exportProfileSchema.parse(profile) });
 
-export const formatOf = (name: string, profile = {}) => findFormat(name, contextOf(profile))!;
+export const formatOf = (name: string, profile = {}) => findFormat('orders', name, contextOf(profile))!;
+
+export const paymentFormatOf = (name: string, profile = {}) => findFormat('payments', name, contextOf(profile))!;
+
+/** A format's defaults as the profile stores them once they are confirmed. */
+export const defaultCodesOf = (format: string) => {
+  const { profile } = contextOf();
+  const saved = { profile, taxRates: [COMPANY.taxRate], units: [], sellers: [{ code: 'S1' }] };
+  const fields = codesToConfirm(format, COMPANY, saved).map(({ field, code }) => [field, code]);
+  return codesToStore(format, Object.fromEntries(fields), profile);
+};
 
 export const ownFormat = (layout: object, profile = {}) =>
   formatOf('Own', { ...profile, layouts: [{ name: 'Own', ...layout }] });
 
 export const filesOf = async (format, ...pages: FrozenOrder[][]) => {
   const pieces = [];
-  for await (const piece of writeOrders(format, pages, 'batch')) pieces.push(piece);
+  for await (const piece of writeFiles(format, pages, 'batch')) pieces.push(piece);
   return [...groupBy(pieces, (piece) => piece.file.name)].map(([name, parts]) => {
     const bytes = Buffer.concat(parts.map((part) => part.bytes));
     return { name, bytes, text: bytes.toString(), documents: parts.flatMap((part) => part.documents) };

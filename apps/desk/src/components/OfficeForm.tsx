@@ -69,13 +69,24 @@ export const OfficeForm = <Values extends FormikValues, Fields extends object = 
     form.resetForm({ values: config.initialValues, status: form.status });
   }, [form, config.initialValues]);
 
+  // A save that a field stops must not look as if nothing happened, however far away that field is.
+  const element = useRef<HTMLFormElement>(null);
+  const refusedSave = form.isSubmitting ? 0 : form.submitCount;
+  useEffect(() => {
+    const mistake = refusedSave > 0 ? element.current?.querySelector<HTMLElement>('[aria-invalid=true]') : null;
+    mistake?.focus();
+    mistake?.scrollIntoView({ block: 'center' });
+  }, [refusedSave]);
+
   const choose = (field: string, keeps: Clash['keeps']) =>
     setClashes(clashes.map((clash) => (clash.field === field ? { ...clash, keeps } : clash)));
 
   return (
     <FormikProvider value={form}>
       <ClashContext value={{ clashes, choose, looks }}>
-        <Form noValidate>{children}</Form>
+        <Form noValidate ref={element}>
+          {children}
+        </Form>
       </ClashContext>
     </FormikProvider>
   );

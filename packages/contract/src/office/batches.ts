@@ -2,7 +2,7 @@ import { BATCH_STATUSES, LIMITS } from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
-import { amountSchema, daySchema, instantSchema } from '../primitives';
+import { amountSchema, daySchema, instantSchema, messageSchema } from '../primitives';
 
 import { endpoint, FILE, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 import { blockedOrderSchema, checkItemSchema, controlTotalsSchema, exportCheckSchema } from './exportCheck';
@@ -57,6 +57,7 @@ export const batchDetailSchema = batchSchema.extend({
   documentPrefix: z.string(),
   /** What the target does when it is given the same orders again. */
   secondImport: z.string(),
+  secondImportWhy: messageSchema,
   /** Empty while the files of an interrupted export have not been made. Downloading makes them. */
   files: z.array(batchFileSchema),
   voids: z.array(batchVoidSchema),
@@ -169,7 +170,7 @@ export const batchesApi = {
     access: 'manage',
     params: batchParams,
     body: voidRequestSchema,
-    answer: z.object({ freed: controlTotalsSchema, warning: z.string() }),
+    answer: z.object({ freed: controlTotalsSchema, warning: z.string(), why: messageSchema }),
   }),
 };
 

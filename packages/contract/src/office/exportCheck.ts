@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { amountSchema } from '../primitives';
+import { amountSchema, messageSchema } from '../primitives';
 
 import { formatFindingSchema } from './layouts';
 
@@ -21,7 +21,9 @@ const FIX_PLACES = formatFindingSchema.shape.fix.unwrap().shape.place.options;
 export const checkItemSchema = z.object({
   kind: z.string(),
   level: z.enum(CHECK_LEVELS),
+  /** `why` in English. */
   message: z.string(),
+  why: messageSchema,
   /** Where it is put right. `key` is our own code of a customer or product. Without one, see the orders themselves. */
   fix: z.object({ place: z.enum([...FIX_PLACES, 'books']), key: z.string() }).nullable(),
   orders: z.number(),
@@ -32,7 +34,9 @@ export const checkItemSchema = z.object({
 export const blockedOrderSchema = z.object({
   document: z.number(),
   number: z.string(),
+  /** `whys` in English. */
   reasons: z.array(z.string()),
+  whys: z.array(messageSchema),
 });
 
 export const exportCheckSchema = z.object({

@@ -6,7 +6,7 @@ import { baseSchema, editSchemaOf } from './edits';
 import { endpoint, flagParam, pageOf, pageQuery } from './endpoint';
 import { exportProfileSchema, formatCodesSchema } from './layouts';
 
-const { format, documentPrefix, closedThrough, dateOrder } = exportProfileSchema.shape;
+const { format, paymentFormat, documentPrefix, closedThrough, dateOrder } = exportProfileSchema.shape;
 
 const oneLine = (maxLength: number) =>
   z
@@ -19,10 +19,11 @@ const oneLine = (maxLength: number) =>
 export const profileChangeSchema = editSchemaOf(
   z.object({
     format: format.unwrap(),
+    paymentFormat: paymentFormat.unwrap(),
     documentPrefix: documentPrefix.unwrap(),
     closedThrough: closedThrough.unwrap(),
     dateOrder: dateOrder.unwrap(),
-    /** The number that the next accepted order gets. It can only be raised. */
+    /** The number that the next accepted order gets. It must be above every number that is used. */
     nextDocument: z.int().min(1).max(MAX_DOCUMENT_START),
     /** Confirms one format's account and tax codes. */
     codes: formatCodesSchema,
@@ -35,6 +36,7 @@ export const savedProfileSchema = z.object({
   /** The company's rate and those of its unexported orders, each of which needs a tax code. */
   taxRates: z.array(z.number()),
   units: z.array(z.string()),
+  sellers: z.array(z.object({ code: z.string(), name: z.string() })),
 });
 
 export const ACCOUNTING_NAME_KINDS = ['customer', 'product'] as const;
@@ -87,7 +89,8 @@ export const profileApi = {
   changeCodes: endpoint({
     method: 'PATCH',
     path: '/profile/codes/:format',
-    summary: "Confirm a format's codes, changing some. They are named as accounts, `tax:RATE` and `unit:UNIT`",
+    summary:
+      "Confirm a format's codes, changing some. They are named as in the profile, or `tax:RATE`, `account:RATE`, `unit:UNIT`, `seller:CODE`",
     access: 'manage',
     params: formatCodesSchema.pick({ format: true }),
     body: z.object({ codes: z.record(z.string(), oneLine(LIMITS.nameLength)), base: baseSchema }),

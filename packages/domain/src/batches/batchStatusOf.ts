@@ -8,3 +8,7 @@ export const batchStatusOf = (batch: { orders: number; voidedOrders: number; del
   if (batch.deliveredAt === null) return 'undelivered';
   return batch.voidedOrders > 0 ? 'partly_voided' : 'delivered';
 };
+
+export const BATCH_KINDS = ['orders', 'payments'] as const;
+
+export type BatchKind = (typeof BATCH_KINDS)[number];

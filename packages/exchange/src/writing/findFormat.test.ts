@@ -1,9 +1,8 @@
 import { BUILT_IN_FORMATS } from '@sfr/contract';
 
-import { contextOf, formatOf, frozen, ownFormat, recordsOf, textOf } from '../../test/writing';
+import { contextOf, formatOf, frozen, ownFormat, recordsOf, textOf, defaultCodesOf } from '../../test/writing';
 
 import { findFormat } from './findFormat';
-import { codesOf } from './listFormats';
 
 const brief = (findings) =>
   findings.map(
@@ -13,14 +12,17 @@ const brief = (findings) =>
 const check = (name, order, profile = {}) => brief(formatOf(name, profile).check(frozen(order)));
 
 test('a name that is no format finds nothing', () => {
-  expect(['nope', 'constructor'].map((name) => findFormat(name, contextOf()))).toEqual([undefined, undefined]);
+  expect(['nope', 'constructor'].map((name) => findFormat('orders', name, contextOf()))).toEqual([
+    undefined,
+    undefined,
+  ]);
 });
 
 describe('codes', () => {
   test.each(BUILT_IN_FORMATS)('%s takes a plain order on its defaults, and again once they are confirmed', (name) => {
-    const codes = [codesOf(name, contextOf().profile, 0.19)];
+    const codes = [defaultCodesOf(name)];
     expect([...check(name, {}), ...check(name, { taxRate: 0 }), ...check(name, {}, { codes })]).toEqual([]);
-    expect(formatOf(name, { codes }).notices).toEqual([]);
+    expect(brief(formatOf(name, { codes }).notices)).toEqual(name === 'odoo' ? ['notes ambiguous codes odoo'] : []);
   });
 
   test('a format that writes codes has a notice until they are confirmed', () => {
@@ -28,10 +30,10 @@ describe('codes', () => {
     expect(formatOf('sage50').notices[0].message).toContain('"4000", "T1"');
   });
 
-  test.each(['xero', 'quickbooks-online', 'quickbooks-iif', 'sage50', 'odoo', 'tryton', 'ubl'])(
+  test.each(['xero', 'quickbooks-online', 'quickbooks-iif', 'sage50', 'odoo', 'tryton', 'ubl', 'siigo'])(
     '%s stops an order at a rate that has no confirmed code',
     (name) => {
-      const profile = { codes: [codesOf(name, contextOf().profile, 0.19)] };
+      const profile = { codes: [defaultCodesOf(name)] };
       expect(check(name, { taxRate: 0.16, lines: [{}, {}] }, profile)).toEqual([`blocks missing_value codes ${name}`]);
     },
   );
@@ -49,7 +51,7 @@ describe('codes', () => {
     ['journal', { salesAccount: 'income:shop  sales' }, 'not_allowed'],
     ['journal', { taxAccount: '' }, 'missing_value'],
   ])('%s refuses %j', (name, change, kind) => {
-    const codes = [{ ...codesOf(name, contextOf().profile, 0.19), ...change }];
+    const codes = [{ ...defaultCodesOf(name), ...change }];
     expect(check(name, {}, { codes })).toEqual([`blocks ${kind} codes ${name}`]);
   });
 });
@@ -60,7 +62,7 @@ describe('lengths', () => {
     ['quickbooks-iif', 41, (name) => ({ customer: { name } }), 'customer C1'],
     ['quickbooks-iif', 11, (documentName) => ({ documentName }), 'numbering quickbooks-iif'],
     ['quickbooks-online', 21, (documentName) => ({ documentName }), 'numbering quickbooks-online'],
-    ['xero', 30, (productCode) => ({ lines: [{}, { productCode, ownCode: 'P9' }] }), 'product P9'],
+    ['xero', 30, (accountingCode) => ({ lines: [{}, { productCode: 'P9', accountingCode }] }), 'product P9'],
   ])('%s takes an identifier of %i characters, and stops a longer one', (name, most, orderWith, fix) => {
     expect(check(name, orderWith('X'.repeat(most)))).toEqual([]);
     expect(check(name, orderWith('X'.repeat(most + 1)))).toEqual([`blocks too_long ${fix}`]);

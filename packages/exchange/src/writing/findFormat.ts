@@ -1,51 +1,88 @@
-import type { FormatFinding } from '@sfr/contract';
+import { CODE_NAMES, type FormatFinding, type Layout } from '@sfr/contract';
+import type { BatchKind } from '@sfr/domain';
 
+import { confirmedCodes, resolveCodes } from './codes';
+import type { ExportFormat, FormatContext, FormatWriter } from './exportFormat';
 import { distinctFindings, note } from './findings';
-import { iifFormat } from './formats/iifFormat';
-import { journalFormat } from './formats/journalFormat';
-import { jsonFormat } from './formats/jsonFormat';
+import { iifOrders, iifPayments } from './formats/iifFormat';
+import { journalOrders, journalPayments } from './formats/journalFormat';
+import { jsonOrders, jsonPayments } from './formats/jsonFormat';
 import { layoutFormat } from './formats/layoutFormat';
+import { siigoReceipts } from './formats/siigoReceipts';
 import { ublFormat } from './formats/ublFormat';
-import { confirmedCodes, findSource, type FormatSource, type FormatSummary } from './listFormats';
-import type { FormatContext, FormatWriter, OrderFormat } from './orderFormat';
-import { resolveCodes } from './targets/resolveCodes';
-import type { Codes } from './targets/target';
+import type { FrozenByKind } from './frozen';
+import { tableOf } from './layouts/columns';
+import { findSource, type FormatSource } from './listFormats';
+import { hasExternalTaxIds } from './targets/rules';
+import type { Codes, Target } from './targets/target';
 
-const writerOf = ({ summary, target, layout }: FormatSource, codes: Codes, context: FormatContext): FormatWriter => {
-  if (layout) return layoutFormat(layout, codes, target);
-  if (summary.name === 'quickbooks-iif') return iifFormat(codes, target);
-  if (summary.name === 'ubl') return ublFormat(codes, target, context.company);
-  return summary.name === 'journal' ? journalFormat(codes) : jsonFormat();
+type WriterMaker<Frozen> = (codes: Codes, target: Target, company: FormatContext['company']) => FormatWriter<Frozen>;
+
+/** The formats that are not one table. */
+const WRITERS: { [Kind in BatchKind]: Partial<Record<string, WriterMaker<FrozenByKind[Kind]>>> } = {
+  orders: { 'quickbooks-iif': iifOrders, ubl: ublFormat, journal: journalOrders, json: jsonOrders },
+  payments: { 'quickbooks-iif': iifPayments, siigo: siigoReceipts, journal: journalPayments, json: jsonPayments },
 };
 
-const defaultCodeNotices = (summary: FormatSummary, codes: Codes, taxRate: number): FormatFinding[] => {
-  const inUse = summary.accounts.map((account) => codes[account]);
-  if (summary.usesTaxCodes) inUse.push(codes.taxCodeOf(taxRate));
-  const listed = inUse.flatMap((code) => (code === '' ? [] : `"${code}"`)).join(', ');
-  if (listed === '') return [];
-  const message = `${summary.label} is on default codes (${listed}). Confirm or change them in the profile`;
-  return [note('default_codes', message, { place: 'codes', key: summary.name })];
+/** Odoo reads a column as external ids when its heading ends in "/id". */
+export const layoutWithCodes = (layout: Layout, codes: Codes): Layout => {
+  if (layout.basedOn !== 'odoo' || !hasExternalTaxIds(codes)) return layout;
+  const columns = layout.columns.map((column) =>
+    column.field === 'tax_code' ? { ...column, heading: column.heading.replace(/(\/id)?$/, '/id') } : column,
+  );
+  return { ...layout, columns };
 };
 
-export const formatFrom = (source: FormatSource, context: FormatContext): OrderFormat & { codes: Codes } => {
-  const { summary, target } = source;
-  const confirmed = confirmedCodes(summary.name, context.profile);
-  const codes = resolveCodes(summary.name, target, confirmed);
-  const writer = writerOf(source, codes, context);
+const noticesOf = (
+  { name, label, uses, target }: FormatSource,
+  codes: Codes,
+  context: FormatContext,
+): FormatFinding[] => {
+  const confirmed = confirmedCodes(name, context.profile);
+  const isTaxed = uses.includes('taxCodes');
+  const defaults = CODE_NAMES.filter((code) => uses.includes(code) && confirmed?.[code] === undefined).map(
+    (code) => codes[code],
+  );
+  if (isTaxed && !confirmed) defaults.push(codes.taxCodeOf(context.company.taxRate));
+  const listed = [...new Set(defaults)].flatMap((code) => (code === '' ? [] : `"${code}"`));
+  const why = { code: 'default_codes', params: { format: label, codes: listed } } as const;
+  return [
+    ...(listed.length > 0 ? [note('default_codes', why, { place: 'codes', key: name })] : []),
+    ...(isTaxed ? (target.taxNotices?.(codes) ?? []) : []),
+  ];
+};
+
+export const formatFrom = <Kind extends BatchKind>(
+  kind: Kind,
+  source: FormatSource,
+  context: FormatContext,
+): ExportFormat<FrozenByKind[Kind]> & { codes: Codes } => {
+  const { name, label, target, layout } = source;
+  const codes = resolveCodes(name, target, context);
+  const writer = layout
+    ? layoutFormat(tableOf(kind, layoutWithCodes(layout, codes)), codes, target)
+    : WRITERS[kind][name]?.(codes, target, context.company);
+  if (!writer) throw new Error(`The format ${name} has no writer for ${kind}`);
+  const checks: NonNullable<Target['checks']> = target.checks ?? {};
+  const targetCheck = checks[kind];
   return {
     ...writer,
-    name: summary.name,
-    label: summary.label,
-    secondImport: summary.secondImport,
+    name,
+    label,
+    secondImport: kind === 'orders' ? target.secondImport : { code: 'again_payments' },
     codes,
-    notices: confirmed ? [] : defaultCodeNotices(summary, codes, context.company.taxRate),
-    needsCheck: writer.needsCheck || target.check !== undefined,
-    check: (order) => distinctFindings([...writer.check(order), ...(target.check?.(order, codes) ?? [])]),
+    notices: noticesOf(source, codes, context),
+    needsCheck: writer.needsCheck || targetCheck !== undefined,
+    check: (document) => distinctFindings([...writer.check(document), ...(targetCheck?.(document, codes) ?? [])]),
   };
 };
 
 /** A built-in format or one of the company's own layouts, by name. */
-export const findFormat = (name: string, context: FormatContext): OrderFormat | undefined => {
-  const source = findSource(name, context.profile);
-  return source && formatFrom(source, context);
+export const findFormat = <Kind extends BatchKind>(
+  kind: Kind,
+  name: string,
+  context: FormatContext,
+): ExportFormat<FrozenByKind[Kind]> | undefined => {
+  const source = findSource(kind, name, context.profile);
+  return source && formatFrom(kind, source, context);
 };

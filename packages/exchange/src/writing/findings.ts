@@ -1,25 +1,24 @@
 import type { FormatFinding } from '@sfr/contract';
-
-type Kind = FormatFinding['kind'];
+import { inEnglish, type Message } from '@sfr/messages';
 
 export type Fix = NonNullable<FormatFinding['fix']>;
 
-export const problem = (kind: Kind, message: string, fix: Fix | null): FormatFinding => ({
-  kind,
-  blocking: true,
-  message,
-  fix,
-});
+const finding =
+  (blocking: boolean) =>
+  (kind: FormatFinding['kind'], why: Message, fix: Fix | null): FormatFinding => ({
+    kind,
+    blocking,
+    message: inEnglish(why),
+    why,
+    fix,
+  });
 
-export const note = (kind: Kind, message: string, fix: Fix | null): FormatFinding => ({
-  kind,
-  blocking: false,
-  message,
-  fix,
-});
+export const problem = finding(true);
 
-/** One of each, since an order's lines often share a fault. */
+export const note = finding(false);
+
+/** One of each, since a document's lines often share a fault. */
 export const distinctFindings = (findings: FormatFinding[]): FormatFinding[] =>
   findings.length < 2
     ? findings
-    : [...new Map(findings.map((finding) => [`${finding.fix?.key}\n${finding.message}`, finding])).values()];
+    : [...new Map(findings.map((each) => [JSON.stringify([each.why, each.fix]), each])).values()];

@@ -1,11 +1,11 @@
 export * from '../portable';
-export * from './codeFields';
+export * from './codes';
 export * from './customersFile';
-export * from './exampleOrders';
+export * from './examples';
 export { findFormat } from './findFormat';
-export * from './frozenOrder';
-export * from './orderFormat';
+export * from './frozen';
+export * from './exportFormat';
 export * from './previewLayout';
 export * from './reports/reportWorkbook';
 export { XLSX_MEDIA_TYPE } from './workbook';
-export * from './writeOrders';
+export * from './writeFiles';

@@ -9,7 +9,7 @@ import {
   toCents,
 } from '@sfr/domain';
 
-import type { FrozenLine, FrozenOrder } from './frozenOrder';
+import type { FrozenLine, FrozenOrder } from './frozen';
 
 export const amountBeforeDiscount = ({ qty, unitPrice }: FrozenLine): Amount =>
   lineTotalOf({ qty, unitPrice, discountPct: 0 });

@@ -1,96 +1,91 @@
 import {
-  type Account,
-  ACCOUNTS,
   BUILT_IN_FORMATS,
   type BuiltInFormat,
+  CODE_NAMES,
   type ExportProfile,
-  type FormatCodes,
   isBuiltInFormat,
   type Layout,
-  type LayoutField,
-  TABLE_FORMATS,
+  layoutSchema,
+  PAYMENT_FORMATS,
+  type SavedProfile,
 } from '@sfr/contract';
+import { BATCH_KINDS, type BatchKind } from '@sfr/domain';
+import { type Message, plainText } from '@sfr/messages';
 
-import { builtInLayout, followsDateOrder } from './layouts/builtInLayouts';
-import { resolveCodes } from './targets/resolveCodes';
-import type { Target } from './targets/target';
+import { type CodeToConfirm, listCodes, resolveCodes } from './codes';
+import type { FormatContext } from './exportFormat';
+import { builtInLayout, followsDateOrder, isTableFormat } from './layouts/builtInLayouts';
+import { fieldOf } from './layouts/columns';
+import type { CodeUse, Target } from './targets/target';
 import { TARGETS } from './targets/targets';
 
-/** Which of the profile's codes a format writes. */
-interface CodesUsed {
-  accounts: Account[];
-  usesTaxCodes: boolean;
-  usesUnitCodes: boolean;
-}
+const FORMATS: Record<BatchKind, readonly BuiltInFormat[]> = { orders: BUILT_IN_FORMATS, payments: PAYMENT_FORMATS };
 
-export interface FormatSummary extends CodesUsed {
+const CODE_USES: readonly CodeUse[] = [...CODE_NAMES, 'taxCodes', 'taxAccounts', 'unitCodes', 'sellerCodes'];
+
+export interface FormatSummary {
   name: string;
-  label: string;
-  secondImport: string;
+  label: Message;
   isOwn: boolean;
   usesDateOrder: boolean;
 }
 
-/** A format with what it is made from. `layout` is null for those that are not one table. */
-export interface FormatSource {
-  summary: FormatSummary;
+/** A format of one kind, with what it is made from. `layout` is null for those that are not one table. */
+export interface FormatSource extends FormatSummary {
   target: Target;
   layout: Layout | null;
+  /** Which of the profile's codes it writes. */
+  uses: CodeUse[];
 }
 
-const ACCOUNT_FIELDS: Record<Account, LayoutField> = {
-  receivableAccount: 'receivable_account',
-  salesAccount: 'sales_account',
-  discountAccount: 'discount_account',
-  taxAccount: 'tax_account',
+export const formatLabel = (name: string): Message => (isBuiltInFormat(name) ? TARGETS[name].label : plainText(name));
+
+const summaryOf = (name: string): FormatSummary => ({
+  name,
+  label: formatLabel(name),
+  isOwn: !isBuiltInFormat(name),
+  usesDateOrder: followsDateOrder(name),
+});
+
+export const layoutSource = (layout: Layout): FormatSource => ({
+  ...summaryOf(layout.name),
+  target: TARGETS[layout.basedOn],
+  layout,
+  uses: layout.columns.flatMap(({ field }) => fieldOf(layout.kind, field).uses ?? []),
+});
+
+/** A company's own layout comes first, since it may be older than a built-in format of its name. */
+export const findSource = (kind: BatchKind, name: string, profile: ExportProfile): FormatSource | undefined => {
+  const stored = profile.layouts.find((layout) => layout.name === name);
+  // A batch of the first release keeps a copy of its profile as it was then.
+  const own = stored && layoutSchema.parse(stored);
+  if (own?.kind === kind) return layoutSource(own);
+  if (isTableFormat(kind, name)) return layoutSource(builtInLayout(kind, name, profile.dateOrder));
+  const target = isBuiltInFormat(name) && FORMATS[kind].includes(name) ? TARGETS[name] : undefined;
+  return target && { ...summaryOf(name), target, layout: null, uses: target.uses?.[kind] ?? [] };
 };
 
-const codesUsedBy = (target: Target, layout: Layout | null): CodesUsed => {
-  const has = (field: LayoutField) => layout?.columns.some((column) => column.field === field);
-  return {
-    accounts: ACCOUNTS.filter((account) => has(ACCOUNT_FIELDS[account]) ?? target.accounts?.[account] !== undefined),
-    usesTaxCodes: has('tax_code') ?? target.taxCodeOf !== undefined,
-    usesUnitCodes: has('unit_code') ?? target.unitCodeOf !== undefined,
-  };
+/** The built-in formats, then the company's own layouts: all of them, or those that take one kind. */
+export const listFormats = ({ layouts }: ExportProfile, kind?: BatchKind): FormatSummary[] => {
+  const own = layouts.filter((layout) => layout.kind === (kind ?? layout.kind)).map(({ name }) => name);
+  return [...new Set([...FORMATS[kind ?? 'orders'], ...own])].map(summaryOf);
 };
 
-const builtInSource = (name: BuiltInFormat, { dateOrder }: ExportProfile): FormatSource => {
-  const target = TARGETS[name];
-  const table = TABLE_FORMATS.find((format) => format === name);
-  const layout = table ? builtInLayout(table, dateOrder) : null;
-  const { label, secondImport } = target;
-  const summary = { name, label, secondImport, isOwn: false, usesDateOrder: followsDateOrder(name) };
-  return { summary: { ...summary, ...codesUsedBy(target, layout) }, target, layout };
+/** The format of an export that names none. */
+export const usualFormat = (kind: BatchKind, { format, paymentFormat, layouts }: ExportProfile): string => {
+  if (kind === 'orders') return format;
+  const system = layouts.find(({ name }) => name === format)?.basedOn ?? format;
+  return paymentFormat ?? PAYMENT_FORMATS.find((name) => name === system) ?? 'csv';
 };
 
-export const ownSource = (layout: Layout): FormatSource => {
-  const { name, basedOn } = layout;
-  const target = TARGETS[basedOn];
-  const summary = { name, label: name, secondImport: target.secondImport, isOwn: true, usesDateOrder: false };
-  return { summary: { ...summary, ...codesUsedBy(target, layout) }, target, layout };
-};
-
-export const findSource = (name: string, profile: ExportProfile): FormatSource | undefined => {
-  if (isBuiltInFormat(name)) return builtInSource(name, profile);
-  const layout = profile.layouts.find((own) => own.name === name);
-  return layout && ownSource(layout);
-};
-
-export const formatLabel = (format: BuiltInFormat): string => TARGETS[format].label;
-
-/** The built-in formats, then the company's own layouts. */
-export const listFormats = (profile: ExportProfile): FormatSummary[] =>
-  [...BUILT_IN_FORMATS.map((name) => builtInSource(name, profile)), ...profile.layouts.map(ownSource)].map(
-    (source) => source.summary,
-  );
-
-export const confirmedCodes = (format: string, profile: ExportProfile): FormatCodes | undefined =>
-  profile.codes.find((codes) => codes.format === format);
-
-/** The codes that the company confirmed for a format, or else the defaults for it to confirm. */
-export const codesOf = (format: string, profile: ExportProfile, taxRate: number): FormatCodes => {
-  const target = findSource(format, profile)?.target ?? TARGETS.csv;
-  const { taxCodeOf, unitCodeOf, ...accounts } = resolveCodes(format, target);
-  const taxCodes = [{ rate: taxRate, code: taxCodeOf(taxRate) }];
-  return confirmedCodes(format, profile) ?? { ...accounts, taxCodes, unitCodes: [] };
+/** The codes that a format uses for orders and for payments, saved or default. */
+export const codesToConfirm = (
+  format: string,
+  company: FormatContext['company'],
+  saved: SavedProfile,
+): CodeToConfirm[] => {
+  const sources = BATCH_KINDS.flatMap((kind) => findSource(kind, format, saved.profile) ?? []);
+  const uses = CODE_USES.filter((use) => sources.some((source) => source.uses.includes(use)));
+  const codes = resolveCodes(format, sources[0]?.target ?? TARGETS.csv, { company, profile: saved.profile });
+  return listCodes(codes, uses, saved);
 };

@@ -1,9 +1,12 @@
+import { exportProfileSchema } from '@sfr/contract';
 import { addDays, type Customer, isConfirmed, lineTaxesOf, type Order } from '@sfr/domain';
 
-import type { FrozenOrder } from './frozenOrder';
+import { resolveCodes } from './codes';
+import type { FrozenOrder } from './frozen';
 import { builtInLayout } from './layouts/builtInLayouts';
+import { tableOf } from './layouts/columns';
 import { layoutText } from './layouts/layoutText';
-import { resolveCodes } from './targets/resolveCodes';
+import { TARGETS } from './targets/targets';
 
 interface CopyContext {
   customerOf: (id: string) => Customer | undefined;
@@ -30,7 +33,9 @@ const asFrozen = (order: Order, { customerOf, sellerCode, currency }: CopyContex
     lines: order.lines.map((line, index) => ({
       ...line,
       line: index + 1,
-      ownCode: line.productCode,
+      accountingCode: line.productCode,
+      accountingName: line.productName,
+      taxRate: line.taxRate ?? order.taxRate,
       barcode: null,
       supplier: line.supplierName,
       unit: '',
@@ -42,7 +47,13 @@ const asFrozen = (order: Order, { customerOf, sellerCode, currency }: CopyContex
 
 /** A phone's confirmed orders in the columns of the `csv` format. Every row is marked as a copy: it is not a batch. */
 export const ordersCopyCsv = (orders: readonly Order[], context: CopyContext): string => {
-  const codes = resolveCodes('csv', {});
-  const { start, textOf } = layoutText({ ...builtInLayout('csv'), encoding: 'utf-8-bom' }, codes);
+  const codes = resolveCodes('csv', TARGETS.csv, {
+    company: { id: '', name: '', currency: context.currency, taxRate: 0 },
+    profile: exportProfileSchema.parse({}),
+  });
+  const { start, textOf } = layoutText(
+    tableOf('orders', { ...builtInLayout('orders', 'csv'), encoding: 'utf-8-bom' }),
+    codes,
+  );
   return start + textOf(orders.filter(isConfirmed).map((order) => asFrozen(order, context)));
 };

@@ -1,22 +1,29 @@
 import type { Layout } from '@sfr/contract';
+import type { BatchKind } from '@sfr/domain';
 
-import { formatFrom } from './findFormat';
+import type { FormatContext } from './exportFormat';
+import { formatFrom, layoutWithCodes } from './findFormat';
 import { distinctFindings } from './findings';
-import type { FrozenOrder } from './frozenOrder';
+import type { FrozenByKind } from './frozen';
+import { tableOf } from './layouts/columns';
 import { layoutText } from './layouts/layoutText';
-import { ownSource } from './listFormats';
-import type { FormatContext } from './orderFormat';
+import { layoutSource } from './listFormats';
 
-const LINES_SHOWN = 4;
+const ROWS_SHOWN = 4;
 
-/** The first lines of some orders as a layout would write them, and what its check finds in the whole orders. */
-export const previewLayout = (layout: Layout, orders: readonly FrozenOrder[], context: FormatContext) => {
-  const format = formatFrom(ownSource(layout), context);
-  const { headingRows, start, rowsOf, textOf } = layoutText(layout, format.codes);
-  const shown = orders.map((order) => ({ ...order, lines: order.lines.slice(0, LINES_SHOWN) }));
+/** The first rows of some documents as a layout would write them, and what its check finds in the whole documents. */
+export const previewLayout = <Kind extends BatchKind>(
+  kind: Kind,
+  layout: Layout,
+  documents: readonly FrozenByKind[Kind][],
+  context: FormatContext,
+) => {
+  const { codes, notices, check } = formatFrom(kind, layoutSource(layout), context);
+  const { headingRows, start, rowsOf, joined } = layoutText(tableOf(kind, layoutWithCodes(layout, codes)), codes);
+  const rows = documents.flatMap((document) => rowsOf(document).slice(0, ROWS_SHOWN));
   return {
-    rows: [...headingRows, ...shown.flatMap(rowsOf)],
-    text: layout.file === 'workbook' ? null : start + textOf(shown),
-    findings: distinctFindings([...format.notices, ...orders.flatMap(format.check)]),
+    rows: [...headingRows, ...rows],
+    text: layout.file === 'workbook' ? null : start + joined(rows),
+    findings: distinctFindings([...notices, ...documents.flatMap(check)]),
   };
 };

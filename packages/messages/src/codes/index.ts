@@ -4,6 +4,7 @@ import { customerCodes } from './customers';
 import { exportCodes } from './export';
 import { fieldCodes } from './fields';
 import { fileCodes } from './files';
+import { formatCodes } from './formats';
 import { importCodes } from './imports';
 import { orderCodes } from './orders';
 import { paymentCodes } from './payments';
@@ -19,6 +20,7 @@ export const CODES = {
   ...exportCodes,
   ...fieldCodes,
   ...fileCodes,
+  ...formatCodes,
   ...importCodes,
   ...orderCodes,
   ...paymentCodes,

@@ -16,6 +16,7 @@ import * as cover from './013-cover';
 import * as billing from './014-billing';
 import * as uploadVerdicts from './015-upload-verdicts';
 import * as shopsAndStops from './016-shops-and-stops';
+import * as exportProfile from './017-export-profile';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '014-billing': billing,
   '015-upload-verdicts': uploadVerdicts,
   '016-shops-and-stops': shopsAndStops,
+  '017-export-profile': exportProfile,
 };

@@ -29,6 +29,8 @@ export interface CompanyTables {
     epoch: string;
     restoredAt: Instant | null;
     lastDocument: number;
+    /** Orders that a restore lost may have had numbers up to this one. */
+    lastLostDocument: number;
     lastBatch: number;
     /** The current portfolio; null until one is imported. */
     portfolioId: string | null;

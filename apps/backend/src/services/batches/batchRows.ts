@@ -1,6 +1,7 @@
 import type { Batch, CheckItem } from '@sfr/contract';
 import { batchStatusOf, fromCents } from '@sfr/domain';
 import type { FormatContext } from '@sfr/exchange';
+import { knownOr } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -14,7 +15,7 @@ export type BatchRow = Omit<Tables['batches'], 'settings' | 'checkItems'>;
 export type BatchKey = Pick<BatchRow, 'companyId' | 'number'>;
 
 export interface BatchSettings extends FormatContext {
-  products: [ownCode: string, BatchProduct][];
+  products: [productCode: string, BatchProduct][];
 }
 
 export const selectBatches = (sql: Sql, companyId: string) =>
@@ -51,7 +52,11 @@ const readJson = async (sql: Sql, { companyId, number }: BatchRow, column: 'sett
 export const readBatchSettings = (sql: Sql, batch: BatchRow): Promise<BatchSettings> =>
   readJson(sql, batch, 'settings');
 
-export const readCheckItems = (sql: Sql, batch: BatchRow): Promise<CheckItem[]> => readJson(sql, batch, 'checkItems');
+/** The first release stored only each item's English sentence. */
+export const readCheckItems = async (sql: Sql, batch: BatchRow): Promise<CheckItem[]> => {
+  const items: (Omit<CheckItem, 'why'> & Partial<CheckItem>)[] = await readJson(sql, batch, 'checkItems');
+  return items.map((item) => ({ ...item, why: knownOr(item.why ?? {}, item.message) }));
+};
 
 export const toBatch = (row: BatchRow): Batch => ({
   number: row.number,

@@ -1,5 +1,6 @@
 import type { BatchDetail, BatchFile } from '@sfr/contract';
 import { fromCents } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import { DOCUMENTS_NAMED } from '../exportCheck/createCheckList';
@@ -60,12 +61,13 @@ const voidsOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promis
 export const getBatchDetail = async (sql: Sql, companyId: string, number: number): Promise<BatchDetail> => {
   const batch = await getBatchRow(sql, companyId, number);
   const settings = await readBatchSettings(sql, batch);
-  const { label, secondImport } = requireFormat(batch.format, settings);
+  const { label, secondImport } = requireFormat('orders', batch.format, settings);
   return {
     ...toBatch(batch),
-    formatLabel: label,
+    formatLabel: inEnglish(label),
     documentPrefix: settings.profile.documentPrefix,
-    secondImport,
+    secondImport: inEnglish(secondImport),
+    secondImportWhy: secondImport,
     files: await filesOf(sql, batch),
     voids: await voidsOf(sql, batch),
     checkItems: await readCheckItems(sql, batch),

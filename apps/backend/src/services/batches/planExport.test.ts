@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { plainText } from '@sfr/messages';
+
 import { openExportWorld, rowsOfCsv } from '../../../test/openExportWorld';
 import { createCheckList } from '../exportCheck/createCheckList';
 
@@ -131,8 +133,8 @@ describe('the check before export', () => {
   test('stays short for any number of findings, and says how many it left out', () => {
     const list = createCheckList();
     for (let document = 1; document <= 1_000; document += 1) {
-      list.add({ kind: 'price_differs', level: 'note', message: 'Same', fix: null }, document);
-      list.add({ kind: 'too_long', level: 'blocking', message: `Code ${document}`, fix: null }, document);
+      list.add({ kind: 'price_differs', level: 'note', why: plainText('Same'), fix: null }, document);
+      list.add({ kind: 'too_long', level: 'blocking', why: plainText(`Code ${document}`), fix: null }, document);
     }
     const items = list.items();
     expect([items.length, list.itemsLeftOut(), items[0]?.level]).toEqual([201, 800, 'blocking']);

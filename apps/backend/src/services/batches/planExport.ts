@@ -3,17 +3,12 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { BlockedOrder, ExportCheck, ExportRequest, JobProgress, OfficeCompany } from '@sfr/contract';
 import { addAmounts, chunksOf } from '@sfr/domain';
 import type { FormatContext } from '@sfr/exchange';
+import { inEnglish } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
-import {
-  type CheckedOrder,
-  type CheckingContext,
-  checkOrders,
-  isBlocking,
-  toFinding,
-} from '../exportCheck/checkOrders';
+import { type CheckedOrder, type CheckingContext, checkOrders } from '../exportCheck/checkOrders';
 import { createCheckList } from '../exportCheck/createCheckList';
-import type { Finding } from '../exportCheck/Finding';
+import { type Finding, isBlocking, toFinding } from '../exportCheck/Finding';
 import { ORDERS_PER_PAGE } from '../exportCheck/freezeOrders';
 import { loadNamesakes } from '../exportCheck/namesakes';
 import { changedCustomerIds, loadParties, type Parties } from '../exportCheck/parties';
@@ -64,8 +59,13 @@ const sortOut = async (orders: AsyncIterable<CheckedOrder>, notices: readonly Fi
     const blocking = findings.filter(isBlocking);
     for (const finding of blocking.length > 0 ? blocking : findings) list.add(finding, order.document);
     if (blocking.length > 0) {
-      const reasons = [...new Set(blocking.map((finding) => finding.message))];
-      blocked.push({ document: order.document, number: order.number, reasons });
+      const whys = new Map(blocking.map(({ why }) => [inEnglish(why), why]));
+      blocked.push({
+        document: order.document,
+        number: order.number,
+        reasons: [...whys.keys()],
+        whys: [...whys.values()],
+      });
       continue;
     }
     roundingDifference = addAmounts(roundingDifference, ...findings.map((finding) => finding.difference ?? 0));

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { JobProgress } from '@sfr/contract';
-import { customersFile, writeOrders } from '@sfr/exchange';
+import { customersFile, writeFiles } from '@sfr/exchange';
 
 import type { Database } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
@@ -30,7 +30,7 @@ const piecesOf = async function* (db: Database, batch: BatchRow): AsyncGenerator
     const { name, mediaType, bytes } = customersFile(changedCustomers, baseNameOf(batch));
     yield { file: { kind: 'customers', name, mediaType }, bytes, documents: [], isLast: true };
   }
-  for await (const piece of writeOrders(requireFormat(batch.format, context), pages(), baseNameOf(batch))) {
+  for await (const piece of writeFiles(requireFormat('orders', batch.format, context), pages(), baseNameOf(batch))) {
     yield { ...piece, file: { kind: 'orders', name: piece.file.name, mediaType: piece.file.mediaType } };
   }
 };

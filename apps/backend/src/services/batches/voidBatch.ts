@@ -1,5 +1,6 @@
 import { type OfficeCompany, type VoidRequest, voidRequestSchema } from '@sfr/contract';
 import { batchStatusOf, indexBy } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -110,6 +111,6 @@ export const voidBatch = (backend: Backend, company: OfficeCompany, number: numb
       .where((eb) => eb.and({ companyId, number }))
       .execute();
 
-    const format = requireFormat(batch.format, await readBatchSettings(sql, batch));
-    return { freed: toControlTotals(freed), warning: format.secondImport };
+    const format = requireFormat('orders', batch.format, await readBatchSettings(sql, batch));
+    return { freed: toControlTotals(freed), warning: inEnglish(format.secondImport), why: format.secondImport };
   });

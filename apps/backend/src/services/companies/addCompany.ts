@@ -50,6 +50,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
         epoch: randomUUID(),
         restoredAt: null,
         lastDocument: 0,
+        lastLostDocument: 0,
         lastBatch: 0,
         portfolioId: null,
         createdAt: backend.now().toISOString(),

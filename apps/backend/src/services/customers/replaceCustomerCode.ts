@@ -54,13 +54,17 @@ export const replaceCustomerCode = (backend: Backend, company: OfficeCompany, re
     const { code, newCode } = replacement;
     const companyId = company.id;
     const customer = await customerWithCode(sql, companyId, code);
-    if (customer?.code !== code) throw notFound(`There is no customer "${code}"`);
+    if (customer?.code !== code) throw notFound({ code: 'no_such_coded_record', params: { kind: 'customer', code } });
     if (newCode === code) return { code, merged: false };
 
     const kept = (await customerWithCode(sql, companyId, newCode)) ?? customer;
     const merged = kept.id !== customer.id;
     if (merged && !replacement.merge) {
-      throw conflict('code_in_use', `${newCode} belongs to ${kept.name}`, { code: kept.code, name: kept.name });
+      throw conflict(
+        'code_in_use',
+        { code: 'code_in_use', params: { code: newCode, name: kept.name } },
+        { code: kept.code, name: kept.name },
+      );
     }
 
     const old = { companyId, code, customerId: kept.id };

@@ -1,5 +1,5 @@
 import { MAX_ORDERS_TAKEN, type OfficeCompany } from '@sfr/contract';
-import { writeOrders } from '@sfr/exchange';
+import { writeFiles } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { conflict } from '../../errors';
@@ -21,7 +21,7 @@ const contentOf = async ({ db }: Backend, batch: BatchRow): Promise<Content> => 
   }
   const { context, changedCustomers, pages } = await openFrozenBatch(db, batch);
   const pieces: Buffer[] = [];
-  for await (const { bytes } of writeOrders(requireFormat('json', context), pages(), baseNameOf(batch)))
+  for await (const { bytes } of writeFiles(requireFormat('orders', 'json', context), pages(), baseNameOf(batch)))
     pieces.push(bytes);
   return { customers: changedCustomers, orders: JSON.parse(Buffer.concat(pieces).toString()).orders };
 };

@@ -1,12 +1,11 @@
-import type { FormatFinding } from '@sfr/contract';
 import { postingDateOf } from '@sfr/domain';
-import type { OrderFormat } from '@sfr/exchange';
+import { type ExportFormat, type FrozenOrder } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
 
-import type { Finding } from './Finding';
+import { type Finding, toFinding } from './Finding';
 import { FIXED_ORDER_COLUMNS, type FreezingContext, freezeOrders, type OrderToFreeze } from './freezeOrders';
 import { namesakeFindings, type Namesakes } from './namesakes';
 
@@ -20,49 +19,41 @@ export interface CheckedOrder {
 }
 
 export interface CheckingContext extends FreezingContext {
-  format: OrderFormat;
+  format: ExportFormat<FrozenOrder>;
   namesakes: Namesakes;
 }
 
-export const toFinding = ({ kind, blocking, message, fix, difference }: FormatFinding): Finding => ({
-  kind,
-  level: blocking ? 'blocking' : 'warning',
-  message,
-  fix,
-  difference: difference?.total,
-});
-
-export const isBlocking = ({ level }: Finding): boolean => level === 'blocking';
-
 /** What holds for an order whatever the format. */
-const officeFindings = (order: OrderToCheck, { profile, customers, format }: CheckingContext): Finding[] => {
+const officeFindings = (order: OrderToCheck, { profile, customers, format, namesakes }: CheckingContext): Finding[] => {
   const findings: Finding[] = [];
   if (order.invoicedWriteNumber !== null) {
-    const message = 'An imported invoice already names the order. Exporting it may bill it twice.';
-    findings.push({ kind: 'invoiced', level: 'warning', message, fix: null });
+    findings.push({ kind: 'invoiced', level: 'warning', why: { code: 'order_already_invoiced' }, fix: null });
   } else if (order.everExported) {
-    const message = `Accounting may have the order from an earlier batch. ${format.secondImport}`;
-    findings.push({ kind: 'exported_before', level: 'warning', message, fix: null });
+    const why = { code: 'order_exported_before', params: { secondImport: format.secondImport } } as const;
+    findings.push({ kind: 'exported_before', level: 'warning', why, fix: null });
   }
 
   const postingDate = postingDateOf(order.date, profile.closedThrough);
-  if (postingDate !== order.date) {
-    const message = `The books are closed through ${profile.closedThrough}. The order keeps its date and is posted on ${postingDate}.`;
-    findings.push({ kind: 'closed_books', level: 'note', message, fix: { place: 'books', key: '' } });
+  if (profile.closedThrough !== null && postingDate !== order.date) {
+    const why = {
+      code: 'order_in_closed_books',
+      params: { closed: profile.closedThrough, posted: postingDate },
+    } as const;
+    findings.push({ kind: 'closed_books', level: 'note', why, fix: { place: 'books', key: '' } });
   }
 
   if (order.priceDiffers) {
-    const message = 'A price differs from the list price on the day that the order arrived.';
-    findings.push({ kind: 'price_differs', level: 'note', message, fix: null });
+    findings.push({ kind: 'price_differs', level: 'note', why: { code: 'order_price_differs' }, fix: null });
   }
 
   const customer = customers.get(order.customerId);
   if (customer?.inCustomersFile?.change === 'new') {
     const { ownCode, code, name } = customer.inOrders;
-    const message = `${name} (${code}) is a new customer. Import the customers file first, or give it the code that it has in accounting.`;
-    findings.push({ kind: 'new_customer', level: 'note', message, fix: { place: 'customer', key: ownCode } });
+    const why = { code: 'export_new_customer', params: { name, code } } as const;
+    findings.push({ kind: 'new_customer', level: 'note', why, fix: { place: 'customer', key: ownCode } });
   }
-  return findings;
+  const sharedCode = customer && namesakes.sharedCodes.get(customer.inOrders.ownCode);
+  return sharedCode ? [...findings, sharedCode] : findings;
 };
 
 /** Each order of a page with its findings. Lines are read only for a format that can find fault with them. */

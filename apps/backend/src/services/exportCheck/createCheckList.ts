@@ -1,4 +1,5 @@
 import { CHECK_LEVELS, type CheckItem } from '@sfr/contract';
+import { inEnglish } from '@sfr/messages';
 
 import type { Finding } from './Finding';
 
@@ -11,8 +12,8 @@ export const createCheckList = () => {
   const itemsOfKind = new Map<string, number>();
   const leftOut = new Set<string>();
 
-  const itemFor = ({ kind, level, message, fix }: Finding) => {
-    const key = JSON.stringify([message, fix]);
+  const itemFor = ({ kind, level, why, fix }: Finding) => {
+    const key = JSON.stringify([why, fix]);
     const count = itemsOfKind.get(kind) ?? 0;
     if (items.has(key)) return items.get(key);
     if (count === ITEMS_PER_KIND) {
@@ -20,7 +21,7 @@ export const createCheckList = () => {
       return undefined;
     }
     itemsOfKind.set(kind, count + 1);
-    return items.set(key, { kind, level, message, fix, orders: 0, documents: [] }).get(key);
+    return items.set(key, { kind, level, message: inEnglish(why), why, fix, orders: 0, documents: [] }).get(key);
   };
 
   return {

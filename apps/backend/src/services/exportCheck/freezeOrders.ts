@@ -39,7 +39,7 @@ const readLines = (sql: Sql, companyId: string, documents: number[]) =>
   sql
     .selectFrom('orderLines')
     .select(['document', 'line', 'productCode', 'productName', 'supplier', 'unit'])
-    .select(['qty', 'unitPrice', 'discountPct', 'netCents', 'taxCents'])
+    .select(['qty', 'unitPrice', 'discountPct', 'taxRate', 'netCents', 'taxCents'])
     .where('companyId', '=', companyId)
     .where(isAnyOf(sql, 'document', documents))
     .orderBy('document')
@@ -52,9 +52,9 @@ const freezeLine = (row: LineRow, { products }: Parties): FrozenLine => {
   const product = products.get(row.productCode);
   return {
     line: row.line,
-    ownCode: row.productCode,
-    productCode: product?.code ?? row.productCode,
-    productName: product?.name || row.productName,
+    productCode: row.productCode,
+    accountingCode: product?.code ?? row.productCode,
+    accountingName: product?.name || row.productName,
     barcode: product?.barcode ?? null,
     supplier: row.supplier,
     unit: row.unit,
@@ -62,6 +62,7 @@ const freezeLine = (row: LineRow, { products }: Parties): FrozenLine => {
     unitPrice: row.unitPrice,
     discountPct: row.discountPct,
     net: fromCents(row.netCents),
+    taxRate: row.taxRate,
     tax: fromCents(row.taxCents),
   };
 };

@@ -1,13 +1,15 @@
 import type { AccountingNameKind } from '@sfr/contract';
 import { foldText, groupBy, taxIdKey } from '@sfr/domain';
-import type { FrozenOrder, OrderFormat } from '@sfr/exchange';
+import { type FrozenOrder, type FormatFacts } from '@sfr/exchange';
+import { type Message } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
 
 import type { Finding } from './Finding';
 
 /** By our own code, a finding for each record that the target could not tell from another. */
-export type Namesakes = Record<AccountingNameKind, ReadonlyMap<string, Finding>>;
+export type Namesakes = Record<AccountingNameKind | 'sharedCodes', ReadonlyMap<string, Finding>>;
 
 const NONE: ReadonlyMap<string, Finding> = new Map();
 
@@ -22,7 +24,7 @@ const withAccountingName = (sql: Sql, companyId: string, kind: AccountingNameKin
 const groupsSharingAName = <Named extends { name: string }>(records: Named[]): Named[][] =>
   [...groupBy(records, ({ name }) => foldText(name).replace(/\s+/g, ' ')).values()].filter(({ length }) => length > 1);
 
-const customerNamesakes = async (sql: Sql, companyId: string, target: string) => {
+const customerNamesakes = async (sql: Sql, companyId: string, format: Message) => {
   const customers = await sql
     .selectFrom('customers')
     .select(['code', 'name', 'taxId', 'createdBy'])
@@ -42,17 +44,18 @@ const customerNamesakes = async (sql: Sql, companyId: string, target: string) =>
       const rivals = customer.createdBy === null ? fromAccounting : group;
       const other = rivals.find((rival) => rival !== customer);
       if (!other) continue;
-      const message =
-        `Customers ${customer.code} and ${other.code} are both called "${customer.name}", so ${target} would bill ` +
-        `them as one. Give ${customer.code} the name that it has in accounting`;
+      const why = {
+        code: 'customers_share_name',
+        params: { code: customer.code, other: other.code, name: customer.name, format },
+      } as const;
       const fix = { place: 'customer', key: customer.code } as const;
-      findings.set(customer.code, { kind: 'same_name', level: areBranches ? 'warning' : 'blocking', message, fix });
+      findings.set(customer.code, { kind: 'same_name', level: areBranches ? 'warning' : 'blocking', why, fix });
     }
   }
   return findings;
 };
 
-const productNamesakes = async (sql: Sql, companyId: string, target: string) => {
+const productNamesakes = async (sql: Sql, companyId: string, format: Message) => {
   const products = await sql
     .selectFrom('products')
     .select(['code', 'name'])
@@ -65,21 +68,59 @@ const productNamesakes = async (sql: Sql, companyId: string, target: string) => 
     groupsSharingAName(products)
       .flat()
       .map(({ code, name }): [string, Finding] => {
-        const message =
-          `Product ${code} is not the only one called "${name}", so ${target} would take them for one item. ` +
-          'Give it the name that it has in accounting';
-        return [code, { kind: 'same_name', level: 'warning', message, fix: { place: 'product', key: code } }];
+        const why = { code: 'products_share_name', params: { code, name, format } } as const;
+        return [code, { kind: 'same_name', level: 'warning', why, fix: { place: 'product', key: code } }];
       }),
   );
 };
 
+/** Branches may share one on purpose, so it is only a note. */
+const customersSharingACode = async (sql: Sql, companyId: string) => {
+  const given = await sql
+    .selectFrom('accountingNames as names')
+    .innerJoin('customers', (join) =>
+      join.onRef('customers.companyId', '=', 'names.companyId').onRef('customers.id', '=', 'names.id'),
+    )
+    .select(['customers.code', 'names.code as shared'])
+    .where((eb) => eb.and({ 'names.companyId': companyId, 'names.kind': 'customer' }))
+    .where('names.code', '<>', '')
+    .execute();
+  const recoded = new Set(given.map(({ code }) => code));
+  const owners = await sql
+    .selectFrom('customers')
+    .select(['code', 'code as shared'])
+    .where('companyId', '=', companyId)
+    .where(
+      isAnyOf(
+        sql,
+        'code',
+        given.map(({ shared }) => shared),
+      ),
+    )
+    .execute();
+
+  const findings = new Map<string, Finding>();
+  const customers = [...owners.filter(({ code }) => !recoded.has(code)), ...given];
+  for (const [shared, group] of groupBy(customers, (customer) => customer.shared)) {
+    for (const { code } of group) {
+      const other = group.find((rival) => rival.code !== code)?.code;
+      if (other === undefined) continue;
+      const why = { code: 'customers_share_code', params: { code, other, shared } } as const;
+      findings.set(code, { kind: 'same_code', level: 'note', why, fix: { place: 'customer', key: code } });
+    }
+  }
+  return findings;
+};
+
 /** Looks through all of the company's records, since the other one may have ordered last month. */
-export const loadNamesakes = async (sql: Sql, companyId: string, format: OrderFormat): Promise<Namesakes> => ({
+export const loadNamesakes = async (sql: Sql, companyId: string, format: FormatFacts): Promise<Namesakes> => ({
   customer: format.matchesByName?.customer ? await customerNamesakes(sql, companyId, format.label) : NONE,
   product: format.matchesByName?.product ? await productNamesakes(sql, companyId, format.label) : NONE,
+  sharedCodes: await customersSharingACode(sql, companyId),
 });
 
 export const namesakeFindings = ({ customer, lines }: FrozenOrder, namesakes: Namesakes): Finding[] =>
-  [namesakes.customer.get(customer.ownCode), ...lines.map(({ ownCode }) => namesakes.product.get(ownCode))].filter(
-    (finding) => finding !== undefined,
-  );
+  [
+    namesakes.customer.get(customer.ownCode),
+    ...lines.map(({ productCode }) => namesakes.product.get(productCode)),
+  ].filter((finding) => finding !== undefined);

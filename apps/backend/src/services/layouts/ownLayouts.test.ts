@@ -59,9 +59,11 @@ test('the preview uses made-up orders until one arrives, and then says what woul
 });
 
 test('every built-in table can be saved as a layout', async () => {
-  const { builtIn } = (await desk.get('/layouts').expect(200)).body;
-  for (const layout of builtIn) await desk.post('/layouts', { ...layout, name: `Our ${layout.name}` }).expect(200);
-  expect((await desk.get('/layouts')).body.own).toHaveLength(7);
+  const { builtIn, forPayments } = (await desk.get('/layouts').expect(200)).body;
+  for (const layout of [...builtIn, ...forPayments]) {
+    await desk.post('/layouts', { ...layout, name: `${layout.kind} ${layout.name}` }).expect(200);
+  }
+  expect((await desk.get('/layouts')).body.own).toHaveLength(15);
 });
 
 test('a name that is taken is refused, in any letter case', async () => {
@@ -83,4 +85,19 @@ test('the profile follows a renamed layout, and keeps one in use from being remo
   await change({ format: 'csv' });
   await desk.delete('/layouts/Billing').expect(204);
   expect(await profile()).toMatchObject({ layouts: [], codes: [] });
+});
+
+test("a layout follows its format's codes as they change, but for one that it was given itself", async () => {
+  await orderFor('C1');
+  const confirm = (format, codes) => desk.patch(`/profile/codes/${encodeURIComponent(format)}`, { codes }).expect(204);
+  const account = async () => (await desk.post('/layout-previews', LAYOUT)).body.rows[1][0];
+  await confirm('sage50', { salesAccount: '4100' });
+  await desk.post('/layouts', LAYOUT).expect(200);
+  await confirm(LAYOUT.name, {});
+
+  await confirm('sage50', { salesAccount: '4200' });
+  expect(await account()).toBe('4200');
+  await confirm(LAYOUT.name, { salesAccount: '4900' });
+  await confirm('sage50', { salesAccount: '4300' });
+  expect(await account()).toBe('4900');
 });

@@ -1,12 +1,10 @@
 import type { Layout, OfficeCompany } from '@sfr/contract';
-import { exampleOrders, previewLayout } from '@sfr/exchange';
+import { exampleOrders, previewLayout, examplePayments } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import { companyToday } from '../companies';
 import { sampleOrders } from '../exportCheck/sampleOrders';
 import { getProfile } from '../profile/profile';
-
-import { withLayoutAdded } from './ownLayouts';
 
 const ORDERS_SHOWN = 2;
 
@@ -14,11 +12,17 @@ const ORDERS_SHOWN = 2;
 export const tryLayout = (backend: Backend, company: OfficeCompany, layout: Layout) =>
   backend.db.read(async (sql) => {
     const saved = await getProfile(sql, company.id);
-    const isSaved = saved.layouts.some(({ name }) => name === layout.name);
-    const context = { company, profile: isSaved ? saved : withLayoutAdded(saved, layout) };
+    const layouts = [layout, ...saved.layouts.filter(({ name }) => name !== layout.name)];
+    const context = { company, profile: { ...saved, layouts } };
+    const today = companyToday(backend, company);
+    if (layout.kind === 'payments') {
+      return { isExample: true, ...previewLayout('payments', layout, examplePayments(context, today), context) };
+    }
 
     const latest = await sampleOrders(sql, company, saved, ORDERS_SHOWN);
     const isExample = latest.length === 0;
-    const orders = isExample ? exampleOrders(context, companyToday(backend, company)) : latest;
-    return { isExample, ...previewLayout(layout, orders, context) };
+    return {
+      isExample,
+      ...previewLayout('orders', layout, isExample ? exampleOrders(context, today) : latest, context),
+    };
   });

@@ -95,7 +95,12 @@ export const prepareRestored = async (backup: Backend, replaced: ReadonlyMap<str
       const numbering = await skipNumbers(sql, company.id, backup.now(), replaced.get(company.id));
       await sql
         .updateTable('companies')
-        .set({ ...numbering, epoch: randomUUID(), restoredAt: backup.now().toISOString() })
+        .set({
+          ...numbering,
+          lastLostDocument: numbering.lastDocument,
+          epoch: randomUUID(),
+          restoredAt: backup.now().toISOString(),
+        })
         .where('id', '=', company.id)
         .execute();
       return holdUnexported(sql, company.id, numbering.counter);

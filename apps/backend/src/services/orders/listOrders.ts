@@ -3,7 +3,7 @@ import { LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { checkInProfileFormat } from '../exportCheck/checkInProfileFormat';
-import { isBlocking } from '../exportCheck/checkOrders';
+import { isBlocking } from '../exportCheck/Finding';
 
 import { SUMMED_ORDERS, toControlTotals } from './controlTotals';
 import { filterOrders } from './filterOrders';

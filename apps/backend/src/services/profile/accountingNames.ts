@@ -67,7 +67,7 @@ export const setAccountingName = ({ db }: Backend, company: { id: string }, chan
   db.write(company.id, async (sql) => {
     const { kind, accountingCode, accountingName, base } = change;
     const record = await ownRecords(sql, company.id, kind).where('code', '=', change.code).executeTakeFirst();
-    if (!record) throw notFound(`There is no ${kind} "${change.code}"`);
+    if (!record) throw notFound({ code: 'no_such_coded_record', params: { kind, code: change.code } });
     const key = { companyId: company.id, kind, id: record.id };
     const before = await sql
       .deleteFrom('accountingNames')

@@ -13,7 +13,7 @@ const requireSeller = async (sql: Sql, companyId: string, code: string) => {
     .select('code')
     .where((eb) => eb.and({ companyId, code }))
     .executeTakeFirst();
-  if (!seller) throw notFound(`There is no seller "${code}"`);
+  if (!seller) throw notFound({ code: 'no_seller_to_export', params: { code } });
 };
 
 /** The format that a request means, set up for the company. A mistyped format or seller is refused. */
@@ -25,5 +25,9 @@ export const readExportSetup = async (sql: Sql, company: OfficeCompany, request:
     .where('id', '=', company.id)
     .executeTakeFirstOrThrow();
   const context: FormatContext = { company: details, profile: await getProfile(sql, company.id) };
-  return { context, format: requireFormat(request.format ?? context.profile.format, context), writeNumber: counter };
+  return {
+    context,
+    format: requireFormat('orders', request.format ?? context.profile.format, context),
+    writeNumber: counter,
+  };
 };

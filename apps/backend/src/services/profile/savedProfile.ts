@@ -8,7 +8,7 @@ import {
 } from '@sfr/contract';
 import { rateOfPercent } from '@sfr/domain';
 import { type Base } from '@sfr/domain';
-import { codeFieldsOf, codesOfFields, codesToConfirm } from '@sfr/exchange';
+import { codesToConfirm, codesToStore } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -44,28 +44,44 @@ export const getSavedProfile = async (sql: Sql, companyId: string): Promise<Save
     .where('companyId', '=', companyId)
     .orderBy('unit')
     .execute();
+  const sellers = await sql
+    .selectFrom('companySellers')
+    .select(['code', 'name'])
+    .where('companyId', '=', companyId)
+    .orderBy('code')
+    .execute();
   const ownRates = products.flatMap(({ taxPct }) => rateOfPercent(taxPct) ?? []);
   return {
     profile: await getProfile(sql, companyId),
     nextDocument: lastDocument + 1,
     taxRates: [...new Set([taxRate, ...unexported.map((line) => line.taxRate), ...ownRates])],
     units: [...new Set(products.map((product) => product.unit))],
+    sellers,
   };
 };
 
+/** The numbering can go back as far as the last number that an order has, or that a restore may have lost. */
 const startDocumentsAt = async (sql: Sql, companyId: string, nextDocument: number) => {
-  const { numUpdatedRows } = await sql
+  const { lastLostDocument, lastUsed } = await sql
+    .selectFrom('companies')
+    .select('lastLostDocument')
+    .select((eb) =>
+      eb
+        .selectFrom('orders')
+        .select(({ fn }) => fn.max('document').as('last'))
+        .where('companyId', '=', companyId)
+        .as('lastUsed'),
+    )
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  const last = Math.max(lastLostDocument, lastUsed ?? 0);
+  if (nextDocument <= last)
+    throw conflict('document_used', { code: 'document_used', params: { last, first: last + 1 } });
+  await sql
     .updateTable('companies')
     .set({ lastDocument: nextDocument - 1 })
     .where('id', '=', companyId)
-    .where('lastDocument', '<', nextDocument)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) {
-    throw conflict(
-      'document_used',
-      `The numbering has passed ${nextDocument}. It can only be raised, so that no number is used twice`,
-    );
-  }
+    .execute();
 };
 
 /** After a restore, accounting may have orders that no batch names. It would have them under the old prefix. */
@@ -78,7 +94,8 @@ const keepUncertainNames = (sql: Sql, companyId: string, prefix: string) =>
     .execute();
 
 const withCodes = (company: OfficeCompany, profile: ExportProfile, codes: FormatCodes): ExportProfile => {
-  requireFormat(codes.format, { company, profile });
+  const isForPayments = profile.layouts.some(({ name, kind }) => name === codes.format && kind === 'payments');
+  requireFormat(isForPayments ? 'payments' : 'orders', codes.format, { company, profile });
   return { ...profile, codes: [...profile.codes.filter(({ format }) => format !== codes.format), codes] };
 };
 
@@ -91,10 +108,10 @@ export const changeCodes = (
 ): Promise<void> =>
   backend.db.write(company.id, async (sql) => {
     const saved = await getSavedProfile(sql, company.id);
-    const stored = codeFieldsOf(codesToConfirm(format, saved));
+    const stored = Object.fromEntries(codesToConfirm(format, company, saved).map(({ field, code }) => [field, code]));
     const codes = parseInput(
       formatCodesSchema,
-      codesOfFields(format, { ...stored, ...takeEdit(stored, changes, base) }),
+      codesToStore(format, { ...stored, ...takeEdit(stored, changes, base) }, saved.profile),
     );
     await saveProfile(sql, company.id, withCodes(company, saved.profile, codes));
   });
@@ -107,9 +124,10 @@ export const changeProfile = (backend: Backend, company: OfficeCompany, change: 
     const profile = { ...saved, ...settings };
     if (profile.documentPrefix !== saved.documentPrefix)
       await keepUncertainNames(sql, company.id, saved.documentPrefix);
-    requireFormat(profile.format, { company, profile });
+    requireFormat('orders', profile.format, { company, profile });
+    if (profile.paymentFormat) requireFormat('payments', profile.paymentFormat, { company, profile });
     if (settings.closedThrough && settings.closedThrough > companyToday(backend, company)) {
-      throw invalid('The books cannot be closed through a day that has not come yet');
+      throw invalid({ code: 'closed_in_future' });
     }
     if (nextDocument !== undefined) await startDocumentsAt(sql, company.id, nextDocument);
     await saveProfile(sql, company.id, codes ? withCodes(company, profile, codes) : profile);

@@ -1,18 +1,17 @@
 import { Button } from '@mui/material';
-import { type Batch, batchesApi, isBuiltInFormat } from '@sfr/contract';
+import { type Batch, batchesApi } from '@sfr/contract';
 import { formatLabel } from '@sfr/exchange/portable';
 import { Link } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
 import { DataTable, Loaded, Page, Section, useColumns } from '../../components';
-import { useFilters, usePaging } from '../../hooks';
+import { useFilters, usePaging, useT } from '../../hooks';
 
 import { BatchDialog } from './components/BatchDialog';
 import { BatchStatusChip } from './components/BatchStatusChip';
 
-const labelOf = (format: string) => (isBuiltInFormat(format) ? formatLabel(format) : format);
-
 export const BatchesPage = () => {
+  const t = useT();
   const [{ batch: opened }, setFilters] = useFilters({ batch: '' });
   const [paging, setPaging] = usePaging(null);
   const query = useOfficeQuery(batchesApi.list, { query: paging });
@@ -20,7 +19,7 @@ export const BatchesPage = () => {
   const columns = [
     column.code('number', 'Batch', { width: 70 }),
     column.moment('createdAt', 'Made'),
-    column.text('format', 'Format', { minWidth: 80, valueFormatter: labelOf }),
+    column.text('format', 'Format', { minWidth: 80, valueFormatter: (format: string) => t(formatLabel(format)) }),
     column.code('status', 'Status', { width: 145, renderCell: ({ row }) => <BatchStatusChip status={row.status} /> }),
     column.number('orders', 'Orders', { width: 80 }),
     column.money('subtotal', 'Net'),

@@ -7,12 +7,13 @@ import { Link as RouterLink } from 'react-router';
 
 import { useOfficeJob, useOfficeQuery } from '../../api';
 import { ChoiceFilter, DayFilter, FilterBar, JobProgressBar, Loaded, Page } from '../../components';
-import { useFilters, useFormats, useNotify, useSellerChoices } from '../../hooks';
+import { useFilters, useFormats, useNotify, useSellerChoices, useT } from '../../hooks';
 import { useBatchDownload } from '../Batches/useBatchDownload';
 import { formatChoices } from '../Profile/formatChoices';
 
 import { CheckResult } from './components/CheckResult';
 import { OutcomeAlert } from './components/OutcomeAlert';
+import { useRememberedExport } from './lastExport';
 
 const UndeliveredAlert = ({ batch }: { batch: Batch }) => {
   const formats = useFormats();
@@ -38,7 +39,9 @@ export const ExportPage = () => {
   const job = useOfficeJob(batchesApi.start, exportOutcomeSchema);
   const { download } = useBatchDownload();
   const sellers = useSellerChoices();
+  const t = useT();
   const notify = useNotify();
+  useRememberedExport();
 
   const exportNow = async () => {
     const { format, to, seller } = filters;
@@ -81,7 +84,7 @@ export const ExportPage = () => {
         <ChoiceFilter
           label="Format"
           value={filters.format || (profile?.format ?? '')}
-          choices={profile ? formatChoices(profile) : []}
+          choices={profile ? formatChoices(t, profile, 'orders') : []}
           onChange={(format) => setFilters({ format })}
         />
         <DayFilter label="Orders dated up to" value={filters.to} onChange={(to) => setFilters({ to })} />

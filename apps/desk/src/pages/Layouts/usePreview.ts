@@ -3,18 +3,20 @@ import { useFormikContext } from 'formik';
 import { useEffect, useState } from 'react';
 
 import { useOfficeQuery } from '../../api';
+import { useT } from '../../hooks';
 
 import { layoutOf, type LayoutValues } from './layoutForm';
+import { layoutWords } from './words';
 
 const TYPING_PAUSE_MS = 200;
-const UNNAMED = 'This layout';
 
 /** The preview of the form's layout. While the form has a mistake, it stays on the last layout that had none. */
 export const usePreview = () => {
+  const t = useT();
   const { values, initialValues } = useFormikContext<LayoutValues>();
   const [shown, setShown] = useState<{ layout: Layout | null; isBehind: boolean }>({ layout: null, isBehind: false });
   // Confirmed codes are kept under the saved name.
-  const name = initialValues.name || UNNAMED;
+  const name = initialValues.name || t(layoutWords.unnamed);
 
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -25,5 +27,5 @@ export const usePreview = () => {
   }, [values, name]);
 
   const preview = useOfficeQuery(layoutsApi.preview, shown.layout && { body: shown.layout });
-  return { preview, isBehind: shown.isBehind };
+  return { kind: values.kind, preview, isBehind: shown.isBehind };
 };

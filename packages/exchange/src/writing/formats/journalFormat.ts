@@ -1,11 +1,12 @@
-import { type Account, ACCOUNTS, type FormatFinding } from '@sfr/contract';
+import { ACCOUNTS, type CodeName, type FormatFinding } from '@sfr/contract';
 import { addAmounts, type Amount, subtractAmounts } from '@sfr/domain';
 
+import type { FormatWriter } from '../exportFormat';
 import { note, problem } from '../findings';
-import type { FrozenOrder } from '../frozenOrder';
+import type { FrozenDocument, FrozenOrder, FrozenPayment } from '../frozen';
 import { flatten } from '../layouts/cellText';
+import { depositAccountOf, invoicesOf } from '../layouts/paymentFields';
 import { orderDiscountOf } from '../lineFigures';
-import type { FormatWriter } from '../orderFormat';
 import type { Codes } from '../targets/target';
 import { amountText } from '../text/decimalText';
 
@@ -20,50 +21,52 @@ const UNUSABLE_ACCOUNT = /\s\s|;|^[([*!]/;
 /** A semicolon would end a description, and a bar would end its payee. */
 const ENDS_PAYEE = /[;|]/g;
 
-const payeeOf = ({ customer }: FrozenOrder) => customer.name.replace(ENDS_PAYEE, ',');
+/** A comma would end a tag's value, and what follows it could be read as another tag. */
+const tagValue = (text: string) => flatten(text).replace(/,/g, ' ');
 
-const postingsOf = (order: FrozenOrder): [Account, Amount][] => {
-  const discount = orderDiscountOf(order);
-  const postings: [Account, Amount][] = [
-    ['receivableAccount', order.total],
-    ['salesAccount', subtractAmounts(0, addAmounts(order.subtotal, discount))],
-  ];
-  if (discount !== 0) postings.push(['discountAccount', discount]);
-  if (order.tax !== 0) postings.push(['taxAccount', subtractAmounts(0, order.tax)]);
-  return postings;
-};
+type Posting = [account: CodeName, Amount];
 
-const accountFindings = (account: Account, codes: Codes): FormatFinding[] => {
+interface Entries<Frozen> {
+  accounts: readonly CodeName[];
+  codeOf: (document: Frozen) => string;
+  tagsOf: (document: Frozen) => Record<string, string>;
+  postingsOf: (document: Frozen) => Posting[];
+}
+
+const payeeOf = ({ customer }: FrozenDocument) => customer.name.replace(ENDS_PAYEE, ',');
+
+const accountFindings = (account: CodeName, codes: Codes): FormatFinding[] => {
   const name = codes[account];
   const fix = { place: 'codes', key: codes.format } as const;
-  if (name === '') return [problem('missing_value', `The ${account.replace('Account', '')} account is blank`, fix)];
-  const message = `Account "${name}" cannot have a semicolon or two spaces in a row, or start with ( [ * or !`;
-  return UNUSABLE_ACCOUNT.test(name) ? [problem('not_allowed', message, fix)] : [];
+  if (name === '') return [problem('missing_value', { code: 'account_blank', params: { account } }, fix)];
+  return UNUSABLE_ACCOUNT.test(name)
+    ? [problem('not_allowed', { code: 'journal_account', params: { name } }, fix)]
+    : [];
 };
 
-const payeeFindings = (order: FrozenOrder): FormatFinding[] => {
-  const { name, ownCode } = order.customer;
-  if (payeeOf(order) === name) return [];
-  const message = `Customer name "${name}" goes out as "${payeeOf(order)}", since ; and | end a journal's payee`;
-  return [note('not_allowed', message, { place: 'customer', key: ownCode })];
+const payeeFindings = (document: FrozenDocument): FormatFinding[] => {
+  const { name, ownCode } = document.customer;
+  const payee = payeeOf(document);
+  if (payee === name) return [];
+  return [note('not_allowed', { code: 'journal_payee', params: { name, payee } }, { place: 'customer', key: ownCode })];
 };
 
 /** Double entry for hledger and Ledger. Each file declares what it uses, so it passes `hledger check -s` alone. */
-export const journalFormat = (codes: Codes): FormatWriter => {
-  const accounts = [...new Set(ACCOUNTS.map((account) => codes[account]))].filter(
+const journalFormat = <Frozen extends FrozenDocument>(codes: Codes, entries: Entries<Frozen>): FormatWriter<Frozen> => {
+  const accounts = [...new Set(entries.accounts.map((account) => codes[account]))].filter(
     (name) => name !== '' && !UNUSABLE_ACCOUNT.test(name),
   );
   const accountWidth = Math.max(0, ...accounts.map((name) => name.length));
 
-  const entryOf = (order: FrozenOrder): string => {
-    const tags = { customer: order.customer.code, order: order.number, ordered: order.date, due: order.dueDate };
-    const posting = ([account, amount]: [Account, Amount]) =>
-      `${INDENT}${codes[account].padEnd(accountWidth)}  ${amountText(amount).padStart(AMOUNT_WIDTH)} ${order.currency}`;
+  const entryOf = (document: Frozen): string => {
+    const tags = Object.entries({ customer: document.customer.code, ...entries.tagsOf(document) });
+    const posting = ([account, amount]: Posting) =>
+      `${INDENT}${codes[account].padEnd(accountWidth)}  ${amountText(amount).padStart(AMOUNT_WIDTH)} ${document.currency}`;
     return [
       '',
-      flatten(`${order.postingDate} (${order.documentName}) ${payeeOf(order)}`),
-      ...Object.entries(tags).map(([tag, value]) => `${INDENT}; ${tag}: ${flatten(value)}`),
-      ...postingsOf(order).map(posting),
+      flatten(`${document.postingDate} (${entries.codeOf(document).replace(/[()]/g, '')}) ${payeeOf(document)}`),
+      ...tags.filter(([, value]) => value !== '').map(([tag, value]) => `${INDENT}; ${tag}: ${tagValue(value)}`),
+      ...entries.postingsOf(document).map(posting),
       '',
     ].join('\n');
   };
@@ -72,9 +75,9 @@ export const journalFormat = (codes: Codes): FormatWriter => {
     extension: 'journal',
     mediaType: 'text/plain',
     needsCheck: true,
-    check: (order) => [
-      ...postingsOf(order).flatMap(([account]) => accountFindings(account, codes)),
-      ...payeeFindings(order),
+    check: (document) => [
+      ...entries.postingsOf(document).flatMap(([account]) => accountFindings(account, codes)),
+      ...payeeFindings(document),
     ],
     openFile: () => {
       const declared = new Set<string>();
@@ -85,8 +88,41 @@ export const journalFormat = (codes: Codes): FormatWriter => {
       };
       return openTextFile({
         start: accounts.map((name) => `account ${name}\n`).join(''),
-        textOf: (orders) => orders.map((order) => declare(order.currency) + entryOf(order)).join(''),
+        textOf: (documents) => documents.map((document) => declare(document.currency) + entryOf(document)).join(''),
       });
     },
   };
 };
+
+export const journalOrders = (codes: Codes) =>
+  journalFormat<FrozenOrder>(codes, {
+    accounts: ACCOUNTS,
+    codeOf: (order) => order.documentName,
+    tagsOf: (order) => ({ order: order.number, ordered: order.date, due: order.dueDate }),
+    postingsOf: (order) => {
+      const discount = orderDiscountOf(order);
+      const postings: Posting[] = [
+        ['receivableAccount', order.total],
+        ['salesAccount', subtractAmounts(0, addAmounts(order.subtotal, discount))],
+      ];
+      if (discount !== 0) postings.push(['discountAccount', discount]);
+      if (order.tax !== 0) postings.push(['taxAccount', subtractAmounts(0, order.tax)]);
+      return postings;
+    },
+  });
+
+export const journalPayments = (codes: Codes) =>
+  journalFormat<FrozenPayment>(codes, {
+    accounts: ['cashAccount', 'bankAccount', 'receivableAccount'],
+    codeOf: (payment) => payment.number,
+    tagsOf: (payment) => ({
+      collected: payment.date,
+      method: payment.method,
+      reference: payment.reference,
+      invoices: invoicesOf(payment).join(' '),
+    }),
+    postingsOf: (payment) => [
+      [depositAccountOf(payment), payment.amount],
+      ['receivableAccount', subtractAmounts(0, payment.amount)],
+    ],
+  });

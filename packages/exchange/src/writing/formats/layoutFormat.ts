@@ -1,12 +1,13 @@
 import type { Layout } from '@sfr/contract';
-import { LIMITS } from '@sfr/domain';
 
+import type { Check, FileLimits, FormatWriter } from '../exportFormat';
 import { problem } from '../findings';
+import type { FrozenDocument } from '../frozen';
 import { cellStyleOf } from '../layouts/cellText';
-import { columnChecks, type OrderCheck } from '../layouts/checkColumns';
-import { columnOf } from '../layouts/columns';
+import { columnChecks } from '../layouts/checkColumns';
+import type { ColumnFacts, Table } from '../layouts/columns';
+import type { FieldLabel } from '../layouts/fields';
 import { layoutText } from '../layouts/layoutText';
-import type { FileLimits, FormatWriter } from '../orderFormat';
 import type { Codes, Target } from '../targets/target';
 import { CSV_MEDIA_TYPE } from '../text/csv';
 import { XLSX_MEDIA_TYPE } from '../workbook';
@@ -14,55 +15,62 @@ import { XLSX_MEDIA_TYPE } from '../workbook';
 import { openTextFile } from './textFile';
 import { openWorkbookFile, WORKBOOK_ROWS } from './workbookFile';
 
-const fileTypeOf = ({ file, delimiter }: Layout) => {
+type Settings = Omit<Layout, 'columns'>;
+
+/** Formats that must take any document unread, however many there are. */
+const PLAIN_FORMATS = ['csv', 'xlsx'];
+
+const fileTypeOf = ({ file, delimiter }: Settings) => {
   if (file === 'workbook') return { extension: 'xlsx', mediaType: XLSX_MEDIA_TYPE };
   const isCsv = file === 'delimited' && (delimiter === ',' || delimiter === ';');
   return isCsv ? { extension: 'csv', mediaType: CSV_MEDIA_TYPE } : { extension: 'txt', mediaType: 'text/plain' };
 };
 
-const limitsOf = (layout: Layout): FileLimits | undefined => {
-  const rows = Math.min(layout.rowsPerFile ?? Infinity, layout.file === 'workbook' ? WORKBOOK_ROWS : Infinity);
-  if (rows === Infinity && layout.ordersPerFile === null) return undefined;
+const limitsOf = (table: Settings): FileLimits<FrozenDocument> | undefined => {
+  const rows = Math.min(table.rowsPerFile ?? Infinity, table.file === 'workbook' ? WORKBOOK_ROWS : Infinity);
+  if (rows === Infinity && table.ordersPerFile === null) return undefined;
   return {
-    orders: layout.ordersPerFile ?? Infinity,
-    rows: layout.headingRow ? rows - 1 : rows,
-    rowsOf: (order) => (layout.rowPer === 'line' ? order.lines.length : 1),
+    documents: table.ordersPerFile ?? Infinity,
+    rows: table.headingRow ? rows - 1 : rows,
+    rowsOf: ({ lines }) => (table.rowPer === 'line' ? lines.length : 1),
   };
 };
 
-const sizeChecks = (limits: FileLimits | undefined): OrderCheck[] => {
-  if (!limits || limits.rows >= LIMITS.linesPerOrder) return [];
-  const message =
-    `An order has more than the ${limits.rows} lines that one file takes, and an order is never split. ` +
-    'Export it in another format';
-  return [(order) => (limits.rowsOf(order) > limits.rows ? [problem('too_many_rows', message, null)] : [])];
+const sizeChecks = ({ kind, rowsPerFile }: Settings, limits?: FileLimits<FrozenDocument>): Check<FrozenDocument>[] => {
+  if (!limits || rowsPerFile === null) return [];
+  const code = kind === 'orders' ? 'order_too_many_rows' : 'payment_too_many_rows';
+  const finding = problem('too_many_rows', { code, params: { rows: limits.rows } }, null);
+  return [(document) => (limits.rowsOf(document) > limits.rows ? [finding] : [])];
 };
 
-const matchesByName = ({ columns }: Layout): FormatWriter['matchesByName'] => {
-  const matched = new Set(columns.filter((column) => column.matched).map((column) => column.field));
+const matchesByName = (columns: readonly ColumnFacts[]) => {
+  const matches = (...labels: FieldLabel[]) =>
+    columns.some(({ matched, field }) => matched && labels.includes(field.label));
   return {
-    customer: matched.has('customer_name') && !matched.has('customer_code') && !matched.has('customer_tax_id'),
-    product: matched.has('product_name') && !matched.has('product_code'),
+    customer:
+      matches('holds_customer_name') &&
+      !matches('holds_customer_code', 'holds_customer_tax_id', 'holds_customer_bare_tax_id'),
+    product: matches('holds_product_name') && !matches('holds_product_code'),
   };
 };
 
 /** The one writer behind every table format, built in or a company's own. */
-export const layoutFormat = (layout: Layout, codes: Codes, target: Target): FormatWriter => {
-  const limits = limitsOf(layout);
-  const checks = [
-    ...columnChecks(layout.columns.map(columnOf), cellStyleOf(layout), codes, target),
-    ...sizeChecks(limits),
-  ];
-  const text = layoutText(layout, codes);
+export const layoutFormat = <Frozen extends FrozenDocument>(
+  table: Table<Frozen>,
+  codes: Codes,
+  target: Target,
+): FormatWriter<Frozen> => {
+  const limits = limitsOf(table);
+  const setup = { style: cellStyleOf(table), codes, target, notesGuards: !PLAIN_FORMATS.includes(table.name) };
+  const checks = [...columnChecks(table, setup), ...sizeChecks(table, limits)];
+  const text = layoutText(table, codes);
   return {
-    ...fileTypeOf(layout),
+    ...fileTypeOf(table),
     limits,
-    matchesByName: matchesByName(layout),
+    matchesByName: matchesByName(table.columns),
     needsCheck: checks.length > 0,
-    check: (order) => checks.flatMap((check) => check(order)),
+    check: (document) => checks.flatMap((check) => check(document)),
     openFile: () =>
-      layout.file === 'workbook'
-        ? openWorkbookFile(layout, codes)
-        : openTextFile({ ...text, encoding: layout.encoding }),
+      table.file === 'workbook' ? openWorkbookFile(table, codes) : openTextFile({ ...text, encoding: table.encoding }),
   };
 };

@@ -1,22 +1,26 @@
 import iconv from 'iconv-lite';
 
-import type { FrozenOrder } from '../frozenOrder';
-import type { FileWriter } from '../orderFormat';
+import type { FileWriter } from '../exportFormat';
 import { type Encoding, isUnicode } from '../text/repertoire';
 
-interface TextParts {
+interface TextParts<Frozen> {
   encoding?: Encoding;
   start?: string;
-  textOf: (orders: readonly FrozenOrder[]) => string;
+  textOf: (documents: readonly Frozen[]) => string;
   end?: string;
 }
 
-export const openTextFile = ({ encoding = 'utf-8', start = '', textOf, end = '' }: TextParts): FileWriter => {
+export const openTextFile = <Frozen>({
+  encoding = 'utf-8',
+  start = '',
+  textOf,
+  end = '',
+}: TextParts<Frozen>): FileWriter<Frozen> => {
   const encode = (text: string) => (isUnicode(encoding) ? Buffer.from(text) : iconv.encode(text, encoding));
   let unwritten = start;
   return {
-    add: (orders) => {
-      const text = unwritten + textOf(orders);
+    add: (documents) => {
+      const text = unwritten + textOf(documents);
       unwritten = '';
       return encode(text);
     },

@@ -1,9 +1,9 @@
 import { type Amount, AMOUNT_DECIMALS, PRICE_DECIMALS } from '@sfr/domain';
 
-import type { FrozenCustomer, FrozenLine, FrozenOrder } from '../frozenOrder';
+import type { FormatContext, FormatWriter } from '../exportFormat';
+import type { FrozenCustomer, FrozenLine, FrozenOrder } from '../frozen';
 import { missingTaxCode } from '../layouts/checkColumns';
 import { amountBeforeDiscount, discountOf } from '../lineFigures';
-import type { FormatContext, FormatWriter } from '../orderFormat';
 import type { Codes, Target } from '../targets/target';
 import { amountText, decimalText, percentText } from '../text/decimalText';
 import { branch, leaf, xmlDocument } from '../text/xml';
@@ -63,8 +63,8 @@ const lineItem = (line: FrozenLine, order: FrozenOrder, codes: Codes) =>
       }),
     ]),
     branch('cac:Item', [
-      leaf('cbc:Name', line.productName),
-      branch('cac:SellersItemIdentification', [leaf('cbc:ID', line.productCode)]),
+      leaf('cbc:Name', line.accountingName),
+      branch('cac:SellersItemIdentification', [leaf('cbc:ID', line.accountingCode)]),
       branch('cac:StandardItemIdentification', [leaf('cbc:ID', line.barcode)]),
       taxCategory('cac:ClassifiedTaxCategory', order, codes),
     ]),
@@ -108,12 +108,16 @@ const orderElement = (order: FrozenOrder, companyName: string, codes: Codes) =>
   );
 
 /** OASIS UBL 2.1 Order, one to a file. */
-export const ublFormat = (codes: Codes, target: Target, company: FormatContext['company']): FormatWriter => ({
+export const ublFormat = (
+  codes: Codes,
+  target: Target,
+  company: FormatContext['company'],
+): FormatWriter<FrozenOrder> => ({
   extension: 'xml',
   mediaType: 'application/xml',
-  limits: { orders: 1, rows: Infinity, rowsOf: () => 0 },
+  limits: { documents: 1, rows: Infinity, rowsOf: () => 0 },
   needsCheck: true,
-  check: (order) => missingTaxCode(order, codes, target),
+  check: (order) => missingTaxCode(order.taxRate, codes, target),
   openFile: () =>
     openTextFile({
       textOf: (orders) => orders.map((order) => xmlDocument(orderElement(order, company.name, codes))).join(''),

@@ -1,10 +1,11 @@
 import type { Layout } from '@sfr/contract';
 import type { Cell } from 'write-excel-file/node';
 
+import type { FileWriter } from '../exportFormat';
+import { type FrozenDocument } from '../frozen';
 import { cellStyleOf, cellWriter, isTextKind } from '../layouts/cellText';
-import { type Column, columnOf, rowMaker } from '../layouts/columns';
+import { type ColumnFacts, rowMaker, type Table } from '../layouts/columns';
 import type { FieldValue } from '../layouts/fields';
-import type { FileWriter } from '../orderFormat';
 import type { Codes } from '../targets/target';
 import { AMOUNT_FORMAT, columnWidths, dayCell, headingCell, numberCell, textCell, workbookBytes } from '../workbook';
 
@@ -13,7 +14,7 @@ export const WORKBOOK_ROWS = 25_000;
 
 const NUMBER_FORMATS = { count: '0', amount: AMOUNT_FORMAT, price: `${AMOUNT_FORMAT}#####`, percent: '0.00##' };
 
-const workbookCellMaker = (column: Column, layout: Layout) => {
+const workbookCellMaker = (column: ColumnFacts, layout: Omit<Layout, 'columns'>) => {
   const { kind } = column.field;
   const textOf = cellWriter(column, cellStyleOf(layout));
   return (value: FieldValue): Cell => {
@@ -24,18 +25,20 @@ const workbookCellMaker = (column: Column, layout: Layout) => {
   };
 };
 
-export const openWorkbookFile = (layout: Layout, codes: Codes): FileWriter => {
-  const columns = layout.columns.map(columnOf);
-  const rowsOf = rowMaker({ ...layout, columns }, codes, (column) => workbookCellMaker(column, layout));
-  const rows: Cell[][] = layout.headingRow ? [columns.map(({ heading }) => headingCell(heading))] : [];
+export const openWorkbookFile = <Frozen extends FrozenDocument>(
+  layout: Table<Frozen>,
+  codes: Codes,
+): FileWriter<Frozen> => {
+  const rowsOf = rowMaker(layout, codes, (column) => workbookCellMaker(column, layout));
+  const rows: Cell[][] = layout.headingRow ? [layout.columns.map(({ heading }) => headingCell(heading))] : [];
   return {
-    add: (orders) => {
-      for (const order of orders) rows.push(...rowsOf(order));
+    add: (documents) => {
+      for (const document of documents) rows.push(...rowsOf(document));
       return Buffer.alloc(0);
     },
     close: () =>
       workbookBytes(rows, {
-        sheet: 'Orders',
+        sheet: layout.sheet || (layout.kind === 'orders' ? 'Orders' : 'Payments'),
         columns: columnWidths(rows),
         stickyRowsCount: layout.headingRow ? 1 : undefined,
       }),

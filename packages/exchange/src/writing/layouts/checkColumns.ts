@@ -1,99 +1,113 @@
 import type { FormatFinding } from '@sfr/contract';
+import type { Message } from '@sfr/messages';
 
+import type { Check } from '../exportFormat';
 import { type Fix, note, problem } from '../findings';
-import type { FrozenLine, FrozenOrder } from '../frozenOrder';
+import type { FrozenDocument, LineOf } from '../frozen';
 import type { Codes, Target } from '../targets/target';
-import { looksLikeFormula } from '../text/csv';
-import { percentText } from '../text/decimalText';
 import { ENCODING_LABELS, isUnicode, respell } from '../text/repertoire';
 
-import { type CellStyle, cellWriter, isTextKind } from './cellText';
-import type { Column } from './columns';
-import { type Field, FIELDS, type FieldValue } from './fields';
+import { type CellStyle, cellWriter, isTextKind, needsGuard, widthOf } from './cellText';
+import type { ColumnFacts, RowShape } from './columns';
+import type { FieldFacts, FieldValue } from './fields';
 
-const ADVICE: Record<Fix['place'], string> = {
-  customer: 'Give the customer an accounting code or name',
-  product: 'Give the product an accounting code or name',
-  codes: 'Change it in the profile',
-  numbering: "Change the documents' prefix or start",
-  layout: 'Change the layout',
+const ADVICE: Record<Fix['place'], Message> = {
+  customer: { code: 'advise_customer' },
+  customer_record: { code: 'advise_customer_record' },
+  product: { code: 'advise_product' },
+  codes: { code: 'advise_codes' },
+  numbering: { code: 'advise_numbering' },
+  layout: { code: 'advise_layout' },
 };
 
-const fixOf = ({ place = 'layout' }: Field, codes: Codes, order: FrozenOrder, line?: FrozenLine): Fix => {
-  if (place === 'customer') return { place, key: order.customer.ownCode };
-  return { place, key: place === 'product' && line ? line.ownCode : codes.format };
-};
+export interface CheckSetup {
+  style: CellStyle;
+  codes: Codes;
+  target: Target;
+  /** A plain CSV is known to carry guards, and its documents are not read for them. */
+  notesGuards: boolean;
+}
 
-type Fault = Pick<FormatFinding, 'kind' | 'blocking'> & { says: string };
+const fixOf = ({ place = 'layout' }: FieldFacts, codes: Codes, document: FrozenDocument, line?: object): Fix => {
+  if (place === 'customer' || place === 'customer_record') return { place, key: document.customer.ownCode };
+  return { place, key: place === 'product' && line && 'productCode' in line ? String(line.productCode) : codes.format };
+};
 
 /** What would go wrong with a value that is there. */
-const faultFinder = (column: Column, style: CellStyle) => {
-  const { field, width, matched } = column;
-  const isText = isTextKind(field.kind);
+const faultFinder = (column: ColumnFacts, { style, notesGuards }: CheckSetup) => {
+  const { field, heading, width, matched } = column;
   const canChange = field.kind === 'text' && !matched;
   const writeWhole = cellWriter({ ...column, width: null }, style);
 
-  return (value: FieldValue): Fault[] => {
-    const faults: Fault[] = [];
+  return (value: FieldValue, fix: Fix): FormatFinding[] => {
+    const findings: FormatFinding[] = [];
+    const about = { field: { code: field.label }, value };
+    const advice = ADVICE[fix.place];
     const { text, lacking, isLossy } = respell(String(value), style.encoding);
-    const written = writeWhole(value);
 
     if (lacking.length > 0) {
+      const params = { ...about, encoding: ENCODING_LABELS[style.encoding], lacking: lacking.join(' ') };
       // A name that has only lost its accents can still be recognised; a code cannot.
-      const blocking = field.kind === 'code' || (matched && isLossy);
-      const outcome = blocking ? '' : `, so it goes out as "${text}"`;
-      const says = `has characters that ${ENCODING_LABELS[style.encoding]} lacks (${lacking.join(' ')})${outcome}`;
-      faults.push({ kind: 'encoding', blocking, says });
+      findings.push(
+        field.kind === 'code' || (matched && isLossy)
+          ? problem('encoding', { code: 'value_lacks', params: { ...params, advice } }, fix)
+          : note('encoding', { code: 'value_respelt', params: { ...params, text } }, fix),
+      );
     }
-    if (isText && matched && style.guardsFormulas && looksLikeFormula(text)) {
-      const says = 'starts like a spreadsheet formula, and with its guard it would no longer match in accounting';
-      faults.push({ kind: 'formula', blocking: true, says });
+    if (isTextKind(field.kind) && needsGuard(text, field, style)) {
+      if (matched) findings.push(problem('formula', { code: 'value_like_formula', params: { ...about, advice } }, fix));
+      else if (notesGuards) findings.push(note('formula', { code: 'value_guarded', params: about }, fix));
     }
-    if (width !== null && written.length > width) {
-      const says = `is longer than the ${width} characters that "${column.heading}" takes`;
-      faults.push({ kind: 'too_long', blocking: !canChange, says: canChange ? `${says}, so it is shortened` : says });
+    if (width !== null && widthOf(writeWhole(value), style) > width) {
+      const params = { ...about, most: width, unit: style.unit, heading };
+      findings.push(
+        canChange
+          ? note('too_long', { code: 'value_shortened', params }, fix)
+          : problem('too_long', { code: 'value_too_long', params: { ...params, advice } }, fix),
+      );
     }
-    return faults;
+    return findings;
   };
 };
 
-const canGoWrong = ({ field, width, matched }: Column, style: CellStyle): boolean =>
-  width !== null || matched || field.place === 'codes' || (isTextKind(field.kind) && !isUnicode(style.encoding));
-
-/** A target that has no name for "no tax" takes a blank for it. */
-export const missingTaxCode = (order: FrozenOrder, codes: Codes, target: Target): FormatFinding[] => {
-  if (codes.taxCodeOf(order.taxRate) !== '' || (order.taxRate === 0 && !target.taxCodeOf?.(0))) return [];
-  const message = `There is no tax code for ${percentText(order.taxRate)}%. Add it in the profile`;
-  return [problem('missing_value', message, { place: 'codes', key: codes.format })];
+const canGoWrong = ({ field, width, matched }: ColumnFacts, { style, notesGuards }: CheckSetup): boolean => {
+  const changesText = !isUnicode(style.encoding) || (style.guardsFormulas && notesGuards);
+  return width !== null || matched || field.place === 'codes' || (isTextKind(field.kind) && changesText);
 };
 
-export type OrderCheck = (order: FrozenOrder) => FormatFinding[];
+/** A target that has no name for "no tax" takes a blank for it. */
+export const missingTaxCode = (rate: number, codes: Codes, target: Target): FormatFinding[] => {
+  if (codes.taxCodeOf(rate) !== '' || (rate === 0 && !target.taxCodeOf?.(0))) return [];
+  return [problem('missing_value', { code: 'no_tax_code', params: { rate } }, { place: 'codes', key: codes.format })];
+};
 
 /** One check for each column that could refuse or change a value. */
-export const columnChecks = (columns: readonly Column[], style: CellStyle, codes: Codes, target: Target) =>
+export const columnChecks = <Frozen extends FrozenDocument>({ columns, rowPer }: RowShape<Frozen>, setup: CheckSetup) =>
   columns
-    .filter((column) => canGoWrong(column, style))
-    .map((column): OrderCheck => {
-      const { field } = column;
-      const faultsOf = faultFinder(column, style);
+    .filter((column) => canGoWrong(column, setup))
+    .map((column): Check<Frozen> => {
+      const { codes, target } = setup;
+      const { field, heading } = column;
+      const faultsOf = faultFinder(column, setup);
 
-      const missing = (order: FrozenOrder, fix: Fix): FormatFinding[] => {
-        if (field === FIELDS.tax_code) return missingTaxCode(order, codes, target);
-        if (!column.matched && field.place !== 'codes') return [];
-        return [problem('missing_value', `${field.label} is blank, and "${column.heading}" needs it`, fix)];
+      const missing = (document: Frozen, row: object, fix: Fix): FormatFinding[] => {
+        if (field.label === 'holds_tax_code' && 'taxRate' in row)
+          return missingTaxCode(Number(row.taxRate), codes, target);
+        if (field.mayBeBlank || (!column.matched && field.place !== 'codes')) return [];
+        const why: Message =
+          field.label === 'holds_seller_id'
+            ? { code: 'no_seller_id', params: { seller: document.sellerCode } }
+            : { code: 'value_blank', params: { field: { code: field.label }, heading } };
+        return [problem('missing_value', why, fix)];
       };
 
-      const findingsOf = (value: FieldValue, order: FrozenOrder, line?: FrozenLine): FormatFinding[] => {
-        if (value === '') return missing(order, fixOf(field, codes, order, line));
-        return faultsOf(value).map(({ kind, blocking, says }) => {
-          const fix = fixOf(field, codes, order, line);
-          const message = `${field.label} "${value}" ${says}`;
-          return blocking ? problem(kind, `${message}. ${ADVICE[fix.place]}`, fix) : note(kind, message, fix);
-        });
+      const findingsOf = (value: FieldValue, document: Frozen, line?: LineOf<Frozen>): FormatFinding[] => {
+        const fix = fixOf(field, codes, document, line);
+        return value === '' ? missing(document, line ?? document, fix) : faultsOf(value, fix);
       };
 
-      return (order) =>
-        field.scope === 'line'
-          ? order.lines.flatMap((line) => findingsOf(field.read(line, order, codes), order, line))
-          : findingsOf(field.read(order, codes), order);
+      const { read, readLine } = field;
+      return readLine && rowPer === 'line'
+        ? (document) => document.lines.flatMap((line) => findingsOf(readLine(line, document, codes), document, line))
+        : (document) => findingsOf(read?.(document, codes) ?? '', document);
     });

@@ -1,59 +1,96 @@
-import { isConstantField, type LayoutColumn } from '@sfr/contract';
+import { isConstantField, type Layout, type LayoutColumn, type LayoutField } from '@sfr/contract';
+import type { BatchKind } from '@sfr/domain';
 
-import type { FrozenOrder } from '../frozenOrder';
+import type { FrozenByKind, FrozenDocument } from '../frozen';
 import type { Codes } from '../targets/target';
 
-import { type Field, FIELDS, type FieldValue } from './fields';
+import type { Field, FieldFacts, FieldValue } from './fields';
+import { ORDER_FIELDS } from './orderFields';
+import { PAYMENT_FIELDS } from './paymentFields';
 
-export interface Column extends Pick<LayoutColumn, 'heading' | 'width' | 'matched'> {
-  field: Field;
+export interface ColumnFacts extends Pick<LayoutColumn, 'heading' | 'width' | 'matched'> {
+  field: FieldFacts;
 }
 
-/** The rows that a table has for each order. */
-export interface RowShape {
-  columns: readonly Column[];
-  rowPer: 'line' | 'order';
-  orderCells: 'repeated' | 'blank';
+export interface Column<Frozen extends FrozenDocument> extends ColumnFacts {
+  field: Field<Frozen>;
 }
 
-export const columnOf = ({ heading, field, value, width, matched }: LayoutColumn): Column => ({
-  heading,
-  width,
-  matched,
-  field: isConstantField(field) ? { ...FIELDS[field], read: () => value } : FIELDS[field],
+/** The rows that a table has for each document. */
+export interface RowShape<Frozen extends FrozenDocument> extends Pick<Layout, 'rowPer' | 'orderCells'> {
+  columns: readonly Column<Frozen>[];
+}
+
+/** A layout whose columns can read their values. */
+export type Table<Frozen extends FrozenDocument> = Omit<Layout, 'columns'> & RowShape<Frozen>;
+
+const FIELDS: { [Kind in BatchKind]: Partial<Record<LayoutField, Field<FrozenByKind[Kind]>>> } = {
+  orders: ORDER_FIELDS,
+  payments: PAYMENT_FIELDS,
+};
+
+export const fieldOf = <Kind extends BatchKind>(kind: Kind, name: LayoutField): Field<FrozenByKind[Kind]> => {
+  const field = FIELDS[kind][name];
+  if (!field) throw new Error(`A layout of ${kind} has no field ${name}`);
+  return field;
+};
+
+/** A constant of a line stands where that line has a value. */
+const holding = <Frozen extends FrozenDocument>(text: string, { readLine, ...field }: Field<Frozen>): Field<Frozen> =>
+  readLine
+    ? { ...field, readLine: (...read) => (readLine(...read) === '' ? '' : text) }
+    : { ...field, read: () => text };
+
+export const tableOf = <Kind extends BatchKind>(kind: Kind, layout: Layout): Table<FrozenByKind[Kind]> => ({
+  ...layout,
+  columns: layout.columns.map(({ field: name, value, ...column }) => {
+    const field = fieldOf(kind, name);
+    return { ...column, field: isConstantField(name) ? holding(value, field) : field };
+  }),
 });
 
-/**
- * Lays an order out as rows. `cellMaker` is asked once for each column, and what it returns makes that column's
- * cells. An order's own cells are made once, however many lines it has.
- */
-export const rowMaker = <Cell>(
-  { columns, rowPer, orderCells }: RowShape,
-  codes: Codes,
-  cellMaker: (column: Column) => (value: FieldValue) => Cell,
-): ((order: FrozenOrder) => Cell[][]) => {
-  const makers = columns.map((column, index) => {
-    const cellOf = cellMaker(column);
-    return { index, field: column.field, cellOf, blank: cellOf('') };
-  });
-  const lineMakers = makers.flatMap(({ index, field, cellOf }) =>
-    field.scope === 'line' ? [{ index, read: field.read, cellOf }] : [],
+/** Columns by their headings, for a format that is not a layout. A field with a width is one that the target looks up. */
+export type Cells<Frozen extends FrozenDocument> = Record<
+  string,
+  Field<Frozen> | [Field<Frozen>, width: number | null]
+>;
+
+export const columnsOf = <Frozen extends FrozenDocument>(cells: Cells<Frozen>): Column<Frozen>[] =>
+  Object.entries(cells).map(([heading, cell]) =>
+    Array.isArray(cell)
+      ? { heading, field: cell[0], width: cell[1], matched: true }
+      : { heading, field: cell, width: null, matched: false },
   );
 
-  return (order) => {
-    const first = makers.map(({ field, cellOf, blank }) =>
-      field.scope === 'line' ? blank : cellOf(field.read(order, codes)),
-    );
+/**
+ * Lays a document out as rows. `cellMaker` is asked once for each column, and what it returns makes that column's
+ * cells. A document's own cells are made once, however many lines it has.
+ */
+export const rowMaker = <Frozen extends FrozenDocument, Cell>(
+  { columns, rowPer, orderCells }: RowShape<Frozen>,
+  codes: Codes,
+  cellMaker: (column: ColumnFacts) => (value: FieldValue) => Cell,
+): ((document: Frozen) => Cell[][]) => {
+  const makers = columns.map((column, index) => {
+    const cellOf = cellMaker(column);
+    return { index, ...column.field, cellOf, blank: cellOf('') };
+  });
+  const lineMakers = makers.flatMap(({ index, readLine, cellOf }) => (readLine ? [{ index, readLine, cellOf }] : []));
+  const hasValue = (row: Cell[]) => makers.some(({ index, blank }) => row[index] !== blank);
+
+  return (document) => {
+    const first = makers.map(({ read, cellOf, blank }) => (read ? cellOf(read(document, codes)) : blank));
     if (rowPer === 'order') return [first];
 
     const later =
       orderCells === 'repeated'
         ? first
-        : makers.map(({ index, field, blank }) => (field.scope === 'order' ? blank : (first[index] ?? blank)));
-    return order.lines.map((line, lineIndex) => {
+        : makers.map(({ index, scope, blank }) => (scope === 'document' ? blank : (first[index] ?? blank)));
+    const rows = document.lines.map((line, lineIndex) => {
       const row = (lineIndex === 0 ? first : later).slice();
-      for (const { index, read, cellOf } of lineMakers) row[index] = cellOf(read(line, order, codes));
+      for (const { index, readLine, cellOf } of lineMakers) row[index] = cellOf(readLine(line, document, codes));
       return row;
     });
+    return orderCells === 'repeated' ? rows : rows.filter(hasValue);
   };
 };

@@ -1,47 +1,38 @@
-import type { Layout } from '@sfr/contract';
-
-import type { FrozenOrder } from '../frozenOrder';
+import type { FrozenDocument } from '../frozen';
 import type { Codes } from '../targets/target';
-import { BYTE_ORDER_MARK, cellQuoter, joinRows } from '../text/csv';
+import { BYTE_ORDER_MARK, CRLF, delimitedText } from '../text/csv';
 
-import { cellStyleOf, cellWriter, headingText, isTextKind } from './cellText';
-import { type Column, columnOf, rowMaker } from './columns';
+import { cellStyleOf, cellWriter, cutTo, headingText, isTextKind, widthOf } from './cellText';
+import { type ColumnFacts, rowMaker, type Table } from './columns';
 
-const asItIs = (text: string) => text;
+/** A table as text: how a file starts, and what each run of documents adds. */
+export const layoutText = <Frozen extends FrozenDocument>(table: Table<Frozen>, codes: Codes) => {
+  const style = cellStyleOf(table);
+  const isFixed = table.file === 'fixed-width';
 
-/** Makes a column's text ready for its place in a row: padded, with figures to the right, or quoted. */
-const fitterFor = ({ file, delimiter, decimalMark }: Layout, { field, width }: Column) => {
-  const isFigure = !isTextKind(field.kind) && field.kind !== 'day';
-  if (file === 'fixed-width') {
-    return (text: string) => (isFigure ? text.padStart(width ?? 0) : text.padEnd(width ?? 0));
-  }
-  return file === 'workbook' || (isFigure && decimalMark !== delimiter) ? asItIs : cellQuoter(delimiter);
-};
+  /** Figures go to the right. */
+  const padded = (text: string, { field, width }: ColumnFacts) => {
+    const padding = ' '.repeat(Math.max(0, (width ?? 0) - widthOf(text, style)));
+    return isTextKind(field.kind) || field.kind === 'day' ? text + padding : padding + text;
+  };
+  const joined = (rows: string[][]) =>
+    isFixed ? rows.map((row) => row.join('') + CRLF).join('') : delimitedText(rows, table.delimiter);
 
-/** A layout as text: how a file starts, and what each run of orders adds. */
-export const layoutText = (layout: Layout, codes: Codes) => {
-  const style = cellStyleOf(layout);
-  const columns = layout.columns.map(columnOf);
-  const isFixed = layout.file === 'fixed-width';
-  const separator = isFixed ? '' : layout.delimiter;
-
-  const rowsOf = rowMaker({ ...layout, columns }, codes, (column) => {
+  const rowsOf = rowMaker(table, codes, (column) => {
     const write = cellWriter(column, style);
-    const fit = fitterFor(layout, column);
-    return (value) => fit(write(value));
+    return isFixed ? (value) => padded(write(value), column) : write;
   });
-
-  const headings = columns.map((column) => {
+  const headings = table.columns.map((column) => {
     const text = headingText(column.heading, style);
-    if (isFixed) return fitterFor(layout, column)(text.slice(0, column.width ?? 0));
-    return layout.file === 'workbook' ? text : cellQuoter(separator)(text);
+    return isFixed ? padded(cutTo(text, column.width ?? 0, style), column) : text;
   });
-  const headingRows = layout.headingRow ? [headings] : [];
+  const headingRows = table.headingRow ? [headings] : [];
 
   return {
     headingRows,
     rowsOf,
-    start: (layout.encoding === 'utf-8-bom' ? BYTE_ORDER_MARK : '') + joinRows(headingRows, separator),
-    textOf: (orders: readonly FrozenOrder[]) => orders.map((order) => joinRows(rowsOf(order), separator)).join(''),
+    joined,
+    start: (table.encoding === 'utf-8-bom' ? BYTE_ORDER_MARK : '') + joined(headingRows),
+    textOf: (documents: readonly Frozen[]) => joined(documents.flatMap(rowsOf)),
   };
 };

@@ -10,10 +10,13 @@ import {
   TAX_RATE_DECIMALS,
   taxOn,
   toUnits,
+  groupBy,
+  toCents,
 } from '@sfr/domain';
+import { type Message } from '@sfr/messages';
 
 import { note } from '../findings';
-import type { FrozenOrder } from '../frozenOrder';
+import { type FrozenOrder, type FrozenLine } from '../frozen';
 import { netPriceOf } from '../lineFigures';
 
 /** The figures that a target arrives at when it works an order out again. */
@@ -41,15 +44,32 @@ export const asTrytonRounds = (order: FrozenOrder): Recomputed => {
   };
 };
 
+/** ERPNext rounds each price to cents, halves to even, and each tax once. */
+export const asErpnextRounds = ({ lines }: FrozenOrder): Recomputed => {
+  const netOf = (line: FrozenLine) =>
+    fromCents(toCents(roundHalfEven(BigInt(toUnits(netPriceOf(line), PRICE_DECIMALS)), PRICE_DECIMALS)) * line.qty);
+  const taxAt = ([taxRate, ofRate]: [number, FrozenLine[]]) => {
+    const units = BigInt(toCents(sumOf(ofRate, netOf))) * BigInt(toUnits(taxRate, TAX_RATE_DECIMALS));
+    return roundHalfEven(units, AMOUNT_DECIMALS + TAX_RATE_DECIMALS);
+  };
+  return {
+    net: sumOf(lines, netOf),
+    tax: sumOf(
+      groupBy(lines, (line) => line.taxRate),
+      taxAt,
+    ),
+  };
+};
+
 export const withTaxRoundedPerLine = (order: FrozenOrder): Recomputed => ({
   net: order.subtotal,
-  tax: sumOf(order.lines, (line) => taxOn(line.net, order.taxRate)),
+  tax: sumOf(order.lines, (line) => taxOn(line.net, line.taxRate)),
 });
 
 /** A note that carries the exact difference, when there is one. */
-export const roundingFindings = (order: FrozenOrder, theirs: Recomputed, message: string): FormatFinding[] => {
+export const roundingFindings = (order: FrozenOrder, theirs: Recomputed, why: Message): FormatFinding[] => {
   const net = subtractAmounts(theirs.net, order.subtotal);
   const tax = subtractAmounts(theirs.tax, order.tax);
   if (net === 0 && tax === 0) return [];
-  return [{ ...note('rounding', message, null), difference: { net, tax, total: addAmounts(net, tax) } }];
+  return [{ ...note('rounding', why, null), difference: { net, tax, total: addAmounts(net, tax) } }];
 };

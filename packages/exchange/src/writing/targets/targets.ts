@@ -1,15 +1,26 @@
-import type { BuiltInFormat, FormatFinding } from '@sfr/contract';
-import { AMOUNT_DECIMALS, foldText, hasAtMostDecimals } from '@sfr/domain';
+import { ACCOUNTS, type BuiltInFormat } from '@sfr/contract';
+import { foldText } from '@sfr/domain';
+import { plainText } from '@sfr/messages';
 
-import { note, problem } from '../findings';
-import type { FrozenOrder } from '../frozenOrder';
 import { percentText } from '../text/decimalText';
 
-import { asTrytonRounds, roundingFindings, withTaxRoundedPerLine } from './rounding';
-import type { Codes, Target } from './target';
+import { asErpnextRounds, asTrytonRounds, roundingFindings, withTaxRoundedPerLine } from './rounding';
+import {
+  customerNamed,
+  erpnextTaxes,
+  itemsNamed,
+  odooPriceDecimals,
+  odooTaxIds,
+  odooTaxNames,
+  oneTaxName,
+  quickBooksColon,
+  quickBooksLineBreak,
+  sageCustomerCode,
+  sageTaxCode,
+} from './rules';
+import type { Target } from './target';
 
-const UNKNOWN_READER =
-  'Unless the receiving system skips document numbers that it has, it will hold these orders twice.';
+const UNKNOWN_READER = { code: 'again_unknown' } as const;
 
 /** UN/ECE Recommendation 20 codes, by the words that catalogues use. */
 const UNECE_UNITS = new Map(
@@ -35,89 +46,170 @@ const SAGE_TAX_CODES = new Map([
   [0.05, 'T5'],
 ]);
 
-const taxCodeRule = (allowed: RegExp, rule: string) => (order: FrozenOrder, codes: Codes) => {
-  const code = codes.taxCodeOf(order.taxRate);
-  if (code === '' || allowed.test(code)) return [];
-  return [problem('not_allowed', `Tax code "${code}" ${rule}`, { place: 'codes', key: codes.format })];
-};
+const SIIGO_TAX_CODES = new Map([
+  [0, ''],
+  [0.05, '2'],
+]);
 
-const sageTaxCode = taxCodeRule(/^T\d{1,2}$/, 'must be from T0 to T99');
-const oneTaxName = taxCodeRule(/^[^,]*$/, 'has a comma, so it would be read as two taxes. Rename the tax');
-
-const sageCustomerCode = ({ customer }: FrozenOrder): FormatFinding[] => {
-  if (!/\s/.test(customer.code)) return [];
-  const message = `Customer code "${customer.code}" has a space, which Sage 50 refuses. Give it an accounting code`;
-  return [problem('not_allowed', message, { place: 'customer', key: customer.ownCode })];
-};
-
-const odooPriceDecimals = ({ lines }: FrozenOrder): FormatFinding[] => {
-  if (lines.every((line) => hasAtMostDecimals(line.unitPrice, AMOUNT_DECIMALS))) return [];
-  const message = 'A price has more than two decimals. Odoo rounds it unless its "Product Price" accuracy is 4';
-  return [note('rounding', message, null)];
+/** ERPNext ends its accounts and warehouses in the company's initials. */
+const erpnextDefaults: Target['defaults'] = ({ name }) => {
+  const initials = name
+    .split(/\s+/)
+    .map((word) => word.charAt(0).toUpperCase())
+    .join('');
+  return {
+    companyName: name,
+    warehouse: `Stores - ${initials}`,
+    receivableAccount: `Debtors - ${initials}`,
+    taxAccount: `VAT - ${initials}`,
+    cashAccount: `Cash - ${initials}`,
+    bankAccount: `Bank - ${initials}`,
+    cashMethod: 'Cash',
+    transferMethod: 'Wire Transfer',
+    chequeMethod: 'Cheque',
+    cardMethod: 'Credit Card',
+  };
 };
 
 export const TARGETS: Record<BuiltInFormat, Target> = {
-  csv: { label: 'CSV', secondImport: UNKNOWN_READER },
-  xlsx: { label: 'Excel workbook', secondImport: UNKNOWN_READER },
+  csv: { label: plainText('CSV'), secondImport: UNKNOWN_READER },
+  xlsx: { label: { code: 'format_workbook' }, secondImport: UNKNOWN_READER },
   xero: {
-    label: 'Xero',
-    secondImport: 'Xero skips an invoice number that it already has. To replace an invoice, delete it in Xero first.',
-    accounts: { salesAccount: '200' },
+    label: plainText('Xero'),
+    secondImport: { code: 'again_xero' },
+    defaults: () => ({ salesAccount: '200' }),
     taxCodeOf: (rate) => (rate === 0 ? 'Tax Exempt' : 'Tax on Sales'),
   },
   'quickbooks-online': {
-    label: 'QuickBooks Online',
-    secondImport: 'QuickBooks Online may create these invoices again. Delete the ones already imported first.',
+    label: plainText('QuickBooks Online'),
+    secondImport: { code: 'again_quickbooks_online' },
     taxCodeOf: (rate) => `${percentText(rate)}% ${rate === 0 ? 'Z' : 'S'}`,
+    checks: {
+      orders: (order) =>
+        [customerNamed(order), ...itemsNamed(order, 'accountingName')].flatMap((named) => [
+          ...quickBooksColon(named),
+          ...quickBooksLineBreak(named),
+        ]),
+    },
   },
   'quickbooks-iif': {
-    label: 'QuickBooks Desktop (IIF)',
-    secondImport: 'QuickBooks Desktop duplicates every invoice. Delete the ones already imported first.',
-    accounts: { receivableAccount: 'Accounts Receivable', salesAccount: 'Sales', taxAccount: 'Sales Tax Payable' },
+    label: plainText('QuickBooks Desktop (IIF)'),
+    secondImport: { code: 'again_quickbooks_desktop' },
+    defaults: () => ({
+      receivableAccount: 'Accounts Receivable',
+      salesAccount: 'Sales',
+      taxAccount: 'Sales Tax Payable',
+      cashAccount: 'Undeposited Funds',
+      bankAccount: 'Undeposited Funds',
+      cashMethod: 'Cash',
+      transferMethod: 'E-Check',
+      chequeMethod: 'Check',
+      cardMethod: 'Debit Card',
+    }),
     taxCodeOf: (rate) => (rate === 0 ? '' : 'Sales Tax'),
+    uses: {
+      orders: ['receivableAccount', 'salesAccount', 'taxAccount', 'taxCodes'],
+      payments: [
+        'receivableAccount',
+        'cashAccount',
+        'bankAccount',
+        'cashMethod',
+        'transferMethod',
+        'chequeMethod',
+        'cardMethod',
+      ],
+    },
+    checks: {
+      orders: (order) => [customerNamed(order), ...itemsNamed(order, 'accountingCode')].flatMap(quickBooksColon),
+      payments: (payment) => quickBooksColon(customerNamed(payment)),
+    },
   },
   sage50: {
-    label: 'Sage 50 (UK)',
-    secondImport: 'Sage 50 posts every entry again. Delete or reverse the ones already imported first.',
-    accounts: { salesAccount: '4000' },
+    label: { code: 'format_sage' },
+    secondImport: { code: 'again_sage' },
+    defaults: () => ({ salesAccount: '4000', cashAccount: '1230', bankAccount: '1200' }),
     taxCodeOf: (rate) => SAGE_TAX_CODES.get(rate) ?? 'T1',
-    check: (order, codes) => [...sageCustomerCode(order), ...sageTaxCode(order, codes)],
+    checks: {
+      orders: (order, codes) => [...sageCustomerCode(order), ...sageTaxCode(order, codes)],
+      payments: sageCustomerCode,
+    },
   },
   odoo: {
-    label: 'Odoo',
-    secondImport: 'Odoo knows these orders and lines by their external ids, and updates them without duplicating.',
+    label: plainText('Odoo'),
+    secondImport: { code: 'again_odoo' },
+    defaults: () => ({ cashAccount: 'Cash', bankAccount: 'Bank' }),
     taxCodeOf: (rate) => (rate === 0 ? '' : `${percentText(rate)}%`),
-    check: (order, codes) => [
-      ...oneTaxName(order, codes),
-      ...odooPriceDecimals(order),
-      ...roundingFindings(order, withTaxRoundedPerLine(order), 'Odoo will show a different tax if it rounds per line'),
-    ],
+    taxNotices: odooTaxNames,
+    checks: {
+      orders: (order, codes) => [
+        ...oneTaxName(order, codes),
+        ...odooTaxIds(order, codes),
+        ...odooPriceDecimals(order),
+        ...roundingFindings(order, withTaxRoundedPerLine(order), { code: 'odoo_rounding' }),
+      ],
+    },
   },
   tryton: {
-    label: 'Tryton',
-    secondImport: 'Tryton creates every sale again. Delete the ones already imported first.',
+    label: plainText('Tryton'),
+    secondImport: { code: 'again_tryton' },
     taxCodeOf: (rate) => (rate === 0 ? '' : `Tax ${percentText(rate)}%`),
     unitCodeOf: () => 'Unit',
-    check: (order, codes) => [
-      ...oneTaxName(order, codes),
-      ...roundingFindings(order, asTrytonRounds(order), 'Tryton rounds in its own way and will show different cents'),
-    ],
+    checks: {
+      orders: (order, codes) => [
+        ...oneTaxName(order, codes),
+        ...roundingFindings(order, asTrytonRounds(order), { code: 'tryton_rounding' }),
+      ],
+    },
+  },
+  siigo: {
+    label: plainText('Siigo'),
+    secondImport: { code: 'again_siigo' },
+    defaults: () => ({
+      voucherType: '1',
+      receiptVoucherType: '1',
+      branch: '0',
+      cashTerms: '1',
+      creditTerms: '2',
+      receivableAccount: '13050501',
+      cashAccount: '11050501',
+      bankAccount: '11100501',
+    }),
+    taxCodeOf: (rate) => SIIGO_TAX_CODES.get(rate) ?? '1',
+    uses: { payments: ['receiptVoucherType', 'branch', 'receivableAccount', 'cashAccount', 'bankAccount'] },
+    checks: { orders: (order) => roundingFindings(order, withTaxRoundedPerLine(order), { code: 'siigo_rounding' }) },
+  },
+  erpnext: {
+    label: plainText('ERPNext'),
+    secondImport: { code: 'again_erpnext' },
+    defaults: erpnextDefaults,
+    taxCodeOf: (rate) => (rate === 0 ? '' : `VAT ${percentText(rate)}%`),
+    unitCodeOf: () => 'Nos',
+    checks: {
+      orders: (order, codes) => [
+        ...erpnextTaxes(order, codes),
+        ...roundingFindings(order, asErpnextRounds(order), { code: 'erpnext_rounding' }),
+      ],
+    },
   },
   ubl: {
-    label: 'UBL 2.1 Order',
+    label: { code: 'format_ubl' },
     secondImport: UNKNOWN_READER,
     taxCodeOf: (rate) => (rate === 0 ? 'Z' : 'S'),
     unitCodeOf: (unit) => UNECE_UNITS.get(foldText(unit).trim()) ?? UNECE_PIECE,
+    uses: { orders: ['taxCodes', 'unitCodes'] },
   },
   journal: {
-    label: 'Journal (hledger, Ledger)',
-    secondImport: "Both files would count. Take the earlier file's include line out, or its entries for these orders.",
-    accounts: {
+    label: { code: 'format_journal' },
+    secondImport: { code: 'again_journal' },
+    defaults: () => ({
       receivableAccount: 'assets:receivable',
       salesAccount: 'income:sales',
       discountAccount: 'income:discounts',
       taxAccount: 'liabilities:tax',
-    },
+      cashAccount: 'assets:cash',
+      bankAccount: 'assets:bank',
+    }),
+    uses: { orders: [...ACCOUNTS], payments: ['receivableAccount', 'cashAccount', 'bankAccount'] },
   },
-  json: { label: 'JSON', secondImport: UNKNOWN_READER },
+  json: { label: plainText('JSON'), secondImport: UNKNOWN_READER },
 };

@@ -14,6 +14,7 @@ const LEVELS: Record<CheckItem['level'], { word: string; severity: AlertColor }>
 
 const FIXES: Record<Fix['place'], { label: string; linkTo: (key: string) => string }> = {
   customer: { label: 'Open the customer', linkTo: (key) => `/profile?tab=customer&open=${key}` },
+  customer_record: { label: 'Open the customer', linkTo: (key) => `/data/customers?search=${key}` },
   product: { label: 'Open the product', linkTo: (key) => `/profile?tab=product&open=${key}` },
   codes: { label: 'Open the codes', linkTo: (key) => `/profile?tab=codes&format=${key}` },
   numbering: { label: 'Open the numbering', linkTo: () => '/profile' },

@@ -5,15 +5,21 @@ import { getIn, useFormikContext } from 'formik';
 import { useCallback } from 'react';
 
 import { Section, useFieldLook } from '../../../components';
+import { useT } from '../../../hooks';
 import type { ColumnValues, LayoutValues } from '../layoutForm';
+import { layoutWords } from '../words';
 
 import { type ChangeColumns, ColumnRow } from './ColumnRow';
 
-const HEADINGS = ['No.', 'Heading', 'Holds', 'Constant', 'Width', 'Matched', 'Arrange'];
-
-const HINT =
-  'Free text is shortened to its width; a code never is. Tick Matched where accounting looks the value up: an order ' +
-  'then waits if the value is blank or would be changed.';
+const HEADINGS = [
+  layoutWords.number,
+  layoutWords.heading,
+  layoutWords.holds,
+  layoutWords.constant,
+  layoutWords.width,
+  layoutWords.matched,
+  layoutWords.arrange,
+];
 
 // The scroll margin keeps a focused control from hiding behind the preview.
 const TABLE_STYLE = {
@@ -28,6 +34,7 @@ const withNewColumn = (columns: ColumnValues[]): ColumnValues[] => {
 };
 
 export const ColumnsEditor = () => {
+  const t = useT();
   const { values, errors, setValues } = useFormikContext<LayoutValues>();
   const changeColumns: ChangeColumns = useCallback(
     (change) => void setValues((latest) => ({ ...latest, columns: change(latest.columns) })),
@@ -35,7 +42,7 @@ export const ColumnsEditor = () => {
   );
   const { columns } = values;
   useFieldLook('columns', {
-    label: 'Columns',
+    label: t(layoutWords.columns),
     describe: (held: LayoutColumn[]) =>
       held
         .map(
@@ -46,13 +53,13 @@ export const ColumnsEditor = () => {
   });
 
   return (
-    <Section flush title="Columns" hint={HINT}>
+    <Section flush title={t(layoutWords.columns)} hint={t(layoutWords.columnsHint)}>
       <TableContainer>
-        <Table size="small" aria-label="Columns" sx={TABLE_STYLE}>
+        <Table size="small" aria-label={t(layoutWords.columns)} sx={TABLE_STYLE}>
           <TableHead>
             <TableRow>
               {HEADINGS.map((heading) => (
-                <TableCell key={heading}>{heading}</TableCell>
+                <TableCell key={heading.en}>{t(heading)}</TableCell>
               ))}
             </TableRow>
           </TableHead>
@@ -60,6 +67,7 @@ export const ColumnsEditor = () => {
             {columns.map((column, index) => (
               <ColumnRow
                 key={column.key}
+                kind={values.kind}
                 column={column}
                 index={index}
                 count={columns.length}
@@ -76,7 +84,7 @@ export const ColumnsEditor = () => {
         onClick={() => changeColumns(withNewColumn)}
         sx={{ m: 1 }}
       >
-        Add a column
+        {t(layoutWords.addColumn)}
       </Button>
     </Section>
   );

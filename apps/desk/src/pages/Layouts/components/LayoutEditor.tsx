@@ -5,8 +5,9 @@ import { Link, useNavigate } from 'react-router';
 
 import { useOfficeAction } from '../../../api';
 import { LeaveGuard, FormFailure, OfficeForm, Page, SubmitButton } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT, useCan } from '../../../hooks';
 import { layoutOf, type LayoutValues, validateLayout, valuesOf } from '../layoutForm';
+import { layoutWords } from '../words';
 
 import { ColumnsEditor } from './ColumnsEditor';
 import { FileSettings } from './FileSettings';
@@ -19,6 +20,8 @@ interface Props {
 }
 
 export const LayoutEditor = ({ initial, savedName }: Props) => {
+  const t = useT();
+  const can = useCan();
   const create = useOfficeAction(layoutsApi.create);
   const change = useOfficeAction(layoutsApi.change);
   const notify = useNotify();
@@ -28,21 +31,21 @@ export const LayoutEditor = ({ initial, savedName }: Props) => {
     const { name } = await (savedName
       ? change({ params: { name: savedName }, body: edit })
       : create({ body: layoutOf(values) }));
-    notify.success(`Saved ${name}`);
+    notify.success(t(layoutWords.saved, { name }));
     await navigate('/layouts');
   };
 
   return (
     <OfficeForm initialValues={valuesOf(initial)} toFields={layoutOf} validate={validateLayout} onSubmit={save}>
       <Page
-        title={savedName ?? 'New layout'}
-        purpose={`Based on ${formatLabel(initial.basedOn)}. The preview follows every change.`}
+        title={savedName ?? t(layoutWords.newLayout)}
+        purpose={t(layoutWords.basedOn, { format: formatLabel(initial.basedOn) })}
         actions={
           <>
             <Button component={Link} to="/layouts">
-              Cancel
+              {t(layoutWords.cancel)}
             </Button>
-            <SubmitButton>Save layout</SubmitButton>
+            {can(layoutsApi.change) && <SubmitButton>{t(layoutWords.save)}</SubmitButton>}
           </>
         }
       >

@@ -1,7 +1,9 @@
 import { Alert, Box, Card, Stack, Typography } from '@mui/material';
 
 import { Loaded } from '../../../components';
+import { useT } from '../../../hooks';
 import { usePreview } from '../usePreview';
+import { layoutWords } from '../words';
 
 const SHEET_STYLE = {
   borderCollapse: 'collapse',
@@ -24,35 +26,35 @@ const Sheet = ({ rows }: { rows: string[][] }) => (
 
 /** Stays in view at the foot of the window while the columns scroll. */
 export const LayoutPreview = () => {
-  const { preview, isBehind } = usePreview();
-  const source = preview.data?.isExample
-    ? 'Made-up orders, since none have arrived yet.'
-    : 'The first lines of your latest orders.';
+  const t = useT();
+  const { kind, preview, isBehind } = usePreview();
+  const madeUp = kind === 'orders' ? layoutWords.madeUp : layoutWords.madeUpPayments;
+  const source = t(preview.data?.isExample ? madeUp : layoutWords.latest);
 
   return (
     <Card
       component="section"
-      aria-label="Preview"
+      aria-label={t(layoutWords.preview)}
       sx={{ position: 'sticky', bottom: 0, zIndex: 2, p: 2, pt: 1.5, borderTop: 3, borderTopColor: 'primary.main' }}
     >
       <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 1.5, mb: 1 }}>
-        <Typography variant="h2">Preview</Typography>
+        <Typography variant="h2">{t(layoutWords.preview)}</Typography>
         <Typography role="status" variant="body2" color={isBehind ? 'error' : 'textSecondary'}>
-          {isBehind ? 'Correct the marked fields to bring it up to date.' : source}
+          {isBehind ? t(layoutWords.behind) : source}
         </Typography>
       </Box>
       <Loaded query={preview}>
         {({ rows, text, findings }) => (
           <Stack
             role="group"
-            aria-label="File and findings"
+            aria-label={t(layoutWords.previewOf)}
             tabIndex={0}
             spacing={1}
             sx={{ maxHeight: '26vh', overflow: 'auto' }}
           >
-            {findings.map(({ blocking, message }, index) => (
+            {findings.map(({ blocking, why }, index) => (
               <Alert key={index} severity={blocking ? 'error' : 'info'} sx={{ py: 0, position: 'sticky', left: 0 }}>
-                {message}
+                {t(why)}
               </Alert>
             ))}
             <Box sx={{ fontFamily: 'monospace', fontSize: 13, whiteSpace: 'pre' }}>{text ?? <Sheet rows={rows} />}</Box>

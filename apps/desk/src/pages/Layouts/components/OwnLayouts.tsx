@@ -6,17 +6,21 @@ import { Link } from 'react-router';
 
 import { useOfficeAction } from '../../../api';
 import { ConfirmDialog, Section } from '../../../components';
-import { describeLayout } from '../choices';
+import { useT, useCan } from '../../../hooks';
+import { describeLayout } from '../describeLayout';
+import { layoutWords } from '../words';
 
 export const OwnLayouts = ({ layouts }: { layouts: readonly Layout[] }) => {
+  const t = useT();
+  const can = useCan();
   const remove = useOfficeAction(layoutsApi.remove);
   const [removing, setRemoving] = useState<string | null>(null);
 
   return (
-    <Section flush title="Your layouts" hint="Each is offered as a format in Export and in the export profile.">
+    <Section flush title={t(layoutWords.yours)} hint={t(layoutWords.yoursHint)}>
       {layouts.length === 0 ? (
         <Typography color="textSecondary" sx={{ p: 3, textAlign: 'center' }}>
-          There are none yet. Start from the closest format below.
+          {t(layoutWords.none)}
         </Typography>
       ) : (
         <List disablePadding>
@@ -26,13 +30,18 @@ export const OwnLayouts = ({ layouts }: { layouts: readonly Layout[] }) => {
               disablePadding
               sx={{ borderTop: 1, borderColor: 'divider' }}
               secondaryAction={
-                <IconButton aria-label={`Remove ${layout.name}`} onClick={() => setRemoving(layout.name)}>
-                  <DeleteIcon />
-                </IconButton>
+                can(layoutsApi.remove) && (
+                  <IconButton
+                    aria-label={t(layoutWords.removeNamed, { name: layout.name })}
+                    onClick={() => setRemoving(layout.name)}
+                  >
+                    <DeleteIcon />
+                  </IconButton>
+                )
               }
             >
               <ListItemButton component={Link} to={`?${new URLSearchParams({ layout: layout.name })}`}>
-                <ListItemText primary={layout.name} secondary={describeLayout(layout)} />
+                <ListItemText primary={layout.name} secondary={describeLayout(layout, t)} />
               </ListItemButton>
             </ListItem>
           ))}
@@ -41,12 +50,12 @@ export const OwnLayouts = ({ layouts }: { layouts: readonly Layout[] }) => {
       {removing !== null && (
         <ConfirmDialog
           danger
-          title={`Remove ${removing}?`}
-          submitLabel="Remove"
+          title={t(layoutWords.removeTitle, { name: removing })}
+          submitLabel={t(layoutWords.remove)}
           onConfirm={() => remove({ params: { name: removing } })}
           onClose={() => setRemoving(null)}
         >
-          <Typography>Batches that were made with it keep their files.</Typography>
+          <Typography>{t(layoutWords.removeEffect)}</Typography>
         </ConfirmDialog>
       )}
     </Section>

@@ -1,10 +1,12 @@
-import { Box, Button, Typography } from '@mui/material';
+import { Box, Button, Typography, Alert } from '@mui/material';
 import { accountingNameChangeSchema, type AccountingNameKind, type AccountingRecord, profileApi } from '@sfr/contract';
-import { useState } from 'react';
+import { useFormikContext } from 'formik';
+import { useState, useDeferredValue } from 'react';
 
-import { useOfficeAction } from '../../../api';
+import { useOfficeAction, useOfficeQuery } from '../../../api';
 import { FormDialog, InputField, validateWith } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT, useCan } from '../../../hooks';
+import { profileWords } from '../words';
 
 import { ReplaceCodeDialog } from './ReplaceCodeDialog';
 
@@ -14,7 +16,18 @@ interface Props {
   onClose: () => void;
 }
 
+const SharedCode = ({ ownCode }: { ownCode: string }) => {
+  const t = useT();
+  const typed = useFormikContext<{ accountingCode: string }>().values.accountingCode.trim();
+  const search = useDeferredValue(typed);
+  const { data } = useOfficeQuery(profileApi.names, search ? { query: { kind: 'customer', search } } : null);
+  const other = data?.rows.find(({ code, accountingCode }) => code !== ownCode && (accountingCode || code) === typed);
+  return other && <Alert severity="info">{t(profileWords.sharesCode, { name: other.name, code: other.code })}</Alert>;
+};
+
 export const AccountingNameDialog = ({ kind, record, onClose }: Props) => {
+  const t = useT();
+  const can = useCan();
   const setName = useOfficeAction(profileApi.setName);
   const notify = useNotify();
   const [isReplacing, setReplacing] = useState(false);
@@ -24,23 +37,31 @@ export const AccountingNameDialog = ({ kind, record, onClose }: Props) => {
   return (
     <FormDialog
       title={`${name} (${code})`}
-      submitLabel="Save"
+      submitLabel={t(profileWords.save)}
       initialValues={{ kind, code, accountingCode, accountingName }}
       validate={validateWith(accountingNameChangeSchema)}
       onSubmit={async (_values, edit) => {
         await setName({ body: { ...edit, kind, code } });
-        notify.success(`Saved what accounting calls ${name}`);
+        notify.success(t(profileWords.nameSaved, { name }));
       }}
       onClose={onClose}
     >
-      <Typography variant="body2">Exported files use these. Sellers still see the {kind} as it is.</Typography>
-      <InputField name="accountingCode" label="Code in accounting" hint={`Leave blank to use ${code}.`} autoFocus />
-      <InputField name="accountingName" label="Name in accounting" hint="Leave blank to use the same name." />
-      {aliases.length > 0 && <Typography variant="body2">Earlier codes: {aliases.join(', ')}</Typography>}
-      {kind === 'customer' && (
+      <Typography variant="body2">{t(profileWords.nameUse, { kind })}</Typography>
+      <InputField
+        name="accountingCode"
+        label={t(profileWords.accountingCode)}
+        hint={t(profileWords.codeHint, { code })}
+        autoFocus
+      />
+      {kind === 'customer' && <SharedCode ownCode={code} />}
+      <InputField name="accountingName" label={t(profileWords.accountingName)} hint={t(profileWords.nameHint)} />
+      {aliases.length > 0 && (
+        <Typography variant="body2">{t(profileWords.earlierCodes, { codes: aliases })}</Typography>
+      )}
+      {kind === 'customer' && can(profileApi.replaceCustomerCode) && (
         <Box>
           <Button variant="outlined" onClick={() => setReplacing(true)}>
-            Replace the code everywhere, or merge
+            {t(profileWords.replaceOrMerge)}
           </Button>
         </Box>
       )}

@@ -4,7 +4,8 @@ import { useState } from 'react';
 
 import { useOfficeQuery } from '../../../api';
 import { DataTable, Loaded, SearchFilter, Section, useColumns } from '../../../components';
-import { useFilters, usePaging } from '../../../hooks';
+import { useFilters, usePaging, useT, useCan } from '../../../hooks';
+import { profileWords } from '../words';
 
 import { AccountingNameDialog } from './AccountingNameDialog';
 
@@ -20,23 +21,29 @@ const OpenedRecord = ({ kind, code, onClose }: { kind: AccountingNameKind; code:
 };
 
 export const AccountingNames = ({ kind }: { kind: AccountingNameKind }) => {
+  const t = useT();
+  const can = useCan();
   const [{ open, ...filters }, setFilters] = useFilters({ search: '', onlyDiffering: 'false', open: '' });
   const [paging, setPaging] = usePaging(filters);
   const query = useOfficeQuery(profileApi.names, { query: { kind, ...filters, ...paging } });
   const column = useColumns<AccountingRecord>();
   const columns = [
-    column.code('code', 'Code'),
-    column.text('name', 'Name'),
-    column.code('accountingCode', 'Code in accounting', { width: 160, ...orSame }),
-    column.text('accountingName', 'Name in accounting', orSame),
-    ...(kind === 'customer' ? [column.code('createdBy', 'Created by seller', { width: 140 })] : []),
+    column.code('code', t(profileWords.code)),
+    column.text('name', t(profileWords.name)),
+    column.code('accountingCode', t(profileWords.accountingCode), { width: 180, ...orSame }),
+    column.text('accountingName', t(profileWords.accountingName), orSame),
+    ...(kind === 'customer' ? [column.code('createdBy', t(profileWords.createdBy), { width: 180 })] : []),
   ];
 
   const toolbar = (
     <>
-      <SearchFilter label="Name or code" value={filters.search} onChange={(search) => setFilters({ search })} />
+      <SearchFilter
+        label={t(profileWords.search)}
+        value={filters.search}
+        onChange={(search) => setFilters({ search })}
+      />
       <FormControlLabel
-        label="Only those that differ"
+        label={t(profileWords.onlyDiffering)}
         control={
           <Checkbox
             checked={filters.onlyDiffering === 'true'}
@@ -50,19 +57,21 @@ export const AccountingNames = ({ kind }: { kind: AccountingNameKind }) => {
   return (
     <Loaded query={query}>
       {({ rows, count }) => (
-        <Section flush title={`What accounting calls each ${kind}`} hint="Open one whose code or name differs there.">
+        <Section flush title={t(profileWords.names, { kind })} hint={t(profileWords.namesHint)}>
           <DataTable
-            label="Accounting codes and names"
+            label={t(profileWords.namesTable)}
             columns={columns}
             rows={rows}
             idOf={(record) => record.code}
             loading={query.isFetching}
             toolbar={toolbar}
-            empty={`No ${kind} matches.`}
+            empty={t(profileWords.noMatch, { kind })}
             server={{ count, paging, onPaging: setPaging }}
-            onOpen={(record) => setFilters({ open: record.code })}
+            onOpen={can(profileApi.setName) ? (record) => setFilters({ open: record.code }) : undefined}
           />
-          {open && <OpenedRecord key={open} kind={kind} code={open} onClose={() => setFilters({ open: '' })} />}
+          {open && can(profileApi.setName) && (
+            <OpenedRecord key={open} kind={kind} code={open} onClose={() => setFilters({ open: '' })} />
+          )}
         </Section>
       )}
     </Loaded>

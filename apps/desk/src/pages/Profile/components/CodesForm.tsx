@@ -1,84 +1,71 @@
 import { Alert, Box, Stack, Typography } from '@mui/material';
-import { type Account, profileApi, type SavedProfile } from '@sfr/contract';
-import { codeFieldsOf, codesToConfirm, type FormatSummary, taxCodeField, unitCodeField } from '@sfr/exchange/portable';
+import { profileApi, type SavedProfile } from '@sfr/contract';
+import { codesToConfirm, type CodeToConfirm, confirmedCodes, formatLabel } from '@sfr/exchange/portable';
 
 import { useOfficeAction } from '../../../api';
 import { FormFailure, InputField, LeaveGuard, OfficeForm, SubmitButton, useFieldLook } from '../../../components';
-import { useFormats, useNotify } from '../../../hooks';
-
-const ACCOUNT_LABELS: Record<Account, string> = {
-  receivableAccount: 'Receivables account',
-  salesAccount: 'Sales account',
-  discountAccount: 'Discounts account',
-  taxAccount: 'Tax account',
-};
-
-interface Props {
-  format: FormatSummary;
-  saved: SavedProfile;
-}
+import { useCan, useCompany, useNotify, useT } from '../../../hooks';
+import { codeWords, profileWords } from '../words';
 
 /** `field` is the code's name in an edit. */
-const CodeField = ({ field, ...input }: { field: string; name: string; label: string }) => {
+const CodeField = ({ field, ...input }: { field: string; name: string; label: string; disabled: boolean }) => {
   useFieldLook(field, input);
   return <InputField {...input} />;
 };
 
-export const CodesForm = ({ format, saved }: Props) => {
-  const change = useOfficeAction(profileApi.changeCodes);
-  const formats = useFormats();
-  const notify = useNotify();
-  const { accounts, usesTaxCodes, usesUnitCodes, label } = format;
-  if (accounts.length === 0 && !usesTaxCodes && !usesUnitCodes) {
-    return (
-      <Typography color="textSecondary">
-        {label} carries no account or tax codes, so there is nothing to confirm.
-      </Typography>
-    );
-  }
+const toFields = ({ codes }: { codes: CodeToConfirm[] }) =>
+  Object.fromEntries(codes.map(({ field, code }) => [field, code]));
 
-  const initialValues = codesToConfirm(format.name, saved);
-  const isConfirmed = saved.profile.codes.some((codes) => codes.format === format.name);
+export const CodesForm = ({ format, saved }: { format: string; saved: SavedProfile }) => {
+  const t = useT();
+  const canChange = useCan()(profileApi.changeCodes);
+  const change = useOfficeAction(profileApi.changeCodes);
+  const notify = useNotify();
+  const codes = codesToConfirm(format, useCompany(), saved);
+  const named = { format: formatLabel(format) };
+  if (codes.length === 0) return <Typography color="textSecondary">{t(profileWords.noCodes, named)}</Typography>;
+
+  const confirmed = confirmedCodes(format, saved.profile);
+  const isConfirmed = confirmed && codes.every(({ field, use }) => field !== use || field in confirmed);
+  const base = saved.profile.layouts.find(({ name }) => name === format)?.basedOn;
+  const labelOf = ({ use, key }: CodeToConfirm) => {
+    if (use === 'taxCodes') return t(profileWords.taxCode, { rate: Number(key) });
+    if (use === 'taxAccounts') return t(profileWords.taxAccount, { rate: Number(key) });
+    if (use === 'unitCodes') return key ? t(profileWords.unit, { unit: key }) : t(profileWords.noUnit);
+    if (use !== 'sellerCodes') return t(codeWords[use]);
+    return t(profileWords.sellerId, { code: key, name: saved.sellers.find(({ code }) => code === key)?.name ?? key });
+  };
 
   return (
     <OfficeForm
-      initialValues={initialValues}
-      toFields={codeFieldsOf}
-      onSubmit={async (_values, { base, ...codes }) => {
-        await change({ params: { format: format.name }, body: { codes: codes as Record<string, string>, base } });
-        notify.success(`The codes for ${label} are confirmed`);
+      initialValues={{ codes }}
+      toFields={toFields}
+      onSubmit={async (_values, { base: started, ...changed }) => {
+        await change({ params: { format }, body: { codes: changed as Record<string, string>, base: started } });
+        notify.success(t(profileWords.codesConfirmed, named));
       }}
     >
       <Stack spacing={2} sx={{ maxWidth: 560 }}>
-        {!isConfirmed && (
-          <Alert severity="warning">These are defaults. Compare them with your own books, then confirm.</Alert>
+        {!isConfirmed && <Alert severity="warning">{t(profileWords.defaults)}</Alert>}
+        {base && confirmedCodes(base, saved.profile) && (
+          <Alert severity="info">{t(profileWords.followsBase, { format: formatLabel(base) })}</Alert>
         )}
-        {accounts.map((account) => (
-          <InputField key={account} name={account} label={ACCOUNT_LABELS[account]} />
+        {codes.map((code, index) => (
+          <CodeField
+            key={code.field}
+            field={code.field}
+            name={`codes.${index}.code`}
+            label={labelOf(code)}
+            disabled={!canChange}
+          />
         ))}
-        {usesTaxCodes &&
-          initialValues.taxCodes.map(({ rate }, index) => (
-            <CodeField
-              key={rate}
-              field={taxCodeField(rate)}
-              name={`taxCodes.${index}.code`}
-              label={`Tax code for ${formats.percent(rate)}`}
-            />
-          ))}
-        {usesUnitCodes &&
-          initialValues.unitCodes.map(({ unit }, index) => (
-            <CodeField
-              key={unit}
-              field={unitCodeField(unit)}
-              name={`unitCodes.${index}.code`}
-              label={unit ? `Unit for "${unit}" (optional)` : 'Unit for products with none (optional)'}
-            />
-          ))}
         <FormFailure />
         <LeaveGuard />
-        <Box>
-          <SubmitButton>{isConfirmed ? 'Save' : 'Confirm the codes'}</SubmitButton>
-        </Box>
+        {canChange && (
+          <Box>
+            <SubmitButton>{isConfirmed ? t(profileWords.save) : t(profileWords.confirmCodes)}</SubmitButton>
+          </Box>
+        )}
       </Stack>
     </OfficeForm>
   );

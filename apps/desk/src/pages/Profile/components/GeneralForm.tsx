@@ -1,7 +1,7 @@
 import { Box, Stack } from '@mui/material';
 import { profileApi, profileChangeSchema, type SavedProfile } from '@sfr/contract';
 import { documentLabel } from '@sfr/domain';
-import { listFormats } from '@sfr/exchange/portable';
+import { formatLabel, usualFormat } from '@sfr/exchange/portable';
 import { useFormikContext } from 'formik';
 
 import { useOfficeAction } from '../../../api';
@@ -16,16 +16,16 @@ import {
   SubmitButton,
   validateWith,
 } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT, useCan } from '../../../hooks';
 import { formatChoices } from '../formatChoices';
+import { profileWords } from '../words';
 
-const DATE_ORDERS = [
-  { value: 'dmy', label: 'Day first (31/12/2027)' },
-  { value: 'mdy', label: 'Month first (12/31/2027)' },
-];
-
-const valuesOf = ({ profile: { format, dateOrder, documentPrefix, closedThrough }, nextDocument }: SavedProfile) => ({
+const valuesOf = ({
+  profile: { format, paymentFormat, dateOrder, documentPrefix, closedThrough },
+  nextDocument,
+}: SavedProfile) => ({
   format,
+  paymentFormat: paymentFormat ?? '',
   dateOrder,
   documentPrefix,
   nextDocument,
@@ -34,62 +34,96 @@ const valuesOf = ({ profile: { format, dateOrder, documentPrefix, closedThrough 
 
 type Values = ReturnType<typeof valuesOf>;
 
-const toFields = (values: Values) => ({ ...values, closedThrough: values.closedThrough || null });
+const toFields = (values: Values) => ({
+  ...values,
+  paymentFormat: values.paymentFormat || null,
+  closedThrough: values.closedThrough || null,
+});
 
 const Fields = ({ saved }: { saved: SavedProfile }) => {
+  const t = useT();
   const { values } = useFormikContext<Values>();
-  const followDateOrder = listFormats(saved.profile).filter((format) => format.usesDateOrder);
+  const disabled = !useCan()(profileApi.change);
+  const followed = formatLabel(
+    usualFormat('payments', { ...saved.profile, format: values.format, paymentFormat: null }),
+  );
   return (
     <Stack spacing={2.5} sx={{ maxWidth: 560, pt: 1 }}>
       <ChoiceField
         name="format"
-        label="Format"
-        choices={formatChoices(saved.profile)}
-        hint="Exports use it unless told otherwise."
+        disabled={disabled}
+        label={t(profileWords.format)}
+        choices={formatChoices(t, saved.profile, 'orders')}
+        hint={t(profileWords.formatHint)}
+      />
+      <ChoiceField
+        name="paymentFormat"
+        disabled={disabled}
+        label={t(profileWords.paymentFormat)}
+        choices={[
+          { value: '', label: t(profileWords.followsOrders, { format: followed }) },
+          ...formatChoices(t, saved.profile, 'payments'),
+        ]}
       />
       <ChoiceField
         name="dateOrder"
-        label="Date order"
-        choices={DATE_ORDERS}
-        hint={`For ${followDateOrder.map((format) => format.label).join(' and ')}, whose editions differ.`}
+        disabled={disabled}
+        label={t(profileWords.dateOrder)}
+        choices={[
+          { value: 'dmy', label: t(profileWords.dayFirst) },
+          { value: 'mdy', label: t(profileWords.monthFirst) },
+        ]}
+        hint={t(profileWords.dateOrderHint)}
       />
       <Stack direction="row" spacing={2}>
-        <InputField name="documentPrefix" label="Document prefix" hint="Also for orders that are waiting." />
+        <InputField
+          name="documentPrefix"
+          disabled={disabled}
+          label={t(profileWords.prefix)}
+          hint={t(profileWords.prefixHint)}
+        />
         <NumberField
           name="nextDocument"
-          label="Next document number"
+          disabled={disabled}
+          label={t(profileWords.nextDocument)}
           decimals={0}
-          hint={`The next order uploaded is ${documentLabel(values.nextDocument || saved.nextDocument, values.documentPrefix)}.`}
+          hint={t(profileWords.nextDocumentHint, {
+            name: documentLabel(values.nextDocument || saved.nextDocument, values.documentPrefix),
+          })}
         />
       </Stack>
       <InputField
         name="closedThrough"
-        label="Books closed through"
+        disabled={disabled}
+        label={t(profileWords.closedThrough)}
         type="date"
-        hint="A late order keeps its own date and is posted on the first open day. Leave blank if none are closed."
+        hint={t(profileWords.closedThroughHint)}
       />
       <FormFailure />
       <LeaveGuard />
-      <Box>
-        <SubmitButton>Save</SubmitButton>
-      </Box>
+      {!disabled && (
+        <Box>
+          <SubmitButton>{t(profileWords.save)}</SubmitButton>
+        </Box>
+      )}
     </Stack>
   );
 };
 
 export const GeneralForm = ({ saved }: { saved: SavedProfile }) => {
+  const t = useT();
   const change = useOfficeAction(profileApi.change);
   const notify = useNotify();
 
   return (
-    <Section title="Format, numbering and closed books">
+    <Section title={t(profileWords.general)}>
       <OfficeForm
         initialValues={valuesOf(saved)}
         toFields={toFields}
         validate={validateWith(profileChangeSchema, toFields)}
         onSubmit={async (_values, edit) => {
           await change({ body: edit });
-          notify.success('The profile is saved');
+          notify.success(t(profileWords.saved));
         }}
       >
         <Fields saved={saved} />

@@ -5,25 +5,30 @@ import { useState } from 'react';
 
 import { failureOf, useOfficeAction } from '../../../api';
 import { CheckField, FormDialog, InputField, validateWith } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT } from '../../../hooks';
+import { profileWords } from '../words';
 
 interface Props {
   customer: AccountingRecord;
   onClose: () => void;
 }
 
-const MergeConsent = ({ takenCode, name }: { takenCode: string | null; name: string }) =>
-  useFormikContext<{ newCode: string }>().values.newCode === takenCode && (
-    <Alert severity="warning">
-      Merging gives the orders, debts, visits and route stops of {name} to the customer who has that code, and removes{' '}
-      {name}. It cannot be undone.
-      <div>
-        <CheckField name="merge" label="Merge the two customers" />
-      </div>
-    </Alert>
+const MergeConsent = ({ takenCode, name }: { takenCode: string | null; name: string }) => {
+  const t = useT();
+  return (
+    useFormikContext<{ newCode: string }>().values.newCode === takenCode && (
+      <Alert severity="warning">
+        {t(profileWords.mergeEffect, { name })}
+        <div>
+          <CheckField name="merge" label={t(profileWords.merge)} />
+        </div>
+      </Alert>
+    )
   );
+};
 
 export const ReplaceCodeDialog = ({ customer: { code, name }, onClose }: Props) => {
+  const t = useT();
   const replaceCode = useOfficeAction(profileApi.replaceCustomerCode);
   const notify = useNotify();
   const [takenCode, setTakenCode] = useState<string | null>(null);
@@ -32,7 +37,7 @@ export const ReplaceCodeDialog = ({ customer: { code, name }, onClose }: Props) 
   const submit = async ({ newCode, merge }: { newCode: string; merge: boolean }) => {
     try {
       const kept = await replaceCode({ body: { code, newCode, merge: merge && newCode === takenCode } });
-      notify.success(kept.merged ? `Merged ${name} into ${kept.code}` : `${name} is now ${kept.code}`);
+      notify.success(t(kept.merged ? profileWords.merged : profileWords.recoded, { name, code: kept.code }));
     } catch (error) {
       if (failureOf(error).code === 'code_in_use') setTakenCode(newCode);
       throw error;
@@ -41,15 +46,15 @@ export const ReplaceCodeDialog = ({ customer: { code, name }, onClose }: Props) 
 
   return (
     <FormDialog
-      title={`Replace the code of ${name}`}
-      submitLabel="Replace"
+      title={t(profileWords.replaceTitle, { name })}
+      submitLabel={t(profileWords.replace)}
       initialValues={{ code, newCode: '', merge: false }}
       validate={validateWith(codeReplacementSchema)}
       onSubmit={submit}
       onClose={onClose}
     >
-      <Typography variant="body2">{code} stays as an alias, so files that still use it find this customer.</Typography>
-      <InputField name="newCode" label="New code" autoFocus />
+      <Typography variant="body2">{t(profileWords.staysAlias, { code })}</Typography>
+      <InputField name="newCode" label={t(profileWords.newCode)} autoFocus />
       <MergeConsent takenCode={takenCode} name={name} />
     </FormDialog>
   );

@@ -1,9 +1,10 @@
-import { addDays, type Day, lineTaxesOf, type LineTerms, lineTotalOf, orderTotalsOf } from '@sfr/domain';
+import { addDays, type Day, lineTaxesOf, type LineTerms, lineTotalOf, orderTotalsOf, sumOf } from '@sfr/domain';
 
-import type { FrozenOrder } from './frozenOrder';
-import type { FormatContext } from './orderFormat';
+import type { FormatContext } from './exportFormat';
+import { type FrozenOrder, type FrozenPayment } from './frozen';
 
 const TERMS_DAYS = 30;
+const LEFT_ON_ACCOUNT = 50;
 
 const BASKETS: (LineTerms & { productCode: string; productName: string })[][] = [
   [
@@ -44,15 +45,33 @@ export const exampleOrders = ({ company, profile }: FormatContext, today: Day): 
         address: `${document} Market Street`,
         area: 'North',
       },
-      lines: priced.map(({ lineTotal, ...terms }, lineIndex) => ({
+      lines: priced.map(({ lineTotal, productName, ...terms }, lineIndex) => ({
         ...terms,
         line: lineIndex + 1,
-        ownCode: terms.productCode,
+        accountingCode: terms.productCode,
+        accountingName: productName,
+        taxRate: company.taxRate,
         barcode: `200000${terms.productCode}0`,
         supplier: 'Example supplier',
         unit: 'unit',
         net: lineTotal,
         tax: taxes[lineIndex] ?? 0,
       })),
+    };
+  });
+
+/** The first pays an invoice in full, and the second leaves money on account. */
+export const examplePayments = (context: FormatContext, today: Day): FrozenPayment[] =>
+  exampleOrders(context, today).map(({ document, id, sellerCode, currency, customer, total }, index) => {
+    const onAccount = index === 0 ? [] : [{ line: 2, invoice: '', dueDate: null, amount: LEFT_ON_ACCOUNT }];
+    const lines = [{ line: 1, invoice: `FV-1-${document}`, dueDate: today, amount: total }, ...onAccount];
+    return {
+      ...{ document, id, sellerCode, currency, customer, lines },
+      number: `${sellerCode}-R${document}`,
+      date: today,
+      postingDate: today,
+      method: index === 0 ? 'cash' : 'transfer',
+      reference: index === 0 ? '' : '4471902',
+      amount: sumOf(lines, (line) => line.amount),
     };
   });

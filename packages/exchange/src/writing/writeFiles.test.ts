@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { filesOf, formatOf, frozen, manyOrders, ownFormat, recordsOf } from '../../test/writing';
 
-import { writeOrders } from './writeOrders';
+import { writeFiles } from './writeFiles';
 
 const columns = [{ heading: 'document', field: 'document_digits' }];
 
@@ -20,7 +20,7 @@ test('a page is written before the next one is read', async () => {
       yield [order];
     }
   };
-  for await (const { documents, isLast } of writeOrders(formatOf('csv'), pages(), 'batch')) {
+  for await (const { documents, isLast } of writeFiles(formatOf('csv'), pages(), 'batch')) {
     events.push(isLast ? 'closed' : `wrote ${documents}`);
   }
   expect(events).toEqual(['read 1', 'wrote 1', 'read 2', 'wrote 2', 'closed']);

@@ -1,0 +1,282 @@
+import { defineWords } from '../wording';
+
+export const formatCodes = defineWords({
+  format_workbook: { en: 'Excel workbook', es: 'Libro de Excel' },
+  format_sage: { en: 'Sage 50 (UK)', es: 'Sage 50 (Reino Unido)' },
+  format_ubl: { en: 'UBL 2.1 Order', es: 'Pedido UBL 2.1' },
+  format_journal: { en: 'Journal (hledger, Ledger)', es: 'Libro diario (hledger, Ledger)' },
+  format_takes_no_payments: { en: 'The format "{name}" takes no payments', es: 'El formato "{name}" no admite abonos' },
+  bad_sheet_name: {
+    en: 'Use up to 31 letters, digits, spaces and . _ -',
+    es: 'Use hasta 31 letras, dígitos, espacios y . _ -',
+  },
+  layout_field_of_other_kind: {
+    en: 'Orders and payments cannot share a layout',
+    es: 'Los pedidos y los abonos no pueden compartir una plantilla',
+  },
+
+  again_unknown: {
+    en: 'Unless the receiving system skips document numbers that it has, it will hold these orders twice.',
+    es: 'Si el sistema que los recibe no omite los números de documento que ya tiene, estos pedidos quedarán dos veces.',
+  },
+  again_xero: {
+    en: 'Xero skips an invoice number that it already has. To replace an invoice, delete it in Xero first.',
+    es: 'Xero omite un número de factura que ya tiene. Para reemplazar una factura, elimínela primero en Xero.',
+  },
+  again_quickbooks_online: {
+    en: 'QuickBooks Online may create these invoices again. Delete the ones already imported first.',
+    es: 'QuickBooks Online puede crear estas facturas otra vez. Elimine primero las que ya importó.',
+  },
+  again_quickbooks_desktop: {
+    en: 'QuickBooks Desktop duplicates every invoice. Delete the ones already imported first.',
+    es: 'QuickBooks Desktop duplica todas las facturas. Elimine primero las que ya importó.',
+  },
+  again_sage: {
+    en: 'Sage 50 posts every entry again. Delete or reverse the ones already imported first.',
+    es: 'Sage 50 contabiliza otra vez todos los asientos. Elimine o reverse primero los que ya importó.',
+  },
+  again_odoo: {
+    en: 'Odoo knows these orders and lines by their external ids, and updates them without duplicating.',
+    es: 'Odoo reconoce estos pedidos y líneas por su id. externo y los actualiza sin duplicarlos.',
+  },
+  again_tryton: {
+    en: 'Tryton creates every sale again. Delete the ones already imported first.',
+    es: 'Tryton crea otra vez todas las ventas. Elimine primero las que ya importó.',
+  },
+  again_siigo: {
+    en: 'Siigo may refuse a number that it has, or number the invoice anew. Check which ones it has first.',
+    es: 'Siigo puede rechazar un consecutivo que ya tiene o numerar la factura de nuevo. Revise primero cuáles tiene.',
+  },
+  again_erpnext: {
+    en: 'ERPNext may create these sales orders again. Delete the ones already imported first.',
+    es: 'ERPNext puede crear estas órdenes de venta otra vez. Elimine primero las que ya importó.',
+  },
+  again_journal: {
+    en: "Both files would count. Take the earlier file's include line out, or its entries for these orders.",
+    es: 'Contarían los dos archivos. Quite la línea include del anterior, o sus asientos de estos pedidos.',
+  },
+  again_payments: {
+    en: 'The receiving system may record these payments twice. Take out the ones already imported first.',
+    es: 'El sistema que los recibe puede registrar estos abonos dos veces. Quite primero los que ya importó.',
+  },
+
+  default_codes: {
+    en: '{format} is on default codes ({codes}). Confirm or change them in the profile',
+    es: '{format} usa los códigos predeterminados ({codes}). Confírmelos o cámbielos en el perfil',
+  },
+  no_tax_code: {
+    en: 'There is no tax code for {rate, number, percent}. Add it in the profile',
+    es: 'No hay código de impuesto para el {rate, number, percent}. Agréguelo en el perfil',
+  },
+  no_seller_id: {
+    en: 'Seller {seller} has no ID for accounting. Add it in the profile',
+    es: 'El vendedor {seller} no tiene identificación para contabilidad. Agréguela en el perfil',
+  },
+  value_blank: {
+    en: '{field} is blank, and "{heading}" needs it',
+    es: 'Falta el dato «{field}», y "{heading}" lo exige',
+  },
+  value_lacks: {
+    en: '{field} "{value}" has characters that {encoding} lacks ({lacking}). {advice}',
+    es: '{field}: "{value}" tiene caracteres que no existen en {encoding} ({lacking}). {advice}',
+  },
+  value_respelt: {
+    en: '{field} "{value}" has characters that {encoding} lacks ({lacking}), so it goes out as "{text}"',
+    es: '{field}: "{value}" tiene caracteres que no existen en {encoding} ({lacking}), así que sale como "{text}"',
+  },
+  value_like_formula: {
+    en: '{field} "{value}" starts like a spreadsheet formula, and with its guard it would no longer match in accounting. {advice}',
+    es: '{field}: "{value}" empieza como una fórmula de hoja de cálculo, y con su protección ya no coincidiría en contabilidad. {advice}',
+  },
+  value_guarded: {
+    en: '{field} "{value}" starts like a spreadsheet formula, so it goes out with an apostrophe in front. A layout can turn that guard off',
+    es: '{field}: "{value}" empieza como una fórmula de hoja de cálculo, así que sale con un apóstrofo delante. Una plantilla puede quitar esa protección',
+  },
+  value_too_long: {
+    en: '{field} "{value}" is longer than the {most} {unit, select, bytes {bytes} other {characters}} that "{heading}" takes. {advice}',
+    es: '{field}: "{value}" pasa de los {most} {unit, select, bytes {bytes} other {caracteres}} que admite "{heading}". {advice}',
+  },
+  value_shortened: {
+    en: '{field} "{value}" is longer than the {most} {unit, select, bytes {bytes} other {characters}} that "{heading}" takes, so it is shortened',
+    es: '{field}: "{value}" pasa de los {most} {unit, select, bytes {bytes} other {caracteres}} que admite "{heading}", así que se recorta',
+  },
+  advise_customer: {
+    en: 'Give the customer an accounting code or name',
+    es: 'Asígnele al cliente un código o nombre de contabilidad',
+  },
+  advise_customer_record: { en: "Correct the customer's record", es: 'Corrija los datos del cliente' },
+  advise_product: {
+    en: 'Give the product an accounting code or name',
+    es: 'Asígnele al producto un código o nombre de contabilidad',
+  },
+  advise_codes: { en: 'Change it in the profile', es: 'Cámbielo en el perfil' },
+  advise_numbering: {
+    en: "Change the documents' prefix or start",
+    es: 'Cambie el prefijo o el inicio de los documentos',
+  },
+  advise_layout: { en: 'Change the layout', es: 'Cambie la plantilla' },
+  order_too_many_rows: {
+    en: 'An order has more than the {rows} lines that one file takes, and an order is never split. Export it in another format',
+    es: 'Un pedido pasa de las {rows} líneas que admite un archivo, y un pedido nunca se divide. Expórtelo en otro formato',
+  },
+  payment_too_many_rows: {
+    en: 'A payment needs more than the {rows} rows that one file takes, and a payment is never split. Export it in another format',
+    es: 'Un abono pasa de las {rows} filas que admite un archivo, y un abono nunca se divide. Expórtelo en otro formato',
+  },
+  account_blank: {
+    en: 'The {account, select, receivableAccount {receivable} salesAccount {sales} discountAccount {discount} taxAccount {tax} cashAccount {cash} other {bank}} account is blank',
+    es: 'Falta la cuenta {account, select, receivableAccount {por cobrar} salesAccount {de ventas} discountAccount {de descuentos} taxAccount {de impuestos} cashAccount {de caja} other {de banco}}',
+  },
+  journal_account: {
+    en: 'Account "{name}" cannot have a semicolon or two spaces in a row, or start with ( [ * or !',
+    es: 'La cuenta "{name}" no puede llevar punto y coma ni dos espacios seguidos, ni empezar por ( [ * o !',
+  },
+  journal_payee: {
+    en: 'Customer name "{name}" goes out as "{payee}", since ; and | end a journal\'s payee',
+    es: 'El nombre del cliente "{name}" sale como "{payee}", porque ; y | cortan el nombre en un libro diario',
+  },
+  sage_tax_code: {
+    en: 'Tax code "{code}" must be from T0 to T99',
+    es: 'El código de impuesto "{code}" debe ir de T0 a T99',
+  },
+  sage_customer_code: {
+    en: 'Customer code "{code}" has a space, which Sage 50 refuses. Give it an accounting code',
+    es: 'El código de cliente "{code}" tiene un espacio, y Sage 50 lo rechaza. Asígnele un código de contabilidad',
+  },
+  tax_name_comma: {
+    en: 'Tax code "{code}" has a comma, so it would be read as two taxes. Rename the tax',
+    es: 'El código de impuesto "{code}" tiene una coma, así que se leería como dos impuestos. Cambie el nombre del impuesto',
+  },
+  odoo_tax_by_name: {
+    en: 'Odoo takes the first tax with a given name, and a purchase tax often has the same name as a sales tax. To be sure, give every tax code as its external id, such as account.1_sale_tax',
+    es: 'Odoo toma el primer impuesto que tenga ese nombre, y un impuesto de compras suele llamarse igual que uno de ventas. Para asegurarse, escriba cada código de impuesto como su id. externo, por ejemplo account.1_sale_tax',
+  },
+  odoo_taxes_mixed: {
+    en: 'Tax code "{code}" is a name, and others are external ids. Odoo takes one or the other in a file',
+    es: 'El código de impuesto "{code}" es un nombre y otros son id. externos. Odoo admite solo una de las dos formas en un archivo',
+  },
+  odoo_price_decimals: {
+    en: 'A price has more than two decimals. Odoo rounds it unless its "Product Price" accuracy is 4',
+    es: 'Un precio tiene más de dos decimales. Odoo lo redondea, salvo que su precisión de "Product Price" sea 4',
+  },
+  odoo_rounding: {
+    en: 'Odoo will show a different tax if it rounds per line',
+    es: 'Odoo mostrará otro impuesto si redondea por línea',
+  },
+  tryton_rounding: {
+    en: 'Tryton rounds in its own way and will show different cents',
+    es: 'Tryton redondea a su manera y mostrará otros centavos',
+  },
+  siigo_rounding: {
+    en: "Siigo rounds tax on each line, so its total will differ. The file carries Siigo's total",
+    es: 'Siigo redondea el impuesto en cada línea, así que su total será distinto. El archivo lleva el total de Siigo',
+  },
+  siigo_invoice_number: {
+    en: 'Invoice "{invoice}" is not a prefix and a number, as FV-1-25 is, so Siigo gets that money on account',
+    es: 'La factura "{invoice}" no es un prefijo y un consecutivo, como FV-1-25, así que Siigo recibe ese dinero como anticipo',
+  },
+  erpnext_rounding: {
+    en: 'ERPNext rounds each price to two decimals and the tax in its own way, and will show a different total',
+    es: 'ERPNext redondea cada precio a dos decimales y el impuesto a su manera, y mostrará otro total',
+  },
+  quickbooks_colon: {
+    en: 'QuickBooks reads the colon in "{name}" as a parent and its child. Unless that is meant, give it an accounting code or name without one',
+    es: 'QuickBooks lee los dos puntos de "{name}" como un principal y su subordinado. Si no es esa la intención, asígnele un código o nombre de contabilidad sin ellos',
+  },
+  quickbooks_line_break: {
+    en: '"{name}" has a line break, which QuickBooks Online refuses in a name. Give it an accounting name',
+    es: '"{name}" tiene un salto de línea, y QuickBooks Online lo rechaza en un nombre. Asígnele un nombre de contabilidad',
+  },
+
+  holds_document: { en: 'Document number', es: 'Número de documento' },
+  holds_document_digits: { en: 'Document number, digits only', es: 'Número de documento, solo dígitos' },
+  holds_order_number: { en: "Seller's order number", es: 'Número de pedido del vendedor' },
+  holds_order_id: { en: 'Order UUID', es: 'UUID del pedido' },
+  holds_order_external_id: { en: 'External id of the order', es: 'Id. externo del pedido' },
+  holds_order_summary: { en: '"Order" and its number', es: '"Order" y su número' },
+  holds_date: { en: 'Order date', es: 'Fecha del pedido' },
+  holds_payment_date: { en: 'Payment date', es: 'Fecha del abono' },
+  holds_posting_date: { en: 'Posting date', es: 'Fecha contable' },
+  holds_due_date: { en: 'Due date', es: 'Fecha de vencimiento' },
+  holds_terms_days: { en: 'Terms in days', es: 'Plazo en días' },
+  holds_terms_code: { en: 'Code for cash or credit', es: 'Código de forma de pago' },
+  holds_customer_code: { en: 'Customer code', es: 'Código del cliente' },
+  holds_customer_tax_id: { en: 'Customer tax ID', es: 'Identificación tributaria del cliente' },
+  holds_customer_bare_tax_id: {
+    en: 'Customer tax ID without its check digit',
+    es: 'Identificación del cliente sin dígito de verificación',
+  },
+  holds_customer_branch: { en: 'Customer branch', es: 'Sucursal del cliente' },
+  holds_customer_name: { en: 'Customer name', es: 'Nombre del cliente' },
+  holds_customer_contact: { en: 'Customer contact', es: 'Contacto del cliente' },
+  holds_customer_phone: { en: 'Customer phone', es: 'Teléfono del cliente' },
+  holds_customer_address: { en: 'Customer address', es: 'Dirección del cliente' },
+  holds_customer_area: { en: 'Customer area', es: 'Zona del cliente' },
+  holds_seller_code: { en: 'Seller code', es: 'Código del vendedor' },
+  holds_seller_id: { en: "Seller's ID in accounting", es: 'Identificación del vendedor en contabilidad' },
+  holds_company_name: { en: 'Company in accounting', es: 'Empresa en contabilidad' },
+  holds_currency: { en: 'Currency', es: 'Moneda' },
+  holds_order_discount: { en: 'Order discount', es: 'Descuento del pedido' },
+  holds_order_net: { en: 'Order net', es: 'Neto del pedido' },
+  holds_order_tax: { en: 'Order tax', es: 'Impuesto del pedido' },
+  holds_order_total: { en: 'Order total', es: 'Total del pedido' },
+  holds_receivable_account: { en: 'Receivable account', es: 'Cuenta por cobrar' },
+  holds_voucher_type: { en: 'Voucher type of invoices', es: 'Tipo de comprobante de las facturas' },
+  holds_order_constant: { en: 'Constant of the order', es: 'Constante del pedido' },
+  holds_payment_constant: { en: 'Constant of the payment', es: 'Constante del abono' },
+  holds_sales_account: { en: 'Sales account', es: 'Cuenta de ventas' },
+  holds_discount_account: { en: 'Discount account', es: 'Cuenta de descuentos' },
+  holds_tax_account: { en: 'Tax account', es: 'Cuenta de impuestos' },
+  holds_tax_code: { en: 'Tax code', es: 'Código de impuesto' },
+  holds_tax_pct: { en: 'Tax rate in percent', es: 'Tarifa de impuesto en porcentaje' },
+  holds_warehouse: { en: 'Warehouse', es: 'Bodega' },
+  holds_constant: { en: 'Constant', es: 'Constante' },
+  holds_line: { en: 'Line number', es: 'Número de línea' },
+  holds_line_external_id: { en: 'External id of the line', es: 'Id. externo de la línea' },
+  holds_product_code: { en: 'Product code', es: 'Código del producto' },
+  holds_product_name: { en: 'Product name', es: 'Nombre del producto' },
+  holds_barcode: { en: 'Barcode', es: 'Código de barras' },
+  holds_supplier: { en: 'Supplier', es: 'Proveedor' },
+  holds_unit: { en: 'Unit', es: 'Unidad' },
+  holds_unit_code: { en: 'Unit code', es: 'Código de unidad' },
+  holds_qty: { en: 'Quantity', es: 'Cantidad' },
+  holds_unit_price: { en: 'Unit price', es: 'Precio unitario' },
+  holds_discount_pct: { en: 'Discount in percent', es: 'Descuento en porcentaje' },
+  holds_discount_amount: { en: 'Discount as money', es: 'Descuento en dinero' },
+  holds_net_price: { en: 'Price after discount', es: 'Precio con descuento' },
+  holds_fine_net_price: { en: 'Price after discount, 7 decimals', es: 'Precio con descuento, 7 decimales' },
+  holds_net: { en: 'Line net', es: 'Neto de la línea' },
+  holds_tax: { en: 'Line tax', es: 'Impuesto de la línea' },
+  holds_gross: { en: 'Line net plus tax', es: 'Neto de la línea más impuesto' },
+  holds_total_taxed_per_line: {
+    en: 'First line: total with tax rounded per line',
+    es: 'Primera línea: total con impuesto redondeado por línea',
+  },
+  holds_tax_template: {
+    en: 'Tax code, in an order of several rates',
+    es: 'Código de impuesto, en un pedido con varias tarifas',
+  },
+  holds_charge_type: { en: 'Tax row: "On Net Total"', es: 'Fila de impuesto: "On Net Total"' },
+  holds_charge_account: { en: 'Tax row: account', es: 'Fila de impuesto: cuenta' },
+  holds_charge_pct: { en: 'Tax row: rate in percent', es: 'Fila de impuesto: tarifa en porcentaje' },
+  holds_receipt: { en: 'Receipt number', es: 'Número de recibo' },
+  holds_payment_id: { en: 'Payment UUID', es: 'UUID del abono' },
+  holds_payment_external_id: { en: 'External id of the payment', es: 'Id. externo del abono' },
+  holds_payment_summary: { en: 'Receipt number and its invoices', es: 'Número de recibo y sus facturas' },
+  holds_method: { en: 'Method', es: 'Medio de pago' },
+  holds_method_name: { en: 'Method as accounting calls it', es: 'Medio de pago según contabilidad' },
+  holds_reference: { en: 'Reference', es: 'Referencia' },
+  holds_reference_or_receipt: {
+    en: 'Reference, or else the receipt number',
+    es: 'Referencia o, si falta, el número de recibo',
+  },
+  holds_cheque_number: { en: 'Cheque number', es: 'Número de cheque' },
+  holds_payment_amount: { en: 'Payment amount', es: 'Valor del abono' },
+  holds_deposit_account: { en: 'Cash or bank account', es: 'Cuenta de caja o banco' },
+  holds_receipt_voucher_type: { en: 'Voucher type of receipts', es: 'Tipo de comprobante de los recibos' },
+  holds_invoice: { en: 'Invoice number', es: 'Número de factura' },
+  holds_invoice_due_date: { en: 'Invoice due date', es: 'Vencimiento de la factura' },
+  holds_amount: { en: 'Amount, to an invoice or on account', es: 'Valor, a una factura o como anticipo' },
+  holds_invoice_amount: { en: 'Amount, to an invoice only', es: 'Valor, solo si va a una factura' },
+  holds_invoice_constant: { en: 'Constant of an invoice', es: 'Constante de una factura' },
+});

@@ -53,6 +53,7 @@ const ROOMS = [
   'catalogue',
   'visits',
   'sellers',
+  'payments',
   'profile',
   'exportCheck',
   'layouts',

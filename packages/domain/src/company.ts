@@ -18,6 +18,8 @@ export interface Company {
   showPricesWithTax: boolean;
   maxDiscountPct: number;
   blockOutOfStock: boolean;
+  /** Whether sellers record payments, promises and disputes. */
+  collecting: boolean;
   /** Null from a server that names none; the first price list then stands in. */
   defaultPriceListId: string | null;
   /** The last day overdue of each ageing bucket but the oldest, ascending. */

@@ -9,6 +9,7 @@ export * from './formats';
 export * from './limits';
 export * from './money';
 export * from './orders';
+export * from './payments';
 export * from './plainCode';
 export * from './receivables';
 export * from './reports';

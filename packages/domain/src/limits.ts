@@ -6,6 +6,8 @@ export const LIMITS = {
   amount: 999_999_999_999,
   ordersPerBatch: 50,
   customersPerBatch: 200,
+  paymentsPerBatch: 50,
+  allocationsPerPayment: 500,
   visitsPerBatch: 200,
   pingsPerBatch: 500,
   idLength: 100,

@@ -4,6 +4,7 @@ export * from './labels/ageingWords';
 export * from './labels/columnWords';
 export * from './labels/customerWords';
 export * from './labels/documentWords';
+export * from './labels/paymentWords';
 export * from './labels/reportWords';
 export * from './labels/weekdayWords';
 export * from './message';

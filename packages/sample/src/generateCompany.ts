@@ -75,6 +75,7 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
       blockOutOfStock: false,
       defaultPriceListId: market.priceLists[0],
       language: 'en',
+      collecting: true,
       ageingEdges: DEFAULT_AGEING_EDGES,
       ...options.company,
     },

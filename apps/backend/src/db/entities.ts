@@ -25,6 +25,7 @@ export const toCompany = (row: Tables['companies']): OfficeCompany => ({
   showPricesWithTax: row.showPricesWithTax === 1,
   maxDiscountPct: row.maxDiscountPct,
   blockOutOfStock: row.blockOutOfStock === 1,
+  collecting: row.collecting === 1,
   defaultPriceListId: row.defaultPriceListId,
   ageingEdges: JSON.parse(row.ageingEdges) as number[],
   unbilledDays: row.unbilledDays,

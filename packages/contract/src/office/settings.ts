@@ -40,6 +40,7 @@ export const companySettingsSchema = z.object({
     .number(DISCOUNT)
     .refine((limit) => limit >= 0 && limit <= 100 && hasAtMostDecimals(limit, DISCOUNT_DECIMALS), DISCOUNT),
   blockOutOfStock: z.boolean(),
+  collecting: z.boolean(),
   trackingEnabled: z.boolean(),
   timeZone: z
     .string()
@@ -63,6 +64,7 @@ export const newCompanySchema = companySettingsSchema
     decimals: true,
     showPricesWithTax: true,
     blockOutOfStock: true,
+    collecting: true,
     trackingEnabled: true,
     ageingEdges: true,
     unbilledDays: true,

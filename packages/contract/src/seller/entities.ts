@@ -35,6 +35,7 @@ export const companySchema = z.object({
   showPricesWithTax: z.boolean().default(false),
   maxDiscountPct: z.number().min(0).max(100),
   blockOutOfStock: z.boolean(),
+  collecting: z.boolean().default(false),
   defaultPriceListId: orNull(z.string()),
   ageingEdges: z.array(z.number()).readonly().default(DEFAULT_AGEING_EDGES),
 }) satisfies z.ZodType<Company>;

@@ -15,6 +15,8 @@ import {
   unitPriceSchema,
 } from '../primitives';
 
+import { disputeSchema, paymentUploadSchema, promiseUploadSchema } from './payments';
+
 // These check the shape. The backend parses each record apart and then applies the rules, so a bad one fails alone.
 
 /** The length is checked before the items are, so that an endless list is refused at once. */
@@ -122,6 +124,14 @@ export const UPLOADS = {
   },
   orders: { record: orderUploadSchema, result: uploadResultSchema, perBatch: LIMITS.ordersPerBatch },
   visits: { record: visitUploadSchema, result: uploadResultSchema, perBatch: LIMITS.visitsPerBatch },
+  payments: {
+    record: paymentUploadSchema,
+    /** A payment that is accepted with `flags` has them in `reason` too. */
+    result: uploadResultSchema.extend({ flags: z.array(messageSchema).default([]) }),
+    perBatch: LIMITS.paymentsPerBatch,
+  },
+  promises: { record: promiseUploadSchema, result: uploadResultSchema, perBatch: LIMITS.paymentsPerBatch },
+  disputes: { record: disputeSchema, result: uploadResultSchema, perBatch: LIMITS.paymentsPerBatch },
 };
 
 export const pingsAnswerSchema = z.object({ accepted: z.number() });

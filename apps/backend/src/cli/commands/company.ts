@@ -6,7 +6,8 @@ import { addCompany, changeCompany, listCompanies } from '../../services/compani
 import type { CliCommand, JsonOption } from '../createCli';
 import { decimalArgument, wholeNumberArgument, withJson } from '../options';
 
-interface SettingsOptions extends JsonOption, Partial<CompanySettings> {
+interface SettingsOptions extends JsonOption, Partial<Omit<CompanySettings, 'collecting'>> {
+  collecting?: 'on' | 'off';
   maxDiscount?: number;
   tracking?: 'on' | 'off';
   defaultPriceList?: string;
@@ -31,15 +32,17 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
     .option('--block-out-of-stock', 'refuse orders for products with no stock')
     .option('--no-block-out-of-stock', 'take orders for products with no stock')
     .addOption(new Option('--tracking <state>', "record sellers' positions").choices(['on', 'off']))
+    .addOption(new Option('--collecting <state>', 'let sellers record payments').choices(['on', 'off']))
     .option('--ageing-edges <days>', 'the last day of each ageing bucket, such as 30,60,90', edgesArgument)
     .option('--unbilled-days <days>', 'how long a delivered order with no invoice uses credit', wholeNumberArgument)
     .option('--default-price-list <code>', 'the list for customers who have none');
 };
 
-const settingsOf = ({ json, maxDiscount, tracking, defaultPriceList, ...named }: SettingsOptions) => ({
+const settingsOf = ({ json, maxDiscount, tracking, collecting, defaultPriceList, ...named }: SettingsOptions) => ({
   ...named,
   maxDiscountPct: maxDiscount,
   trackingEnabled: tracking === undefined ? undefined : tracking === 'on',
+  collecting: collecting === undefined ? undefined : collecting === 'on',
   defaultPriceListId: defaultPriceList,
 });
 
@@ -48,7 +51,7 @@ const describeCompany = (company: OfficeCompany): string =>
     `${company.id}: ${company.name}`,
     `  ${company.currency}, tax rate ${company.taxRate}, discounts up to ${company.maxDiscountPct}%, ${company.timeZone}, language ${company.language}`,
     `  orders rounded to ${company.decimals} decimals, prices shown ${company.showPricesWithTax ? 'with' : 'without'} tax`,
-    `  out-of-stock products ${company.blockOutOfStock ? 'blocked' : 'allowed'}, tracking ${company.trackingEnabled ? 'on' : 'off'}`,
+    `  out-of-stock products ${company.blockOutOfStock ? 'blocked' : 'allowed'}, tracking ${company.trackingEnabled ? 'on' : 'off'}, collecting ${company.collecting ? 'on' : 'off'}`,
     `  ageing edges ${company.ageingEdges.join(',')}, default price list "${company.defaultPriceListId}"`,
     `  an order with no invoice uses credit for ${company.unbilledDays} days after its batch is delivered`,
   ].join('\n');

@@ -17,6 +17,7 @@ import * as billing from './014-billing';
 import * as uploadVerdicts from './015-upload-verdicts';
 import * as shopsAndStops from './016-shops-and-stops';
 import * as exportProfile from './017-export-profile';
+import * as payments from './018-payments';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '015-upload-verdicts': uploadVerdicts,
   '016-shops-and-stops': shopsAndStops,
   '017-export-profile': exportProfile,
+  '018-payments': payments,
 };

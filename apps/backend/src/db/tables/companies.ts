@@ -14,6 +14,7 @@ export interface CompanyTables {
     showPricesWithTax: Flag;
     maxDiscountPct: number;
     blockOutOfStock: Flag;
+    collecting: Flag;
     timeZone: string;
     trackingEnabled: Flag;
     /** A JSON array of days. */
@@ -31,6 +32,7 @@ export interface CompanyTables {
     lastDocument: number;
     /** Orders that a restore lost may have had numbers up to this one. */
     lastLostDocument: number;
+    lastPayment: number;
     lastBatch: number;
     /** The current portfolio; null until one is imported. */
     portfolioId: string | null;

@@ -4,7 +4,16 @@ import type { CompanyTables } from './companies';
 import type { ImportTables } from './imports';
 import type { MasterDataTables } from './masterData';
 import type { OrderTables } from './orders';
+import type { PaymentTables } from './payments';
 import type { VisitTables } from './visits';
 
 export interface Tables
-  extends CompanyTables, AccessTables, MasterDataTables, OrderTables, ImportTables, VisitTables, BatchTables {}
+  extends
+    CompanyTables,
+    AccessTables,
+    MasterDataTables,
+    OrderTables,
+    PaymentTables,
+    ImportTables,
+    VisitTables,
+    BatchTables {}

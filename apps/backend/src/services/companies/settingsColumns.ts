@@ -6,6 +6,7 @@ export const settingsColumns = (company: OfficeCompany) => ({
   ...company,
   blockOutOfStock: toFlag(company.blockOutOfStock),
   showPricesWithTax: toFlag(company.showPricesWithTax),
+  collecting: toFlag(company.collecting),
   trackingEnabled: toFlag(company.trackingEnabled),
   ageingEdges: JSON.stringify(company.ageingEdges),
 });

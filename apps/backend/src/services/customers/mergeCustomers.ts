@@ -13,7 +13,15 @@ export interface CustomerMerge {
 }
 
 /** Tables whose rows simply pass to the kept customer. Batches keep the customers that they were made with. */
-const PASSED_ON = ['historyLines', 'invoices', 'reductions', 'customerAliases'] as const;
+const PASSED_ON = [
+  'historyLines',
+  'invoices',
+  'reductions',
+  'payments',
+  'promises',
+  'disputes',
+  'customerAliases',
+] as const;
 
 /** Where a route calls on both, the kept customer's stop stands. */
 const mergeRouteStops = async (sql: Sql, { companyId, fromId, intoId }: CustomerMerge) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { OfficeCompany } from '@sfr/contract';
-import { RESTORE_HOLD_REASON } from '@sfr/domain';
+import { LIVE_PAYMENT_STATES, RESTORE_HOLD_REASON } from '@sfr/domain';
 import type { ExpressionBuilder } from 'kysely';
 
 import type { Backend } from '../../backend';
@@ -12,8 +12,9 @@ import { NO_ONE_TIME_CODE } from '../access';
 import { undeliveredBatches } from '../batches/batchRows';
 import { voidBatch } from '../batches/voidBatch';
 import { listCompanies } from '../companies';
+import { flagsOf, storedFlags } from '../payments';
 
-export type Numbering = Pick<Tables['companies'], 'lastDocument' | 'lastBatch' | 'counter'>;
+export type Numbering = Pick<Tables['companies'], 'lastDocument' | 'lastPayment' | 'lastBatch' | 'counter'>;
 
 /**
  * The numbers used since the backup may be lost with the database, so each series skips more than a company could have
@@ -21,6 +22,7 @@ export type Numbering = Pick<Tables['companies'], 'lastDocument' | 'lastBatch' |
  */
 const SKIPS: Record<keyof Numbering, { atLeast: number; perSecond: number }> = {
   lastDocument: { atLeast: 10_000, perSecond: 1 },
+  lastPayment: { atLeast: 10_000, perSecond: 1 },
   lastBatch: { atLeast: 100, perSecond: 1 / 600 },
   counter: { atLeast: 1_000_000, perSecond: 1_000 },
 };
@@ -48,7 +50,12 @@ const skipNumbers = async (sql: Sql, companyId: string, now: Date, replaced?: Nu
     const { atLeast, perSecond } = SKIPS[series];
     return Math.max(company[series] + atLeast + Math.ceil(seconds * perSecond), replaced?.[series] ?? 0);
   };
-  return { lastDocument: skip('lastDocument'), lastBatch: skip('lastBatch'), counter: skip('counter') + 1 };
+  return {
+    lastDocument: skip('lastDocument'),
+    lastPayment: skip('lastPayment'),
+    lastBatch: skip('lastBatch'),
+    counter: skip('counter') + 1,
+  };
 };
 
 const holdUnexported = async (sql: Sql, companyId: string, writeNumber: number): Promise<number> => {
@@ -78,6 +85,27 @@ const holdUnexported = async (sql: Sql, companyId: string, writeNumber: number):
   return Number(numUpdatedRows);
 };
 
+const holdUnexportedPayments = async (sql: Sql, companyId: string, writeNumber: number) => {
+  const waiting = await sql
+    .selectFrom('payments')
+    .select(['document', 'flags'])
+    .where((eb) => eb.and({ companyId, batch: null, held: 0 }))
+    .where('state', 'in', LIVE_PAYMENT_STATES)
+    .execute();
+  for (const { document, flags } of waiting) {
+    await sql
+      .updateTable('payments')
+      .set({
+        held: 1,
+        everExported: 1,
+        flags: storedFlags([...flagsOf({ flags }), { code: 'payment_after_restore' }]),
+        writeNumber,
+      })
+      .where((eb) => eb.and({ companyId, document }))
+      .execute();
+  }
+};
+
 /** Makes the copy of a backup safe to go live, and returns how many orders it held for the accountant. */
 export const prepareRestored = async (backup: Backend, replaced: ReadonlyMap<string, Numbering>): Promise<number> => {
   await backup.db.writeShared(async (sql) => {
@@ -103,6 +131,7 @@ export const prepareRestored = async (backup: Backend, replaced: ReadonlyMap<str
         })
         .where('id', '=', company.id)
         .execute();
+      await holdUnexportedPayments(sql, company.id, numbering.counter);
       return holdUnexported(sql, company.id, numbering.counter);
     });
   }

@@ -67,7 +67,7 @@ type Parsed<Upload> = { id: string } & ({ upload: Upload & Revised } | { unreada
 
 const parse = <Name extends UploadName>(name: Name, record: unknown): Parsed<UploadOf<Name>> => {
   const { data, error } = UPLOADS[name].record.safeParse(record);
-  if (!error) return { id: data.id, upload: data as UploadOf<Name> };
+  if (!error) return { id: data.id, upload: data as UploadOf<Name> & Revised };
   const id = (record as { id?: unknown } | null)?.id;
   const unreadable = rejected({ code: 'upload_unreadable', params: { why: whyInvalid(error, record) } });
   return { id: typeof id === 'string' ? id : '', unreadable };

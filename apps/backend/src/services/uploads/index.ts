@@ -4,3 +4,6 @@ export * from './acceptPings';
 export * from './acceptVisits';
 export * from './intakes';
 export * from './withdrawOrder';
+export * from './acceptDisputes';
+export * from './acceptPayments';
+export * from './acceptPromises';

@@ -1,4 +1,14 @@
-import { type BillingRow, type Day, pairDocuments, reductionsIn } from '@sfr/domain';
+import {
+  type BillingRow,
+  type Credit,
+  type Day,
+  groupBy,
+  pairDocuments,
+  type Pairing,
+  reductionsIn,
+  subtractAmounts,
+  sumOf,
+} from '@sfr/domain';
 
 import type { Portfolio } from '../../receivables/portfolios';
 
@@ -26,6 +36,23 @@ const listedOf = (document: Document): BillingRow & Pick<Document, 'kind'> => ({
   isNew: false,
 });
 
+/** Each customer's credits. Where accounting keeps one running line of money on account, what it grew by is new. */
+const creditsIn = (rows: BillingRow[], { added, changed }: Pairing<BillingRow>) => {
+  const appeared = new Set(added);
+  const credits = rows.flatMap((row) =>
+    row.balance < 0 ? { ...row, amount: 0 - row.balance, isNew: appeared.has(row) } : [],
+  );
+  for (const { before, after } of changed) {
+    const growth = subtractAmounts(
+      sumOf(before, ({ balance }) => balance),
+      sumOf(after, ({ balance }) => balance),
+    );
+    if (after[0] && after[0].balance < 0 && growth > 0)
+      credits.push({ ...after[0], issueDate: null, amount: growth, isNew: true });
+  }
+  return groupBy<Credit & { customerId: string }, string>(credits, ({ customerId }) => customerId);
+};
+
 /** What a file has that the current portfolio lacks, and which debts it shows smaller. */
 export const compareBooks = ({ asOf, documents, setAside, current, currentDocuments }: Compared) => {
   const rows = documents.map(listedOf);
@@ -38,6 +65,7 @@ export const compareBooks = ({ asOf, documents, setAside, current, currentDocume
   const isLater = current !== undefined && asOf >= current.asOf;
   return {
     invoices: rows.filter(({ kind }) => kind === 'invoice'),
+    creditsOf: creditsIn(rows, pairing),
     reductions: isLater ? reductionsIn(pairing, asOf, setAside.map(listedOf)) : [],
   };
 };

@@ -121,15 +121,10 @@ export const planBilling = async (planning: Planning, books: Books) => {
     .where('billedCents', 'is not', null)
     .execute();
   const billedBatches = new Set([...billedBefore, ...billed.keys()].map(({ batch }) => batch));
+  const postedBatches = [...deliveries.keys()].filter((batch) => batch <= postedThrough);
   const inPostedBatches = await ofCompany
     .select('document')
-    .where(
-      isAnyOf(
-        sql,
-        'batch',
-        [...deliveries.keys()].filter((batch) => batch <= postedThrough),
-      ),
-    )
+    .where(isAnyOf(sql, 'batch', postedBatches))
     .where((eb) => eb.and({ invoicedWriteNumber: null, postedWriteNumber: null }))
     .execute();
   const posted = new Set(
@@ -170,7 +165,7 @@ export const planBilling = async (planning: Planning, books: Books) => {
       .where(isAnyOf(sql, 'document', posted))
       .execute();
   };
-  return { summary, write, isChanged: bills.length + posted.size > 0 };
+  return { summary, write, postedBatches, isChanged: bills.length + posted.size > 0 };
 };
 
 export const undoBilling = async (sql: Sql, companyId: string, writeNumber: number): Promise<void> => {

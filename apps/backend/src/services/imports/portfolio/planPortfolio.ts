@@ -5,6 +5,7 @@ import { someOf, type Table } from '@sfr/exchange';
 import type { Message } from '@sfr/messages';
 
 import { insertRows } from '../../../db/insertRows';
+import { settleByImport } from '../../payments';
 import { currentPortfolio } from '../../receivables/portfolios';
 import { toCustomerRow } from '../kinds/planCustomers';
 import { ROWS_PER_STEP } from '../planning/loadInSteps';
@@ -81,7 +82,7 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
 
   const asOf = asOfDay(planning, table);
   const isSameBooks = current?.asOf === asOf && lists.size === 0;
-  const { invoices, reductions } = compareBooks({ ...placed, asOf, current, currentDocuments });
+  const { invoices, reductions, creditsOf } = compareBooks({ ...placed, asOf, current, currentDocuments });
   const postedThrough = await namedBatchOf(planning);
   const seenBatch = Math.max(postedThrough ?? 0, current?.seenBatch ?? 0);
   const billing = await planBilling(planning, { asOf, invoices, postedThrough, customerIdOf: placed.customerIdOf });
@@ -116,6 +117,12 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
     await insertRows(sql, 'customers', customers);
     await writePortfolio(planning, { asOf, seenBatch, documents, current, reductions }, writeNumber);
     await billing.write(writeNumber);
+    const shown = {
+      creditsOf,
+      reducedIds: reductions.map(({ customerId }) => customerId),
+      postedBatches: billing.postedBatches,
+    };
+    await settleByImport(sql, { companyId: company.id, today: planning.today, writeNumber }, shown);
   };
   return { write, portfolio: summary };
 };

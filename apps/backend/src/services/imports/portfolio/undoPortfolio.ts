@@ -3,6 +3,8 @@ import type { OfficeCompany } from '@sfr/contract';
 import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
 import { conflict } from '../../../errors';
+import { companyToday } from '../../companies';
+import { undoSettlement } from '../../payments';
 import { currentPortfolio, type Portfolio } from '../../receivables/portfolios';
 
 import { deletePortfolios } from './keptPortfolios';
@@ -22,8 +24,9 @@ export const undoablePortfolio = async (sql: Sql, companyId: string): Promise<Po
 };
 
 /** Goes back to the portfolio before the last import. With a `writeNumber`, only if that import is still the last. */
-export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany, writeNumber?: number) =>
-  backend.db.write(companyId, async (sql) => {
+export const undoPortfolio = (backend: Backend, company: OfficeCompany, writeNumber?: number) =>
+  backend.db.write(company.id, async (sql, undoing) => {
+    const companyId = company.id;
     const undone = await undoablePortfolio(sql, companyId);
     if (!undone) throw conflict('cannot_undo', { code: 'nothing_to_undo' });
     if (writeNumber !== undefined && writeNumber !== undone.writeNumber) {
@@ -38,6 +41,11 @@ export const undoPortfolio = (backend: Backend, { id: companyId }: OfficeCompany
       .where('portfolioId', '=', undone.id)
       .execute();
     await undoBilling(sql, companyId, undone.writeNumber);
+    await undoSettlement(
+      sql,
+      { companyId, today: companyToday(backend, company), writeNumber: undoing },
+      undone.writeNumber,
+    );
     await sql
       .updateTable('imports')
       .set({ undoneAt: backend.now().toISOString() })

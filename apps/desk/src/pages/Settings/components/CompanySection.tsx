@@ -125,6 +125,7 @@ export const CompanySection = () => {
             hint={t(companyWords.blockOutOfStockHint)}
           />
           <CheckField name="showPricesWithTax" label={t(companyWords.withTax)} hint={t(companyWords.withTaxHint)} />
+          <CheckField name="collecting" label={t(companyWords.collecting)} hint={t(companyWords.collectingHint)} />
           <CheckField name="trackingEnabled" label={t(companyWords.tracking)} hint={t(companyWords.trackingHint)} />
           <FormFailure />
           <LeaveGuard />

@@ -72,4 +72,9 @@ export const companyWords = defineWords({
     en: 'An exported order with no invoice uses credit for this long.',
     es: 'Un pedido exportado sin factura ocupa cupo durante este tiempo.',
   },
+  collecting: { en: 'Sellers collect payments', es: 'Los vendedores recaudan pagos' },
+  collectingHint: {
+    en: 'They can record payments, promises to pay and disputes.',
+    es: 'Pueden registrar pagos, promesas de pago y reclamos.',
+  },
 });

@@ -1,0 +1,5 @@
+export * from './accountHistory';
+export * from './collectionsForDownload';
+export * from './paymentRows';
+export * from './reviewPromises';
+export * from './settlePayments';

@@ -1,0 +1,64 @@
+import { groupBy } from '../collections';
+import { addAmounts, type Amount, subtractAmounts, sumOf } from '../money';
+import type { Invoice } from '../receivables';
+
+import { type Allocation, type InvoiceReference, type Payment, PAYMENT_METHODS } from './types';
+
+type Findable = Pick<Invoice, 'id' | 'number' | 'dueDate' | 'balance'>;
+
+/** The open rows that a reference may mean, likeliest first: an id is reused by the next import, and a due date moves. */
+export const invoicesMeantBy = <Row extends Findable>(reference: InvoiceReference, invoices: readonly Row[]): Row[] => {
+  const numbered = invoices.filter(({ number, balance }) => number === reference.number && balance > 0);
+  const dated = numbered.filter(({ dueDate }) => dueDate === reference.dueDate);
+  const meant = dated.length > 0 || (reference.number === '' && reference.dueDate !== null) ? dated : numbered;
+  return meant.sort((a, b) => Number(b.id === reference.invoiceId) - Number(a.id === reference.invoiceId));
+};
+
+/** How much of each of a customer's invoices is collected, by its id. */
+export const collectedByInvoice = (invoices: readonly Findable[], allocations: readonly Allocation[]) => {
+  const collected = new Map<string, Amount>();
+  for (const allocation of allocations) {
+    const meant = invoicesMeantBy(allocation, invoices);
+    const invoice = meant.find(({ id, balance }) => (collected.get(id) ?? 0) < balance) ?? meant[0];
+    if (invoice) collected.set(invoice.id, addAmounts(collected.get(invoice.id) ?? 0, allocation.amount));
+  }
+  return collected;
+};
+
+/** An invoice with what is left of it once the collected payments are taken off. */
+export interface Payable extends InvoiceReference {
+  open: Amount;
+}
+
+/** Fills the invoices in their order. The seller's own figures, by invoice id, are kept and the rest flows round them. */
+export const allocate = (
+  amount: Amount,
+  payables: readonly Payable[],
+  chosen: ReadonlyMap<string, Amount> = new Map(),
+): Allocation[] => {
+  let left = subtractAmounts(
+    amount,
+    sumOf(payables, ({ invoiceId }) => chosen.get(invoiceId) ?? 0),
+  );
+  return payables.flatMap(({ invoiceId, number, dueDate, open }) => {
+    const own = chosen.get(invoiceId);
+    const share = own ?? Math.max(0, Math.min(left, open));
+    if (own === undefined) left = subtractAmounts(left, share);
+    return share > 0 ? { invoiceId, number, dueDate, amount: share } : [];
+  });
+};
+
+export const onAccountOf = ({ amount, allocations }: Pick<Payment, 'amount' | 'allocations'>): Amount =>
+  subtractAmounts(
+    amount,
+    sumOf(allocations, (allocation) => allocation.amount),
+  );
+
+/** The count and sum of each method that has a payment. */
+export const totalsByMethod = (payments: readonly Pick<Payment, 'method' | 'amount'>[]) => {
+  const byMethod = groupBy(payments, ({ method }) => method);
+  return PAYMENT_METHODS.flatMap((method) => {
+    const own = byMethod.get(method);
+    return own ? { method, count: own.length, amount: sumOf(own, ({ amount }) => amount) } : [];
+  });
+};

@@ -1,0 +1,5 @@
+export * from './allocation';
+export * from './checks';
+export * from './promises';
+export * from './settlement';
+export * from './types';

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { SnackbarProvider, ThemeProvider } from '../components';
+import { SnackbarProvider, TapShield, ThemeProvider } from '../components';
 import { randomBytes, secrets } from '../device';
 import { CrashScreen } from '../screens/Failure';
 
@@ -33,5 +33,6 @@ export const App = () => (
         </LanguageProvider>
       </StoreProvider>
     </SafeAreaProvider>
+    <TapShield />
   </GestureHandlerRootView>
 );

@@ -4,6 +4,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { CORNER, SPACE, TARGET, type Tone, useColors } from '../theme';
 
 import type { IconName } from './Icon';
+import { singleTap } from './TapShield';
 
 export interface Action {
   label: string;
@@ -31,7 +32,7 @@ export const Button = ({ label, onPress, mode = 'contained', icon, tone = 'prima
       icon={icon}
       loading={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={singleTap(onPress)}
       accessibilityLabel={label}
       buttonColor={filled ? colors[tone] : undefined}
       textColor={filled ? colors.onFill : colors[tone]}

@@ -6,6 +6,7 @@ import { useT } from '../hooks/useLanguage';
 import { CORNER, SPACE, type Tone, TYPE, useColors } from '../theme';
 
 import { type Action, Button } from './Button';
+import { singleTap, TapShield } from './TapShield';
 import { Text } from './Text';
 import { kitWords } from './words';
 
@@ -38,7 +39,7 @@ export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, child
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <PaperDialog
         visible
-        onDismiss={onDismiss}
+        onDismiss={singleTap(onDismiss)}
         style={[styles.dialog, size, { backgroundColor: colors.surface, borderColor: colors.line }]}
       >
         <PaperDialog.Title aria-level={2} style={[styles.title, { color: colors.primary }]}>
@@ -57,6 +58,7 @@ export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, child
           {confirm && <Button {...confirm} />}
         </PaperDialog.Actions>
       </PaperDialog>
+      <TapShield />
     </Modal>
   );
 };

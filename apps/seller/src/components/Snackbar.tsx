@@ -5,6 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { TARGET } from '../theme';
 
 import type { Action } from './Button';
+import { singleTap } from './TapShield';
 import { Text } from './Text';
 
 const READING_MS = 5_000;
@@ -65,7 +66,7 @@ export const SnackbarOutlet = () => {
       role="status"
       duration={Infinity}
       elevation={0}
-      action={action && { label: action.label, onPress: () => action.onPress(), contentStyle: styles.action }}
+      action={action && { label: action.label, onPress: singleTap(action.onPress), contentStyle: styles.action }}
       onDismiss={() => show(null)}
       wrapperStyle={styles.wrapper}
       style={styles.bar}

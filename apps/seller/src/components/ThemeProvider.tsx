@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { useAppTheme } from '../theme';
+import { ThemeContext, THEMES } from '../theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -11,8 +12,14 @@ const PAPER_SETTINGS = {
   ),
 };
 
-export const ThemeProvider = ({ children }: { children: ReactNode }) => (
-  <PaperProvider theme={useAppTheme().paper} settings={PAPER_SETTINGS}>
-    {children}
-  </PaperProvider>
-);
+export const ThemeProvider = ({ children }: { children: ReactNode }) => {
+  const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={theme.paper} settings={PAPER_SETTINGS}>
+        {children}
+      </PaperProvider>
+    </ThemeContext>
+  );
+};

@@ -3,19 +3,25 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 
 import { TARGET, useColors } from '../theme';
 
-interface Props extends Omit<PressableProps, 'style' | 'children'> {
+import { singleTap } from './TapShield';
+
+interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  /** Takes every tap, however quick. Only for a control that stays as it is when tapped, such as a key. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of every control: a role, a thumb-sized target and a visible press. */
-export const Touchable = ({ style, disabled, ...props }: Props) => {
+export const Touchable = ({ style, disabled, onPress, repeatable, ...props }: Props) => {
   const colors = useColors();
 
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={repeatable ? () => onPress() : singleTap(onPress)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -13,6 +13,11 @@ export const kitWords = defineWords({
     en: 'Download master data once, and it stays on this phone.',
     es: 'Descargue los datos maestros una vez y quedarán en este teléfono.',
   },
+  typedCases: {
+    en: '{cases, plural, one {# case} other {# cases}} + {units}',
+    es: '{cases, plural, one {# caja} other {# cajas}} + {units}',
+  },
+  keypad: { en: 'Keypad', es: 'Teclado' },
   goToSync: { en: 'Go to Sync', es: 'Ir a Sincronizar' },
   lines: {
     en: '{count, plural, one {# line} other {# lines}}',
@@ -35,4 +40,13 @@ export const statusWords = defineWords({
   pending: { en: 'Pending', es: 'Pendiente' },
   ordered: { en: 'Ordered', es: 'Con pedido' },
   noSale: { en: 'No sale', es: 'No venta' },
+});
+
+export const keyWords = defineWords({
+  point: { en: 'Decimal point', es: 'Separador decimal' },
+  erase: { en: 'Erase', es: 'Borrar' },
+  cases: { en: 'Cases', es: 'Cajas' },
+  hide: { en: 'Hide the keypad', es: 'Ocultar el teclado' },
+  previous: { en: 'Previous product', es: 'Producto anterior' },
+  next: { en: 'Next product', es: 'Producto siguiente' },
 });

@@ -9,6 +9,6 @@ export type { MapStop } from './map/types';
 export { canChoosePrinter, choosePrinter, chosenPrinter, forgetPrinter, type Printer, printHtml } from './print';
 export { randomBytes } from './randomness';
 export { secrets } from './secrets';
-export { shareCsv, sharePdf } from './share';
+export { shareCsv, sharePdf, shareText } from './share';
 export { useIsConnected } from './useIsConnected';
 export { useSelectOnFocus } from './useSelectOnFocus';

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { fileNameOf } from './fileNameOf';
 import { oneSheetAtATime } from './oneSheetAtATime';
@@ -25,4 +26,9 @@ export const shareCsv = async (title: string, text: string): Promise<void> => {
     file.write(text);
     await shareAsync(file.uri, { dialogTitle: title, mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   });
+};
+
+export const shareText = async (message: string): Promise<'shared' | 'copied'> => {
+  await oneSheetAtATime(() => Share.share({ message }));
+  return 'shared';
 };

@@ -14,3 +14,9 @@ export const shareCsv: typeof native.shareCsv = async (title, text) => {
   link.click();
   URL.revokeObjectURL(link.href);
 };
+
+/** Not every browser has a share sheet, and each has a clipboard. */
+export const shareText: typeof native.shareText = async (text) => {
+  await navigator.clipboard.writeText(text);
+  return 'copied';
+};

@@ -19,7 +19,9 @@ export type StackParams = {
   Portfolio: { customerId: string; find?: string; isReduced?: boolean };
   History: { customerId: string; orderId?: string };
   CloseDay: undefined;
-  OrderEditor: { customerId: string } | { orderId: string };
+  /** `repeats` names a past order to start from. */
+  OrderEditor: { customerId: string; repeats?: string } | { orderId: string };
+  OrderDetails: { orderId: string };
   OrderLine: { orderId: string; productId: string };
   Orders: undefined;
   Scanner: { orderId: string } | { priceListId: string | null };

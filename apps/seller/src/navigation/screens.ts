@@ -4,7 +4,7 @@ import type { IconName } from '../components';
 import { CustomerFormScreen, CustomersScreen } from '../screens/Customers';
 import { HistoryScreen } from '../screens/History';
 import { CloseDayScreen, NoSaleScreen } from '../screens/NoSale';
-import { OrderEditorScreen, OrderLineScreen, OrdersScreen } from '../screens/Orders';
+import { OrderDetailsScreen, OrderEditorScreen, OrderLineScreen, OrdersScreen } from '../screens/Orders';
 import { ProductDetailScreen, ProductsScreen } from '../screens/Products';
 import { PortfolioScreen } from '../screens/Receivables';
 import { ReportsScreen } from '../screens/Reports';
@@ -32,6 +32,7 @@ export const STACKED: { [Name in StackName]: ComponentType<ScreenProps<Name>> } 
   CustomerForm: CustomerFormScreen,
   History: HistoryScreen,
   NoSale: NoSaleScreen,
+  OrderDetails: OrderDetailsScreen,
   OrderEditor: OrderEditorScreen,
   OrderLine: OrderLineScreen,
   Orders: OrdersScreen,

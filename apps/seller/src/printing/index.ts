@@ -1,3 +1,3 @@
 export { statementPage, statementTitle } from './statementPage';
 export { usePrinting } from './usePrinting';
-export { usePrintReceipt } from './usePrintReceipt';
+export { useReceipt } from './useReceipt';

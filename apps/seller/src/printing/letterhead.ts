@@ -1,5 +1,8 @@
 import type { Customer } from '@sfr/domain';
 import { html, type Html } from '@sfr/exchange/portable';
+import type { Translator } from '@sfr/messages';
+
+import { letterheadWords } from './words';
 
 export type Addressee = Pick<Customer, 'name'> & Partial<Pick<Customer, 'code' | 'taxId' | 'address' | 'area'>>;
 
@@ -14,7 +17,7 @@ interface Letterhead {
 const STYLE = html`<style>
   @page {
     @bottom-right {
-      content: 'Page ' counter(page) ' of ' counter(pages);
+      content: counter(page) ' / ' counter(pages);
       font:
         8pt system-ui,
         sans-serif;
@@ -50,9 +53,12 @@ const STYLE = html`<style>
 </style>`;
 
 /** The top of every paper that a customer is handed. It also brings the classes `note` and `sum` (a table). */
-export const letterhead = ({ companyName, title, customer, facts }: Letterhead): Html => {
+export const letterhead = ({ companyName, title, customer, facts }: Letterhead, t: Translator): Html => {
   const place = [customer.address, customer.area].filter(Boolean).join(', ');
-  const names = [customer.code && `Account ${customer.code}`, customer.taxId && `Tax ID ${customer.taxId}`];
+  const names = [
+    customer.code && t(letterheadWords.account, { code: customer.code }),
+    customer.taxId && t(letterheadWords.taxId, { taxId: customer.taxId }),
+  ];
 
   return html`${STYLE}
     <div class="sides masthead">

@@ -97,16 +97,19 @@ export const statementPage = (statement: Statement, reader: Reader): string => {
   const { t, formats } = reader;
   const { company, customer, debt, documents, freshness, today } = statement;
   const balancesAsOf = freshness.asOf === null ? formats.moment(freshness.syncedAt) : formats.day(freshness.asOf);
-  const head = letterhead({
-    companyName: company.name,
-    title: t(statementWords.title),
-    customer,
-    facts: [
-      [t(statementWords.date), formats.day(today)],
-      [t(statementWords.balancesAsOf), balancesAsOf],
-      [t(statementWords.lastSync), formats.moment(freshness.syncedAt)],
-    ],
-  });
+  const head = letterhead(
+    {
+      companyName: company.name,
+      title: t(statementWords.title),
+      customer,
+      facts: [
+        [t(statementWords.date), formats.day(today)],
+        [t(statementWords.balancesAsOf), balancesAsOf],
+        [t(statementWords.lastSync), formats.moment(freshness.syncedAt)],
+      ],
+    },
+    t,
+  );
 
   return printPage(
     statementTitle(statement, t),

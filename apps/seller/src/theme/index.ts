@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 const LIGHT = {
@@ -78,11 +78,14 @@ const paperThemeOf = (base: MD3Theme, colors: Colors): MD3Theme => ({
   },
 });
 
-const THEMES = {
+export const THEMES = {
   light: { colors: LIGHT, paper: paperThemeOf(MD3LightTheme, LIGHT) },
   dark: { colors: DARK, paper: paperThemeOf(MD3DarkTheme, DARK) },
 };
 
-export const useAppTheme = () => THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+/** Nearly every component asks for its colours, so only the provider listens to the system. */
+export const ThemeContext = createContext(THEMES.light);
+
+export const useAppTheme = () => use(ThemeContext);
 
 export const useColors = (): Colors => useAppTheme().colors;

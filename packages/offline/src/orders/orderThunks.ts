@@ -79,15 +79,14 @@ export const refreshPrices = orderThunk((workspace, orderId: string) =>
   changeOrder(workspace, orderId, (order, state) => atTodaysPrices(state, order)),
 );
 
-export const setOrderDetails = orderThunk((workspace, { orderId, ...details }: OrderDetails & { orderId: string }) => {
-  refuseIf(deliveryProblem(details, workspace.today()));
-  return editOrder(workspace, orderId, (order) => ({
+export const setOrderDetails = orderThunk((workspace, { orderId, ...details }: OrderDetails & { orderId: string }) =>
+  editOrder(workspace, orderId, (order) => ({
     ...order,
     note: details.note?.trim() || null,
     deliveryDate: details.deliveryDate,
     poNumber: details.poNumber?.trim() || null,
-  }));
-});
+  })),
+);
 
 const confirmed = (workspace: Workspace, order: LocalOrder): LocalOrder => {
   const state = workspace.getState();

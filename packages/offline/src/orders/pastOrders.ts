@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isConfirmed, newestFirst, type OrderedBefore, pastOrdersOf } from '@sfr/domain';
+import { isConfirmed, newestFirst, type OrderedBefore, pastOrdersOf, usualProductsOf } from '@sfr/domain';
 
 import { selectCustomerHistory } from '../cached/selectors';
+import { selectOffers } from '../products/selectors';
 import type { SellerState } from '../state';
 
 import { selectClosedOrders } from './selectors';
@@ -16,3 +17,13 @@ export const selectPastOrders = createSelector(
     return newestFirst([...own.filter((order) => order.withdrawal === null && isConfirmed(order)), ...elsewhere]);
   },
 );
+
+/** The products that a customer buys and this seller may offer, with their last quantities by product id. */
+export const selectUsualProducts = createSelector([selectPastOrders, selectOffers], (orders, offerOf) => {
+  const lastQuantities = usualProductsOf(orders);
+  const products = [...lastQuantities.keys()].flatMap((productId) => {
+    const { product, restricted } = offerOf(productId, null);
+    return product?.active && !restricted ? [product] : [];
+  });
+  return { products, lastQuantities };
+});

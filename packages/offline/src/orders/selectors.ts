@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { canEditOrder, compareKeys, isConfirmed, sequenceOf } from '@sfr/domain';
+import { canEditOrder, compareKeys, isConfirmed, lineOf, type OrderLine, sequenceOf } from '@sfr/domain';
 
 import type { SellerState } from '../state';
 
@@ -37,6 +37,11 @@ export const canReopen = ({ status, wasUploaded }: LocalOrder) => status === 're
 export const selectOrder = (state: SellerState, orderId: string): LocalOrder | undefined => {
   const order = selectOrderRecords(state).get(orderId);
   return order && isKept(order) ? order : undefined;
+};
+
+export const selectLine = (state: SellerState, orderId: string, productId: string): OrderLine | undefined => {
+  const order = selectOrder(state, orderId);
+  return order && lineOf(order, productId);
 };
 
 export const selectCustomerOrders = createSelector(

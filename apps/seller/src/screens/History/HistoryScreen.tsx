@@ -1,18 +1,18 @@
-import { countOf } from '@sfr/domain';
 import { selectCustomer, selectCustomerTimeline, selectHistoryStamp, type TimelineEntry } from '@sfr/offline';
 import { useState } from 'react';
 
-import { EmptyState, List, Screen, SectionTitle } from '../../components';
-import { useAppNavigation, useAppSelector, useFormats } from '../../hooks';
+import { EmptyState, kitWords, List, Screen, SectionTitle } from '../../components';
+import { useAppNavigation, useAppSelector, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 import { NoSaleRow } from './components/NoSaleRow';
 import { PastLines } from './components/PastLines';
 import { PastOrderRow } from './components/PastOrderRow';
+import { historyWords } from './words';
 
 export const HistoryScreen = ({ route: { params } }: ScreenProps<'History'>) => {
   const navigation = useAppNavigation();
-  const formats = useFormats();
+  const t = useT();
   const customerName = useAppSelector((state) => selectCustomer(state, params.customerId)?.name);
   const entries = useAppSelector((state) => selectCustomerTimeline(state, params.customerId));
   const stamp = useAppSelector(selectHistoryStamp);
@@ -23,19 +23,20 @@ export const HistoryScreen = ({ route: { params } }: ScreenProps<'History'>) => 
     if (entry.kind === 'no_sale') return <NoSaleRow visit={entry} />;
     const isOpen = openIds.includes(entry.id);
     const toggle = () => setOpenIds(isOpen ? openIds.filter((id) => id !== entry.id) : [...openIds, entry.id]);
+    const repeat = () => navigation.navigate('OrderEditor', { customerId: params.customerId, repeats: entry.id });
     return (
       <>
         <PastOrderRow order={entry} expanded={isOpen} onPress={toggle} />
-        {isOpen && <PastLines lines={entry.lines} />}
+        {isOpen && <PastLines lines={entry.lines} onRepeat={repeat} />}
       </>
     );
   };
 
-  const summary = `${countOf(orders.length, 'order')}, ${countOf(entries.length - orders.length, 'no-sale')}`;
-  const age = stamp ? `As of ${formats.moment(stamp.syncedAt)}` : 'History not fetched yet';
+  const summary = t(historyWords.summary, { orders: orders.length, noSales: entries.length - orders.length });
+  const age = stamp ? t(historyWords.asOf, { at: stamp.syncedAt }) : t(historyWords.notFetched);
 
   return (
-    <Screen title="History" subtitle={customerName}>
+    <Screen title={t(historyWords.title)} subtitle={customerName}>
       <List
         items={entries}
         keyOf={(entry) => `${entry.kind}:${entry.id}`}
@@ -44,13 +45,13 @@ export const HistoryScreen = ({ route: { params } }: ScreenProps<'History'>) => 
         header={entries.length > 0 ? <SectionTitle title={summary} note={age} /> : null}
         empty={
           stamp ? (
-            <EmptyState icon="history" title="No orders or visits yet" text={`${age}.`} />
+            <EmptyState icon="history" title={t(historyWords.empty)} text={age} />
           ) : (
             <EmptyState
               icon="cloud-download-outline"
               title={age}
-              text="Fetch history once, and past orders stay on this phone."
-              action={{ label: 'Go to Sync', onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
+              text={t(historyWords.fetchOnce)}
+              action={{ label: t(kitWords.goToSync), onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
             />
           )
         }

@@ -2,25 +2,31 @@ import { canEditOrder } from '@sfr/domain';
 import { selectOrder } from '@sfr/offline';
 
 import { EmptyState, Screen } from '../../components';
-import { useAppNavigation, useAppSelector } from '../../hooks';
+import { useAppNavigation, useAppSelector, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 import { ConfirmedOrder } from './components/ConfirmedOrder';
 import { EditableOrder } from './components/EditableOrder';
 import { useOpenOrder } from './useOpenOrder';
+import { orderWords } from './words';
 
 export const OrderEditorScreen = ({ route: { params } }: ScreenProps<'OrderEditor'>) => {
+  const t = useT();
   const navigation = useAppNavigation();
-  const { orderId, problem } = useOpenOrder(params);
-  const order = useAppSelector((state) => (orderId === null ? undefined : selectOrder(state, orderId)));
+  const { opened, problem } = useOpenOrder(params);
+  // An editable order is not selected here, so that an edit draws only the parts that show it.
+  const shown = useAppSelector((state) => {
+    const order = opened && selectOrder(state, opened.orderId);
+    return order && canEditOrder(order) ? 'editor' : order;
+  });
 
-  if (!order) {
+  if (!opened || !shown) {
     return (
-      <Screen title="Order">
+      <Screen title={t(orderWords.order)}>
         {problem && (
-          <EmptyState icon="alert-circle-outline" tone="danger" title="No order was started" text={problem.message} />
+          <EmptyState icon="alert-circle-outline" tone="danger" title={t(orderWords.notStarted)} text={t(problem)} />
         )}
-        {orderId !== null && <EmptyState icon="delete-outline" title="This order is no longer on the phone" />}
+        {opened && <EmptyState icon="delete-outline" title={t(orderWords.gone)} />}
       </Screen>
     );
   }
@@ -28,5 +34,5 @@ export const OrderEditorScreen = ({ route: { params } }: ScreenProps<'OrderEdito
   // A new order ends its visit, so the next stop is what the seller wants to see.
   const finish = () => ('customerId' in params ? navigation.popToTop() : navigation.goBack());
 
-  return canEditOrder(order) ? <EditableOrder order={order} /> : <ConfirmedOrder order={order} onDone={finish} />;
+  return shown === 'editor' ? <EditableOrder {...opened} /> : <ConfirmedOrder order={shown} onDone={finish} />;
 };

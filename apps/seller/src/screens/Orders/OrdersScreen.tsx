@@ -5,6 +5,8 @@ import { useMemo, useState } from 'react';
 import { Chips, EmptyState, List, OrderRow, Screen, STATUS_LOOKS } from '../../components';
 import { useAppSelector, useT } from '../../hooks';
 
+import { orderWords } from './words';
+
 /** Those that need the seller come first. */
 const STATUSES: readonly OrderStatus[] = ['rejected', 'draft', 'ready', 'sent'];
 
@@ -29,12 +31,12 @@ export const OrdersScreen = () => {
 
   return (
     <Screen
-      title="Orders"
-      search={{ label: 'Search orders', value: query, onChange: setQuery }}
+      title={t(orderWords.orders)}
+      search={{ label: t(orderWords.searchOrders), value: query, onChange: setQuery }}
       top={
         <Chips
-          label="Status"
-          options={[{ value: null, label: 'All', count: all.length }, ...filters]}
+          label={t(orderWords.status)}
+          options={[{ value: null, label: t(orderWords.all), count: all.length }, ...filters]}
           value={status}
           onChange={setStatus}
         />
@@ -48,8 +50,8 @@ export const OrdersScreen = () => {
         empty={
           <EmptyState
             icon="clipboard-text-outline"
-            title={orders.length === 0 ? 'No orders on this phone' : 'No order found'}
-            text="To take one, open a customer from Route or Customers and tap New order."
+            title={t(orders.length === 0 ? orderWords.noOrders : orderWords.noneFound)}
+            text={t(orderWords.howToOrder)}
           />
         }
       />

@@ -1,3 +1,4 @@
+export * from './OrderDetailsScreen';
 export * from './OrderEditorScreen';
 export * from './OrderLineScreen';
 export * from './OrdersScreen';

@@ -2,10 +2,18 @@ import { deleteOrder, type LocalOrder } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Dialog, type IconAction, ProblemNotice, useSnackbar } from '../../components';
-import { useAppDispatch, useAppNavigation, useTask } from '../../hooks';
+import { useAppDispatch, useAppNavigation, useT, useTask } from '../../hooks';
+
+import { orderWords } from './words';
 
 /** The header's Delete icon, and the dialog that it opens. */
-export const useDeleteOrder = ({ id, number, customerName, wasUploaded }: LocalOrder) => {
+export const useDeleteOrder = ({
+  id,
+  number,
+  customerName,
+  wasUploaded,
+}: Pick<LocalOrder, 'id' | 'number' | 'customerName' | 'wasUploaded'>) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
@@ -13,21 +21,22 @@ export const useDeleteOrder = ({ id, number, customerName, wasUploaded }: LocalO
   const [asking, setAsking] = useState(false);
 
   const leave = ({ withdrawalQueued }: { withdrawalQueued: boolean }) => {
-    showMessage(`Order ${number} deleted${withdrawalQueued ? '. Upload to tell the office.' : ''}`);
+    showMessage(t(withdrawalQueued ? orderWords.withdrawn : orderWords.deleted, { number }));
     navigation.goBack();
   };
 
-  const action: IconAction = { icon: 'delete-outline', label: 'Delete order', onPress: () => setAsking(true) };
-  const consequence = wasUploaded
-    ? 'It may have reached the office already, so your next upload withdraws it there.'
-    : 'This cannot be undone.';
+  const action: IconAction = {
+    icon: 'delete-outline',
+    label: t(orderWords.deleteOrder),
+    onPress: () => setAsking(true),
+  };
 
   const dialog = asking && (
     <Dialog
-      title={`Delete order ${number}?`}
-      message={`It is for ${customerName}. ${consequence}`}
+      title={t(orderWords.deleteQuestion, { number })}
+      message={t(wasUploaded ? orderWords.deleteUploaded : orderWords.deleteLocal, { customer: customerName })}
       confirm={{
-        label: 'Delete',
+        label: t(orderWords.delete),
         tone: 'danger',
         busy,
         onPress: () => void run(() => dispatch(deleteOrder(id)), leave),

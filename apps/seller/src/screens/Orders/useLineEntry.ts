@@ -1,16 +1,16 @@
-import { discountProblem, type LineTerms, parseTypedDecimal, qtyProblem } from '@sfr/domain';
+import { discountProblem, type LineTerms, qtyProblem } from '@sfr/domain';
 import { useState } from 'react';
 
-import { entryOf, type Key, pressKey } from './keypadEntry';
+import { entryOf, type Key, pressKey, valueOf } from '../../components';
 
 export type LineField = 'qty' | 'discountPct';
 
 /** A line's quantity and discount while they are typed on the keypad. */
-export const useLineEntry = (initial: Pick<LineTerms, LineField>, maxDiscountPct: number) => {
+export const useLineEntry = (initial: Pick<LineTerms, LineField>, maxDiscountPct: number, caseQty: number | null) => {
   const [field, setField] = useState<LineField>('qty');
   const [entries, setEntries] = useState({ qty: entryOf(initial.qty), discountPct: entryOf(initial.discountPct) });
-  const qty = parseTypedDecimal(entries.qty.text) ?? 0;
-  const discountPct = parseTypedDecimal(entries.discountPct.text) ?? 0;
+  const qty = valueOf(entries.qty, caseQty);
+  const discountPct = valueOf(entries.discountPct);
 
   const select = (next: LineField) => {
     setField(next);

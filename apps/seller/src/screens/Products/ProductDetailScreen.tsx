@@ -8,24 +8,33 @@ import type { ScreenProps } from '../../navigation/params';
 
 import { BlockBadge } from './components/BlockBadge';
 import { PriceListChips } from './components/PriceListChips';
+import { useProductTexts } from './useProductTexts';
+import { productWords } from './words';
 
 export const ProductDetailScreen = ({ route: { params } }: ScreenProps<'ProductDetail'>) => {
   const t = useT();
   const formats = useFormats();
+  const texts = useProductTexts();
   const [priceListId, setPriceListId] = useState(params.priceListId ?? null);
-  const { product, price, stock, block } = useAppSelector(selectOffers)(params.productId, priceListId);
+  const { product, price, breaks, taxRate, stock, block } = useAppSelector(selectOffers)(params.productId, priceListId);
   const master = useAppSelector(selectMasterStamp);
 
   if (!product || !master) {
     return (
-      <Screen title="Product">
-        <EmptyState icon="package-variant-remove" title="Product not in catalogue" />
+      <Screen title={t(productWords.product)}>
+        <EmptyState icon="package-variant-remove" title={t({ code: 'unknown_barcode' })} />
       </Screen>
     );
   }
 
+  const none = t(productWords.none);
+
   return (
-    <Screen title="Product" top={<PriceListChips value={priceListId} onChange={setPriceListId} />} scroll>
+    <Screen
+      title={t(productWords.product)}
+      top={<PriceListChips value={priceListId} onChange={setPriceListId} />}
+      scroll
+    >
       <Column padded>
         <Card tone={block ? 'warning' : 'mark'}>
           <Column>
@@ -36,30 +45,40 @@ export const ProductDetailScreen = ({ route: { params } }: ScreenProps<'ProductD
               </Row>
             )}
             <Row spread wrap>
-              <Figure total label="Sale price, before tax" value={price === null ? 'None' : formats.price(price)} />
               <Figure
                 total
-                label="Stock"
+                label={t(texts.withTax ? productWords.shelfPrice : productWords.netPrice)}
+                value={price === null ? none : texts.price(price, taxRate)}
+              />
+              <Figure
+                total
+                label={t(productWords.stock)}
                 value={formats.number(stock)}
                 tone={stock > 0 ? 'text' : 'warning'}
                 align="right"
               />
             </Row>
+            {breaks.map((priceBreak) => (
+              <Text key={priceBreak.minQty} variant="label" tone="info">
+                {texts.priceBreak(priceBreak, taxRate)}
+              </Text>
+            ))}
           </Column>
         </Card>
-        {block && <Notice tone="warning" text={`It cannot be ordered. ${t(PRODUCT_BLOCK_MESSAGES[block])}.`} />}
+        {block && <Notice tone="warning" text={t(productWords.cannotOrder, { why: PRODUCT_BLOCK_MESSAGES[block] })} />}
         <Card>
           <Column>
-            <Fact label="Code" value={product.code} />
-            <Fact label="Barcode" value={product.barcode ?? 'None'} />
-            <Fact label="Supplier" value={product.supplierName || 'None'} />
-            <Fact label="Unit" value={product.unit || 'pack'} />
-            <Fact label="Content per pack" value={formats.number(product.packContent)} />
+            <Fact label={t(productWords.code)} value={product.code} />
+            <Fact label={t(productWords.barcode)} value={product.barcode ?? none} />
+            <Fact label={t(productWords.supplier)} value={product.supplierName || none} />
+            {product.category ? <Fact label={t(productWords.category)} value={product.category} /> : null}
+            {product.unit ? <Fact label={t(productWords.unit)} value={product.unit} /> : null}
+            <Fact label={t(productWords.packContent)} value={formats.number(product.packContent)} />
+            {product.caseQty ? <Fact label={t(productWords.caseQty)} value={formats.number(product.caseQty)} /> : null}
+            <Fact label={t(productWords.tax)} value={formats.percent(taxRate)} />
           </Column>
         </Card>
-        <Text variant="caption">
-          Stock as of {formats.moment(master.syncedAt)}, less the orders that you have confirmed since.
-        </Text>
+        <Text variant="caption">{t(productWords.stockAsOf, { at: master.syncedAt })}</Text>
       </Column>
     </Screen>
   );

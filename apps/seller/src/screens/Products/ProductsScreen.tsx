@@ -1,25 +1,29 @@
 import { CommonActions } from '@react-navigation/native';
-import type { Product } from '@sfr/domain';
-import { selectHasMasterData, selectProductByBarcode, selectProductMatches } from '@sfr/offline';
-import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { filterProducts, NO_FILTER, type Product } from '@sfr/domain';
+import { selectHasMasterData, selectProductMatches } from '@sfr/offline';
+import { useCallback, useMemo, useState } from 'react';
 
 import { List, NoMasterData, Screen } from '../../components';
-import { useAppNavigation, useAppSelector, useAppStore, useFormats, useSettledQuery } from '../../hooks';
+import { useAppNavigation, useAppSelector, useSettledQuery, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
+import { CatalogueFilters } from './components/CatalogueFilters';
 import { NoProductFound } from './components/NoProductFound';
 import { PriceListChips } from './components/PriceListChips';
 import { ProductRow } from './components/ProductRow';
+import { useTypedBarcode } from './useTypedBarcode';
+import { productWords } from './words';
 
 export const ProductsScreen = ({ route }: ScreenProps<'Products'>) => {
   const navigation = useAppNavigation();
-  const store = useAppStore();
-  const formats = useFormats();
+  const t = useT();
   const [query, setQuery] = useState('');
   const [priceListId, setPriceListId] = useState<string | null>(null);
+  const [filter, setFilter] = useState(NO_FILTER);
   const listedQuery = useSettledQuery(query);
-  const products = useAppSelector((state) => selectProductMatches(state, listedQuery));
+  const catalogue = useAppSelector((state) => selectProductMatches(state, ''));
+  const matches = useAppSelector((state) => selectProductMatches(state, listedQuery));
+  const products = useMemo(() => filterProducts(matches, filter), [matches, filter]);
   const hasMasterData = useAppSelector(selectHasMasterData);
 
   const open = useCallback(
@@ -27,18 +31,14 @@ export const ProductsScreen = ({ route }: ScreenProps<'Products'>) => {
     [navigation, priceListId],
   );
 
-  const openByBarcode = (typed: string) => {
-    Keyboard.dismiss();
-    const product = selectProductByBarcode(store.getState(), typed);
-    if (product) open(product);
-  };
+  const openByBarcode = useTypedBarcode(() => setQuery(''), open);
 
   return (
     <Screen
-      title="Products"
-      subtitle={hasMasterData ? `${formats.number(products.length)} in the catalogue` : undefined}
+      title={t(productWords.products)}
+      subtitle={hasMasterData ? t(productWords.inCatalogue, { count: products.length }) : undefined}
       search={{
-        label: 'Search products',
+        label: t(productWords.search),
         value: query,
         onChange: setQuery,
         onSubmit: openByBarcode,
@@ -48,17 +48,22 @@ export const ProductsScreen = ({ route }: ScreenProps<'Products'>) => {
       actions={[
         {
           icon: 'barcode-scan',
-          label: 'Scan a barcode',
+          label: t(productWords.scan),
           onPress: () => navigation.navigate('Scanner', { priceListId }),
         },
       ]}
-      top={<PriceListChips value={priceListId} onChange={setPriceListId} />}
+      top={
+        <>
+          <PriceListChips value={priceListId} onChange={setPriceListId} />
+          <CatalogueFilters products={catalogue} filter={filter} onChange={setFilter} />
+        </>
+      }
     >
       <List
         items={products}
         keyOf={(product) => product.id}
         renderItem={(product) => <ProductRow product={product} priceListId={priceListId} onPress={open} />}
-        resetKey={listedQuery}
+        resetKey={JSON.stringify([listedQuery, filter])}
         empty={hasMasterData ? <NoProductFound /> : <NoMasterData missing="products" />}
       />
     </Screen>

@@ -1,4 +1,8 @@
+export * from './components/BlockBadge';
+export * from './components/CatalogueFilters';
 export * from './components/NoProductFound';
-export * from './components/ProductRow';
 export * from './ProductDetailScreen';
 export * from './ProductsScreen';
+export * from './useProductTexts';
+export * from './useTypedBarcode';
+export { productWords } from './words';

@@ -4,8 +4,10 @@ import { useState } from 'react';
 
 import { Button, Notice, Screen } from '../../components';
 import { BarcodeCamera } from '../../device';
-import { useAppDispatch, useAppNavigation, useAppStore } from '../../hooks';
+import { useAppDispatch, useAppNavigation, useAppStore, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
+
+import { scannerWords } from './words';
 
 interface Outcome {
   tone: 'success' | 'danger';
@@ -17,22 +19,28 @@ interface Outcome {
 export const ScannerScreen = ({ route: { params } }: ScreenProps<'Scanner'>) => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const t = useT();
   const store = useAppStore();
   const isFocused = useIsFocused();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
-  const refuse = (barcode: string, title: string) => setOutcome({ tone: 'danger', title, text: `Barcode ${barcode}` });
+  const refuse = (barcode: string, title: string) =>
+    setOutcome({ tone: 'danger', title, text: t(scannerWords.barcode, { barcode }) });
 
   const addToOrder = async (orderId: string, barcode: string) => {
     const result = await dispatch(addByBarcode({ orderId, barcode }));
-    if (!result.ok) return refuse(barcode, result.error.message);
-    setOutcome({ tone: 'success', title: result.value.productName, text: `${result.value.qty} in this order` });
+    if (!result.ok) return refuse(barcode, t(result.error));
+    setOutcome({
+      tone: 'success',
+      title: result.value.productName,
+      text: t(scannerWords.inOrder, { qty: result.value.qty }),
+    });
   };
 
   const lookUp = (priceListId: string | null, barcode: string) => {
     const product = selectProductByBarcode(store.getState(), barcode);
     if (product) navigation.replace('ProductDetail', { productId: product.id, priceListId });
-    else refuse(barcode, 'Product not in catalogue');
+    else refuse(barcode, t({ code: 'unknown_barcode' }));
   };
 
   const handleScan = (barcode: string) =>
@@ -46,12 +54,12 @@ export const ScannerScreen = ({ route: { params } }: ScreenProps<'Scanner'>) => 
 
   return (
     <Screen
-      title="Scan"
-      subtitle="Hold a barcode inside the frame"
+      title={t(scannerWords.title)}
+      subtitle={t(scannerWords.hint)}
       footer={
         <>
           {outcome && <Notice icon="barcode-scan" {...outcome} />}
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label={t(scannerWords.done)} onPress={() => navigation.goBack()} />
         </>
       }
     >

@@ -1,8 +1,7 @@
-import { countOf } from '@sfr/domain';
 import type { TimelineOrder } from '@sfr/offline';
 
-import { Icon, ListRow, Row, Text } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { Icon, kitWords, ListRow, Row, Text } from '../../../components';
+import { useFormats, useT } from '../../../hooks';
 
 interface Props {
   order: TimelineOrder;
@@ -12,13 +11,14 @@ interface Props {
 }
 
 export const PastOrderRow = ({ order, expanded, onPress }: Props) => {
+  const t = useT();
   const formats = useFormats();
 
   return (
     <ListRow
       mark={{ icon: 'cart-outline', tone: 'primary' }}
       title={formats.day(order.date)}
-      detail={[order.number, countOf(order.lines.length, 'line')].filter(Boolean).join(' · ')}
+      detail={[order.number, t(kitWords.lines, { count: order.lines.length })].filter(Boolean).join(' · ')}
       right={
         <Row gap="xs">
           {order.total !== null && <Text variant="name">{formats.money(order.total)}</Text>}

@@ -1,38 +1,63 @@
-import { canDeleteOrder, countOf } from '@sfr/domain';
-import type { LocalOrder } from '@sfr/offline';
+import { canDeleteOrder } from '@sfr/domain';
+import { canReopen, type LocalOrder, reopenOrder } from '@sfr/offline';
+import { useState } from 'react';
 
-import { Badge, Button, Card, Column, List, orderLook, Row, Screen, Text } from '../../../components';
-import { useFormats } from '../../../hooks';
-import { usePrintReceipt } from '../../../printing';
+import { Badge, Button, Card, Column, kitWords, List, orderLook, Row, Screen, Text } from '../../../components';
+import { useAppDispatch, useAppNavigation, useFormats, useT } from '../../../hooks';
+import { useReceipt } from '../../../printing';
 import { useDeleteOrder } from '../useDeleteOrder';
+import { useReportedEdit } from '../useReportedEdit';
+import { orderWords } from '../words';
 
 import { LineRow } from './LineRow';
+import { OrderDetailLines } from './OrderDetailLines';
 import { OrderTotals } from './OrderTotals';
-
-const whereItStands = ({ status, cancelReason }: LocalOrder) => {
-  if (cancelReason !== null) return `The office cancelled it: ${cancelReason}`;
-  return status === 'sent'
-    ? 'The office has it. To change it, ring the office.'
-    : 'Saved on this phone. It goes to the office at your next upload.';
-};
+import { ShareReceiptDialog } from './ShareReceiptDialog';
+import { Shortcuts } from './Shortcuts';
 
 export const ConfirmedOrder = ({ order, onDone }: { order: LocalOrder; onDone: () => void }) => {
+  const t = useT();
   const formats = useFormats();
-  const printReceipt = usePrintReceipt();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const report = useReportedEdit();
+  const receipt = useReceipt(order);
   const deletion = useDeleteOrder(order);
+  const [sharing, setSharing] = useState(false);
+
   const look = orderLook(order);
-  const printed = order.printedCount > 0 && `printed ${countOf(order.printedCount, 'time')}`;
+  const facts = [
+    formats.day(order.date),
+    t(kitWords.lines, { count: order.lines.length }),
+    order.printedCount > 0 && t(orderWords.printed, { count: order.printedCount }),
+  ];
+  const whereItStands =
+    order.cancelReason === null
+      ? t(order.status === 'sent' ? orderWords.atOffice : orderWords.onPhone)
+      : t(orderWords.cancelled, { reason: order.cancelReason });
+
+  const reopen = () => report(dispatch(reopenOrder(order.id)));
+  const repeat = () => navigation.replace('OrderEditor', { customerId: order.customerId, repeats: order.id });
 
   return (
     <Screen
-      title={`Order ${order.number}`}
-      actions={[canDeleteOrder(order) && deletion.action]}
+      title={t(orderWords.title, { number: order.number })}
+      actions={[
+        { icon: 'share-variant', label: t(orderWords.share), onPress: () => setSharing(true) },
+        canDeleteOrder(order) && deletion.action,
+      ]}
       footer={
         <>
           <OrderTotals order={order} />
           <Row>
-            <Button grow mode="outlined" icon="printer" label="Print" onPress={() => void printReceipt(order)} />
-            <Button grow label="Done" onPress={onDone} />
+            <Button
+              grow
+              mode="outlined"
+              icon="printer"
+              label={t(orderWords.print)}
+              onPress={() => void receipt.print()}
+            />
+            <Button grow label={t(orderWords.done)} onPress={onDone} />
           </Row>
         </>
       }
@@ -40,23 +65,31 @@ export const ConfirmedOrder = ({ order, onDone }: { order: LocalOrder; onDone: (
       <List
         items={order.lines}
         keyOf={(line) => line.id}
-        renderItem={(line) => <LineRow line={line} />}
+        renderItem={(line) => <LineRow line={line} usualRate={order.taxRate} />}
         header={
-          <Column padded>
-            <Card tone={look.tone}>
-              <Text variant="name">{order.customerName}</Text>
-              <Row wrap>
-                <Badge {...look} />
-                <Text variant="detail">
-                  {[formats.day(order.date), countOf(order.lines.length, 'line'), printed].filter(Boolean).join(' · ')}
-                </Text>
-              </Row>
-              <Text variant="detail">{whereItStands(order)}</Text>
-            </Card>
-          </Column>
+          <>
+            <Shortcuts
+              shortcuts={[
+                canReopen(order) && { icon: 'pencil-outline', label: t(orderWords.reopen), onPress: reopen },
+                { icon: 'repeat', label: t(orderWords.again), onPress: repeat },
+              ]}
+            />
+            <Column padded>
+              <Card tone={look.tone}>
+                <Text variant="name">{order.customerName}</Text>
+                <Row wrap>
+                  <Badge {...look} />
+                  <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
+                </Row>
+                <Text variant="detail">{whereItStands}</Text>
+                <OrderDetailLines order={order} />
+              </Card>
+            </Column>
+          </>
         }
       />
       {deletion.dialog}
+      {sharing && <ShareReceiptDialog order={order} onDismiss={() => setSharing(false)} />}
     </Screen>
   );
 };

@@ -2,15 +2,16 @@ import { confirmOrder, type LocalOrder, selectLineNotices } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Button, Dialog, Notice, Row, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useFormats } from '../../../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useT } from '../../../hooks';
 import { CreditLeft, useCreditWarning } from '../../Receivables';
+import { orderWords } from '../words';
 
 import { OrderTotals } from './OrderTotals';
 
 export const DraftFooter = ({ order }: { order: LocalOrder }) => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const formats = useFormats();
+  const t = useT();
   const showMessage = useSnackbar();
   const notices = useAppSelector((state) => selectLineNotices(state, order.id));
   const creditWarning = useCreditWarning(order.id);
@@ -19,13 +20,13 @@ export const DraftFooter = ({ order }: { order: LocalOrder }) => {
   const isFlagged = [...notices.values()].some((notice) => notice.flag !== null);
   const shortages = order.lines.flatMap(({ productId, productName, qty }) => {
     const stock = notices.get(productId)?.stockLeft ?? null;
-    return stock === null ? [] : `${productName}: ${formats.number(qty)} ordered, ${formats.number(stock)} in stock`;
+    return stock === null ? [] : t(orderWords.shortage, { product: productName, qty, stock });
   });
 
   const confirm = async () => {
     setWarning(false);
     const result = await dispatch(confirmOrder(order.id));
-    showMessage(result.ok ? null : result.error.message);
+    showMessage(result.ok ? null : t(result.error));
   };
 
   // A flagged line stops Confirm altogether, so its message comes before any warning.
@@ -36,7 +37,9 @@ export const DraftFooter = ({ order }: { order: LocalOrder }) => {
 
   // Every edit is stored as it is made, so there is nothing left to write.
   const leave = () => {
-    showMessage(order.status === 'draft' ? `Draft ${order.number} saved` : 'Changes saved');
+    showMessage(
+      order.status === 'draft' ? t(orderWords.draftSaved, { number: order.number }) : t(orderWords.changesSaved),
+    );
     navigation.goBack();
   };
 
@@ -50,21 +53,23 @@ export const DraftFooter = ({ order }: { order: LocalOrder }) => {
         <Button
           grow
           mode="outlined"
-          label={order.status === 'draft' ? 'Save as draft' : 'Finish later'}
+          label={t(order.status === 'draft' ? orderWords.saveDraft : orderWords.finishLater)}
           disabled={isEmpty}
           onPress={leave}
         />
-        <Button grow label="Confirm" disabled={isEmpty} onPress={warnOrConfirm} />
+        <Button grow label={t(orderWords.confirm)} disabled={isEmpty} onPress={warnOrConfirm} />
       </Row>
       {warning && (
         <Dialog
-          title="Before you confirm"
-          confirm={{ label: 'Confirm anyway', onPress: () => void confirm() }}
-          dismissLabel="Review"
+          title={t(orderWords.beforeConfirming)}
+          confirm={{ label: t(orderWords.confirmAnyway), onPress: () => void confirm() }}
+          dismissLabel={t(orderWords.review)}
           onDismiss={() => setWarning(false)}
         >
-          {creditWarning !== null && <Notice tone="warning" title="Credit" text={creditWarning} />}
-          {shortages.length > 0 && <Notice tone="warning" title="Quantity above stock" text={shortages.join('\n')} />}
+          {creditWarning !== null && <Notice tone="warning" title={t(orderWords.credit)} text={creditWarning} />}
+          {shortages.length > 0 && (
+            <Notice tone="warning" title={t(orderWords.aboveStock)} text={shortages.join('\n')} />
+          )}
         </Dialog>
       )}
     </>

@@ -1,59 +1,70 @@
-import { countOf } from '@sfr/domain';
-import { applySuggestion, type LocalOrder, selectLineNotices } from '@sfr/offline';
-import { useCallback } from 'react';
+import type { Message } from '@sfr/messages';
+import { type LocalOrder, selectLineNotices } from '@sfr/offline';
+import { type ReactElement, useCallback } from 'react';
 
-import { Button, Column, EmptyState, List, Notice, Row, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useT } from '../../../hooks';
+import { Column, EmptyState, List, Notice } from '../../../components';
+import { useAppNavigation, useAppSelector, useT } from '../../../hooks';
+import { orderWords } from '../words';
 
 import { LineRow } from './LineRow';
+import { OrderDetailLines } from './OrderDetailLines';
 
-export const DraftLines = ({ order, onBrowse }: { order: LocalOrder; onBrowse: () => void }) => {
+interface Props {
+  order: LocalOrder;
+  shortcuts: ReactElement;
+  /** What Order again could not add. */
+  leftOut: readonly Message[];
+}
+
+export const DraftLines = ({ order, shortcuts, leftOut }: Props) => {
   const t = useT();
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const showMessage = useSnackbar();
   const notices = useAppSelector((state) => selectLineNotices(state, order.id));
-  const repriced = [...notices.values()].filter((notice) => notice.previousPrice !== null).length;
+  const { priceChanges, taxChanges, rejectReason } = order;
 
   const editLine = useCallback(
     (productId: string) => navigation.navigate('OrderLine', { orderId: order.id, productId }),
     [navigation, order.id],
   );
 
-  const suggest = async () => {
-    const result = await dispatch(applySuggestion(order.id));
-    if (!result.ok) return showMessage(result.error.message);
-    showMessage(result.value === 0 ? 'Nothing more to suggest' : `${countOf(result.value, 'line')} added from history`);
-  };
+  const isRejected = order.status === 'rejected';
+  const hasDetails = (order.note ?? order.deliveryDate ?? order.poNumber) !== null;
+  const hasRemarks = isRejected || hasDetails || leftOut.length + priceChanges.length + taxChanges.length > 0;
 
   return (
     <List
       items={order.lines}
       keyOf={(line) => line.id}
-      renderItem={(line) => <LineRow line={line} {...notices.get(line.productId)} onPress={editLine} />}
+      renderItem={(line) => (
+        <LineRow line={line} usualRate={order.taxRate} {...notices.get(line.productId)} onPress={editLine} />
+      )}
       header={
-        <Column padded gap="sm">
-          {order.status === 'rejected' && (
-            <Notice
-              tone="danger"
-              title="Rejected: correct it and confirm again"
-              text={t(order.rejectReason ?? { code: 'no_reason_given' })}
-            />
+        <>
+          {shortcuts}
+          {hasRemarks && (
+            <Column padded gap="sm">
+              {isRejected && (
+                <Notice
+                  tone="danger"
+                  title={t(orderWords.rejected)}
+                  text={rejectReason ? t(rejectReason) : t(orderWords.noReason)}
+                />
+              )}
+              {leftOut.length > 0 && (
+                <Notice
+                  tone="warning"
+                  title={t(orderWords.leftOut, { count: leftOut.length })}
+                  text={leftOut.map((why) => t(why)).join('\n')}
+                />
+              )}
+              {priceChanges.length > 0 && <Notice text={t(orderWords.pricesChanged, { count: priceChanges.length })} />}
+              {taxChanges.length > 0 && <Notice text={t(orderWords.taxesChanged, { count: taxChanges.length })} />}
+              <OrderDetailLines order={order} />
+            </Column>
           )}
-          {repriced > 0 && <Notice text={`${countOf(repriced, 'price')} changed with the last download.`} />}
-          <Row wrap>
-            <Button grow mode="outlined" icon="history" label="Suggested" onPress={() => void suggest()} />
-            <Button grow mode="outlined" icon="format-list-bulleted" label="Catalogue" onPress={onBrowse} />
-          </Row>
-        </Column>
+        </>
       }
-      empty={
-        <EmptyState
-          icon="cart-outline"
-          title="Nothing ordered yet"
-          text="Search, scan, or start from what this customer usually buys."
-        />
-      }
+      empty={<EmptyState icon="cart-outline" title={t(orderWords.empty)} text={t(orderWords.emptyHint)} />}
     />
   );
 };

@@ -1,87 +1,137 @@
-import { countOf } from '@sfr/domain';
-import { addByBarcode, type LocalOrder, selectProductByBarcode } from '@sfr/offline';
-import { useState } from 'react';
+import { addByBarcode, type LocalOrder, selectOrder } from '@sfr/offline';
+import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, Figure, IconButton, Row, Screen, SearchField, useSnackbar } from '../../../components';
-import { useAppDispatch, useAppNavigation, useAppStore, useFormats, useSettledQuery } from '../../../hooks';
+import { IconButton, Row, Screen, SearchField, SectionTitle, useSnackbar } from '../../../components';
+import { useAppDispatch, useAppNavigation, useAppStore, useT } from '../../../hooks';
 import { SPACE } from '../../../theme';
+import { CatalogueFilters, productWords, useTypedBarcode } from '../../Products';
 import { useDeleteOrder } from '../useDeleteOrder';
+import type { OpenedOrder } from '../useOpenOrder';
+import { usePad } from '../usePad';
+import { useReportedEdit } from '../useReportedEdit';
+import { detailWords, lineWords, orderWords } from '../words';
 
 import { DraftFooter } from './DraftFooter';
 import { DraftLines } from './DraftLines';
-import { ProductPicker } from './ProductPicker';
+import { Pad } from './Pad';
+import { PadKeypad } from './PadKeypad';
+import { RunningTotal } from './RunningTotal';
+import { Starts } from './Starts';
+import { WithOrder } from './WithOrder';
 
-/** A draft or a rejected order. It shows the order's lines, or the products while the seller looks for more. */
-export const EditableOrder = ({ order }: { order: LocalOrder }) => {
+const Editor = ({ order, repetition }: Pick<OpenedOrder, 'repetition'> & { order: LocalOrder }) => {
+  const { id: orderId } = order;
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const formats = useFormats();
   const showMessage = useSnackbar();
+  const report = useReportedEdit();
   const deletion = useDeleteOrder(order);
-  const [query, setQuery] = useState('');
-  const [browsing, setBrowsing] = useState(false);
-  const listedQuery = useSettledQuery(query);
-  const picking = browsing || listedQuery !== '';
+  const pad = usePad(orderId, order.customerId, order.lines.length === 0 && !repetition);
+  const [leftOut, setLeftOut] = useState(repetition?.leftOut ?? []);
+  const { view, show, typing, query } = pad;
+  const hasUsual = pad.usual.products.length > 0;
 
-  const showLines = () => {
+  const addTyped = useTypedBarcode(
+    () => pad.search(''),
+    (_product, barcode) => {
+      show('lines');
+      report(dispatch(addByBarcode({ orderId, barcode })), ({ productName, qty }) =>
+        showMessage(t(lineWords.scanned, { product: productName, qty })),
+      );
+    },
+  );
+
+  const scan = () => {
+    show('lines');
+    navigation.navigate('Scanner', { orderId });
+  };
+
+  const stepBack = () => {
     Keyboard.dismiss();
-    setQuery('');
-    setBrowsing(false);
+    if (typing) pad.move('hide');
+    else show(hasUsual ? 'usual' : 'lines');
   };
 
-  const addIfBarcode = async (barcode: string) => {
-    if (!selectProductByBarcode(store.getState(), barcode)) return Keyboard.dismiss();
-    setQuery('');
-    const result = await dispatch(addByBarcode({ orderId: order.id, barcode }));
-    showMessage(result.ok ? `${result.value.productName}: ${result.value.qty} in this order` : result.error.message);
-  };
+  const starts = useMemo(
+    () => (
+      <Starts
+        order={order}
+        view={view === 'usual' ? 'usual' : 'lines'}
+        hasUsual={hasUsual}
+        show={show}
+        onLeftOut={setLeftOut}
+      />
+    ),
+    [order, view, hasUsual, show],
+  );
+  const header = useMemo(() => {
+    if (view === 'results') return <SectionTitle title={t(orderWords.results, { query })} />;
+    return view === 'usual' ? starts : null;
+  }, [view, query, starts, t]);
 
   return (
     <Screen
-      title={`Order ${order.number}`}
+      title={t(orderWords.title, { number: order.number })}
       subtitle={order.customerName}
-      onBack={picking ? showLines : undefined}
-      actions={[deletion.action]}
+      onBack={typing || view === 'catalogue' || view === 'results' ? stepBack : undefined}
+      actions={[
+        {
+          icon: 'note-edit-outline',
+          label: t(detailWords.title),
+          onPress: () => navigation.navigate('OrderDetails', { orderId }),
+        },
+        deletion.action,
+      ]}
       top={
-        <Row gap="xs" style={styles.search}>
-          <SearchField
-            label="Search products"
-            value={query}
-            onChange={setQuery}
-            onSubmit={(typed) => void addIfBarcode(typed)}
-          />
-          <IconButton
-            icon="barcode-scan"
-            label="Scan a barcode"
-            onPress={() => navigation.navigate('Scanner', { orderId: order.id })}
-          />
-        </Row>
+        <>
+          <Row gap="xs" style={styles.search}>
+            <SearchField label={t(productWords.search)} value={pad.typed} onChange={pad.search} onSubmit={addTyped} />
+            <IconButton icon="barcode-scan" label={t(productWords.scan)} onPress={scan} />
+          </Row>
+          {view === 'catalogue' && (
+            <CatalogueFilters products={pad.matches} filter={pad.filter} onChange={pad.setFilter} />
+          )}
+        </>
       }
       footer={
-        picking ? (
-          <Row spread wrap>
-            <Figure
-              total
-              label={`Total of ${countOf(order.lines.length, 'line')}`}
-              value={formats.money(order.total)}
-            />
-            <Button label="View order" onPress={showLines} />
-          </Row>
+        view === 'lines' ? (
+          <WithOrder orderId={orderId}>{(current) => <DraftFooter order={current} />}</WithOrder>
         ) : (
-          <DraftFooter order={order} />
+          <>
+            {typing && <PadKeypad orderId={orderId} product={typing.product} turn={typing} onMove={pad.move} />}
+            <RunningTotal orderId={orderId} show={show} />
+          </>
         )
       }
     >
-      {picking ? (
-        <ProductPicker order={order} query={listedQuery} />
+      {view === 'lines' ? (
+        <WithOrder orderId={orderId}>
+          {(current) => <DraftLines order={current} shortcuts={starts} leftOut={leftOut} />}
+        </WithOrder>
       ) : (
-        <DraftLines order={order} onBrowse={() => setBrowsing(true)} />
+        <Pad
+          orderId={orderId}
+          products={pad.products}
+          usual={pad.usual.lastQuantities}
+          activeId={typing?.product.id}
+          actions={pad.actions}
+          header={header}
+          resetKey={JSON.stringify([view, query, pad.filter])}
+        />
       )}
       {deletion.dialog}
     </Screen>
   );
+};
+
+/** A draft or a rejected order. It shows the order's lines, or the products while the seller looks for more. */
+export const EditableOrder = ({ orderId, repetition }: OpenedOrder) => {
+  const store = useAppStore();
+  // As it was when opened: the editor itself shows only what no edit changes.
+  const [order] = useState(() => selectOrder(store.getState(), orderId));
+  return order && <Editor order={order} repetition={repetition} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,8 @@
 import { EmptyState } from '../../../components';
+import { useT } from '../../../hooks';
+import { productWords } from '../words';
 
-export const NoProductFound = () => (
-  <EmptyState icon="magnify" title="No product found" text="Try fewer letters, the product code or its barcode." />
-);
+export const NoProductFound = () => {
+  const t = useT();
+  return <EmptyState icon="magnify" title={t(productWords.noneFound)} text={t(productWords.searchHint)} />;
+};

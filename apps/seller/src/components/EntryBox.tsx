@@ -1,8 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { Text, Touchable } from '../../../components';
-import { CORNER, SPACE, useColors } from '../../../theme';
-import type { Entry } from '../keypadEntry';
+import { useT } from '../hooks/useLanguage';
+import { CORNER, SPACE, TYPE, useColors } from '../theme';
+
+import { useDecimalMark } from './Keypad';
+import { type Entry, partsOf } from './keypadEntry';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { kitWords } from './words';
 
 interface Props {
   label: string;
@@ -14,14 +19,18 @@ interface Props {
 }
 
 export const EntryBox = ({ label, entry, active, invalid, onPress }: Props) => {
+  const t = useT();
   const colors = useColors();
   const borderColor = colors[active ? 'primary' : 'line'];
+  const decimalMark = useDecimalMark();
+  const { cases, rest } = partsOf(entry);
+  const text = cases === null ? rest.replace('.', decimalMark) : t(kitWords.typedCases, { cases, units: rest });
 
   return (
     <Touchable
       role="radio"
       aria-checked={active}
-      aria-label={`${label}: ${entry.text}`}
+      aria-label={`${label}: ${text}`}
       onPress={onPress}
       style={[styles.box, { backgroundColor: colors.surface, borderColor: invalid ? colors.danger : borderColor }]}
     >
@@ -29,11 +38,11 @@ export const EntryBox = ({ label, entry, active, invalid, onPress }: Props) => {
         {label}
       </Text>
       <Text
-        variant="display"
+        variant={cases === null ? 'display' : 'total'}
         tone={invalid ? 'danger' : 'text'}
         style={[styles.value, active && entry.selected && { backgroundColor: colors.line }]}
       >
-        {entry.text || ' '}
+        {text || ' '}
       </Text>
     </Touchable>
   );
@@ -41,5 +50,5 @@ export const EntryBox = ({ label, entry, active, invalid, onPress }: Props) => {
 
 const styles = StyleSheet.create({
   box: { flex: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderWidth: 2, borderRadius: CORNER },
-  value: { alignSelf: 'flex-start' },
+  value: { alignSelf: 'flex-start', minHeight: TYPE.display.lineHeight },
 });

@@ -1,0 +1,50 @@
+import { defineWords } from '@sfr/messages';
+
+export const productWords = defineWords({
+  products: { en: 'Products', es: 'Productos' },
+  product: { en: 'Product', es: 'Producto' },
+  inCatalogue: { en: '{count, number} in the catalogue', es: '{count, number} en el catálogo' },
+  search: { en: 'Search products', es: 'Buscar productos' },
+  scan: { en: 'Scan a barcode', es: 'Escanear un código' },
+  noneFound: { en: 'No product found', es: 'No se encontró el producto' },
+  searchHint: {
+    en: 'Try fewer letters, the product code or its barcode.',
+    es: 'Pruebe con menos letras, el código del producto o su código de barras.',
+  },
+  unknownCode: { en: 'Product not in catalogue: {code}', es: 'El producto no está en el catálogo: {code}' },
+  priceList: { en: 'Price list', es: 'Lista de precios' },
+  netPrice: { en: 'Sale price, before tax', es: 'Precio sin impuesto' },
+  shelfPrice: { en: 'Sale price, with tax', es: 'Precio con impuesto' },
+  none: { en: 'None', es: 'No tiene' },
+  stock: { en: 'Stock', es: 'Existencias' },
+  inStock: { en: 'Stock {stock, number}', es: 'Hay {stock, number}' },
+  cannotOrder: { en: 'It cannot be ordered. {why}.', es: 'No se puede pedir. {why}.' },
+  code: { en: 'Code', es: 'Código' },
+  barcode: { en: 'Barcode', es: 'Código de barras' },
+  supplier: { en: 'Supplier', es: 'Proveedor' },
+  category: { en: 'Category', es: 'Categoría' },
+  unit: { en: 'Unit', es: 'Unidad' },
+  packContent: { en: 'Content per pack', es: 'Contenido por empaque' },
+  caseQty: { en: 'Units in a case', es: 'Unidades por caja' },
+  tax: { en: 'Tax', es: 'Impuesto' },
+  stockAsOf: {
+    en: 'Stock as of {at, date, moment}, less the orders that you have confirmed since.',
+    es: 'Existencias al {at, date, moment}, menos los pedidos que usted confirmó después.',
+  },
+  per: { en: 'per {unit}', es: 'por {unit}' },
+  each: { en: 'each', es: 'c/u' },
+  withTax: { en: 'with tax', es: 'con impuesto' },
+  holds: { en: 'pack content {content, number}', es: 'contenido {content, number}' },
+  caseOf: { en: 'case of {count, number}', es: 'caja de {count, number}' },
+  fromQty: { en: 'From {qty, number}: {price}', es: 'Desde {qty, number}: {price}' },
+  anyCategory: { en: 'All categories', es: 'Todas las categorías' },
+  anySupplier: { en: 'All suppliers', es: 'Todos los proveedores' },
+  chosen: { en: '{filter}: {choice}', es: '{filter}: {choice}' },
+});
+
+export const blockWords = defineWords({
+  restricted: { en: 'Restricted', es: 'Restringido' },
+  out_of_stock: { en: 'Out of stock', es: 'Agotado' },
+  no_price: { en: 'No price', es: 'Sin precio' },
+  discontinued: { en: 'Discontinued', es: 'Descontinuado' },
+});

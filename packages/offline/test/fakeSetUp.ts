@@ -56,6 +56,8 @@ export const readyOrder = async (...inputs: Parameters<typeof draftOrder>) => {
 export const stockOf = (phone: TestPhone, productId = 'P0001') => selectOffers(phone.state)(productId, null).stock;
 
 export const newCustomer = (details: Partial<CustomerDetails> = {}): CustomerDetails => ({
+  shopName: '',
+  email: '',
   taxId: '900.123.456-7',
   name: 'Corner Café',
   contact: 'Owner',

@@ -34,11 +34,20 @@ const revisedSchema = z.object({
   revision: z.int().nonnegative().optional(),
 });
 
+/** Values of some of a customer's fields. */
+export const customerValuesSchema = z.record(z.string(), z.union([z.string(), z.number(), z.null()]));
+
 export const customerUploadSchema = revisedSchema.extend({
   id: idSchema,
   serverId: orNull(idSchema),
   /** For an edit, the fields to take; without it, all of them. */
   changed: listOf(LIMITS.codeLength, z.enum(CUSTOMER_EDITABLE_FIELDS)).nullish(),
+  /** For each field in `changed`, the value that the seller started from. */
+  base: customerValuesSchema.nullish(),
+  /** The same in every upload until one is answered, so that the server can tell what it has had already. */
+  editId: idSchema.nullish(),
+  shopName: z.string().nullish(),
+  email: z.string().nullish(),
   taxId: textOrBlank,
   name: textOrBlank,
   contact: textOrBlank,
@@ -119,7 +128,11 @@ export const uploadResultSchema = z.object({
 export const UPLOADS = {
   customers: {
     record: customerUploadSchema,
-    result: uploadResultSchema.extend({ serverId: orNull(z.string()) }),
+    result: uploadResultSchema.extend({
+      serverId: orNull(z.string()),
+      /** The stored values that stand in place of the seller's, which wait for the office. */
+      standing: customerValuesSchema.optional(),
+    }),
     perBatch: LIMITS.customersPerBatch,
   },
   orders: { record: orderUploadSchema, result: uploadResultSchema, perBatch: LIMITS.ordersPerBatch },

@@ -12,6 +12,8 @@ export const CUSTOMER_EDITABLE_FIELDS = [
   'priceListId',
   'lat',
   'lng',
+  'shopName',
+  'email',
 ] as const;
 
 export type CustomerField = (typeof CUSTOMER_EDITABLE_FIELDS)[number];
@@ -49,4 +51,4 @@ export interface Customer {
   updatedAt: Instant;
 }
 
-export type CustomerDetails = Pick<Customer, CustomerField>;
+export type CustomerDetails = Required<Pick<Customer, CustomerField>>;

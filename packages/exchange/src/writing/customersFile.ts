@@ -29,12 +29,21 @@ const COLUMNS: Record<string, (customer: ChangedCustomer) => CsvCell> = {
   changed_fields: (customer) => customer.changed.join(' '),
 };
 
+const SHOP_COLUMNS: typeof COLUMNS = {
+  shop_name: (customer) => customer.shopName ?? '',
+  email: (customer) => customer.email ?? '',
+};
+
 /** The file that goes out with a batch in any format, so that accounting has its customers first. */
 export const customersFile = (customers: readonly ChangedCustomer[], baseName: string) => {
-  const rows = customers.map((customer) => Object.values(COLUMNS).map((cellOf) => cellOf(customer)));
+  const hasShopDetails = customers.some(
+    ({ shopName, email, changed }) => shopName || email || changed.includes('shopName') || changed.includes('email'),
+  );
+  const columns = hasShopDetails ? { ...COLUMNS, ...SHOP_COLUMNS } : COLUMNS;
+  const rows = customers.map((customer) => Object.values(columns).map((cellOf) => cellOf(customer)));
   return {
     name: `${baseName}-customers.csv`,
     mediaType: CSV_MEDIA_TYPE,
-    bytes: Buffer.from(BYTE_ORDER_MARK + csvText([Object.keys(COLUMNS), ...rows])),
+    bytes: Buffer.from(BYTE_ORDER_MARK + csvText([Object.keys(columns), ...rows])),
   };
 };

@@ -19,4 +19,32 @@ export const customerCodes = defineWords({
   held_for_inactive_customer: { en: 'The customer is inactive', es: 'El cliente está inactivo' },
   stop_interval_unknown: { en: 'A stop comes every 1, 2 or 4 weeks', es: 'Una parada se repite cada 1, 2 o 4 semanas' },
   stop_week_too_late: { en: 'The week runs from 1 to {everyWeeks}', es: 'La semana va de 1 a {everyWeeks}' },
+  customer_field: {
+    en: '{field, select, taxId {Tax ID} name {Business name} shopName {Shop name} contact {Contact name} phone {Phone} email {Email} address {Address} area {Area} priceListId {Price list} lat {Latitude} other {Longitude}}',
+    es: '{field, select, taxId {Identificación tributaria} name {Razón social} shopName {Nombre comercial} contact {Nombre del contacto} phone {Teléfono} email {Correo electrónico} address {Dirección} area {Zona} priceListId {Lista de precios} lat {Latitud} other {Longitud}}',
+  },
+  enter_business_name: { en: 'Enter the business name', es: 'Escriba la razón social' },
+  bad_latitude: { en: 'Latitude runs from -90 to 90', es: 'La latitud va de -90 a 90' },
+  bad_longitude: { en: 'Longitude runs from -180 to 180', es: 'La longitud va de -180 a 180' },
+  price_list_gone: {
+    en: 'The office no longer has this list. Download master data and choose another',
+    es: 'La oficina ya no tiene esta lista. Descargue los datos maestros y elija otra',
+  },
+  invalid_customer: { en: '{problem}', es: '{problem}' },
+  customer_has_orders: {
+    en: 'Delete the orders of this customer first.',
+    es: 'Elimine primero los pedidos de este cliente.',
+  },
+  customer_edit_waits: {
+    en: 'Someone else changed this first, so their value stands and yours went to the office to decide: {fields}',
+    es: 'Otra persona cambió esto antes, así que queda su valor y el de usted pasó a la oficina para que decida: {fields}',
+  },
+  waiting_edit_gone: {
+    en: 'This has been decided already, or the seller has sent a newer value.',
+    es: 'Esto ya se decidió, o el vendedor envió un valor más reciente.',
+  },
+  waiting_edit_outdated: {
+    en: 'The stored value has changed again. Look at it, and decide once more.',
+    es: 'El valor guardado cambió otra vez. Revíselo y decida de nuevo.',
+  },
 });

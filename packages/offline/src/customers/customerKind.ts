@@ -1,17 +1,32 @@
 import { customerSchema, type CustomerUpload, messageSchema, type UploadResultOf } from '@sfr/contract';
-import { CUSTOMER_EDITABLE_FIELDS, LIMITS } from '@sfr/domain';
+import { CUSTOMER_EDITABLE_FIELDS, detailsOf, LIMITS, pickDetails } from '@sfr/domain';
 import { plainText } from '@sfr/messages';
 import * as z from 'zod';
 
 import { selectMasterDownload } from '../cached/selectors';
 import { isInDownload } from '../owned/isInDownload';
-import type { Outgoing, RecordKind, Upload } from '../owned/RecordKind';
+import { type Outgoing, phoneOnlyKind, type RecordKind, type Upload } from '../owned/RecordKind';
 import type { SellerState } from '../state';
 
-import { selectCustomer } from './selectors';
-import type { CustomerChange } from './types';
+import { selectCustomer, waitingNoticeOf } from './selectors';
+import { type CustomerChange, type CustomerDraft } from './types';
 
 type Answer = UploadResultOf<'customers'>;
+
+const detailsSchema = () =>
+  z.object({
+    taxId: z.string(),
+    name: z.string(),
+    contact: z.string(),
+    phone: z.string(),
+    address: z.string(),
+    area: z.string(),
+    priceListId: z.string().nullable(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    shopName: z.string(),
+    email: z.string(),
+  });
 
 const schema = () =>
   z.object({
@@ -20,14 +35,29 @@ const schema = () =>
     hasServerAlias: z.boolean(),
     changed: z.array(z.enum(CUSTOMER_EDITABLE_FIELDS)),
     unsent: z.array(z.enum(CUSTOMER_EDITABLE_FIELDS)),
+    base: detailsSchema().partial().default({}),
+    editId: z.string().nullable().default(null),
+    waiting: z.array(z.enum(CUSTOMER_EDITABLE_FIELDS)).default([]),
     rejectReason: messageSchema.nullable(),
     acknowledgedAtDownload: z.int().nullable(),
   });
 
-const uploadOf = ({ record: { customer, unsent }, revised }: Outgoing<CustomerChange>): CustomerUpload => {
-  const { id, serverId, taxId, name, contact, phone, address, area, priceListId, lat, lng } = customer;
-  const upload = { id, serverId, taxId, name, contact, phone, address, area, priceListId, lat, lng, ...revised };
-  return serverId === null ? upload : { ...upload, changed: unsent };
+const uploadOf = ({
+  record: { customer, unsent, base, editId },
+  revised,
+}: Outgoing<CustomerChange>): CustomerUpload => {
+  const { id, serverId } = customer;
+  const upload = { id, serverId, ...detailsOf(customer), editId, ...revised };
+  return serverId === null
+    ? upload
+    : {
+        ...upload,
+        changed: unsent,
+        base: pickDetails(
+          base,
+          unsent.filter((field) => field in base),
+        ),
+      };
 };
 
 /** An id that the phone knows already is a customer in its own right, such as one that the office merged this into. */
@@ -55,14 +85,19 @@ const upload: Upload<CustomerChange, Answer> = {
 
     const known = withServerId(current, answer, state);
     if (wasEditedMeanwhile) return known;
+    const waiting = CUSTOMER_EDITABLE_FIELDS.filter((field) => field in (answer.standing ?? {}));
+    const standing = pickDetails(answer.standing ?? {}, waiting);
     return {
       ...known,
-      customer: { ...known.customer, syncState: 'synced' },
+      customer: { ...known.customer, ...standing, syncState: 'synced' },
+      base: { ...known.base, ...standing },
+      waiting,
       unsent: [],
       rejectReason: null,
       acknowledgedAtDownload: download,
     };
   },
+  noticeOf: waitingNoticeOf,
   subjectOf: ({ id, customer }) => ({ subject: plainText(customer.name), customerId: id }),
 };
 
@@ -89,3 +124,15 @@ export const customerKind: RecordKind<CustomerChange, 'customers' | 'rejectedCus
     isInDownload(change, selectMasterDownload(state)),
   keptOf: () => ({}),
 };
+
+export const customerDraftKind = phoneOnlyKind<CustomerDraft>({
+  schema: () =>
+    z.object({
+      id: z.string(),
+      customerId: z.string(),
+      start: detailsSchema(),
+      details: detailsSchema(),
+      date: z.string(),
+    }),
+  isPurgeable: ({ date }, { before }) => date < before,
+});

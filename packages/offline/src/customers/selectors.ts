@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { createCustomerSearch, type Customer, groupBy, indexBy, taxIdKey } from '@sfr/domain';
+import { createCustomerSearch, type Customer, groupBy, indexBy, nameOfField, taxIdKey } from '@sfr/domain';
+import { type Message } from '@sfr/messages';
 
 import { selectMasterDownload } from '../cached/selectors';
 import { isInDownload } from '../owned/isInDownload';
@@ -62,4 +63,16 @@ export const selectCustomerRejection = (state: SellerState, customerId: string) 
 export const selectServerCustomerId = (state: SellerState, customerId: string): string | null => {
   const change = selectCustomerChanges(state).get(customerId);
   return change ? change.customer.serverId : (selectCustomer(state, customerId)?.serverId ?? customerId);
+};
+
+export const waitingNoticeOf = ({ waiting }: CustomerChange): Message | null =>
+  waiting.length > 0 ? { code: 'customer_edit_waits', params: { fields: waiting.map(nameOfField) } } : null;
+
+export const NEW_CUSTOMER = 'new';
+
+/** What was typed in the form of this customer, or of a new one, and neither saved nor discarded. */
+export const selectCustomerDraft = (state: SellerState, customerId: string = NEW_CUSTOMER) => {
+  const draft = state.owned.customerDrafts.get(customerId);
+  const wasSaved = draft?.id === NEW_CUSTOMER && selectCustomerChanges(state).has(draft.customerId);
+  return wasSaved ? undefined : draft;
 };

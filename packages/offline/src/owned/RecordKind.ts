@@ -49,6 +49,8 @@ export interface Upload<Stored, Answer extends UploadResult = UploadResult> {
   send(api: CompanyApi, batch: Outgoing<Stored>[], state: SellerState): Promise<Answer[]>;
   /** The record as its answer leaves it. Undefined removes it. */
   settle(current: Stored, exchange: Exchange<Stored, Answer>): Stored | undefined;
+  /** What the seller should know of a record that the server has just taken. */
+  noticeOf?(record: Stored): Message | null;
   /** How Sync names the record, and where a tap on it leads. */
   subjectOf(record: Stored, state: SellerState): SyncSubject;
   /** What the seller must know of this record when the server lacks the call. */

@@ -1,4 +1,4 @@
-import { customerKind } from '../customers/customerKind';
+import { customerDraftKind, customerKind } from '../customers/customerKind';
 import { orderKind } from '../orders/orderKind';
 import { pingKind } from '../pings/pingKind';
 import { syncNotesKind } from '../syncNotes/syncNotesKind';
@@ -13,6 +13,7 @@ const KINDS = {
   orders: orderKind,
   visits: outcomeKind,
   pings: pingKind,
+  customerDrafts: customerDraftKind,
   noteDrafts: noteDraftKind,
   dayPlans: dayPlanKind,
   syncNotes: syncNotesKind,

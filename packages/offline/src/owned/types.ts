@@ -1,6 +1,6 @@
 import type { LocationPing } from '@sfr/domain';
 
-import type { CustomerChange } from '../customers/types';
+import type { CustomerChange, CustomerDraft } from '../customers/types';
 import type { LocalOrder } from '../orders/types';
 import type { SyncNotes } from '../syncNotes/types';
 import type { DayPlan, NoteDraft, Outcome } from '../visits/types';
@@ -10,6 +10,7 @@ export interface OwnedRecords {
   orders: LocalOrder;
   customers: CustomerChange;
   visits: Outcome;
+  customerDrafts: CustomerDraft;
   noteDrafts: NoteDraft;
   dayPlans: DayPlan;
   pings: LocationPing;

@@ -77,6 +77,8 @@ export const runUpload = async (run: SyncRun, collection: Collection, upload: Up
     if (!wasDue) return;
     if (refusal) report(settled ?? sent, refusal);
     else run.sent();
+    const news = settled && !refusal && !isDue(settled) && upload.noticeOf?.(settled);
+    if (news) run.notice({ ...upload.subjectOf(settled, getState()), reason: news });
   };
 
   const waiting = dueRecords()

@@ -6,6 +6,7 @@ import type { Sql } from '../../../../apps/backend/src/db/database';
 import { selectOffers, selectOrder, selectPendingCounts } from '../../src';
 
 import { PRODUCT_IDS, storedOrders } from './office';
+import { checkAddresses } from './sharedEdits';
 import type { Company, ExpectedOrder, History, Seat } from './types';
 
 const readTables = async (history: History, company: Company) => {
@@ -69,6 +70,7 @@ const checkSeat = (seat: Seat, { visits, customers }: Tables) => {
 /** Checks the company once everything is uploaded and exported. Returns the stock that its phones must show. */
 export const checkBackend = async (history: History, company: Company): Promise<number[]> => {
   const tables = await readTables(history, company);
+  await checkAddresses(history, company);
   const storedById = groupBy(tables.orders, ({ id }) => id);
   for (const { id } of tables.orders) {
     assert.equal(history.orders.get(id)?.seat.company, company, `Order ${id} is doubled, or in the wrong company`);

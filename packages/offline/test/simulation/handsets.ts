@@ -50,6 +50,7 @@ export const handOutPhones = async (history: History, sabotage: Sabotage): Promi
       outcomes: new Map(),
       edits: new Map(),
       createdCustomerIds: [],
+      addresses: [],
     }));
     handsets.push(handset);
   }

@@ -9,6 +9,7 @@ import { actOnOrders } from '../../../../apps/backend/src/services/orders/actOnO
 import { endSellerSignIns } from '../../../../apps/backend/src/services/sellers';
 
 import { note, pickWeighted } from './happenings';
+import { officeDecidesEdit, officeEditsAddress } from './sharedEdits';
 import type { Company, History } from './types';
 
 export const PRODUCT_IDS = ['P1', 'P2', 'P3'];
@@ -33,7 +34,7 @@ export const openCompany = async ({ world, random }: History, id: string): Promi
     company,
   );
   const importedStock = new Map(PRODUCT_IDS.map((code) => [code, { stock: FIRST_STOCK, seenBatch: 0 }]));
-  return { ...company, edition: 0, importedStock, lastBatch: 0 };
+  return { ...company, edition: 0, importedStock, lastBatch: 0, addresses: { written: new Set(), seen: new Set() } };
 };
 
 export const storedOrders = ({ world }: History, company: Company) =>
@@ -89,6 +90,10 @@ export const importPrices = async (history: History, company: Company) => {
 const ACTIONS = {
   export: exportWaiting,
 
+  'edit an address': officeEditsAddress,
+
+  'look at waiting edits': officeDecidesEdit,
+
   'import stock': (history, company) =>
     importStock(history, company, [[history.random.pick(PRODUCT_IDS), history.random.between(0, 9)]]),
 
@@ -129,6 +134,8 @@ export const officeActs = async (history: History) => {
   const company = history.companies[history.random.chance(75) ? 0 : 1]!;
   const action = pickWeighted<keyof typeof ACTIONS>(history.random, {
     export: 5,
+    'edit an address': 2,
+    'look at waiting edits': 2,
     'import stock': 3,
     'import prices': 4,
     'import portfolio': 1,

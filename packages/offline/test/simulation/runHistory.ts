@@ -22,9 +22,10 @@ import { exportWaiting, importPrices, importStock, officeActs, openCompany, PROD
 import { overtakeAnUpload } from './overtaking';
 import type { Sabotage } from './sabotage';
 import { attempt, confirm, seatOf, sellerActs } from './seller';
+import { officeDecidesEdit, officeEditsAddress, sellerEditsAddress } from './sharedEdits';
 import type { Handset, History, Seat } from './types';
 
-const STEPS = 40;
+const STEPS = 44;
 const MINUTE = 60_000;
 const DAY = 1_440 * MINUTE;
 const SYNCS = { syncAll, uploadWork, downloadMaster, fetchHistory, refreshDebts, clearCache };
@@ -35,6 +36,20 @@ const sync = async (history: History, handset: Handset, sabotage: Sabotage) => {
   note(history, handset.name, name);
   connect(history, handset, sabotage, faultyNetwork(history, handset));
   await attempt(history, handset, SYNCS[name]());
+};
+
+/** The office and a seller change one field in quick turns, which chance alone seldom brings about. */
+const editAtOnce = async (history: History, handset: Handset, sabotage: Sabotage) => {
+  const seat = seatOf(handset)!;
+  for (let turn = 0; turn < 5 && handset.phone.isAlive() && seatOf(handset) === seat; turn += 1) {
+    const action = pickWeighted(history.random, { seller: 3, office: 2, upload: 3, decision: 1 });
+    note(history, 'rivals', action);
+    if (action === 'seller') await sellerEditsAddress(history, seat);
+    if (action === 'office') await officeEditsAddress(history, seat.company);
+    if (action === 'upload') await sync(history, handset, sabotage);
+    if (action === 'decision') await officeDecidesEdit(history, seat.company);
+    await finishRequests(history);
+  }
 };
 
 /** The fault lasts for one step. */
@@ -65,11 +80,22 @@ const takeStep = async (history: History, sabotage: Sabotage) => {
   const { phone } = handset;
   clock.now += random.chance(4) ? DAY : 5 * MINUTE;
 
-  const weights = { seller: 24, sync: 11, morning: 1, office: 6, clock: 2, late: 2, overtaking: 1, restart: 1 };
+  const weights = {
+    seller: 24,
+    sync: 11,
+    morning: 1,
+    office: 6,
+    clock: 2,
+    late: 2,
+    overtaking: 1,
+    rivals: 3,
+    restart: 1,
+  };
   const kind = pickWeighted(random, weights);
   if (kind === 'office') await officeActs(history);
   if (kind === 'late') await deliverLateRequests(history);
   if (kind === 'overtaking') await overtakeAnUpload(history, seatOf(handset)!, sabotage);
+  if (kind === 'rivals') await editAtOnce(history, handset, sabotage);
   if (kind === 'restart') await phone.restart();
   if (kind === 'clock') {
     handset.clockError = handset.clockError === 0 ? random.pick([-400, -1, 1, 40]) * DAY : 0;

@@ -53,3 +53,11 @@ export const breakPointerSwitch = (): Sabotage => ({
     return device;
   },
 });
+
+/** Customer edits no longer say what they started from, so the last to arrive wins. */
+export const breakBases = (): Sabotage => ({
+  network: (network) => (request, send) => {
+    if (request.url?.endsWith('/customers')) request.data = request.data.replace(/,"base":\{[^}]*\}/g, '');
+    return network(request, send);
+  },
+});

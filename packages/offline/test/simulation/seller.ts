@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { type CustomerDetails, localDay } from '@sfr/domain';
+import { localDay } from '@sfr/domain';
 
 import {
   chooseCompany,
@@ -28,6 +28,7 @@ import {
 
 import { note, pickWeighted } from './happenings';
 import { PRODUCT_IDS } from './office';
+import { sellerEditsAddress } from './sharedEdits';
 import type { ExpectedOrder, Handset, History, Seat } from './types';
 
 type Action = (history: History, seat: Seat) => Promise<unknown>;
@@ -159,9 +160,10 @@ export const SELLER_ACTIONS = {
 
   'edit a customer': (history, seat) => editCustomer(history, seat, anyCustomerId(history, seat)),
 
+  'edit an address': sellerEditsAddress,
+
   'create a customer': async (history, seat) => {
-    const blank = { taxId: '', contact: '', phone: '', address: '', area: '', priceListId: null, lat: null, lng: null };
-    const details: CustomerDetails = { ...blank, name: `New ${history.events.length}` };
+    const details = { name: `New ${history.events.length}` };
     const result = await attempt(history, seat.handset, saveCustomer({ details }));
     if (result.ok) seat.createdCustomerIds.push(result.value);
   },
@@ -198,6 +200,7 @@ export const sellerActs = async (history: History, handset: Handset) => {
     'record a no-sale': 7,
     'undo a no-sale': 2,
     'edit a customer': 4,
+    'edit an address': 3,
     'create a customer': 2,
     ping: 1,
     'switch company': 3,

@@ -1,7 +1,7 @@
 import { createWorld } from '../../../../apps/backend/test/createWorld';
 
 import { runHistory } from './runHistory';
-import { breakIdempotency, breakPointerSwitch, breakRevisions, type Sabotage } from './sabotage';
+import { breakBases, breakIdempotency, breakPointerSwitch, breakRevisions, type Sabotage } from './sabotage';
 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
 const HISTORIES = 30;
@@ -29,6 +29,8 @@ test('nothing is lost or doubled, whatever fails', async () => {
       'told killed',
       'seller acts during a sync',
       'withdrawal queued',
+      'sees a clash',
+      'decides a waiting edit',
       'histories with a rejection',
     ]),
   );
@@ -47,4 +49,8 @@ test.each([
 
 test('the simulation fails, with its seed, when a download is written in place', async () => {
   await expect(playAll(breakPointerSwitch)).rejects.toThrow(/Seed \d+ failed: Half a download/);
+});
+
+test('the simulation fails, with its seed, when edits go up without their base', async () => {
+  await expect(playAll(breakBases)).rejects.toThrow(/Seed \d+ failed: The address Street \d+ is lost unseen/);
 });

@@ -1,4 +1,5 @@
 import type { OfficeCompany } from '@sfr/contract';
+import { type CustomerDetails } from '@sfr/domain';
 import type { Random } from '@sfr/sample';
 
 import type { World } from '../../../../apps/backend/test/openWorld';
@@ -25,6 +26,8 @@ export interface Company extends OfficeCompany {
   edition: number;
   importedStock: Map<string, { stock: number; seenBatch: number }>;
   lastBatch: number;
+  /** Of the customer that everybody edits: the values saved, and those seen by whoever replaced or dropped them. */
+  addresses: { written: Set<string>; seen: Set<string>; onOpenPage?: string };
 }
 
 export interface Handset {
@@ -33,7 +36,7 @@ export interface Handset {
   sellerCode: string;
   accessCode: string;
   /** Each phone edits a field of its own, so that the last word on every field is known. */
-  field: 'phone' | 'contact' | 'address';
+  field: 'phone' | 'contact';
   /** Phones of one seller visit different customers, so that the last word on every visit is known. */
   customerIds: string[];
   clockError: number;
@@ -49,6 +52,8 @@ export interface Seat {
   outcomes: Map<string, (string | null)[]>;
   edits: Map<string, string[]>;
   createdCustomerIds: string[];
+  addresses: string[];
+  openForm?: CustomerDetails;
 }
 
 /** One run of the simulation, with what the sellers and the office were told. */

@@ -15,11 +15,13 @@ import { receivableHandlers } from './receivables';
 import { reportHandlers } from './reports';
 import { sessionHandlers } from './session';
 import { visitHandlers } from './visits';
+import { waitingEditHandlers } from './waitingEdits';
 
 export const OFFICE_HANDLERS: Handler[] = [
   ...sessionHandlers,
   ...adminHandlers,
   ...importHandlers,
+  ...waitingEditHandlers,
   ...receivableHandlers,
   ...visitHandlers,
   ...coverHandlers,

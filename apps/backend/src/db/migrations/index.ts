@@ -18,6 +18,7 @@ import * as uploadVerdicts from './015-upload-verdicts';
 import * as shopsAndStops from './016-shops-and-stops';
 import * as exportProfile from './017-export-profile';
 import * as payments from './018-payments';
+import * as customerEdits from './019-customer-edits';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -39,4 +40,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '016-shops-and-stops': shopsAndStops,
   '017-export-profile': exportProfile,
   '018-payments': payments,
+  '019-customer-edits': customerEdits,
 };

@@ -1,6 +1,7 @@
 import type { AccessTables } from './access';
 import type { BatchTables } from './batches';
 import type { CompanyTables } from './companies';
+import type { CustomerEditTables } from './customerEdits';
 import type { ImportTables } from './imports';
 import type { MasterDataTables } from './masterData';
 import type { OrderTables } from './orders';
@@ -12,6 +13,7 @@ export interface Tables
     CompanyTables,
     AccessTables,
     MasterDataTables,
+    CustomerEditTables,
     OrderTables,
     PaymentTables,
     ImportTables,

@@ -14,6 +14,7 @@ export interface CustomerMerge {
 
 /** Tables whose rows simply pass to the kept customer. Batches keep the customers that they were made with. */
 const PASSED_ON = [
+  'waitingEdits',
   'historyLines',
   'invoices',
   'reductions',

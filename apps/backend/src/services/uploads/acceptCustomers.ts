@@ -1,22 +1,31 @@
 import type { CustomerUpload } from '@sfr/contract';
 import {
-  changedFields,
+  type Base,
+  BLANK_CUSTOMER,
   CUSTOMER_EDITABLE_FIELDS,
   type CustomerDetails,
   type CustomerField,
   customerProblems,
+  detailsOf,
+  isSameValue,
+  mergeEdit,
+  nameOfField,
+  pickDetails,
+  withWholePosition,
 } from '@sfr/domain';
-import { plainText } from '@sfr/messages';
+import { type Message } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { sellingState, type SellingState } from '../catalogue';
+import { replaceWaitingEdits, type Stamp, writeSellersValues } from '../customers/sellersEdits';
 import type { SellerDay } from '../visits';
 
 import { defineIntake, type VerdictOn } from './defineIntake';
 import { findCustomers } from './findCustomers';
 import { newCustomerCode } from './newCustomerCode';
+import { loadReceivedEdit, storeReceivedEdit } from './receivedEdits';
 import { resolveCustomerIds } from './resolveCustomerIds';
 import { ACCEPTED, rejected } from './verdicts';
 
@@ -26,75 +35,85 @@ interface Intake {
   sql: Sql;
   scope: SellerDay;
   state: SellingState;
-  stamp: Pick<Tables['customers'], 'updatedAt' | 'writeNumber'>;
+  stamp: Stamp;
 }
 
-const FIELD_NAMES: Record<CustomerField, string> = {
-  taxId: 'Tax ID',
-  name: 'Business name',
-  contact: 'Contact name',
-  phone: 'Phone',
-  address: 'Address',
-  area: 'Area',
-  priceListId: 'Price list',
-  lat: 'Latitude',
-  lng: 'Longitude',
-};
+const sentIdOf = ({ id, serverId }: CustomerUpload) => serverId ?? id;
 
 const accepted = (serverId: string): Result => ({ ...ACCEPTED, serverId });
 
-const pick = (details: CustomerDetails, fields: readonly CustomerField[]): Partial<CustomerDetails> =>
-  Object.fromEntries(fields.map((field) => [field, details[field]]));
-
 /** Only the given fields are judged: a seller is not asked to fix what the office imported. */
-const problemIn = (details: CustomerDetails, fields: readonly CustomerField[], { catalogue }: SellingState) => {
-  const problems = customerProblems(details);
+const refusalOf = (details: CustomerDetails, fields: readonly CustomerField[], { catalogue }: SellingState) => {
+  const found = customerProblems(details);
   if (details.priceListId !== null && !catalogue.priceListIds.has(details.priceListId)) {
-    problems.priceListId = 'The office no longer has this list. Download master data and choose another';
+    found.priceListId = { code: 'price_list_gone' };
   }
-  return fields.flatMap((field) => (problems[field] ? [`${FIELD_NAMES[field]}: ${problems[field]}`] : [])).join('; ');
+  const problems = fields.flatMap((field): Message[] => {
+    const problem = found[field];
+    return problem ? [{ code: 'field_problem', params: { field: nameOfField(field), problem } }] : [];
+  });
+  return problems.length > 0 ? rejected({ code: 'field_problems', params: { problems } }) : null;
 };
 
+/** The values that the upload speaks of. A phone that does not know a field says nothing of it. */
+const valuesIn = (upload: CustomerUpload, fields: readonly CustomerField[] = CUSTOMER_EDITABLE_FIELDS) =>
+  pickDetails(
+    upload as Partial<CustomerDetails>,
+    fields.filter((field) => upload[field] !== undefined),
+  );
+
 const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUpload): Promise<Result> => {
-  const { id: sentId, serverId, changed, installId, revision, ...details } = upload;
-  const problem = problemIn(details, CUSTOMER_EDITABLE_FIELDS, state);
-  if (problem) return rejected(plainText(problem));
+  const details = detailsOf(valuesIn(upload));
+  const refusal = refusalOf(details, CUSTOMER_EDITABLE_FIELDS, state);
+  if (refusal) return refusal;
 
   const { companyId, sellerCode } = scope;
-  const id = serverId ?? sentId;
+  const id = sentIdOf(upload);
   const code = await newCustomerCode(sql, companyId, id);
   const terms = {
     creditLimitCents: null,
     termsDays: 0,
     taxExempt: 0,
-    shopName: '',
-    email: '',
     status: 'active',
     sellerCode,
   } as const;
   const origin = { createdBy: sellerCode, unexportedFields: null, awaitsAccounting: 1 } as const;
   await insertRows(sql, 'customers', [{ companyId, id, code, ...details, ...terms, ...origin, ...stamp }]);
+  await storeReceivedEdit(sql, scope, upload, { details, clashes: [] });
   return accepted(id);
 };
 
-const edit = async ({ sql, state, stamp }: Intake, upload: CustomerUpload, stored: Tables['customers']) => {
-  const edited = { ...stored, ...pick(upload, upload.changed ?? CUSTOMER_EDITABLE_FIELDS) };
-  const fields = changedFields(stored, edited);
-  if (fields.length === 0) return accepted(stored.id);
-  const problem = problemIn(edited, fields, state);
-  if (problem) return rejected(plainText(problem));
+const edit = async (
+  { sql, scope, state, stamp }: Intake,
+  upload: CustomerUpload,
+  stored: Tables['customers'],
+): Promise<Result> => {
+  const isCreate = upload.serverId === null;
+  const sent = valuesIn(upload, upload.changed ?? undefined);
+  // A repeat starts from what we have had of this edit already, so it writes only what the seller has changed since.
+  const earlier = await loadReceivedEdit(sql, scope, upload);
+  const base: Base = { ...(isCreate ? BLANK_CUSTOMER : upload.base), ...earlier.details };
+  const isChanged = (field: CustomerField) =>
+    field in sent && !(field in base && isSameValue(base[field], sent[field]));
+  const changes = valuesIn(
+    upload,
+    withWholePosition(CUSTOMER_EDITABLE_FIELDS.filter(isChanged)).filter((field) => field in sent),
+  );
 
-  const unexported = new Set([...(JSON.parse(stored.unexportedFields ?? '[]') as CustomerField[]), ...fields]);
-  await sql
-    .updateTable('customers')
-    .set({ ...pick(edited, fields), unexportedFields: JSON.stringify([...unexported]), ...stamp })
-    .where('companyId', '=', stored.companyId)
-    .where('id', '=', stored.id)
-    .execute();
-  return accepted(stored.id);
+  const merged = mergeEdit<CustomerDetails>(stored, changes, base);
+  const clashes = withWholePosition(merged.clashes).filter((field) => field in changes);
+  const takenFields = (Object.keys(merged.taken) as CustomerField[]).filter((field) => !clashes.includes(field));
+  const refusal = refusalOf({ ...stored, ...changes }, [...takenFields, ...clashes], state);
+  if (refusal) return refusal;
+
+  const { companyId, sellerCode } = scope;
+  const author = { companyId, sellerCode, customerId: stored.id, installId: upload.installId ?? '' };
+  const standing = [...earlier.clashes.filter((field) => !(field in changes)), ...clashes];
+  await writeSellersValues(sql, stored, pickDetails(changes, takenFields), stamp);
+  await replaceWaitingEdits(sql, author, { changes, clashes, receivedAt: stamp.updatedAt });
+  await storeReceivedEdit(sql, scope, upload, { details: { ...earlier.details, ...sent }, clashes: standing });
+  return { ...accepted(stored.id), ...(standing.length > 0 && { standing: pickDetails(stored, standing) }) };
 };
-
-const sentIdOf = ({ id, serverId }: CustomerUpload) => serverId ?? id;
 
 const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => {
   const sentId = sentIdOf(upload);
@@ -109,9 +128,13 @@ const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => 
     return rejected({ code: 'upload_customer_gone' });
   }
   // A repeated create must not undo what the office has done since: a merge, or giving the customer to someone else.
+  // What the seller has changed since still counts, where we have the first copy to tell it by.
   const wasMerged = stored.id !== sentId;
   const wasGivenAway = stored.createdBy === intake.scope.sellerCode && !isSellers(stored.id);
-  if (isCreate && (wasMerged || wasGivenAway)) return accepted(stored.id);
+  if (isCreate && (wasMerged || wasGivenAway)) {
+    const { details } = await loadReceivedEdit(intake.sql, intake.scope, upload);
+    return 'name' in details ? edit(intake, upload, stored) : accepted(stored.id);
+  }
 
   return isSellers(stored.id) ? edit(intake, upload, stored) : rejected({ code: 'upload_anothers_customer' });
 };

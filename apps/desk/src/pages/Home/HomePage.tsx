@@ -7,6 +7,7 @@ import { useCompany, useFormats, useT, useToday } from '../../hooks';
 import { AttentionList } from './components/AttentionList';
 import { LastBackup } from './components/LastBackup';
 import { SetupList } from './components/SetupList';
+import { WaitingEdits } from './components/WaitingEdits';
 import { homeWords } from './words';
 
 export const HomePage = () => {
@@ -39,6 +40,7 @@ export const HomePage = () => {
                     hint={t(homeWords.portfolioHint)}
                   />
                 </StatRow>
+                <WaitingEdits />
                 <AttentionList overview={answer} />
               </>
             )}

@@ -108,4 +108,18 @@ export const homeWords = defineWords({
     en: 'It was delivered on {day, date, day}. Ask accounting, and if it is posted, say so at the next portfolio import.',
     es: 'Se entregó el {day, date, day}. Consulte a contabilidad y, si ya lo registró, indíquelo en la próxima importación de cartera.',
   },
+  drop: { en: 'Drop', es: 'Descartar' },
+  take: { en: 'Take', es: 'Aceptar' },
+  waitingEdits: {
+    en: '{count, plural, one {# seller’s edit} other {# sellers’ edits}} to decide',
+    es: '{count, plural, one {# cambio de un vendedor} other {# cambios de vendedores}} por decidir',
+  },
+  field: { en: 'Field', es: 'Campo' },
+  storedValue: { en: 'Stored now', es: 'Guardado ahora' },
+  sellersValue: { en: 'The seller’s', es: 'El del vendedor' },
+  decision: { en: 'Decision', es: 'Decisión' },
+  waitingEditsHint: {
+    en: 'Someone else changed the same field first. The stored value stands until you take the seller’s.',
+    es: 'Otra persona cambió antes el mismo campo. El valor guardado se mantiene hasta que usted acepte el del vendedor.',
+  },
 });

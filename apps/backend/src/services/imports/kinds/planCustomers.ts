@@ -34,6 +34,8 @@ const COLUMN_OF_FIELD = {
   priceListId: 'price_list',
   lat: 'lat',
   lng: 'lng',
+  shopName: 'shop_name',
+  email: 'email',
 } as const satisfies Record<CustomerField, keyof Row>;
 
 const BLANKS = {
@@ -155,8 +157,6 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
           'creditLimitCents',
           'termsDays',
           'taxExempt',
-          'shopName',
-          'email',
           'status',
           'sellerCode',
           'updatedAt',

@@ -1,11 +1,13 @@
 import { selectCustomerMatches, selectHasMasterData } from '@sfr/offline';
 
 import { EmptyState, List, NoMasterData } from '../../../components';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useT } from '../../../hooks';
+import { customerWords } from '../words';
 
 import { CustomerRow } from './CustomerRow';
 
 export const CustomerList = ({ query }: { query: string }) => {
+  const t = useT();
   const customers = useAppSelector((state) => selectCustomerMatches(state, query));
   const hasMasterData = useAppSelector(selectHasMasterData);
 
@@ -19,8 +21,8 @@ export const CustomerList = ({ query }: { query: string }) => {
         hasMasterData ? (
           <EmptyState
             icon="store-search-outline"
-            title="No customer found"
-            text="Search by name, code or tax ID, or add a new customer."
+            title={t(customerWords.noneFound)}
+            text={t(customerWords.noneFoundAdvice)}
           />
         ) : (
           <NoMasterData missing="customers" />

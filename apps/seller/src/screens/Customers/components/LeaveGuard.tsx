@@ -2,26 +2,29 @@ import { type NavigationAction, usePreventRemove } from '@react-navigation/nativ
 import { useState } from 'react';
 
 import { Dialog } from '../../../components';
-import { useAppNavigation } from '../../../hooks';
+import { useAppNavigation, useT } from '../../../hooks';
+import { customerWords } from '../words';
 
 /** Asks before any way out of the screen, the system's back button included, drops what was typed. */
-export const LeaveGuard = ({ hasChanges }: { hasChanges: boolean }) => {
+export const LeaveGuard = ({ hasChanges, onDiscard }: { hasChanges: boolean; onDiscard: () => void }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setWayOut(data.action));
   if (!wayOut) return null;
 
   const discard = () => {
+    onDiscard();
     setWayOut(null);
     navigation.dispatch(wayOut);
   };
 
   return (
     <Dialog
-      title="Discard your changes?"
-      message="What you typed is not saved yet."
-      confirm={{ label: 'Discard', tone: 'danger', onPress: discard }}
-      dismissLabel="Keep editing"
+      title={t(customerWords.discardTitle)}
+      message={t(customerWords.notSavedYet)}
+      confirm={{ label: t(customerWords.discard), tone: 'danger', onPress: discard }}
+      dismissLabel={t(customerWords.keepEditing)}
       onDismiss={() => setWayOut(null)}
     />
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Column, IconButton, Notice, Row, Text } from '../../../components';
 import { capturePosition } from '../../../device';
 import { useT } from '../../../hooks';
+import { customerWords } from '../words';
 
 interface Props {
   value: Pick<CustomerDetails, 'lat' | 'lng'>;
@@ -32,11 +33,26 @@ export const PositionField = ({ value: { lat, lng }, onChange }: Props) => {
     <Column gap="sm">
       <Row gap="xs">
         <View style={styles.words}>
-          <Text variant="caption">GPS position (optional)</Text>
-          <Text>{isSet ? `${lat.toFixed(SHOWN_DECIMALS)}, ${lng.toFixed(SHOWN_DECIMALS)}` : 'Not set'}</Text>
+          <Text variant="caption">{t(customerWords.position)}</Text>
+          <Text>
+            {isSet ? `${lat.toFixed(SHOWN_DECIMALS)}, ${lng.toFixed(SHOWN_DECIMALS)}` : t(customerWords.notSet)}
+          </Text>
         </View>
-        {isSet && <IconButton icon="close" tone="muted" label="Remove the position" onPress={() => onChange(null)} />}
-        <Button mode="outlined" icon="crosshairs-gps" label="Capture" busy={locating} onPress={() => void capture()} />
+        {isSet && (
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t(customerWords.removePosition)}
+            onPress={() => onChange(null)}
+          />
+        )}
+        <Button
+          mode="outlined"
+          icon="crosshairs-gps"
+          label={t(customerWords.capture)}
+          busy={locating}
+          onPress={() => void capture()}
+        />
       </Row>
       {problem && <Notice tone="warning" text={problem} />}
     </Column>

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceDialog, Icon, Text, Touchable } from '../../../components';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useT } from '../../../hooks';
 import { CORNER, SPACE, useColors } from '../../../theme';
+import { customerWords } from '../words';
 
 interface Props {
   /** Null is the company's default list. */
@@ -13,30 +14,31 @@ interface Props {
 }
 
 export const PriceListField = ({ value, onChange }: Props) => {
+  const t = useT();
   const colors = useColors();
   const priceLists = useAppSelector(selectPriceLists);
   const defaultId = useAppSelector(selectDefaultPriceListId);
   const [choosing, setChoosing] = useState(false);
   const chosenId = value ?? defaultId;
-  const name = priceLists.find(({ id }) => id === chosenId)?.name ?? 'Default';
+  const name = priceLists.find(({ id }) => id === chosenId)?.name ?? t(customerWords.defaultList);
 
   return (
     <>
       <Touchable
-        aria-label={`Price list: ${name}`}
+        aria-label={t(customerWords.priceListIs, { name })}
         disabled={priceLists.length === 0}
         onPress={() => setChoosing(true)}
         style={[styles.field, { borderColor: colors.muted, backgroundColor: colors.page }]}
       >
         <View style={[styles.label, { backgroundColor: colors.page }]}>
-          <Text variant="caption">Price list</Text>
+          <Text variant="caption">{t(customerWords.priceList)}</Text>
         </View>
         <Text style={styles.name}>{name}</Text>
         <Icon name="menu-down" tone="muted" />
       </Touchable>
       {choosing && (
         <ChoiceDialog
-          label="Price list"
+          label={t(customerWords.priceList)}
           options={priceLists.map((list) => ({ value: list.id, label: list.name }))}
           value={chosenId}
           onChange={onChange}

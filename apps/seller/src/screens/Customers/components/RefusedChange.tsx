@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Dialog, Notice, ProblemNotice } from '../../../components';
 import { useAppDispatch, useAppSelector, useTask, useT } from '../../../hooks';
+import { customerWords } from '../words';
 
 interface Props {
   customerId: string;
@@ -24,15 +25,15 @@ export const RefusedChange = ({ customerId, onDiscarded }: Props) => {
     <>
       <Notice
         tone="danger"
-        title="Rejected by the server"
+        title={t(customerWords.rejected)}
         text={t(reason)}
-        action={{ label: 'Give up', onPress: () => setAsking(true) }}
+        action={{ label: t(customerWords.giveUp), onPress: () => setAsking(true) }}
       />
       {asking && (
         <Dialog
-          title="Give up this change?"
-          message="An edit goes back to what the office has. A new customer is removed from this phone."
-          confirm={{ label: 'Give up', tone: 'danger', busy, onPress: discard }}
+          title={t(customerWords.giveUpTitle)}
+          message={t(customerWords.giveUpEffect)}
+          confirm={{ label: t(customerWords.giveUp), tone: 'danger', busy, onPress: discard }}
           onDismiss={() => setAsking(false)}
         >
           <ProblemNotice problem={problem} />

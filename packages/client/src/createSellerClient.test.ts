@@ -87,6 +87,28 @@ test('a server that never answers meets the deadline', async () => {
   });
 });
 
+test('a download ends when it falls silent, and not for being slow', async () => {
+  jest.useFakeTimers();
+  const arriving = (parts: number, gap: number) =>
+    createSellerClient('https://sales.example.com', {
+      adapter: async (request) => {
+        for (let part = 0; part < parts; part += 1) {
+          jest.advanceTimersByTime(gap);
+          request.onDownloadProgress({});
+        }
+        if (request.timeout > 0 || request.signal.aborted) throw new Error('Ended');
+        return { status: 200, data: '{"history":[]}' };
+      },
+    }).forCompany({ token: 'token', companyId: 'a' });
+
+  try {
+    await expect(arriving(10, DEADLINES.download - 1).getHistory()).resolves.toMatchObject({ history: [] });
+    await expect(arriving(1, DEADLINES.download).getHistory()).rejects.toMatchObject({ failure: 'no_answer' });
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
 test('a withdrawal is done only on a 204', async () => {
   answer = { status: 204 };
   expect(await api().withdrawOrder('a')).toBe('withdrawn');

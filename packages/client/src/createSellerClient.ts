@@ -1,4 +1,5 @@
 import {
+  checkInAnswerSchema,
   historyAnswerSchema,
   loginAnswerSchema,
   masterAnswerSchema,
@@ -12,7 +13,7 @@ import { ApiError } from './ApiError';
 import { readInSlices } from './readInSlices';
 import type { CompanyAccess, CompanyApi, SellerClient } from './types';
 
-/** In milliseconds. axios would otherwise wait for ever. */
+/** In milliseconds. axios would otherwise wait for ever. A download may take any time, but not be silent this long. */
 export const DEADLINES = { access: 15_000, upload: 60_000, download: 180_000 };
 
 export interface ClientOptions {
@@ -43,10 +44,31 @@ export const createSellerClient = (
         signal,
         ...request,
       });
-    const download = (path: string, params = {}) => call(path, { params, timeout: deadlines.download });
+    // axios's own timeout covers the whole call on Android, where a slow download would never end.
+    const download = async (path: string, params = {}) => {
+      const request = new AbortController();
+      const abort = () => request.abort();
+      let silence = setTimeout(abort, deadlines.download);
+      const onDownloadProgress = () => {
+        clearTimeout(silence);
+        if (!request.signal.aborted) silence = setTimeout(abort, deadlines.download);
+      };
+      signal?.addEventListener('abort', abort);
+      if (signal?.aborted) abort();
+      try {
+        return await call(path, { params, signal: request.signal, onDownloadProgress });
+      } finally {
+        // A last progress event can come after the answer.
+        abort();
+        clearTimeout(silence);
+        signal?.removeEventListener('abort', abort);
+      }
+    };
     const upload = (path: string, data: object) => call(path, { method: 'post', data, timeout: deadlines.upload });
 
     return {
+      checkIn: async (data) =>
+        readAnswer(await call('check-in', { method: 'post', data, timeout: deadlines.access }), checkInAnswerSchema),
       getMaster: async (versions = {}, onRowsRead) => {
         const known = Object.entries(versions).map(([section, version]) => `${section}.${version}`);
         const params = known.length === 0 ? {} : { known: known.join(',') };
@@ -65,7 +87,10 @@ export const createSellerClient = (
           expectNoContent(response);
           return 'withdrawn';
         } catch (error) {
-          if (error instanceof ApiError && error.body?.code === 'already_exported') return 'already_exported';
+          const body = error instanceof ApiError ? error.body : null;
+          if (body?.code === 'already_exported') return 'already_exported';
+          // The server holds nothing of this seller's under that id, and the refusal is not one of the seller.
+          if (body?.why?.code === 'withdrawal_anothers_order') return 'withdrawn';
           throw error;
         }
       },

@@ -1,4 +1,6 @@
 import type {
+  CheckIn,
+  CheckInAnswer,
   HistoryAnswer,
   LoginAnswer,
   LoginRequest,
@@ -22,6 +24,7 @@ export type OnRowsRead = (done: number, total: number) => Promise<void>;
 
 /** Every call gives a checked answer or throws an `ApiError`. An upload's answer names every record that was sent. */
 export interface CompanyApi {
+  checkIn: (phone: CheckIn) => Promise<CheckInAnswer>;
   /** The server may leave out the sections whose versions are `known`. */
   getMaster: (known?: MasterAnswer['versions'], onRowsRead?: OnRowsRead) => Promise<MasterAnswer>;
   getPortfolio: (onRowsRead?: OnRowsRead) => Promise<PortfolioAnswer>;

@@ -2,11 +2,10 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createSellerClient } from '@sfr/client';
 import pLimit from 'p-limit';
 
-import { cachedReducer } from './cached/slice';
-import { ownedReducer } from './owned/slice';
+import { createErrorLog } from './createErrorLog';
+import { newId } from './ids';
+import { reducer } from './reducer';
 import type { Device, Runtime } from './runtime';
-import { sessionSlice } from './session/slice';
-import { syncReducer } from './sync/slice';
 
 export type SellerStoreOptions = Pick<Device, 'storage' | 'secrets' | 'randomBytes'> & Partial<Device>;
 
@@ -20,6 +19,9 @@ export const createSellerStore = ({
   pause = () => new Promise((resolve) => setTimeout(resolve, 0)),
   hashRounds = HASH_ROUNDS,
   defaultServerAddress = '',
+  needsHttps = false,
+  appVersion = '',
+  system = '',
   ...device
 }: SellerStoreOptions) => {
   const runtime: Runtime = {
@@ -29,12 +31,17 @@ export const createSellerStore = ({
     pause,
     hashRounds,
     defaultServerAddress,
+    needsHttps,
+    appVersion,
+    system,
     token: null,
     workspace: null,
+    sideWorkspace: null,
+    errorLog: createErrorLog(device.storage, () => ({ id: newId(device), at: now().toISOString(), appVersion })),
     sessionQueue: pLimit(1),
   };
   return configureStore({
-    reducer: { session: sessionSlice.reducer, owned: ownedReducer, cached: cachedReducer, sync: syncReducer },
+    reducer,
     // The development checks would walk the whole catalogue at every action.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),

@@ -50,8 +50,14 @@ export const problemOf = (error: unknown): Problem => {
   return { ...why, message: inEnglish(why) };
 };
 
-export const resultOf = <Value>(work: () => Promise<Value>): Promise<Result<Value>> =>
+export const resultOf = <Value>(
+  work: () => Promise<Value>,
+  onError: (error: unknown) => void,
+): Promise<Result<Value>> =>
   work().then(
     (value) => ({ ok: true, value }),
-    (error: unknown) => ({ ok: false, error: problemOf(error) }),
+    (error: unknown) => {
+      onError(error);
+      return { ok: false, error: problemOf(error) };
+    },
   );

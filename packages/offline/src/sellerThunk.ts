@@ -11,4 +11,12 @@ export const sellerThunk =
   <Inputs extends unknown[], Value>(run: (context: StoreContext, ...inputs: Inputs) => Promise<Value>) =>
   (...inputs: Inputs): SellerThunk<Value> =>
   (dispatch, getState, runtime) =>
-    resultOf(async () => run({ dispatch, getState, runtime }, ...inputs));
+    resultOf(
+      async () => run({ dispatch, getState, runtime }, ...inputs),
+      (error) => runtime.errorLog.note('action', error),
+    );
+
+/** For an error that a screen has caught. It goes to the office with the next sync. */
+export const noteError = sellerThunk(async ({ runtime }, place: string, error: unknown) =>
+  runtime.errorLog.note(place, error),
+);

@@ -30,6 +30,7 @@ export interface TestPhoneOptions {
   /** Two phones need different seeds, or they make the same ids. */
   seed?: number;
   device?: DeviceStorage;
+  needsHttps?: boolean;
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
@@ -61,6 +62,7 @@ export const createTestPhone = async (options: TestPhoneOptions) => {
       connect: (address) => createSellerClient(address, { adapter }),
       pause: () => Promise.resolve(),
       hashRounds: 2,
+      needsHttps: options.needsHttps,
     });
     return { ...app, store };
   };

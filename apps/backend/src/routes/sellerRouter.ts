@@ -44,6 +44,7 @@ export const sellerRouter = (serving: Serving): Router => {
   router.get('/companies/:companyId/master', download(downloads.master));
   router.get('/companies/:companyId/history', download(downloads.history));
   router.get('/companies/:companyId/portfolio', download(downloads.portfolio));
+  router.post('/companies/:companyId/check-in', upload(uploads.checkIn));
   for (const name of Object.keys(UPLOADS) as UploadName[]) {
     router.post(`/companies/:companyId/${name}`, upload(uploads.records(name)));
   }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createSellerStore, start } from '@sfr/offline';
+import { createSellerStore, noteError, selectSyncProgress, start } from '@sfr/offline';
+import Constants from 'expo-constants';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,15 +8,28 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { SnackbarProvider, TapShield, ThemeProvider } from '../components';
-import { randomBytes, secrets } from '../device';
+import { pause, randomBytes, secrets, StayAwake } from '../device';
+import { useAppSelector } from '../hooks';
 import { CrashScreen } from '../screens/Failure';
 
 import { LanguageProvider } from './LanguageProvider';
-import { defaultServerAddress } from './platform';
+import { defaultServerAddress, needsHttps, system } from './platform';
 import { Stage } from './Stage';
 
-const store = createSellerStore({ storage: AsyncStorage, secrets, randomBytes, defaultServerAddress });
+const store = createSellerStore({
+  storage: AsyncStorage,
+  secrets,
+  randomBytes,
+  pause,
+  defaultServerAddress,
+  needsHttps,
+  system,
+  appVersion: Constants.expoConfig?.version ?? '',
+});
 void store.dispatch(start());
+
+/** The system may suspend an app whose screen has gone off, and a long sync with it. */
+const AwakeWhileSyncing = () => useAppSelector((state) => selectSyncProgress(state) !== null) && <StayAwake />;
 
 export const App = () => (
   <GestureHandlerRootView>
@@ -25,9 +39,13 @@ export const App = () => (
           <ThemeProvider>
             <SnackbarProvider>
               <StatusBar style="auto" />
-              <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}>
+              <ErrorBoundary
+                onError={(error) => void store.dispatch(noteError('App', error))}
+                fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}
+              >
                 <Stage />
               </ErrorBoundary>
+              <AwakeWhileSyncing />
             </SnackbarProvider>
           </ThemeProvider>
         </LanguageProvider>

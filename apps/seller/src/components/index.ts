@@ -40,3 +40,4 @@ export * from './Text';
 export * from './ThemeProvider';
 export * from './Touchable';
 export { kitWords } from './words';
+export * from './UnsentElsewhere';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { selectIsLoadingCache } from '@sfr/offline';
+import { noteError, selectIsLoadingCache } from '@sfr/offline';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { Loading } from '../components';
-import { useAppNavigation, useAppSelector, useT } from '../hooks';
+import { useAppDispatch, useAppNavigation, useAppSelector, useT } from '../hooks';
 import { CrashScreen } from '../screens/Failure';
 
 import { COVERED_PROPS } from './coveredScreens';
@@ -17,12 +17,14 @@ const NEED_NO_CATALOGUE: ReadonlySet<string> = new Set(['Tabs', 'Route', 'Sync',
 /** Wraps every screen: it waits for the stored download, and a crash stays within its screen. */
 export const ScreenGuard = ({ route, children }: { route: { name: string }; children: ReactNode }) => {
   const t = useT();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const waiting = useAppSelector((state) => selectIsLoadingCache(state) && !NEED_NO_CATALOGUE.has(route.name));
   const covered = useIsFocused() ? null : COVERED_PROPS;
 
   return (
     <ErrorBoundary
+      onError={(error) => void dispatch(noteError(route.name, error))}
       fallbackRender={({ resetErrorBoundary }) => (
         <CrashScreen
           onRetry={resetErrorBoundary}

@@ -1,5 +1,5 @@
 import { BottomTabBar, type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { selectHasMasterData, selectPendingCounts } from '@sfr/offline';
+import { selectHasMasterData, selectUnsentEverywhere } from '@sfr/offline';
 import { type ComponentType, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +33,7 @@ export const TabNavigator = () => {
   const store = useAppStore();
   const [firstTab] = useState<keyof TabParams>(() => (selectHasMasterData(store.getState()) ? 'Route' : 'Sync'));
   const unsentOrders = useAppSelector((state) => {
-    const { orders, rejected } = selectPendingCounts(state);
+    const { orders, rejected } = selectUnsentEverywhere(state);
     return orders + rejected;
   });
 

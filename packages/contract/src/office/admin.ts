@@ -2,6 +2,7 @@ import { LIMITS } from '@sfr/domain';
 import * as z from 'zod';
 
 import { amountSchema, daySchema, idSchema, instantSchema } from '../primitives';
+import { checkInSchema } from '../seller/checkIn';
 
 import { editSchemaOf } from './edits';
 import { endpoint, flagParam } from './endpoint';
@@ -21,6 +22,7 @@ const sellerSchema = z.object({
   hasPassword: z.boolean(),
   signIns: z.number(),
 });
+const phoneSchema = checkInSchema.extend({ sellerCode: z.string(), sellerName: z.string(), lastSyncAt: instantSchema });
 const sellerCodesSchema = z.object({ accessCode: z.string(), oneTimeCode: z.string() });
 const userCodeSchema = z.object({ email: z.string(), oneTimeCode: z.string() });
 const userSchema = z.object({ id: z.string(), email: z.string(), role: z.enum(ROLES), hasPassword: z.boolean() });
@@ -92,6 +94,13 @@ export const sellersApi = {
     summary: 'The sellers, with their last sync',
     access: 'read',
     answer: z.array(sellerSchema),
+  }),
+  phones: endpoint({
+    method: 'GET',
+    path: '/phones',
+    summary: "The sellers' phones, each with its version, unsent work and latest errors",
+    access: 'read',
+    answer: z.array(phoneSchema),
   }),
   add: endpoint({
     method: 'POST',
@@ -227,3 +236,4 @@ export type SellerCodes = z.infer<typeof sellerCodesSchema>;
 export type OfficeUser = z.infer<typeof userSchema>;
 export type OfficeApiKey = z.infer<typeof apiKeySchema>;
 export type CompanyOverview = z.infer<typeof overviewSchema>;
+export type OfficePhone = z.infer<typeof phoneSchema>;

@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './checkIn';
 export * from './downloads';
 export * from './entities';
 export * from './payments';

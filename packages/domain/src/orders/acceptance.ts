@@ -34,19 +34,25 @@ export interface ArrivingOrder extends OrderTotals {
 
 export interface AcceptanceTerms extends SellingPolicy {
   maxDiscountPct: number;
+  /** It was sent before a restore and may have been billed, so only its arithmetic can be held against it. */
+  wasAccepted?: boolean;
   /** The product's name, its price for this customer, and its stock before this order. */
   offerOf: (productId: string) => ProductOffer & { name: string };
 }
 
 const PROBLEMS_NAMED = 5;
 
-const arrivingLineProblem = (line: ArrivingLine, decimals: Decimals, terms: AcceptanceTerms): Message | null => {
-  const block = productBlock(terms.offerOf(line.productId), terms);
-  if (block) return PRODUCT_BLOCK_MESSAGES[block];
-  const problem = lineProblem(line, terms.maxDiscountPct);
+const figuresProblem = (line: ArrivingLine, decimals: Decimals, maxDiscountPct: number): Message | null => {
+  const problem = lineProblem(line, maxDiscountPct);
   if (problem) return problem;
   const total = lineTotalOf(line, decimals);
   return line.lineTotal === total ? null : { code: 'wrong_line_total', params: { total } };
+};
+
+const arrivingLineProblem = (line: ArrivingLine, decimals: Decimals, terms: AcceptanceTerms): Message | null => {
+  if (terms.wasAccepted) return figuresProblem(line, decimals, 100);
+  const block = productBlock(terms.offerOf(line.productId), terms);
+  return block ? PRODUCT_BLOCK_MESSAGES[block] : figuresProblem(line, decimals, terms.maxDiscountPct);
 };
 
 const linesProblem = ({ lines, decimals }: ArrivingOrder, terms: AcceptanceTerms): Message | null => {

@@ -261,4 +261,27 @@ export const syncCodes = defineWords({
     en: 'This order has already gone to accounting. Ask the office to cancel it.',
     es: 'Este pedido ya pasó a contabilidad. Pida a la oficina que lo cancele.',
   },
+  needs_https: {
+    en: 'This app connects only to addresses that start with https://. Ask your office for that address.',
+    es: 'Esta aplicación solo se conecta a direcciones que empiezan por https://. Pida esa dirección a su oficina.',
+  },
+  sync_server: { en: 'Server', es: 'Servidor' },
+  checking_in: { en: 'Reaching the server', es: 'Conectando con el servidor' },
+  server_was_restored: {
+    en: 'It was restored from a backup, so your work goes up again.',
+    es: 'Se restauró desde una copia de seguridad, así que su trabajo se envía de nuevo.',
+  },
+  uploading_elsewhere: { en: 'Uploading for {company}', es: 'Enviando lo de {company}' },
+  company_locked: {
+    en: 'You no longer have access to this company. Its unsent work stays on this phone.',
+    es: 'Ya no tiene acceso a esta empresa. Su trabajo sin enviar queda en este teléfono.',
+  },
+  resend_refused: {
+    en: 'The server lost this order in a restore, and does not take it back: {why}. Ring the office; it may have been billed.',
+    es: 'El servidor perdió este pedido en una restauración y no lo acepta de nuevo: {why}. Llame a la oficina; puede estar facturado.',
+  },
+  unsent_refused_resends: {
+    en: '{count, plural, one {# sent order that the server has lost} other {# sent orders that the server has lost}}',
+    es: '{count, plural, one {# pedido enviado que el servidor perdió} other {# pedidos enviados que el servidor perdió}}',
+  },
 });

@@ -98,9 +98,11 @@ const orderUpload: Upload<LocalOrder> = {
   beforeSending: (order) => (order.wasUploaded ? order : { ...order, wasUploaded: true }),
   send: (api, batch) => api.upload('orders', batch.map(uploadOf)),
   settle: (order, { refusal, download }) => {
-    if (!refusal) return { ...order, status: 'sent', resend: false, acknowledgedAtDownload: download };
+    if (!refusal)
+      return { ...order, status: 'sent', resend: false, rejectReason: null, acknowledgedAtDownload: download };
     // One that was sent before a restore may have been billed, so it never opens for editing. It goes up again.
-    return order.resend ? order : { ...order, status: 'rejected', rejectReason: refusal };
+    if (order.resend) return { ...order, rejectReason: { code: 'resend_refused', params: { why: refusal } } };
+    return { ...order, status: 'rejected', rejectReason: refusal };
   },
   subjectOf: subjectOfOrder,
 };
@@ -129,11 +131,12 @@ const withdrawalUpload: Upload<LocalOrder> = {
   whenUnsupported: (order) => (order.status === 'rejected' ? null : { code: 'withdrawal_unsupported' }),
 };
 
-export const orderKind: RecordKind<LocalOrder, 'withdrawals' | 'orders' | 'rejected' | 'drafts'> = {
+export const orderKind: RecordKind<LocalOrder, 'withdrawals' | 'orders' | 'refusedResends' | 'rejected' | 'drafts'> = {
   schema,
-  pileOf: ({ withdrawal, status, resend }) => {
+  pileOf: ({ withdrawal, status, resend, rejectReason }) => {
     if (withdrawal !== null) return withdrawal === 'pending' ? 'withdrawals' : null;
-    if (status === 'ready' || resend) return 'orders';
+    if (resend) return rejectReason ? 'refusedResends' : 'orders';
+    if (status === 'ready') return 'orders';
     if (status === 'rejected') return 'rejected';
     return status === 'draft' ? 'drafts' : null;
   },
@@ -145,6 +148,7 @@ export const orderKind: RecordKind<LocalOrder, 'withdrawals' | 'orders' | 'rejec
       atReset: { refuse: 'withdrawals_to_upload' },
     },
     orders: { counted: 'unsent_orders', upload: orderUpload, atReset: { refuse: 'orders_to_upload' } },
+    refusedResends: { counted: 'unsent_refused_resends', upload: orderUpload, atReset: 'warn' },
     rejected: { counted: 'unsent_rejected', isRefused: true, upload: null, atReset: { refuse: 'unsent_rejected' } },
     drafts: { counted: 'unsent_drafts', upload: null, atReset: 'warn' },
   },

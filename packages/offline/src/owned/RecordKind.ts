@@ -59,7 +59,8 @@ export interface Upload<Stored, Answer extends UploadResult = UploadResult> {
 
 /** Records that the office does not have, for one and the same reason. */
 export interface Pile<Stored> {
-  counted: CountCode;
+  /** The rest of this code is the name under which the desk is told the count. */
+  counted: CountCode & `unsent_${string}`;
   /** The server turned them down, and Sync asks the seller to correct them. */
   isRefused?: true;
   /** Null while they wait for the seller, as a draft does. */

@@ -14,16 +14,29 @@ const pilesIn = weakMapMemoize((records: ReadonlyMap<string, OwnedRecord>, colle
   groupBy(records.values(), (record) => kindOf(collection).pileOf(record)),
 );
 
-export const recordsOn = (owned: OwnedState, { collection, name }: (typeof PILES)[number]): readonly OwnedRecord[] =>
+const recordsOn = (owned: OwnedState, { collection, name }: (typeof PILES)[number]): readonly OwnedRecord[] =>
   pilesIn(owned[collection], collection).get(name) ?? [];
 
-const countsByName = lruMemoize(
-  (...counts: number[]) => Object.fromEntries(PILES.map(({ name }, index) => [name, counts[index]])) as UnsentCounts,
-);
+const byName = (counts: number[]) =>
+  Object.fromEntries(PILES.map(({ name }, index) => [name, counts[index]])) as UnsentCounts;
 
-/** The open company's. It stays the same object while no count changes. */
-export const selectPendingCounts = ({ owned }: Pick<SellerState, 'owned'>): UnsentCounts =>
-  countsByName(...PILES.map((pile) => recordsOn(owned, pile).length));
+const countsIn = (owned: OwnedState) => PILES.map((pile) => recordsOn(owned, pile).length);
+
+export const countUnsent = (owned: OwnedState): UnsentCounts => byName(countsIn(owned));
+
+/** Gives the same object while no count changes. */
+const keptCounts = () => lruMemoize((...counts: number[]) => byName(counts));
+const [openCounts, allCounts] = [keptCounts(), keptCounts()];
+
+/** The open company's. */
+export const selectPendingCounts = (state: SellerState): UnsentCounts => openCounts(...countsIn(state.owned));
+
+/** The seller's, in all companies together, the locked ones too. */
+export const selectUnsentEverywhere = (state: SellerState): UnsentCounts => {
+  const open = selectPendingCounts(state);
+  const own = state.session.elsewhere.filter(({ isOwn }) => isOwn);
+  return allCounts(...PILES.map(({ name }) => own.reduce((sum, { counts }) => sum + (counts[name] ?? 0), open[name])));
+};
 
 /** "2 orders", "1 customer": one message for each pile that has records and that `codeOf` words. */
 export const countsInWords = (

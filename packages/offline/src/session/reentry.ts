@@ -6,7 +6,7 @@ import type { Message } from '@sfr/messages';
 
 import { Refusal } from '../problems';
 import type { Device } from '../runtime';
-import { readDeviceRecord } from '../storage/deviceRecord';
+import { readAccounts } from '../storage/deviceRecord';
 
 import { type CredentialCheck, readSecret, writeSecret } from './secrets';
 import type { Account } from './types';
@@ -52,15 +52,23 @@ const waitMessage = (seconds: number): Message =>
     ? { code: 'reentry_wait_minutes', params: { count: Math.ceil(seconds / 60) } }
     : { code: 'reentry_wait_seconds', params: { count: seconds } };
 
+/** The accounts that this access code has opened on this phone, at any address, each with its password's check. */
+export const accountsOpenedBy = async (device: Device, accessCode: string) => {
+  const accounts = await readAccounts(device.storage);
+  return ((await readSecret(device.secrets, 'checks')) ?? []).flatMap((check) => {
+    const account = accounts.find(({ id }) => id === check.accountId);
+    return account && check.accessCode === plainCode(accessCode) ? [{ account, check }] : [];
+  });
+};
+
 /** The account that these credentials opened on this phone before, or null when they never did. */
 export const reenter = async (device: Device, credentials: Credentials): Promise<Account | null> => {
-  const accounts = (await readDeviceRecord(device.storage))?.accounts ?? [];
-  const accountOf = ({ accountId }: CredentialCheck) =>
-    accounts.find(({ id, serverAddress }) => id === accountId && serverAddress === credentials.serverAddress);
-  const check = (await readSecret(device.secrets, 'checks'))?.find(
-    (candidate) => candidate.accessCode === plainCode(credentials.accessCode) && accountOf(candidate),
-  );
-  if (!check) return null;
+  const known = await accountsOpenedBy(device, credentials.accessCode);
+  const { account, check } = known.find((one) => one.account.serverAddress === credentials.serverAddress) ?? {};
+  if (!account || !check) return null;
+  if (account.companies.length === 0 && account.lockedCompanies.length > 0) {
+    throw new Refusal({ code: 'seller_disabled' });
+  }
 
   const wait = secondsToWait(check, device.now());
   if (wait > 0) throw new Refusal(waitMessage(wait));
@@ -70,5 +78,5 @@ export const reenter = async (device: Device, credentials: Credentials): Promise
   await replaceCheck(device, check.accountId, tried);
   if ((await hashOf(credentials.secret, check)) !== check.hash) throw new Refusal({ code: 'wrong_credentials' });
   await replaceCheck(device, check.accountId, { ...check, failures: 0 });
-  return accountOf(check) ?? null;
+  return account;
 };

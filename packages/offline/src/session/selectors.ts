@@ -7,12 +7,18 @@ import type { Stage } from './types';
 
 const NO_COMPANIES: readonly Company[] = [];
 
+/** The company that the seller was in when access to it ended, or the last one left. */
+export const selectLockedCompany = ({ session: { account } }: Pick<SellerState, 'session'>): Company | undefined =>
+  account?.lockedCompanies.find(({ id }) => id === account.activeCompanyId) ??
+  (account?.companies.length === 0 ? account.lockedCompanies[0] : undefined);
+
 export const selectStage = ({ session }: SellerState): Stage => {
   if (session.isStarting) return 'starting';
   if (session.startProblem) return 'failed';
   if (!session.account) return 'signedOut';
   if (session.account.mustSetPassword) return 'choosingPassword';
-  return session.openCompanyId === null ? 'choosingCompany' : 'ready';
+  if (session.openCompanyId !== null) return 'ready';
+  return selectLockedCompany({ session }) ? 'locked' : 'choosingCompany';
 };
 
 export const selectStartProblem = (state: SellerState) => state.session.startProblem;
@@ -27,6 +33,8 @@ export const selectCompanies = (state: SellerState): readonly Company[] =>
   state.session.account?.companies ?? NO_COMPANIES;
 
 export const selectActiveCompanyId = (state: SellerState) => state.session.openCompanyId;
+
+export const selectWorkElsewhere = (state: SellerState) => state.session.elsewhere;
 
 export const selectSessionExpired = (state: SellerState) => state.session.isExpired;
 

@@ -59,6 +59,15 @@ test("the server's refusal stands, even where the phone knows the password", asy
   expect(await enter({ serverAddress: 'not an address' })).toEqual(failure('bad_server_address'));
 });
 
+test('a release build that cannot reach an http:// address says that it needs https://', async () => {
+  const phone = await createTestPhone({ serverAddress: '', needsHttps: true });
+  phone.network = OFFLINE;
+  const enter = (serverAddress: string) => phone.attempt(signIn({ serverAddress, accessCode: 'A', secret: 'b' }));
+
+  expect(await enter('http://sales.example.com')).toEqual(failure('needs_https'));
+  expect(await enter('sales.example.com')).toEqual(failure('needs_connection'));
+});
+
 test('signing out keeps the work, which the seller finds again offline', async () => {
   const { phone, customerId, enter } = await setUp();
   await readyOrder(phone, customerId);

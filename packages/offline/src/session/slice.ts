@@ -12,6 +12,7 @@ const initialState: SessionState = {
   account: null,
   isExpired: false,
   openCompanyId: null,
+  elsewhere: [],
 };
 
 export const sessionSlice = createSlice({
@@ -26,7 +27,7 @@ export const sessionSlice = createSlice({
     }),
     sessionChanged: (
       state,
-      { payload }: PayloadAction<Partial<Pick<SessionState, 'serverAddress' | 'account' | 'isExpired'>>>,
+      { payload }: PayloadAction<Partial<Pick<SessionState, 'serverAddress' | 'account' | 'isExpired' | 'elsewhere'>>>,
     ) => ({ ...state, ...payload }),
   },
   extraReducers: (builder) =>

@@ -3,14 +3,17 @@ import { LIMITS } from '@sfr/domain';
 
 import { problemOf, Refusal } from '../problems';
 import type { StoreContext } from '../runtime';
-import { readDeviceRecord, saveAccount } from '../storage/deviceRecord';
-import { closeWorkspace, openWorkspace } from '../workspace/openWorkspace';
+import { readDeviceRecord } from '../storage/deviceRecord';
+import { closeWorkspace } from '../workspace/closeWorkspace';
+import { openWorkspace } from '../workspace/openWorkspace';
 
+import { changeAccount, signedInAccount } from './accounts';
+import { surveyElsewhere } from './elsewhere';
+import { followCompanies } from './followCompanies';
 import { rememberPassword } from './reentry';
 import { readSecret, removeSecret } from './secrets';
 import { sessionThunk } from './sessionThunk';
 import { sessionChanged, startBegan, startEnded } from './slice';
-import type { Account } from './types';
 
 /** Shows the starting stage while `open` runs in place of the open company, and the failed stage if it throws. */
 const starting = async (context: StoreContext, open: () => Promise<void>) => {
@@ -23,18 +26,7 @@ const starting = async (context: StoreContext, open: () => Promise<void>) => {
     context.dispatch(startEnded(problemOf(error)));
     throw error;
   }
-};
-
-const signedInAccount = ({ getState }: StoreContext) => {
-  const { account } = getState().session;
-  if (!account) throw new Refusal({ code: 'no_company' });
-  return account;
-};
-
-const changeAccount = async (context: StoreContext, changes: Partial<Account>) => {
-  const { accessCode, ...account } = { ...signedInAccount(context), ...changes };
-  await saveAccount(context.runtime.storage, account);
-  context.dispatch(sessionChanged({ account: { ...account, accessCode } }));
+  await surveyElsewhere(context);
 };
 
 /** Reads the phone's storage, and goes on where the seller left off. */
@@ -54,7 +46,8 @@ export const start = sessionThunk((context) =>
     const serverAddress = device?.serverAddress ?? runtime.defaultServerAddress;
     runtime.token = session?.token ?? null;
     dispatch(sessionChanged({ serverAddress, account, isExpired: runtime.token === null }));
-    if (account?.activeCompanyId) await openWorkspace(context, account, account.activeCompanyId);
+    const active = account?.companies.find(({ id }) => id === account.activeCompanyId);
+    if (account && active) await openWorkspace(context, account, active.id);
   }),
 );
 
@@ -66,6 +59,23 @@ export const chooseCompany = sessionThunk(async (context, companyId: string) => 
 
   await changeAccount(context, { activeCompanyId: companyId });
   await starting(context, () => openWorkspace(context, account, companyId));
+});
+
+/** Asks whether the office has let the seller back in, and opens the company if so. */
+export const tryLockedCompany = sessionThunk(async (context, companyId: string) => {
+  const { runtime } = context;
+  const account = signedInAccount(context);
+  const company = account.lockedCompanies.find(({ id }) => id === companyId);
+  if (!company) return;
+  if (runtime.token === null) throw new Refusal({ code: 'session_expired' });
+
+  // Every server takes an upload of nothing, from a seller who has access.
+  await runtime.connect(account.serverAddress).forCompany({ token: runtime.token, companyId }).upload('orders', []);
+  await starting(context, async () => {
+    await followCompanies(context, account.id, (known) => [...known, company]);
+    await changeAccount(context, { activeCompanyId: companyId });
+    await openWorkspace(context, account, companyId);
+  });
 });
 
 export const setPassword = sessionThunk(async (context, passwords: PasswordRequest) => {

@@ -24,6 +24,7 @@ const schema = (): z.ZodType<DeviceRecord> =>
         serverAddress: z.string(),
         sellerCode: z.string(),
         companies: z.array(companySchema),
+        lockedCompanies: z.array(companySchema).default([]),
         activeCompanyId: z.string().nullable(),
         trackingEnabled: z.boolean(),
         mustSetPassword: z.boolean(),
@@ -49,7 +50,10 @@ export const readDeviceRecord = async (storage: KeyValueStorage): Promise<Device
   return record;
 };
 
+/** Makes it the one that was last signed in to. */
 export const saveAccount = async (storage: KeyValueStorage, account: Account) => {
-  const others = (await readDeviceRecord(storage))?.accounts.filter(({ id }) => id !== account.id) ?? [];
+  const others = (await readAccounts(storage)).filter(({ id }) => id !== account.id);
   await writeDeviceRecord(storage, { serverAddress: account.serverAddress, accounts: [account, ...others] });
 };
+
+export const readAccounts = async (storage: KeyValueStorage) => (await readDeviceRecord(storage))?.accounts ?? [];

@@ -118,12 +118,15 @@ describe('a download', () => {
   test('gives Route its customers and their debts before the catalogue is read', async () => {
     const { phone } = await syncedPhone();
     const debts = selectInvoicesByCustomer(phone.state);
+    const states = [];
+    phone.store.subscribe(() => states.push(phone.state));
     await phone.run(start());
+    const shown = states.find((state) => selectStage(state) === 'ready');
 
-    expect(selectIsLoadingCache(phone.state)).toBe(true);
-    expect(selectProductMatches(phone.state, '')).toEqual([]);
-    expect(selectCustomerMatches(phone.state, '')).toHaveLength(14);
-    expect(selectInvoicesByCustomer(phone.state)).toEqual(debts);
+    expect(selectIsLoadingCache(shown)).toBe(true);
+    expect(selectProductMatches(shown, '')).toEqual([]);
+    expect(selectCustomerMatches(shown, '')).toHaveLength(14);
+    expect(selectInvoicesByCustomer(shown)).toEqual(debts);
   });
 });
 

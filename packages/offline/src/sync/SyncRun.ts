@@ -13,8 +13,8 @@ export interface SyncRun {
   api: CompanyApi;
   /** `activity` replaces the step's own words. */
   progress: (done: number, total: number, activity?: Message) => void;
-  /** The server took one more record. */
-  sent: () => void;
+  /** Adds to the number of records that the server took. */
+  sent: (count: number) => void;
   problem: (problem: SyncProblem) => void;
   notice: (notice: SyncNotice) => void;
 }
@@ -44,7 +44,6 @@ export interface SyncStep {
 /** The steps behind one button, which make one entry of the log. */
 export interface SyncJob {
   kind: SyncLog['kind'];
-  steps: readonly SyncStep[];
-  /** Asked when its turn comes. */
-  isNeeded?: (state: SellerState) => boolean;
+  /** Asked when its turn comes. With none, the job is left out. */
+  steps: (state: SellerState) => readonly SyncStep[];
 }

@@ -8,14 +8,13 @@ import type { DownloadStamp, Sections, Stamps } from '../cached/types';
 import { subjectOfOrder } from '../orders/orderKind';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectOrder } from '../orders/selectors';
-import { COLLECTIONS, kindOf } from '../owned/kinds';
 import { selectCompany } from '../session/selectors';
 import type { SectionVersions } from '../storage/createCacheStorage';
 import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
-import { selectSyncNotes } from '../syncNotes/selectors';
 import { mergeVisits } from '../visits/lifecycle';
 import type { Workspace } from '../workspace/types';
 
+import { followEpoch } from './followEpoch';
 import { historySectionsOf, masterSectionsOf, portfolioDateOf, withPhoneIds, withRouteInvoices } from './readDownloads';
 import type { SyncRun } from './SyncRun';
 
@@ -63,23 +62,6 @@ const beginDownload = async (run: SyncRun) => {
     onRowsRead: showing(run, { code: 'checking_download' }),
     makeCurrent,
   };
-};
-
-const resendAll = async ({ getState, change }: Workspace) => {
-  for (const collection of COLLECTIONS) {
-    for (const id of getState().owned[collection].keys()) {
-      await change(collection, id, (record) => record && kindOf(collection).afterRestore(record));
-    }
-  }
-};
-
-/** The records are marked before the new epoch is stored, so a kill in between only repeats the marking. */
-const followEpoch = async (workspace: Workspace, epoch: string | null) => {
-  const previous = selectSyncNotes(workspace.getState()).epoch;
-  if (epoch === null || epoch === previous) return false;
-  if (previous !== null) await resendAll(workspace);
-  await changeSyncNotes(workspace, () => ({ epoch }));
-  return previous !== null;
 };
 
 const masterStampOf = (workspace: Workspace, answer: MasterAnswer, stamp: DownloadStamp) => {

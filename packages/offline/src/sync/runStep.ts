@@ -10,13 +10,16 @@ export const runStep = async (workspace: Workspace, step: SyncStep): Promise<Ste
   const report: Pick<StepReport, 'sent' | 'problems' | 'notices'> = { sent: 0, problems: [], notices: [] };
   const watch: Omit<SyncRun, 'workspace' | 'api'> = {
     progress: (done, total, activity = step.activity) => workspace.dispatch(syncProgressed({ activity, done, total })),
-    sent: () => (report.sent += 1),
+    sent: (count) => (report.sent += count),
     problem: (problem) => report.problems.push(problem),
     notice: (notice) => report.notices.push(notice),
   };
 
   watch.progress(0, 0);
-  const result = await resultOf(() => workspace.online((api) => step.run({ workspace, api, ...watch })));
+  const result = await resultOf(
+    () => workspace.online((api) => step.run({ workspace, api, ...watch })),
+    (error) => workspace.noteError(part, error),
+  );
   const [summary, error] = result.ok ? [result.value, null] : [null, result.error];
   return { part, label, ...report, summary, error, isUnsupported: isOptional && error?.code === 'not_supported' };
 };

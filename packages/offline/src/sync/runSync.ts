@@ -6,7 +6,7 @@ import type { Workspace } from '../workspace/types';
 import { resultOfStep } from './resultOfStep';
 import { runStep } from './runStep';
 import { stepEnded, syncBegan, syncEnded } from './slice';
-import type { SyncJob } from './SyncRun';
+import type { SyncJob, SyncStep } from './SyncRun';
 import type { StepReport, SyncResult } from './types';
 
 const LOG_ENTRIES_KEPT = 30;
@@ -52,7 +52,11 @@ const withEntry = (notes: SyncNotes, entry: SyncLog, results: readonly SyncResul
   };
 };
 
-const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<SyncResult[]> => {
+const runJob = async (
+  workspace: Workspace,
+  kind: SyncJob['kind'],
+  steps: readonly SyncStep[],
+): Promise<SyncResult[]> => {
   const startedAt = workspace.now().toISOString();
   const results: SyncResult[] = [];
   for (const step of steps) {
@@ -64,6 +68,7 @@ const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<S
     if (isFatal(report)) break;
   }
 
+  if (results.length === 0) return results;
   const entry: SyncLog = {
     id: workspace.newId(),
     kind,
@@ -77,12 +82,14 @@ const runJob = async (workspace: Workspace, { kind, steps }: SyncJob): Promise<S
   return results;
 };
 
-export const runSync = (workspace: Workspace, jobs: readonly SyncJob[]) =>
+/** `checkIn` runs before and after each job. */
+export const runSync = (workspace: Workspace, jobs: readonly SyncJob[], checkIn: SyncStep) =>
   exclusively(workspace, async () => {
     const results: SyncResult[] = [];
     for (const job of jobs) {
       if (results.some(isFatal)) break;
-      if (job.isNeeded?.(workspace.getState()) ?? true) results.push(...(await runJob(workspace, job)));
+      const steps = job.steps(workspace.getState());
+      if (steps.length > 0) results.push(...(await runJob(workspace, job.kind, [checkIn, ...steps, checkIn])));
     }
 
     const failure = failureOf(results) ?? (results.every(({ error }) => error) ? results[0]?.error : null);

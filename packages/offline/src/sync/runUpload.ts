@@ -76,7 +76,7 @@ export const runUpload = async (run: SyncRun, collection: Collection, upload: Up
     });
     if (!wasDue) return;
     if (refusal) report(settled ?? sent, refusal);
-    else run.sent();
+    else run.sent(1);
     const news = settled && !refusal && !isDue(settled) && upload.noticeOf?.(settled);
     if (news) run.notice({ ...upload.subjectOf(settled, getState()), reason: news });
   };

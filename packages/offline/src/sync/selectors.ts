@@ -10,9 +10,10 @@ import type { SyncProblem } from './types';
 
 export const selectSyncProgress = (state: SellerState) => state.sync.progress;
 
-const stillStands = ({ record: { collection, id, pile } }: SyncProblem, owned: OwnedState) => {
-  const record = owned[collection].get(id);
-  return record !== undefined && kindOf(collection).pileOf(record) === pile;
+const stillStands = ({ record: about }: SyncProblem, owned: OwnedState) => {
+  if (!about) return true;
+  const record = owned[about.collection].get(about.id);
+  return record !== undefined && kindOf(about.collection).pileOf(record) === about.pile;
 };
 
 /** What came of the last sync, less the problems that the seller has seen to since. */

@@ -1,24 +1,17 @@
-import { PILES } from '../owned/kinds';
+import { Refusal } from '../problems';
+import type { StoreContext } from '../runtime';
+import { sellerThunk } from '../sellerThunk';
 import type { SellerState } from '../state';
-import { selectSyncNotes } from '../syncNotes/selectors';
-import { workspaceThunk } from '../workspace/workspaceThunk';
 
+import { createCheckIn } from './createCheckIn';
 import { downloadDebts, downloadHistory, downloadMasterData } from './downloads';
 import { runSync } from './runSync';
-import { runUpload } from './runUpload';
 import type { SyncJob } from './SyncRun';
-
-/** Piles can share an upload, which then runs once. */
-const UPLOADS = new Map(PILES.flatMap(({ upload, collection }) => (upload ? [[upload, collection] as const] : [])));
-
-const UPLOAD: SyncJob = {
-  kind: 'upload',
-  steps: [...UPLOADS].map(([upload, collection]) => ({ ...upload, run: (run) => runUpload(run, collection, upload) })),
-};
+import { UPLOAD, uploadElsewhere } from './uploadJobs';
 
 const masterJob = ({ whole }: { whole: boolean }): SyncJob => ({
   kind: 'master',
-  steps: [
+  steps: () => [
     {
       part: 'master',
       label: { code: 'sync_master' },
@@ -28,9 +21,11 @@ const masterJob = ({ whole }: { whole: boolean }): SyncJob => ({
   ],
 });
 
+const MASTER = masterJob({ whole: false });
+
 const HISTORY: SyncJob = {
   kind: 'history',
-  steps: [
+  steps: () => [
     {
       part: 'history',
       label: { code: 'sync_history' },
@@ -42,7 +37,7 @@ const HISTORY: SyncJob = {
 
 const DEBTS: SyncJob = {
   kind: 'debts',
-  steps: [
+  steps: () => [
     {
       part: 'debts',
       label: { code: 'sync_debts' },
@@ -53,22 +48,39 @@ const DEBTS: SyncJob = {
   ],
 };
 
-export const uploadWork = workspaceThunk((workspace) => runSync(workspace, [UPLOAD]));
+const learnedLateOfRestore = ({ sync }: SellerState) =>
+  sync.reports.some(({ summary }) => summary?.code === 'got_master_after_restore');
 
-export const downloadMaster = workspaceThunk((workspace) => runSync(workspace, [masterJob({ whole: false })]));
+/** For when only the download, and not the check-in before the upload, brought word of a restore. */
+const AGAIN_AFTER_RESTORE = [UPLOAD, MASTER].map((job): SyncJob => ({
+  ...job,
+  steps: (state) => (learnedLateOfRestore(state) ? job.steps(state) : []),
+}));
 
-export const fetchHistory = workspaceThunk((workspace) => runSync(workspace, [HISTORY]));
+const syncThunk = (jobsOf: (context: StoreContext) => SyncJob[]) =>
+  sellerThunk((context) => {
+    const { workspace } = context.runtime;
+    if (!workspace) throw new Refusal({ code: 'no_company' });
+    return runSync(workspace, jobsOf(context), createCheckIn(context));
+  });
 
-export const refreshDebts = workspaceThunk((workspace) => runSync(workspace, [DEBTS]));
+/** For every company of the seller's. */
+export const uploadWork = syncThunk((context) => [UPLOAD, uploadElsewhere(context)]);
+
+export const downloadMaster = syncThunk(() => [MASTER]);
+
+export const fetchHistory = syncThunk(() => [HISTORY]);
+
+export const refreshDebts = syncThunk(() => [DEBTS]);
 
 /** Uploads first, so that the downloaded stock and debts reflect the seller's own orders. */
-export const syncAll = workspaceThunk((workspace) => {
-  const { epoch } = selectSyncNotes(workspace.getState());
-  const isNeeded = (state: SellerState) => epoch !== null && selectSyncNotes(state).epoch !== epoch;
-  const master = masterJob({ whole: false });
-  const afterRestore = [UPLOAD, master].map((job) => ({ ...job, isNeeded }));
-  return runSync(workspace, [UPLOAD, master, ...afterRestore, HISTORY]);
-});
+export const syncAll = syncThunk((context) => [
+  UPLOAD,
+  uploadElsewhere(context),
+  MASTER,
+  ...AGAIN_AFTER_RESTORE,
+  HISTORY,
+]);
 
 /** Downloads everything anew. What the phone holds goes only once its replacement has arrived. */
-export const clearCache = workspaceThunk((workspace) => runSync(workspace, [masterJob({ whole: true }), HISTORY]));
+export const clearCache = syncThunk(() => [masterJob({ whole: true }), HISTORY]);

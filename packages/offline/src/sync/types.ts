@@ -17,7 +17,8 @@ export interface SyncNotice extends SyncSubject {
 
 /** A record that did not go up. It needs attention for as long as it stays on that pile. */
 export interface SyncProblem extends SyncNotice {
-  record: { collection: Collection; id: string; pile: string | null };
+  /** Missing for a record of another company. */
+  record?: { collection: Collection; id: string; pile: string | null };
 }
 
 /** What one step of a sync did. */

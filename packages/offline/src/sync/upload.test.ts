@@ -235,7 +235,7 @@ test('a company switch stops a sync, and its orders stay with their company', as
   expect(api.company('second').orders.size).toBe(0);
 
   await phone.run(chooseCompany('andina'));
-  expect(statusesOf(phone)).toEqual(['ready', 'draft']);
+  expect(statusesOf(phone)).toEqual(['sent', 'draft']);
 });
 
 test('pings wait through a failure and a restart, and arrive once', async () => {

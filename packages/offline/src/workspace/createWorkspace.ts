@@ -20,7 +20,7 @@ export const createWorkspace = (
   context: StoreContext,
   account: Account,
   companyId: string,
-  whenLoaded: () => Promise<void>,
+  { whenLoaded, lock }: { whenLoaded: () => Promise<void>; lock: () => Promise<void> },
 ): Workspace => {
   const { runtime } = context;
   const { storage } = runtime;
@@ -63,15 +63,18 @@ export const createWorkspace = (
 
   const online: Workspace['online'] = async (work) => {
     const { token } = runtime;
-    if (token === null || getState().session.isExpired) throw new Refusal({ code: 'session_expired' });
+    // Signing in again can change the address while the company stays open.
+    const { session } = getState();
+    if (token === null || session.isExpired) throw new Refusal({ code: 'session_expired' });
     try {
       return await work(
-        runtime.connect(account.serverAddress).forCompany({ token, companyId, signal: requests.signal }),
+        runtime.connect(session.serverAddress).forCompany({ token, companyId, signal: requests.signal }),
       );
     } catch (error) {
       if (requests.signal.aborted) throw new Refusal({ code: 'sync_stopped' });
       const hasExpired = error instanceof ApiError && error.failure === 'unauthorised' && token === runtime.token;
       if (hasExpired) dispatch(sessionChanged({ isExpired: true }));
+      if (error instanceof ApiError && error.failure === 'forbidden') await lock();
       throw error;
     }
   };
@@ -91,6 +94,7 @@ export const createWorkspace = (
     pause: runtime.pause,
     whenLoaded,
     online,
+    noteError: runtime.errorLog.note,
     close: () => {
       requests.abort();
       return turns(() =>

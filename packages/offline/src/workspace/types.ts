@@ -35,8 +35,10 @@ export interface Workspace {
   pause: () => Promise<void>;
   /** Resolves once the whole stored download is in the state. */
   whenLoaded: () => Promise<void>;
-  /** Runs `work` against the server. A 401 marks the session as expired. */
+  /** Runs `work` against the server. A 401 marks the session as expired, and a 403 locks the company. */
   online: <Value>(work: (api: CompanyApi) => Promise<Value>) => Promise<Value>;
+  /** For the office to see, if it is a fault of the phone. */
+  noteError: (place: string, error: unknown) => void;
   /** Stops its requests, and resolves once the write under way has ended. */
   close: () => Promise<void>;
 }

@@ -26,6 +26,8 @@ const fateShown = (expected: ExpectedOrder, order: LocalOrder | undefined): Fate
 const checkOrder = (history: History, expected: ExpectedOrder, state: SellerState) => {
   const order = selectOrder(state, expected.id);
   const fate = fateShown(expected, order)!;
+  // A start discards a draft that has no line.
+  if (expected.fates.includes('draft') && !expected.quantities.size) expected.fates.push('deleted');
   const isNewlyReturned = fate === 'returned' && expected.fates.includes('deleted');
   if (isNewlyReturned) {
     note(history, expected.seat.handset.name, 'order returned');

@@ -20,6 +20,7 @@ import {
   endSellerSignIns,
   issueSellerCode,
   linkSeller,
+  listPhones,
   listSellers,
 } from '../../services/sellers';
 
@@ -34,6 +35,7 @@ export const adminHandlers: Handler[] = [
   handle(backupsApi.last, ({ backend }) => backend.db.read(lastBackup)),
 
   handle(sellersApi.list, ({ backend, company }) => listSellers(backend, company)),
+  handle(sellersApi.phones, ({ backend, company }) => listPhones(backend, company)),
   handle(sellersApi.add, ({ backend, company, actor, body }) =>
     addSeller(backend, [company], body, undefined, { userId: actor.id }),
   ),

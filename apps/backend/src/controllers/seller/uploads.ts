@@ -1,4 +1,4 @@
-import { idSchema, type UploadName, UPLOADS } from '@sfr/contract';
+import { checkInSchema, idSchema, type UploadName, UPLOADS } from '@sfr/contract';
 import { LIMITS } from '@sfr/domain';
 import type { Context } from 'koa';
 
@@ -6,6 +6,7 @@ import { storable } from '../../db/storable';
 import { invalid, tooLarge } from '../../errors';
 import { BODY_LIMITS, readJson } from '../../middleware/readBody';
 import { parseInput } from '../../parseInput';
+import { checkInPhone } from '../../services/sellers';
 import { acceptPings, INTAKES, withdrawOrder } from '../../services/uploads';
 
 import type { SellerCall } from './SellerCall';
@@ -20,6 +21,9 @@ const readBatch = async (ctx: Context, name: string, most: number): Promise<unkn
 };
 
 export const uploadsController = {
+  checkIn: async ({ backend, company, sellerCode, ctx }: SellerCall) =>
+    checkInPhone(backend, company, sellerCode, parseInput(checkInSchema, await readJson(ctx, BODY_LIMITS.records))),
+
   records:
     (name: UploadName) =>
     async ({ backend, company, sellerCode, ctx }: SellerCall) => ({

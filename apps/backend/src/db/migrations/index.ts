@@ -19,6 +19,7 @@ import * as shopsAndStops from './016-shops-and-stops';
 import * as exportProfile from './017-export-profile';
 import * as payments from './018-payments';
 import * as customerEdits from './019-customer-edits';
+import * as phones from './020-phones';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -41,4 +42,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '017-export-profile': exportProfile,
   '018-payments': payments,
   '019-customer-edits': customerEdits,
+  '020-phones': phones,
 };

@@ -47,6 +47,20 @@ export interface AccessTables {
     createdBy: string;
   };
 
+  /** What each of a seller's phones last said of itself. */
+  phones: {
+    companyId: string;
+    sellerCode: string;
+    installId: string;
+    appVersion: string;
+    system: string;
+    /** Counts by name, as JSON. */
+    unsent: string;
+    /** The latest, newest first, as JSON. */
+    errors: string;
+    seenAt: Instant;
+  };
+
   signInAttempts: { key: string; points: number; expiresAt: Instant };
 
   /** One row at most. */

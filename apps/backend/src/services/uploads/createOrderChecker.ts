@@ -70,7 +70,8 @@ export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: A
       const lines = sent.lines.map((line) => ({ ...line, taxRate: line.taxRate ?? taxRate }));
       const taxed = { ...sent, date, taxRate, lines };
       const order = { ...taxed, decimals: sent.decimals ?? likelyDecimals(taxed, company.decimals) };
-      const reason = rejectionReason(order, termsFor(customer));
+      const wasAccepted = restoredAt !== null && sent.resent === true;
+      const reason = rejectionReason(order, { ...termsFor(customer), wasAccepted });
       if (reason === null) accept(order, customer);
       return reason;
     },

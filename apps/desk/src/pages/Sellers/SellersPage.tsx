@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useCan, useFilters, useT } from '../../hooks';
 
+import { Phones } from './components/Phones';
 import { SellerActions } from './components/SellerActions';
 import { sellerWords } from './words';
 
@@ -38,6 +39,7 @@ export const SellersPage = () => {
   const [{ search }, setFilters] = useFilters({ search: '' });
   const [isAdding, setAdding] = useState(false);
   const [codes, setCodes] = useState<SellerCodes | null>(null);
+  const isShown = (code: string, name: string) => foldText(`${code} ${name}`).includes(foldText(search.trim()));
 
   const columns = [
     column.code('code', t(sellerWords.code)),
@@ -70,7 +72,7 @@ export const SellersPage = () => {
             <DataTable
               label={t(sellerWords.title)}
               columns={mayManage ? [...columns, actions] : columns}
-              rows={rows.filter(({ code, name }) => foldText(`${code} ${name}`).includes(foldText(search.trim())))}
+              rows={rows.filter(({ code, name }) => isShown(code, name))}
               idOf={(seller) => seller.code}
               empty={rows.length === 0 ? t(sellerWords.none) : t(sellerWords.noMatch)}
               toolbar={
@@ -84,6 +86,7 @@ export const SellersPage = () => {
           </Section>
         )}
       </Loaded>
+      <Phones isShown={isShown} />
       {isAdding && (
         <FormDialog
           title={t(sellerWords.addSeller)}

@@ -94,4 +94,8 @@ export const settingsWords = defineWords({
     en: 'Some orders have not reached the office yet.',
     es: 'Algunos pedidos aún no han llegado a la oficina.',
   },
+  workUnsent: {
+    en: 'Some work has not reached the office yet.',
+    es: 'Parte de su trabajo aún no ha llegado a la oficina.',
+  },
 });

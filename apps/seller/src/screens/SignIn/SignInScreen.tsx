@@ -1,3 +1,4 @@
+import { UnsentElsewhere } from '../../components';
 import { useT } from '../../hooks';
 
 import { SignInForm } from './components/SignInForm';
@@ -9,6 +10,7 @@ export const SignInScreen = () => {
   return (
     <WelcomePage title={t(signInWords.product)} text={t(signInWords.welcome)}>
       <SignInForm />
+      <UnsentElsewhere />
     </WelcomePage>
   );
 };

@@ -1,5 +1,6 @@
 export * from './ChangePasswordScreen';
 export * from './CompanyPickScreen';
 export * from './FirstPasswordScreen';
+export * from './LockedScreen';
 export * from './SignInAgainScreen';
 export * from './SignInScreen';

@@ -47,4 +47,15 @@ export const signInWords = defineWords({
   repeatPassword: { en: 'Repeat the password', es: 'Repita la contraseña' },
   mismatch: { en: 'The two passwords differ', es: 'Las dos contraseñas no coinciden' },
   savePassword: { en: 'Save password', es: 'Guardar contraseña' },
+  locked: { en: 'Access ended', es: 'Acceso terminado' },
+  lockedText: {
+    en: 'You no longer have access to {company}, and its downloads were erased from this phone. Ask the office.',
+    es: 'Ya no tiene acceso a {company} y sus descargas se borraron de este teléfono. Consulte con la oficina.',
+  },
+  checkAgain: { en: 'Check again', es: 'Comprobar de nuevo' },
+  signInToCheck: {
+    en: 'Your sign-in has expired. Sign out, and sign in again to check.',
+    es: 'Su sesión venció. Cierre la sesión e ingrese de nuevo para comprobarlo.',
+  },
+  otherCompanies: { en: 'Your other companies', es: 'Sus otras empresas' },
 });

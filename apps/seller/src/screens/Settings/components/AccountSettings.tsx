@@ -1,4 +1,4 @@
-import { selectPendingCounts, selectSellerCode, signOut } from '@sfr/offline';
+import { countsInWords, selectSellerCode, selectUnsentEverywhere, signOut } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Dialog, Group, ListRow, Notice, ProblemNotice } from '../../../components';
@@ -10,7 +10,8 @@ export const AccountSettings = () => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const sellerCode = useAppSelector(selectSellerCode);
-  const pending = useAppSelector(selectPendingCounts);
+  const pending = useAppSelector(selectUnsentEverywhere);
+  const work = countsInWords(pending, ({ atReset, counted }) => atReset !== 'drop' && counted).map((count) => t(count));
   const { run, busy, problem } = useTask();
   const [signingOut, setSigningOut] = useState(false);
 
@@ -34,7 +35,13 @@ export const AccountSettings = () => {
           confirm={{ label: t(settingsWords.signOut), busy, onPress: () => void run(() => dispatch(signOut())) }}
           onDismiss={() => setSigningOut(false)}
         >
-          {pending.orders > 0 && <Notice tone="warning" text={t(settingsWords.ordersUnsent)} />}
+          {work.length > 0 && (
+            <Notice
+              tone="warning"
+              title={t(pending.orders > 0 ? settingsWords.ordersUnsent : settingsWords.workUnsent)}
+              text={work.join(', ')}
+            />
+          )}
           <ProblemNotice problem={problem} />
         </Dialog>
       )}

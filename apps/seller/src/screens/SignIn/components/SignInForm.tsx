@@ -20,6 +20,7 @@ const signInSchema = (t: Translator) =>
 /** A refusal with any other code is about no one field. */
 const FIELD_AT_FAULT = new Map([
   ['bad_server_address', 'serverAddress'],
+  ['needs_https', 'serverAddress'],
   ['unknown_access_code', 'accessCode'],
   ['wrong_credentials', 'secret'],
 ]);

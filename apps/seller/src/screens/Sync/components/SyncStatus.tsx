@@ -1,6 +1,6 @@
-import { countsInWords, selectHasMasterData, selectPendingCounts } from '@sfr/offline';
+import { countsInWords, selectHasMasterData, selectUnsentEverywhere } from '@sfr/offline';
 
-import { Badge, Card, Icon, Row, type StatusLook, Text } from '../../../components';
+import { Badge, Card, Icon, Row, type StatusLook, Text, UnsentElsewhere } from '../../../components';
 import { useIsConnected } from '../../../device';
 import { useAppNavigation, useAppSelector, useT } from '../../../hooks';
 import { syncWords } from '../words';
@@ -13,7 +13,7 @@ export const SyncStatus = () => {
   const navigation = useAppNavigation();
   const isConnected = useIsConnected();
   const hasMasterData = useAppSelector(selectHasMasterData);
-  const pending = useAppSelector(selectPendingCounts);
+  const pending = useAppSelector(selectUnsentEverywhere);
 
   const listed = (picks: Parameters<typeof countsInWords>[1]) =>
     countsInWords(pending, picks)
@@ -55,6 +55,7 @@ export const SyncStatus = () => {
           </Row>
         </Row>
       </Card>
+      <UnsentElsewhere />
     </>
   );
 };

@@ -29,7 +29,7 @@ const OLD_BOOKS = `customer,number,issue_date,balance\nB1,FV-1,${dayIn(-20)},286
 describeInBrowser('credit and stock count every order once', () => {
   const running = withProductAndBrowser('demo');
   const sfr = (...args: string[]) => running.product.sfr(...args, '--company', 'andina');
-  const exportOrders = () => sfr('export', 'orders', '--out', path.join(running.product.folder, 'out'));
+  const exportBatch = () => sfr('export', 'orders', '--out', path.join(running.product.folder, 'out'));
   let desk: Page;
   let phone: Page;
 
@@ -63,7 +63,7 @@ describeInBrowser('credit and stock count every order once', () => {
 
   beforeAll(async () => {
     const { browser, product } = running;
-    exportOrders();
+    exportBatch();
     product.sfr('company', 'set', 'andina', '--tax-rate', '0.1');
     importFiles(product, 'andina', MASTER_DATA);
     const books = path.join(product.folder, 'books.csv');
@@ -74,7 +74,7 @@ describeInBrowser('credit and stock count every order once', () => {
 
   test('an order and that evening’s invoice for it count once', async () => {
     await order('Bridge Stores', 'Hamper', 10);
-    exportOrders();
+    exportBatch();
     await preview('portfolio', `${OLD_BOOKS}\nB1,FV-2,${dayIn(0)},1100`, dayIn(0));
     await expectText(desk, 'Bills 1 of 1 exported order. None still counts against credit.');
     await confirmImport();
@@ -84,7 +84,7 @@ describeInBrowser('credit and stock count every order once', () => {
   test('orders that are still drafts the next day go on counting, until the office calls them posted', async () => {
     await order('Draft Deli', 'Hamper', 5);
     await order('Draft Deli', 'Hamper', 6);
-    const { batch } = exportOrders();
+    const { batch } = exportBatch();
     const books = `${OLD_BOOKS}\nB1,FV-2,${dayIn(0)},1100`;
     await preview('portfolio', books, dayIn(1));
     await expectText(desk, 'Bills 0 of 2 exported orders. 2 still count against credit.');

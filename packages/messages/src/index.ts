@@ -10,3 +10,4 @@ export * from './labels/weekdayWords';
 export * from './message';
 export * from './saying';
 export * from './wording';
+export * from './labels/exportWords';

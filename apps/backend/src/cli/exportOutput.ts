@@ -1,5 +1,5 @@
-import type { Batch, BlockedOrder, CheckItem, ControlTotals, JobProgress } from '@sfr/contract';
-import { AMOUNT_DECIMALS, countOf } from '@sfr/domain';
+import type { BlockedOrder, CheckItem, ControlTotals, JobProgress } from '@sfr/contract';
+import { AMOUNT_DECIMALS, type BatchKind } from '@sfr/domain';
 
 import type { previewExport } from '../services/batches/previewExport';
 import { type FolderOutcome, NOTHING_WRITTEN } from '../services/delivery/exportToFolder';
@@ -19,16 +19,21 @@ export const progressPrinter = (cli: Cli) => {
   };
 };
 
-const totalsOf = (batch: Batch | null): ControlTotals => {
-  const { orders, lines, subtotal, tax, total } = batch ?? toControlTotals(NO_ORDERS);
-  return { orders, lines, subtotal, tax, total };
+const NOUNS = { orders: 'order', payments: 'payment' } as const;
+
+const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const totalsOf = (kind: BatchKind, totals: ControlTotals | null) => {
+  const { orders, lines, subtotal, tax, total } = totals ?? toControlTotals(NO_ORDERS);
+  return kind === 'orders' ? { orders, lines, subtotal, tax, total } : { payments: orders, total };
 };
 
-const describeTotals = ({ orders, lines, ...amounts }: ControlTotals): string => {
+const describeTotals = (kind: BatchKind, { orders, lines, ...amounts }: ControlTotals): string => {
   const [subtotal, tax, total] = [amounts.subtotal, amounts.tax, amounts.total].map((amount) =>
     amount.toFixed(AMOUNT_DECIMALS),
   );
-  return `${countOf(orders, 'order')}, ${countOf(lines, 'line')}, net ${subtotal}, tax ${tax}, total ${total}`;
+  const parts = kind === 'orders' ? [counted(lines, 'line'), `net ${subtotal}`, `tax ${tax}`] : [];
+  return [counted(orders, NOUNS[kind]), ...parts, `total ${total}`].join(', ');
 };
 
 const describeItem = ({ level, message, orders, documents }: CheckItem): string => {
@@ -36,53 +41,71 @@ const describeItem = ({ level, message, orders, documents }: CheckItem): string 
   return `${level}: ${message}${orders > 0 ? ` (document ${documents.join(', ')}${more})` : ''}`;
 };
 
-const reportBlocked = (cli: Cli, blocked: readonly BlockedOrder[]) => {
+const reportBlocked = (cli: Cli, kind: BatchKind, blocked: readonly BlockedOrder[]) => {
   if (blocked.length === 0) return;
   cli.exitCode = EXIT_CODES.ordersLeftWaiting;
-  cli.warn(`${countOf(blocked.length, 'order')} left waiting:`);
+  cli.warn(`${counted(blocked.length, NOUNS[kind])} left waiting:`);
   for (const { document, number, reasons } of blocked) cli.warn(`  ${document} (${number}): ${reasons.join('; ')}`);
 };
 
-export const printOutcome = (cli: Cli, options: JsonOption, { batch, ...outcome }: FolderOutcome) => {
-  const value = { batch: batch?.number ?? null, format: batch?.format ?? null, ...totalsOf(batch), ...outcome };
+export const printOutcome = (cli: Cli, options: JsonOption, kind: BatchKind, { batch, ...outcome }: FolderOutcome) => {
+  const value = { batch: batch?.number ?? null, format: batch?.format ?? null, ...totalsOf(kind, batch), ...outcome };
   if (!batch) {
-    cli.print(options, value, outcome.blocked.length > 0 ? 'No order could be exported.' : 'No orders are waiting.');
-    return reportBlocked(cli, outcome.blocked);
+    cli.print(
+      options,
+      value,
+      outcome.blocked.length > 0 ? `No ${NOUNS[kind]} could be exported.` : `No ${kind} are waiting.`,
+    );
+    return reportBlocked(cli, kind, outcome.blocked);
   }
   const paths = [outcome.customersFile ?? [], outcome.files].flat();
   const notes = outcome.checkItems.map(describeItem);
-  const heading = `Batch ${batch.number} (${batch.format}): ${describeTotals(batch)}`;
+  const heading = `Batch ${batch.number} (${batch.format}): ${describeTotals(kind, batch)}`;
   cli.print(options, value, [heading, ...paths, ...notes].join('\n'));
   if (outcome.resumed) {
-    cli.warn(`Batch ${batch.number} had never been delivered, so it came first. Export again for the waiting orders.`);
+    cli.warn(`Batch ${batch.number} had never been delivered, so it came first. Export again for the waiting ${kind}.`);
   }
   if (batch.voidedOrders > 0) {
-    cli.warn(`These files hold ${countOf(batch.voidedOrders, 'voided order')}, which another batch may hold too.`);
+    cli.warn(
+      `These files hold ${counted(batch.voidedOrders, `voided ${NOUNS[kind]}`)}, which another batch may hold too.`,
+    );
   }
-  reportBlocked(cli, outcome.blocked);
+  reportBlocked(cli, kind, outcome.blocked);
 };
 
-export const printPreview = (cli: Cli, options: JsonOption, preview: Awaited<ReturnType<typeof previewExport>>) => {
+export const printPreview = (
+  cli: Cli,
+  options: JsonOption,
+  kind: BatchKind,
+  preview: Awaited<ReturnType<typeof previewExport>>,
+) => {
   const { format, ready, items, blocked, undelivered, roundingDifference } = preview;
-  const value = { batch: null, format, ...ready, ...NOTHING_WRITTEN, blocked, checkItems: items, roundingDifference };
-  const heading = `An export to ${format} would take ${describeTotals(ready)}`;
+  const value = {
+    batch: null,
+    format,
+    ...totalsOf(kind, ready),
+    ...NOTHING_WRITTEN,
+    blocked,
+    checkItems: items,
+    roundingDifference,
+  };
+  const heading = `An export to ${format} would take ${describeTotals(kind, ready)}`;
   cli.print(
     options,
     { ...value, undelivered: undelivered?.number ?? null },
     [heading, ...items.map(describeItem)].join('\n'),
   );
   if (undelivered) cli.warn(`Batch ${undelivered.number} has never been delivered, and would come first.`);
-  reportBlocked(cli, blocked);
+  reportBlocked(cli, kind, blocked);
 };
 
 export const printVoid = (
   cli: Cli,
   options: JsonOption,
-  batch: number,
-  result: { freed: ControlTotals; warning: string },
+  result: { kind: BatchKind; batch: number; freed: ControlTotals; warning: string },
 ) => {
-  const { freed, warning } = result;
-  const value = { batch, ...freed, ...NOTHING_WRITTEN, blocked: [], warning };
-  cli.print(options, value, `Freed from batch ${batch}: ${describeTotals(freed)}`);
+  const { kind, batch, freed, warning } = result;
+  const value = { batch, ...totalsOf(kind, freed), ...NOTHING_WRITTEN, blocked: [], warning };
+  cli.print(options, value, `Freed from batch ${batch}: ${describeTotals(kind, freed)}`);
   cli.warn(warning);
 };

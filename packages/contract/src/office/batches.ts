@@ -1,11 +1,17 @@
-import { BATCH_STATUSES, LIMITS } from '@sfr/domain';
+import { BATCH_STATUSES, LIMITS, BATCH_KINDS } from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { amountSchema, daySchema, instantSchema, messageSchema } from '../primitives';
 
-import { endpoint, FILE, pageOf, pageQuery, wholeNumberParam } from './endpoint';
-import { blockedOrderSchema, checkItemSchema, controlTotalsSchema, exportCheckSchema } from './exportCheck';
+import { endpoint, FILE, pageOf, pageQuery, wholeNumberParam, flagParam } from './endpoint';
+import {
+  blockedOrderSchema,
+  checkItemSchema,
+  controlTotalsSchema,
+  exportCheckSchema,
+  documentNamesSchema,
+} from './exportCheck';
 import { jobStartedSchema } from './jobs';
 
 /** The most orders in a batch that is answered as JSON. */
@@ -15,6 +21,7 @@ const MAX_VOIDED_AT_ONCE = 100_000;
 
 export const batchSchema = controlTotalsSchema.extend({
   number: z.number(),
+  kind: z.enum(BATCH_KINDS),
   status: z.enum(BATCH_STATUSES),
   createdAt: instantSchema,
   createdBy: z.string(),
@@ -30,7 +37,7 @@ export const batchSchema = controlTotalsSchema.extend({
 
 export const batchFileSchema = z.object({
   number: z.number(),
-  kind: z.enum(['orders', 'customers']),
+  kind: z.enum([...BATCH_KINDS, 'customers']),
   name: z.string(),
   size: z.number(),
   sha256: z.string(),
@@ -46,13 +53,19 @@ const batchVoidSchema = z.object({
   at: instantSchema,
   by: z.string(),
   reason: z.string(),
+  why: messageSchema,
   orders: z.number(),
   total: amountSchema,
   /** The first few of the orders that it freed. */
   documents: z.array(z.number()),
 });
 
+/** Whoever has said that they have a batch's files, the earliest first. */
+const holdersSchema = z.array(z.object({ by: z.string(), at: instantSchema }));
+
 export const batchDetailSchema = batchSchema.extend({
+  holders: holdersSchema,
+  names: documentNamesSchema,
   formatLabel: z.string(),
   documentPrefix: z.string(),
   /** What the target does when it is given the same orders again. */
@@ -64,10 +77,13 @@ export const batchDetailSchema = batchSchema.extend({
   checkItems: z.array(checkItemSchema),
 });
 
+const kindSchema = z.enum(BATCH_KINDS).optional().describe('`orders` when left out');
+
 export const exportRequestSchema = z.object({
+  kind: kindSchema,
   /** The profile's, when left out. */
   format: z.string().max(LIMITS.nameLength).optional(),
-  /** Only orders dated up to this day. */
+  /** Only what is dated up to this day. */
   to: daySchema.optional(),
   seller: z.string().max(LIMITS.codeLength).optional(),
 });
@@ -93,6 +109,10 @@ export const voidRequestSchema = z.object({
 
 const batchParams = z.object({ batch: wholeNumberParam });
 
+const downloadQuery = z.object({
+  willAcknowledge: flagParam.optional().describe('The download does not count as delivered until it is acknowledged'),
+});
+
 export const batchesApi = {
   check: endpoint({
     method: 'GET',
@@ -100,12 +120,16 @@ export const batchesApi = {
     summary: 'What an export would take, and what its target would refuse or distort. Nothing changes',
     access: ['read', 'billing'],
     query: exportRequestSchema,
-    answer: exportCheckSchema.extend({ undelivered: batchSchema.nullable(), held: z.number() }),
+    answer: exportCheckSchema.extend({
+      undelivered: batchSchema.nullable(),
+      held: z.number(),
+      names: documentNamesSchema,
+    }),
   }),
   start: endpoint({
     method: 'POST',
     path: '/batches',
-    summary: 'Export the waiting orders to files, as a job whose result is `{ batch, resumed, blocked }`',
+    summary: 'Export the waiting orders or payments to files, as a job whose result is `{ batch, resumed, blocked }`',
     access: 'billing',
     body: exportRequestSchema,
     answer: jobStartedSchema,
@@ -121,6 +145,7 @@ export const batchesApi = {
     answer: exportOutcomeSchema.extend({
       customers: z.array(z.unknown()).describe('Customers that sellers created or edited. Store these first'),
       orders: z.array(z.unknown()).describe('As in a file of the json format'),
+      payments: z.array(z.unknown()).optional().describe('The same, for `kind: payments`'),
     }),
   }),
   acknowledge: endpoint({
@@ -129,14 +154,15 @@ export const batchesApi = {
     summary: 'Record that accounting has the batch. It can be repeated',
     access: 'billing',
     params: batchParams,
-    answer: batchSchema,
+    query: z.object({ file: wholeNumberParam.optional().describe('Only this file has arrived') }),
+    answer: batchSchema.extend({ holders: holdersSchema }),
   }),
   list: endpoint({
     method: 'GET',
     path: '/batches',
     summary: 'The batches with their control totals, newest first',
     access: ['read', 'billing'],
-    query: z.object(pageQuery),
+    query: z.object({ kind: kindSchema, ...pageQuery }),
     answer: pageOf(batchSchema),
   }),
   get: endpoint({
@@ -153,6 +179,7 @@ export const batchesApi = {
     summary: "A batch's only file, or all of its files as one zip",
     access: 'billing',
     params: batchParams,
+    query: downloadQuery,
     answer: FILE,
   }),
   downloadFile: endpoint({
@@ -161,12 +188,13 @@ export const batchesApi = {
     summary: 'One file of a batch, by its number',
     access: 'billing',
     params: batchParams.extend({ file: wholeNumberParam }),
+    query: downloadQuery,
     answer: FILE,
   }),
   void: endpoint({
     method: 'POST',
     path: '/batches/:batch/voids',
-    summary: 'Free a whole batch, or chosen files or orders of it, to be exported anew',
+    summary: 'Free a whole batch, or chosen files, orders or payments of it, to be exported anew',
     access: 'manage',
     params: batchParams,
     body: voidRequestSchema,

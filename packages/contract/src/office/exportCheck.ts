@@ -4,7 +4,7 @@ import { amountSchema, messageSchema } from '../primitives';
 
 import { formatFindingSchema } from './layouts';
 
-/** What a batch, a selection of orders or a check adds up to. */
+/** What a batch, a selection or a check adds up to. Payments are counted in `orders`, and have no lines or tax. */
 export const controlTotalsSchema = z.object({
   orders: z.number(),
   lines: z.number(),
@@ -38,6 +38,9 @@ export const blockedOrderSchema = z.object({
   reasons: z.array(z.string()),
   whys: z.array(messageSchema),
 });
+
+/** What each document that an answer mentions is called: an order's name, or a payment's receipt. */
+export const documentNamesSchema = z.record(z.string(), z.string());
 
 export const exportCheckSchema = z.object({
   format: z.string(),

@@ -1,4 +1,4 @@
-import { LIMITS, ORDER_ACTIONS, ORDER_STATES } from '@sfr/domain';
+import { LIMITS, ORDER_ACTIONS, ORDER_STATES, BILLING_STANDINGS, EXPORT_STANDINGS } from '@sfr/domain';
 import * as z from 'zod';
 
 import { amountSchema, daySchema, instantSchema, messageSchema, unitPriceSchema } from '../primitives';
@@ -35,6 +35,9 @@ export const officeOrderSchema = z.object({
   priceDiffers: z.boolean(),
   /** An imported invoice has named it. */
   invoiced: z.boolean(),
+  invoiceNumber: z.string().nullable(),
+  /** That invoice's amount, where it is less than the order's total. */
+  billedForLess: amountSchema.nullable(),
 });
 
 const officeOrderLineSchema = z.object({
@@ -55,6 +58,7 @@ const orderEventSchema = z.object({
   at: instantSchema,
   by: z.string(),
   reason: z.string().nullable(),
+  why: messageSchema.nullable(),
   batch: z.number().nullable(),
 });
 
@@ -75,6 +79,8 @@ export const orderFilterSchema = z.object({
   batch: wholeNumberParam.optional(),
   /** Only exported orders that no imported invoice has named. */
   uninvoiced: flagParam.optional(),
+  /** Only exported orders that stand so with accounting. The `marked` ones are `billed` too. */
+  billing: z.enum([...BILLING_STANDINGS, 'marked']).optional(),
 });
 
 export const orderActionSchema = z.object({
@@ -89,8 +95,24 @@ export const reconciliationSchema = z.object({
   states: z.array(controlTotalsSchema.extend({ state: z.enum(ORDER_STATES) })),
   /** The period's part of each batch, and under null the orders marked as billed. They add up to the exported state. */
   batches: z.array(controlTotalsSchema.extend({ batch: z.number().nullable() })),
-  /** Exported orders that no imported invoice has named. Null while no portfolio has carried order numbers. */
+  /** Exported orders that no imported invoice has named. Null until a portfolio is imported. */
   uninvoiced: controlTotalsSchema.nullable(),
+  /** They add up to the exported state. `difference` is how much less than its orders accounting billed. */
+  billing: z.array(controlTotalsSchema.extend({ standing: z.enum(BILLING_STANDINGS), difference: amountSchema })),
+  /** Orders that the period leaves out because they are dated after today. */
+  postdated: controlTotalsSchema,
+});
+
+const paymentTotalsSchema = z.object({ payments: z.number(), total: amountSchema });
+
+export const paymentReconciliationSchema = z.object({
+  received: paymentTotalsSchema,
+  /** They add up to what was received. */
+  standings: z.array(paymentTotalsSchema.extend({ standing: z.enum(EXPORT_STANDINGS) })),
+  /** The period's part of each batch. They add up to the exported and the reversed. */
+  batches: z.array(paymentTotalsSchema.extend({ batch: z.number() })),
+  /** Exported payments that no imported portfolio has shown yet. */
+  unshown: paymentTotalsSchema,
 });
 
 /** `blocked` is a waiting order that the check keeps out of an export in the profile's format. */
@@ -133,6 +155,14 @@ export const ordersApi = {
     query: orderFilterSchema.pick({ from: true, to: true }),
     answer: reconciliationSchema,
   }),
+  reconcilePayments: endpoint({
+    method: 'GET',
+    path: '/reconciliation/payments',
+    summary: 'What became of the payments dated in a period, in count and money',
+    access: 'read',
+    query: orderFilterSchema.pick({ from: true, to: true }),
+    answer: paymentReconciliationSchema,
+  }),
 };
 
 export type OfficeOrder = z.infer<typeof officeOrderSchema>;
@@ -141,3 +171,4 @@ export type OrderEvent = z.infer<typeof orderEventSchema>;
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 export type OrderActionRequest = z.infer<typeof orderActionSchema>;
 export type Reconciliation = z.infer<typeof reconciliationSchema>;
+export type PaymentReconciliation = z.infer<typeof paymentReconciliationSchema>;

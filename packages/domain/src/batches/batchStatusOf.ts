@@ -3,8 +3,8 @@ export const BATCH_STATUSES = ['undelivered', 'delivered', 'partly_voided', 'voi
 export type BatchStatus = (typeof BATCH_STATUSES)[number];
 
 /** Undelivered beats partly voided, because it is the one that needs somebody to act. */
-export const batchStatusOf = (batch: { orders: number; voidedOrders: number; deliveredAt: string | null }) => {
-  if (batch.voidedOrders === batch.orders) return 'voided';
+export const batchStatusOf = (batch: { voided: number; voidedOrders: number; deliveredAt: string | null }) => {
+  if (batch.voided) return 'voided';
   if (batch.deliveredAt === null) return 'undelivered';
   return batch.voidedOrders > 0 ? 'partly_voided' : 'delivered';
 };

@@ -93,4 +93,93 @@ export const exportCodes = defineWords({
     en: 'Customers {code} and {other} both go out under the code "{shared}", so accounting keeps them as one account',
     es: 'Los clientes {code} y {other} salen con el código "{shared}", así que contabilidad los lleva en una sola cuenta',
   },
+  payment_already_shown: {
+    en: 'The imported books already show the payment. Exporting it may record it twice: mark it as posted instead.',
+    es: 'La cartera importada ya muestra el abono. Si lo exporta, puede registrarse dos veces: márquelo como contabilizado.',
+  },
+  payment_exported_before: {
+    en: 'Accounting may have the payment from an earlier batch. {secondImport}',
+    es: 'Contabilidad puede tener el abono de un lote anterior. {secondImport}',
+  },
+  payment_in_closed_books: {
+    en: 'The books are closed through {closed, date, day}. The payment keeps its date and is posted on {posted, date, day}.',
+    es: 'La contabilidad está cerrada hasta el {closed, date, day}. El abono conserva su fecha y se contabiliza el {posted, date, day}.',
+  },
+  payment_of_new_customer: {
+    en: '{name} ({code}) is a new customer that accounting does not have yet. Export the orders first: the customers file goes with them.',
+    es: '{name} ({code}) es un cliente nuevo que contabilidad aún no tiene. Exporte primero los pedidos: con ellos va el archivo de clientes.',
+  },
+  customer_kept_back: {
+    en: 'Customer {code} stays out of the customers file. {why}',
+    es: 'El cliente {code} queda fuera del archivo de clientes. {why}',
+  },
+
+  export_checking: { en: 'Checking {kind}', es: 'Revisando los {kind, select, orders {pedidos} other {abonos}}' },
+  export_writing: { en: 'Writing {kind}', es: 'Escribiendo los {kind, select, orders {pedidos} other {abonos}}' },
+  export_waiting: { en: 'Waiting for the export of batch {batch}', es: 'Esperando la exportación del lote {batch}' },
+  export_downloading: { en: 'Downloading', es: 'Descargando' },
+  no_such_batch: { en: 'There is no batch {batch}', es: 'No existe el lote {batch}' },
+  no_such_batch_file: { en: 'Batch {batch} has no file {file}', es: 'El lote {batch} no tiene el archivo {file}' },
+  no_such_order: {
+    en: 'There is no order with the document number {document}',
+    es: 'No existe un pedido con el número de documento {document}',
+  },
+  batch_was_voided: {
+    en: 'Batch {batch} was voided, and its {kind} will come in another batch',
+    es: 'El lote {batch} se anuló, y sus {kind, select, orders {pedidos} other {abonos}} saldrán en otro lote',
+  },
+  batch_already_voided: { en: 'Batch {batch} is already voided', es: 'El lote {batch} ya está anulado' },
+  files_already_voided: { en: 'Those files are already voided', es: 'Esos archivos ya están anulados' },
+  batch_not_delivered: {
+    en: 'Batch {batch} has not been delivered, so it can only be voided whole',
+    es: 'El lote {batch} no se ha entregado, así que solo se puede anular completo',
+  },
+  not_in_batch: {
+    en: '{kind, select, orders {Order} other {Payment}} {document} is not in batch {batch}',
+    es: 'El {kind, select, orders {pedido} other {abono}} {document} no está en el lote {batch}',
+  },
+  batch_in_use: {
+    en: 'An export is working on batch {batch}. Try again when it has finished',
+    es: 'Una exportación está trabajando en el lote {batch}. Inténtelo de nuevo cuando termine',
+  },
+  batch_taken_over: {
+    en: 'Batch {batch} was taken over or voided while this export was stalled',
+    es: 'Otra exportación tomó el lote {batch}, o se anuló, mientras esta estaba detenida',
+  },
+  batch_too_large_to_zip: {
+    en: 'Batch {batch} is too large for one zip. Write it to a folder with "sfr export again"',
+    es: 'El lote {batch} es demasiado grande para un zip. Escríbalo en una carpeta con "sfr export again"',
+  },
+  batch_too_large_to_take: {
+    en: 'Batch {batch} is undelivered and has {count} {kind}. Download its files, or void it to take its {kind} in smaller batches',
+    es: 'El lote {batch} no se ha entregado y tiene {count} {kind, select, orders {pedidos} other {abonos}}. Descargue sus archivos, o anúlelo para tomarlos en lotes más pequeños',
+  },
+  voided_by_restore: {
+    en: 'Not delivered when the backup was made. Its {kind} are held, since it may have been since',
+    es: 'No se había entregado cuando se hizo la copia de seguridad. Sus {kind, select, orders {pedidos} other {abonos}} quedan retenidos, porque pudo entregarse después',
+  },
+  cancel_needs_reason: {
+    en: 'Give the reason for cancelling: the seller sees it',
+    es: 'Indique el motivo de la cancelación: el vendedor lo verá',
+  },
+  order_never_exported: {
+    en: 'Order {name} was never exported, so accounting cannot have it',
+    es: 'El pedido {name} nunca se exportó, así que contabilidad no puede tenerlo',
+  },
+  order_in_batch: {
+    en: 'Order {name} is in batch {batch}. Void it there before it is {done}',
+    es: 'El pedido {name} está en el lote {batch}. Anúlelo allí para que pueda quedar {done}',
+  },
+  order_already_so: { en: 'Order {name} is already {state}', es: 'El pedido {name} ya está {state}' },
+  order_in_other_state: {
+    en: 'Order {name} is {state}, so it cannot be {done}',
+    es: 'El pedido {name} está {state}, así que no puede quedar {done}',
+  },
+  being_waiting: { en: 'waiting', es: 'en espera' },
+  being_held: { en: 'held', es: 'retenido' },
+  being_exported: { en: 'exported', es: 'exportado' },
+  being_withdrawn: { en: 'withdrawn', es: 'retirado' },
+  being_cancelled: { en: 'cancelled', es: 'cancelado' },
+  being_released: { en: 'released', es: 'liberado' },
+  being_billed: { en: 'marked as billed', es: 'marcado como facturado' },
 });

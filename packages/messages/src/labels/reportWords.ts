@@ -90,4 +90,7 @@ export const groupingWords = defineWords({
   batch: { en: 'Batch', es: 'Lote' },
   order: { en: 'Order', es: 'Pedido' },
   uninvoiced: { en: 'Uninvoiced', es: 'Sin facturar' },
+  billing: { en: 'Billing', es: 'Facturación' },
+  short: { en: 'Billed for less', es: 'Facturado por menos' },
+  payment: { en: 'Payments', es: 'Abonos' },
 });

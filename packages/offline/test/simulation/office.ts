@@ -1,6 +1,6 @@
 import type { ImportKind, MasterRecord } from '@sfr/contract';
 
-import { exportOrders } from '../../../../apps/backend/src/services/batches/exportOrders';
+import { exportBatch } from '../../../../apps/backend/src/services/batches/exportBatch';
 import { voidBatch } from '../../../../apps/backend/src/services/batches/voidBatch';
 import { changeCompany, companyToday } from '../../../../apps/backend/src/services/companies';
 import { markDelivered } from '../../../../apps/backend/src/services/delivery/delivery';
@@ -56,7 +56,7 @@ export const importStock = async (history: History, company: Company, figures: [
 };
 
 export const exportWaiting = async ({ world: { backend } }: History, company: Company) => {
-  const { batch } = await exportOrders(backend, company, {
+  const { batch } = await exportBatch(backend, company, {
     by: BY,
     handOver: (made) => markDelivered(backend, made, BY),
   });

@@ -1,9 +1,11 @@
 import { ordersApi } from '@sfr/contract';
 
+import { companyToday } from '../../services/companies';
 import { actOnOrders } from '../../services/orders/actOnOrders';
 import { getOrderDetail } from '../../services/orders/getOrderDetail';
 import { listOrders } from '../../services/orders/listOrders';
 import { reconcile } from '../../services/reconciliation/reconcile';
+import { reconcilePayments } from '../../services/reconciliation/reconcilePayments';
 
 import { handle, type Handler } from './handle';
 
@@ -16,6 +18,9 @@ export const orderHandlers: Handler[] = [
     orders: await actOnOrders(backend, company, body, actor.name),
   })),
   handle(ordersApi.reconcile, ({ backend, company, query }) =>
-    backend.db.read((sql) => reconcile(sql, company.id, query)),
+    backend.db.read((sql) => reconcile(sql, company.id, query, companyToday(backend, company))),
+  ),
+  handle(ordersApi.reconcilePayments, ({ backend, company, query }) =>
+    backend.db.read((sql) => reconcilePayments(sql, company.id, query)),
   ),
 ];

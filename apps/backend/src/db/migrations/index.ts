@@ -20,6 +20,7 @@ import * as exportProfile from './017-export-profile';
 import * as payments from './018-payments';
 import * as customerEdits from './019-customer-edits';
 import * as phones from './020-phones';
+import * as paymentBatches from './021-payment-batches';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '018-payments': payments,
   '019-customer-edits': customerEdits,
   '020-phones': phones,
+  '021-payment-batches': paymentBatches,
 };

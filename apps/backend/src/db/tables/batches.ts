@@ -1,6 +1,15 @@
-import type { Cents, Day, Instant, OrderAction } from '@sfr/domain';
+import { type Cents, type Day, type Instant, type OrderAction, type BatchKind } from '@sfr/domain';
 
 import type { Flag } from '../columns';
+
+/** An order or payment that a batch took. `voiding` is the number of the void that freed it. */
+interface Taken {
+  companyId: string;
+  batch: number;
+  document: number;
+  customerId: string;
+  voiding: number | null;
+}
 
 export interface BatchTables {
   /** The profile is one JSON value. A company without a row has the defaults. */
@@ -9,9 +18,11 @@ export interface BatchTables {
   /** What accounting calls a customer (by id) or a product (by code). Blank means the same as here. */
   accountingNames: { companyId: string; kind: 'customer' | 'product'; id: string; code: string; name: string };
 
+  /** Both kinds share one series of numbers. In a batch of payments, `orders` counts those, and has no lines or tax. */
   batches: {
     companyId: string;
     number: number;
+    kind: BatchKind;
     /** In the company's time zone. */
     day: Day;
     createdAt: Instant;
@@ -40,10 +51,15 @@ export interface BatchTables {
     leasedUntil: Instant | null;
     voidedOrders: number;
     voidedCents: Cents;
+    /** Nothing in it stands. */
+    voided: Flag;
   };
 
-  /** Every order that a batch took. `voiding` is the number of the void that freed it. */
-  batchOrders: { companyId: string; batch: number; document: number; customerId: string; voiding: number | null };
+  batchOrders: Taken;
+  batchPayments: Taken;
+
+  /** Whoever has a batch's files, or some of them, and since when. */
+  batchHolders: { companyId: string; batch: number; by: string; at: Instant };
 
   /** The customers of a batch as they were at the claim: those of its orders, and those of its customers file. */
   batchCustomers: {
@@ -62,7 +78,7 @@ export interface BatchTables {
     batch: number;
     /** From 1. */
     number: number;
-    kind: 'orders' | 'customers';
+    kind: BatchKind | 'customers';
     name: string;
     mediaType: string;
     start: number;
@@ -85,6 +101,8 @@ export interface BatchTables {
     at: Instant;
     by: string;
     reason: string;
+    /** JSON: the reason as a message, where no person typed it. */
+    why: string | null;
     orders: number;
     totalCents: Cents;
   };

@@ -13,7 +13,8 @@ export const findFiles = async (sql: Sql, companyId: string, batch: number, path
   const numbers = new Map(files.map((file) => [file.name, file.number]));
   return paths.map((given) => {
     const number = numbers.get(path.basename(given));
-    if (number === undefined) throw notFound(`Batch ${batch} has no file "${path.basename(given)}"`);
+    if (number === undefined)
+      throw notFound({ code: 'no_such_batch_file', params: { batch, file: `"${path.basename(given)}"` } });
     return number;
   });
 };

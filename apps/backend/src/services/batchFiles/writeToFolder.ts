@@ -3,6 +3,8 @@ import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { plainText } from '@sfr/messages';
+
 import { conflict } from '../../errors';
 
 export interface OutgoingFile {
@@ -23,7 +25,10 @@ const missingFrom = async (folder: string, files: readonly OutgoingFile[]): Prom
     const target = path.join(folder, file.name);
     if (!existsSync(target)) missing.push(file);
     else if ((await checksumOf(target)) !== file.sha256) {
-      throw conflict('file_exists', `${target} exists with other content. Move it away, or choose another folder`);
+      throw conflict(
+        'file_exists',
+        plainText(`${target} exists with other content. Move it away, or choose another folder`),
+      );
     }
   }
   return missing;

@@ -1,5 +1,5 @@
 import type { Batch, CheckItem } from '@sfr/contract';
-import { batchStatusOf, fromCents } from '@sfr/domain';
+import { batchStatusOf, fromCents, type BatchKind } from '@sfr/domain';
 import type { FormatContext } from '@sfr/exchange';
 import { knownOr } from '@sfr/messages';
 
@@ -18,25 +18,35 @@ export interface BatchSettings extends FormatContext {
   products: [productCode: string, BatchProduct][];
 }
 
-export const selectBatches = (sql: Sql, companyId: string) =>
+const selectBatches = (sql: Sql, companyId: string) =>
   sql
     .selectFrom('batches')
-    .select(['companyId', 'number', 'day', 'createdAt', 'createdBy', 'format', 'currency', 'firstDate', 'lastDate'])
+    .select([
+      'companyId',
+      'number',
+      'kind',
+      'day',
+      'createdAt',
+      'createdBy',
+      'format',
+      'currency',
+      'firstDate',
+      'lastDate',
+    ])
     .select(['orders', 'lines', 'subtotalCents', 'taxCents', 'totalCents', 'voidedOrders', 'voidedCents'])
-    .select(['renderingId', 'deliveredAt', 'deliveredBy', 'deliveredWriteNumber', 'leaseId', 'leasedUntil'])
+    .select(['renderingId', 'deliveredAt', 'deliveredBy', 'deliveredWriteNumber', 'leaseId', 'leasedUntil', 'voided'])
     .where('companyId', '=', companyId);
 
 export const getBatchRow = async (sql: Sql, companyId: string, number: number): Promise<BatchRow> => {
   const row = await selectBatches(sql, companyId).where('number', '=', number).executeTakeFirst();
-  if (!row) throw notFound(`There is no batch ${number}`);
+  if (!row) throw notFound({ code: 'no_such_batch', params: { batch: number } });
   return row;
 };
 
 /** Batches that stand and were never written, downloaded or acknowledged, oldest first. */
-export const undeliveredBatches = (sql: Sql, companyId: string): Promise<BatchRow[]> =>
+export const undeliveredBatches = (sql: Sql, companyId: string, kind?: BatchKind): Promise<BatchRow[]> =>
   selectBatches(sql, companyId)
-    .where('deliveredAt', 'is', null)
-    .whereRef('voidedOrders', '<', 'orders')
+    .where((eb) => eb.and({ kind, deliveredAt: null, voided: 0 }))
     .orderBy('number')
     .execute();
 
@@ -60,6 +70,7 @@ export const readCheckItems = async (sql: Sql, batch: BatchRow): Promise<CheckIt
 
 export const toBatch = (row: BatchRow): Batch => ({
   number: row.number,
+  kind: row.kind,
   status: batchStatusOf(row),
   createdAt: row.createdAt,
   createdBy: row.createdBy,
@@ -75,5 +86,32 @@ export const toBatch = (row: BatchRow): Batch => ({
 });
 
 /** What the names of a batch's files start with. */
-export const baseNameOf = ({ companyId, number }: BatchRow): string =>
-  `${companyId}-batch-${String(number).padStart(5, '0')}`;
+export const baseNameOf = ({ companyId, kind, number }: BatchRow): string =>
+  `${companyId}-${kind === 'orders' ? 'batch' : kind}-${String(number).padStart(5, '0')}`;
+
+export const holdersOf = (sql: Sql, { companyId, number }: BatchKey) =>
+  sql
+    .selectFrom('batchHolders')
+    .select(['by', 'at'])
+    .where((eb) => eb.and({ companyId, batch: number }))
+    .orderBy('at')
+    .execute();
+
+export const listBatches = async (
+  sql: Sql,
+  companyId: string,
+  query: { kind?: BatchKind; page: number; pageSize: number },
+) => {
+  const { kind = 'orders', page, pageSize } = query;
+  const ofKind = selectBatches(sql, companyId).where('kind', '=', kind);
+  const rows = await ofKind
+    .orderBy('number', 'desc')
+    .limit(pageSize)
+    .offset(page * pageSize)
+    .execute();
+  const { count } = await ofKind
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return { rows: rows.map(toBatch), count };
+};

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import type { OfficeCompany } from '@sfr/contract';
-import { chunksOf } from '@sfr/domain';
+import { chunksOf, type Day } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -10,69 +10,56 @@ import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import { companyToday } from '../companies';
 import { changedCustomerIds } from '../exportCheck/parties';
-import { SUMMED_ORDERS } from '../orders/controlTotals';
-import { keptName } from '../profile/keptName';
 
 import type { BatchSettings } from './batchRows';
+import { type BatchWrite, CONTENTS, selectWritten, sumWritten } from './contents';
 import { type Lease, newLeaseColumns } from './lease';
 import type { ExportPlan } from './planExport';
 
-const ORDERS_PER_STATEMENT = 2_000;
+const DOCUMENTS_PER_STATEMENT = 2_000;
 
-interface Claim {
-  companyId: string;
-  batch: number;
-  writeNumber: number;
-}
-
-/** Takes the planned orders that nobody has touched since the check: not withdrawn, held or taken by another export. */
-const claimOrders = async (sql: Sql, { companyId, batch, writeNumber }: Claim, plan: ExportPlan) => {
+/** Takes the planned documents that nobody has touched since the check: not withdrawn, held or taken by another export. */
+const claimDocuments = async (sql: Sql, claim: BatchWrite, plan: ExportPlan) => {
+  const { companyId, batch, writeNumber } = claim;
+  const contents = CONTENTS[plan.kind];
   const changed = await sql
-    .selectFrom('orders')
+    .selectFrom(contents.table)
     .select('document')
     .where('companyId', '=', companyId)
     .where('writeNumber', '>', plan.writeNumber)
     .execute();
-  const touched = new Set(changed.map((order) => order.document));
+  const touched = new Set(changed.map(({ document }) => document));
   const untouched = plan.documents.filter((document) => !touched.has(document));
 
-  for (const documents of chunksOf(untouched, ORDERS_PER_STATEMENT)) {
-    await sql
-      .updateTable('orders')
-      .set({ state: 'exported', batch, everExported: 1, writeNumber })
-      .set({ exportedName: keptName(plan.context.profile.documentPrefix) })
-      .where('companyId', '=', companyId)
-      .where('state', '=', 'waiting')
-      .where(isAnyOf(sql, 'document', documents))
-      .execute();
+  for (const documents of chunksOf(untouched, DOCUMENTS_PER_STATEMENT)) {
+    await contents.claim(sql, claim, documents, plan.context);
     await letOthersRun();
   }
 
-  // No other write has this number.
-  const claimed = sql.selectFrom('orders').where((eb) => eb.and({ companyId, writeNumber }));
+  const claimed = selectWritten(sql, plan.kind, companyId, writeNumber);
   await sql
-    .insertInto('batchOrders')
+    .insertInto(contents.taken)
     .columns(['companyId', 'batch', 'document', 'customerId'])
     .expression(claimed.select(['companyId', 'batch', 'document', 'customerId']))
     .execute();
-  const totals = await claimed
-    .select(SUMMED_ORDERS)
-    .select(({ fn }) => [fn.min('date').as('firstDate'), fn.max('date').as('lastDate')])
+  const dates = await claimed
+    .select(({ fn }) => [fn.min<Day | null>('date').as('firstDate'), fn.max<Day | null>('date').as('lastDate')])
     .executeTakeFirstOrThrow();
   const customers = await sql
-    .selectFrom('batchOrders')
+    .selectFrom(contents.taken)
     .select('customerId')
     .distinct()
     .where((eb) => eb.and({ companyId, batch }))
     .execute();
-  return { totals, customerIds: new Set(customers.map((order) => order.customerId)) };
+  const totals = await sumWritten(sql, plan.kind, companyId, writeNumber);
+  return { totals, ...dates, customerIds: new Set(customers.map(({ customerId }) => customerId)) };
 };
 
-/** A customer who was edited again since the check stays marked, so that the next batch carries that edit. */
-const claimCustomers = async (sql: Sql, claim: Claim, plan: ExportPlan, ordering: ReadonlySet<string>) => {
+/** A customer who was edited again since the check stays marked, so that the next batch carries that edit. Answers how many it carries. */
+const claimCustomers = async (sql: Sql, claim: BatchWrite, plan: ExportPlan, ordering: ReadonlySet<string>) => {
   const { companyId, batch } = claim;
-  const stillChanged = await changedCustomerIds(sql, companyId);
-  const carried = new Set(stillChanged.filter((id) => plan.customers.get(id)?.inCustomersFile));
+  const stillChanged = new Set(plan.carriedIds.length > 0 ? await changedCustomerIds(sql, companyId) : []);
+  const carried = new Set(plan.carriedIds.filter((id) => stillChanged.has(id)));
   const rows = [...plan.customers]
     .filter(([id]) => ordering.has(id) || carried.has(id))
     .map(([customerId, customer]) => {
@@ -87,11 +74,12 @@ const claimCustomers = async (sql: Sql, claim: Claim, plan: ExportPlan, ordering
     .where(isAnyOf(sql, 'id', carried))
     .where('writeNumber', '<=', plan.writeNumber)
     .execute();
+  return carried.size;
 };
 
 /**
  * Makes the batch in one transaction, with all that its files are made from, and leases it to the caller. Null when
- * none of the planned orders is left.
+ * nothing that was planned is left.
  */
 export const claimBatch = (backend: Backend, company: OfficeCompany, plan: ExportPlan, by: string) => {
   const settings: BatchSettings = { ...plan.context, products: [...plan.products] };
@@ -108,10 +96,11 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
       .where('id', '=', companyId)
       .executeTakeFirstOrThrow();
     const claim = { companyId, batch: lastBatch + 1, writeNumber };
-    const { totals, customerIds } = await claimOrders(sql, claim, plan);
-    if (totals.orders === 0) return null;
+    const { totals, firstDate, lastDate, customerIds } = await claimDocuments(sql, claim, plan);
+    const carried = await claimCustomers(sql, claim, plan, customerIds);
+    if (totals.orders + carried === 0) return null;
 
-    await claimCustomers(sql, claim, plan, customerIds);
+    const day = companyToday(backend, company);
     await sql.updateTable('companies').set({ lastBatch: claim.batch }).where('id', '=', companyId).execute();
     const lease = newLeaseColumns(backend);
     await sql
@@ -119,13 +108,17 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
       .values({
         companyId,
         number: claim.batch,
-        day: companyToday(backend, company),
+        kind: plan.kind,
+        day,
+        firstDate: firstDate ?? day,
+        lastDate: lastDate ?? day,
         createdAt: backend.now().toISOString(),
         createdBy: by,
         format: plan.check.format,
         currency: plan.context.company.currency,
         voidedOrders: 0,
         voidedCents: 0,
+        voided: 0,
         ...totals,
         ...frozen,
         ...lease,

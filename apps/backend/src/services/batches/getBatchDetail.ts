@@ -1,14 +1,15 @@
 import type { BatchDetail, BatchFile } from '@sfr/contract';
 import { fromCents } from '@sfr/domain';
-import { inEnglish } from '@sfr/messages';
+import { inEnglish, plainText } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import { DOCUMENTS_NAMED } from '../exportCheck/createCheckList';
 import { requireFormat } from '../profile/requireFormat';
 
-import { type BatchRow, getBatchRow, readBatchSettings, readCheckItems, toBatch } from './batchRows';
+import { type BatchRow, getBatchRow, readBatchSettings, readCheckItems, toBatch, holdersOf } from './batchRows';
+import { CONTENTS, namesOf } from './contents';
 
-const filesOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promise<BatchFile[]> => {
+const filesOf = async (sql: Sql, { companyId, kind, number: batch }: BatchRow): Promise<BatchFile[]> => {
   const carried = await sql
     .selectFrom('batchCustomers')
     .select('customerId')
@@ -20,12 +21,12 @@ const filesOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promis
     .select(['number', 'kind', 'name', 'size', 'sha256', 'orders', 'firstDocument', 'lastDocument'])
     .select((eb) =>
       eb
-        .selectFrom('batchOrders')
+        .selectFrom(`${CONTENTS[kind].taken} as taken`)
         .select((inner) => inner.fn.countAll<number>().as('count'))
-        .where((inner) => inner.and({ 'batchOrders.companyId': companyId, 'batchOrders.batch': batch }))
-        .whereRef('batchOrders.document', '>=', 'file.firstDocument')
-        .whereRef('batchOrders.document', '<=', 'file.lastDocument')
-        .where('batchOrders.voiding', 'is', null)
+        .where((inner) => inner.and({ 'taken.companyId': companyId, 'taken.batch': batch }))
+        .whereRef('taken.document', '>=', 'file.firstDocument')
+        .whereRef('taken.document', '<=', 'file.lastDocument')
+        .where('taken.voiding', 'is', null)
         .as('standing'),
     )
     .where((eb) => eb.and({ companyId, batch }))
@@ -37,23 +38,28 @@ const filesOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promis
   }));
 };
 
-const voidsOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promise<BatchDetail['voids']> => {
+const voidsOf = async (sql: Sql, { companyId, kind, number: batch }: BatchRow): Promise<BatchDetail['voids']> => {
   const rows = await sql
     .selectFrom('batchVoids')
-    .select(['number', 'at', 'by', 'reason', 'orders', 'totalCents'])
+    .select(['number', 'at', 'by', 'reason', 'why', 'orders', 'totalCents'])
     .where((eb) => eb.and({ companyId, batch }))
     .orderBy('number')
     .execute();
   const voids: BatchDetail['voids'] = [];
   for (const { totalCents, ...row } of rows) {
     const freed = await sql
-      .selectFrom('batchOrders')
+      .selectFrom(CONTENTS[kind].taken)
       .select('document')
       .where((eb) => eb.and({ companyId, batch, voiding: row.number }))
       .orderBy('document')
       .limit(DOCUMENTS_NAMED)
       .execute();
-    voids.push({ ...row, total: fromCents(totalCents), documents: freed.map((order) => order.document) });
+    voids.push({
+      ...row,
+      why: row.why === null ? plainText(row.reason) : JSON.parse(row.why),
+      total: fromCents(totalCents),
+      documents: freed.map((order) => order.document),
+    });
   }
   return voids;
 };
@@ -61,15 +67,24 @@ const voidsOf = async (sql: Sql, { companyId, number: batch }: BatchRow): Promis
 export const getBatchDetail = async (sql: Sql, companyId: string, number: number): Promise<BatchDetail> => {
   const batch = await getBatchRow(sql, companyId, number);
   const settings = await readBatchSettings(sql, batch);
-  const { label, secondImport } = requireFormat('orders', batch.format, settings);
+  const { label, secondImport } = requireFormat(batch.kind, batch.format, settings);
+  const files = await filesOf(sql, batch);
+  const voids = await voidsOf(sql, batch);
+  const checkItems = await readCheckItems(sql, batch);
+  const mentioned = [
+    ...files.flatMap(({ firstDocument, lastDocument }) => [firstDocument ?? [], lastDocument ?? []].flat()),
+    ...[...voids, ...checkItems].flatMap(({ documents }) => documents),
+  ];
   return {
     ...toBatch(batch),
     formatLabel: inEnglish(label),
     documentPrefix: settings.profile.documentPrefix,
     secondImport: inEnglish(secondImport),
     secondImportWhy: secondImport,
-    files: await filesOf(sql, batch),
-    voids: await voidsOf(sql, batch),
-    checkItems: await readCheckItems(sql, batch),
+    files,
+    voids,
+    checkItems,
+    holders: await holdersOf(sql, batch),
+    names: await namesOf(sql, batch.kind, companyId, mentioned),
   };
 };

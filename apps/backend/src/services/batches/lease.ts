@@ -39,7 +39,7 @@ const updateLease = (backend: Backend, lease: Lease, columns: { leaseId?: null; 
 export const renewLease = async (backend: Backend, lease: Lease): Promise<void> => {
   const { numUpdatedRows } = await updateLease(backend, lease, { leasedUntil: endOfLease(backend) });
   if (numUpdatedRows === 0n) {
-    throw conflict('batch_taken_over', `Batch ${lease.number} was taken over or voided while this export was stalled`);
+    throw conflict('batch_taken_over', { code: 'batch_taken_over', params: { batch: lease.number } });
   }
 };
 

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { JobProgress } from '@sfr/contract';
+import { type JobProgress, progressOf } from '@sfr/contract';
+import { type BatchKind } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -17,11 +18,12 @@ const POLL_MS = 100;
 export const leaseUndelivered = async (
   backend: Backend,
   companyId: string,
+  kind: BatchKind,
   onProgress?: (progress: JobProgress) => void,
 ): Promise<Lease | null> => {
   const seenInOtherHands = new Set<number>();
   const nextBatch = async (sql: Sql) => {
-    const batches = await undeliveredBatches(sql, companyId);
+    const batches = await undeliveredBatches(sql, companyId, kind);
     for (const batch of batches) if (isLeased(backend, batch)) seenInOtherHands.add(batch.number);
     return batches.find((batch) => batch.leaseId !== null || !seenInOtherHands.has(batch.number));
   };
@@ -42,7 +44,7 @@ export const leaseUndelivered = async (
     const batch = await backend.db.read(nextBatch);
     if (!batch) return null;
     if (isLeased(backend, batch)) {
-      onProgress?.({ step: `Waiting for the export of batch ${batch.number}`, done: 0, total: null });
+      onProgress?.(progressOf({ code: 'export_waiting', params: { batch: batch.number } }));
       await sleep(POLL_MS);
       continue;
     }

@@ -3,17 +3,26 @@ import type { ExportRequest, OfficeCompany } from '@sfr/contract';
 import type { Backend } from '../../backend';
 
 import { toBatch, undeliveredBatches } from './batchRows';
+import { CONTENTS, namesOf } from './contents';
 import { planExport } from './planExport';
 
 /** The check before export, with what else stands in the way. Nothing changes. */
 export const previewExport = ({ db }: Backend, company: OfficeCompany, request: ExportRequest) =>
   db.read(async (sql) => {
-    const { check } = await planExport(sql, company, request);
-    const [undelivered] = await undeliveredBatches(sql, company.id);
+    const { kind = 'orders' } = request;
+    const { check } = await planExport(sql, company, kind, request);
+    const [undelivered] = await undeliveredBatches(sql, company.id, kind);
     const { held } = await sql
-      .selectFrom('orders')
+      .selectFrom(CONTENTS[kind].table)
       .select((eb) => eb.fn.countAll<number>().as('held'))
-      .where((eb) => eb.and({ companyId: company.id, state: 'held' }))
+      .where('companyId', '=', company.id)
+      .where(CONTENTS[kind].isHeld)
       .executeTakeFirstOrThrow();
-    return { ...check, undelivered: undelivered ? toBatch(undelivered) : null, held };
+    const names = await namesOf(
+      sql,
+      kind,
+      company.id,
+      check.items.flatMap((item) => item.documents),
+    );
+    return { ...check, undelivered: undelivered ? toBatch(undelivered) : null, held, names };
   });

@@ -6,13 +6,13 @@ import type { Backend } from '../../backend';
 import { exportToFolder } from '../delivery/exportToFolder';
 
 import { claimBatch } from './claimBatch';
-import { exportOrders } from './exportOrders';
+import { exportBatch } from './exportBatch';
 import { LEASE_MS, renewLease } from './lease';
 import { planExport } from './planExport';
 
 type World = Awaited<ReturnType<typeof openExportWorld>>;
 
-const plan = ({ backend, company }: World) => backend.db.read((sql) => planExport(sql, company, {}));
+const plan = ({ backend, company }: World) => backend.db.read((sql) => planExport(sql, company, 'orders', {}));
 
 const outliveLeases = ({ backend, clock }: World) =>
   clock.set(new Date(backend.now().getTime() + LEASE_MS).toISOString());
@@ -62,11 +62,11 @@ describe('exports at once', () => {
     await world.order();
 
     let second;
-    const first = await exportOrders(world.backend, world.company, {
+    const first = await exportBatch(world.backend, world.company, {
       by: 'desk',
       handOver: () =>
         new Promise((hasWaited) => {
-          second = exportOrders(world.backend, world.company, { by: 'job', onProgress: () => hasWaited() });
+          second = exportBatch(world.backend, world.company, { by: 'job', onProgress: () => hasWaited() });
         }),
     });
     expect(first.batch).toMatchObject({ number: 1, status: 'undelivered' });

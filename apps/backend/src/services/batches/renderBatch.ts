@@ -1,13 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import type { JobProgress } from '@sfr/contract';
-import { customersFile, writeFiles } from '@sfr/exchange';
+import { type JobProgress, progressOf } from '@sfr/contract';
+import { customersFile } from '@sfr/exchange';
 
 import type { Database } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { createChunkWriter, type Rendering } from '../batchFiles/chunks';
-import { requireFormat } from '../profile/requireFormat';
 
 import { baseNameOf, type BatchKey, type BatchRow, getBatchRow } from './batchRows';
 import { openFrozenBatch } from './openFrozenBatch';
@@ -25,13 +24,13 @@ interface Piece {
 
 /** The customers file comes first, since accounting needs it first. */
 const piecesOf = async function* (db: Database, batch: BatchRow): AsyncGenerator<Piece> {
-  const { context, changedCustomers, pages } = await openFrozenBatch(db, batch);
+  const { changedCustomers, piecesIn } = await openFrozenBatch(db, batch);
   if (changedCustomers.length > 0) {
     const { name, mediaType, bytes } = customersFile(changedCustomers, baseNameOf(batch));
     yield { file: { kind: 'customers', name, mediaType }, bytes, documents: [], isLast: true };
   }
-  for await (const piece of writeFiles(requireFormat('orders', batch.format, context), pages(), baseNameOf(batch))) {
-    yield { ...piece, file: { kind: 'orders', name: piece.file.name, mediaType: piece.file.mediaType } };
+  for await (const piece of piecesIn(batch.format)) {
+    yield { ...piece, file: { kind: batch.kind, name: piece.file.name, mediaType: piece.file.mediaType } };
   }
 };
 
@@ -52,7 +51,7 @@ const storeFiles = async (
     open.hash.update(bytes);
     open.documents.push(...documents);
     done += documents.length;
-    onProgress?.({ step: 'Writing orders', done, total: batch.orders });
+    onProgress?.(progressOf({ code: 'export_writing', params: { kind: batch.kind } }, done, batch.orders));
     if (!isLast) continue;
     files.push({
       companyId: batch.companyId,

@@ -31,6 +31,7 @@ const batchSeenByAll = async (sql: Sql, companyId: string): Promise<number> => {
     .where('companyId', '=', companyId)
     .where('number', '<=', oldest.batch ?? 0)
     .where((eb) => eb('deliveredWriteNumber', 'is', null).or('deliveredWriteNumber', '>', oldest.writeNumber ?? 0))
+    .where('kind', '=', 'orders')
     .whereRef('voidedOrders', '<', 'orders')
     .orderBy('number')
     .limit(1)

@@ -1,48 +1,58 @@
-import type { Batch } from '@sfr/contract';
-import { batchStatusOf } from '@sfr/domain';
+import { type Instant } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { conflict } from '../../errors';
-import { type BatchKey, getBatchRow, toBatch } from '../batches/batchRows';
+import { insertRows } from '../../db/insertRows';
+import { conflict, notFound } from '../../errors';
+import { type BatchKey, getBatchRow, holdersOf, toBatch } from '../batches/batchRows';
 
-const recordDelivery = (sql: Sql, writeNumber: number, backend: Backend, { companyId, number }: BatchKey, by: string) =>
-  sql
-    .updateTable('batches')
-    .set({ deliveredAt: backend.now().toISOString(), deliveredBy: by, deliveredWriteNumber: writeNumber })
-    .where((eb) => eb.and({ companyId, number }))
-    .where('deliveredAt', 'is', null)
-    .execute();
+interface Receipt {
+  by: string;
+  at: Instant;
+  writeNumber: number;
+}
 
-/** The first delivery is the one on record. */
-export const markDelivered = async (backend: Backend, batch: BatchKey, by: string): Promise<void> => {
-  await backend.db.write(batch.companyId, (sql, writeNumber) => recordDelivery(sql, writeNumber, backend, batch, by));
+/** Answers whether that was the last file that nobody had. */
+const markFile = async (sql: Sql, { companyId, number: batch }: BatchKey, file: number): Promise<boolean> => {
+  const { numUpdatedRows } = await sql
+    .updateTable('batchFiles')
+    .set({ downloaded: 1 })
+    .where((eb) => eb.and({ companyId, batch, number: file }))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw notFound({ code: 'no_such_batch_file', params: { batch, file } });
+  const missing = await sql
+    .selectFrom('batchFiles')
+    .select('number')
+    .where((eb) => eb.and({ companyId, batch, downloaded: 0 }))
+    .limit(1)
+    .executeTakeFirst();
+  return !missing;
 };
 
-/** A batch is delivered once each of its files has been downloaded. */
-export const markFileDownloaded = (backend: Backend, batch: BatchKey, file: number, by: string): Promise<void> =>
-  backend.db.write(batch.companyId, async (sql, writeNumber) => {
-    const ofBatch = { companyId: batch.companyId, batch: batch.number };
-    await sql
-      .updateTable('batchFiles')
-      .set({ downloaded: 1 })
-      .where((eb) => eb.and({ ...ofBatch, number: file }))
-      .execute();
-    const missing = await sql
-      .selectFrom('batchFiles')
-      .select('number')
-      .where((eb) => eb.and({ ...ofBatch, downloaded: 0 }))
-      .limit(1)
-      .executeTakeFirst();
-    if (!missing) await recordDelivery(sql, writeNumber, backend, batch, by);
-  });
+/** A batch is delivered once each of its files has arrived. The first delivery is the one on record. */
+const recordReceipt = async (sql: Sql, key: BatchKey, { by, at, writeNumber }: Receipt, file?: number) => {
+  const { companyId, number } = key;
+  await insertRows(sql, 'batchHolders', [{ companyId, batch: number, by, at }], { key: ['companyId', 'batch', 'by'] });
+  if (file !== undefined && !(await markFile(sql, key, file))) return;
+  await sql
+    .updateTable('batches')
+    .set({ deliveredAt: at, deliveredBy: by, deliveredWriteNumber: writeNumber })
+    .where((eb) => eb.and({ companyId, number, deliveredAt: null }))
+    .execute();
+};
 
-export const acknowledgeBatch = (backend: Backend, key: BatchKey, by: string): Promise<Batch> =>
+/** The whole batch has arrived, or one file of it. */
+export const markDelivered = (backend: Backend, key: BatchKey, by: string, file?: number): Promise<void> =>
+  backend.db.write(key.companyId, (sql, writeNumber) =>
+    recordReceipt(sql, key, { by, at: backend.now().toISOString(), writeNumber }, file),
+  );
+
+export const acknowledgeBatch = (backend: Backend, key: BatchKey, by: string, file?: number) =>
   backend.db.write(key.companyId, async (sql, writeNumber) => {
-    const batch = await getBatchRow(sql, key.companyId, key.number);
-    if (batchStatusOf(batch) === 'voided' && batch.deliveredAt === null) {
-      throw conflict('batch_voided', `Batch ${key.number} was voided, and its orders will come in another batch`);
+    const { kind, voided, deliveredAt } = await getBatchRow(sql, key.companyId, key.number);
+    if (voided && deliveredAt === null) {
+      throw conflict('batch_voided', { code: 'batch_was_voided', params: { batch: key.number, kind } });
     }
-    await recordDelivery(sql, writeNumber, backend, key, by);
-    return toBatch(await getBatchRow(sql, key.companyId, key.number));
+    await recordReceipt(sql, key, { by, at: backend.now().toISOString(), writeNumber }, file);
+    return { ...toBatch(await getBatchRow(sql, key.companyId, key.number)), holders: await holdersOf(sql, key) };
   });

@@ -1,11 +1,12 @@
 import path from 'node:path';
 
-import type { CheckItem, ExportOutcome, OfficeCompany } from '@sfr/contract';
+import { type CheckItem, type ExportOutcome, type OfficeCompany, type Batch } from '@sfr/contract';
+import { plainText } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import { conflict } from '../../errors';
 import { getBatchRow, readCheckItems, toBatch } from '../batches/batchRows';
-import { type Export, exportOrders } from '../batches/exportOrders';
+import { type Export, exportBatch } from '../batches/exportBatch';
 import { renewLease } from '../batches/lease';
 import { renderBatch, type RenderedBatch } from '../batches/renderBatch';
 import { storedFiles } from '../batchFiles/storedFiles';
@@ -19,7 +20,7 @@ export interface Destination {
 }
 
 export interface Written {
-  /** The order files. */
+  /** The files of orders or payments. */
   files: string[];
   customersFile: string | null;
   /** What the check said about the orders in them. */
@@ -39,13 +40,13 @@ const deliverToFolder = async (
   const files = await storedFiles(backend.db, batch);
   await writeToFolder(folder, files, beforeShowing).catch((error: Error) => {
     const next = batch.deliveredAt === null ? ' The batch is kept, and the next export gives it first.' : '';
-    throw conflict('not_written', `Batch ${batch.number} could not be written: ${error.message}.${next}`);
+    throw conflict('not_written', plainText(`Batch ${batch.number} could not be written: ${error.message}.${next}`));
   });
   await markDelivered(backend, batch, by);
   const pathsOf = (kind: string) =>
     files.filter((file) => file.kind === kind).map((file) => path.resolve(folder, file.name));
   const checkItems = await backend.db.read((sql) => readCheckItems(sql, batch));
-  return { files: pathsOf('orders'), customersFile: pathsOf('customers')[0] ?? null, checkItems };
+  return { files: pathsOf(batch.kind), customersFile: pathsOf('customers')[0] ?? null, checkItems };
 };
 
 export const exportToFolder = async (
@@ -54,7 +55,7 @@ export const exportToFolder = async (
   request: Omit<Export, 'handOver'> & Destination,
 ): Promise<FolderOutcome> => {
   let written = NOTHING_WRITTEN;
-  const outcome = await exportOrders(backend, company, {
+  const outcome = await exportBatch(backend, company, {
     ...request,
     handOver: async (batch, lease) => {
       written = await deliverToFolder(backend, batch, request, () => renewLease(backend, lease));
@@ -69,7 +70,7 @@ export const writeBatchAgain = async (
   company: OfficeCompany,
   number: number,
   destination: Destination,
-): Promise<FolderOutcome> => {
+): Promise<FolderOutcome & { batch: Batch }> => {
   const rendered = await renderBatch(backend.db, { companyId: company.id, number });
   const written = await deliverToFolder(backend, rendered, destination);
   const batch = await backend.db.read((sql) => getBatchRow(sql, company.id, number));

@@ -14,7 +14,7 @@ export const checkInProfileFormat = async (
   documents: readonly number[],
 ): Promise<CheckedOrder[]> => {
   if (documents.length === 0) return [];
-  const { context, format } = await readExportSetup(sql, company, {});
+  const { context, format } = await readExportSetup(sql, company, 'orders', {});
   const parties = await loadParties(sql, company.id, documents);
   const namesakes = await loadNamesakes(sql, company.id, format);
   return checkOrders(sql, documents, { ...parties, ...context, companyId: company.id, format, namesakes });

@@ -18,8 +18,8 @@ export interface CheckedOrder {
   findings: Finding[];
 }
 
-export interface CheckingContext extends FreezingContext {
-  format: ExportFormat<FrozenOrder>;
+export interface CheckingContext<Frozen = FrozenOrder> extends FreezingContext {
+  format: ExportFormat<Frozen>;
   namesakes: Namesakes;
 }
 

@@ -8,8 +8,8 @@ import type { Tables } from '../../db/tables';
 
 import type { Parties } from './parties';
 
-/** Orders are read this many at a time, which is all that an export holds in memory. */
-export const ORDERS_PER_PAGE = 40;
+/** Orders and payments are read this many at a time, which is all that an export holds in memory. */
+export const DOCUMENTS_PER_PAGE = 40;
 
 /** The columns of an order that never change once it is in a batch. */
 export const FIXED_ORDER_COLUMNS = [

@@ -56,7 +56,7 @@ const toBatchCustomer = (row: Tables['customers'], known?: { code: string; name:
   };
 };
 
-const loadCustomers = async (sql: Sql, companyId: string, ids: readonly string[]) => {
+export const loadCustomers = async (sql: Sql, companyId: string, ids: readonly string[]) => {
   const known = await accountingNamesOf(sql, companyId, 'customer', ids);
   const rows = await sql
     .selectFrom('customers')

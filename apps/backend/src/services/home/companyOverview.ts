@@ -31,8 +31,7 @@ const countUndeliveredBatches = (sql: Sql, companyId: string) =>
   sql
     .selectFrom('batches')
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where((eb) => eb.and({ companyId, deliveredAt: null }))
-    .whereRef('voidedOrders', '<', 'orders')
+    .where((eb) => eb.and({ companyId, deliveredAt: null, voided: 0 }))
     .executeTakeFirstOrThrow();
 
 const countNewCustomers = (sql: Sql, companyId: string) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { OfficeCompany } from '@sfr/contract';
 import { LIVE_PAYMENT_STATES, RESTORE_HOLD_REASON } from '@sfr/domain';
+import { inEnglish } from '@sfr/messages';
 import type { ExpressionBuilder } from 'kysely';
 
 import type { Backend } from '../../backend';
@@ -29,9 +30,9 @@ const SKIPS: Record<keyof Numbering, { atLeast: number; perSecond: number }> = {
 
 /** Such a batch would be offered again by the next export, though it may have been delivered since the backup. */
 const voidUndelivered = async (backup: Backend, company: OfficeCompany) => {
-  const reason = 'Not delivered when the backup was made. Its orders are held, since it may have been since';
-  for (const { number } of await backup.db.read((sql) => undeliveredBatches(sql, company.id))) {
-    await voidBatch(backup, company, number, { reason }, 'sfr restore');
+  for (const { number, kind } of await backup.db.read((sql) => undeliveredBatches(sql, company.id))) {
+    const why = { code: 'voided_by_restore', params: { kind } } as const;
+    await voidBatch(backup, company, number, { reason: inEnglish(why), why }, 'sfr restore');
   }
 };
 

@@ -6,7 +6,7 @@ import { dumpTables } from '../../../test/dumpTables';
 import { freshDatabase } from '../../../test/freshDatabase';
 import { runSfr } from '../../../test/runSfr';
 import { openDatabase } from '../../db/openDatabase';
-import { exportOrders } from '../batches/exportOrders';
+import { exportBatch } from '../batches/exportBatch';
 
 const ONE_UNIT = { customerId: 'C1', lines: [{ productId: 'P1' }] };
 
@@ -202,7 +202,7 @@ describe('sfr restore', () => {
 
   test('does not offer again a batch that was undelivered at the backup', async () => {
     const { world, waiting, file } = await setUp();
-    await exportOrders(world.backend, world.company, { by: 'test' });
+    await exportBatch(world.backend, world.company, { by: 'test' });
     await world.sfr('backup', file);
     await world.sfr('restore', file);
 

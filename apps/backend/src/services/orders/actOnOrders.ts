@@ -11,26 +11,24 @@ import { getProfile } from '../profile/profile';
 
 import { readOfficeOrders } from './officeOrders';
 
-const DONE: Record<OrderAction, string> = {
-  hold: 'held',
-  release: 'released',
-  cancel: 'cancelled',
-  billed: 'marked as billed',
-};
+const BEING = {
+  waiting: 'being_waiting',
+  held: 'being_held',
+  exported: 'being_exported',
+  withdrawn: 'being_withdrawn',
+  cancelled: 'being_cancelled',
+} as const;
 
-const refusalFor = (order: OfficeOrder, action: OrderAction) => {
-  const name = `Order ${order.documentLabel}`;
+const DONE = { hold: BEING.held, release: 'being_released', cancel: BEING.cancelled, billed: 'being_billed' } as const;
+
+const refusalFor = ({ documentLabel: name, batch, ...order }: OfficeOrder, action: OrderAction) => {
+  const [state, done] = [{ code: BEING[order.state] }, { code: DONE[action] }];
   if (action === 'billed' && !order.everExported) {
-    return conflict('wrong_state', `${name} was never exported, so accounting cannot have it`);
+    return conflict('wrong_state', { code: 'order_never_exported', params: { name } });
   }
-  if (order.batch !== null) {
-    return conflict(
-      'already_exported',
-      `${name} is in batch ${order.batch}. Void it there before it is ${DONE[action]}`,
-    );
-  }
-  if (order.state === DONE[action]) return conflict('wrong_state', `${name} is already ${order.state}`);
-  return conflict('wrong_state', `${name} is ${order.state}, so it cannot be ${DONE[action]}`);
+  if (batch !== null) return conflict('already_exported', { code: 'order_in_batch', params: { name, batch, done } });
+  if (state.code === done.code) return conflict('wrong_state', { code: 'order_already_so', params: { name, state } });
+  return conflict('wrong_state', { code: 'order_in_other_state', params: { name, state, done } });
 };
 
 /** Acts on all of the orders, or none. */
@@ -38,13 +36,13 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
   const { action, ...request } = parseInput(orderActionSchema, input);
   const documents = [...new Set(request.documents)];
   const reason = request.reason?.trim() || null;
-  if (action === 'cancel' && reason === null) throw invalid('Give the reason for cancelling: the seller sees it');
+  if (action === 'cancel' && reason === null) throw invalid({ code: 'cancel_needs_reason' });
 
   return backend.db.write(company.id, async (sql, writeNumber): Promise<OfficeOrder[]> => {
     const orders = indexBy(await readOfficeOrders(sql, company.id, documents), (order) => order.document);
     for (const document of documents) {
       const order = orders.get(document);
-      if (!order) throw notFound(`There is no order with the document number ${document}`);
+      if (!order) throw notFound({ code: 'no_such_order', params: { document } });
       if (!canApplyAction(action, order)) throw refusalFor(order, action);
     }
 

@@ -6,21 +6,17 @@ import type { Tables } from '../../db/tables';
 
 export type CentTotals = Pick<Tables['batches'], 'orders' | 'lines' | 'subtotalCents' | 'taxCents' | 'totalCents'>;
 
-export const TOTALLED_COLUMNS = ['lineCount', 'subtotalCents', 'taxCents', 'totalCents'] as const;
-
-type TotalledOrder = Pick<Tables['orders'], (typeof TOTALLED_COLUMNS)[number]>;
-
 export const NO_ORDERS: CentTotals = { orders: 0, lines: 0, subtotalCents: 0, taxCents: 0, totalCents: 0 };
 
-export const plusOrder = (totals: CentTotals, order: TotalledOrder): CentTotals => ({
-  orders: totals.orders + 1,
-  lines: totals.lines + order.lineCount,
-  subtotalCents: totals.subtotalCents + order.subtotalCents,
-  taxCents: totals.taxCents + order.taxCents,
-  totalCents: totals.totalCents + order.totalCents,
+export const addTotals = (a: CentTotals, b: CentTotals): CentTotals => ({
+  orders: a.orders + b.orders,
+  lines: a.lines + b.lines,
+  subtotalCents: a.subtotalCents + b.subtotalCents,
+  taxCents: a.taxCents + b.taxCents,
+  totalCents: a.totalCents + b.totalCents,
 });
 
-const sumOfColumn = (column: (typeof TOTALLED_COLUMNS)[number]) =>
+const sumOfColumn = (column: keyof Tables['orders']) =>
   fragment<number>`coalesce(sum(${fragment.ref(`orders.${column}`)}), 0)`;
 
 /** The same totals, for a select from `orders`. */

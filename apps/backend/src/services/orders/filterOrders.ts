@@ -1,6 +1,6 @@
 import type { OrderFilter } from '@sfr/contract';
-import { createSearch } from '@sfr/domain';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { createSearch, type BillingStanding } from '@sfr/domain';
+import { type Expression, type ExpressionBuilder, type SqlBool, sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
@@ -9,6 +9,12 @@ import type { Tables } from '../../db/tables';
 import { documentsCalled } from './officeOrders';
 
 type Condition = (eb: ExpressionBuilder<Tables, 'orders'>) => Expression<SqlBool>;
+
+/** Of an exported order. */
+export const BILLING_STANDING = fragment<BillingStanding>`case
+  when "invoicedWriteNumber" is not null then case "billedShort" when 1 then 'short' else 'billed' end
+  when "postedWriteNumber" is not null then 'posted'
+  else 'unbilled' end`;
 
 /** Neither database folds accents, so customers are matched here. */
 const matchingSearch = async (sql: Sql, companyId: string, text: string): Promise<Condition> => {
@@ -38,7 +44,7 @@ const matchingSearch = async (sql: Sql, companyId: string, text: string): Promis
 
 /** The condition that a filter puts on `orders`. */
 export const filterOrders = async (sql: Sql, companyId: string, filter: OrderFilter): Promise<Condition> => {
-  const { state, seller, from, to, batch, uninvoiced } = filter;
+  const { state, seller, from, to, batch, uninvoiced, billing } = filter;
   const text = filter.search?.trim();
   const matches = text ? await matchingSearch(sql, companyId, text) : undefined;
 
@@ -49,6 +55,9 @@ export const filterOrders = async (sql: Sql, companyId: string, filter: OrderFil
     if (from) conditions.push(eb('orders.date', '>=', from));
     if (to) conditions.push(eb('orders.date', '<=', to));
     if (uninvoiced) conditions.push(eb('orders.state', '=', 'exported'), eb('orders.invoicedWriteNumber', 'is', null));
+    if (billing) conditions.push(eb('orders.state', '=', 'exported'));
+    if (billing)
+      conditions.push(billing === 'marked' ? eb('orders.batch', 'is', null) : eb(BILLING_STANDING, '=', billing));
     if (batch !== undefined) {
       const taken = sql
         .selectFrom('batchOrders')

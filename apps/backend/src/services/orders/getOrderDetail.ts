@@ -18,7 +18,7 @@ const checkItemsOf = async (sql: Sql, company: OfficeCompany, document: number):
 
 export const getOrderDetail = async (sql: Sql, company: OfficeCompany, document: number): Promise<OrderDetail> => {
   const [order] = await readOfficeOrders(sql, company.id, [document]);
-  if (!order) throw notFound(`There is no order with the document number ${document}`);
+  if (!order) throw notFound({ code: 'no_such_order', params: { document } });
   const lines = await sql
     .selectFrom('orderLines')
     .select(['line', 'productCode', 'productName', 'qty', 'unitPrice', 'listPrice', 'discountPct'])

@@ -51,6 +51,8 @@ export const readOfficeOrders = async (
     everExported: row.everExported === 1,
     priceDiffers: row.priceDiffers === 1,
     invoiced: row.invoicedWriteNumber !== null,
+    invoiceNumber: row.invoiceNumber,
+    billedForLess: row.billedShort && row.billedCents !== null ? fromCents(row.billedCents) : null,
   }));
 };
 
@@ -69,6 +71,6 @@ export const documentsCalled = async (sql: Sql, companyId: string, text: string)
 
 export const findDocument = async (sql: Sql, companyId: string, text: string): Promise<number> => {
   const [document] = await documentsCalled(sql, companyId, text);
-  if (document === undefined) throw notFound(`There is no order with the document number "${text}"`);
+  if (document === undefined) throw notFound({ code: 'no_such_order', params: { document: `"${text}"` } });
   return document;
 };

@@ -1,7 +1,10 @@
 import type { OfficeOrder, OrderEvent } from '@sfr/contract';
 import { compareKeys } from '@sfr/domain';
+import { plainText } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
+
+const typed = (reason: string | null) => (reason === null ? null : plainText(reason));
 
 const batchEvents = async (sql: Sql, companyId: string, document: number): Promise<OrderEvent[]> => {
   const rows = await sql
@@ -15,22 +18,35 @@ const batchEvents = async (sql: Sql, companyId: string, document: number): Promi
         .onRef('voids.batch', '=', 'taken.batch')
         .onRef('voids.number', '=', 'taken.voiding'),
     )
-    .select(['taken.batch', 'batches.createdAt', 'batches.createdBy', 'voids.at', 'voids.by', 'voids.reason'])
+    .select([
+      'taken.batch',
+      'batches.createdAt',
+      'batches.createdBy',
+      'voids.at',
+      'voids.by',
+      'voids.reason',
+      'voids.why',
+    ])
     .where('taken.companyId', '=', companyId)
     .where('taken.document', '=', document)
     .execute();
 
   return rows
     .sort((a, b) => a.batch - b.batch)
-    .flatMap(({ batch, createdAt, createdBy, at, by, reason }): OrderEvent[] => {
-      const exported: OrderEvent = { action: 'export', at: createdAt, by: createdBy, reason: null, batch };
-      return at === null ? [exported] : [exported, { action: 'void', at, by: by ?? '', reason, batch }];
+    .flatMap(({ batch, createdAt, createdBy, at, by, reason, why }): OrderEvent[] => {
+      const exported: OrderEvent = { action: 'export', at: createdAt, by: createdBy, reason: null, why: null, batch };
+      return at === null
+        ? [exported]
+        : [
+            exported,
+            { action: 'void', at, by: by ?? '', reason, why: why === null ? typed(reason) : JSON.parse(why), batch },
+          ];
     });
 };
 
 /** All that has happened to an order, oldest first. */
 export const orderEvents = async (sql: Sql, companyId: string, order: OfficeOrder): Promise<OrderEvent[]> => {
-  const bySeller = { by: order.sellerCode, reason: null, batch: null };
+  const bySeller = { by: order.sellerCode, reason: null, why: null, batch: null };
   const actions = await sql
     .selectFrom('orderEvents')
     .select(['action', 'at', 'by', 'reason'])
@@ -45,7 +61,7 @@ export const orderEvents = async (sql: Sql, companyId: string, order: OfficeOrde
 
   const events: OrderEvent[] = [
     { ...bySeller, action: 'receive', at: order.receivedAt },
-    ...actions.map((action) => ({ ...action, batch: null })),
+    ...actions.map((action) => ({ ...action, why: typed(action.reason), batch: null })),
     ...(await batchEvents(sql, companyId, order.document)),
     ...withdrawals.map(({ at }) => ({ ...bySeller, action: 'withdraw' as const, at })),
   ];

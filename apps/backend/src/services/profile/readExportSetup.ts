@@ -1,5 +1,6 @@
 import type { ExportRequest, OfficeCompany } from '@sfr/contract';
-import type { FormatContext } from '@sfr/exchange';
+import { type BatchKind } from '@sfr/domain';
+import { type FormatContext, usualFormat } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
 import { notFound } from '../../errors';
@@ -17,7 +18,12 @@ const requireSeller = async (sql: Sql, companyId: string, code: string) => {
 };
 
 /** The format that a request means, set up for the company. A mistyped format or seller is refused. */
-export const readExportSetup = async (sql: Sql, company: OfficeCompany, request: ExportRequest) => {
+export const readExportSetup = async <Kind extends BatchKind>(
+  sql: Sql,
+  company: OfficeCompany,
+  kind: Kind,
+  request: ExportRequest,
+) => {
   if (request.seller !== undefined) await requireSeller(sql, company.id, request.seller);
   const { counter, ...details } = await sql
     .selectFrom('companies')
@@ -27,7 +33,7 @@ export const readExportSetup = async (sql: Sql, company: OfficeCompany, request:
   const context: FormatContext = { company: details, profile: await getProfile(sql, company.id) };
   return {
     context,
-    format: requireFormat('orders', request.format ?? context.profile.format, context),
+    format: requireFormat(kind, request.format ?? usualFormat(kind, context.profile), context),
     writeNumber: counter,
   };
 };

@@ -43,7 +43,7 @@ describe('the reconciliation report', () => {
     ]);
   });
 
-  test('lists exported orders that no invoice has named, once the portfolio carries order numbers', async () => {
+  test('lists exported orders that no invoice has named, once there is a portfolio', async () => {
     const world = await openExportWorld();
     await world.orders(2);
     await world.exportNow();
@@ -139,7 +139,9 @@ test('after any history, each live order is in exactly one standing file, and th
           .sort(),
       ).toEqual(live.map(({ id }) => id).sort());
 
-      const { received, states, batches } = await backend.db.read((sql) => reconcile(sql, company.id, {}));
+      const { received, states, batches } = await backend.db.read((sql) =>
+        reconcile(sql, company.id, {}, '2027-01-06'),
+      );
       const totalOf = (items: { total: number }[]) => sumOf(items, ({ total }) => total);
       const inFiles = sumOf(rows, (row) => Number(row.gross));
       expect([states[0]?.total, totalOf(batches), inFiles]).toEqual(Array(3).fill(totalOf(live)));

@@ -1,28 +1,42 @@
 import type { OrderFilter, Reconciliation } from '@sfr/contract';
-import { indexBy, type OrderState } from '@sfr/domain';
+import {
+  indexBy,
+  type OrderState,
+  addDays,
+  BILLING_STANDINGS,
+  type Cents,
+  type Day,
+  fromCents,
+  LIVE_ORDER_STATES,
+} from '@sfr/domain';
+import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
+import { invalid } from '../../errors';
 import { NO_ORDERS, SUMMED_ORDERS, toControlTotals } from '../orders/controlTotals';
-import { filterOrders } from '../orders/filterOrders';
+import { filterOrders, BILLING_STANDING } from '../orders/filterOrders';
 
 const STATES_IN_ORDER: readonly OrderState[] = ['exported', 'waiting', 'held', 'withdrawn', 'cancelled'];
 
 export type Period = Pick<OrderFilter, 'from' | 'to'>;
 
-/** Without order numbers in the portfolio, every exported order would look unbilled. */
-export const portfolioNamesOrders = async (sql: Sql, companyId: string): Promise<boolean> => {
-  const naming = await sql
-    .selectFrom('invoices')
-    .select('line')
-    .where('companyId', '=', companyId)
-    .where('orderReference', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
-  return naming !== undefined;
+export const refuseBackwards = ({ from, to }: Period) => {
+  if (from && to && from > to) throw invalid({ code: 'period_reversed', params: { from, to } });
 };
 
+/** Without one, every exported order would look unbilled. */
+export const hasPortfolio = async (sql: Sql, companyId: string): Promise<boolean> =>
+  (await sql.selectFrom('portfolios').select('companyId').where('companyId', '=', companyId).limit(1).execute())
+    .length > 0;
+
 /** What became of the orders dated in a period. */
-export const reconcile = async (sql: Sql, companyId: string, { from, to }: Period): Promise<Reconciliation> => {
+export const reconcile = async (
+  sql: Sql,
+  companyId: string,
+  { from, to }: Period,
+  today: Day,
+): Promise<Reconciliation> => {
+  refuseBackwards({ from, to });
   const sumOrders = async (filter: OrderFilter) =>
     sql
       .selectFrom('orders')
@@ -42,12 +56,30 @@ export const reconcile = async (sql: Sql, companyId: string, { from, to }: Perio
     .execute();
   const billed = await received.where('state', '=', 'exported').where('batch', 'is', null).executeTakeFirstOrThrow();
   const parts = billed.orders > 0 ? [...batches, { batch: null, ...billed }] : batches;
-  const uninvoiced = (await portfolioNamesOrders(sql, companyId)) ? await sumOrders({ uninvoiced: true }) : null;
+  const uninvoiced = (await hasPortfolio(sql, companyId)) ? await sumOrders({ uninvoiced: true }) : null;
+  const standings = await received
+    .where('state', '=', 'exported')
+    .select([
+      BILLING_STANDING.as('standing'),
+      fragment<Cents>`coalesce(sum("totalCents" - "billedCents"), 0)`.as('lessCents'),
+    ])
+    .groupBy('standing')
+    .execute();
+  const postdated =
+    to === undefined ? null : await sumOrders({ from: addDays(to > today ? to : today, 1), to: undefined });
 
   return {
     received: toControlTotals(await received.executeTakeFirstOrThrow()),
     states: STATES_IN_ORDER.map((state) => ({ state, ...toControlTotals(states.get(state) ?? NO_ORDERS) })),
     batches: parts.map((row) => ({ batch: row.batch, ...toControlTotals(row) })),
     uninvoiced: uninvoiced && toControlTotals(await uninvoiced.executeTakeFirstOrThrow()),
+    billing: BILLING_STANDINGS.map((standing) => {
+      const row = standings.find((found) => found.standing === standing);
+      const difference = standing === 'short' ? fromCents(row?.lessCents ?? 0) : 0;
+      return { standing, difference, ...toControlTotals(row ?? NO_ORDERS) };
+    }),
+    postdated: toControlTotals(
+      (await postdated?.where('state', 'in', LIVE_ORDER_STATES).executeTakeFirst()) ?? NO_ORDERS,
+    ),
   };
 };

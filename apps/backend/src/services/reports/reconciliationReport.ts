@@ -1,72 +1,110 @@
 import type { ControlTotals, OfficeOrder, OrderFilter } from '@sfr/contract';
-import { batchLabel, ORDER_STATE_LABELS, periodLabel, type ReportColumnOf, reportTableOf, sumOf } from '@sfr/domain';
-import { inEnglish, reportWords } from '@sfr/messages';
+import {
+  type Amount,
+  chargeColumns,
+  type Day,
+  groupColumns,
+  periodLabel,
+  type ReportColumnOf,
+  reportTableOf,
+  subtractAmounts,
+  sumOf,
+} from '@sfr/domain';
+import {
+  billingStandingWords,
+  exportStandingWords,
+  groupingWords,
+  orderStateWords,
+  reconciliationWords,
+  reportWords,
+  type Translator,
+  type Wording,
+} from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
+import { companyToday } from '../companies';
 import { filterOrders } from '../orders/filterOrders';
 import { readOfficeOrders } from '../orders/officeOrders';
-import { type Period, portfolioNamesOrders, reconcile } from '../reconciliation/reconcile';
+import { hasPortfolio, type Period, reconcile } from '../reconciliation/reconcile';
+import { reconcilePayments } from '../reconciliation/reconcilePayments';
 
 import type { ReportDefinition, ReportResult } from './definition';
 
-interface Figures {
-  orders: number;
-  net: number;
-  tax: number;
-  amount: number;
+interface Asking {
+  sql: Sql;
+  companyId: string;
+  period: Period;
+  today: Day;
+  t: Translator;
 }
 
-interface Row extends Figures {
+interface Row extends Record<'net' | 'tax' | 'amount', Amount> {
   key: string;
   label: string;
+  orders: number;
 }
 
-type OrderRow = Row & Pick<OfficeOrder, 'number' | 'date' | 'state' | 'batch'>;
+type OrderRow = Row &
+  Pick<OfficeOrder, 'number' | 'date' | 'state' | 'batch'> & { invoice: string | null; difference: Amount };
 
-const figuresOf = ({ orders, subtotal, tax, total }: Omit<ControlTotals, 'lines'>): Figures => ({
+const figuresOf = ({ orders, subtotal, tax, total }: Omit<ControlTotals, 'lines'>) => ({
   orders,
   net: subtotal,
   tax,
   amount: total,
 });
 
-const totalOf = (rows: readonly Figures[]): Figures => ({
-  orders: rows.reduce((count, row) => count + row.orders, 0),
-  net: sumOf(rows, (row) => row.net),
-  tax: sumOf(rows, (row) => row.tax),
-  amount: sumOf(rows, (row) => row.amount),
-});
-
 const resultOf = <Listed extends Row>(
-  heading: { title: string; subtitle: string },
+  { t, period }: Asking,
+  title: Wording,
   rows: Listed[],
-  leadingColumns: ReportColumnOf<Listed>[],
-  totals = totalOf(rows),
+  leading: ReportColumnOf<Listed>[],
+  trailing: ReportColumnOf<Listed>[] = [],
 ): ReportResult => {
-  const columns: ReportColumnOf<Listed>[] = [
-    ...leadingColumns,
-    { heading: 'Orders', kind: 'count', value: (row) => row.orders, total: totals.orders },
-    { heading: 'Net', kind: 'amount', value: (row) => row.net, total: totals.net },
-    { heading: 'Tax', kind: 'amount', value: (row) => row.tax, total: totals.tax },
-    { heading: 'Amount', kind: 'amount', value: (row) => row.amount, total: totals.amount },
-  ];
-  return { rows, totals, table: reportTableOf(inEnglish, { ...heading, columns, rows }) };
+  const totals = {
+    orders: rows.reduce((count, row) => count + row.orders, 0),
+    net: sumOf(rows, (row) => row.net),
+    tax: sumOf(rows, (row) => row.tax),
+    amount: sumOf(rows, (row) => row.amount),
+  };
+  const orders: ReportColumnOf<Row> = {
+    heading: t(reportWords.orders),
+    kind: 'count',
+    value: (row) => row.orders,
+    total: totals.orders,
+  };
+  const columns = [...leading, orders, ...chargeColumns(totals, t), ...trailing];
+  return {
+    rows,
+    totals,
+    table: reportTableOf<Listed>(t, { title: t(title), subtitle: periodLabel(period, t), columns, rows }),
+  };
 };
 
-const ORDER_COLUMNS: ReportColumnOf<OrderRow>[] = [
-  { heading: inEnglish(reportWords.document), kind: 'text', value: (row) => row.key },
-  { heading: 'Order', kind: 'text', value: (row) => row.number },
-  { heading: 'Date', kind: 'day', value: (row) => row.date },
-  { heading: 'Customer', kind: 'text', value: (row) => row.label },
-  { heading: 'State', kind: 'text', value: (row) => ORDER_STATE_LABELS[row.state] },
-  { heading: 'Batch', kind: 'text', value: (row) => (row.batch === null ? null : String(row.batch)) },
+const differenceColumn = (
+  rows: readonly { difference: Amount }[],
+  t: Translator,
+): ReportColumnOf<{ difference: Amount }> => ({
+  heading: t(reconciliationWords.difference),
+  kind: 'amount',
+  value: (row) => row.difference,
+  total: sumOf(rows, (row) => row.difference),
+});
+
+const orderColumns = (t: Translator): ReportColumnOf<OrderRow>[] => [
+  { heading: t(reportWords.document), kind: 'text', value: (row) => row.key },
+  { heading: t(groupingWords.order), kind: 'text', value: (row) => row.number },
+  { heading: t(groupingWords.date), kind: 'day', value: (row) => row.date },
+  { heading: t(groupingWords.customer), kind: 'text', value: (row) => row.label },
+  { heading: t(groupingWords.state), kind: 'text', value: (row) => t(orderStateWords[row.state]) },
+  { heading: t(groupingWords.batch), kind: 'text', value: (row) => (row.batch === null ? null : String(row.batch)) },
 ];
 
-const orderRows = async (sql: Sql, companyId: string, filter: OrderFilter): Promise<OrderRow[]> => {
+const orderRows = async ({ sql, companyId, period }: Asking, filter: OrderFilter = {}): Promise<OrderRow[]> => {
   const matching = await sql
     .selectFrom('orders')
     .select('document')
-    .where(await filterOrders(sql, companyId, filter))
+    .where(await filterOrders(sql, companyId, { ...period, ...filter }))
     .execute();
   const documents = matching.map((order) => order.document);
   return (await readOfficeOrders(sql, companyId, documents)).reverse().map((order) => ({
@@ -76,51 +114,99 @@ const orderRows = async (sql: Sql, companyId: string, filter: OrderFilter): Prom
     date: order.date,
     state: order.state,
     batch: order.batch,
+    invoice: order.invoiceNumber,
+    difference: subtractAmounts(order.total, order.billedForLess ?? order.total),
     ...figuresOf({ ...order, orders: 1 }),
   }));
 };
 
-type View = (sql: Sql, companyId: string, period: Period) => Promise<ReportResult>;
+const reconciled = ({ sql, companyId, period, today }: Asking) => reconcile(sql, companyId, period, today);
 
 const VIEWS = {
-  state: async (sql, companyId, period) => {
-    const { states, received } = await reconcile(sql, companyId, period);
-    const rows = states.map((row) => ({ key: row.state, label: ORDER_STATE_LABELS[row.state], ...figuresOf(row) }));
-    const heading = { title: 'Reconciliation of received orders', subtitle: periodLabel(period, inEnglish) };
+  state: async (asking) => {
+    const { t } = asking;
+    const { states } = await reconciled(asking);
+    const rows = states.map((row) => ({ key: row.state, label: t(orderStateWords[row.state]), ...figuresOf(row) }));
+    return resultOf(asking, reconciliationWords.byState, rows, groupColumns('state', t));
+  },
+  batch: async (asking) => {
+    const { t } = asking;
+    const rows = (await reconciled(asking)).batches.map(({ batch, ...totals }) => ({
+      key: String(batch ?? 'billed'),
+      label: batch === null ? t(billingStandingWords.marked) : t(reconciliationWords.batch, { batch }),
+      ...figuresOf(totals),
+    }));
+    return resultOf(asking, reconciliationWords.byBatch, rows, groupColumns('batch', t));
+  },
+  billing: async (asking) => {
+    const { t } = asking;
+    const rows = (await reconciled(asking)).billing.map(({ standing, difference, ...totals }) => ({
+      key: standing,
+      label: t(billingStandingWords[standing]),
+      difference,
+      ...figuresOf(totals),
+    }));
+    return resultOf(asking, reconciliationWords.byBilling, rows, groupColumns('billing', t), [
+      differenceColumn(rows, t),
+    ]);
+  },
+  order: async (asking) =>
+    resultOf(asking, reconciliationWords.byOrder, await orderRows(asking), orderColumns(asking.t)),
+  uninvoiced: async (asking) => {
+    const isKnown = await hasPortfolio(asking.sql, asking.companyId);
+    const rows = isKnown ? await orderRows(asking, { uninvoiced: true }) : [];
+    const result = resultOf(asking, reconciliationWords.byUninvoiced, rows, orderColumns(asking.t));
+    return isKnown
+      ? result
+      : { ...result, table: { ...result.table, subtitle: asking.t(reconciliationWords.noPortfolio) } };
+  },
+  short: async (asking) => {
+    const { t } = asking;
+    const rows = await orderRows(asking, { billing: 'short' });
+    const invoice: ReportColumnOf<OrderRow> = {
+      heading: t(reconciliationWords.invoice),
+      kind: 'text',
+      value: (row) => row.invoice,
+    };
     return resultOf(
-      heading,
+      asking,
+      reconciliationWords.byShort,
       rows,
-      [{ heading: 'State', kind: 'text', value: (row) => row.label }],
-      figuresOf(received),
+      [...orderColumns(t), invoice],
+      [differenceColumn(rows, t)],
     );
   },
-  batch: async (sql, companyId, period) => {
-    const { batches } = await reconcile(sql, companyId, period);
-    const rows = batches.map((row) => ({
-      key: String(row.batch ?? 'billed'),
-      label: batchLabel(row.batch),
-      ...figuresOf(row),
+  payment: async ({ sql, companyId, period, t }) => {
+    const { received, standings } = await reconcilePayments(sql, companyId, period);
+    const totals = { count: received.payments, amount: received.total };
+    const rows = standings.map(({ standing, payments, total }) => ({
+      key: standing,
+      label: t(exportStandingWords[standing]),
+      count: payments,
+      amount: total,
     }));
-    const heading = { title: 'Exported orders by batch', subtitle: periodLabel(period, inEnglish) };
-    return resultOf(heading, rows, [{ heading: 'Batch', kind: 'text', value: (row) => row.label }]);
+    const table = reportTableOf<(typeof rows)[number]>(t, {
+      title: t(reconciliationWords.byPayment),
+      subtitle: periodLabel(period, t),
+      columns: [
+        ...groupColumns('state', t),
+        { heading: t(reconciliationWords.payments), kind: 'count', value: (row) => row.count, total: totals.count },
+        { heading: t(reportWords.amount), kind: 'amount', value: (row) => row.amount, total: totals.amount },
+      ],
+      rows,
+    });
+    return { rows, totals, table };
   },
-  order: async (sql, companyId, period) => {
-    const heading = { title: 'Received orders and their states', subtitle: periodLabel(period, inEnglish) };
-    return resultOf(heading, await orderRows(sql, companyId, period), ORDER_COLUMNS);
-  },
-  uninvoiced: async (sql, companyId, period) => {
-    const isKnown = await portfolioNamesOrders(sql, companyId);
-    const rows = isKnown ? await orderRows(sql, companyId, { ...period, uninvoiced: true }) : [];
-    const subtitle = isKnown ? periodLabel(period, inEnglish) : 'Not known: the portfolio carries no order numbers';
-    return resultOf({ title: 'Exported orders that no invoice has named', subtitle }, rows, ORDER_COLUMNS);
-  },
-} satisfies Record<string, View>;
+} satisfies Record<string, (asking: Asking) => Promise<ReportResult>>;
 
 export const reconciliationReport: ReportDefinition<keyof typeof VIEWS> = {
   name: 'reconciliation',
   title: reportWords.reconciliation,
   description: reportWords.reconciliationAbout,
-  groupings: ['state', 'batch', 'order', 'uninvoiced'],
+  groupings: ['state', 'batch', 'billing', 'order', 'uninvoiced', 'short', 'payment'],
   period: 'range',
-  run: ({ db }, company, { by, from, to }) => db.read((sql) => VIEWS[by](sql, company.id, { from, to })),
+  run: (backend, company, { by, from, to, t }) =>
+    backend.db.read((sql) =>
+      VIEWS[by]({ sql, companyId: company.id, period: { from, to }, today: companyToday(backend, company), t }),
+    ),
 };

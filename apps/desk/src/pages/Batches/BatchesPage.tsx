@@ -9,43 +9,52 @@ import { useFilters, usePaging, useT } from '../../hooks';
 
 import { BatchDialog } from './components/BatchDialog';
 import { BatchStatusChip } from './components/BatchStatusChip';
+import { KindTabs, useBatchKind } from './components/KindTabs';
+import { batchWords, batchKindWords } from './words';
 
 export const BatchesPage = () => {
   const t = useT();
   const [{ batch: opened }, setFilters] = useFilters({ batch: '' });
-  const [paging, setPaging] = usePaging(null);
-  const query = useOfficeQuery(batchesApi.list, { query: paging });
+  const kind = useBatchKind();
+  const [paging, setPaging] = usePaging(kind);
+  const query = useOfficeQuery(batchesApi.list, { query: { kind, ...paging } });
   const column = useColumns<Batch>();
   const columns = [
-    column.code('number', 'Batch', { width: 70 }),
-    column.moment('createdAt', 'Made'),
-    column.text('format', 'Format', { minWidth: 80, valueFormatter: (format: string) => t(formatLabel(format)) }),
-    column.code('status', 'Status', { width: 145, renderCell: ({ row }) => <BatchStatusChip status={row.status} /> }),
-    column.number('orders', 'Orders', { width: 80 }),
-    column.money('subtotal', 'Net'),
-    column.money('tax', 'Tax'),
-    column.money('total', 'Total'),
+    column.code('number', t(batchWords.batch), { width: 70 }),
+    column.moment('createdAt', t(batchWords.made)),
+    column.text('format', t(batchWords.format), {
+      minWidth: 80,
+      valueFormatter: (format: string) => t(formatLabel(format)),
+    }),
+    column.code('status', t(batchWords.status), {
+      width: 160,
+      renderCell: ({ row }) => <BatchStatusChip status={row.status} />,
+    }),
+    column.number('orders', t(batchKindWords[kind]), { width: 90 }),
+    ...(kind === 'orders' ? [column.money('subtotal', t(batchWords.net)), column.money('tax', t(batchWords.tax))] : []),
+    column.money('total', t(batchWords.total)),
   ];
 
   return (
     <Page
-      title="Batches"
-      purpose="Each export, frozen with its control totals. A batch downloads again byte for byte."
+      title={t(batchWords.title)}
+      purpose={t(batchWords.purpose)}
       actions={
-        <Button variant="contained" component={Link} to="/export">
-          New export
+        <Button variant="contained" component={Link} to={`/export?kind=${kind}`}>
+          {t(batchWords.newExport)}
         </Button>
       }
     >
+      <KindTabs />
       <Loaded query={query}>
         {({ rows, count }) => (
           <Section flush>
             <DataTable
-              label="Batches"
+              label={t(batchWords.title)}
               columns={columns}
               rows={rows}
               idOf={(batch) => batch.number}
-              empty="No batches yet. The first export makes batch 1."
+              empty={t(batchWords.none)}
               server={{ count, paging, onPaging: setPaging }}
               onOpen={(batch) => setFilters({ batch: String(batch.number) })}
             />

@@ -1,55 +1,46 @@
 import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
-import { Alert, AlertTitle, Button, Link } from '@mui/material';
-import { type Batch, batchesApi, type ExportOutcome, exportOutcomeSchema, profileApi } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
+import { Button } from '@mui/material';
+import { batchesApi, exportOutcomeSchema, profileApi, progressOf } from '@sfr/contract';
+import type { BatchKind } from '@sfr/domain';
+import { usualFormat } from '@sfr/exchange/portable';
 import { useState } from 'react';
-import { Link as RouterLink } from 'react-router';
+import { Link } from 'react-router';
 
 import { useOfficeJob, useOfficeQuery } from '../../api';
 import { ChoiceFilter, DayFilter, FilterBar, JobProgressBar, Loaded, Page } from '../../components';
-import { useFilters, useFormats, useNotify, useSellerChoices, useT } from '../../hooks';
+import { useFilters, useNotify, useSellerChoices, useT, useCan } from '../../hooks';
+import { KindTabs, useBatchKind } from '../Batches/components/KindTabs';
 import { useBatchDownload } from '../Batches/useBatchDownload';
+import { countWords } from '../Batches/words';
 import { formatChoices } from '../Profile/formatChoices';
 
 import { CheckResult } from './components/CheckResult';
-import { OutcomeAlert } from './components/OutcomeAlert';
+import { type Outcome, OutcomeAlerts, UndeliveredAlert } from './components/OutcomeAlerts';
 import { useRememberedExport } from './lastExport';
+import { exportWords } from './words';
 
-const UndeliveredAlert = ({ batch }: { batch: Batch }) => {
-  const formats = useFormats();
-  return (
-    <Alert severity="warning">
-      <AlertTitle>Batch {batch.number} comes first</AlertTitle>
-      It was made {formats.moment(batch.createdAt)} by {batch.createdBy} with {countOf(batch.orders, 'order')}, and was
-      never written, downloaded or acknowledged. Download it, or{' '}
-      <Link component={RouterLink} color="inherit" to={`/batches?batch=${batch.number}`}>
-        open it
-      </Link>{' '}
-      to void it.
-    </Alert>
-  );
-};
+const DOWNLOADING = progressOf({ code: 'export_downloading' });
 
-export const ExportPage = () => {
+const ExportOf = ({ kind }: { kind: BatchKind }) => {
+  const t = useT();
+  const can = useCan();
   const [filters, setFilters] = useFilters({ format: '', to: '', seller: '' });
-  const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [isExporting, setExporting] = useState(false);
   const profile = useOfficeQuery(profileApi.get).data?.profile;
-  const check = useOfficeQuery(batchesApi.check, { query: filters });
+  const check = useOfficeQuery(batchesApi.check, { query: { kind, ...filters } });
   const job = useOfficeJob(batchesApi.start, exportOutcomeSchema);
   const { download } = useBatchDownload();
   const sellers = useSellerChoices();
-  const t = useT();
   const notify = useNotify();
   useRememberedExport();
 
   const exportNow = async () => {
     const { format, to, seller } = filters;
     const made = await job.run({
-      body: { format: format || undefined, to: to || undefined, seller: seller || undefined },
+      body: { kind, format: format || undefined, to: to || undefined, seller: seller || undefined },
     });
-    if (made.batch) await download(made.batch.number);
-    setOutcome(made);
+    setOutcome({ ...made, fault: made.batch && (await download(made.batch.number)) });
   };
 
   const start = () => {
@@ -63,44 +54,53 @@ export const ExportPage = () => {
   const isSettled = !isExporting && !check.isFetching && !check.failure;
   const undelivered = isSettled ? check.data?.undelivered : null;
   const ready = check.data?.ready.orders ?? 0;
-  const label = ready === 0 ? 'Export' : `Export ${countOf(ready, 'order')}`;
-  const button = (
+  const customers = check.data?.customers ?? 0;
+  const labelOf = () => {
+    if (undelivered) return t(exportWords.downloadBatch, { batch: undelivered.number });
+    if (ready > 0) return t(exportWords.exportSome, { what: t(countWords[kind], { count: ready }) });
+    return customers > 0 ? t(exportWords.exportCustomers, { count: customers }) : t(exportWords.title);
+  };
+  const button = can(batchesApi.start) && (
     <Button
       variant="contained"
       startIcon={<DownloadIcon />}
-      disabled={!isSettled || (ready === 0 && !undelivered)}
+      disabled={!isSettled || (ready + customers === 0 && !undelivered)}
       onClick={start}
     >
-      {undelivered ? `Download batch ${undelivered.number}` : label}
+      {labelOf()}
     </Button>
   );
 
   return (
-    <Page title="Export" purpose="Send the waiting orders to accounting. Each order goes out once." actions={button}>
-      <JobProgressBar progress={job.progress ?? (isExporting ? { step: 'Downloading', done: 0, total: null } : null)} />
-      {outcome && <OutcomeAlert outcome={outcome} />}
+    <Page title={t(exportWords.title)} purpose={t(exportWords.purpose, { kind })} actions={button}>
+      <KindTabs />
+      <JobProgressBar progress={job.progress ?? (isExporting ? DOWNLOADING : null)} />
+      {outcome && <OutcomeAlerts kind={kind} outcome={outcome} />}
       {undelivered && <UndeliveredAlert batch={undelivered} />}
       <FilterBar>
         <ChoiceFilter
-          label="Format"
-          value={filters.format || (profile?.format ?? '')}
-          choices={profile ? formatChoices(t, profile, 'orders') : []}
+          label={t(exportWords.format)}
+          value={filters.format || (profile ? usualFormat(kind, profile) : '')}
+          choices={profile ? formatChoices(t, profile, kind) : []}
           onChange={(format) => setFilters({ format })}
         />
-        <DayFilter label="Orders dated up to" value={filters.to} onChange={(to) => setFilters({ to })} />
+        <DayFilter label={t(exportWords.upTo, { kind })} value={filters.to} onChange={(to) => setFilters({ to })} />
         <ChoiceFilter
-          label="Seller"
+          label={t(exportWords.seller)}
           value={filters.seller}
           choices={sellers}
           onChange={(seller) => setFilters({ seller })}
         />
-        <Button component={RouterLink} to="/profile" sx={{ ml: 'auto' }}>
-          Change the profile
+        <Button component={Link} to="/profile" sx={{ ml: 'auto' }}>
+          {t(exportWords.changeProfile)}
         </Button>
       </FilterBar>
-      <Loaded query={check}>
-        {(data) => <CheckResult check={data} documentPrefix={profile?.documentPrefix ?? ''} />}
-      </Loaded>
+      <Loaded query={check}>{(data) => <CheckResult kind={kind} check={data} />}</Loaded>
     </Page>
   );
+};
+
+export const ExportPage = () => {
+  const kind = useBatchKind();
+  return <ExportOf key={kind} kind={kind} />;
 };

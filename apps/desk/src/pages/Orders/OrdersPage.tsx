@@ -1,36 +1,40 @@
 import { Button } from '@mui/material';
 import { type ListedOrder, type OfficeOrder, ordersApi } from '@sfr/contract';
-import { countOf, ORDER_STATES } from '@sfr/domain';
+import { ORDER_STATES } from '@sfr/domain';
 import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { useOfficeQuery } from '../../api';
 import { DataTable, Loaded, Page, Section, useColumns } from '../../components';
-import { useFilters, useFormats, usePaging } from '../../hooks';
+import { useFilters, useFormats, usePaging, useT, useCan } from '../../hooks';
 
 import { OrderActionDialog } from './components/OrderActionDialog';
 import { OrderDialog } from './components/OrderDialog';
-import { NO_ORDER_FILTERS, OrderFilters } from './components/OrderFilters';
+import { billingIn, NO_ORDER_FILTERS, OrderFilters } from './components/OrderFilters';
 import { OrderStateChip } from './components/OrderStateChip';
+import { ordersWords } from './words';
 
 const useOrderColumns = () => {
+  const t = useT();
   const column = useColumns<ListedOrder>();
   return [
-    column.code('documentLabel', 'Document', { width: 100 }),
-    column.day('date', 'Date', { width: 115 }),
-    column.text('customerName', 'Customer'),
-    column.code('number', "Seller's no.", { width: 100 }),
-    column.code('state', 'State', {
-      width: 125,
+    column.code('documentLabel', t(ordersWords.document), { width: 100 }),
+    column.day('date', t(ordersWords.date), { width: 115 }),
+    column.text('customerName', t(ordersWords.customer)),
+    column.code('number', t(ordersWords.sellersNo), { width: 115 }),
+    column.code('state', t(ordersWords.state), {
+      width: 130,
       renderCell: ({ row }) => <OrderStateChip state={row.state} isBlocked={row.blocked} />,
     }),
-    column.code('batch', 'Batch', { width: 70 }),
-    column.number('lineCount', 'Lines', { width: 70 }),
-    column.money('total', 'Total'),
+    column.code('batch', t(ordersWords.batch), { width: 70 }),
+    column.number('lineCount', t(ordersWords.lines), { width: 70 }),
+    column.money('total', t(ordersWords.total)),
   ];
 };
 
 export const OrdersPage = () => {
+  const t = useT();
+  const can = useCan();
   const [{ order: opened, ...filters }, setFilters] = useFilters({ ...NO_ORDER_FILTERS, order: '' });
   const [paging, setPaging] = usePaging(filters);
   const [releasing, setReleasing] = useState<OfficeOrder[] | null>(null);
@@ -38,51 +42,51 @@ export const OrdersPage = () => {
   const columns = useOrderColumns();
 
   const state = ORDER_STATES.find((known) => known === filters.state);
-  const query = useOfficeQuery(ordersApi.list, { query: { ...filters, ...paging, state } });
+  const query = useOfficeQuery(ordersApi.list, {
+    query: { ...filters, ...paging, state, billing: billingIn(filters) },
+  });
   const { data, failure, isFetching } = query;
   const rows = failure ? [] : (data?.rows ?? []);
   const isFiltered = Object.values(filters).some(Boolean);
-  const noOrders = isFiltered
-    ? 'No order matches. Try fewer filters.'
-    : 'No orders yet. They appear when a seller uploads.';
-  const canReleaseAll = state === 'held' && rows.length > 1 && !isFetching;
+  const noOrders = isFiltered ? t(ordersWords.noMatch) : t(ordersWords.none);
+  const canReleaseAll = state === 'held' && rows.length > 1 && !isFetching && can(ordersApi.act);
 
   const actions = (
     <>
       {canReleaseAll && (
         <Button variant="outlined" onClick={() => setReleasing(rows)}>
-          Release these {countOf(rows.length, 'order')}
+          {t(ordersWords.releaseThese, { count: rows.length })}
         </Button>
       )}
       <Button variant="contained" component={Link} to="/export">
-        Export waiting orders
+        {t(ordersWords.exportWaiting)}
       </Button>
     </>
   );
 
   return (
-    <Page title="Orders" purpose="Every order that sellers have uploaded, and where it stands." actions={actions}>
+    <Page title={t(ordersWords.title)} purpose={t(ordersWords.purpose)} actions={actions}>
       {failure && <Loaded query={query}>{() => null}</Loaded>}
       <Section flush>
         <DataTable
-          label="Orders"
+          label={t(ordersWords.title)}
           columns={columns}
           rows={rows}
           idOf={(order) => order.document}
           loading={isFetching}
           toolbar={<OrderFilters filters={filters} onChange={setFilters} />}
-          empty={failure ? 'The orders could not be loaded.' : noOrders}
+          empty={failure ? t(ordersWords.notLoaded) : noOrders}
           server={{ count: data?.count ?? 0, paging, onPaging: setPaging }}
           onOpen={(order) => setFilters({ order: String(order.document) })}
           totals={
             data && [
               [
-                data.totals.orders < data.count ? 'Without withdrawn and cancelled' : 'Orders',
+                data.totals.orders < data.count ? t(ordersWords.liveOnly) : t(ordersWords.title),
                 formats.number(data.totals.orders),
               ],
-              ['Net', formats.money(data.totals.subtotal)],
-              ['Tax', formats.money(data.totals.tax)],
-              ['Total', formats.money(data.totals.total)],
+              [t(ordersWords.net), formats.money(data.totals.subtotal)],
+              [t(ordersWords.tax), formats.money(data.totals.tax)],
+              [t(ordersWords.total), formats.money(data.totals.total)],
             ]
           }
         />

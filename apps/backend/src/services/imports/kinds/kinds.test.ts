@@ -16,7 +16,7 @@ beforeEach(async () => {
   });
 });
 
-const exportOrders = async () => {
+const exportBatch = async () => {
   const { exitCode } = await world.sfr(
     'export',
     'orders',
@@ -53,7 +53,7 @@ describe('customers', () => {
     expect((await records('customers'))[0]).toMatchObject({ name: 'Renamed', phone: '222' });
 
     await seller.order({ customerId: 'C1', lines: [{ productId: 'P1', qty: 1, unitPrice: 10 }] });
-    await exportOrders();
+    await exportBatch();
     await load('customers', file);
     expect((await records('customers'))[0]).toMatchObject({ phone: '111' });
   });
@@ -82,7 +82,7 @@ describe('stock', () => {
   const stockOnPhoneAfter = async (file: string[], options = {}) => {
     const seller = await world.seller('S1');
     await seller.order({ customerId: 'C1', lines: [{ productId: 'P1', qty: 3, unitPrice: 10 }] });
-    await exportOrders();
+    await exportBatch();
     world.clock.set('2027-01-07T15:00:00Z');
     await load(file[0]!.startsWith('code') ? 'products' : 'stock', file, options);
     return (await seller.get('/master')).body.products.find(({ code }: { code: string }) => code === 'P1').stock;

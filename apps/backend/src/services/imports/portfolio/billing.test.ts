@@ -1,7 +1,7 @@
 import { importerOf } from '../../../../test/importing';
 import { openExportWorld } from '../../../../test/openExportWorld';
 import { runSfr } from '../../../../test/runSfr';
-import { exportOrders } from '../../batches/exportOrders';
+import { exportBatch } from '../../batches/exportBatch';
 import { companyOverview } from '../../home/companyOverview';
 import { setAccountingName } from '../../profile/accountingNames';
 
@@ -108,7 +108,7 @@ test('an order is billed under the accounting name that it went out with', async
 test('an undelivered batch is never seen, nor by figures that came before its delivery', async () => {
   const { buy, counted, stock, books, load, onJanuary, backend, company, exportNow } = await setUp();
   await buy(40);
-  await exportOrders(backend, company, { by: 'test', handOver: async () => {} });
+  await exportBatch(backend, company, { by: 'test', handOver: async () => {} });
   onJanuary(20);
   await books(['C1,A,2027-01-07,476,476'], { throughBatch: 'last' });
   await load('stock', ['product,stock', 'P1,100']);

@@ -6,14 +6,18 @@ import UndeliveredIcon from '@mui/icons-material/WarningAmber';
 import { Chip, type ChipProps } from '@mui/material';
 import type { BatchStatus } from '@sfr/domain';
 
-const LOOKS: Record<BatchStatus, { label: string; color: ChipProps['color']; Icon: SvgIconComponent }> = {
-  undelivered: { label: 'Not delivered', color: 'warning', Icon: UndeliveredIcon },
-  delivered: { label: 'Delivered', color: 'success', Icon: DeliveredIcon },
-  partly_voided: { label: 'Partly voided', color: 'info', Icon: PartlyIcon },
-  voided: { label: 'Voided', color: 'error', Icon: VoidedIcon },
+import { useT } from '../../../hooks';
+import { statusWords } from '../words';
+
+const LOOKS: Record<BatchStatus, { color: ChipProps['color']; Icon: SvgIconComponent }> = {
+  undelivered: { color: 'warning', Icon: UndeliveredIcon },
+  delivered: { color: 'success', Icon: DeliveredIcon },
+  partly_voided: { color: 'info', Icon: PartlyIcon },
+  voided: { color: 'error', Icon: VoidedIcon },
 };
 
 export const BatchStatusChip = ({ status }: { status: BatchStatus }) => {
-  const { Icon, ...look } = LOOKS[status];
-  return <Chip variant="outlined" icon={<Icon />} {...look} />;
+  const t = useT();
+  const { Icon, color } = LOOKS[status];
+  return <Chip variant="outlined" icon={<Icon />} color={color} label={t(statusWords[status])} />;
 };

@@ -1,17 +1,24 @@
 import type { ControlTotals } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
+import type { BatchKind } from '@sfr/domain';
 
 import { Stat, StatRow } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useT, useFormats } from '../../../hooks';
+import { batchWords, batchKindWords } from '../words';
 
-export const ControlTotalStats = ({ totals }: { totals: ControlTotals }) => {
+export const ControlTotalStats = ({ kind, totals }: { kind: BatchKind; totals: ControlTotals }) => {
+  const t = useT();
   const formats = useFormats();
+  const hasLines = kind === 'orders';
   return (
     <StatRow>
-      <Stat label="Orders" value={formats.number(totals.orders)} hint={countOf(totals.lines, 'line')} />
-      <Stat label="Net" value={formats.money(totals.subtotal)} />
-      <Stat label="Tax" value={formats.money(totals.tax)} />
-      <Stat label="Total" value={formats.money(totals.total)} />
+      <Stat
+        label={t(batchKindWords[kind])}
+        value={formats.number(totals.orders)}
+        hint={hasLines ? t(batchWords.lines, { count: totals.lines }) : undefined}
+      />
+      {hasLines && <Stat label={t(batchWords.net)} value={formats.money(totals.subtotal)} />}
+      {hasLines && <Stat label={t(batchWords.tax)} value={formats.money(totals.tax)} />}
+      <Stat label={t(batchWords.total)} value={formats.money(totals.total)} />
     </StatRow>
   );
 };

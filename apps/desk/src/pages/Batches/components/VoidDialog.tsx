@@ -1,19 +1,11 @@
 import { Alert, AlertTitle, Typography } from '@mui/material';
-import { batchesApi, type VoidRequest } from '@sfr/contract';
-import { countOf, LIMITS } from '@sfr/domain';
-import * as yup from 'yup';
+import { batchesApi, type VoidRequest, voidRequestSchema } from '@sfr/contract';
+import { formatLabel } from '@sfr/exchange/portable';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
-import { FormDialog, InputField, Loaded } from '../../../components';
-import { useNotify } from '../../../hooks';
-
-const schema = yup.object({
-  reason: yup
-    .string()
-    .trim()
-    .required('Give the reason')
-    .max(LIMITS.noteLength, `Use at most ${LIMITS.noteLength} characters`),
-});
+import { FormDialog, InputField, Loaded, validateWith } from '../../../components';
+import { useNotify, useT } from '../../../hooks';
+import { batchWords, countWords } from '../words';
 
 interface Props {
   batch: number;
@@ -25,36 +17,39 @@ interface Props {
 }
 
 export const VoidDialog = ({ batch, subject, parts, onClose }: Props) => {
+  const t = useT();
   const detail = useOfficeQuery(batchesApi.get, { params: { batch } });
   const voidParts = useOfficeAction(batchesApi.void);
   const notify = useNotify();
 
   return (
     <FormDialog
-      title={`Void ${subject}?`}
-      submitLabel="Void"
+      title={t(batchWords.voidTitle, { subject })}
+      submitLabel={t(batchWords.void)}
       danger
       initialValues={{ reason: '' }}
-      validationSchema={schema}
+      validate={validateWith(voidRequestSchema)}
       onSubmit={async ({ reason }) => {
         const { freed } = await voidParts({ params: { batch }, body: { reason, ...parts } });
-        notify.success(`Voided ${subject}: ${countOf(freed.orders, 'order')} back in waiting`);
+        notify.success(
+          t(batchWords.voided, {
+            subject,
+            what: t(countWords[detail.data?.kind ?? 'orders'], { count: freed.orders }),
+          }),
+        );
       }}
       onClose={onClose}
     >
-      <Typography>
-        What is voided goes out again with the next export. Nothing is removed from your accounting system, and the void
-        stays on record.
-      </Typography>
+      <Typography>{t(batchWords.voidEffect)}</Typography>
       <Loaded query={detail}>
-        {({ formatLabel, secondImport }) => (
+        {({ format, secondImportWhy }) => (
           <Alert severity="warning">
-            <AlertTitle>If it is already imported ({formatLabel})</AlertTitle>
-            {secondImport}
+            <AlertTitle>{t(batchWords.ifImported, { format: formatLabel(format) })}</AlertTitle>
+            {t(secondImportWhy)}
           </Alert>
         )}
       </Loaded>
-      <InputField name="reason" label="Reason" autoFocus />
+      <InputField name="reason" label={t(batchWords.reason)} autoFocus />
     </FormDialog>
   );
 };

@@ -1,57 +1,58 @@
 import { Alert, Link, Stack, Typography } from '@mui/material';
 import type { AnswerOf, batchesApi } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
+import type { BatchKind } from '@sfr/domain';
 import { Link as RouterLink } from 'react-router';
 
 import { Section } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useT } from '../../../hooks';
 import { ControlTotalStats } from '../../Batches/components/ControlTotalStats';
+import { countWords } from '../../Batches/words';
+import { exportWords } from '../words';
 
 import { CheckList } from './CheckList';
 
-interface Props {
-  check: AnswerOf<typeof batchesApi.check>;
-  documentPrefix: string;
-}
+const HELD = {
+  orders: { to: '/orders?state=held', words: exportWords.heldOrders },
+  payments: { to: '/collections?show=held', words: exportWords.heldPayments },
+};
 
-export const CheckResult = ({ check, documentPrefix }: Props) => {
-  const { ready, blocked, held, customers, items, itemsLeftOut, roundingDifference } = check;
-  const formats = useFormats();
+export const CheckResult = ({ kind, check }: { kind: BatchKind; check: AnswerOf<typeof batchesApi.check> }) => {
+  const t = useT();
+  const { ready, blocked, held, customers, items, itemsLeftOut, roundingDifference, names } = check;
   const isEmpty = ready.orders === 0 && blocked.length === 0;
+  const waiting = { count: blocked.length };
 
   return (
     <>
-      {!isEmpty && <ControlTotalStats totals={ready} />}
-      <Section title="Check before export" hint="What the accounting system would refuse or show differently.">
+      {!isEmpty && <ControlTotalStats kind={kind} totals={ready} />}
+      <Section title={t(exportWords.check)} hint={t(exportWords.checkHint)}>
         <Stack spacing={1.5}>
-          {isEmpty && <Typography>Nothing is waiting here. Orders appear when sellers upload them.</Typography>}
-          {!isEmpty && items.length === 0 && <Alert severity="success">The check found nothing.</Alert>}
+          {isEmpty && customers === 0 && <Typography>{t(exportWords.nothingWaits, { kind })}</Typography>}
+          {!isEmpty && items.length === 0 && <Alert severity="success">{t(exportWords.nothingFound)}</Alert>}
           {blocked.length > 0 && (
             <Typography color="error">
-              <strong>{countOf(blocked.length, 'order')} will wait</strong> until the blocked items are fixed. The
-              totals above leave {blocked.length === 1 ? 'it' : 'them'} out.
+              {t(exportWords.willWait, { ...waiting, what: t(countWords[kind], waiting) })}
             </Typography>
           )}
-          {items.length > 0 && <CheckList items={items} documentPrefix={documentPrefix} />}
+          {items.length > 0 && <CheckList items={items} naming={{ kind, names }} />}
           {itemsLeftOut > 0 && (
-            <Typography variant="body2">{countOf(itemsLeftOut, 'more item')} will show as these are fixed.</Typography>
+            <Typography variant="body2">{t(exportWords.moreItems, { count: itemsLeftOut })}</Typography>
           )}
           {roundingDifference !== 0 && (
             <Typography variant="body2">
-              After its own rounding, the accounting system will show {formats.money(Math.abs(roundingDifference))}{' '}
-              {roundingDifference > 0 ? 'more' : 'less'} than this total.
+              {t(roundingDifference > 0 ? exportWords.showsMore : exportWords.showsLess, {
+                amount: Math.abs(roundingDifference),
+              })}
             </Typography>
           )}
-          {ready.orders > 0 && customers > 0 && (
-            <Typography variant="body2">
-              A file with {countOf(customers, 'new or edited customer')} goes with the batch. Import it first.
-            </Typography>
+          {customers > 0 && (
+            <Typography variant="body2">{t(exportWords.customersFile, { count: customers })}</Typography>
           )}
           {held > 0 && (
             <Typography variant="body2">
-              Not included:{' '}
-              <Link component={RouterLink} to="/orders?state=held">
-                {countOf(held, 'held order')}
+              {t(exportWords.notIncluded)}{' '}
+              <Link component={RouterLink} to={HELD[kind].to}>
+                {t(HELD[kind].words, { count: held })}
               </Link>
               .
             </Typography>

@@ -1,40 +1,44 @@
 import { Alert, Button } from '@mui/material';
-import { type OrderDetail, ordersApi } from '@sfr/contract';
+import { type OrderDetail, ordersApi, batchesApi } from '@sfr/contract';
 import { canApplyAction, ORDER_ACTIONS, type OrderAction } from '@sfr/domain';
+import { type Translator } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeQuery } from '../../../api';
 import { DetailDialog, Loaded } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT, useCan } from '../../../hooks';
 import { VoidDialog } from '../../Batches/components/VoidDialog';
 import { CheckList } from '../../Export/components/CheckList';
+import { ordersWords, actionWords } from '../words';
 
 import { Facts } from './Facts';
-import { ACTION_WORDS, OrderActionDialog } from './OrderActionDialog';
+import { OrderActionDialog } from './OrderActionDialog';
 import { OrderHistory } from './OrderHistory';
 import { OrderLines } from './OrderLines';
 import { OrderStateChip } from './OrderStateChip';
 
 const OrderActions = ({ order }: { order: OrderDetail }) => {
+  const t = useT();
+  const can = useCan();
   const [action, setAction] = useState<OrderAction | 'void' | null>(null);
   const close = () => setAction(null);
   const { batch, document, documentLabel } = order;
   return (
     <>
-      {ORDER_ACTIONS.filter((offered) => canApplyAction(offered, order)).map((offered) => (
+      {ORDER_ACTIONS.filter((offered) => can(ordersApi.act) && canApplyAction(offered, order)).map((offered) => (
         <Button key={offered} color={offered === 'cancel' ? 'error' : 'primary'} onClick={() => setAction(offered)}>
-          {ACTION_WORDS[offered].doing('order')}
+          {t(actionWords[offered], { subject: t(ordersWords.thisOrder) })}
         </Button>
       ))}
-      {batch !== null && (
+      {batch !== null && can(batchesApi.void) && (
         <Button color="error" onClick={() => setAction('void')}>
-          Void from batch {batch}
+          {t(ordersWords.voidFrom, { batch })}
         </Button>
       )}
       {action === 'void' && batch !== null && (
         <VoidDialog
           batch={batch}
-          subject={`order ${documentLabel}`}
+          subject={t(ordersWords.oneOrder, { name: documentLabel })}
           parts={{ documents: [document] }}
           onClose={close}
         />
@@ -44,21 +48,27 @@ const OrderActions = ({ order }: { order: OrderDetail }) => {
   );
 };
 
+const invoiceOf = ({ invoiceNumber, billedForLess }: OrderDetail, t: Translator) => {
+  const invoice = invoiceNumber || t(ordersWords.isBilled);
+  return billedForLess === null ? invoice : t(ordersWords.billedForLess, { invoice, amount: billedForLess });
+};
+
 const OrderBody = ({ order }: { order: OrderDetail }) => {
+  const t = useT();
   const formats = useFormats();
   return (
     <>
       <Facts
         facts={[
-          ['State', <OrderStateChip key="state" state={order.state} />],
-          ['Customer', `${order.customerName} (${order.customerCode})`],
-          ['Date', formats.day(order.date)],
-          ['Seller', order.sellerCode],
-          ["Seller's number", order.number],
-          ...(order.invoiced ? [['Invoice', 'Accounting has billed it'] as const] : []),
+          [t(ordersWords.state), <OrderStateChip key="state" state={order.state} />],
+          [t(ordersWords.customer), `${order.customerName} (${order.customerCode})`],
+          [t(ordersWords.date), formats.day(order.date)],
+          [t(ordersWords.seller), order.sellerCode],
+          [t(ordersWords.sellersNumber), order.number],
+          ...(order.invoiced ? [[t(ordersWords.invoice), invoiceOf(order, t)] as const] : []),
         ]}
       />
-      {order.stateReason !== null && <Alert severity="warning">{order.stateReason}</Alert>}
+      {order.stateWhy && <Alert severity="warning">{t(order.stateWhy)}</Alert>}
       {order.checkItems.length > 0 && <CheckList items={order.checkItems} />}
       <OrderLines order={order} />
       <OrderHistory events={order.events} />
@@ -67,10 +77,11 @@ const OrderBody = ({ order }: { order: OrderDetail }) => {
 };
 
 export const OrderDialog = ({ document, onClose }: { document: string; onClose: () => void }) => {
+  const t = useT();
   const query = useOfficeQuery(ordersApi.get, { params: { document } });
   return (
     <DetailDialog
-      title={`Order ${query.data?.documentLabel ?? document}`}
+      title={t(ordersWords.named, { name: query.data?.documentLabel ?? document })}
       actions={query.data && <OrderActions order={query.data} />}
       onClose={onClose}
     >

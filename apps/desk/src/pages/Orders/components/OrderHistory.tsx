@@ -2,38 +2,29 @@ import { Box, Link, Typography } from '@mui/material';
 import type { OrderEvent } from '@sfr/contract';
 import { Link as RouterLink } from 'react-router';
 
-import { useFormats } from '../../../hooks';
-
-const HAPPENINGS: Record<OrderEvent['action'], string> = {
-  receive: 'Received',
-  hold: 'Held',
-  release: 'Released',
-  cancel: 'Cancelled',
-  billed: 'Marked as billed',
-  withdraw: 'Withdrawn',
-  export: 'Exported in',
-  void: 'Voided from',
-};
+import { useFormats, useT } from '../../../hooks';
+import { ordersWords, eventWords } from '../words';
 
 export const OrderHistory = ({ events }: { events: readonly OrderEvent[] }) => {
+  const t = useT();
   const formats = useFormats();
   return (
-    <Box component="section" aria-label="History">
-      <Typography variant="h3">History</Typography>
-      {events.map(({ action, at, by, reason, batch }, index) => (
+    <Box component="section" aria-label={t(ordersWords.history)}>
+      <Typography variant="h3">{t(ordersWords.history)}</Typography>
+      {events.map(({ action, at, by, why, batch }, index) => (
         <Box key={index} sx={{ display: 'flex', gap: 2, mt: 0.75 }}>
-          <Typography variant="body2" color="textSecondary" sx={{ flex: '0 0 160px' }}>
+          <Typography variant="body2" color="textSecondary" sx={{ flex: '0 0 200px' }}>
             {formats.moment(at)}
           </Typography>
           <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>
-            {HAPPENINGS[action]}{' '}
-            {batch !== null && (
+            {batch === null ? (
+              t(eventWords[action], { by, batch: '' })
+            ) : (
               <Link component={RouterLink} to={`/batches?batch=${batch}`}>
-                batch {batch}
+                {t(eventWords[action], { by, batch })}
               </Link>
-            )}{' '}
-            {action === 'receive' ? 'from' : 'by'} {by}
-            {reason !== null && `: ${reason}`}
+            )}
+            {why && `: ${t(why)}`}
           </Typography>
         </Box>
       ))}

@@ -2,37 +2,40 @@ import { Card } from '@mui/material';
 import type { OrderDetail } from '@sfr/contract';
 
 import { DataTable, useColumns } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+import { ordersWords } from '../words';
 
 type Line = OrderDetail['lines'][number];
 
 export const OrderLines = ({ order }: { order: OrderDetail }) => {
+  const t = useT();
   const formats = useFormats();
   const column = useColumns<Line>();
   const columns = [
-    column.code('productCode', 'Code', { width: 90 }),
-    column.text('productName', 'Product'),
-    column.number('qty', 'Qty', { width: 70 }),
-    column.price('unitPrice', 'Price', { width: 100 }),
-    ...(order.priceDiffers ? [column.price('listPrice', 'List price', { width: 100 })] : []),
-    column.number('discountPct', 'Discount', {
+    column.code('productCode', t(ordersWords.code), { width: 90 }),
+    column.text('productName', t(ordersWords.product)),
+    column.number('qty', t(ordersWords.qty), { width: 70 }),
+    column.price('unitPrice', t(ordersWords.price), { width: 100 }),
+    ...(order.priceDiffers ? [column.price('listPrice', t(ordersWords.listPrice), { width: 125 })] : []),
+    column.number('discountPct', t(ordersWords.discount), {
+      width: 100,
       valueFormatter: (pct: number) => (pct ? formats.percent(pct / 100) : '–'),
     }),
-    column.money('net', 'Net', { width: 120 }),
-    column.money('tax', 'Tax', { width: 110 }),
+    column.money('net', t(ordersWords.net), { width: 120 }),
+    column.money('tax', t(ordersWords.tax), { width: 110 }),
   ];
   return (
     <Card>
       <DataTable
-        label="Lines"
+        label={t(ordersWords.lines)}
         columns={columns}
         rows={order.lines}
         idOf={(line) => line.line}
-        empty="The order has no lines."
+        empty={t(ordersWords.noLines)}
         totals={[
-          ['Net', formats.money(order.subtotal)],
-          [`Tax ${formats.percent(order.taxRate)}`, formats.money(order.tax)],
-          ['Total', formats.money(order.total)],
+          [t(ordersWords.net), formats.money(order.subtotal)],
+          [t(ordersWords.taxAt, { rate: order.taxRate }), formats.money(order.tax)],
+          [t(ordersWords.total), formats.money(order.total)],
         ]}
       />
     </Card>

@@ -6,7 +6,11 @@ import HeldIcon from '@mui/icons-material/Pause';
 import WaitingIcon from '@mui/icons-material/Schedule';
 import WithdrawnIcon from '@mui/icons-material/Undo';
 import { Chip, type ChipProps } from '@mui/material';
-import { ORDER_STATE_LABELS, type OrderState } from '@sfr/domain';
+import { type OrderState } from '@sfr/domain';
+import { orderStateWords } from '@sfr/messages';
+
+import { useT } from '../../../hooks';
+import { ordersWords } from '../words';
 
 const LOOKS: Record<OrderState, { color: ChipProps['color']; Icon: SvgIconComponent }> = {
   waiting: { color: 'info', Icon: WaitingIcon },
@@ -23,7 +27,8 @@ interface Props {
 }
 
 export const OrderStateChip = ({ state, isBlocked }: Props) => {
-  if (isBlocked) return <Chip color="error" icon={<BlockedIcon />} label="Blocked" />;
+  const t = useT();
+  if (isBlocked) return <Chip color="error" icon={<BlockedIcon />} label={t(ordersWords.blocked)} />;
   const { color, Icon } = LOOKS[state];
-  return <Chip variant="outlined" color={color} icon={<Icon />} label={ORDER_STATE_LABELS[state]} />;
+  return <Chip variant="outlined" color={color} icon={<Icon />} label={t(orderStateWords[state])} />;
 };

@@ -1,18 +1,21 @@
 import { Link, Table, TableBody, TableCell, TableContainer, TableHead, TableRow } from '@mui/material';
-import type { ControlTotals } from '@sfr/contract';
+import type { Amount } from '@sfr/domain';
 import { Link as RouterLink } from 'react-router';
 
 import { useFormats } from '../../../hooks';
 
 export interface FiguresRow {
   label: string;
-  /** Where its orders are listed. */
+  /** Where its orders or payments are listed. */
   to: string;
-  totals: ControlTotals;
+  count: number;
+  /** Null leaves a cell empty. */
+  amounts: (Amount | null)[];
 }
 
 interface Props {
-  heading: string;
+  /** Of the label, the count and each amount. */
+  headings: readonly string[];
   rows: readonly FiguresRow[];
   /** What the rows add up to. */
   sum?: FiguresRow;
@@ -20,31 +23,36 @@ interface Props {
 
 const SUM_STYLE = { bgcolor: 'background.default', '& td, & th': { fontWeight: 700, borderBottom: 0 } };
 
-export const FiguresTable = ({ heading, rows, sum }: Props) => {
+export const FiguresTable = ({ headings, rows, sum }: Props) => {
   const formats = useFormats();
-  const rowOf = ({ label, to, totals }: FiguresRow, sx?: object) => (
+  const rowOf = ({ label, to, count, amounts }: FiguresRow, sx?: object) => (
     <TableRow key={label} hover sx={sx}>
       <TableCell component="th" scope="row">
         <Link component={RouterLink} to={to}>
           {label}
         </Link>
       </TableCell>
-      <TableCell align="right">{formats.number(totals.orders)}</TableCell>
-      <TableCell align="right">{formats.money(totals.subtotal)}</TableCell>
-      <TableCell align="right">{formats.money(totals.tax)}</TableCell>
-      <TableCell align="right">{formats.money(totals.total)}</TableCell>
+      <TableCell align="right">{formats.number(count)}</TableCell>
+      {amounts.map((amount, index) => (
+        <TableCell key={index} align="right">
+          {amount !== null && formats.money(amount)}
+        </TableCell>
+      ))}
     </TableRow>
   );
 
   return (
     <TableContainer>
-      <Table size="small" sx={{ tableLayout: 'fixed', minWidth: 640, '& td, & th': { py: 1.25 } }}>
+      <Table size="small" sx={{ tableLayout: 'fixed', minWidth: 720, '& td, & th': { py: 1.25 } }}>
         <TableHead>
           <TableRow>
-            <TableCell>{heading}</TableCell>
-            {['Orders', 'Net', 'Tax', 'Amount'].map((figure) => (
-              <TableCell key={figure} align="right">
-                {figure}
+            {headings.map((heading, index) => (
+              <TableCell
+                key={index}
+                align={index === 0 ? 'left' : 'right'}
+                sx={index === 0 ? { width: '30%' } : undefined}
+              >
+                {heading}
               </TableCell>
             ))}
           </TableRow>

@@ -1,4 +1,5 @@
 import type { ExportOutcome, JobProgress, OfficeCompany } from '@sfr/contract';
+import { type BatchKind } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { readExportSetup } from '../profile/readExportSetup';
@@ -19,28 +20,31 @@ export interface Export extends PlanRequest {
 }
 
 /** The plan is let go of here, so that it is not held in memory while the files are made. */
-const leaseNewBatch = async (backend: Backend, company: OfficeCompany, request: Export) => {
-  const plan = await backend.db.read((sql) => planExport(sql, company, request, request.onProgress));
-  const lease = plan.documents.length > 0 ? await claimBatch(backend, company, plan, request.by) : null;
+const leaseNewBatch = async (backend: Backend, company: OfficeCompany, kind: BatchKind, request: Export) => {
+  const plan = await backend.db.read((sql) => planExport(sql, company, kind, request, request.onProgress));
+  const lease =
+    plan.documents.length + plan.carriedIds.length > 0 ? await claimBatch(backend, company, plan, request.by) : null;
   return { lease, blocked: plan.check.blocked };
 };
 
 /**
- * Gives the oldest undelivered batch if there is one, and else makes a batch of the waiting orders that pass the check.
- * The claim is the only step that changes orders. Whatever fails after it, the batch is whole and is offered again.
+ * Gives the oldest undelivered batch of its kind if there is one, and else makes a batch of what waits and passes the
+ * check. The claim is the only step that changes that. Whatever fails after it, the batch is whole and is
+ * offered again.
  */
-export const exportOrders = async (
+export const exportBatch = async (
   backend: Backend,
   company: OfficeCompany,
   request: Export,
 ): Promise<ExportOutcome> => {
   const { db } = backend;
-  await db.read((sql) => readExportSetup(sql, company, request));
+  const { kind = 'orders' } = request;
+  await db.read((sql) => readExportSetup(sql, company, kind, request));
 
-  const undelivered = await leaseUndelivered(backend, company.id, request.onProgress);
+  const undelivered = await leaseUndelivered(backend, company.id, kind, request.onProgress);
   const { lease, blocked } = undelivered
     ? { lease: undelivered, blocked: [] }
-    : await leaseNewBatch(backend, company, request);
+    : await leaseNewBatch(backend, company, kind, request);
   if (!lease) return { batch: null, resumed: false, blocked };
 
   await whileLeased(backend, lease, async () => {

@@ -185,7 +185,7 @@ describeWithData('northwind')("Northwind's 830 orders, up through the seller API
         const [file] = await exportAs('tryton');
         const names = new Map(northwind.customers.map(({ code, name }) => [code, name]));
         const records = {
-          tax: { name: 'Tax 19%', rate: '0.19' },
+          taxes: { 'Tax 19%': '0.19' },
           parties: [...names.values()],
           products: northwind.products,
         };

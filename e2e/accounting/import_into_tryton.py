@@ -20,9 +20,10 @@ create_company()
 company = get_company()
 create_chart(company)
 
-tax = create_tax(Decimal(records['tax']['rate']))
-tax.name = records['tax']['name']
-tax.save()
+for name, rate in records['taxes'].items():
+    tax = create_tax(Decimal(rate))
+    tax.name = name
+    tax.save()
 
 category = Model.get('product.category')(name='Goods', accounting=True)
 category.account_revenue = get_accounts(company)['revenue']
@@ -54,6 +55,7 @@ def read_all(model, *fields):
 
 
 print(json.dumps({
-    'sales': read_all(Sale, 'reference', 'party.name', 'sale_date', 'untaxed_amount', 'tax_amount', 'total_amount'),
+    'sales': read_all(Sale, 'reference', 'party.name', 'sale_date', 'untaxed_amount', 'tax_amount', 'total_amount',
+                      'description', 'shipping_date', 'comment'),
     'lines': sorted(read_all(Line, 'sale', 'product.code', 'unit.name', 'quantity'), key=lambda line: line['sale']),
 }, default=str))

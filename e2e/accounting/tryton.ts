@@ -13,7 +13,8 @@ const DATABASE = 'sales';
 export const hasTryton = ['proteus', 'trytond/modules/sale'].every((name) => existsSync(path.join(PACKAGES, name)));
 
 interface Records {
-  tax: { name: string; rate: string };
+  /** Rates by name. */
+  taxes: Record<string, string>;
   parties: string[];
   products: { code: string; name: string }[];
 }

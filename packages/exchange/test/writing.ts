@@ -1,5 +1,5 @@
 import { exportProfileSchema } from '@sfr/contract';
-import { groupBy, lineTaxesOf, lineTotalOf, orderTotalsOf } from '@sfr/domain';
+import { groupBy, lineTaxesOf, lineTotalOf, NO_DETAILS, orderTotalsOf } from '@sfr/domain';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
@@ -8,12 +8,19 @@ import { findFormat, type FrozenOrder, writeFiles, codesToConfirm, codesToStore 
 export const COMPANY = { id: 'acme', name: 'Acme Wholesale', currency: 'USD', taxRate: 0.19 };
 
 /** An order of the given lines, with its totals worked out. Anything not given has a plain value. */
-export const frozen = ({ lines = [{}], customer = {}, document = 1, taxRate = 0.19, ...rest } = {}): FrozenOrder => {
+export const frozen = ({
+  lines = [{}],
+  customer = {},
+  document = 1,
+  taxRate = 0.19,
+  decimals = 2,
+  ...rest
+} = {}): FrozenOrder => {
   const priced = lines
     .map((line, index) => ({ qty: 2, unitPrice: 5, discountPct: 0, productCode: `P${index + 1}`, ...line }))
-    .map((line) => ({ ...line, lineTotal: lineTotalOf(line) }));
-  const totals = orderTotalsOf(priced, taxRate);
-  const taxes = lineTaxesOf({ lines: priced, taxRate, decimals: 2 });
+    .map((line) => ({ ...line, lineTotal: lineTotalOf(line, decimals) }));
+  const totals = orderTotalsOf(priced, taxRate, decimals);
+  const taxes = lineTaxesOf({ lines: priced, taxRate, decimals });
   return {
     document,
     documentName: `SO-${document}`,
@@ -26,6 +33,8 @@ export const frozen = ({ lines = [{}], customer = {}, document = 1, taxRate = 0.
     sellerCode: 'S1',
     currency: 'USD',
     taxRate,
+    decimals,
+    ...NO_DETAILS,
     ...totals,
     customer: {
       ...{

@@ -62,6 +62,12 @@ export const LAYOUT_FIELDS = {
       'order_id',
       'order_external_id',
       'order_summary',
+      'po_number',
+      'po_or_order_number',
+      'note',
+      'number_and_note',
+      'delivery_date',
+      'delivery_or_posting_date',
       'date',
       'posting_date',
       'due_date',
@@ -187,7 +193,8 @@ const layoutShape = z.object({
     .min(1, saying({ code: 'enter_column' }))
     .max(MAX_LAYOUT_COLUMNS),
   /** `order` is a row for each document, in a layout of payments too. */
-  rowPer: z.enum(['line', 'order']).default('line'),
+  /** With `rate`, an order has a row for each rate of tax, which holds that rate's amounts. */
+  rowPer: z.enum(['line', 'order', 'rate']).default('line'),
   orderCells: z.enum(['repeated', 'blank']).default('repeated'),
   file: z.enum(LAYOUT_FILES).default('delimited'),
   delimiter: z.enum(LAYOUT_DELIMITERS).default(','),
@@ -219,7 +226,7 @@ export const layoutSchema = layoutShape.superRefine((layout, context) => {
     if (!isAmong(fieldsOf(layout.kind), field)) {
       refuse({ code: 'layout_field_of_other_kind' }, 'columns', index, 'field');
     }
-    if (layout.rowPer === 'order' && isAmong(LAYOUT_FIELDS[layout.kind].line, field)) {
+    if (layout.rowPer !== 'line' && isAmong(LAYOUT_FIELDS[layout.kind].line, field)) {
       refuse({ code: 'layout_line_in_order_row' }, 'columns', index, 'field');
     }
     if (layout.file === 'fixed-width' && width === null) {

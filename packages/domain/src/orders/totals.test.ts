@@ -75,6 +75,27 @@ test("each rate is rounded once, as in EN 16931's examples", () => {
   expect(orderTotalsOf([{ lineTotal: 1_460.5 }], 0.25).tax).toBe(365.13);
 });
 
+test("with one rate, tax is the subtotal's, rounded once and shared by largest remainder, as in the first release", () => {
+  const anyCents = fc.array(fc.bigInt(1n, 99_999_999n), { minLength: 1, maxLength: 20 });
+  fc.assert(
+    fc.property(anyCents, fc.bigInt(0n, 1_000_000n), (nets, millionths) => {
+      const subtotal = nets.reduce((sum, net) => sum + net);
+      const tax = (subtotal * millionths + 500_000n) / 1_000_000n;
+      const shares = nets.map((net, index) => ({ index, cents: (tax * net) / subtotal, left: (tax * net) % subtotal }));
+      const spare = Number(shares.reduce((left, share) => left - share.cents, tax));
+      const byRemainder = [...shares].sort((a, b) => Number(b.left - a.left) || a.index - b.index);
+      for (const share of byRemainder.slice(0, spare)) share.cents += 1n;
+
+      const taxRate = Number(millionths) / 1e6;
+      const lines = nets.map((net) => ({ lineTotal: Number(net) / 100, taxRate }));
+      expect(toCents(orderTotalsOf(lines, taxRate).total)).toBe(Number(subtotal + tax));
+      expect(lineTaxesOf({ lines, taxRate, decimals: 2 }).map(toCents)).toEqual(
+        shares.map(({ cents }) => Number(cents)),
+      );
+    }),
+  );
+});
+
 describeWithData('northwind')('Northwind', () => {
   test('its 2,155 lines, each rounded, sum to 1,265,793.29', () => {
     const rows = readFileSync(outsideData('northwind/order_details.csv'), 'utf8').trim().split('\n').slice(1);

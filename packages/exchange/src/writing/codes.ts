@@ -75,7 +75,8 @@ export const resolveCodes = (format: string, target: Target, { company, profile 
   return {
     ...named,
     format,
-    taxCodeOf: (rate) => (confirmed ? confirmed[PREFIXES.taxCodes + rate] : target.taxCodeOf?.(rate)) ?? '',
+    taxCodeOf: (rate) =>
+      (confirmed ? confirmed[PREFIXES.taxCodes + rate] : target.taxCodeOf?.(rate, company.taxRate)) ?? '',
     taxAccountOf: (rate) => confirmed?.[PREFIXES.taxAccounts + rate] || named.taxAccount,
     unitCodeOf: (unit) => confirmed?.[PREFIXES.unitCodes + unit] ?? target.unitCodeOf?.(unit) ?? unit,
     sellerCodeOf: (seller) => (confirmed ? (confirmed[PREFIXES.sellerCodes + seller] ?? '') : seller),

@@ -1,4 +1,13 @@
-import { addDays, type Day, lineTaxesOf, type LineTerms, lineTotalOf, orderTotalsOf, sumOf } from '@sfr/domain';
+import {
+  addDays,
+  AMOUNT_DECIMALS,
+  type Day,
+  lineTaxesOf,
+  type LineTerms,
+  lineTotalOf,
+  orderTotalsOf,
+  sumOf,
+} from '@sfr/domain';
 
 import type { FormatContext } from './exportFormat';
 import { type FrozenOrder, type FrozenPayment } from './frozen';
@@ -21,7 +30,7 @@ export const exampleOrders = ({ company, profile }: FormatContext, today: Day): 
     const code = `C00${document}`;
     const priced = basket.map((terms) => ({ ...terms, lineTotal: lineTotalOf(terms) }));
     const totals = orderTotalsOf(priced, company.taxRate);
-    const taxes = lineTaxesOf({ lines: priced, taxRate: company.taxRate, decimals: 2 });
+    const taxes = lineTaxesOf({ lines: priced, taxRate: company.taxRate, decimals: AMOUNT_DECIMALS });
     return {
       ...totals,
       document,
@@ -35,6 +44,10 @@ export const exampleOrders = ({ company, profile }: FormatContext, today: Day): 
       sellerCode: 'S01',
       currency: company.currency,
       taxRate: company.taxRate,
+      decimals: AMOUNT_DECIMALS,
+      note: 'Leave at the back door',
+      deliveryDate: addDays(today, 1),
+      poNumber: `PO-${document}`,
       customer: {
         ownCode: code,
         code,

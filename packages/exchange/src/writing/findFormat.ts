@@ -13,7 +13,7 @@ import { ublFormat } from './formats/ublFormat';
 import type { FrozenByKind } from './frozen';
 import { tableOf } from './layouts/columns';
 import { findSource, type FormatSource } from './listFormats';
-import { hasExternalTaxIds } from './targets/rules';
+import { hasExternalTaxIds, rateRuleOf } from './targets/rules';
 import type { Codes, Target } from './targets/target';
 
 type WriterMaker<Frozen> = (codes: Codes, target: Target, company: FormatContext['company']) => FormatWriter<Frozen>;
@@ -63,8 +63,11 @@ export const formatFrom = <Kind extends BatchKind>(
     ? layoutFormat(tableOf(kind, layoutWithCodes(layout, codes)), codes, target)
     : WRITERS[kind][name]?.(codes, target, context.company);
   if (!writer) throw new Error(`The format ${name} has no writer for ${kind}`);
-  const checks: NonNullable<Target['checks']> = target.checks ?? {};
-  const targetCheck = checks[kind];
+  const ruleSets: NonNullable<Target['checks']>[] = [
+    target.checks ?? {},
+    { orders: layout ? rateRuleOf(layout) : undefined },
+  ];
+  const rules = ruleSets.flatMap((ruleSet) => ruleSet[kind] ?? []);
   return {
     ...writer,
     name,
@@ -72,8 +75,9 @@ export const formatFrom = <Kind extends BatchKind>(
     secondImport: kind === 'orders' ? target.secondImport : { code: 'again_payments' },
     codes,
     notices: noticesOf(source, codes, context),
-    needsCheck: writer.needsCheck || targetCheck !== undefined,
-    check: (document) => distinctFindings([...writer.check(document), ...(targetCheck?.(document, codes) ?? [])]),
+    needsCheck: writer.needsCheck || rules.length > 0,
+    check: (document) =>
+      distinctFindings([...writer.check(document), ...rules.flatMap((rule) => rule(document, codes))]),
   };
 };
 

@@ -1,4 +1,4 @@
-import type { Amount, Day, LineTerms, OrderTotals } from '@sfr/domain';
+import type { Amount, Day, Decimals, LineTerms, OrderDetails, OrderTotals } from '@sfr/domain';
 
 // The one model that every format is written from.
 
@@ -45,16 +45,18 @@ export interface FrozenLine extends LineTerms {
   unit: string;
   net: Amount;
   taxRate: number;
-  /** Its share of the order's tax. */
+  /** Its share of its rate's tax. */
   tax: Amount;
 }
 
-export interface FrozenOrder extends FrozenDocument, OrderTotals {
+export interface FrozenOrder extends FrozenDocument, OrderTotals, OrderDetails {
   /** The name that accounting knows it by. */
   documentName: string;
   dueDate: Day;
   termsDays: number;
+  /** Stands for its lines only when they all have one rate. */
   taxRate: number;
+  decimals: Decimals;
   lines: FrozenLine[];
 }
 

@@ -35,7 +35,6 @@ const asFrozen = (order: Order, { customerOf, sellerCode, currency }: CopyContex
       line: index + 1,
       accountingCode: line.productCode,
       accountingName: line.productName,
-      taxRate: line.taxRate ?? order.taxRate,
       barcode: null,
       supplier: line.supplierName,
       unit: '',

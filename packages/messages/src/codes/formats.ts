@@ -64,6 +64,18 @@ export const formatCodes = defineWords({
     en: '{format} is on default codes ({codes}). Confirm or change them in the profile',
     es: '{format} usa los códigos predeterminados ({codes}). Confírmelos o cámbielos en el perfil',
   },
+  tax_code_shared: {
+    en: 'Two rates of one order have the tax code "{code}". Give each its own in the profile',
+    es: 'Dos tarifas de un pedido tienen el código de impuesto "{code}". Dé a cada una el suyo en el perfil',
+  },
+  row_of_several_rates: {
+    en: 'An order has several rates of tax, and the layout has one row for it. Give the layout a row per tax rate',
+    es: 'Un pedido tiene varias tarifas de impuesto y el diseño le da una sola fila. Use una fila por tarifa',
+  },
+  iif_several_rates: {
+    en: 'An order is taxed at several rates, and an IIF invoice has one. Export it in another format',
+    es: 'Un pedido está gravado con varias tarifas y una factura IIF solo admite una. Expórtelo en otro formato',
+  },
   no_tax_code: {
     en: 'There is no tax code for {rate, number, percent}. Add it in the profile',
     es: 'No hay código de impuesto para el {rate, number, percent}. Agréguelo en el perfil',
@@ -193,7 +205,16 @@ export const formatCodes = defineWords({
   holds_order_number: { en: "Seller's order number", es: 'Número de pedido del vendedor' },
   holds_order_id: { en: 'Order UUID', es: 'UUID del pedido' },
   holds_order_external_id: { en: 'External id of the order', es: 'Id. externo del pedido' },
-  holds_order_summary: { en: '"Order" and its number', es: '"Order" y su número' },
+  holds_order_summary: { en: '"Order", its number and details', es: '"Order", su número y sus detalles' },
+  holds_po_number: { en: "Customer's PO number", es: 'Orden de compra del cliente' },
+  holds_po_or_order_number: { en: "PO number, or the seller's", es: 'Orden de compra, o número del vendedor' },
+  holds_note: { en: 'Note', es: 'Nota' },
+  holds_number_and_note: { en: "Seller's number and note", es: 'Número del vendedor y nota' },
+  holds_delivery_date: { en: 'Delivery date', es: 'Fecha de entrega' },
+  holds_delivery_or_posting_date: {
+    en: 'Delivery or posting date, the later',
+    es: 'Fecha de entrega o contable, la posterior',
+  },
   holds_date: { en: 'Order date', es: 'Fecha del pedido' },
   holds_payment_date: { en: 'Payment date', es: 'Fecha del abono' },
   holds_posting_date: { en: 'Posting date', es: 'Fecha contable' },

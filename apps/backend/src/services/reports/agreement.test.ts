@@ -31,6 +31,7 @@ const centsIn = (rows, name) => rows.reduce((sum, row) => sum + Math.round(row[n
 const onThePhone = (order) => ({
   ...order,
   status: 'sent',
+  decimals: 2,
   cancelReason: null,
   lines: order.lines.map((line) => {
     const { code, name, supplier } = PRODUCTS.find((product) => product.code === line.productId);

@@ -31,8 +31,8 @@ interface TaxRow extends TaxTotals {
   taxRate: number;
 }
 
-const totalsOf = (rows: readonly TaxRow[]): TaxTotals => ({
-  orders: rows.reduce((count, row) => count + row.orders, 0),
+const totalsOf = (rows: readonly TaxRow[], orders: number): TaxTotals => ({
+  orders,
   net: sumOf(rows, (row) => row.net),
   tax: sumOf(rows, (row) => row.tax),
   amount: sumOf(rows, (row) => row.amount),
@@ -45,7 +45,7 @@ const columnsOf = (by: TaxGrouping, totals: TaxTotals, t: Translator): ReportCol
   ...chargeColumns(totals, t),
 ];
 
-/** Rates are never mixed in a row, so a day on which the rate changed has two. */
+/** Rates are never mixed in a row. An order counts in the row of each rate that it has, and once in the total. */
 export const taxReport: ReportDefinition<TaxGrouping> = {
   name: 'tax',
   title: reportWords.taxSummary,
@@ -55,21 +55,27 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
   takesSeller: true,
 
   async run(backend, company, { by, t, ...period }) {
-    const keys = by === 'date' ? (['date', 'taxRate'] as const) : (['taxRate'] as const);
-    const groups = await backend.db.read((sql) =>
-      liveOrders(sql, company.id, period)
+    const keys = by === 'date' ? (['orders.date', 'lines.taxRate'] as const) : (['lines.taxRate'] as const);
+    const { groups, counted } = await backend.db.read(async (sql) => ({
+      groups: await liveOrders(sql, company.id, period)
+        .innerJoin('orderLines as lines', (join) =>
+          join.onRef('lines.companyId', '=', 'orders.companyId').onRef('lines.document', '=', 'orders.document'),
+        )
         .select(({ fn }) => [
-          'taxRate',
-          fn.min('date').as('firstDay'),
-          fn.countAll<number>().as('orders'),
-          fn.sum<number>('subtotalCents').as('netCents'),
-          fn.sum<number>('taxCents').as('taxCents'),
+          'lines.taxRate',
+          fn.min('orders.date').as('firstDay'),
+          fn.count<number>('orders.document').distinct().as('orders'),
+          fn.sum<number>('lines.netCents').as('netCents'),
+          fn.sum<number>('lines.taxCents').as('taxCents'),
         ])
         .groupBy(keys)
-        .orderBy(by === 'date' ? 'date' : 'taxRate')
-        .orderBy('taxRate')
+        .orderBy(keys[0])
+        .orderBy('lines.taxRate')
         .execute(),
-    );
+      counted: await liveOrders(sql, company.id, period)
+        .select(({ fn }) => fn.countAll<number>().as('orders'))
+        .executeTakeFirstOrThrow(),
+    }));
 
     const rows = groups.map(({ taxRate, firstDay, orders, netCents, taxCents }): TaxRow => {
       const key = by === 'date' ? firstDay : `${percentText(taxRate)}%`;
@@ -77,7 +83,7 @@ export const taxReport: ReportDefinition<TaxGrouping> = {
       const tax = fromCents(taxCents);
       return { key, label: key, taxRate, orders, net, tax, amount: addAmounts(net, tax) };
     });
-    const totals = totalsOf(rows);
+    const totals = totalsOf(rows, counted.orders);
     const title = t(reportWords.taxBy, groupedBy(by, t));
     const table = reportTableOf(t, {
       title,

@@ -120,6 +120,7 @@ export const repeatWords = defineWords({
 export const rowWords = defineWords({
   orders_line: { en: 'Line', es: 'Línea' },
   orders_order: { en: 'Order', es: 'Pedido' },
+  orders_rate: { en: 'Tax rate', es: 'Tarifa de impuesto' },
   payments_line: { en: 'Invoice', es: 'Factura' },
   payments_order: { en: 'Payment', es: 'Abono' },
 });

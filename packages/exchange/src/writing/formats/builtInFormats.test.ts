@@ -165,9 +165,9 @@ test("odoo leaves the order's cells blank on later rows, and gives order and lin
 
 test('tryton carries the product and unit, with the discount in the price', async () => {
   expect(await rowsIn('tryton')).toEqual([
-    'reference,party,sale_date,lines/product,lines/unit,lines/description,lines/quantity,lines/unit_price,lines/taxes',
-    'SO-1,"Corner Shop, Ltd",2027-01-05,P1,Unit,Oil,30,19.9977,Tax 19%',
-    ',,,P2,Unit,Rice,2,5.00,Tax 19%',
+    'reference,party,sale_date,lines/product,lines/unit,lines/description,lines/quantity,lines/unit_price,lines/taxes,description,shipping_date,comment',
+    'SO-1,"Corner Shop, Ltd",2027-01-05,P1,Unit,Oil,30,19.9977,Tax 19%,,,',
+    ',,,P2,Unit,Rice,2,5.00,Tax 19%,,,',
     '',
   ]);
 });
@@ -187,8 +187,11 @@ test('journal posts the receivable against sales, discounts and tax', async () =
     ...['  ; customer: C1', '  ; order: S1-1', '  ; ordered: 2027-01-04', '  ; due: 2027-02-03'],
     '  assets:receivable  725.82 USD',
     '  income:sales  -641.50 USD',
+    '  ; rate: 19%',
     '  income:discounts  31.57 USD',
+    '  ; rate: 19%',
     '  liabilities:tax  -115.89 USD',
+    '  ; rate: 19%',
     '',
   ]);
 });

@@ -8,7 +8,7 @@ import { type Cells, columnsOf, rowMaker, type RowShape } from '../layouts/colum
 import { fieldMakers } from '../layouts/fields';
 import { ORDER_FIELDS } from '../layouts/orderFields';
 import { PAYMENT_FIELDS } from '../layouts/paymentFields';
-import { netPriceOf } from '../lineFigures';
+import { netPriceOf, partsByRate } from '../lineFigures';
 import type { Codes, Target } from '../targets/target';
 import { delimitedText } from '../text/csv';
 import { percentText } from '../text/decimalText';
@@ -39,18 +39,13 @@ const tabbed = (rows: string[][]) => delimitedText(rows, '\t');
 
 /** A transaction is its TRNS row, the SPL rows that bring it to zero, then ENDTRNS. The first two shapes give the headings. */
 const iifFormat =
-  <Frozen extends FrozenDocument>(
-    shapes: RowShape<Frozen>[],
-    has: (document: Frozen, shape: RowShape<Frozen>) => boolean,
-  ) =>
+  <Frozen extends FrozenDocument>(shapes: RowShape<Frozen>[]) =>
   (codes: Codes, target: Target): FormatWriter<Frozen> => {
     const parts = shapes.map((shape) => ({
-      shape,
       rowsOf: rowMaker(shape, codes, (column) => cellWriter(column, STYLE)),
       checks: columnChecks(shape, { style: STYLE, codes, target, notesGuards: true }),
     }));
-    const partsOf = (document: Frozen) => parts.filter(({ shape }) => has(document, shape));
-    const rowsOf = (document: Frozen) => [...partsOf(document).flatMap((part) => part.rowsOf(document)), ['ENDTRNS']];
+    const rowsOf = (document: Frozen) => [...parts.flatMap((part) => part.rowsOf(document)), ['ENDTRNS']];
     const headings = shapes.slice(0, 2).map(({ columns }) => columns.map(({ heading }) => heading));
     const start = tabbed([...headings, ['!ENDTRNS']]);
 
@@ -59,13 +54,13 @@ const iifFormat =
       mediaType: 'text/plain',
       matchesByName: { customer: true, product: false },
       needsCheck: true,
-      check: (document) => partsOf(document).flatMap((part) => part.checks.flatMap((check) => check(document))),
+      check: (document) => parts.flatMap((part) => part.checks.flatMap((check) => check(document))),
       openFile: () =>
         openTextFile({ encoding: 'ascii', start, textOf: (documents) => tabbed(documents.flatMap(rowsOf)) }),
     };
   };
 
-const { documentField, rowField, lineField, fixed } = fieldMakers<FrozenOrder>();
+const { documentField, lineField, fixed } = fieldMakers<FrozenOrder>();
 
 const INVOICE = rowsPer('order', {
   '!TRNS': fixed('TRNS'),
@@ -93,7 +88,7 @@ const ITEM_CELLS: Cells<FrozenOrder> = {
   QNTY: lineField('holds_qty', 'count', (line) => -line.qty),
   PRICE: lineField('holds_net_price', 'price', (line) => netPriceOf(line, IIF_PRICE_DECIMALS)),
   INVITEM: [ORDER_FIELDS.product_code, NAME_LENGTH],
-  TAXABLE: rowField('holds_tax_pct', 'code', (order) => (order.taxRate > 0 ? 'Y' : 'N')),
+  TAXABLE: lineField('holds_tax_pct', 'code', (line) => (line.taxRate > 0 ? 'Y' : 'N')),
   EXTRA: fixed(''),
 };
 
@@ -110,10 +105,11 @@ const TAX = rowsPer('order', {
 });
 
 /** QuickBooks Desktop invoices: the receivable, then the items and the tax as negatives. */
-export const iifOrders = iifFormat(
-  [INVOICE, rowsPer('line', ITEM_CELLS), TAX],
-  (order, shape) => shape !== TAX || order.taxRate > 0,
-);
+export const iifOrders = iifFormat([
+  INVOICE,
+  rowsPer('line', ITEM_CELLS),
+  { ...TAX, partsOf: (order) => partsByRate(order).filter(({ taxRate }) => taxRate > 0) },
+]);
 
 const paid = fieldMakers<FrozenPayment>();
 
@@ -142,4 +138,4 @@ const SETTLEMENT = rowsPer('order', {
   MEMO: PAYMENT_FIELDS.reference,
 });
 
-export const iifPayments = iifFormat([DEPOSIT, SETTLEMENT], () => true);
+export const iifPayments = iifFormat([DEPOSIT, SETTLEMENT]);

@@ -6,9 +6,9 @@ import { note, problem } from '../findings';
 import type { FrozenDocument, FrozenOrder, FrozenPayment } from '../frozen';
 import { flatten } from '../layouts/cellText';
 import { depositAccountOf, invoicesOf } from '../layouts/paymentFields';
-import { orderDiscountOf } from '../lineFigures';
+import { orderDiscountOf, partsByRate } from '../lineFigures';
 import type { Codes } from '../targets/target';
-import { amountText } from '../text/decimalText';
+import { amountText, percentText } from '../text/decimalText';
 
 import { openTextFile } from './textFile';
 
@@ -21,10 +21,10 @@ const UNUSABLE_ACCOUNT = /\s\s|;|^[([*!]/;
 /** A semicolon would end a description, and a bar would end its payee. */
 const ENDS_PAYEE = /[;|]/g;
 
-/** A comma would end a tag's value, and what follows it could be read as another tag. */
-const tagValue = (text: string) => flatten(text).replace(/,/g, ' ');
+/** A comma would end a tag's value, and what follows it could be read as another tag. Ledger reads brackets as a date. */
+const tagValue = (text: string) => flatten(text).replace(/[,[\]]/g, ' ');
 
-type Posting = [account: CodeName, Amount];
+type Posting = [account: CodeName, Amount, taxRate?: number];
 
 interface Entries<Frozen> {
   accounts: readonly CodeName[];
@@ -60,8 +60,9 @@ const journalFormat = <Frozen extends FrozenDocument>(codes: Codes, entries: Ent
 
   const entryOf = (document: Frozen): string => {
     const tags = Object.entries({ customer: document.customer.code, ...entries.tagsOf(document) });
-    const posting = ([account, amount]: Posting) =>
-      `${INDENT}${codes[account].padEnd(accountWidth)}  ${amountText(amount).padStart(AMOUNT_WIDTH)} ${document.currency}`;
+    const posting = ([account, amount, taxRate]: Posting) =>
+      `${INDENT}${codes[account].padEnd(accountWidth)}  ${amountText(amount).padStart(AMOUNT_WIDTH)} ${document.currency}` +
+      (taxRate === undefined ? '' : `\n${INDENT}${INDENT}; rate: ${percentText(taxRate)}%`);
     return [
       '',
       flatten(`${document.postingDate} (${entries.codeOf(document).replace(/[()]/g, '')}) ${payeeOf(document)}`),
@@ -94,21 +95,29 @@ const journalFormat = <Frozen extends FrozenDocument>(codes: Codes, entries: Ent
   };
 };
 
+/** Each is tagged with its rate, so that the books give the base and the tax of every rate. */
+const postingsAtRate = (part: FrozenOrder): Posting[] => {
+  const { taxRate, subtotal, tax } = part;
+  const discount = orderDiscountOf(part);
+  const postings: Posting[] = [['salesAccount', subtractAmounts(0, addAmounts(subtotal, discount)), taxRate]];
+  if (discount !== 0) postings.push(['discountAccount', discount, taxRate]);
+  if (tax !== 0) postings.push(['taxAccount', subtractAmounts(0, tax), taxRate]);
+  return postings;
+};
+
 export const journalOrders = (codes: Codes) =>
   journalFormat<FrozenOrder>(codes, {
     accounts: ACCOUNTS,
     codeOf: (order) => order.documentName,
-    tagsOf: (order) => ({ order: order.number, ordered: order.date, due: order.dueDate }),
-    postingsOf: (order) => {
-      const discount = orderDiscountOf(order);
-      const postings: Posting[] = [
-        ['receivableAccount', order.total],
-        ['salesAccount', subtractAmounts(0, addAmounts(order.subtotal, discount))],
-      ];
-      if (discount !== 0) postings.push(['discountAccount', discount]);
-      if (order.tax !== 0) postings.push(['taxAccount', subtractAmounts(0, order.tax)]);
-      return postings;
-    },
+    tagsOf: (order) => ({
+      order: order.number,
+      ordered: order.date,
+      due: order.dueDate,
+      po: order.poNumber ?? '',
+      delivery: order.deliveryDate ?? '',
+      note: order.note ?? '',
+    }),
+    postingsOf: (order) => [['receivableAccount', order.total], ...partsByRate(order).flatMap(postingsAtRate)],
   });
 
 export const journalPayments = (codes: Codes) =>

@@ -1,4 +1,4 @@
-import { addAmounts } from '@sfr/domain';
+import { addAmounts, soleRateOf, sumByRate } from '@sfr/domain';
 
 import type { FormatWriter } from '../exportFormat';
 import type { FrozenCustomer, FrozenOrder, FrozenPayment } from '../frozen';
@@ -27,6 +27,8 @@ const jsonFormat = <Frozen>(key: string, publicShapeOf: (document: Frozen) => ob
 export const jsonOrders = () =>
   jsonFormat('orders', ({ customer, lines, ...order }: FrozenOrder) => ({
     ...order,
+    taxRate: soleRateOf(lines),
+    taxes: sumByRate(lines),
     customer: publicCustomer(customer),
     lines: lines.map(({ line, productCode, accountingCode, accountingName, ...figures }) => ({
       line,

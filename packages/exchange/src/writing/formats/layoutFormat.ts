@@ -26,17 +26,20 @@ const fileTypeOf = ({ file, delimiter }: Settings) => {
   return isCsv ? { extension: 'csv', mediaType: CSV_MEDIA_TYPE } : { extension: 'txt', mediaType: 'text/plain' };
 };
 
-const limitsOf = (table: Settings): FileLimits<FrozenDocument> | undefined => {
+const limitsOf = <Frozen extends FrozenDocument>(table: Table<Frozen>): FileLimits<Frozen> | undefined => {
   const rows = Math.min(table.rowsPerFile ?? Infinity, table.file === 'workbook' ? WORKBOOK_ROWS : Infinity);
   if (rows === Infinity && table.ordersPerFile === null) return undefined;
   return {
     documents: table.ordersPerFile ?? Infinity,
     rows: table.headingRow ? rows - 1 : rows,
-    rowsOf: ({ lines }) => (table.rowPer === 'line' ? lines.length : 1),
+    rowsOf: (document) => (table.rowPer === 'line' ? document.lines.length : (table.partsOf?.(document).length ?? 1)),
   };
 };
 
-const sizeChecks = ({ kind, rowsPerFile }: Settings, limits?: FileLimits<FrozenDocument>): Check<FrozenDocument>[] => {
+const sizeChecks = <Frozen extends FrozenDocument>(
+  { kind, rowsPerFile }: Settings,
+  limits?: FileLimits<Frozen>,
+): Check<Frozen>[] => {
   if (!limits || rowsPerFile === null) return [];
   const code = kind === 'orders' ? 'order_too_many_rows' : 'payment_too_many_rows';
   const finding = problem('too_many_rows', { code, params: { rows: limits.rows } }, null);

@@ -1,4 +1,4 @@
-import { type Amount, AMOUNT_DECIMALS, PRICE_DECIMALS } from '@sfr/domain';
+import { type Amount, AMOUNT_DECIMALS, PRICE_DECIMALS, sumByRate } from '@sfr/domain';
 
 import type { FormatContext, FormatWriter } from '../exportFormat';
 import type { FrozenCustomer, FrozenLine, FrozenOrder } from '../frozen';
@@ -25,7 +25,7 @@ const money = (name: string, amount: Amount, { currency }: FrozenOrder) =>
 
 const partyName = (name: string) => branch('cac:PartyName', [leaf('cbc:Name', name)]);
 
-const taxCategory = (name: string, { taxRate }: FrozenOrder, codes: Codes) =>
+const taxCategory = (name: string, { taxRate }: { taxRate: number }, codes: Codes) =>
   branch(name, [leaf('cbc:ID', codes.taxCodeOf(taxRate)), leaf('cbc:Percent', percentText(taxRate)), TAX_SCHEME]);
 
 const buyer = (customer: FrozenCustomer) =>
@@ -46,8 +46,8 @@ const allowance = (line: FrozenLine, order: FrozenOrder) =>
   branch('cac:AllowanceCharge', [
     leaf('cbc:ChargeIndicator', 'false'),
     leaf('cbc:AllowanceChargeReason', `Discount ${line.discountPct}%`),
-    money('Amount', discountOf(line), order),
-    money('BaseAmount', amountBeforeDiscount(line), order),
+    money('Amount', discountOf(line, order), order),
+    money('BaseAmount', amountBeforeDiscount(line, order), order),
   ]);
 
 const lineItem = (line: FrozenLine, order: FrozenOrder, codes: Codes) =>
@@ -66,7 +66,7 @@ const lineItem = (line: FrozenLine, order: FrozenOrder, codes: Codes) =>
       leaf('cbc:Name', line.accountingName),
       branch('cac:SellersItemIdentification', [leaf('cbc:ID', line.accountingCode)]),
       branch('cac:StandardItemIdentification', [leaf('cbc:ID', line.barcode)]),
-      taxCategory('cac:ClassifiedTaxCategory', order, codes),
+      taxCategory('cac:ClassifiedTaxCategory', line, codes),
     ]),
   ]);
 
@@ -81,20 +81,30 @@ const orderElement = (order: FrozenOrder, companyName: string, codes: Codes) =>
       leaf('cbc:UUID', order.id),
       leaf('cbc:IssueDate', order.date),
       leaf('cbc:Note', order.postingDate === order.date ? null : `Post on ${order.postingDate}`),
+      leaf('cbc:Note', order.note),
       leaf('cbc:DocumentCurrencyCode', order.currency),
+      leaf('cbc:CustomerReference', order.poNumber),
       buyer(order.customer),
       branch('cac:SellerSupplierParty', [
         branch('cac:Party', [partyName(companyName)]),
         branch('cac:SellerContact', [leaf('cbc:ID', order.sellerCode)]),
       ]),
+      branch('cac:Delivery', [
+        branch('cac:RequestedDeliveryPeriod', [
+          leaf('cbc:StartDate', order.deliveryDate),
+          leaf('cbc:EndDate', order.deliveryDate),
+        ]),
+      ]),
       branch('cac:PaymentTerms', [leaf('cbc:PaymentDueDate', order.dueDate)]),
       branch('cac:TaxTotal', [
         money('TaxAmount', order.tax, order),
-        branch('cac:TaxSubtotal', [
-          money('TaxableAmount', order.subtotal, order),
-          money('TaxAmount', order.tax, order),
-          taxCategory('cac:TaxCategory', order, codes),
-        ]),
+        ...sumByRate(order.lines).map((rate) =>
+          branch('cac:TaxSubtotal', [
+            money('TaxableAmount', rate.net, order),
+            money('TaxAmount', rate.tax, order),
+            taxCategory('cac:TaxCategory', rate, codes),
+          ]),
+        ),
       ]),
       branch('cac:AnticipatedMonetaryTotal', [
         money('LineExtensionAmount', order.subtotal, order),
@@ -117,7 +127,7 @@ export const ublFormat = (
   mediaType: 'application/xml',
   limits: { documents: 1, rows: Infinity, rowsOf: () => 0 },
   needsCheck: true,
-  check: (order) => missingTaxCode(order.taxRate, codes, target),
+  check: (order) => sumByRate(order.lines).flatMap(({ taxRate }) => missingTaxCode(taxRate, codes, target)),
   openFile: () =>
     openTextFile({
       textOf: (orders) => orders.map((order) => xmlDocument(orderElement(order, company.name, codes))).join(''),

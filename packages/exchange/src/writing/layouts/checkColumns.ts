@@ -77,12 +77,15 @@ const canGoWrong = ({ field, width, matched }: ColumnFacts, { style, notesGuards
 
 /** A target that has no name for "no tax" takes a blank for it. */
 export const missingTaxCode = (rate: number, codes: Codes, target: Target): FormatFinding[] => {
-  if (codes.taxCodeOf(rate) !== '' || (rate === 0 && !target.taxCodeOf?.(0))) return [];
+  if (codes.taxCodeOf(rate) !== '' || (rate === 0 && !target.taxCodeOf?.(0, 0))) return [];
   return [problem('missing_value', { code: 'no_tax_code', params: { rate } }, { place: 'codes', key: codes.format })];
 };
 
 /** One check for each column that could refuse or change a value. */
-export const columnChecks = <Frozen extends FrozenDocument>({ columns, rowPer }: RowShape<Frozen>, setup: CheckSetup) =>
+export const columnChecks = <Frozen extends FrozenDocument>(
+  { columns, rowPer, partsOf }: RowShape<Frozen>,
+  setup: CheckSetup,
+) =>
   columns
     .filter((column) => canGoWrong(column, setup))
     .map((column): Check<Frozen> => {
@@ -109,5 +112,6 @@ export const columnChecks = <Frozen extends FrozenDocument>({ columns, rowPer }:
       const { read, readLine } = field;
       return readLine && rowPer === 'line'
         ? (document) => document.lines.flatMap((line) => findingsOf(readLine(line, document, codes), document, line))
-        : (document) => findingsOf(read?.(document, codes) ?? '', document);
+        : (document) =>
+            (partsOf?.(document) ?? [document]).flatMap((part) => findingsOf(read?.(part, codes) ?? '', part));
     });

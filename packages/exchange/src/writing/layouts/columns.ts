@@ -2,6 +2,7 @@ import { isConstantField, type Layout, type LayoutColumn, type LayoutField } fro
 import type { BatchKind } from '@sfr/domain';
 
 import type { FrozenByKind, FrozenDocument } from '../frozen';
+import { partsByRate } from '../lineFigures';
 import type { Codes } from '../targets/target';
 
 import type { Field, FieldFacts, FieldValue } from './fields';
@@ -19,6 +20,8 @@ export interface Column<Frozen extends FrozenDocument> extends ColumnFacts {
 /** The rows that a table has for each document. */
 export interface RowShape<Frozen extends FrozenDocument> extends Pick<Layout, 'rowPer' | 'orderCells'> {
   columns: readonly Column<Frozen>[];
+  /** Where rows are not lines, each of these parts has one. Without it, the whole document has one. */
+  partsOf?: (document: Frozen) => Frozen[];
 }
 
 /** A layout whose columns can read their values. */
@@ -27,6 +30,11 @@ export type Table<Frozen extends FrozenDocument> = Omit<Layout, 'columns'> & Row
 const FIELDS: { [Kind in BatchKind]: Partial<Record<LayoutField, Field<FrozenByKind[Kind]>>> } = {
   orders: ORDER_FIELDS,
   payments: PAYMENT_FIELDS,
+};
+
+const PARTS_BY_RATE: { [Kind in BatchKind]: RowShape<FrozenByKind[Kind]>['partsOf'] } = {
+  orders: partsByRate,
+  payments: undefined,
 };
 
 export const fieldOf = <Kind extends BatchKind>(kind: Kind, name: LayoutField): Field<FrozenByKind[Kind]> => {
@@ -43,6 +51,7 @@ const holding = <Frozen extends FrozenDocument>(text: string, { readLine, ...fie
 
 export const tableOf = <Kind extends BatchKind>(kind: Kind, layout: Layout): Table<FrozenByKind[Kind]> => ({
   ...layout,
+  partsOf: layout.rowPer === 'rate' ? PARTS_BY_RATE[kind] : undefined,
   columns: layout.columns.map(({ field: name, value, ...column }) => {
     const field = fieldOf(kind, name);
     return { ...column, field: isConstantField(name) ? holding(value, field) : field };
@@ -67,7 +76,7 @@ export const columnsOf = <Frozen extends FrozenDocument>(cells: Cells<Frozen>): 
  * cells. A document's own cells are made once, however many lines it has.
  */
 export const rowMaker = <Frozen extends FrozenDocument, Cell>(
-  { columns, rowPer, orderCells }: RowShape<Frozen>,
+  { columns, rowPer, orderCells, partsOf }: RowShape<Frozen>,
   codes: Codes,
   cellMaker: (column: ColumnFacts) => (value: FieldValue) => Cell,
 ): ((document: Frozen) => Cell[][]) => {
@@ -77,11 +86,11 @@ export const rowMaker = <Frozen extends FrozenDocument, Cell>(
   });
   const lineMakers = makers.flatMap(({ index, readLine, cellOf }) => (readLine ? [{ index, readLine, cellOf }] : []));
   const hasValue = (row: Cell[]) => makers.some(({ index, blank }) => row[index] !== blank);
+  const rowOf = (whole: Frozen) => makers.map(({ read, cellOf, blank }) => (read ? cellOf(read(whole, codes)) : blank));
+  if (rowPer !== 'line') return (document) => (partsOf?.(document) ?? [document]).map(rowOf);
 
   return (document) => {
-    const first = makers.map(({ read, cellOf, blank }) => (read ? cellOf(read(document, codes)) : blank));
-    if (rowPer === 'order') return [first];
-
+    const first = rowOf(document);
     const later =
       orderCells === 'repeated'
         ? first

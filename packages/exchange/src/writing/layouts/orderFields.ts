@@ -1,5 +1,5 @@
 import type { FieldOf } from '@sfr/contract';
-import { addAmounts } from '@sfr/domain';
+import { addAmounts, soleRateOf } from '@sfr/domain';
 
 import type { FrozenLine, FrozenOrder } from '../frozen';
 import { discountOf, netPriceOf, orderDiscountOf } from '../lineFigures';
@@ -7,13 +7,14 @@ import { withTaxRoundedPerLine } from '../targets/rounding';
 import type { Codes } from '../targets/target';
 import { percentText } from '../text/decimalText';
 
+import { flatten } from './cellText';
 import { externalIdOf, type Field, fieldMakers, fromProfile, MAX_PRICE_DECIMALS, sharedFields } from './fields';
 
 const { documentField, rowField, lineField } = fieldMakers<FrozenOrder>();
 
 const percentOf = ({ taxRate }: { taxRate: number }) => Number(percentText(taxRate));
 
-const hasSeveralRates = ({ lines }: FrozenOrder) => lines.some(({ taxRate }) => taxRate !== lines[0]?.taxRate);
+const hasSeveralRates = ({ lines }: FrozenOrder) => soleRateOf(lines) === null;
 
 /** ERPNext's table of taxes runs beside the lines. It has a row for each account, on the first line that is booked there. */
 const opensCharge = (line: FrozenLine, { lines }: FrozenOrder, codes: Codes) =>
@@ -21,13 +22,26 @@ const opensCharge = (line: FrozenLine, { lines }: FrozenOrder, codes: Codes) =>
 
 const totalTaxedPerLine = (order: FrozenOrder) => addAmounts(order.subtotal, withTaxRoundedPerLine(order).tax);
 
+const inOneLine = (...parts: (string | null)[]) => flatten(parts.filter(Boolean).join('; '));
+
+const summaryOf = ({ number, poNumber, deliveryDate, note }: FrozenOrder) =>
+  inOneLine(`Order ${number}`, poNumber && `PO ${poNumber}`, deliveryDate && `deliver ${deliveryDate}`, note);
+
 export const ORDER_FIELDS: Record<FieldOf<'orders'>, Field<FrozenOrder>> = {
   ...sharedFields<FrozenOrder>(),
   document: documentField('holds_document', 'code', (order) => order.documentName, { place: 'numbering' }),
   order_number: documentField('holds_order_number', 'code', (order) => order.number),
   order_id: documentField('holds_order_id', 'code', (order) => order.id),
   order_external_id: documentField('holds_order_external_id', 'code', (order) => externalIdOf('order', order)),
-  order_summary: documentField('holds_order_summary', 'text', (order) => `Order ${order.number}`),
+  order_summary: documentField('holds_order_summary', 'text', summaryOf),
+  po_number: documentField('holds_po_number', 'text', (order) => order.poNumber ?? ''),
+  po_or_order_number: documentField('holds_po_or_order_number', 'text', (order) => order.poNumber ?? order.number),
+  note: documentField('holds_note', 'text', (order) => flatten(order.note ?? '')),
+  number_and_note: documentField('holds_number_and_note', 'text', (order) => inOneLine(order.number, order.note)),
+  delivery_date: documentField('holds_delivery_date', 'day', (order) => order.deliveryDate ?? ''),
+  delivery_or_posting_date: documentField('holds_delivery_or_posting_date', 'day', ({ deliveryDate, postingDate }) =>
+    deliveryDate !== null && deliveryDate > postingDate ? deliveryDate : postingDate,
+  ),
   due_date: documentField('holds_due_date', 'day', (order) => order.dueDate),
   terms_days: documentField('holds_terms_days', 'count', (order) => order.termsDays),
   terms_code: documentField(

@@ -10,14 +10,15 @@ import {
   TAX_RATE_DECIMALS,
   taxOn,
   toUnits,
-  groupBy,
+  type Decimals,
+  stepOf,
   toCents,
 } from '@sfr/domain';
 import { type Message } from '@sfr/messages';
 
 import { note } from '../findings';
 import { type FrozenOrder, type FrozenLine } from '../frozen';
-import { netPriceOf } from '../lineFigures';
+import { netPriceOf, partsByRate } from '../lineFigures';
 
 /** The figures that a target arrives at when it works an order out again. */
 interface Recomputed {
@@ -25,45 +26,50 @@ interface Recomputed {
   tax: Amount;
 }
 
-/** `units` has that many decimals. A half goes to the even cent. */
-const roundHalfEven = (units: bigint, decimals: number): Amount => {
-  const perCent = 10n ** BigInt(decimals - AMOUNT_DECIMALS);
-  const cents = units / perCent;
-  const twiceLeft = (units % perCent) * 2n;
-  const roundsUp = twiceLeft > perCent || (twiceLeft === perCent && cents % 2n === 1n);
-  return fromCents(Number(roundsUp ? cents + 1n : cents));
+/** `units` has `unitDecimals` decimals. A half goes to the even side. */
+const roundHalfEven = (units: bigint, unitDecimals: number, decimals: Decimals): Amount => {
+  const perStep = 10n ** BigInt(unitDecimals - decimals);
+  const steps = units / perStep;
+  const twiceLeft = (units % perStep) * 2n;
+  const roundsUp = twiceLeft > perStep || (twiceLeft === perStep && steps % 2n === 1n);
+  return fromCents(Number(roundsUp ? steps + 1n : steps) * stepOf(decimals));
 };
 
-/** Tryton rounds each line half to even, and the tax once, on the lines as they were before rounding. */
+const priceUnitsOf = (line: FrozenLine) => BigInt(toUnits(netPriceOf(line), PRICE_DECIMALS));
+
+/** Each rate's tax, rounded once. `baseOf` gives a line's base with `baseDecimals` decimals. */
+const taxHalfEven = (order: FrozenOrder, baseOf: (line: FrozenLine) => bigint, baseDecimals: number): Amount =>
+  sumOf(partsByRate(order), ({ lines, taxRate }) => {
+    const base = lines.reduce((sum, line) => sum + baseOf(line), 0n);
+    return roundHalfEven(
+      base * BigInt(toUnits(taxRate, TAX_RATE_DECIMALS)),
+      baseDecimals + TAX_RATE_DECIMALS,
+      order.decimals,
+    );
+  });
+
+/** Tryton rounds each line half to even, and each tax once, on the lines as they were before rounding. */
 export const asTrytonRounds = (order: FrozenOrder): Recomputed => {
-  const lines = order.lines.map((line) => BigInt(toUnits(netPriceOf(line), PRICE_DECIMALS)) * BigInt(line.qty));
-  const base = lines.reduce((sum, units) => sum + units, 0n);
+  const unitsOf = (line: FrozenLine) => priceUnitsOf(line) * BigInt(line.qty);
   return {
-    net: sumOf(lines, (units) => roundHalfEven(units, PRICE_DECIMALS)),
-    tax: roundHalfEven(base * BigInt(toUnits(order.taxRate, TAX_RATE_DECIMALS)), PRICE_DECIMALS + TAX_RATE_DECIMALS),
+    net: sumOf(order.lines, (line) => roundHalfEven(unitsOf(line), PRICE_DECIMALS, order.decimals)),
+    tax: taxHalfEven(order, unitsOf, PRICE_DECIMALS),
   };
 };
 
-/** ERPNext rounds each price to cents, halves to even, and each tax once. */
-export const asErpnextRounds = ({ lines }: FrozenOrder): Recomputed => {
-  const netOf = (line: FrozenLine) =>
-    fromCents(toCents(roundHalfEven(BigInt(toUnits(netPriceOf(line), PRICE_DECIMALS)), PRICE_DECIMALS)) * line.qty);
-  const taxAt = ([taxRate, ofRate]: [number, FrozenLine[]]) => {
-    const units = BigInt(toCents(sumOf(ofRate, netOf))) * BigInt(toUnits(taxRate, TAX_RATE_DECIMALS));
-    return roundHalfEven(units, AMOUNT_DECIMALS + TAX_RATE_DECIMALS);
-  };
+/** ERPNext rounds each price as it does amounts, halves to even, and each tax once. */
+export const asErpnextRounds = (order: FrozenOrder): Recomputed => {
+  const centsOf = (line: FrozenLine) =>
+    toCents(roundHalfEven(priceUnitsOf(line), PRICE_DECIMALS, order.decimals)) * line.qty;
   return {
-    net: sumOf(lines, netOf),
-    tax: sumOf(
-      groupBy(lines, (line) => line.taxRate),
-      taxAt,
-    ),
+    net: sumOf(order.lines, (line) => fromCents(centsOf(line))),
+    tax: taxHalfEven(order, (line) => BigInt(centsOf(line)), AMOUNT_DECIMALS),
   };
 };
 
 export const withTaxRoundedPerLine = (order: FrozenOrder): Recomputed => ({
   net: order.subtotal,
-  tax: sumOf(order.lines, (line) => taxOn(line.net, line.taxRate)),
+  tax: sumOf(order.lines, (line) => taxOn(line.net, line.taxRate, order.decimals)),
 });
 
 /** A note that carries the exact difference, when there is one. */

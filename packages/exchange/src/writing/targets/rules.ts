@@ -1,5 +1,5 @@
-import type { FormatFinding } from '@sfr/contract';
-import { AMOUNT_DECIMALS, hasAtMostDecimals } from '@sfr/domain';
+import type { FormatFinding, Layout, LayoutField } from '@sfr/contract';
+import { AMOUNT_DECIMALS, groupBy, hasAtMostDecimals } from '@sfr/domain';
 
 import { type Fix, note, problem } from '../findings';
 import type { FrozenDocument, FrozenOrder } from '../frozen';
@@ -73,4 +73,27 @@ export const erpnextTaxes = (order: FrozenOrder, codes: Codes): FormatFinding[] 
       problem('missing_value', { code: 'account_blank', params: { account: 'taxAccount' } }, inCodes(codes)),
     ),
   ];
+};
+
+/** IIF marks a line only as taxed or not, under the invoice's one tax item. */
+export const oneTaxedRate = (order: FrozenOrder): FormatFinding[] =>
+  ratesOf(order).filter((rate) => rate > 0).length > 1
+    ? [problem('not_allowed', { code: 'iif_several_rates' }, null)]
+    : [];
+
+const codeForEachRate = (order: FrozenOrder, codes: Codes): FormatFinding[] =>
+  [...groupBy(ratesOf(order), codes.taxCodeOf)]
+    .filter(([code, rates]) => code !== '' && rates.length > 1)
+    .map(([code]) => problem('ambiguous', { code: 'tax_code_shared', params: { code } }, inCodes(codes)));
+
+const oneRate = (order: FrozenOrder, codes: Codes): FormatFinding[] =>
+  ratesOf(order).length > 1
+    ? [problem('not_allowed', { code: 'row_of_several_rates' }, { place: 'layout', key: codes.format })]
+    : [];
+
+/** Stops an order whose rates a layout that names them could not tell apart. */
+export const rateRuleOf = ({ rowPer, columns }: Layout) => {
+  const has = (...fields: LayoutField[]) => columns.some(({ field }) => fields.includes(field));
+  if (rowPer === 'order') return has('tax_code', 'tax_pct') ? oneRate : undefined;
+  return has('tax_code', 'tax_template') && !has('tax_pct') ? codeForEachRate : undefined;
 };

@@ -26,7 +26,8 @@ export interface Target {
   secondImport: Message;
   /** The codes of a fresh installation. */
   defaults?: (company: FormatContext['company']) => Partial<Record<CodeName, string>>;
-  taxCodeOf?: (rate: number) => string;
+  /** A code that does not name its rate, such as that of "the" sales tax, is a default only for the company's rate. */
+  taxCodeOf?: (rate: number, companyRate: number) => string;
   unitCodeOf?: (unit: string) => string;
   /** The codes that its files use, where they are not a layout whose columns say so. */
   uses?: Partial<Record<BatchKind, CodeUse[]>>;

@@ -12,6 +12,7 @@ import {
   odooPriceDecimals,
   odooTaxIds,
   odooTaxNames,
+  oneTaxedRate,
   oneTaxName,
   quickBooksColon,
   quickBooksLineBreak,
@@ -44,12 +45,17 @@ const UNECE_PIECE = 'C62';
 const SAGE_TAX_CODES = new Map([
   [0, 'T0'],
   [0.05, 'T5'],
+  [0.2, 'T1'],
 ]);
 
 const SIIGO_TAX_CODES = new Map([
   [0, ''],
   [0.05, '2'],
+  [0.19, '1'],
 ]);
+
+const salesTax = (name: string, rate: number, companyRate: number) =>
+  rate === companyRate ? name : `${name} ${percentText(rate)}%`;
 
 /** ERPNext ends its accounts and warehouses in the company's initials. */
 const erpnextDefaults: Target['defaults'] = ({ name }) => {
@@ -78,7 +84,7 @@ export const TARGETS: Record<BuiltInFormat, Target> = {
     label: plainText('Xero'),
     secondImport: { code: 'again_xero' },
     defaults: () => ({ salesAccount: '200' }),
-    taxCodeOf: (rate) => (rate === 0 ? 'Tax Exempt' : 'Tax on Sales'),
+    taxCodeOf: (rate, companyRate) => (rate === 0 ? 'Tax Exempt' : salesTax('Tax on Sales', rate, companyRate)),
   },
   'quickbooks-online': {
     label: plainText('QuickBooks Online'),
@@ -106,7 +112,7 @@ export const TARGETS: Record<BuiltInFormat, Target> = {
       chequeMethod: 'Check',
       cardMethod: 'Debit Card',
     }),
-    taxCodeOf: (rate) => (rate === 0 ? '' : 'Sales Tax'),
+    taxCodeOf: (rate, companyRate) => (rate === 0 ? '' : salesTax('Sales Tax', rate, companyRate)),
     uses: {
       orders: ['receivableAccount', 'salesAccount', 'taxAccount', 'taxCodes'],
       payments: [
@@ -120,7 +126,10 @@ export const TARGETS: Record<BuiltInFormat, Target> = {
       ],
     },
     checks: {
-      orders: (order) => [customerNamed(order), ...itemsNamed(order, 'accountingCode')].flatMap(quickBooksColon),
+      orders: (order) => [
+        ...oneTaxedRate(order),
+        ...[customerNamed(order), ...itemsNamed(order, 'accountingCode')].flatMap(quickBooksColon),
+      ],
       payments: (payment) => quickBooksColon(customerNamed(payment)),
     },
   },
@@ -128,7 +137,7 @@ export const TARGETS: Record<BuiltInFormat, Target> = {
     label: { code: 'format_sage' },
     secondImport: { code: 'again_sage' },
     defaults: () => ({ salesAccount: '4000', cashAccount: '1230', bankAccount: '1200' }),
-    taxCodeOf: (rate) => SAGE_TAX_CODES.get(rate) ?? 'T1',
+    taxCodeOf: (rate, companyRate) => SAGE_TAX_CODES.get(rate) ?? (rate === companyRate ? 'T1' : ''),
     checks: {
       orders: (order, codes) => [...sageCustomerCode(order), ...sageTaxCode(order, codes)],
       payments: sageCustomerCode,
@@ -174,7 +183,7 @@ export const TARGETS: Record<BuiltInFormat, Target> = {
       cashAccount: '11050501',
       bankAccount: '11100501',
     }),
-    taxCodeOf: (rate) => SIIGO_TAX_CODES.get(rate) ?? '1',
+    taxCodeOf: (rate, companyRate) => SIIGO_TAX_CODES.get(rate) ?? (rate === companyRate ? '1' : ''),
     uses: { payments: ['receiptVoucherType', 'branch', 'receivableAccount', 'cashAccount', 'bankAccount'] },
     checks: { orders: (order) => roundingFindings(order, withTaxRoundedPerLine(order), { code: 'siigo_rounding' }) },
   },

@@ -5,8 +5,9 @@ import { useFormikContext } from 'formik';
 
 import { CheckField, ChoiceField, InputField, NumberField, Section } from '../../../components';
 import { useT } from '../../../hooks';
+import { rowWordOf } from '../describeLayout';
 import type { LayoutValues } from '../layoutForm';
-import { layoutWords, fileWords, delimiterWords, repeatWords, rowWords } from '../words';
+import { layoutWords, fileWords, delimiterWords, repeatWords } from '../words';
 
 const choicesOf = <const Value extends string>(values: readonly Value[], labelOf: (value: Value) => string) =>
   values.map((value) => ({ value, label: labelOf(value) }));
@@ -42,13 +43,15 @@ export const FileSettings = () => {
         <ChoiceField
           name="rowPer"
           label={t(layoutWords.rowPer)}
-          choices={choicesOf(['line', 'order'], (each) => t(rowWords[`${kind}_${each}`]))}
+          choices={choicesOf(isOfOrders ? ['line', 'order', 'rate'] : ['line', 'order'], (each) =>
+            t(rowWordOf(kind, each)),
+          )}
         />
         <ChoiceField
           name="orderCells"
           label={t(isOfOrders ? layoutWords.orderCells : layoutWords.paymentCells)}
           choices={choicesOf(['repeated', 'blank'], (each) => t(repeatWords[each]))}
-          disabled={rowPer === 'order'}
+          disabled={rowPer !== 'line'}
         />
         <ChoiceField name="dateStyle" label={t(layoutWords.dates)} choices={choicesOf(DATE_STYLES, String)} />
         <ChoiceField

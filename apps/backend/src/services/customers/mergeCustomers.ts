@@ -2,6 +2,7 @@ import type { Day } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
+import type { Tables } from '../../db/tables';
 import { fixPlans, mergeCustomerVisits } from '../visits';
 
 export interface CustomerMerge {
@@ -12,17 +13,28 @@ export interface CustomerMerge {
   writeNumber: number;
 }
 
-/** Tables whose rows simply pass to the kept customer. Batches keep the customers that they were made with. */
-const PASSED_ON = [
-  'waitingEdits',
-  'historyLines',
-  'invoices',
-  'reductions',
-  'payments',
-  'promises',
-  'disputes',
-  'customerAliases',
-] as const;
+type NamingCustomer = { [Name in keyof Tables]: 'customerId' extends keyof Tables[Name] ? Name : never }[keyof Tables];
+
+/** What a merge does with each table that names a customer. A new one does not compile until it is here. */
+const AT_MERGE = {
+  waitingEdits: 'passes',
+  historyLines: 'passes',
+  invoices: 'passes',
+  reductions: 'passes',
+  payments: 'passes',
+  promises: 'passes',
+  disputes: 'passes',
+  customerAliases: 'passes',
+  orders: 'own step',
+  routeStops: 'own step',
+  visits: 'own step',
+  // Batches keep the customers that they were made with.
+  batchCustomers: 'stays',
+  batchOrders: 'stays',
+  batchPayments: 'stays',
+} satisfies Record<NamingCustomer, 'passes' | 'own step' | 'stays'>;
+
+const PASSED_ON = (Object.keys(AT_MERGE) as NamingCustomer[]).filter((table) => AT_MERGE[table] === 'passes');
 
 /** Where a route calls on both, the kept customer's stop stands. */
 const mergeRouteStops = async (sql: Sql, { companyId, fromId, intoId }: CustomerMerge) => {

@@ -15,7 +15,7 @@ export const useRefreshDebts = () => {
   const refresh = async () => {
     show(t(receivableWords.refreshing));
     const result = await dispatch(refreshDebts());
-    show(result.ok ? result.value.map(({ message }) => message).join(' ') : result.error.message);
+    show(result.ok ? result.value.map(({ message }) => t(message)).join(' ') : t(result.error));
   };
 
   return {

@@ -1,6 +1,7 @@
 export * from './createTranslator';
 export * from './inEnglish';
 export * from './labels/ageingWords';
+export * from './labels/collectionReportWords';
 export * from './labels/columnWords';
 export * from './labels/customerWords';
 export * from './labels/documentWords';

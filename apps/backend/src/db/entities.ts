@@ -29,6 +29,9 @@ export const toCompany = (row: Tables['companies']): OfficeCompany => ({
   defaultPriceListId: row.defaultPriceListId,
   ageingEdges: JSON.parse(row.ageingEdges) as number[],
   unbilledDays: row.unbilledDays,
+  holdOverLimit: row.holdOverLimit === 1,
+  holdOverdueDays: row.holdOverdueDays,
+  holdNewCustomers: row.holdNewCustomers === 1,
   timeZone: row.timeZone,
   trackingEnabled: row.trackingEnabled === 1,
 });

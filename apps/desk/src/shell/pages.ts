@@ -6,6 +6,7 @@ import ExportIcon from '@mui/icons-material/FileDownloadOutlined';
 import HomeIcon from '@mui/icons-material/HomeOutlined';
 import AgeingIcon from '@mui/icons-material/HourglassBottomOutlined';
 import BatchesIcon from '@mui/icons-material/Inventory2Outlined';
+import CollectionsIcon from '@mui/icons-material/PaymentsOutlined';
 import OrdersIcon from '@mui/icons-material/ReceiptLongOutlined';
 import ReasonsIcon from '@mui/icons-material/RemoveShoppingCartOutlined';
 import VisitsIcon from '@mui/icons-material/RouteOutlined';
@@ -46,6 +47,13 @@ export const PAGES: DeskPage[] = [
     group: 'accounting',
     icon: OrdersIcon,
     load: async () => (await import('../pages/Orders')).OrdersPage,
+  },
+  {
+    path: '/collections',
+    title: pageWords.collections,
+    group: 'accounting',
+    icon: CollectionsIcon,
+    load: async () => (await import('../pages/Collections')).CollectionsPage,
   },
   {
     path: '/export',

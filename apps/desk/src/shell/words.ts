@@ -32,6 +32,7 @@ export const groupWords = defineWords({
 
 export const pageWords = defineWords({
   home: { en: 'Home', es: 'Inicio' },
+  collections: { en: 'Collections', es: 'Recaudos' },
   orders: { en: 'Orders', es: 'Pedidos' },
   export: { en: 'Export', es: 'Exportar' },
   batches: { en: 'Batches', es: 'Lotes' },

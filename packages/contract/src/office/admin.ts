@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { amountSchema, daySchema, idSchema, instantSchema } from '../primitives';
 import { checkInSchema } from '../seller/checkIn';
 
+import { collectionsAttentionSchema } from './collections';
 import { editSchemaOf } from './edits';
 import { endpoint, flagParam } from './endpoint';
 import { DEFAULT_SCOPES, ROLES, SCOPES } from './permissions';
@@ -60,6 +61,7 @@ const overviewSchema = z.object({
   /** Seller codes that customers or routes name, whose seller is not added or is disabled. */
   missingSellers: z.array(z.string()),
   newCustomers: z.number(),
+  collections: collectionsAttentionSchema,
 });
 
 export const companyApi = {

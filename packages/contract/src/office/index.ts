@@ -1,6 +1,7 @@
 export * from './admin';
 export * from './backups';
 export * from './batches';
+export * from './collections';
 export * from './cover';
 export * from './edits';
 export * from './endpoint';

@@ -14,6 +14,8 @@ export const bandParam = z.union([NAMED_BANDS, wholeNumberParam]);
 export const ageingQuerySchema = z.object({
   by: z.enum(AGEING_GROUPINGS).default('customer'),
   asOf: daySchema.optional(),
+  /** Only this seller's customers. */
+  seller: z.string().max(LIMITS.codeLength).optional(),
 });
 
 const ageingFiguresSchema = z.object({
@@ -42,7 +44,7 @@ const ageingAnswerSchema = z.object({
   totals: ageingFiguresSchema,
 });
 
-const documentsQuerySchema = ageingQuerySchema.extend({
+const documentsQuerySchema = ageingQuerySchema.omit({ seller: true }).extend({
   key: z.string().max(LIMITS.nameLength).optional(),
   band: bandParam.optional(),
   ...pageQuery,

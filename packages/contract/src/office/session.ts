@@ -10,6 +10,9 @@ import { ROLES } from './permissions';
 export const officeCompanySchema = companySchema.extend({
   defaultPriceListId: z.string(),
   unbilledDays: z.number(),
+  holdOverLimit: z.boolean(),
+  holdOverdueDays: z.number().nullable(),
+  holdNewCustomers: z.boolean(),
   timeZone: z.string(),
   trackingEnabled: z.boolean(),
 });

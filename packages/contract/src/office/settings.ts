@@ -54,6 +54,9 @@ export const companySettingsSchema = z.object({
     .max(MAX_AGEING_EDGES, EDGES)
     .refine(isRising, EDGES)
     .readonly(),
+  holdOverLimit: z.boolean(),
+  holdOverdueDays: z.int().min(0).max(MAX_AGEING_DAYS).nullable(),
+  holdNewCustomers: z.boolean(),
   unbilledDays: z.int(UNBILLED_DAYS).min(1, UNBILLED_DAYS).max(BILLING_WINDOW_DAYS, UNBILLED_DAYS),
   defaultPriceListId: requiredText({ code: 'enter_default_list' }, LIMITS.codeLength),
 });
@@ -68,6 +71,9 @@ export const newCompanySchema = companySettingsSchema
     trackingEnabled: true,
     ageingEdges: true,
     unbilledDays: true,
+    holdOverLimit: true,
+    holdOverdueDays: true,
+    holdNewCustomers: true,
     defaultPriceListId: true,
   })
   .extend({

@@ -2,6 +2,7 @@ export * from './ageing';
 export * from './bandColor';
 export * from './billing';
 export * from './credit';
+export * from './creditControl';
 export * from './debtors';
 export * from './documents';
 export * from './freshness';

@@ -1,5 +1,6 @@
 import { accessCodes } from './access';
 import { billingCodes } from './billing';
+import { collectionCodes } from './collections';
 import { customerCodes } from './customers';
 import { exportCodes } from './export';
 import { fieldCodes } from './fields';
@@ -16,6 +17,7 @@ import { visitCodes } from './visits';
 export const CODES = {
   ...accessCodes,
   ...billingCodes,
+  ...collectionCodes,
   ...customerCodes,
   ...exportCodes,
   ...fieldCodes,

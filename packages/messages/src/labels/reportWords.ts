@@ -82,6 +82,8 @@ export const groupingWords = defineWords({
   date: { en: 'Date', es: 'Fecha' },
   seller: { en: 'Seller', es: 'Vendedor' },
   customer: { en: 'Customer', es: 'Cliente' },
+  method: { en: 'Method', es: 'Medio de pago' },
+  route: { en: 'Route', es: 'Ruta' },
   area: { en: 'Area', es: 'Zona' },
   rate: { en: 'Rate', es: 'Tarifa' },
   reason: { en: 'Reason', es: 'Motivo' },

@@ -6,7 +6,10 @@ import { addCompany, changeCompany, listCompanies } from '../../services/compani
 import type { CliCommand, JsonOption } from '../createCli';
 import { decimalArgument, wholeNumberArgument, withJson } from '../options';
 
-interface SettingsOptions extends JsonOption, Partial<Omit<CompanySettings, 'collecting'>> {
+interface SettingsOptions extends JsonOption, Partial<Omit<CompanySettings, 'collecting' | `hold${string}`>> {
+  holdOverLimit?: 'on' | 'off';
+  holdOverdueDays?: number | 'off';
+  holdNewCustomers?: 'on' | 'off';
   collecting?: 'on' | 'off';
   maxDiscount?: number;
   tracking?: 'on' | 'off';
@@ -14,6 +17,10 @@ interface SettingsOptions extends JsonOption, Partial<Omit<CompanySettings, 'col
 }
 
 const edgesArgument = (text: string) => text.split(',').map((edge) => wholeNumberArgument(edge.trim()));
+
+const daysOrOff = (text: string) => (text === 'off' ? text : wholeNumberArgument(text));
+
+const isOn = (state?: 'on' | 'off') => (state === undefined ? undefined : state === 'on');
 
 const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command => {
   const essentials = [
@@ -33,6 +40,9 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
     .option('--no-block-out-of-stock', 'take orders for products with no stock')
     .addOption(new Option('--tracking <state>', "record sellers' positions").choices(['on', 'off']))
     .addOption(new Option('--collecting <state>', 'let sellers record payments').choices(['on', 'off']))
+    .addOption(new Option('--hold-over-limit <state>', 'hold orders that pass the credit limit').choices(['on', 'off']))
+    .option('--hold-overdue-days <days|off>', 'hold orders of customers who are overdue by more days than this', daysOrOff)
+    .addOption(new Option('--hold-new-customers <state>', 'hold orders of customers that a seller created').choices(['on', 'off']))
     .option('--ageing-edges <days>', 'the last day of each ageing bucket, such as 30,60,90', edgesArgument)
     .option('--unbilled-days <days>', 'how long a delivered order with no invoice uses credit', wholeNumberArgument)
     .option('--default-price-list <code>', 'the list for customers who have none');
@@ -41,8 +51,11 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
 const settingsOf = ({ json, maxDiscount, tracking, collecting, defaultPriceList, ...named }: SettingsOptions) => ({
   ...named,
   maxDiscountPct: maxDiscount,
-  trackingEnabled: tracking === undefined ? undefined : tracking === 'on',
-  collecting: collecting === undefined ? undefined : collecting === 'on',
+  trackingEnabled: isOn(tracking),
+  collecting: isOn(collecting),
+  holdOverLimit: isOn(named.holdOverLimit),
+  holdOverdueDays: named.holdOverdueDays === 'off' ? null : named.holdOverdueDays,
+  holdNewCustomers: isOn(named.holdNewCustomers),
   defaultPriceListId: defaultPriceList,
 });
 
@@ -53,6 +66,7 @@ const describeCompany = (company: OfficeCompany): string =>
     `  orders rounded to ${company.decimals} decimals, prices shown ${company.showPricesWithTax ? 'with' : 'without'} tax`,
     `  out-of-stock products ${company.blockOutOfStock ? 'blocked' : 'allowed'}, tracking ${company.trackingEnabled ? 'on' : 'off'}, collecting ${company.collecting ? 'on' : 'off'}`,
     `  ageing edges ${company.ageingEdges.join(',')}, default price list "${company.defaultPriceListId}"`,
+    `  holds: over the limit ${company.holdOverLimit ? 'on' : 'off'}, overdue days ${company.holdOverdueDays ?? 'off'}, new customers ${company.holdNewCustomers ? 'on' : 'off'}`,
     `  an order with no invoice uses credit for ${company.unbilledDays} days after its batch is delivered`,
   ].join('\n');
 

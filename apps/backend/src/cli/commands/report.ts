@@ -24,7 +24,7 @@ const outArgument = (file: string): OutFile => {
 
 const reportsHelp = () =>
   ['', 'Reports, and their groupings with the default first:']
-    .concat(listReports().map(({ name, groupings }) => `  ${name.padEnd(16)}${groupings.join(', ')}`))
+    .concat(listReports().map(({ name, groupings }) => `  ${name.padEnd(18)}${groupings.join(', ')}`))
     .join('\n');
 
 export const reportCommand: CliCommand = (program, cli) => {
@@ -32,7 +32,7 @@ export const reportCommand: CliCommand = (program, cli) => {
     .option('--from <day>', 'the first day', dayArgument)
     .option('--to <day>', 'the last day', dayArgument)
     .option('--by <key>', 'the grouping')
-    .option('--seller <code>', "only this seller's orders or visits")
+    .option('--seller <code>', "only this seller's orders, visits, payments or customers")
     .option('--as-of <day>', 'the day to age debts to', dayArgument)
     .option('--out <file>', 'write a .csv, an .xlsx workbook or an .html page to print', outArgument)
     .addHelpText('after', reportsHelp)

@@ -2,6 +2,7 @@ import { openApiEndpoint } from '@sfr/contract';
 
 import { adminHandlers } from './admin';
 import { batchHandlers } from './batches';
+import { collectionHandlers } from './collections';
 import { coverHandlers } from './cover';
 import { feedHandlers } from './feeds';
 import { handle, type Handler } from './handle';
@@ -23,6 +24,7 @@ export const OFFICE_HANDLERS: Handler[] = [
   ...importHandlers,
   ...waitingEditHandlers,
   ...receivableHandlers,
+  ...collectionHandlers,
   ...visitHandlers,
   ...coverHandlers,
   ...plannerHandlers,

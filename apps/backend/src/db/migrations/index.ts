@@ -21,6 +21,7 @@ import * as payments from './018-payments';
 import * as customerEdits from './019-customer-edits';
 import * as phones from './020-phones';
 import * as paymentBatches from './021-payment-batches';
+import * as creditControl from './022-credit-control';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '019-customer-edits': customerEdits,
   '020-phones': phones,
   '021-payment-batches': paymentBatches,
+  '022-credit-control': creditControl,
 };

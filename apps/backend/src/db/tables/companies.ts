@@ -22,6 +22,9 @@ export interface CompanyTables {
     defaultPriceListId: string;
     /** How long after its batch's delivery an order with no invoice counts against credit. */
     unbilledDays: number;
+    holdOverLimit: Flag;
+    holdOverdueDays: number | null;
+    holdNewCustomers: Flag;
     /** Raised first by every write. It orders writers, and rows record it as their `writeNumber`. */
     counter: number;
     /** Raised by every write that is not routine, so that what was worked out from the catalogue can be kept. */

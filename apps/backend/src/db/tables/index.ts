@@ -2,6 +2,7 @@ import type { AccessTables } from './access';
 import type { BatchTables } from './batches';
 import type { CompanyTables } from './companies';
 import type { CustomerEditTables } from './customerEdits';
+import type { HandoverTables } from './handovers';
 import type { ImportTables } from './imports';
 import type { MasterDataTables } from './masterData';
 import type { OrderTables } from './orders';
@@ -16,6 +17,6 @@ export interface Tables
     CustomerEditTables,
     OrderTables,
     PaymentTables,
-    ImportTables,
+    HandoverTables, ImportTables,
     VisitTables,
     BatchTables {}

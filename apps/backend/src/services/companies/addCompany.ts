@@ -37,6 +37,9 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
     collecting: settings.collecting ?? true,
     trackingEnabled: settings.trackingEnabled ?? false,
     ageingEdges: settings.ageingEdges ?? DEFAULT_AGEING_EDGES,
+    holdOverLimit: settings.holdOverLimit ?? false,
+    holdOverdueDays: settings.holdOverdueDays ?? null,
+    holdNewCustomers: settings.holdNewCustomers ?? false,
     unbilledDays: settings.unbilledDays ?? DEFAULT_UNBILLED_DAYS,
     defaultPriceListId: settings.defaultPriceListId ?? DEFAULT_PRICE_LIST,
   };

@@ -6,6 +6,8 @@ export const settingsColumns = (company: OfficeCompany) => ({
   ...company,
   blockOutOfStock: toFlag(company.blockOutOfStock),
   showPricesWithTax: toFlag(company.showPricesWithTax),
+  holdOverLimit: toFlag(company.holdOverLimit),
+  holdNewCustomers: toFlag(company.holdNewCustomers),
   collecting: toFlag(company.collecting),
   trackingEnabled: toFlag(company.trackingEnabled),
   ageingEdges: JSON.stringify(company.ageingEdges),

@@ -2,6 +2,7 @@ import type { CompanyOverview, OfficeCompany } from '@sfr/contract';
 import { type Day, dayInZone, daysBetween, fromCents, LIVE_ORDER_STATES, type OrderState } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { collectionsAttention } from '../collections';
 import { currentPortfolio, unbilledBatches } from '../receivables';
 
 /** A seller who synced yesterday may simply not have started yet. */
@@ -74,6 +75,7 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
       .filter((seller) => isUnsynced(seller.lastSyncAt))
       .map(({ code, name, lastSyncAt }) => ({ code, name, lastSyncAt })),
     missingSellers: (await sellerCodesInUse(sql, id)).filter((code) => !workingCodes.has(code)).sort(),
+    collections: await collectionsAttention(sql, { companyId: id, today }),
     newCustomers: (await countNewCustomers(sql, id)).count,
   };
 };

@@ -62,11 +62,12 @@ const figuresOf = (rows: readonly CustomerDebt[], edges: readonly number[]) => {
 };
 
 /** The largest total first. */
-export const ageingOf = (backend: Backend, company: OfficeCompany, { by, asOf }: AgeingQuery): Promise<AgeingAnswer> =>
+export const ageingOf = (backend: Backend, company: OfficeCompany, { by, asOf, seller }: AgeingQuery): Promise<AgeingAnswer> =>
   backend.db.read(async (sql) => {
     const day = asOf ?? companyToday(backend, company);
     const edges = company.ageingEdges;
-    const { portfolio, rows: debts } = await customerDebts(sql, company, day);
+    const isSellers = seller === undefined ? undefined : ({ sellerCode }: DebtCustomer) => sellerCode === seller;
+    const { portfolio, rows: debts } = await customerDebts(sql, company, day, isSellers);
     refuseLaterBooks(portfolio, day);
     const labels = await labelsFor(sql, company.id, by, debts);
     const kept = await keptPortfolios(sql, company.id);

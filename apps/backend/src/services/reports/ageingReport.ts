@@ -49,9 +49,10 @@ export const ageingReport: ReportDefinition<AgeingGrouping> = {
   description: reportWords.ageingAbout,
   groupings: AGEING_GROUPINGS,
   period: 'as-of',
+  takesSeller: true,
 
-  async run(backend, company, { by, asOf, t }) {
-    const ageing = await ageingOf(backend, company, { by, asOf });
+  async run(backend, company, { by, asOf, seller, t }) {
+    const ageing = await ageingOf(backend, company, { by, asOf, seller });
     const { rows, totals, portfolioAsOf } = ageing;
     const table = reportTableOf(t, {
       title: t(reportWords.ageingBy, groupedBy(by, t)),

@@ -1,4 +1,6 @@
 import { ageingReport } from './ageingReport';
+import { collectionSheet } from './collectionSheet';
+import { collectionsReport } from './collectionsReport';
 import type { ReportDefinition } from './definition';
 import { reconciliationReport } from './reconciliationReport';
 import { salesReport } from './salesReport';
@@ -10,6 +12,8 @@ export const REPORTS: readonly ReportDefinition[] = [
   salesReport,
   taxReport,
   ageingReport,
+  collectionsReport,
+  collectionSheet,
   noSalesReport,
   visitsReport,
   reconciliationReport,

@@ -8,6 +8,7 @@ import { Section } from '../../../components';
 import { useFormats, useT, useToday } from '../../../hooks';
 import { homeWords } from '../words';
 
+import { collectionTasksOf } from './collectionTasksOf';
 import { type Task, TaskRow } from './TaskRow';
 
 const UNBILLED_BATCHES_SHOWN = 3;
@@ -46,6 +47,7 @@ const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats, t: Tra
       action: t(homeWords.review),
       to: '/orders?state=held',
     },
+    ...collectionTasksOf(overview.collections, t),
     portfolioAge > FRESH_DAYS && {
       title: t(homeWords.oldPortfolio, { days: portfolioAge }),
       detail: t(homeWords.oldPortfolioDetail),

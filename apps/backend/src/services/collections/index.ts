@@ -1,0 +1,6 @@
+export * from './actOnPayments';
+export * from './collectionsAttention';
+export * from './disputes';
+export * from './handovers';
+export * from './listPayments';
+export * from './listPromises';

@@ -1,0 +1,86 @@
+import type { OfficePayment, PaymentFilter, PaymentView } from '@sfr/contract';
+import {
+  actionsOn,
+  addDays,
+  type Day,
+  DAYS_BEFORE_UNSHOWN_WARNING,
+  fromCents,
+  LIVE_PAYMENT_STATES,
+  onAccountOf,
+} from '@sfr/domain';
+
+import type { Sql } from '../../db/database';
+import { flagsOf, type PaymentRow, selectUnshownPayments, withAllocations } from '../payments';
+
+import { customersNamedIn } from './customersNamedIn';
+
+export interface CompanyDay {
+  companyId: string;
+  today: Day;
+}
+
+export const selectPayments = (sql: Sql, { companyId, today }: CompanyDay, view?: PaymentView) => {
+  const all = sql.selectFrom('payments').where('companyId', '=', companyId);
+  const unshown = selectUnshownPayments(sql, companyId);
+  const views: Record<PaymentView, typeof all> = {
+    unshown,
+    late: unshown.where('date', '<=', addDays(today, -DAYS_BEFORE_UNSHOWN_WARNING)),
+    flagged: unshown.where('flags', 'is not', null),
+    held: unshown.where('held', '=', 1),
+    bounced: all.where('state', '=', 'bounced'),
+    voided: all.where('state', '=', 'voided'),
+  };
+  return view === undefined ? all : views[view];
+};
+
+export const toOfficePayments = async (sql: Sql, companyId: string, rows: PaymentRow[]): Promise<OfficePayment[]> => {
+  const customerOf = await customersNamedIn(sql, companyId, rows);
+  return (await withAllocations(sql, companyId, rows)).map(({ row, amount, allocations }) => {
+    const { state, stateAt, stateBy, stateReason } = row;
+    const isShown = row.shownWriteNumber !== null;
+    return {
+      id: row.id,
+      document: row.document,
+      number: row.number,
+      date: row.date,
+      createdAt: row.createdAt,
+      sellerCode: row.sellerCode,
+      customerCode: customerOf(row).customerCode,
+      customerName: row.customerName,
+      method: row.method,
+      reference: row.reference,
+      amount,
+      allocations: allocations.map((part) => ({ number: part.number, amount: part.amount })),
+      onAccount: onAccountOf({ amount, allocations }),
+      state: state === 'collected' && isShown ? 'posted' : state,
+      marked: stateAt === null ? null : { at: stateAt, by: stateBy ?? row.sellerCode, reason: stateReason },
+      flags: flagsOf(row),
+      held: row.held === 1,
+      batch: row.batch,
+      actions: actionsOn({ state, isShown, isHeld: row.held === 1 }),
+    };
+  });
+};
+
+export const listPayments = async (
+  sql: Sql,
+  scope: CompanyDay,
+  { from, to, seller, method, show, batch, page, pageSize }: PaymentFilter & { page: number; pageSize: number },
+) => {
+  let matching = selectPayments(sql, scope, show).where((eb) => eb.and({ sellerCode: seller, method, batch }));
+  if (from !== undefined) matching = matching.where('date', '>=', from);
+  if (to !== undefined) matching = matching.where('date', '<=', to);
+
+  const { count } = await matching.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  const { cents } = await (show ? matching : matching.where('state', 'in', LIVE_PAYMENT_STATES))
+    .select(({ fn }) => fn.sum<number | null>('amountCents').as('cents'))
+    .executeTakeFirstOrThrow();
+  const rows = await matching
+    .selectAll()
+    .orderBy('date', 'desc')
+    .orderBy('document', 'desc')
+    .limit(pageSize)
+    .offset(page * pageSize)
+    .execute();
+  return { rows: await toOfficePayments(sql, scope.companyId, rows), count, amount: fromCents(cents ?? 0) };
+};

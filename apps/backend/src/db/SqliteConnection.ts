@@ -77,8 +77,10 @@ export class SqliteConnection implements DatabaseConnection {
 
   async *streamQuery<Row>({ sql, parameters }: CompiledQuery, chunkSize = 100): AsyncGenerator<QueryResult<Row>> {
     let rows: Row[] = [];
-    for (const row of this.handle.prepare(sql).iterate(parameters)) {
-      if (rows.push(row as Row) < chunkSize) continue;
+    const statement = this.handle.prepare<unknown[], unknown[]>(sql).raw();
+    const columns = statement.columns().map(({ name }) => name);
+    for (const values of statement.iterate(parameters)) {
+      if (rows.push(toRow(columns, values) as Row) < chunkSize) continue;
       yield { rows };
       rows = [];
     }

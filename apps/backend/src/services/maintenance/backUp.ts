@@ -3,7 +3,6 @@ import { mkdir, mkdtemp, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { plainText } from '@sfr/messages';
-import { sql as fragment } from 'kysely';
 
 import type { Backend } from '../../backend';
 import { connectSqliteToFill } from '../../db/connectSqlite';
@@ -13,7 +12,7 @@ import { openDatabase } from '../../db/openDatabase';
 import { openSqliteFile } from '../../db/openSqliteFile';
 import { conflict } from '../../errors';
 
-import { copyTables, countRows } from './copyTables';
+import { copyTablesToSqlite, countRows } from './copyTables';
 
 const copyOfSqlite = (from: string, to: string) => {
   const handle = openSqliteFile(from);
@@ -26,20 +25,10 @@ const copyOfSqlite = (from: string, to: string) => {
   }
 };
 
-/** Indexes are quicker built at the end than kept up row by row. */
 const copyOfPostgres = async (db: Database, file: string) => {
   await (await openDatabase({ file })).close();
   const copy = connectSqliteToFill(file);
-  await copy
-    .transaction()
-    .execute(async (to) => {
-      const { rows: indexes } = await fragment<{ name: string; sql: string }>`
-        select name, sql from sqlite_schema where type = 'index' and sql is not null`.execute(to);
-      for (const { name } of indexes) await to.schema.dropIndex(name).execute();
-      await db.read((from) => copyTables(from, to));
-      for (const { sql } of indexes) await fragment.raw(sql).execute(to);
-    })
-    .finally(() => copy.destroy());
+  await copy.transaction().execute((to) => db.read((from) => copyTablesToSqlite(from, to))).finally(() => copy.destroy());
 };
 
 export const flushToDisk = async (file: string): Promise<void> => {

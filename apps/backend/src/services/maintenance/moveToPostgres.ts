@@ -8,7 +8,7 @@ import { openDatabase } from '../../db/openDatabase';
 import { conflict, notFound } from '../../errors';
 import { listCompanies } from '../companies';
 
-import { copyTables } from './copyTables';
+import { copyTablesToPostgres, countRows } from './copyTables';
 
 /** Every write of a company raises its counter first, so this stops a server that is still on the old file from taking orders. */
 const REFUSE_WRITES = `create trigger if not exists moved before update on companies
@@ -33,7 +33,8 @@ export const moveToPostgres = async (file: string, target: Database): Promise<{ 
             plainText('The PostgreSQL database already has companies. Move into an empty one.'),
           );
         }
-        return copyTables(from, to);
+        await copyTablesToPostgres(from, to);
+        return countRows(from);
       });
     })
     .finally(source.close);

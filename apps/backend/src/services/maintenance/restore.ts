@@ -13,7 +13,7 @@ import { invalid, notFound } from '../../errors';
 
 import { backUp, flushToDisk } from './backUp';
 import { type Access, carryRevocations, readAccess, type Revocations, UNKNOWN_ACCESS } from './carryRevocations';
-import { copyTables, countRows } from './copyTables';
+import { copyTablesToPostgres, countRows } from './copyTables';
 import { ALLOW_WRITES } from './moveToPostgres';
 import { prepareRestored } from './prepareRestored';
 
@@ -83,7 +83,7 @@ const putInPostgres = async (prepared: string, url: string, keptAs: string | nul
   try {
     if (keptAs !== null) await backUp(target, keptAs);
     const source = await openDatabase({ file: prepared });
-    await source.read((from) => target.writeShared((to) => copyTables(from, to))).finally(source.close);
+    await source.read((from) => target.writeShared((to) => copyTablesToPostgres(from, to))).finally(source.close);
   } finally {
     await target.close();
   }

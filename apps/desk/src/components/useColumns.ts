@@ -3,6 +3,11 @@ import { useMemo } from 'react';
 
 import { useFormats } from '../hooks';
 
+import { widthOfText } from './widenFigures';
+
+/** Days are a third longer in Spanish, so their columns are measured by one. */
+const LONG_DAY = '2026-09-28';
+
 /** Makers of table columns that read the same on every page. An empty cell shows a dash. */
 export const useColumns = <Row extends GridValidRowModel>() => {
   const formats = useFormats();
@@ -27,8 +32,8 @@ export const useColumns = <Row extends GridValidRowModel>() => {
       price: column(formats.price, { type: 'number', width: 110 }),
       number: column(formats.number, { type: 'number', width: 90 }),
       percent: column(formats.percent, { type: 'number', width: 100 }),
-      day: column(formats.day, { width: 120 }),
-      moment: column(formats.moment, { width: 180 }),
+      day: column(formats.day, { minWidth: widthOfText(formats.day(LONG_DAY).length) }),
+      moment: column(formats.moment, { minWidth: widthOfText(formats.moment(`${LONG_DAY}T22:00:00Z`).length) }),
     };
   }, [formats]);
 };

@@ -1,4 +1,11 @@
-import { DISPUTE_CAUSES, LIMITS, PAYMENT_ACTIONS, PAYMENT_METHODS, PAYMENT_STATES, PROMISE_STATUSES } from '@sfr/domain';
+import {
+  DISPUTE_CAUSES,
+  LIMITS,
+  PAYMENT_ACTIONS,
+  PAYMENT_METHODS,
+  PAYMENT_STATES,
+  PROMISE_STATUSES,
+} from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
@@ -19,7 +26,7 @@ const fromSeller = {
   customerName: z.string(),
 };
 
-/** `late` ones have not been shown by the books after a week. `flagged` ones are those that the books do not show yet. */
+/** `late` ones have not been shown by the books after a week. `flagged` ones are still unshown, or lately voided. */
 export const PAYMENT_VIEWS = ['unshown', 'late', 'flagged', 'held', 'bounced', 'voided'] as const;
 
 const paymentFilterSchema = z.object({

@@ -20,7 +20,8 @@ const ALLOWED: Record<PaymentAction, (payment: Standing) => boolean> = {
 };
 
 /** What the office may do with a payment. Only its seller can void it, and nothing follows a void. */
-export const actionsOn = (payment: Standing): PaymentAction[] => PAYMENT_ACTIONS.filter((action) => ALLOWED[action](payment));
+export const actionsOn = (payment: Standing): PaymentAction[] =>
+  PAYMENT_ACTIONS.filter((action) => ALLOWED[action](payment));
 
 export const paymentStateAfter = (action: PaymentAction): PaymentState =>
   action === 'posted' || action === 'bounced' ? action : 'collected';

@@ -49,7 +49,7 @@ export const accessCodes = defineWords({
   no_such_api_key: { en: 'This company has no such API key', es: 'Esta empresa no tiene esa clave de API' },
   api_key_switched_off: {
     en: 'This API key was switched off by a restore. An administrator can switch it on in Settings.',
-    es: 'Esta clave de API se desactivó al restaurar los datos. Un administrador puede activarla en Configuración.',
+    es: 'Esta clave de API se desactivó al restaurar los datos. Un administrador puede activarla en Ajustes.',
   },
   no_such_desk_user: { en: 'This company has no such desk user', es: 'Esta empresa no tiene ese usuario' },
   last_administrator: {

@@ -41,8 +41,17 @@ const withSettings = (command: Command, { isNew }: { isNew: boolean }): Command 
     .addOption(new Option('--tracking <state>', "record sellers' positions").choices(['on', 'off']))
     .addOption(new Option('--collecting <state>', 'let sellers record payments').choices(['on', 'off']))
     .addOption(new Option('--hold-over-limit <state>', 'hold orders that pass the credit limit').choices(['on', 'off']))
-    .option('--hold-overdue-days <days|off>', 'hold orders of customers who are overdue by more days than this', daysOrOff)
-    .addOption(new Option('--hold-new-customers <state>', 'hold orders of customers that a seller created').choices(['on', 'off']))
+    .option(
+      '--hold-overdue-days <days|off>',
+      'hold orders of customers who are overdue by more days than this',
+      daysOrOff,
+    )
+    .addOption(
+      new Option('--hold-new-customers <state>', 'hold orders of customers that a seller created').choices([
+        'on',
+        'off',
+      ]),
+    )
     .option('--ageing-edges <days>', 'the last day of each ageing bucket, such as 30,60,90', edgesArgument)
     .option('--unbilled-days <days>', 'how long a delivered order with no invoice uses credit', wholeNumberArgument)
     .option('--default-price-list <code>', 'the list for customers who have none');

@@ -14,11 +14,18 @@ import { companyToday } from '../../services/companies';
 
 import { handle, handleLong, type Handler } from './handle';
 
-const scopeOf = (backend: Backend, company: OfficeCompany) => ({ companyId: company.id, today: companyToday(backend, company) });
+const scopeOf = (backend: Backend, company: OfficeCompany) => ({
+  companyId: company.id,
+  today: companyToday(backend, company),
+});
 
 export const collectionHandlers: Handler[] = [
-  handleLong(collectionsApi.days, ({ backend, company, query }) => backend.db.read((sql) => collectionDays(sql, company.id, query))),
-  handle(collectionsApi.handOver, ({ backend, company, body, actor }) => recordHandover(backend, company, body, actor.name)),
+  handleLong(collectionsApi.days, ({ backend, company, query }) =>
+    backend.db.read((sql) => collectionDays(sql, company.id, query)),
+  ),
+  handle(collectionsApi.handOver, ({ backend, company, body, actor }) =>
+    recordHandover(backend, company, body, actor.name),
+  ),
   handleLong(collectionsApi.payments, ({ backend, company, query }) =>
     backend.db.read((sql) => listPayments(sql, scopeOf(backend, company), query)),
   ),

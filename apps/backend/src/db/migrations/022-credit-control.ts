@@ -4,7 +4,11 @@ import { addColumns } from '../addColumns';
 import { createTable } from '../columns';
 
 export const up = async (db: Kysely<unknown>): Promise<void> => {
-  await addColumns(db, 'companies', { holdOverLimit: ['int', 0], holdOverdueDays: 'int?', holdNewCustomers: ['int', 0] });
+  await addColumns(db, 'companies', {
+    holdOverLimit: ['int', 0],
+    holdOverdueDays: 'int?',
+    holdNewCustomers: ['int', 0],
+  });
 
   await createTable(db, 'handovers', {
     columns: {

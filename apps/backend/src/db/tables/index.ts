@@ -17,6 +17,7 @@ export interface Tables
     CustomerEditTables,
     OrderTables,
     PaymentTables,
-    HandoverTables, ImportTables,
+    HandoverTables,
+    ImportTables,
     VisitTables,
     BatchTables {}

@@ -19,7 +19,13 @@ const setUp = async () => {
       { code: 'C1', name: 'Bakery', sellerCode: 'S1' },
       { code: 'C2', name: 'Kiosk', sellerCode: 'S2' },
     ],
-    routeStops: ['C2', 'C1'].map((customerId, index) => ({ sellerCode: 'S1', slot: '4', routeName: '', sequence: index + 1, customerId })),
+    routeStops: ['C2', 'C1'].map((customerId, index) => ({
+      sellerCode: 'S1',
+      slot: '4',
+      routeName: '',
+      sequence: index + 1,
+      customerId,
+    })),
   });
   await loadPortfolio(world, INVOICES);
 
@@ -49,7 +55,14 @@ describe('a handover', () => {
     await pay(40, { method: 'cheque', reference: '77' });
     await pay(999, { voidReason: 'Typed wrong' });
     expect(await days()).toMatchObject([
-      { sellerCode: 'S1', count: 3, voided: 1, collected: 110.3, byMethod: { cash: 70.3, cheque: 40 }, handedOver: null },
+      {
+        sellerCode: 'S1',
+        count: 3,
+        voided: 1,
+        collected: 110.3,
+        byMethod: { cash: 70.3, cheque: 40 },
+        handedOver: null,
+      },
     ]);
 
     await desk.post('/handovers', { ...ofDay, amounts: { cash: 60.3, cheque: 50 }, note: 'Will look' }).expect(200);
@@ -62,7 +75,10 @@ describe('a handover', () => {
     expect((await days())[0]).toMatchObject({
       handedOver: 110.3,
       differences: [],
-      handovers: [{ by: 'office@example.com', note: 'Will look', methods: [{ difference: -10 }, { difference: 10 }] }, {}],
+      handovers: [
+        { by: 'office@example.com', note: 'Will look', methods: [{ difference: -10 }, { difference: 10 }] },
+        {},
+      ],
     });
   });
 
@@ -100,7 +116,10 @@ describe('a payment', () => {
     await pay(100, onInvoice('F-1', 100), colleague);
     await pay(1);
 
-    const twice = { state: 'collected', flags: expect.arrayContaining([expect.objectContaining({ code: 'payment_collected_twice' })]) };
+    const twice = {
+      state: 'collected',
+      flags: expect.arrayContaining([expect.objectContaining({ code: 'payment_collected_twice' })]),
+    };
     expect(await payments('show=flagged')).toMatchObject({ rows: [twice, twice], amount: 200 });
     expect((await attention()).flagged).toEqual({ count: 2, amount: 200 });
   });
@@ -118,7 +137,10 @@ describe('a payment', () => {
     expect((await payments('show=late')).rows).toMatchObject([{ number: 'R2' }]);
     await desk.post('/payments/actions', { action: 'posted', documents: [2] }).expect(200);
     expect((await attention()).late.count).toBe(0);
-    expect((await payments()).rows).toMatchObject([{ state: 'posted', marked: { by: 'office@example.com' } }, { state: 'posted', marked: null }]);
+    expect((await payments()).rows).toMatchObject([
+      { state: 'posted', marked: { by: 'office@example.com' } },
+      { state: 'posted', marked: null },
+    ]);
   });
 
   test('that bounces breaks the promise that it kept, and is still part of the handover', async () => {
@@ -166,7 +188,9 @@ test("an answer closes a dispute, and does not overwrite a colleague's unseen", 
   await answer('Credit note of 20 follows').expect(204);
   await answer('The price stands').expect(409);
   expect((await desk.get('/disputes')).body).toEqual([]);
-  expect((await desk.get('/disputes?answered=true')).body).toMatchObject([{ invoiceNumber: 'F-2', answer: 'Credit note of 20 follows' }]);
+  expect((await desk.get('/disputes?answered=true')).body).toMatchObject([
+    { invoiceNumber: 'F-2', answer: 'Credit note of 20 follows' },
+  ]);
 });
 
 test('the collections report adds up the same in every grouping', async () => {
@@ -196,7 +220,14 @@ test("the collection sheet and the ageing narrow to a seller, and the sheet to a
 
   expect(await report('collection-sheet', '--seller', 'S1')).toMatchObject({
     rows: [
-      { number: 'F-1', daysOverdue: 10, balance: 100, collected: 30, toCollect: 70, note: expect.stringMatching(/^Promised/) },
+      {
+        number: 'F-1',
+        daysOverdue: 10,
+        balance: 100,
+        collected: 30,
+        toCollect: 70,
+        note: expect.stringMatching(/^Promised/),
+      },
       { number: 'F-2', toCollect: 200, note: 'Disputed' },
       { number: 'On account', toCollect: -10 },
     ],

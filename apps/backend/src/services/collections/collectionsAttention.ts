@@ -9,7 +9,10 @@ import { listPromises } from './listPromises';
 
 const BROKEN_PROMISE_DAYS = 7;
 
-const tallyOf = <Row>(rows: Row[], amountOf: (row: Row) => Amount) => ({ count: rows.length, amount: sumOf(rows, amountOf) });
+const tallyOf = <Row>(rows: Row[], amountOf: (row: Row) => Amount) => ({
+  count: rows.length,
+  amount: sumOf(rows, amountOf),
+});
 
 /** What Home raises. */
 export const collectionsAttention = async (sql: Sql, scope: CompanyDay): Promise<CollectionsAttention> => {

@@ -17,10 +17,14 @@ export const listDisputes = async (
   { companyId, today }: CompanyDay,
   { answered, seller }: { answered: boolean; seller?: string },
 ): Promise<OfficeDispute[]> => {
-  const disputes = sql.selectFrom('disputes').selectAll().where((eb) => eb.and({ companyId, sellerCode: seller }));
-  const rows = await (answered
-    ? disputes.where('answeredAt', '>=', addDays(today, -DAYS_LISTED) as string).orderBy('answeredAt', 'desc')
-    : disputes.where('answeredAt', 'is', null).orderBy('createdAt')
+  const disputes = sql
+    .selectFrom('disputes')
+    .selectAll()
+    .where((eb) => eb.and({ companyId, sellerCode: seller }));
+  const rows = await (
+    answered
+      ? disputes.where('answeredAt', '>=', addDays(today, -DAYS_LISTED) as string).orderBy('answeredAt', 'desc')
+      : disputes.where('answeredAt', 'is', null).orderBy('createdAt')
   ).execute();
 
   const customerOf = await customersNamedIn(sql, companyId, rows);
@@ -28,7 +32,20 @@ export const listDisputes = async (
     const { id, date, sellerCode, invoiceNumber, cause, note, answer, answeredAt, answeredBy } = row;
     const { customerCode, customerName } = customerOf(row);
     const balance = fromCents(row.balanceCents);
-    return { id, date, sellerCode, customerCode, customerName, invoiceNumber, balance, cause, note, answer, answeredAt, answeredBy };
+    return {
+      id,
+      date,
+      sellerCode,
+      customerCode,
+      customerName,
+      invoiceNumber,
+      balance,
+      cause,
+      note,
+      answer,
+      answeredAt,
+      answeredBy,
+    };
   });
 };
 
@@ -39,14 +56,22 @@ export const answerDispute = (
   { base, ...changes }: { answer?: string; base?: Base },
   by: string,
 ): Promise<void> =>
-  backend.db.write(companyId, async (sql, writeNumber) => {
-    const stored = await sql.selectFrom('disputes').select('answer').where((eb) => eb.and({ companyId, id })).executeTakeFirst();
-    if (!stored) throw notFound({ code: 'no_such_dispute' });
-    const { answer } = takeEdit({ answer: stored.answer ?? '' }, changes, base);
-    if (answer === undefined) return;
-    await sql
-      .updateTable('disputes')
-      .set({ answer, answeredAt: backend.now().toISOString(), answeredBy: by, writeNumber })
-      .where((eb) => eb.and({ companyId, id }))
-      .execute();
-  }, { routine: true });
+  backend.db.write(
+    companyId,
+    async (sql, writeNumber) => {
+      const stored = await sql
+        .selectFrom('disputes')
+        .select('answer')
+        .where((eb) => eb.and({ companyId, id }))
+        .executeTakeFirst();
+      if (!stored) throw notFound({ code: 'no_such_dispute' });
+      const { answer } = takeEdit({ answer: stored.answer ?? '' }, changes, base);
+      if (answer === undefined) return;
+      await sql
+        .updateTable('disputes')
+        .set({ answer, answeredAt: backend.now().toISOString(), answeredBy: by, writeNumber })
+        .where((eb) => eb.and({ companyId, id }))
+        .execute();
+    },
+    { routine: true },
+  );

@@ -48,7 +48,11 @@ const toHandover = (rows: readonly HandoverRow[]): Handover => {
 };
 
 /** The latest day first. A payment or a void that arrives after the handover shows as a difference. */
-export const collectionDays = async (sql: Sql, companyId: string, { from, to, seller }: CollectionPeriod): Promise<CollectionDay[]> => {
+export const collectionDays = async (
+  sql: Sql,
+  companyId: string,
+  { from, to, seller }: CollectionPeriod,
+): Promise<CollectionDay[]> => {
   if (from > to) throw invalid({ code: 'period_backwards' });
   if (daysBetween(from, to) >= MOST_DAYS) throw invalid({ code: 'period_too_long', params: { most: MOST_DAYS } });
 
@@ -65,7 +69,11 @@ export const collectionDays = async (sql: Sql, companyId: string, { from, to, se
     .where((eb) => eb.and({ companyId, sellerCode: seller }).and(eb.between('date', from, to)))
     .orderBy('entry')
     .execute();
-  const sellers = await sql.selectFrom('companySellers').select(['code', 'name']).where('companyId', '=', companyId).execute();
+  const sellers = await sql
+    .selectFrom('companySellers')
+    .select(['code', 'name'])
+    .where('companyId', '=', companyId)
+    .execute();
 
   const keyOf = ({ date, sellerCode }: Pick<HandoverRow, 'date' | 'sellerCode'>) => `${date} ${sellerCode}`;
   const [sumsOf, handoversOf] = [groupBy(sums, keyOf), groupBy(handovers, keyOf)];
@@ -106,22 +114,26 @@ export const recordHandover = async (
   if (date > companyToday(backend, company)) throw invalid({ code: 'handover_in_future' });
   const companyId = company.id;
 
-  return backend.db.write(companyId, async (sql) => {
-    await getSeller(sql, companyId, sellerCode);
-    const [day] = await collectionDays(sql, companyId, { from: date, to: date, seller: sellerCode });
-    const last = day?.handovers.at(-1);
-    if ((day?.handovers.length ?? 0) !== earlier) {
-      throw conflict('handover_recorded', { code: 'handover_recorded', params: { by: last?.by ?? by } });
-    }
+  return backend.db.write(
+    companyId,
+    async (sql) => {
+      await getSeller(sql, companyId, sellerCode);
+      const [day] = await collectionDays(sql, companyId, { from: date, to: date, seller: sellerCode });
+      const last = day?.handovers.at(-1);
+      if ((day?.handovers.length ?? 0) !== earlier) {
+        throw conflict('handover_recorded', { code: 'handover_recorded', params: { by: last?.by ?? by } });
+      }
 
-    const entry = { companyId, date, sellerCode, entry: earlier + 1, note, at: backend.now().toISOString(), by };
-    const rows = PAYMENT_METHODS.map((method) => ({
-      ...entry,
-      method,
-      collectedCents: toCents(day?.byMethod[method] ?? 0),
-      handedOverCents: toCents(amounts[method] ?? 0),
-    }));
-    await insertRows(sql, 'handovers', rows);
-    return toHandover(rows);
-  }, { routine: true });
+      const entry = { companyId, date, sellerCode, entry: earlier + 1, note, at: backend.now().toISOString(), by };
+      const rows = PAYMENT_METHODS.map((method) => ({
+        ...entry,
+        method,
+        collectedCents: toCents(day?.byMethod[method] ?? 0),
+        handedOverCents: toCents(amounts[method] ?? 0),
+      }));
+      await insertRows(sql, 'handovers', rows);
+      return toHandover(rows);
+    },
+    { routine: true },
+  );
 };

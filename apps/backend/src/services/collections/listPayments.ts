@@ -14,6 +14,9 @@ import { flagsOf, type PaymentRow, selectUnshownPayments, withAllocations } from
 
 import { customersNamedIn } from './customersNamedIn';
 
+/** A void after the export leaves money in the books that was never taken. */
+const DAYS_A_VOID_IS_FLAGGED = 14;
+
 export interface CompanyDay {
   companyId: string;
   today: Day;
@@ -22,10 +25,13 @@ export interface CompanyDay {
 export const selectPayments = (sql: Sql, { companyId, today }: CompanyDay, view?: PaymentView) => {
   const all = sql.selectFrom('payments').where('companyId', '=', companyId);
   const unshown = selectUnshownPayments(sql, companyId);
+  const voidedLately = all.where('state', '=', 'voided').where('date', '>=', addDays(today, -DAYS_A_VOID_IS_FLAGGED));
   const views: Record<PaymentView, typeof all> = {
     unshown,
     late: unshown.where('date', '<=', addDays(today, -DAYS_BEFORE_UNSHOWN_WARNING)),
-    flagged: unshown.where('flags', 'is not', null),
+    flagged: all
+      .where('document', 'in', unshown.select('document').unionAll(voidedLately.select('document')))
+      .where('flags', 'is not', null),
     held: unshown.where('held', '=', 1),
     bounced: all.where('state', '=', 'bounced'),
     voided: all.where('state', '=', 'voided'),

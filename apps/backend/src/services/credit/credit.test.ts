@@ -4,7 +4,11 @@ import { createWorld, orderOf, START } from '../../../test/createWorld';
 import { loadPortfolio } from '../../../test/loadPortfolio';
 
 /** With no tax, a unit is 100. */
-const unitsFor = (customerId: string, qty = 1) => ({ customerId, taxRate: 0, lines: [{ productId: 'P1', qty, unitPrice: 100 }] });
+const unitsFor = (customerId: string, qty = 1) => ({
+  customerId,
+  taxRate: 0,
+  lines: [{ productId: 'P1', qty, unitPrice: 100 }],
+});
 
 const setUp = async (...settings: string[]) => {
   const world = await createWorld({ company: { taxRate: 0 } });
@@ -30,8 +34,17 @@ const setUp = async (...settings: string[]) => {
   const orders = async () => (await desk.get('/orders').expect(200)).body.rows.reverse();
   const states = async () => (await orders()).map(({ state }: { state: string }) => state);
   const collect = (customerId: string, number: string, amount: number) => {
-    const payment = { id: randomUUID(), number: 'R1', customerId, date: '2027-01-06', createdAt: START, method: 'cash' };
-    return seller.post('/payments', { payments: [{ ...payment, amount, allocations: [{ number, amount }] }] }).expect(200);
+    const payment = {
+      id: randomUUID(),
+      number: 'R1',
+      customerId,
+      date: '2027-01-06',
+      createdAt: START,
+      method: 'cash',
+    };
+    return seller
+      .post('/payments', { payments: [{ ...payment, amount, allocations: [{ number, amount }] }] })
+      .expect(200);
   };
   return { world, seller, desk, set, orders, states, collect };
 };
@@ -85,5 +98,8 @@ test('an order of a customer that a seller created is held, and its release is o
   expect(await states()).toEqual(['held', 'waiting']);
 
   await desk.post('/orders/actions', { action: 'release', documents: [1] }).expect(200);
-  expect((await desk.get('/orders/1')).body.events.at(-1)).toMatchObject({ action: 'release', by: 'office@example.com' });
+  expect((await desk.get('/orders/1')).body.events.at(-1)).toMatchObject({
+    action: 'release',
+    by: 'office@example.com',
+  });
 });

@@ -19,7 +19,10 @@ import { collectedFrom } from '../payments';
 import { currentPortfolio, selectInvoices, selectUnseenOrders } from '../receivables';
 
 const lessCollected = (invoices: readonly Invoice[], payments: readonly Collected[]): Invoice[] => {
-  const collected = collectedByInvoice(invoices, payments.flatMap(({ allocations }) => allocations));
+  const collected = collectedByInvoice(
+    invoices,
+    payments.flatMap(({ allocations }) => allocations),
+  );
   return invoices.map((invoice) => {
     const paid = collected.get(invoice.id);
     return paid === undefined ? invoice : { ...invoice, balance: Math.max(0, subtractAmounts(invoice.balance, paid)) };
@@ -45,7 +48,9 @@ export const loadCreditAccounts = async (
     .where(isAnyOf(sql, 'id', ids))
     .execute();
   const portfolio = await currentPortfolio(sql, company.id);
-  const invoicesOf = byCustomer(portfolio ? (await selectInvoices(sql, portfolio).clearOrderBy().where(ofCustomers).execute()).map(toInvoice) : []);
+  const invoicesOf = byCustomer(
+    portfolio ? (await selectInvoices(sql, portfolio).clearOrderBy().where(ofCustomers).execute()).map(toInvoice) : [],
+  );
   const paymentsOf = byCustomer(await collectedFrom(sql, company.id, ids));
   const { query: unseen } = await selectUnseenOrders(sql, company.id, today);
   const ordersOf = byCustomer(await unseen.select(['customerId', 'totalCents']).where(ofCustomers).execute());

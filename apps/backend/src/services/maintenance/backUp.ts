@@ -28,7 +28,10 @@ const copyOfSqlite = (from: string, to: string) => {
 const copyOfPostgres = async (db: Database, file: string) => {
   await (await openDatabase({ file })).close();
   const copy = connectSqliteToFill(file);
-  await copy.transaction().execute((to) => db.read((from) => copyTablesToSqlite(from, to))).finally(() => copy.destroy());
+  await copy
+    .transaction()
+    .execute((to) => db.read((from) => copyTablesToSqlite(from, to)))
+    .finally(() => copy.destroy());
 };
 
 export const flushToDisk = async (file: string): Promise<void> => {

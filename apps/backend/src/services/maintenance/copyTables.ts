@@ -20,7 +20,10 @@ interface Table {
 const tablesOf = async (sqlite: Sql): Promise<Table[]> => {
   const tables: Table[] = [];
   for (const name of await dataTableNames(sqlite)) {
-    const { rows } = await fragment<{ name: string; type: string }>`select name, type from pragma_table_info(${name})`.execute(sqlite);
+    const { rows } = await fragment<{
+      name: string;
+      type: string;
+    }>`select name, type from pragma_table_info(${name})`.execute(sqlite);
     tables.push({ name, columns: rows.map((column) => ({ name: column.name, isBytes: column.type === 'bytea' })) });
   }
   return tables;
@@ -35,7 +38,8 @@ export const countRows = async (sqlite: Sql): Promise<number> => {
   return counted;
 };
 
-const run = <Row>(sql: Sql, statement: string, values: unknown[] = []) => sql.executeQuery<Row>(CompiledQuery.raw(statement, values));
+const run = <Row>(sql: Sql, statement: string, values: unknown[] = []) =>
+  sql.executeQuery<Row>(CompiledQuery.raw(statement, values));
 
 /** Indexes are quicker built at the end than kept up row by row. */
 const withoutIndexes = async (sql: Sql, indexes: { name: string; definition: string }[], fill: () => Promise<void>) => {
@@ -47,10 +51,13 @@ const withoutIndexes = async (sql: Sql, indexes: { name: string; definition: str
 const copyToSqlite = async (postgres: Sql, sqlite: Sql, { name, columns }: Table) => {
   const cells = columns.map((column) => (column.isBytes ? `encode("${column.name}", 'hex')` : `"${column.name}"`));
   const places = `(${columns.map(({ isBytes }) => (isBytes ? 'unhex(?)' : '?')).join()})`;
-  await run(postgres, `declare copied no scroll cursor for select json_build_array(${cells.join()}) as cells from "${name}"`);
+  await run(
+    postgres,
+    `declare copied no scroll cursor for select json_build_array(${cells.join()}) as cells from "${name}"`,
+  );
   const nextPage = () => run<{ cells: unknown[] }>(postgres, `fetch ${PAGE_ROWS} from copied`);
 
-  for (let page = await nextPage(); page.rows.length > 0; ) {
+  for (let page = await nextPage(); page.rows.length > 0;) {
     const store = async ({ rows }: typeof page) => {
       // Lets the request for the next page leave, so that both databases work at once.
       await letOthersRun();
@@ -75,8 +82,12 @@ export const copyTablesToSqlite = async (postgres: Sql, sqlite: Sql): Promise<vo
 
 const copyToPostgres = async (sqlite: Sql, postgres: Sql, { name, columns }: Table) => {
   // SQLite's own JSON would round a fraction to 15 digits.
-  const cells = columns.map(({ name: column, isBytes }) => (isBytes ? `'\\x' || hex("${column}") as "${column}"` : `"${column}"`));
-  const pages = sqlite.getExecutor().stream<object>(CompiledQuery.raw(`select ${cells.join()} from "${name}"`), PAGE_ROWS);
+  const cells = columns.map(({ name: column, isBytes }) =>
+    isBytes ? `'\\x' || hex("${column}") as "${column}"` : `"${column}"`,
+  );
+  const pages = sqlite
+    .getExecutor()
+    .stream<object>(CompiledQuery.raw(`select ${cells.join()} from "${name}"`), PAGE_ROWS);
   const insert = `insert into "${name}" select * from json_populate_recordset(null::"${name}", $1)`;
   for await (const { rows } of pages) await run(postgres, insert, [JSON.stringify(rows)]);
 };

@@ -62,7 +62,11 @@ const figuresOf = (rows: readonly CustomerDebt[], edges: readonly number[]) => {
 };
 
 /** The largest total first. */
-export const ageingOf = (backend: Backend, company: OfficeCompany, { by, asOf, seller }: AgeingQuery): Promise<AgeingAnswer> =>
+export const ageingOf = (
+  backend: Backend,
+  company: OfficeCompany,
+  { by, asOf, seller }: AgeingQuery,
+): Promise<AgeingAnswer> =>
   backend.db.read(async (sql) => {
     const day = asOf ?? companyToday(backend, company);
     const edges = company.ageingEdges;

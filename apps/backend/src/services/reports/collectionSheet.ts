@@ -12,7 +12,7 @@ import {
   subtractAmounts,
   sumOf,
 } from '@sfr/domain';
-import { ageingWords, collectionReportWords as sheetWords, groupingWords, reportWords, type Translator } from '@sfr/messages';
+import { ageingWords, collectionReportWords, groupingWords, reportWords, type Translator } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import { invalid } from '../../errors';
@@ -45,23 +45,39 @@ const stopsOn = async (sql: Sql, scope: { companyId: string; today: Day; sellerC
   return new Map(planners.flatMap((planner) => planner.stopsOn(day)).map((stop) => [stop.customerId, stop.sellerCode]));
 };
 
-const columnsOf = (totals: Record<'balance' | 'collected' | 'toCollect', Amount>, t: Translator): ReportColumnOf<SheetRow>[] => [
+const columnsOf = (
+  totals: Record<'balance' | 'collected' | 'toCollect', Amount>,
+  isOneSellers: boolean,
+  t: Translator,
+): ReportColumnOf<SheetRow>[] => [
   { heading: t(groupingWords.customer), kind: 'text', value: ({ label }) => label },
   { heading: t(reportWords.code), kind: 'text', value: ({ key }) => key },
-  { heading: t(groupingWords.seller), kind: 'text', value: ({ seller }) => seller },
+  ...(isOneSellers
+    ? []
+    : [{ heading: t(groupingWords.seller), kind: 'text' as const, value: (row: SheetRow) => row.seller }]),
   { heading: t(reportWords.document), kind: 'text', value: ({ number }) => number },
-  { heading: t(sheetWords.due), kind: 'day', value: ({ dueDate }) => dueDate },
-  { heading: t(sheetWords.daysOverdue), kind: 'count', value: ({ daysOverdue }) => daysOverdue || null },
-  { heading: t(sheetWords.balance), kind: 'amount', value: ({ balance }) => balance, total: totals.balance },
-  { heading: t(sheetWords.collected), kind: 'amount', value: ({ collected }) => collected || null, total: totals.collected },
-  { heading: t(sheetWords.toCollect), kind: 'amount', value: ({ toCollect }) => toCollect, total: totals.toCollect },
-  { heading: t(sheetWords.notes), kind: 'text', value: ({ note }) => note },
+  { heading: t(collectionReportWords.due), kind: 'day', value: ({ dueDate }) => dueDate },
+  { heading: t(collectionReportWords.daysOverdue), kind: 'count', value: ({ daysOverdue }) => daysOverdue || null },
+  { heading: t(collectionReportWords.balance), kind: 'amount', value: ({ balance }) => balance, total: totals.balance },
+  {
+    heading: t(collectionReportWords.collected),
+    kind: 'amount',
+    value: ({ collected }) => collected || null,
+    total: totals.collected,
+  },
+  {
+    heading: t(collectionReportWords.toCollect),
+    kind: 'amount',
+    value: ({ toCollect }) => toCollect,
+    total: totals.toCollect,
+  },
+  { heading: t(collectionReportWords.notes), kind: 'text', value: ({ note }) => note },
 ];
 
 export const collectionSheet: ReportDefinition<'seller' | 'route'> = {
   name: 'collection-sheet',
-  title: sheetWords.sheet,
-  description: sheetWords.sheetAbout,
+  title: collectionReportWords.sheet,
+  description: collectionReportWords.sheetAbout,
   groupings: ['seller', 'route'],
   period: 'as-of',
   takesSeller: true,
@@ -74,7 +90,8 @@ export const collectionSheet: ReportDefinition<'seller' | 'route'> = {
 
       const stops = by === 'route' ? await stopsOn(sql, { ...scope, sellerCode: seller }, day) : null;
       const sellerOf = (customer: DebtCustomer) => (stops ? stops.get(customer.id) : (customer.sellerCode ?? ''));
-      const isOnSheet = (customer: DebtCustomer) => (seller === undefined ? sellerOf(customer) !== undefined : sellerOf(customer) === seller);
+      const isOnSheet = (customer: DebtCustomer) =>
+        seller === undefined ? sellerOf(customer) !== undefined : sellerOf(customer) === seller;
       const { portfolio, rows: debts } = await customerDebts(sql, company, day, isOnSheet);
       const places = new Map([...(stops?.keys() ?? [])].map((id, place) => [id, place]));
       const owing = debts
@@ -86,22 +103,48 @@ export const collectionSheet: ReportDefinition<'seller' | 'route'> = {
             a.name.localeCompare(b.name),
         );
 
-      const payments = groupBy(await collectedFrom(sql, company.id, owing.map(({ customer }) => customer.id)), ({ customerId }) => customerId);
+      const payments = groupBy(
+        await collectedFrom(
+          sql,
+          company.id,
+          owing.map(({ customer }) => customer.id),
+        ),
+        ({ customerId }) => customerId,
+      );
       const promises = groupBy(await listPromises(sql, scope, { status: 'open' }), ({ customerCode }) => customerCode);
       const disputes = groupBy(await listDisputes(sql, scope, { answered: false }), ({ customerCode }) => customerCode);
 
       const rows = owing.flatMap(({ customer, invoices }): SheetRow[] => {
         const taken = payments.get(customer.id) ?? [];
-        const onInvoices = collectedByInvoice(invoices, taken.flatMap(({ allocations }) => allocations));
-        const onAccount = subtractAmounts(sumOf(taken, ({ amount }) => amount), addAmounts(...onInvoices.values()));
-        const promised = (promises.get(customer.code) ?? []).map(({ dueOn, amount, paid }) =>
-          t(sheetWords.promised, { dueOn, amount: subtractAmounts(amount, paid) }),
+        const onInvoices = collectedByInvoice(
+          invoices,
+          taken.flatMap(({ allocations }) => allocations),
         );
-        const documents = invoices.map((invoice) => ageDocument(invoice, customer.termsDays, { today: day, edges: company.ageingEdges }));
+        const onAccount = subtractAmounts(
+          sumOf(taken, ({ amount }) => amount),
+          addAmounts(...onInvoices.values()),
+        );
+        const promised = (promises.get(customer.code) ?? []).map(({ dueOn, amount, paid }) =>
+          t(collectionReportWords.promised, { dueOn, amount: subtractAmounts(amount, paid) }),
+        );
+        const documents = invoices.map((invoice) =>
+          ageDocument(invoice, customer.termsDays, { today: day, edges: company.ageingEdges }),
+        );
         const lines = sortDocuments(documents, 'due').map(({ id, number, dueDate, daysOverdue, balance }) => ({
-          number, dueDate, daysOverdue, balance, collected: onInvoices.get(id) ?? 0,
+          number,
+          dueDate,
+          daysOverdue,
+          balance,
+          collected: onInvoices.get(id) ?? 0,
         }));
-        if (onAccount > 0) lines.push({ number: t(sheetWords.onAccount), dueDate: null, daysOverdue: 0, balance: 0, collected: onAccount });
+        if (onAccount > 0)
+          lines.push({
+            number: t(collectionReportWords.onAccount),
+            dueDate: null,
+            daysOverdue: 0,
+            balance: 0,
+            collected: onAccount,
+          });
 
         return lines.map((line, index) => {
           const isDisputed = disputes.get(customer.code)?.some(({ invoiceNumber }) => invoiceNumber === line.number);
@@ -111,7 +154,9 @@ export const collectionSheet: ReportDefinition<'seller' | 'route'> = {
             seller: sellerOf(customer) ?? '',
             ...line,
             toCollect: subtractAmounts(line.balance, line.collected),
-            note: [...(index === 0 ? promised : []), ...(isDisputed ? [t(sheetWords.disputed)] : [])].join('; '),
+            note: [...(index === 0 ? promised : []), ...(isDisputed ? [t(collectionReportWords.disputed)] : [])].join(
+              '; ',
+            ),
           };
         });
       });
@@ -122,9 +167,9 @@ export const collectionSheet: ReportDefinition<'seller' | 'route'> = {
         toCollect: sumOf(rows, ({ toCollect }) => toCollect),
       };
       const table = reportTableOf(t, {
-        title: t(by === 'route' ? sheetWords.routeSheet : sheetWords.sheet),
+        title: t(by === 'route' ? collectionReportWords.routeSheet : collectionReportWords.sheet),
         subtitle: portfolio ? t(ageingWords.subtitle, { day, asOf: portfolio.asOf }) : t(ageingWords.noPortfolio),
-        columns: columnsOf(totals, t),
+        columns: columnsOf(totals, seller !== undefined, t),
         rows,
       });
       return { rows, totals, table, days: [day] };

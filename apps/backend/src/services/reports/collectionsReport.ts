@@ -1,4 +1,14 @@
-import { compareKeys, fromCents, groupColumns, groupedBy, LIVE_PAYMENT_STATES, type PaymentMethod, periodLabel, reportTableOf, sumOf } from '@sfr/domain';
+import {
+  compareKeys,
+  fromCents,
+  groupColumns,
+  groupedBy,
+  LIVE_PAYMENT_STATES,
+  type PaymentMethod,
+  periodLabel,
+  reportTableOf,
+  sumOf,
+} from '@sfr/domain';
 import { collectionReportWords, paymentMethodWords, reportWords, type Translator } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
@@ -50,14 +60,22 @@ export const collectionsReport: ReportDefinition<Grouping> = {
       const rows = sums
         .map(({ value, count, cents }) => ({ ...nameOf(value), count, amount: fromCents(cents) }))
         .sort((a, b) => (by === 'date' ? 0 : b.amount - a.amount) || compareKeys(a.key, b.key));
-      const totals = { count: rows.reduce((sum, { count }) => sum + count, 0), amount: sumOf(rows, ({ amount }) => amount) };
+      const totals = {
+        count: rows.reduce((sum, { count }) => sum + count, 0),
+        amount: sumOf(rows, ({ amount }) => amount),
+      };
 
       const table = reportTableOf<(typeof rows)[number]>(t, {
         title: t(collectionReportWords.collectionsBy, groupedBy(by, t)),
         subtitle: periodLabel({ from, to }, t),
         columns: [
           ...groupColumns(by, t),
-          { heading: t(collectionReportWords.payments), kind: 'count', value: ({ count }) => count, total: totals.count },
+          {
+            heading: t(collectionReportWords.payments),
+            kind: 'count',
+            value: ({ count }) => count,
+            total: totals.count,
+          },
           { heading: t(reportWords.amount), kind: 'amount', value: ({ amount }) => amount, total: totals.amount },
         ],
         rows,

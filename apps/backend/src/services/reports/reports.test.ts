@@ -164,6 +164,8 @@ describe('the office API', () => {
     const { body: reports } = await desk.get('/reports').expect(200);
     expect(reports.map(({ name }) => name).sort()).toEqual([
       'ageing',
+      'collection-sheet',
+      'collections',
       'no-sales',
       'reconciliation',
       'sales',

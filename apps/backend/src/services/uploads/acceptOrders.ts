@@ -1,5 +1,6 @@
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
+import { holdOnCredit } from '../credit/holdOnCredit';
 
 import { createOrderChecker } from './createOrderChecker';
 import { defineIntake } from './defineIntake';
@@ -34,9 +35,10 @@ export const acceptOrders = defineIntake({
   extras: {},
   revised: 'at every upload',
   open: async (arrival, orders, ids) => {
-    const { sql, scope } = arrival;
+    const { sql, company, scope } = arrival;
     const settled = await settledVerdicts(sql, scope.companyId, scope.sellerCode, ids);
     const checker = await createOrderChecker(arrival, orders);
+    const taken: string[] = [];
     return {
       ...checker,
       keyOf: ({ id }) => id,
@@ -45,7 +47,12 @@ export const acceptOrders = defineIntake({
         const why = checker.take(order);
         if (why) return rejected(why);
         settled.set(order.id, ACCEPTED);
+        taken.push(order.id);
         return ACCEPTED;
+      },
+      store: async () => {
+        await checker.store();
+        await holdOnCredit(sql, company, scope.today, taken);
       },
     };
   },

@@ -28,7 +28,11 @@ export const CollectionsPage = () => {
       title={t(collectionsWords.title)}
       purpose={t(collectionsWords.purpose)}
       actions={
-        <Button variant="outlined" component={Link} to={`/reports?${new URLSearchParams({ name: 'collection-sheet', ...ofSeller })}`}>
+        <Button
+          variant="outlined"
+          component={Link}
+          to={`/reports?${new URLSearchParams({ name: 'collection-sheet', ...ofSeller })}`}
+        >
           {t(collectionsWords.sheet)}
         </Button>
       }

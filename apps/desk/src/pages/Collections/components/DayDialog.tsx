@@ -15,8 +15,14 @@ const HandoverEntry = ({ handover: { at, by, note, methods } }: { handover: Hand
   const formats = useFormats();
   return (
     <Box>
-      <Typography variant="subtitle2" component="h3">{t(handoverWords.countedBy, { at, by })}</Typography>
-      {note && <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>{note}</Typography>}
+      <Typography variant="subtitle2" component="h3">
+        {t(handoverWords.countedBy, { at, by })}
+      </Typography>
+      {note && (
+        <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>
+          {note}
+        </Typography>
+      )}
       <Table size="small">
         <TableHead>
           <TableRow>
@@ -44,7 +50,9 @@ const HandoverEntry = ({ handover: { at, by, note, methods } }: { handover: Hand
 };
 
 const hasChangedSince = ({ methods }: Handover, { byMethod }: CollectionDay) =>
-  PAYMENT_METHODS.some((method) => byMethod[method] !== (methods.find((counted) => counted.method === method)?.collected ?? 0));
+  PAYMENT_METHODS.some(
+    (method) => byMethod[method] !== (methods.find((counted) => counted.method === method)?.collected ?? 0),
+  );
 
 interface Props {
   day: CollectionDay;
@@ -65,8 +73,14 @@ export const DayDialog = ({ day, onCount, onClose }: Props) => {
       onClose={onClose}
       actions={
         <>
-          <Button component={Link} to={`?${payments}`}>{t(handoverWords.seePayments)}</Button>
-          {onCount && <Button variant="contained" onClick={onCount}>{t(last ? handoverWords.countAgain : handoverWords.record)}</Button>}
+          <Button component={Link} to={`?${payments}`}>
+            {t(handoverWords.seePayments)}
+          </Button>
+          {onCount && (
+            <Button variant="contained" onClick={onCount}>
+              {t(last ? handoverWords.countAgain : handoverWords.record)}
+            </Button>
+          )}
         </>
       }
     >

@@ -27,7 +27,10 @@ const DayTotals = ({ days }: { days: CollectionDay[] }) => {
   return (
     <StatRow>
       <Stat label={t(handoverWords.collected)} value={formats.money(sumOf(days, ({ collected }) => collected))} />
-      <Stat label={t(handoverWords.handedOver)} value={formats.money(sumOf(days, ({ handedOver }) => handedOver ?? 0))} />
+      <Stat
+        label={t(handoverWords.handedOver)}
+        value={formats.money(sumOf(days, ({ handedOver }) => handedOver ?? 0))}
+      />
       <Stat
         label={t(handoverWords.notCounted)}
         value={formats.money(sumOf(days, ({ collected, handedOver }) => (handedOver === null ? collected : 0)))}
@@ -57,11 +60,14 @@ export const DaysView = () => {
     column.day('date', t(collectionsWords.date)),
     column.text('sellerName', t(collectionsWords.seller)),
     ...PAYMENT_METHODS.filter((method) => days.some(({ byMethod }) => byMethod[method] > 0)).map((method) =>
-      column.money(method, t(paymentMethodWords[method]), { width: 110, valueGetter: (_, day) => day.byMethod[method] || null }),
+      column.money(method, t(paymentMethodWords[method]), {
+        width: 110,
+        valueGetter: (_, day) => day.byMethod[method] || null,
+      }),
     ),
     column.money('collected', t(handoverWords.collected), { width: 110 }),
     column.code('differences', t(handoverWords.handover), {
-      width: 190,
+      width: 160,
       sortable: false,
       renderCell: ({ row }) => {
         if (row.differences) return <Differences differences={row.differences} />;
@@ -75,7 +81,9 @@ export const DaysView = () => {
             {t(handoverWords.record)}
           </Button>
         ) : (
-          <Typography variant="inherit" color="textSecondary">{t(row.count > 0 ? handoverWords.notCounted : handoverWords.allVoided)}</Typography>
+          <Typography variant="inherit" color="textSecondary">
+            {t(row.count > 0 ? handoverWords.notCounted : handoverWords.allVoided)}
+          </Typography>
         );
       },
     }),
@@ -84,7 +92,11 @@ export const DaysView = () => {
   return (
     <>
       <FilterBar>
-        <PeriodFilters from={filters.from} to={filters.to} onChange={({ from, to }) => setFilters({ from: from || filters.from, to: to || filters.to })} />
+        <PeriodFilters
+          from={filters.from}
+          to={filters.to}
+          onChange={({ from, to }) => setFilters({ from: from || filters.from, to: to || filters.to })}
+        />
         <SellerFilter />
       </FilterBar>
       <Loaded query={query}>
@@ -106,7 +118,11 @@ export const DaysView = () => {
         )}
       </Loaded>
       {opened && !counting && (
-        <DayDialog day={opened} onCount={mayCount ? () => setCountingId(openedId) : undefined} onClose={() => setOpenedId(null)} />
+        <DayDialog
+          day={opened}
+          onCount={mayCount ? () => setCountingId(openedId) : undefined}
+          onClose={() => setOpenedId(null)}
+        />
       )}
       {counting && <HandoverDialog day={counting} onClose={() => setCountingId(null)} />}
     </>

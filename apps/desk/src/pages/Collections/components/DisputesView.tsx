@@ -4,7 +4,18 @@ import { disputeCauseWords } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
-import { ChoiceFilter, DataTable, DetailDialog, FilterBar, FormDialog, InputField, Loaded, Section, useColumns, validateWith } from '../../../components';
+import {
+  ChoiceFilter,
+  DataTable,
+  DetailDialog,
+  FilterBar,
+  FormDialog,
+  InputField,
+  Loaded,
+  Section,
+  useColumns,
+  validateWith,
+} from '../../../components';
 import { useCan, useFilters, useNotify, useT } from '../../../hooks';
 import { collectionsWords, disputeListWords, paymentListWords, viewWords } from '../words';
 
@@ -15,14 +26,19 @@ const DisputeDialog = ({ dispute, onClose }: { dispute: OfficeDispute; onClose: 
   const notify = useNotify();
   const can = useCan();
   const send = useOfficeAction(collectionsApi.answerDispute);
-  const { id, invoiceNumber, customerName, sellerCode, date, balance, cause, note, answer, answeredAt, answeredBy } = dispute;
+  const { id, invoiceNumber, customerName, sellerCode, date, balance, cause, note, answer, answeredAt, answeredBy } =
+    dispute;
   const title = t(disputeListWords.title, { number: invoiceNumber, customer: customerName });
   const facts = (
     <>
-      <Typography>{t(disputeListWords.facts, { cause: t(disputeCauseWords[cause]), balance, seller: sellerCode, date })}</Typography>
+      <Typography>
+        {t(disputeListWords.facts, { cause: t(disputeCauseWords[cause]), balance, seller: sellerCode, date })}
+      </Typography>
       {note && <Typography sx={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>“{note}”</Typography>}
       {answeredAt && (
-        <Typography variant="body2" color="textSecondary">{t(disputeListWords.answeredBy, { at: answeredAt, by: answeredBy ?? '' })}</Typography>
+        <Typography variant="body2" color="textSecondary">
+          {t(disputeListWords.answeredBy, { at: answeredAt, by: answeredBy ?? '' })}
+        </Typography>
       )}
     </>
   );
@@ -41,11 +57,20 @@ const DisputeDialog = ({ dispute, onClose }: { dispute: OfficeDispute; onClose: 
       submitLabel={t(disputeListWords.send)}
       initialValues={{ answer: answer ?? '' }}
       validate={validateWith(disputeAnswerSchema)}
-      onSubmit={(_values, edit) => send({ params: { id }, body: edit }).then(() => notify.success(t(disputeListWords.sent)))}
+      onSubmit={(_values, edit) =>
+        send({ params: { id }, body: edit }).then(() => notify.success(t(disputeListWords.sent)))
+      }
       onClose={onClose}
     >
       {facts}
-      <InputField name="answer" label={t(disputeListWords.answer)} hint={t(disputeListWords.answerHint)} multiline minRows={2} autoFocus />
+      <InputField
+        name="answer"
+        label={t(disputeListWords.answer)}
+        hint={t(disputeListWords.answerHint)}
+        multiline
+        minRows={2}
+        autoFocus
+      />
     </FormDialog>
   );
 };

@@ -1,6 +1,13 @@
 import { Typography } from '@mui/material';
 import { type CollectionDay, collectionsApi } from '@sfr/contract';
-import { type Amount, AMOUNT_DECIMALS, LIMITS, PAYMENT_METHODS, type PaymentMethod, subtractAmounts } from '@sfr/domain';
+import {
+  type Amount,
+  AMOUNT_DECIMALS,
+  LIMITS,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+  subtractAmounts,
+} from '@sfr/domain';
 import { paymentMethodWords } from '@sfr/messages';
 import { useField } from 'formik';
 
@@ -18,7 +25,9 @@ const AmountField = ({ method, collected }: { method: PaymentMethod; collected: 
   const t = useT();
   const name = `amounts.${method}`;
   const [{ value }] = useField<Amount | null>(name);
-  const counted = value !== null && Number.isFinite(value) && value <= LIMITS.amount && { method, collected, handedOver: value, difference: subtractAmounts(value, collected) };
+  const counted = value !== null &&
+    Number.isFinite(value) &&
+    value <= LIMITS.amount && { method, collected, handedOver: value, difference: subtractAmounts(value, collected) };
   return (
     <NumberField
       name={name}
@@ -40,7 +49,8 @@ export const HandoverDialog = ({ day, onClose }: { day: CollectionDay; onClose: 
   const notify = useNotify();
   const handOver = useOfficeAction(collectionsApi.handOver);
   const { date, sellerCode, sellerName, byMethod, handovers } = day;
-  const before = (method: PaymentMethod) => handovers.at(-1)?.methods.find((counted) => counted.method === method)?.handedOver;
+  const before = (method: PaymentMethod) =>
+    handovers.at(-1)?.methods.find((counted) => counted.method === method)?.handedOver;
   const methods = PAYMENT_METHODS.filter((method) => method === 'cash' || byMethod[method] > 0 || before(method));
   const startOf = (method: PaymentMethod) =>
     before(method) ?? (COUNTED.includes(method) && byMethod[method] > 0 ? null : byMethod[method]);

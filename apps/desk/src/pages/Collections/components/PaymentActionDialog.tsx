@@ -19,7 +19,11 @@ export const PaymentActionDialog = ({ action, payments, onClose }: Props) => {
   const t = useT();
   const act = useOfficeAction(collectionsApi.act);
   const needsReason = action === 'bounced';
-  const reasonSchema = z.string().trim().min(needsReason ? 1 : 0, saying({ code: 'enter_reason' })).max(LIMITS.noteLength);
+  const reasonSchema = z
+    .string()
+    .trim()
+    .min(needsReason ? 1 : 0, saying({ code: 'enter_reason' }))
+    .max(LIMITS.noteLength);
 
   return (
     <FormDialog
@@ -32,7 +36,11 @@ export const PaymentActionDialog = ({ action, payments, onClose }: Props) => {
       onClose={onClose}
     >
       <Typography>{t(actionEffects[action])}</Typography>
-      <InputField name="reason" label={t(needsReason ? paymentListWords.reason : paymentListWords.optionalNote)} autoFocus />
+      <InputField
+        name="reason"
+        label={t(needsReason ? paymentListWords.reason : paymentListWords.optionalNote)}
+        autoFocus
+      />
     </FormDialog>
   );
 };

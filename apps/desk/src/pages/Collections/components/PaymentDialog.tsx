@@ -21,10 +21,16 @@ export const PaymentDialog = ({ payment, onAct, onClose }: Props) => {
     [t(collectionsWords.customer), `${payment.customerName} (${payment.customerCode})`],
     [t(collectionsWords.seller), payment.sellerCode],
     [t(paymentListWords.taken), formats.moment(payment.createdAt)],
-    [t(paymentListWords.method), [t(paymentMethodWords[payment.method]), payment.reference].filter(Boolean).join(' · ')],
+    [
+      t(paymentListWords.method),
+      [t(paymentMethodWords[payment.method]), payment.reference].filter(Boolean).join(' · '),
+    ],
     [t(paymentListWords.state), t(paymentStateWords[state])],
     [t(paymentListWords.batch), payment.batch === null ? '' : String(payment.batch)],
-    ...allocations.map((part): [string, string] => [t(paymentListWords.toInvoice, { number: part.number }), formats.money(part.amount)]),
+    ...allocations.map((part): [string, string] => [
+      t(paymentListWords.toInvoice, { number: part.number }),
+      formats.money(part.amount),
+    ]),
     [t(paymentListWords.onAccount), onAccount > 0 ? formats.money(onAccount) : ''],
     [t(collectionsWords.amount), formats.money(payment.amount)],
   ];
@@ -45,23 +51,37 @@ export const PaymentDialog = ({ payment, onAct, onClose }: Props) => {
       }
     >
       {payment.flags.map((flag, index) => (
-        <Alert key={index} severity="warning">{t(flag)}</Alert>
+        <Alert key={index} severity="warning">
+          {t(flag)}
+        </Alert>
       ))}
       {payment.held && state === 'collected' && <Alert severity="warning">{t(paymentListWords.heldWhy)}</Alert>}
-      {isUndone && payment.batch !== null && <Alert severity="error">{t(paymentListWords.undoInBooks, { batch: String(payment.batch) })}</Alert>}
+      {isUndone && payment.batch !== null && (
+        <Alert severity="error">{t(paymentListWords.undoInBooks, { batch: String(payment.batch) })}</Alert>
+      )}
       <Table size="small">
         <TableBody>
-          {facts.filter(([, value]) => value !== '').map(([label, value], index) => (
-            <TableRow key={index}>
-              <TableCell component="th" scope="row">{label}</TableCell>
-              <TableCell align="right" sx={{ overflowWrap: 'anywhere' }}>{value}</TableCell>
-            </TableRow>
-          ))}
+          {facts
+            .filter(([, value]) => value !== '')
+            .map(([label, value], index) => (
+              <TableRow key={index}>
+                <TableCell component="th" scope="row">
+                  {label}
+                </TableCell>
+                <TableCell align="right" sx={{ overflowWrap: 'anywhere' }}>
+                  {value}
+                </TableCell>
+              </TableRow>
+            ))}
         </TableBody>
       </Table>
       {marked && (
         <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>
-          {t(state === 'voided' ? paymentListWords.voidedBy : paymentListWords.markedBy, { at: marked.at, by: marked.by })} {marked.reason}
+          {t(state === 'voided' ? paymentListWords.voidedBy : paymentListWords.markedBy, {
+            at: marked.at,
+            by: marked.by,
+          })}{' '}
+          {marked.reason}
         </Typography>
       )}
     </DetailDialog>

@@ -33,7 +33,10 @@ export const PaymentsView = () => {
     column.code('number', t(paymentListWords.receipt), { width: 110 }),
     column.day('date', t(collectionsWords.date)),
     column.text('customerName', t(collectionsWords.customer)),
-    column.code('method', t(paymentListWords.method), { width: 120, valueGetter: (_, row) => t(paymentMethodWords[row.method]) }),
+    column.code('method', t(paymentListWords.method), {
+      width: 120,
+      valueGetter: (_, row) => t(paymentMethodWords[row.method]),
+    }),
     column.code('state', t(paymentListWords.state), {
       width: 200,
       renderCell: ({ row }) => (
@@ -54,17 +57,28 @@ export const PaymentsView = () => {
           label={t(paymentListWords.show)}
           value={filters.show}
           onChange={(value) => setFilters({ show: value })}
-          choices={[{ value: '', label: t(paymentListWords.all) }, ...PAYMENT_VIEWS.map((value) => ({ value, label: t(showWords[value]) }))]}
+          choices={[
+            { value: '', label: t(paymentListWords.all) },
+            ...PAYMENT_VIEWS.map((value) => ({ value, label: t(showWords[value]) })),
+          ]}
         />
         <SellerFilter />
         <ChoiceFilter
           label={t(paymentListWords.method)}
           value={filters.method}
           onChange={(value) => setFilters({ method: value })}
-          choices={[{ value: '', label: t(paymentListWords.anyMethod) }, ...PAYMENT_METHODS.map((value) => ({ value, label: t(paymentMethodWords[value]) }))]}
+          choices={[
+            { value: '', label: t(paymentListWords.anyMethod) },
+            ...PAYMENT_METHODS.map((value) => ({ value, label: t(paymentMethodWords[value]) })),
+          ]}
         />
         <PeriodFilters openEnded from={filters.from} to={filters.to} onChange={setFilters} />
-        {filters.batch && <Chip label={t(paymentListWords.ofBatch, { batch: filters.batch })} onDelete={() => setFilters({ batch: '' })} />}
+        {filters.batch && (
+          <Chip
+            label={t(paymentListWords.ofBatch, { batch: filters.batch })}
+            onDelete={() => setFilters({ batch: '' })}
+          />
+        )}
       </FilterBar>
       <Loaded query={query}>
         {({ rows, count, amount }) => (
@@ -76,9 +90,16 @@ export const PaymentsView = () => {
               idOf={({ id }) => id}
               loading={query.isFetching}
               toolbar={
-                forAll && rows.length > 1 && (
-                  <Button variant="outlined" disabled={query.isFetching} onClick={() => setActing({ action: forAll, payments: rows })}>
-                    {t(forAll === 'posted' ? paymentListWords.postAll : paymentListWords.releaseAll, { count: rows.length })}
+                forAll &&
+                rows.length > 1 && (
+                  <Button
+                    variant="outlined"
+                    disabled={query.isFetching}
+                    onClick={() => setActing({ action: forAll, payments: rows })}
+                  >
+                    {t(forAll === 'posted' ? paymentListWords.postAll : paymentListWords.releaseAll, {
+                      count: rows.length,
+                    })}
                   </Button>
                 )
               }

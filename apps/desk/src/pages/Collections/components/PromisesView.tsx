@@ -19,7 +19,7 @@ export const PromisesView = () => {
   const column = useColumns<OfficePromise>();
 
   const columns = [
-    column.day('dueOn', t(promiseListWords.dueOn), { width: 130 }),
+    column.day('dueOn', t(promiseListWords.dueOn)),
     column.text('customerName', t(collectionsWords.customer)),
     column.code('phone', t(promiseListWords.phone), { width: 150 }),
     column.code('sellerCode', t(collectionsWords.seller), { width: 100 }),

@@ -16,5 +16,7 @@ export const collectionTasksOf = (attention: CollectionsAttention, t: Translator
   TASKS.flatMap(([name, title, detail, search]) => {
     const { count, amount } = attention[name];
     const action = t(collectionTaskWords.review);
-    return count === 0 ? [] : { title: t(title, { count }), detail: t(detail, { amount }), action, to: `/collections?${search}` };
+    return count === 0
+      ? []
+      : { title: t(title, { count }), detail: t(detail, { amount }), action, to: `/collections?${search}` };
   });

@@ -12,7 +12,7 @@ interface Row {
   cells: ReportCell[];
 }
 
-const LONGEST_UNCUT = 15;
+const LONGEST_UNCUT = 18;
 const ROWS_MEASURED = 50;
 
 /** Each column is at least as wide as its texts, so that a wide report still fits. Names take the room that is left. */

@@ -78,13 +78,13 @@ export const ApiKeysSection = () => {
     column.text('name', t(keyWords.name)),
     column.code('prefix', t(keyWords.prefix), { width: 130 }),
     column.text('scopes', t(keyWords.scopes), {
-      minWidth: 170,
+      minWidth: 210,
       valueGetter: (_, key) => key.scopes.map((scope) => t(scopeWords[scope])).join(', '),
     }),
     column.moment('createdAt', t(keyWords.made)),
     column.text('createdBy', t(keyWords.by)),
     column.code('actions', t(keyWords.actions), {
-      width: 190,
+      width: keys.data?.some(({ switchedOff }) => switchedOff) ? 190 : 110,
       sortable: false,
       renderCell: ({ row }) => (
         <>

@@ -118,9 +118,19 @@ export const CompanySection = () => {
               label={t(companyWords.unbilledDays)}
               hint={t(companyWords.unbilledDaysHint)}
             />
-            <NumberField name="holdOverdueDays" min={0} decimals={0} label={t(companyWords.holdOverdue)} hint={t(companyWords.holdOverdueHint)} />
+            <NumberField
+              name="holdOverdueDays"
+              min={0}
+              decimals={0}
+              label={t(companyWords.holdOverdue)}
+              hint={t(companyWords.holdOverdueHint)}
+            />
           </Box>
-          <CheckField name="holdOverLimit" label={t(companyWords.holdOverLimit)} hint={t(companyWords.holdOverLimitHint)} />
+          <CheckField
+            name="holdOverLimit"
+            label={t(companyWords.holdOverLimit)}
+            hint={t(companyWords.holdOverLimitHint)}
+          />
           <CheckField name="holdNewCustomers" label={t(companyWords.holdNew)} hint={t(companyWords.holdNewHint)} />
           <CheckField
             name="blockOutOfStock"

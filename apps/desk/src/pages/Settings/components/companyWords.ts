@@ -73,11 +73,23 @@ export const companyWords = defineWords({
     es: 'Un pedido exportado sin factura ocupa cupo durante este tiempo.',
   },
   holdOverdue: { en: 'Hold orders after days overdue', es: 'Retener pedidos tras días de mora' },
-  holdOverdueHint: { en: 'Holds the orders of a customer who is later than this. Blank holds none.', es: 'Retiene los pedidos del cliente con más mora que esta. En blanco no retiene ninguno.' },
+  holdOverdueHint: {
+    en: 'Holds the orders of a customer who is later than this. Blank holds none.',
+    es: 'Retiene los pedidos del cliente con más mora que esta. En blanco no retiene ninguno.',
+  },
   holdOverLimit: { en: 'Hold orders that pass the credit limit', es: 'Retener los pedidos que superen el cupo' },
-  holdOverLimitHint: { en: 'The seller can still take them. They wait on Orders until you release them.', es: 'El vendedor puede tomarlos igual. Esperan en Pedidos hasta que usted los libere.' },
-  holdNew: { en: 'Hold orders of customers that a seller created', es: 'Retener los pedidos de clientes creados por un vendedor' },
-  holdNewHint: { en: 'Until an export has taken that customer to accounting.', es: 'Hasta que una exportación lleve ese cliente a contabilidad.' },
+  holdOverLimitHint: {
+    en: 'The seller can still take them. They wait on Orders until you release them.',
+    es: 'El vendedor puede tomarlos igual. Esperan en Pedidos hasta que usted los libere.',
+  },
+  holdNew: {
+    en: 'Hold orders of customers that a seller created',
+    es: 'Retener los pedidos de clientes creados por un vendedor',
+  },
+  holdNewHint: {
+    en: 'Until an export has taken that customer to accounting.',
+    es: 'Hasta que una exportación lleve ese cliente a contabilidad.',
+  },
   collecting: { en: 'Sellers collect payments', es: 'Los vendedores recaudan pagos' },
   collectingHint: {
     en: 'They can record payments, promises to pay and disputes.',

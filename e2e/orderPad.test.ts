@@ -21,6 +21,7 @@ import {
   tap,
   tapRow,
   typeOnKeypad,
+  watchPadRows,
 } from './phone';
 import { importFiles, TIME_ZONE } from './phone/twoCompanies';
 import { accessibilityProblems, expectNoText, expectText, SMALL_PHONE } from './support/browser';
@@ -194,6 +195,18 @@ describeInBrowser('the order pad', () => {
     await expectText(page, 'Product not in catalogue');
     await page.keyboard.type('tuna');
     expect(await box.inputValue()).toBe('tuna');
+  });
+
+  test('a tap on plus draws one row again', async () => {
+    await startOrder(page, 'Alder Shop');
+    await tap(page, 'One more Beans');
+    await quantityOf(page, 'Beans', 1).waitFor();
+    const rowsDrawn = await watchPadRows(page);
+
+    await tap(page, 'One more Beans');
+    await quantityOf(page, 'Beans', 2).waitFor();
+
+    expect(await rowsDrawn()).toBe(1);
   });
 
   test('a double tap on View order, Save line or Continue draft confirms nothing', async () => {

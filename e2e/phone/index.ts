@@ -3,3 +3,4 @@ export * from './controls';
 export * from './exportedLines';
 export * from './ordering';
 export * from './session';
+export * from './watchPadRows';

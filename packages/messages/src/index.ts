@@ -6,6 +6,7 @@ export * from './labels/columnWords';
 export * from './labels/customerWords';
 export * from './labels/documentWords';
 export * from './labels/paymentWords';
+export * from './labels/loadWords';
 export * from './labels/reportWords';
 export * from './labels/weekdayWords';
 export * from './message';

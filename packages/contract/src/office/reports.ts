@@ -3,11 +3,11 @@ import * as z from 'zod';
 
 import { daySchema } from '../primitives';
 
-import { endpoint, FILE } from './endpoint';
+import { endpoint, FILE, wholeNumberParam } from './endpoint';
 
 const reportCellsSchema = z.array(z.union([z.string(), z.number(), z.null()]));
 
-export const reportTableSchema = z.object({
+const plainTableSchema = z.object({
   title: z.string(),
   subtitle: z.string(),
   columns: z.array(z.object({ heading: z.string(), kind: z.enum(REPORT_CELL_KINDS) })),
@@ -15,14 +15,16 @@ export const reportTableSchema = z.object({
   totals: reportCellsSchema.nullable(),
 });
 
+export const reportTableSchema = plainTableSchema.extend({ sheets: z.array(plainTableSchema).optional() });
+
 export const reportSummarySchema = z.object({
   name: z.string(),
   title: z.string(),
   description: z.string(),
   /** The first is the default. */
   groupings: z.array(z.enum(REPORT_GROUPINGS)),
-  /** Whether it takes `from` and `to`, or `asOf`. */
-  period: z.enum(['range', 'as-of']),
+  /** Whether it takes `from` and `to`, `asOf`, or `batch`. */
+  period: z.enum(['range', 'as-of', 'batch']),
   takesSeller: z.boolean().optional(),
 });
 
@@ -39,6 +41,7 @@ export const reportQuerySchema = readerSchema.extend({
   from: daySchema.optional(),
   to: daySchema.optional(),
   asOf: daySchema.optional(),
+  batch: wholeNumberParam.optional(),
   seller: z.string().max(LIMITS.codeLength).optional(),
 });
 

@@ -25,6 +25,8 @@ export interface ReportTable {
   rows: ReportCell[][];
   /** Figures, after the row's label. */
   totals: ReportCell[] | null;
+  /** The same rows as tables of their own. On paper they stand in its place, each on a new page. */
+  sheets?: ReportTable[];
 }
 
 export interface ReportColumnOf<Row> extends ReportColumn {

@@ -65,6 +65,19 @@ export const orderCodes = defineWords({
     es: 'Este pedido pudo haber llegado a la oficina, así que no se puede reabrir.',
   },
 
+  report_needs_batch: {
+    en: 'A load list is for one batch. Give its number',
+    es: 'La lista de carga es de un lote. Indique su número',
+  },
+  report_takes_no_batch: { en: 'The report "{name}" is not for a batch', es: 'El informe "{name}" no es de un lote' },
+  report_takes_only_batch: {
+    en: 'The report "{name}" is for a batch, and takes no days',
+    es: 'El informe "{name}" es de un lote y no admite fechas',
+  },
+  batch_has_no_goods: {
+    en: 'Batch {batch} holds payments, so there is nothing to load',
+    es: 'El lote {batch} es de abonos, así que no hay nada que cargar',
+  },
   bad_decimals: { en: 'Orders are rounded to 0 or 2 decimals', es: 'Los pedidos se redondean a 0 o 2 decimales' },
   subject_price_break: {
     en: '{product} in {list}, from {minQty, number}',

@@ -8,7 +8,7 @@ import { InvalidArgumentError } from 'commander';
 import { reportFile } from '../../services/reports/reportFile';
 import { listReports, runReport } from '../../services/reports/runReport';
 import type { CliCommand, CompanyOptions } from '../createCli';
-import { companyCommand, dayArgument } from '../options';
+import { companyCommand, dayArgument, wholeNumberArgument } from '../options';
 import { reportText } from '../reportText';
 
 interface OutFile {
@@ -34,6 +34,7 @@ export const reportCommand: CliCommand = (program, cli) => {
     .option('--by <key>', 'the grouping')
     .option('--seller <code>', "only this seller's orders, visits, payments or customers")
     .option('--as-of <day>', 'the day to age debts to', dayArgument)
+    .option('--batch <number>', 'the export batch to load', wholeNumberArgument)
     .option('--out <file>', 'write a .csv, an .xlsx workbook or an .html page to print', outArgument)
     .addHelpText('after', reportsHelp)
     .action((name: string, options: CompanyOptions & ReportQuery & { out?: OutFile }) =>

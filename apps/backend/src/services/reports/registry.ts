@@ -2,6 +2,7 @@ import { ageingReport } from './ageingReport';
 import { collectionSheet } from './collectionSheet';
 import { collectionsReport } from './collectionsReport';
 import type { ReportDefinition } from './definition';
+import { loadReport } from './loadReport';
 import { reconciliationReport } from './reconciliationReport';
 import { salesReport } from './salesReport';
 import { taxReport } from './taxReport';
@@ -17,4 +18,5 @@ export const REPORTS: readonly ReportDefinition[] = [
   noSalesReport,
   visitsReport,
   reconciliationReport,
+  loadReport,
 ];

@@ -166,6 +166,7 @@ describe('the office API', () => {
       'ageing',
       'collection-sheet',
       'collections',
+      'load',
       'no-sales',
       'reconciliation',
       'sales',
@@ -173,7 +174,7 @@ describe('the office API', () => {
       'visits',
     ]);
 
-    for (const { name, groupings } of reports) {
+    for (const { name, groupings } of reports.filter(({ period }) => period !== 'batch')) {
       for (const by of groupings) {
         const { table, ...figures } = (await desk.get(`/reports/${name}?by=${by}`).expect(200)).body;
         expect(figures).toEqual(await report(name, '--by', by));

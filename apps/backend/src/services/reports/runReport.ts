@@ -26,14 +26,16 @@ export const listReports = (t: Translator = inEnglish): ReportSummary[] =>
 /** A day or a seller that a report would ignore is refused, since its figures would be taken for narrower ones. */
 const requestFor = (report: ReportDefinition, query: ReportQuery, t: Translator): ReportRequest => {
   const { name, groupings, period, takesSeller } = report;
-  const { by: asked = groupings[0], from, to, asOf, seller } = query;
+  const { by: asked = groupings[0], from, to, asOf, seller, batch } = query;
   const by = groupings.find((grouping) => grouping === asked);
   if (!by) throw invalid({ code: 'report_grouping', params: { name, groupings, by: asked } });
   if (period === 'as-of' && (from ?? to)) throw invalid({ code: 'report_takes_no_period', params: { name } });
   if (period === 'range' && asOf) throw invalid({ code: 'report_takes_no_day', params: { name } });
+  if (period === 'batch' && (from ?? to ?? asOf)) throw invalid({ code: 'report_takes_only_batch', params: { name } });
+  if (period !== 'batch' && batch !== undefined) throw invalid({ code: 'report_takes_no_batch', params: { name } });
   if (from && to && from > to) throw invalid({ code: 'period_reversed', params: { from, to } });
   if (seller !== undefined && !takesSeller) throw invalid({ code: 'report_takes_no_seller', params: { name } });
-  return { by, from, to, asOf, seller, t };
+  return { by, from, to, asOf, seller, batch, t };
 };
 
 export const runReport = async (

@@ -1,5 +1,5 @@
 import { Tab, Tabs } from '@mui/material';
-import { reportsApi } from '@sfr/contract';
+import { reportsApi, type ReportSummary } from '@sfr/contract';
 
 import { useOfficeQuery } from '../../api';
 import { Loaded, Page, ReportExportButtons, Section } from '../../components';
@@ -11,11 +11,14 @@ import { ReportGrid } from './components/ReportGrid';
 import { useReportFilters } from './useReportFilters';
 import { reportsPageWords } from './words';
 
+/** A batch's own dialog has the others. */
+const isByDays = ({ period }: ReportSummary) => period !== 'batch';
+
 export const ReportsPage = () => {
   const t = useT();
   const { locale } = useLanguage();
   const reports = useOfficeQuery(reportsApi.list, { query: { locale } });
-  const { report, query, setFilters } = useReportFilters(reports.data);
+  const { report, query, setFilters } = useReportFilters(reports.data?.filter(isByDays));
   const result = useOfficeQuery(
     reportsApi.run,
     report ? { params: { name: report.name }, query: { ...query, locale } } : null,
@@ -34,7 +37,7 @@ export const ReportsPage = () => {
             value={report?.name}
             onChange={(_event, name: string) => setFilters({ name, by: '' })}
           >
-            {summaries.map(({ name, title }) => (
+            {summaries.filter(isByDays).map(({ name, title }) => (
               <Tab key={name} value={name} label={title} />
             ))}
           </Tabs>

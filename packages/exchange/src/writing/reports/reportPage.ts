@@ -46,16 +46,21 @@ export const reportPage = (
   formats: Formats,
   language: Language,
 ): string => {
-  const sections = tables.map(
-    (table) =>
-      html`<h2>${table.title}</h2>
-        <p class="muted">${table.subtitle}</p>
-        ${reportTableHtml(table, formats)}`,
-  );
+  const sectionOf = (table: ReportTable) =>
+    html`<h2>${table.title}</h2>
+      ${table.subtitle.split('\n').map((line) => html`<p class="muted">${line}</p>`)} ${reportTableHtml(table, formats)}`;
+  const sheets = tables.flatMap((table) => table.sheets ?? []);
+  const pages = sheets.length > 0 ? sheets.map((sheet) => [sheet]) : [tables];
+
   return printPage(
     tables[0]?.title ?? companyName,
-    html`<h1>${companyName}</h1>
-      ${sections}`,
+    html`${pages.map(
+      (page) =>
+        html`<section>
+          <h1>${companyName}</h1>
+          ${page.map(sectionOf)}
+        </section>`,
+    )}`,
     language,
   );
 };

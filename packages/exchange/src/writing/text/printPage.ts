@@ -25,6 +25,9 @@ const STYLE = html`<style>
   p {
     margin: 2pt 0;
   }
+  section + section {
+    break-before: page;
+  }
   table {
     width: 100%;
     margin-top: 10pt;

@@ -19,6 +19,7 @@ import { BatchStatusChip } from './BatchStatusChip';
 import { ControlTotalStats } from './ControlTotalStats';
 import { DocumentLinks } from './DocumentLinks';
 import { DownloadFaultAlert, OtherHolders } from './DownloadNotices';
+import { LoadLists } from './LoadLists';
 import { VoidDialog } from './VoidDialog';
 
 interface ActionsProps {
@@ -98,6 +99,7 @@ const BatchBody = ({ batch, children }: { batch: BatchDetail; children: ReactNod
         </Alert>
       ))}
       {children}
+      {kind === 'orders' && batch.status !== 'voided' && batch.lines > 0 && <LoadLists batch={batch.number} />}
       {checkItems.length > 0 && (
         <Box component="section">
           <Typography variant="h3" sx={{ mb: 1 }}>

@@ -65,6 +65,9 @@ const OrderBody = ({ order }: { order: OrderDetail }) => {
           [t(ordersWords.date), formats.day(order.date)],
           [t(ordersWords.seller), order.sellerCode],
           [t(ordersWords.sellersNumber), order.number],
+          ...(order.deliveryDate ? [[t(ordersWords.deliveryDate), formats.day(order.deliveryDate)] as const] : []),
+          ...(order.poNumber ? [[t(ordersWords.poNumber), order.poNumber] as const] : []),
+          ...(order.note ? [[t(ordersWords.note), order.note] as const] : []),
           ...(order.invoiced ? [[t(ordersWords.invoice), invoiceOf(order, t)] as const] : []),
         ]}
       />

@@ -1,5 +1,7 @@
 import { Card } from '@mui/material';
 import type { OrderDetail } from '@sfr/contract';
+import { sumByRate } from '@sfr/domain';
+import { reportWords } from '@sfr/messages';
 
 import { DataTable, useColumns } from '../../../components';
 import { useFormats, useT } from '../../../hooks';
@@ -11,6 +13,8 @@ export const OrderLines = ({ order }: { order: OrderDetail }) => {
   const t = useT();
   const formats = useFormats();
   const column = useColumns<Line>();
+  const taxes = sumByRate(order.lines);
+  const rateColumn = column.number('taxRate', t(reportWords.taxRate), { width: 85, valueFormatter: formats.percent });
   const columns = [
     column.code('productCode', t(ordersWords.code), { width: 90 }),
     column.text('productName', t(ordersWords.product)),
@@ -22,6 +26,7 @@ export const OrderLines = ({ order }: { order: OrderDetail }) => {
       valueFormatter: (pct: number) => (pct ? formats.percent(pct / 100) : '–'),
     }),
     column.money('net', t(ordersWords.net), { width: 120 }),
+    ...(taxes.length > 1 ? [rateColumn] : []),
     column.money('tax', t(ordersWords.tax), { width: 110 }),
   ];
   return (
@@ -34,7 +39,7 @@ export const OrderLines = ({ order }: { order: OrderDetail }) => {
         empty={t(ordersWords.noLines)}
         totals={[
           [t(ordersWords.net), formats.money(order.subtotal)],
-          [t(ordersWords.taxAt, { rate: order.taxRate }), formats.money(order.tax)],
+          ...taxes.map(({ taxRate: rate, tax }) => [t(ordersWords.taxAt, { rate }), formats.money(tax)] as const),
           [t(ordersWords.total), formats.money(order.total)],
         ]}
       />

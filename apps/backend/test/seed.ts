@@ -27,6 +27,7 @@ const BLANK_CUSTOMER = {
   creditLimitCents: null,
   termsDays: 0,
   taxExempt: 0 as const,
+  branch: '',
   shopName: '',
   email: '',
   status: 'active' as const,

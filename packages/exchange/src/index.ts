@@ -1,2 +1,3 @@
 export * from './reading';
 export * from './writing';
+export * from './packages';

@@ -12,3 +12,4 @@ export * from './writing/text/html';
 export * from './writing/text/printPage';
 export { ENCODING_LABELS } from './writing/text/repertoire';
 export { percentText } from './writing/text/decimalText';
+export * from './packages';

@@ -7,6 +7,7 @@ import { checkInSchema } from '../seller/checkIn';
 import { collectionsAttentionSchema } from './collections';
 import { editSchemaOf } from './edits';
 import { endpoint, flagParam } from './endpoint';
+import { importLogEntrySchema } from './importResults';
 import { DEFAULT_SCOPES, ROLES, SCOPES } from './permissions';
 import { officeCompanySchema } from './session';
 import { apiKeyNameSchema, companySettingsSchema, emailSchema, newSellerSchema } from './settings';
@@ -57,6 +58,10 @@ const overviewSchema = z.object({
   /** Delivered days ago, and the portfolio shows nothing of them. */
   unbilledBatches: z.array(z.object({ batch: z.number(), deliveredOn: daySchema })),
   portfolioAsOf: daySchema.nullable(),
+  /** The debts of unknown accounts, which the portfolio leaves out. */
+  parked: z.object({ accounts: z.number(), total: amountSchema }),
+  /** Of each kind, the last import if it was refused this week. */
+  refusedImports: z.array(importLogEntrySchema),
   unsyncedSellers: z.array(sellerSchema.pick({ code: true, name: true, lastSyncAt: true })),
   /** Seller codes that customers or routes name, whose seller is not added or is disabled. */
   missingSellers: z.array(z.string()),

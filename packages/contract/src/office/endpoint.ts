@@ -20,6 +20,8 @@ export interface Endpoint {
   access: Access;
   /** What else lets a caller in, by the `:kind` in the path. */
   accessByKind?: Readonly<Record<string, Permission>>;
+  /** Kinds that need this permission, and no other. */
+  onlyByKind?: Readonly<Record<string, Permission>>;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType | typeof FILE;
@@ -33,12 +35,13 @@ export const isCompanyScoped = ({ access }: Endpoint): boolean => access !== 'an
 
 /** The permissions of which a caller needs one. */
 export const permissionsOf = (
-  { access, accessByKind = {} }: Endpoint,
+  { access, accessByKind = {}, onlyByKind = {} }: Endpoint,
   params: { kind?: string } = {},
 ): Permission[] => {
   if (access === 'anyone' || access === 'user') return [];
-  const forKind = Object.entries(accessByKind).filter(([kind]) => kind === params.kind);
-  return [access, forKind.map(([, permission]) => permission)].flat();
+  const forKind = (byKind: Record<string, Permission>) =>
+    Object.entries(byKind).flatMap(([kind, permission]) => (kind === params.kind ? permission : []));
+  return forKind(onlyByKind).length > 0 ? forKind(onlyByKind) : [access, forKind(accessByKind)].flat();
 };
 
 export const fullPathOf = (declared: Endpoint): string =>

@@ -42,6 +42,8 @@ export interface NumberColumn extends Described {
   /** Null allows any. */
   decimals: number | null;
   isMoney?: boolean;
+  /** More decimals are rounded off, not refused, since such figures are often computed. */
+  isRounded?: boolean;
 }
 
 export interface ChoiceColumn extends Described {
@@ -67,7 +69,11 @@ const amount = (label: Wording, min: number = -LIMITS.amount) => ({
   ...number(label, min, LIMITS.amount, AMOUNT_DECIMALS),
   isMoney: true,
 });
-const price = (label: Wording) => ({ ...number(label, 0, LIMITS.unitPrice, PRICE_DECIMALS), isMoney: true });
+const price = (label: Wording) => ({
+  ...number(label, 0, LIMITS.unitPrice, PRICE_DECIMALS),
+  isMoney: true,
+  isRounded: true,
+});
 const quantity = (label: Wording, min = -MAX_QUANTITY) => number(label, min, MAX_QUANTITY, QUANTITY_DECIMALS);
 const whole = (label: Wording, max = MAX_QUANTITY) => number(label, 0, max, 0);
 const day = (label: Wording) => ({ type: 'day', label }) as const;
@@ -77,6 +83,8 @@ const choice = <const Choices extends string[]>(label: Wording, choices: Choices
 const aside = <Column extends ImportColumn>(column: Column) => ({ ...column, isAside: true });
 const required = <Column extends ImportColumn>(column: Column) => ({ ...column, required: true as const });
 
+const branch = aside(code(columnWords.branch));
+const includesTax = aside(flag(columnWords.includesTax));
 const seenBatch = { ...whole(columnWords.seenBatch), hint: columnHints.seenBatch };
 
 /** The columns of each kind of import. The reader, the templates, the downloads and the desk's forms all follow these. */
@@ -86,6 +94,7 @@ export const IMPORT_COLUMNS = {
     name: required(text(columnWords.name)),
     shop_name: text(columnWords.shopName),
     tax_id: code(columnWords.taxId),
+    branch: { ...code(columnWords.branch), hint: columnHints.branch },
     contact: text(columnWords.contact),
     phone: code(columnWords.phone),
     email: text(columnWords.email),
@@ -113,6 +122,7 @@ export const IMPORT_COLUMNS = {
     tax_pct: { ...number(columnWords.taxPct, 0, 100, TAX_RATE_DECIMALS - 2), hint: columnHints.taxPct },
     category: text(columnWords.category),
     case_qty: whole(columnWords.caseQty, LIMITS.qty),
+    includes_tax: includesTax,
     seen_batch: seenBatch,
   },
   prices: {
@@ -120,6 +130,7 @@ export const IMPORT_COLUMNS = {
     price_list: required(code(columnWords.priceList)),
     price: required(price(columnWords.price)),
     min_qty: { ...whole(columnWords.minQty, LIMITS.qty), hint: columnHints.minQty },
+    includes_tax: includesTax,
   },
   stock: {
     product: required(code(columnWords.productCode)),
@@ -133,6 +144,7 @@ export const IMPORT_COLUMNS = {
   routes: {
     seller: required(code(columnWords.sellerCode)),
     customer: required(code(columnWords.customerCode)),
+    branch,
     sequence: { ...whole(columnWords.sequence), hint: columnHints.sequence },
     name: text(columnWords.routeName),
     date: { ...day(columnWords.date), hint: columnHints.routeDate },
@@ -153,6 +165,8 @@ export const IMPORT_COLUMNS = {
   },
   portfolio: {
     customer: { ...required(text(columnWords.customer)), hint: columnHints.debtor },
+    tax_id: aside(code(columnWords.taxId)),
+    branch,
     balance: required(amount(columnWords.balance)),
     number: code(columnWords.number),
     issue_date: day(columnWords.issueDate),
@@ -164,16 +178,28 @@ export const IMPORT_COLUMNS = {
       ...aside(choice(columnWords.documentStatus, ['open', 'draft', 'void'])),
       hint: columnHints.documentStatus,
     },
+    currency: aside(code(columnWords.currency)),
     as_of: { ...day(columnWords.asOf), hint: columnHints.asOf },
   },
   history: {
     order: required(code(columnWords.order)),
     customer: required(code(columnWords.customerCode)),
+    branch,
     date: required(day(columnWords.date)),
     product: required(code(columnWords.productCode)),
     qty: required(quantity(columnWords.quantity)),
     unit_price: price(columnWords.unitPrice),
     discount_pct: { ...number(columnWords.discount, 0, 100, DISCOUNT_DECIMALS), hint: columnHints.discount },
+  },
+  sellers: {
+    code: required(code(columnWords.code)),
+    name: required(text(columnWords.name)),
+  },
+  accounting_codes: {
+    customer: code(columnWords.customerCode),
+    product: code(columnWords.productCode),
+    accounting_code: code(columnWords.accountingCode),
+    accounting_name: text(columnWords.accountingName),
   },
 } as const satisfies Record<string, Record<string, ImportColumn>>;
 

@@ -21,7 +21,9 @@ const importProblemSchema = z.object({
   message: z.string(),
   why: messageSchema,
   /** The setting that would settle it. */
-  setting: z.enum(['mapping', 'separator', 'dateOrder', 'decimalMark', 'accounts']).optional(),
+  setting: z
+    .enum(['mapping', 'separator', 'dateOrder', 'decimalMark', 'accounts', 'asOf', 'priceList', 'blankTax'])
+    .optional(),
 });
 
 const importChangeSchema = z.object({
@@ -39,12 +41,16 @@ const fileLayoutSchema = z.object({
   examples: z.array(z.string()),
   /** The heading that each column was read from. */
   mapping: z.record(z.string(), z.string()),
+  /** Headings that are price lists or weekdays. */
+  alsoRead: z.array(z.string()),
+  /** The accounting package's file that has these headings. */
+  recognised: z.object({ package: z.string(), title: z.string() }).nullable(),
 });
 
-const accountSchema = z.object({
+export const portfolioAccountSchema = z.object({
   /** As the file names it. */
   account: z.string(),
-  state: z.enum(['unknown', 'ambiguous', 'match', 'create', 'ignore']),
+  state: z.enum(['unknown', 'ambiguous', 'match', 'create', 'ignore', 'parked']),
   /** The customer that it was matched to, or those that it could be. */
   customers: z.array(z.object({ code: z.string(), name: z.string() })),
   documents: z.number(),
@@ -67,11 +73,15 @@ const portfolioSummarySchema = z.object({
   totalRead: amountSchema,
   fileTotal: amountSchema.nullable(),
   ignored: z.number(),
+  /** Of unknown accounts that were set aside so that the rest could load. */
+  parked: amountSchema,
+  /** How many documents stand on more than one row. */
+  repeated: z.number(),
   /** What the portfolio comes to after the import, and came to before. */
   total: amountSchema,
   previousTotal: amountSchema.nullable(),
   /** Those that do not simply name one customer. */
-  accounts: z.array(accountSchema),
+  accounts: z.array(portfolioAccountSchema),
 });
 
 const countsSchema = z.object({ rows: z.number(), added: z.number(), changed: z.number(), removed: z.number() });
@@ -89,6 +99,8 @@ export const importResultSchema = countsSchema.extend({
   /** The same doubts and notices, for the reader to word. */
   codedDoubts: z.array(messageSchema),
   codedNotices: z.array(messageSchema),
+  /** The price lists that the file names. */
+  priceLists: z.array(z.string()),
   layout: fileLayoutSchema.nullable(),
   portfolio: portfolioSummarySchema.nullable(),
 });
@@ -96,7 +108,11 @@ export const importResultSchema = countsSchema.extend({
 export const importLogEntrySchema = countsSchema.extend({
   position: z.number(),
   kind: importKindSchema,
+  /** `from` in English. */
   source: z.string(),
+  from: messageSchema,
+  /** Why nothing was imported; null when it went in. */
+  refusal: messageSchema.nullable(),
   importedBy: z.string(),
   importedAt: instantSchema,
   forced: z.boolean(),
@@ -109,7 +125,7 @@ export type MasterRecord = z.infer<typeof recordSchema>;
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 export type ImportChange = z.infer<typeof importChangeSchema>;
 export type FileLayout = z.infer<typeof fileLayoutSchema>;
-export type PortfolioAccount = z.infer<typeof accountSchema>;
+export type PortfolioAccount = z.infer<typeof portfolioAccountSchema>;
 export type PortfolioImportSummary = z.infer<typeof portfolioSummarySchema>;
 export type ImportResult = z.infer<typeof importResultSchema>;
 export type ImportLogEntry = z.infer<typeof importLogEntrySchema>;

@@ -5,7 +5,13 @@ import { daySchema } from '../primitives';
 
 import { baseSchema } from './edits';
 import { endpoint, FILE, flagParam, pageOf, pageQuery, wholeNumberParam } from './endpoint';
-import { importKindSchema, importLogEntrySchema, importResultSchema, recordSchema } from './importResults';
+import {
+  importKindSchema,
+  importLogEntrySchema,
+  importResultSchema,
+  portfolioAccountSchema,
+  recordSchema,
+} from './importResults';
 import { jobStartedSchema } from './jobs';
 
 export * from './importColumns';
@@ -45,11 +51,21 @@ export const importSettingsSchema = z.object({
   throughBatch: z.union([z.literal('last'), wholeNumberParam]).optional(),
   pricesIncludeTax: flagParam.optional(),
   add: flagParam.optional().describe('For routes: add these stops, and leave the others of their days'),
+  priceList: z
+    .string()
+    .trim()
+    .min(1)
+    .max(LIMITS.codeLength)
+    .optional()
+    .describe('The list of prices that name none; where all name theirs, the one that becomes the default'),
+  parkUnknown: flagParam.optional().describe('Set unknown portfolio accounts aside, and load the rest'),
+  repeats: z.enum(['once', 'each']).optional().describe('How to count a document that stands on several rows'),
   force: flagParam.optional(),
 });
 
 export const fileSettingsSchema = importSettingsSchema.extend({
   separator: z.enum(['comma', 'semicolon', 'tab', 'bar']).optional(),
+  blankTax: z.enum(['company', 'zero']).optional().describe("Whether a blank tax is the company's rate or none"),
   sheet: z.string().max(LIMITS.nameLength).optional(),
   map: z
     .union([z.string(), z.array(z.string())])
@@ -63,8 +79,16 @@ const accountChoiceSchema = z.object({
   customer: z.string().max(LIMITS.codeLength).optional().describe('The code of the customer to match'),
 });
 
+/** Adding sellers and renaming records for accounting are more than loading data. */
+const IMPORTING = {
+  access: 'import',
+  accessByKind: { routes: 'routes' },
+  onlyByKind: { sellers: 'manage', accounting_codes: 'manage' },
+} as const;
+
 const kindParams = z.object({ kind: importKindSchema });
-const fileQuery = fileSettingsSchema.extend({ name: z.string().max(LIMITS.addressLength).default('A file') });
+const fileQuery = fileSettingsSchema.extend({ name: z.string().max(LIMITS.addressLength).optional() });
+const accountingPackageSchema = z.object({ id: z.string().max(LIMITS.codeLength).nullable() });
 const downloadQuery = z.object({ format: z.enum(['csv', 'xlsx']).default('csv') });
 
 export const importsApi = {
@@ -72,8 +96,7 @@ export const importsApi = {
     method: 'POST',
     path: '/imports/:kind/preview',
     summary: "Start reading a CSV or XLSX file, changing nothing. The job's result says what importing it would do",
-    access: 'import',
-    accessByKind: { routes: 'routes' },
+    ...IMPORTING,
     params: kindParams,
     query: fileQuery,
     body: FILE,
@@ -83,8 +106,7 @@ export const importsApi = {
     method: 'POST',
     path: '/imports/:kind/file',
     summary: 'Start importing a CSV or XLSX file, all of it or nothing',
-    access: 'import',
-    accessByKind: { routes: 'routes' },
+    ...IMPORTING,
     params: kindParams,
     query: fileQuery,
     body: FILE,
@@ -94,8 +116,7 @@ export const importsApi = {
     method: 'POST',
     path: '/imports/:kind',
     summary: 'Import master data as JSON rows under the names of the import columns, all of them or none',
-    access: 'import',
-    accessByKind: { routes: 'routes' },
+    ...IMPORTING,
     params: kindParams,
     body: importSettingsSchema.extend({
       rows: z.array(recordSchema).max(IMPORT_LIMITS.pushedRows),
@@ -127,6 +148,27 @@ export const importsApi = {
     summary: 'Say what portfolio imports do with accounts that name no single customer',
     access: 'import',
     body: z.object({ accounts: z.array(accountChoiceSchema).max(IMPORT_LIMITS.pushedRows) }),
+  }),
+  parkedAccounts: endpoint({
+    method: 'GET',
+    path: '/portfolio-accounts/parked',
+    summary: 'The unknown accounts that the current portfolio left aside, with what has been chosen for them since',
+    access: ['read', 'import'],
+    answer: z.object({ accounts: z.array(portfolioAccountSchema) }),
+  }),
+  accountingPackage: endpoint({
+    method: 'GET',
+    path: '/accounting-package',
+    summary: "The company's accounting package",
+    access: ['read', 'import'],
+    answer: accountingPackageSchema,
+  }),
+  chooseAccountingPackage: endpoint({
+    method: 'PUT',
+    path: '/accounting-package',
+    summary: "Name the company's accounting package, whose steps the desk then shows",
+    access: 'import',
+    body: accountingPackageSchema,
   }),
   undoPortfolio: endpoint({
     method: 'DELETE',

@@ -29,7 +29,11 @@ export class Evidence {
   /** The cell's value, or undefined when it has to wait for the rest of the file. */
   read<Value extends string | number>(column: string, { values }: Spelled<Value>): Value | BadCell | undefined {
     const chosen = this.settings[this.question.setting];
-    if (chosen) return values[chosen] ?? new BadCell({ code: 'cell_other_convention', params: { convention: chosen } });
+    if (chosen)
+      return (
+        values[chosen] ??
+        new BadCell({ code: 'cell_other_convention', params: { convention: chosen } }, this.question.setting)
+      );
 
     const [first, second] = this.question.answers;
     if (values[first] !== undefined && values[second] !== undefined) return undefined;
@@ -41,15 +45,19 @@ export class Evidence {
     return values[convention];
   }
 
-  /** Goes by the cell's own column, or by the whole file when that column shows nothing. */
-  settle<Value extends string | number>(column: string, { values }: Spelled<Value>): Value | BadCell {
+  /** Goes by the cell's own column, or by the whole file when that column shows nothing, or else by what is `usual`. */
+  settle<Value extends string | number>(
+    column: string,
+    { values }: Spelled<Value>,
+    usual?: Convention,
+  ): Value | BadCell {
     const shown = this.shown.get(column) ?? new Set([...this.shown.values()].flatMap((inColumn) => [...inColumn]));
-    const [convention] = shown;
-    const value = convention && shown.size === 1 ? values[convention] : undefined;
+    const [convention = usual] = shown;
+    const value = convention && shown.size <= 1 ? values[convention] : undefined;
     if (value !== undefined) return value;
 
     const [first = '', second = ''] = this.question.answers.map((answer) => String(values[answer]));
     const cause = { code: shown.size === 0 ? 'file_shows_neither' : 'file_mixes_both' };
-    return new BadCell({ code: this.question.code, params: { first, second, cause } });
+    return new BadCell({ code: this.question.code, params: { first, second, cause } }, this.question.setting);
   }
 }

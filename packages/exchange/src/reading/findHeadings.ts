@@ -1,11 +1,17 @@
 import { fileColumnsOf, IMPORT_LIMITS, type ImportKind } from '@sfr/contract';
-import { foldText } from '@sfr/domain';
 
+import { type AccountingPackage, type PackageFile, PACKAGES } from '../packages';
+
+import { headingKey, keysIn } from './headingKey';
 import { type Sheet, textOf, TOP_ROWS } from './sheet';
-import { AGEING_HEADINGS, LEADING_HEADINGS, NEGATED_HEADINGS, USUAL_HEADINGS } from './usualHeadings';
+import { AGEING_HEADINGS, LEADING_HEADINGS, USUAL_HEADINGS } from './usualHeadings';
 
 /** A heading for each column that the user chose one for; an empty heading leaves the column out. */
 export type HeadingChoices = ReadonlyMap<string, string>;
+
+export interface Recognised extends PackageFile {
+  maker: AccountingPackage;
+}
 
 export interface Headings {
   /** The index of their row. */
@@ -17,15 +23,15 @@ export interface Headings {
   /** Where each column that was found is. */
   cellIndexes: Map<string, number>;
   choices: HeadingChoices;
+  /** The package's file that has these headings. */
+  recognised: Recognised | undefined;
   /** How many columns they name. */
   score: number;
 }
 
-export const headingKey = (heading: string): string => foldText(heading).replace(/[^\p{L}\p{N}]|[ºª]/gu, '');
-
-const AGEING_KEYS = AGEING_HEADINGS.map(headingKey);
-
-export const isNegatedHeading = (heading: string): boolean => NEGATED_HEADINGS.includes(headingKey(heading));
+const PACKAGE_FILES = PACKAGES.flatMap((maker) =>
+  maker.files.map((file) => ({ ...file, maker, signKeys: keysIn(file.signs) })),
+);
 
 /** "Balance (USD)" is a balance. */
 const withoutRemark = (heading: string): string => heading.replace(/[([][^()[\]]*[)\]]$/, '');
@@ -40,32 +46,35 @@ const namesOf = (cells: Sheet[number]): string[] => {
   });
 };
 
-const cellIndexesOf = (kind: ImportKind, names: string[], choices: HeadingChoices): Map<string, number> => {
+const cellIndexesOf = (kind: ImportKind, names: string[], choices: HeadingChoices, recognised?: Recognised) => {
   const keys = names.map(headingKey);
   const looseKeys = names.map((name) => headingKey(withoutRemark(name)));
-  const usual: Partial<Record<string, string[]>> = USUAL_HEADINGS[kind];
+  const columns = new Map(fileColumnsOf(kind));
   const cellIndexes = new Map<string, number>();
 
   for (const [column, heading] of choices) {
     const cellIndex = names.includes(heading) ? names.indexOf(heading) : keys.indexOf(headingKey(heading));
     if (heading !== '' && cellIndex >= 0) cellIndexes.set(column, cellIndex);
   }
-  const columns = new Map(fileColumnsOf(kind));
-  for (const [column, { label, type }] of fileColumnsOf(kind).filter(([name]) => !choices.has(name))) {
+
+  const find = (column: string, wanted: string[]) => {
+    if (choices.has(column) || cellIndexes.has(column) || !columns.has(column)) return;
     // A heading chosen for one column still fills its usual one, unless both are prose: a name is not also a contact.
-    const isRival = (other: string) => !choices.has(other) || (type === 'text' && columns.get(other)?.type === 'text');
+    const isRival = (other: string) =>
+      !choices.has(other) || [column, other].every((name) => columns.get(name)?.type === 'text');
     const taken = new Set([...cellIndexes].flatMap(([other, cellIndex]) => (isRival(other) ? cellIndex : [])));
-    const cellIndex = [...(LEADING_HEADINGS[`${kind}.${column}`] ?? []), column, label.en, ...(usual[column] ?? [])]
-      .concat(label.es)
-      .map(headingKey)
+    const cellIndex = wanted
       .flatMap((key) => [keys.indexOf(key), looseKeys.indexOf(key)])
       .find((candidate) => candidate >= 0 && !taken.has(candidate));
     if (cellIndex !== undefined) cellIndexes.set(column, cellIndex);
+  };
+
+  for (const [column, headings] of Object.entries(recognised?.headings ?? {})) find(column, keysIn(headings));
+  for (const [column, { label }] of columns) {
+    const [leading = [], usual = []] = [LEADING_HEADINGS[`${kind}.${column}`], USUAL_HEADINGS[kind][column]];
+    find(column, [...leading, ...keysIn(column, label.en), ...usual, ...keysIn(label.es)]);
   }
-  const isAgeingReport = kind === 'portfolio' && AGEING_KEYS.some((key) => keys.includes(key));
-  if (isAgeingReport && !cellIndexes.has('balance') && looseKeys.includes('total')) {
-    cellIndexes.set('balance', looseKeys.indexOf('total'));
-  }
+  if (AGEING_HEADINGS.some((key) => keys.includes(key))) find('balance', ['total']);
   return cellIndexes;
 };
 
@@ -81,13 +90,18 @@ export const findHeadings = (
 ): Headings => {
   const candidates = (sheet.length > 0 ? sheet.slice(0, TOP_ROWS) : [[]]).map((cells, index) => {
     const names = namesOf(cells);
-    const signature = names.map(headingKey).join();
+    const keys = names.map(headingKey);
+    const signature = keys.join();
     const choices = new Map([...(remembered.get(signature) ?? []), ...chosen]);
-    const cellIndexes = cellIndexesOf(kind, names, choices);
+    const recognised = PACKAGE_FILES.find(
+      (file) => file.kind === kind && file.signKeys.every((key) => keys.includes(key)),
+    );
+    const cellIndexes = cellIndexesOf(kind, names, choices, recognised);
     const filled = cells.filter((cell) => textOf(cell) !== '').length;
-    // A lone word is a title, even when it reads like a heading.
-    const score = filled > 1 ? cellIndexes.size : 0;
-    return { index, names, signature, cellIndexes, choices, score, filled };
+    // A lone word is a title, even when it reads like a heading. "Date:" may well label a value, and counts half.
+    const named = [...cellIndexes.values()].filter((cellIndex) => !names[cellIndex]?.endsWith(':')).length;
+    const score = filled > 1 ? (named + cellIndexes.size) / 2 : 0;
+    return { index, names, signature, cellIndexes, choices, recognised, score, filled };
   });
   return candidates.reduce((best, candidate) => {
     const isFuller = best.score === 0 && candidate.filled > best.filled;

@@ -11,7 +11,7 @@ export type Value = string | number | null;
 export type Reading = Value | Spelled<string | number> | BadCell;
 
 const SHORTENED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
-const FAILED_FORMULA = /^#(N\/[AD]|[^#]+[!?])$/;
+const FAILED_FORMULA = /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|DIV\/0|NAME|NOMBRE|NUM|NULL|NULO)[!?])$/;
 const NEEDS_CLEANING = /[^ -~]/;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/u;
 const DIGITS_LOST = new BadCell({ code: 'cell_digits_lost' });
@@ -23,7 +23,8 @@ const FLOAT_NOISE = 1e-7;
 const readText = (column: TextColumn, cell: Cell, written: string): Reading => {
   const isShortened = typeof cell === 'number' ? Math.abs(cell) >= LARGEST_EXACT_CODE : SHORTENED_CODE.test(written);
   if (column.type === 'code' && isShortened) return DIGITS_LOST;
-  if (column.type === 'code' && FAILED_FORMULA.test(written)) return new BadCell({ code: 'cell_failed_formula' });
+  if (cell === UNCALCULATED) return new BadCell({ code: 'cell_uncalculated' });
+  if (FAILED_FORMULA.test(written)) return new BadCell({ code: 'cell_failed_formula' });
 
   const isPlain = !NEEDS_CLEANING.test(written);
   const text = isPlain ? written : written.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').normalize();
@@ -33,13 +34,13 @@ const readText = (column: TextColumn, cell: Cell, written: string): Reading => {
     : text;
 };
 
-export const checkNumber = ({ min, max, decimals }: NumberColumn, value: number): number | BadCell => {
+export const checkNumber = ({ min, max, decimals, isRounded }: NumberColumn, value: number): number | BadCell => {
   if (value < min) return new BadCell({ code: 'cell_too_small', params: { least: min } });
   if (value > max) return new BadCell({ code: 'cell_too_large', params: { most: max } });
   if (decimals === null) return value;
 
   const rounded = toUnits(value, decimals) / 10 ** decimals;
-  if (Math.abs(rounded - value) < FLOAT_NOISE) return rounded;
+  if (isRounded || Math.abs(rounded - value) < FLOAT_NOISE) return rounded;
   return new BadCell({ code: 'cell_too_precise', params: { decimals } });
 };
 
@@ -65,10 +66,8 @@ const remembering = (parse: (written: string) => Reading) => {
   };
 };
 
-const negated = (flag: Reading): Reading => (typeof flag === 'number' ? 1 - flag : flag);
-
 /** The reader of a column's filled cells. It takes the cell and its trimmed text. */
-export const cellReaderOf = (column: ImportColumn, isNegated: boolean): ((cell: Cell, written: string) => Reading) => {
+export const cellReaderOf = (column: ImportColumn): ((cell: Cell, written: string) => Reading) => {
   switch (column.type) {
     case 'code':
     case 'text':
@@ -80,7 +79,7 @@ export const cellReaderOf = (column: ImportColumn, isNegated: boolean): ((cell: 
     case 'weekday':
       return remembering(parseWeekday);
     case 'flag':
-      return remembering((written) => (isNegated ? negated(parseFlag(written)) : parseFlag(written)));
+      return remembering(parseFlag);
     case 'choice':
       return remembering((written) => parseChoice(column.choices, written));
     case 'documentKind':

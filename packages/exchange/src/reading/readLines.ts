@@ -1,28 +1,34 @@
-import type { Cell, ImportColumn, ImportProblem, ImportSettings } from '@sfr/contract';
+import type { Cell, ImportColumn, ImportSettings } from '@sfr/contract';
 
 import { DATE_ORDER, DECIMAL_MARK, Evidence } from './conventions';
 import { forEachPaced } from './forEachPaced';
 import type { ProblemList } from './ProblemList';
 import { cellReaderOf, checkNumber, type Value } from './readCell';
-import { BadCell, Spelled } from './reading';
+import { BadCell, type Convention, type DateOrder, Spelled } from './reading';
 
 const LINES_BETWEEN_REPORTS = 5_000;
 const EMPTY = new BadCell({ code: 'cell_empty' });
-
-type Setting = ImportProblem['setting'];
 
 /** A row of cells, under the number that the user knows it by. */
 export interface Line {
   row: number;
   cells: readonly (Cell | undefined)[];
+  /** Where one row is several records, which of its price lists or weekdays this is, and the cell under it. */
+  across?: { label: string; cell: Cell | undefined };
 }
 
-/** Where a column is in each line. */
+/** How a column is read from each line. */
 export interface Field {
   name: string;
   column: ImportColumn;
+  /** -1 when it has no heading of its own. */
   cellIndex: number;
-  isNegated?: boolean;
+  /** Gives its cell, in place of the one at `cellIndex`. */
+  derive?: (line: Line) => Cell | undefined;
+  /** Turns the file's words into ours. */
+  reword?: (written: string) => string;
+  /** What a blank cell means, where that is not the column's rule. */
+  blank?: Value | BadCell;
 }
 
 /** A line's values by column. A cell that could not be read is left out. */
@@ -33,6 +39,10 @@ export interface LineReading {
   problems: ProblemList;
   /** A cell's text, or undefined when the line leaves that column alone. */
   writtenIn: (cell: Cell | undefined) => string | undefined;
+  /** For dates that nothing in the file settles. */
+  usualDateOrder?: DateOrder;
+  /** In pesos, 480.988 is never four hundred and eighty. */
+  hasLargeAmounts?: boolean;
   onProgress?: (done: number, total: number) => void;
 }
 
@@ -42,60 +52,66 @@ export interface ReadLines {
   faulty: Set<RawRow>;
 }
 
+export const cellIn = (line: Line, { derive, cellIndex }: Field): Cell | undefined =>
+  derive ? derive(line) : line.cells[cellIndex];
+
 export const readLines = async (lines: readonly Line[], fields: Field[], reading: LineReading) => {
-  const { settings, problems, writtenIn, onProgress } = reading;
+  const { settings, problems, writtenIn, usualDateOrder, hasLargeAmounts, onProgress } = reading;
   const dates = new Evidence(DATE_ORDER, settings);
   const numbers = new Evidence(DECIMAL_MARK, settings);
-  const readers = fields.map(({ name, column, cellIndex, isNegated = false }) => ({
-    name,
-    column,
-    cellIndex,
-    read: cellReaderOf(column, isNegated),
-    evidence: column.type === 'day' ? dates : numbers,
+  const readers = fields.map((field) => ({
+    ...field,
+    read: cellReaderOf(field.column),
+    evidence: field.column.type === 'day' ? dates : numbers,
+    /** The indexes of the lines whose cell could go either way. */
+    waiting: [] as number[],
   }));
   type Reader = (typeof readers)[number];
 
   const rows: RawRow[] = [];
   const faulty = new Set<RawRow>();
-  const waiting: { row: RawRow; reader: Reader; written: string; spelled: Spelled<string | number> }[] = [];
 
-  const put = (row: RawRow, { name }: Reader, written: string, value: Value | BadCell, setting?: Setting) => {
-    if (value instanceof BadCell) {
-      faulty.add(row);
-      problems.add({ row: row.row, column: name, value: written, why: value.why, setting });
-    } else {
-      row[name] = value;
-    }
+  const usualFor = (
+    { column }: Reader,
+    { values: { point = 0, comma = 0 } }: Spelled<string | number>,
+  ): Convention | undefined => {
+    if (column.type === 'day') return usualDateOrder;
+    if (!hasLargeAmounts || column.type !== 'number' || !column.isMoney) return undefined;
+    return Math.abs(Number(point)) > Math.abs(Number(comma)) ? 'point' : 'comma';
   };
 
-  const putSpelled = (row: RawRow, reader: Reader, written: string, value: string | number | BadCell) => {
-    const { column, evidence } = reader;
-    if (value instanceof BadCell) put(row, reader, written, value, evidence.question.setting);
-    else put(row, reader, written, column.type === 'number' ? checkNumber(column, Number(value)) : value);
+  /** Undefined for a cell that has to wait for the rest of the file. */
+  const valueOf = (reader: Reader, cell: Cell, written: string, isLastLook: boolean): Value | BadCell | undefined => {
+    const { name, column, evidence } = reader;
+    const text = reader.reword?.(written) ?? written;
+    const read = text === '' ? null : reader.read(text === written ? cell : text, text);
+    if (!(read instanceof Spelled)) return read;
+
+    const value = isLastLook ? evidence.settle(name, read, usualFor(reader, read)) : evidence.read(name, read);
+    return column.type === 'number' && typeof value === 'number' ? checkNumber(column, value) : value;
   };
 
-  const readCell = (row: RawRow, reader: Reader, cell: Cell | undefined) => {
+  const readCell = (index: number, reader: Reader, isLastLook: boolean) => {
+    const [line, row] = [lines[index], rows[index]];
+    if (!line || !row) return;
+    const { name, column, blank = column.required ? EMPTY : null } = reader;
+    const cell = cellIn(line, reader);
     const written = writtenIn(cell);
-    if (!written) {
-      if (reader.column.required) put(row, reader, '', EMPTY);
-      else if (written === '') row[reader.name] = null;
-      return;
-    }
-    const value = reader.read(cell ?? null, written);
-    if (!(value instanceof Spelled)) return put(row, reader, written, value);
+    if (written === undefined && !column.required) return;
 
-    const plain = reader.evidence.read(reader.name, value);
-    if (plain === undefined) waiting.push({ row, reader, written, spelled: value });
-    else putSpelled(row, reader, written, plain);
+    const value = written ? valueOf(reader, cell ?? null, written, isLastLook) : blank;
+    if (value === undefined) reader.waiting.push(index);
+    else if (value instanceof BadCell) {
+      faulty.add(row);
+      problems.add({ row: row.row, column: name, value: written ?? '', why: value.why, setting: value.setting });
+    } else row[name] = value;
   };
 
-  await forEachPaced(lines, (line) => {
-    const row: RawRow = { row: line.row };
-    for (const reader of readers) readCell(row, reader, line.cells[reader.cellIndex]);
-    if (rows.push(row) % LINES_BETWEEN_REPORTS === 0) onProgress?.(rows.length, lines.length);
+  await forEachPaced(lines, ({ row }) => {
+    const count = rows.push({ row });
+    for (const reader of readers) readCell(count - 1, reader, false);
+    if (count % LINES_BETWEEN_REPORTS === 0) onProgress?.(count, lines.length);
   });
-  for (const { row, reader, written, spelled } of waiting) {
-    putSpelled(row, reader, written, reader.evidence.settle(reader.name, spelled));
-  }
+  for (const reader of readers) await forEachPaced(reader.waiting, (index) => readCell(index, reader, true));
   return { rows, faulty, dates };
 };

@@ -2,6 +2,7 @@ import { fileColumnsOf, type ImportKind, type ImportSettings, type MasterRecord 
 
 import { ProblemList } from './ProblemList';
 import { readLines } from './readLines';
+import { isDebt } from './report/followGroups';
 import { textOf } from './sheet';
 import { rowsOf, type Table } from './table';
 
@@ -28,5 +29,7 @@ export const readRecords = async <Kind extends ImportKind>(
     problems,
     writtenIn: (cell) => (cell === undefined ? undefined : textOf(cell)),
   });
+  // A draft or a void document is no debt.
+  if (kind === 'portfolio') read.rows = read.rows.filter(isDebt);
   return { ...rowsOf<Kind>(read), problems, notices: [] };
 };

@@ -111,7 +111,7 @@ test('every problem is named in one pass, with its row, column and value', async
     'code,name,barcode,price,active',
     'A,a,7.70123E+12,-1,yes',
     '',
-    ',b,="0042",1.23456,perhaps',
+    ',b,="0042",free,perhaps',
     'C,Salt, fine,1,2,yes',
     'D,d,,2,sí',
   ]);
@@ -119,7 +119,7 @@ test('every problem is named in one pass, with its row, column and value', async
     [2, 'barcode', '7.70123E+12'],
     [2, 'price', '-1'],
     [4, 'code', ''],
-    [4, 'price', '1.23456'],
+    [4, 'price', 'free'],
     [4, 'active', 'perhaps'],
     [5, null, 'yes'],
   ]);
@@ -162,4 +162,37 @@ test.each(['csv', 'xlsx'] as const)('whatever is written as %s reads back the sa
     }),
     { numRuns: format === 'csv' ? 200 : 25 },
   );
+});
+
+test.each([
+  ['customers', 'Forma de pago', 'terms_days', { '30 días': 30, Contado: 0, 'Net 15': 15, 'Crédito a 45 días': 45 }],
+  ['customers', 'Bloqueado', 'status', { Sí: 'blocked', No: 'active' }],
+  ['customers', 'Estado', 'status', { Jalisco: undefined, Sonora: undefined }],
+  ['products', 'IVA', 'tax_pct', { '19%': 19, 'IVA 5 %': 5, Excluido: 0, Sí: null }],
+  ['products', 'Precio con IVA', 'includes_tax', { 2380: 1 }],
+  ['products', 'Supplier ID', 'supplier', { '1.0': '1.0' }],
+  ['customers', 'Vendedor', 'seller', { '1.0': '1', '12.0': '12' }],
+] as const)('%s under "%s" are read as people write them', async (kind, heading, column, meanings) => {
+  const lines = Object.keys(meanings).map((word, index) => `K${index};Name;${word}`);
+  const { rows } = await readText(kind, [`code;name;${heading}`, ...lines]);
+  expect(rows.map((row) => row[column])).toEqual(Object.values(meanings));
+});
+
+test.each([
+  ['seller;customer;L;M;M;J;V', 'S;A;x;;;✓;', 'S;B;;;1;0;'],
+  ['seller;customer;Monday;Wed;Thu', 'S;A;2;;1', 'S;B;;7;-'],
+  ['seller;customer;Días de visita', 'S;A;Lunes y jueves', 'S;B;Mi'],
+])('a route may give a stop several days: %s', async (...lines) => {
+  const { rows } = await readText('routes', lines);
+  expect(rows.map(({ customer, weekday }) => `${customer}${weekday}`)).toEqual(['A1', 'A4', 'B3']);
+});
+
+test('only columns of selling prices become lists, and a total with no label is left out', async () => {
+  const lines = ['Code,Name,Cost price,Wholesale price,Precio 2,Weight', 'A,a,1,2,0,4', 'B,b,1,,3,4'];
+  const { listPrices } = await readText('products', lines);
+  expect(listPrices.map(({ product, price_list, price }) => `${product} ${price_list} ${price}`)).toEqual([
+    'A Wholesale 2',
+    'B 2 3',
+  ]);
+  expect((await readText('stock', ['product,stock', 'A,1', ',1'])).rows).toHaveLength(1);
 });

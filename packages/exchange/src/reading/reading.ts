@@ -1,8 +1,13 @@
+import type { ImportProblem } from '@sfr/contract';
 import type { Message } from '@sfr/messages';
 
 /** A cell that cannot be read, and why. */
 export class BadCell {
-  constructor(readonly why: Message) {}
+  constructor(
+    readonly why: Message,
+    /** The setting that would settle it. */
+    readonly setting?: ImportProblem['setting'],
+  ) {}
 }
 
 export type DecimalMark = 'point' | 'comma';

@@ -20,10 +20,15 @@ export interface Table<Kind extends ImportKind> {
   faultyRows: (Partial<ImportRow<Kind>> & { row: number })[];
   problems: ProblemList;
   notices: Message[];
+  doubts?: Message[];
   layout?: FileLayout;
   /** Tells files with these headings from others, for remembering how they were mapped. */
   signature?: string;
   report?: ReportFacts;
+  /** The prices in a products file's columns for each list. */
+  listPrices?: ImportRow<'prices'>[];
+  /** The one of those lists that the file's package sells at. */
+  mainList?: string;
 }
 
 /** The lines were read by the kind's own columns, so the rows without a problem have its shape. */

@@ -6,18 +6,15 @@ import { isBareTotal, isGrandTotal } from './totalWords';
 
 const LONGEST_FOOTER = 10;
 
-/** A label and figures, with none of the other codes or names that a record has. */
+/** Figures, under a total's label or none, with none of the other codes or names that a record has. */
 const isTotal = ({ cells }: Line, fields: Field[]): boolean => {
   const [label = ''] = filledTextsOf(cells);
   const named = fields.filter(({ column, cellIndex }) => column.type !== 'number' && textOf(cells[cellIndex]) !== '');
-  return (isBareTotal(label) || isGrandTotal(label)) && named.length <= 1;
+  return named.length === 0 ? /\d/.test(label) : named.length === 1 && (isBareTotal(label) || isGrandTotal(label));
 };
 
-/** One cell of several words cannot be a record, since every kind needs two. One word may be a code that lost its row. */
-const isNote = ({ cells }: Line): boolean => {
-  const texts = filledTextsOf(cells);
-  return texts.length === 1 && /\s/.test(texts[0] ?? '');
-};
+/** Several words alone in the first cell. One word may be a code that lost its row, and a later cell a name with no code. */
+const isNote = ({ cells }: Line): boolean => filledTextsOf(cells).length === 1 && /\s/.test(textOf(cells[0]));
 
 /** Leaves out the total and notes at the foot of a plain table, and says that it did. */
 export const withoutFooter = (lines: Line[], fields: Field[], notices: Message[]): Line[] => {

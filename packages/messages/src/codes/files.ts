@@ -134,4 +134,37 @@ export const fileCodes = defineWords({
   file_shows_neither: { en: 'nothing else in the file says which', es: 'nada más en el archivo lo aclara' },
   file_mixes_both: { en: 'the file mixes both', es: 'el archivo mezcla ambas formas' },
   cell_not_a_choice: { en: 'Write one of {choices}', es: 'Escriba uno de estos valores: {choices}' },
+  cell_is_purchase: {
+    en: 'This is a supplier’s document: the file lists what we owe. Save the report of receivables',
+    es: 'Es un documento de proveedor: el archivo lista lo que debemos. Guarde el informe de cuentas por cobrar',
+  },
+  cell_blank_tax: {
+    en: 'A blank here could be no tax, or the company’s rate. Say which a blank tax means',
+    es: 'En blanco puede ser sin impuesto o la tarifa de la empresa. Indique qué significa un impuesto en blanco',
+  },
+
+  report_is_payables: {
+    en: 'This report lists what we owe suppliers (payables). Save the report of receivables',
+    es: 'Este informe lista lo que debemos a los proveedores. Guarde el informe de cuentas por cobrar',
+  },
+  report_is_summary: {
+    en: 'This is a summary, with no documents. Save the detailed report, which has a row for each invoice',
+    es: 'Es un resumen, sin documentos. Guarde el informe detallado, que trae una fila por factura',
+  },
+  report_day_unread: {
+    en: 'The day of the balances cannot be read from this title. Give the day',
+    es: 'No se puede leer la fecha de corte en este título. Indique la fecha',
+  },
+  report_number_unread: {
+    en: 'No document has a number, but "{heading}" looks like their numbers. Read the number from that heading.',
+    es: 'Ningún documento tiene número, pero “{heading}” parece contenerlo. Lea el número de ese encabezado.',
+  },
+  report_drafts_left_out: {
+    en: '{count, plural, one {# draft or void document is no debt, and was left out: row} other {# draft or void documents are no debts, and were left out: rows}} {rows}.',
+    es: '{count, plural, one {Se omitió # documento en borrador o anulado, que no es deuda: fila} other {Se omitieron # documentos en borrador o anulados, que no son deuda: filas}} {rows}.',
+  },
+  report_unknown_statuses: {
+    en: 'Documents with these statuses count as debts: {statuses}. Delete the rows of any that are drafts or void.',
+    es: 'Los documentos con estos estados cuentan como deuda: {statuses}. Borre las filas de los que sean borradores o anulados.',
+  },
 });

@@ -63,4 +63,69 @@ export const importCodes = defineWords({
     en: "{customer} on {seller}'s {slot, select, 1 {Monday} 2 {Tuesday} 3 {Wednesday} 4 {Thursday} 5 {Friday} 6 {Saturday} 7 {Sunday} other {{slot}}}",
     es: '{customer} en la ruta de {seller} del {slot, select, 1 {lunes} 2 {martes} 3 {miércoles} 4 {jueves} 5 {viernes} 6 {sábado} 7 {domingo} other {{slot}}}',
   },
+  import_from_api: { en: 'Office API', es: 'API de la oficina' },
+  import_from_file: { en: 'A file', es: 'Un archivo' },
+  import_from_reasons_page: { en: 'Reasons page', es: 'Página de motivos' },
+  import_by_hand: { en: 'Edited by hand', es: 'Editado a mano' },
+  import_removed_by_hand: { en: 'Removed by hand', es: 'Eliminado a mano' },
+  import_no_such_file: { en: 'There is no file "{file}"', es: 'No existe el archivo “{file}”' },
+  record_already_removed: {
+    en: 'There is no such record. It may have been removed already.',
+    es: 'Ese registro no existe. Puede que ya se haya eliminado.',
+  },
+
+  import_several_customers: {
+    en: 'This could be any of {codes}. Write the code of one',
+    es: 'Puede ser cualquiera de {codes}. Escriba el código de uno',
+  },
+  import_codes_given: {
+    en: '{count, plural, one {# new customer has no code, and gets one} other {# new customers have no code, and each gets one}} from its tax ID or name: {customers}.',
+    es: '{count, plural, one {# cliente nuevo no tiene código y recibe uno} other {# clientes nuevos no tienen código y cada uno recibe uno}} según su identificación o nombre: {customers}.',
+  },
+  import_shared_barcodes: {
+    en: 'Products share {count, plural, one {a barcode} other {# barcodes}}, so a scan cannot tell them apart: {barcodes}.',
+    es: 'Hay productos que comparten {count, plural, one {un código} other {# códigos}} de barras, y al escanear no se distinguen: {barcodes}.',
+  },
+  import_small_taxes: {
+    en: 'Every tax is under 1%. They are percentages: write 19 for 19%, not 0.19.',
+    es: 'Todos los impuestos son menores que 1 %. Son porcentajes: escriba 19 para 19 %, no 0,19.',
+  },
+  import_new_lists: {
+    en: 'This starts {count, plural, one {a price list} other {# price lists}}: {lists}.',
+    es: 'Se {count, plural, one {crea una lista} other {crean # listas}} de precios: {lists}.',
+  },
+  import_which_default: {
+    en: 'The file has the price lists {lists}. Say which is the default, for customers with no list of their own',
+    es: 'El archivo trae las listas de precios {lists}. Indique cuál es la predeterminada, para los clientes sin lista propia',
+  },
+  import_new_default: {
+    en: '{list} becomes the company’s default price list.',
+    es: '{list} pasa a ser la lista de precios predeterminada de la empresa.',
+  },
+  import_no_default_price: {
+    en: '{count, plural, one {# product has} other {# products have}} no price in the default list, so customers outside these lists see "No price": {products}. Name one of the lists as the default, or import default prices.',
+    es: '{count, plural, one {# producto no tiene} other {# productos no tienen}} precio en la lista predeterminada, y los clientes de otras listas verán “Sin precio”: {products}. Elija una de estas listas como predeterminada o importe sus precios.',
+  },
+  import_sellers_need_codes: {
+    en: '{count, plural, one {# new seller} other {# new sellers}} cannot sign in yet. Give each a one-time code on the Sellers page.',
+    es: '{count, plural, one {# vendedor nuevo aún no puede} other {# vendedores nuevos aún no pueden}} iniciar sesión. Dé a cada uno un código de un solo uso en la página Vendedores.',
+  },
+  import_customer_or_product: {
+    en: 'Give a customer or a product, not both',
+    es: 'Indique un cliente o un producto, no ambos',
+  },
+  import_shared_accounting_codes: {
+    en: 'These accounting codes stand for several of ours: {codes}.',
+    es: 'Estos códigos contables corresponden a varios de los nuestros: {codes}.',
+  },
+
+  account_with_balance: { en: '{account} ({balance, number, money})', es: '{account} ({balance, number, money})' },
+  portfolio_parked: {
+    en: 'Parked until they are matched, created or ignored: {accounts}.',
+    es: 'Cuentas apartadas hasta que se asocien, se creen o se ignoren: {accounts}.',
+  },
+  portfolio_other_currency: {
+    en: 'This balance is in {currency}, and the company’s currency is {ours}. Save the report with its amounts in {ours}',
+    es: 'Este saldo está en {currency} y la moneda de la empresa es {ours}. Guarde el informe con los valores en {ours}',
+  },
 });

@@ -2,6 +2,8 @@ import { defineWords } from '../wording';
 
 /** What the columns of imports are called. A file may use these as headings, in either language. */
 export const columnWords = defineWords({
+  accountingCode: { en: 'Accounting code', es: 'Código contable' },
+  accountingName: { en: 'Accounting name', es: 'Nombre contable' },
   active: { en: 'Active', es: 'Activo' },
   address: { en: 'Address', es: 'Dirección' },
   area: { en: 'Area', es: 'Zona' },
@@ -10,17 +12,20 @@ export const columnWords = defineWords({
   balance: { en: 'Balance', es: 'Saldo' },
   barcode: { en: 'Barcode', es: 'Código de barras' },
   caseQty: { en: 'Units in a case', es: 'Unidades en una caja' },
+  branch: { en: 'Branch', es: 'Sucursal' },
   category: { en: 'Category', es: 'Categoría' },
   code: { en: 'Code', es: 'Código' },
   contact: { en: 'Contact', es: 'Contacto' },
   countsAsVisited: { en: 'Counts as visited', es: 'Cuenta como visitado' },
   creditLimit: { en: 'Credit limit', es: 'Cupo de crédito' },
+  currency: { en: 'Currency', es: 'Moneda' },
   customer: { en: 'Customer', es: 'Cliente' },
   customerCode: { en: 'Customer code', es: 'Código de cliente' },
   date: { en: 'Date', es: 'Fecha' },
   discount: { en: 'Discount %', es: '% de descuento' },
   documentStatus: { en: 'Status', es: 'Estado' },
   dueDate: { en: 'Due date', es: 'Vencimiento' },
+  includesTax: { en: 'Price includes tax', es: 'Precio con impuesto incluido' },
   issueDate: { en: 'Issue date', es: 'Fecha de emisión' },
   kind: { en: 'Kind', es: 'Tipo de documento' },
   label: { en: 'Label', es: 'Motivo' },
@@ -63,6 +68,7 @@ export const columnWords = defineWords({
 
 export const columnHints = defineWords({
   asOf: { en: "Accounting's date for the balances", es: 'La fecha de los saldos en contabilidad' },
+  branch: { en: 'Tells apart shops with one tax ID', es: 'Distingue locales con la misma identificación' },
   creditLimit: { en: 'Blank is no limit; 0 is no credit', es: 'En blanco es sin límite; 0 es sin crédito' },
   debtor: {
     en: 'By code, tax ID or name, in a column or above its documents',
@@ -109,5 +115,7 @@ export const kindWords = defineWords({
   routes: { en: 'Routes', es: 'Rutas' },
   portfolio: { en: 'Portfolio', es: 'Cartera' },
   history: { en: 'Order history', es: 'Historial de pedidos' },
+  sellers: { en: 'Sellers', es: 'Vendedores' },
+  accounting_codes: { en: 'Accounting codes', es: 'Códigos contables' },
   reasons: { en: 'No-sale reasons', es: 'Motivos de no venta' },
 });

@@ -13,11 +13,12 @@ import {
 } from '@sfr/contract';
 import { billingMessages, countOf } from '@sfr/domain';
 import { refuseLargeFile } from '@sfr/exchange';
-import { inEnglish } from '@sfr/messages';
+import { inEnglish, plainText } from '@sfr/messages';
 import { Argument, Option } from 'commander';
 
 import { invalid, Refusal } from '../../errors';
-import { describeProblems, importFile, undoPortfolio } from '../../services/imports';
+import { parseInput } from '../../parseInput';
+import { describeProblems, importFile, loggingRefusal, undoPortfolio } from '../../services/imports';
 import type { Cli, CliCommand, CompanyOptions } from '../createCli';
 import { companyCommand, dayArgument, repeated, wholeNumberArgument } from '../options';
 
@@ -35,13 +36,17 @@ const SETTING_HINTS = {
   separator: 'Name the separator with --separator comma|semicolon|tab|bar, or a heading with --map COLUMN=HEADING.',
   dateOrder: 'Set the date order with --date-order dmy or --date-order mdy.',
   decimalMark: 'Set the decimal mark with --decimal-mark point or --decimal-mark comma.',
-  accounts: 'Settle an account with --match "ACCOUNT=CODE", --create ACCOUNT or --ignore ACCOUNT.',
+  accounts:
+    'Settle an account with --match "ACCOUNT=CODE", --create ACCOUNT or --ignore ACCOUNT. --park-unknown loads the rest meanwhile.',
+  asOf: 'Give the day with --as-of YYYY-MM-DD.',
+  priceList: 'Name the default list with --price-list CODE.',
+  blankTax: "Say it with --blank-tax zero, or --blank-tax company for the company's rate.",
 };
 
 const accountChoicesOf = ({ match = [], create = [], ignore = [] }: ImportCommandOptions): AccountChoice[] => [
   ...match.map((pair) => {
     const gap = pair.lastIndexOf('=');
-    if (gap < 1) throw invalid(`Write --match as ACCOUNT=CODE, not "${pair}"`);
+    if (gap < 1) throw invalid(plainText(`Write --match as ACCOUNT=CODE, not "${pair}"`));
     return { action: 'match' as const, account: pair.slice(0, gap), customer: pair.slice(gap + 1).trim() };
   }),
   ...create.map((account) => ({ action: 'create' as const, account })),
@@ -52,9 +57,11 @@ const accountChoicesOf = ({ match = [], create = [], ignore = [] }: ImportComman
 const refuseWithOptions = (error: unknown): never => {
   if (!(error instanceof Refusal) || !error.details) throw error;
   const result = error.details as ImportResult;
-  if (result.problemCount === 0) throw invalid(`${error.message}\nImport it all the same with --force.`);
+  const repeats = result.portfolio?.repeated ? ['Count each document once with --repeats once.'] : [];
+  if (result.problemCount === 0)
+    throw invalid(plainText([error.message, ...repeats, 'Import it all the same with --force.'].join('\n')));
   const hints = new Set(result.problems.flatMap(({ setting }) => (setting ? [SETTING_HINTS[setting]] : [])));
-  throw invalid([describeProblems(result), ...result.notices, ...hints].join('\n'));
+  throw invalid(plainText([describeProblems(result), ...result.notices, ...hints].join('\n')));
 };
 
 const reportTo =
@@ -63,8 +70,12 @@ const reportTo =
     if (done > 0 && done % ROWS_BETWEEN_REPORTS === 0) cli.warn(`${step}: ${done} of ${total}`);
   };
 
-const describeResult = ({ rows, added, changed, removed, portfolio }: ImportResult, isDryRun = false): string => {
+const describeResult = (
+  { rows, added, changed, removed, portfolio, layout }: ImportResult,
+  isDryRun = false,
+): string => {
   const lines = [`${countOf(rows, 'row')}: ${added} added, ${changed} changed, ${removed} removed.`];
+  if (layout?.recognised) lines.unshift(`Read as ${layout.recognised.package}'s ${layout.recognised.title}.`);
   if (portfolio) {
     const { asOf, total, totalRead, fileTotal, billing } = portfolio;
     lines.push(`Read ${totalRead.toFixed(2)}; the file's own total is ${fileTotal?.toFixed(2) ?? 'not given'}.`);
@@ -77,8 +88,8 @@ const describeResult = ({ rows, added, changed, removed, portfolio }: ImportResu
 
 /** The desk shows which heading each column is read from. Here, a price under an unknown heading would go unnoticed. */
 const unreadHeadings = ({ kind, layout }: ImportResult): string[] => {
-  if (!layout) return [];
-  const read = Object.values(layout.mapping);
+  if (!layout || layout.recognised) return [];
+  const read = [...Object.values(layout.mapping), ...layout.alsoRead];
   const unread = layout.headings.filter((heading, index) => layout.examples[index] && !read.includes(heading));
   const unfilled = columnsOf(kind).flatMap(([name]) => (name in layout.mapping || name === 'seen_batch' ? [] : name));
   if (unread.length === 0 || unfilled.length === 0) return [];
@@ -87,15 +98,18 @@ const unreadHeadings = ({ kind, layout }: ImportResult): string[] => {
 
 const readImportFile = async (file: string): Promise<Buffer> => {
   const found = await stat(file).catch(() => undefined);
-  if (!found || found.isDirectory()) throw invalid(`There is no file "${file}"`);
+  if (!found || found.isDirectory()) throw invalid({ code: 'import_no_such_file', params: { file } });
   refuseLargeFile(found.size);
   return readFile(file);
 };
 
 const batchArgument = (text: string) => (text === 'last' ? text : wholeNumberArgument(text));
 
-const choiceOf = (flags: string, description: string, setting: 'dateOrder' | 'decimalMark' | 'separator') =>
-  new Option(flags, description).choices(fileSettingsSchema.shape[setting].unwrap().options);
+const choiceOf = (
+  flags: string,
+  description: string,
+  setting: 'dateOrder' | 'decimalMark' | 'separator' | 'blankTax' | 'repeats',
+) => new Option(flags, description).choices(fileSettingsSchema.shape[setting].unwrap().options);
 
 export const importCommands: CliCommand = (program, cli) => {
   companyCommand(program, 'import', 'import a CSV or XLSX file, all of it or nothing')
@@ -113,10 +127,17 @@ export const importCommands: CliCommand = (program, cli) => {
     .option('--match <account=code>', "give a portfolio account's documents to this customer", repeated)
     .option('--create <account>', 'create a customer for a portfolio account', repeated)
     .option('--ignore <account>', 'leave a portfolio account out', repeated)
-    .option('--force', 'import a portfolio that needs confirming')
+    .option('--park-unknown', 'set unknown portfolio accounts aside, and load the rest')
+    .addOption(choiceOf('--repeats <how>', 'how to count a document that stands on several rows', 'repeats'))
+    .option(
+      '--price-list <code>',
+      'the list of prices that name none; otherwise, the list that becomes the default',
+      (code) => parseInput(fileSettingsSchema.shape.priceList.unwrap(), code),
+    )
+    .addOption(choiceOf('--blank-tax <meaning>', "whether a blank tax is the company's rate or none", 'blankTax'))
+    .option('--force', 'import a file that needs confirming')
     .option('--dry-run', 'say what would change, and change nothing')
     .action(async (kind: ImportKind, file: string, options: ImportCommandOptions) => {
-      const bytes = await readImportFile(file);
       const importing = {
         ...options,
         by: 'sfr',
@@ -124,9 +145,10 @@ export const importCommands: CliCommand = (program, cli) => {
         accounts: accountChoicesOf(options),
         onProgress: reportTo(cli),
       };
-      const result = await cli.withCompany(options, (backend, company) =>
-        importFile(backend, company, kind, bytes, importing).catch(refuseWithOptions),
-      );
+      const result = await cli.withCompany(options, async (backend, company) => {
+        const bytes = await readImportFile(file).catch(loggingRefusal(backend, company, kind, importing));
+        return importFile(backend, company, kind, bytes, importing).catch(refuseWithOptions);
+      });
       const { rows, added, changed, removed, notices, doubts } = result;
       for (const notice of [...doubts, ...notices, ...unreadHeadings(result)]) cli.warn(notice);
       cli.print(options, { rows, added, changed, removed }, describeResult(result, options.dryRun));

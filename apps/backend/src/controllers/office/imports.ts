@@ -2,12 +2,15 @@ import { importsApi, masterDataApi } from '@sfr/contract';
 import { CSV_MEDIA_TYPE, writeTable, XLSX_MEDIA_TYPE } from '@sfr/exchange';
 
 import {
+  accountingPackageOf,
   checkedChoices,
+  chooseAccountingPackage,
   downloadRecords,
   importFile,
   importRows,
   listImports,
   listRecords,
+  parkedAccounts,
   previewFile,
   removeRecord,
   saveChoices,
@@ -34,14 +37,23 @@ const withFile =
     actor,
     onProgress,
   }: LongCall<typeof importsApi.preview | typeof importsApi.importFile>) =>
-    work(backend, company, params.kind, body, { ...query, by: actor.name, source: query.name, onProgress });
+    work(backend, company, params.kind, body, {
+      ...query,
+      by: actor.name,
+      source: query.name ?? { code: 'import_from_file' },
+      onProgress,
+    });
 
 export const importHandlers: Handler[] = [
   handleAsJob(importsApi.preview, withFile(previewFile)),
   handleAsJob(importsApi.importFile, withFile(importFile)),
 
   handleLong(importsApi.push, ({ backend, company, params, body: { rows, ...settings }, actor }) =>
-    importRows(backend, company, params.kind, rows, { ...settings, by: actor.name, source: 'Office API' }),
+    importRows(backend, company, params.kind, rows, {
+      ...settings,
+      by: actor.name,
+      source: { code: 'import_from_api' },
+    }),
   ),
 
   handle(importsApi.template, async ({ params: { kind }, query: { format } }) =>
@@ -54,6 +66,18 @@ export const importHandlers: Handler[] = [
 
   handle(importsApi.chooseAccounts, ({ backend, company, body }) =>
     backend.db.write(company.id, async (sql) => saveChoices(sql, await checkedChoices(sql, company.id, body.accounts))),
+  ),
+
+  handle(importsApi.parkedAccounts, ({ backend, company }) =>
+    backend.db.read(async (sql) => ({ accounts: await parkedAccounts(sql, company.id) })),
+  ),
+
+  handle(importsApi.accountingPackage, ({ backend, company }) =>
+    backend.db.read((sql) => accountingPackageOf(sql, company.id)),
+  ),
+
+  handle(importsApi.chooseAccountingPackage, ({ backend, company, body }) =>
+    backend.db.write(company.id, (sql) => chooseAccountingPackage(sql, company.id, body.id)),
   ),
 
   handleLong(importsApi.undoPortfolio, ({ backend, company, params }) =>

@@ -22,6 +22,7 @@ import * as customerEdits from './019-customer-edits';
 import * as phones from './020-phones';
 import * as paymentBatches from './021-payment-batches';
 import * as creditControl from './022-credit-control';
+import * as packageFiles from './023-package-files';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -47,4 +48,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '020-phones': phones,
   '021-payment-batches': paymentBatches,
   '022-credit-control': creditControl,
+  '023-package-files': packageFiles,
 };

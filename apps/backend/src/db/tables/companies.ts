@@ -38,6 +38,7 @@ export interface CompanyTables {
     lastPayment: number;
     lastBatch: number;
     /** The current portfolio; null until one is imported. */
+    accountingPackage: string | null;
     portfolioId: string | null;
     createdAt: Instant;
   };

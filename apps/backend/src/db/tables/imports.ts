@@ -10,6 +10,10 @@ export interface ImportTables {
     kind: ImportKind;
     /** The file's name, or how else the rows came. */
     source: string;
+    /** The message that `source` words, where it is not a file's name. */
+    sourceCode: string | null;
+    /** JSON: why nothing was imported. */
+    refusal: string | null;
     importedBy: string;
     importedAt: Instant;
     rows: number;

@@ -18,6 +18,8 @@ export interface MasterDataTables {
     code: string;
     name: string;
     taxId: string;
+    /** As accounting numbers the shops that share a tax ID. */
+    branch: string;
     contact: string;
     phone: string;
     address: string;
@@ -119,6 +121,8 @@ export interface MasterDataTables {
     /** The last export batch that the office has called posted. */
     seenBatch: number;
     previousId: string | null;
+    /** JSON: the unknown accounts that were left aside. */
+    parked: string | null;
     importedAt: Instant;
     writeNumber: number;
   };

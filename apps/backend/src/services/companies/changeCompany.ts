@@ -8,6 +8,7 @@ import { parseInput } from '../../parseInput';
 import { takeEdit } from '../../takeEdit';
 
 import { getCompany } from './getCompany';
+import { spelledAsStored } from './priceLists';
 import { settingsColumns } from './settingsColumns';
 
 /** Nothing converts amounts, so after a change every total would add one currency to another. */
@@ -30,6 +31,9 @@ export const changeCompany = (
     if (settings.currency !== before.currency) {
       await refuseNewCurrency(sql, before);
       settings.decimals = changes.decimals ?? decimalsOf(settings.currency);
+    }
+    if (settings.defaultPriceListId !== before.defaultPriceListId) {
+      settings.defaultPriceListId = await spelledAsStored(sql, id, settings.defaultPriceListId);
     }
     const company = { id, ...settings };
     await sql.updateTable('companies').set(settingsColumns(company)).where('id', '=', id).execute();

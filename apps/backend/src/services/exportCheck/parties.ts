@@ -50,7 +50,7 @@ const toBatchCustomer = (row: Tables['customers'], known?: { code: string; name:
   const changed = unexportedFieldsOf(row);
   const isChanged = row.awaitsAccounting === 1 || row.unexportedFields !== null;
   return {
-    inOrders: { ownCode: row.code, ...names, taxId, contact, phone, address, area },
+    inOrders: { ownCode: row.code, ...names, taxId, branch: row.branch, contact, phone, address, area },
     termsDays: row.termsDays,
     inCustomersFile: isChanged ? { ...details, ...names, sellerCode: row.sellerCode, change, changed } : null,
   };

@@ -1,14 +1,27 @@
 import type { CompanyOverview, OfficeCompany } from '@sfr/contract';
-import { type Day, dayInZone, daysBetween, fromCents, LIVE_ORDER_STATES, type OrderState } from '@sfr/domain';
+import {
+  addDays,
+  sumOf,
+  type Day,
+  dayInZone,
+  daysBetween,
+  fromCents,
+  LIVE_ORDER_STATES,
+  type OrderState,
+} from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { collectionsAttention } from '../collections';
+import { hasDefaultPrices } from '../companies';
+import { parkedAccounts, standingRefusals } from '../imports';
 import { currentPortfolio, unbilledBatches } from '../receivables';
 
 /** A seller who synced yesterday may simply not have started yet. */
 const DAYS_BEFORE_UNSYNCED = 2;
 
-const hasAny = async (sql: Sql, table: 'customers' | 'products' | 'prices' | 'routeStops', companyId: string) =>
+const DAYS_A_REFUSAL_SHOWS = 7;
+
+const hasAny = async (sql: Sql, table: 'customers' | 'products' | 'routeStops', companyId: string) =>
   (await sql.selectFrom(table).select('companyId').where('companyId', '=', companyId).limit(1).execute()).length > 0;
 
 const tallyOrders = async (sql: Sql, companyId: string, states: readonly OrderState[], date?: Day) => {
@@ -53,6 +66,7 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
   const working = sellers.filter((seller) => seller.disabled === 0);
   const workingCodes = new Set(working.map((seller) => seller.code));
   const portfolio = await currentPortfolio(sql, id);
+  const parked = await parkedAccounts(sql, id);
   const isUnsynced = (lastSyncAt: string | null) =>
     lastSyncAt === null || daysBetween(dayInZone(new Date(lastSyncAt), timeZone), today) >= DAYS_BEFORE_UNSYNCED;
 
@@ -60,7 +74,7 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     loaded: {
       customers: await hasAny(sql, 'customers', id),
       products: await hasAny(sql, 'products', id),
-      prices: await hasAny(sql, 'prices', id),
+      prices: await hasDefaultPrices(sql, company),
       sellers: sellers.length > 0,
       routes: await hasAny(sql, 'routeStops', id),
       portfolio: portfolio !== undefined,
@@ -70,6 +84,8 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     held: await tallyOrders(sql, id, ['held']),
     undeliveredBatches: (await countUndeliveredBatches(sql, id)).count,
     unbilledBatches: portfolio ? await unbilledBatches(sql, company, today) : [],
+    parked: { accounts: parked.length, total: sumOf(parked, ({ balance }) => balance) },
+    refusedImports: await standingRefusals(sql, id, addDays(today, -DAYS_A_REFUSAL_SHOWS)),
     portfolioAsOf: portfolio?.asOf ?? null,
     unsyncedSellers: working
       .filter((seller) => isUnsynced(seller.lastSyncAt))

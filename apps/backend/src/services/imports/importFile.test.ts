@@ -22,6 +22,8 @@ const TABLES = [
   'portfolios',
   'invoices',
   'reductions',
+  'companySellers',
+  'accountingNames',
 ] as const;
 
 const everythingIn = ({ backend }: World) =>
@@ -30,7 +32,12 @@ const everythingIn = ({ backend }: World) =>
 describe('with a whole company loaded', () => {
   const sample = generateCompany({ seed: 7, today: '2027-01-06', allowedProducts: 20 });
   const reasons = 'code,label,requires_note\nrain,"Rain, or ""hail""",yes';
-  const files: Record<ImportKind, string> = { ...filesOf(sample), reasons };
+  const files: Record<ImportKind, string> = {
+    ...filesOf(sample),
+    reasons,
+    sellers: 'code,name\nS01,First seller',
+    accounting_codes: 'customer,product,accounting_code\nC0001,,A-1\n,P0001,007',
+  };
   let world: World;
 
   beforeAll(async () => {

@@ -1,9 +1,9 @@
 import { type FileSettings, type ImportKind, type ImportResult, type OfficeCompany, progressOf } from '@sfr/contract';
-import { headingChoicesOf, readFile, UnreadableFile } from '@sfr/exchange';
+import { headingChoicesOf, readFile } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
-import { invalid, tooLarge } from '../../errors';
 
+import { asRefusal, loggingRefusal } from './logImport';
 import { rememberedMappings, rememberMapping } from './mappings';
 import { previewImport, runImport } from './runImport';
 import type { ImportOptions } from './types';
@@ -18,10 +18,8 @@ type FileImport = (
   options: FileImportOptions,
 ) => Promise<ImportResult>;
 
-const refuseUnreadable = (error: unknown): never => {
-  if (!(error instanceof UnreadableFile)) throw error;
-  throw error.isTooLarge ? tooLarge(error.why) : invalid(error.why);
-};
+/** Currencies whose unit is worth so little that nobody writes thousandths of it. */
+const SMALL_UNITS = ['ARS', 'CLP', 'COP', 'CRC', 'HUF', 'IDR', 'JPY', 'KRW', 'PYG', 'VND'];
 
 const readGiven = async (...[backend, company, kind, bytes, options]: Parameters<FileImport>) => {
   options.onProgress?.(progressOf({ code: 'import_opening' }));
@@ -29,16 +27,21 @@ const readGiven = async (...[backend, company, kind, bytes, options]: Parameters
   const table = await readFile(kind, bytes, {
     settings: options,
     remembered,
+    hasLargeAmounts: company.decimals === 0 || SMALL_UNITS.includes(company.currency),
     onProgress: (done, total) => options.onProgress?.(progressOf({ code: 'import_reading' }, done, total)),
-  }).catch(refuseUnreadable);
+  });
   return { given: { backend, company, kind, table, options }, remembered };
 };
 
 /** What importing the file would do. Problems in its rows are part of the answer, not thrown. */
-export const previewFile: FileImport = async (...call) => previewImport((await readGiven(...call)).given);
+export const previewFile: FileImport = async (...call) => {
+  const { given } = await readGiven(...call).catch((error: unknown) => {
+    throw asRefusal(error);
+  });
+  return previewImport(given);
+};
 
-/** Imports a CSV or XLSX file whole, or throws a refusal whose details are the result. */
-export const importFile: FileImport = async (...call) => {
+const readAndImport: FileImport = async (...call) => {
   const { given, remembered } = await readGiven(...call);
   const { company, kind, table, options } = given;
   const chosen = headingChoicesOf(options.map);
@@ -50,3 +53,7 @@ export const importFile: FileImport = async (...call) => {
     await rememberMapping(sql, { companyId: company.id, kind, signature }, choices);
   });
 };
+
+/** Imports a CSV or XLSX file whole, or throws a refusal whose details are the result. */
+export const importFile: FileImport = (backend, company, kind, bytes, options) =>
+  readAndImport(backend, company, kind, bytes, options).catch(loggingRefusal(backend, company, kind, options));

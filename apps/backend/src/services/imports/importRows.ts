@@ -3,6 +3,7 @@ import { readRecords } from '@sfr/exchange';
 
 import type { Backend } from '../../backend';
 
+import { loggingRefusal } from './logImport';
 import { runImport } from './runImport';
 import type { ImportOptions } from './types';
 
@@ -14,4 +15,6 @@ export const importRows = async (
   records: readonly Partial<MasterRecord>[],
   options: ImportOptions,
 ): Promise<ImportResult> =>
-  runImport({ backend, company, kind, options, table: await readRecords(kind, records, options) });
+  runImport({ backend, company, kind, options, table: await readRecords(kind, records, options) }).catch(
+    loggingRefusal(backend, company, kind, options),
+  );

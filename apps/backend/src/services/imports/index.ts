@@ -1,6 +1,9 @@
+export { accountingPackageOf, chooseAccountingPackage } from './accountingPackage';
 export { importFile, previewFile } from './importFile';
 export { importRows } from './importRows';
-export { listImports } from './listImports';
+export { listImports, standingRefusals } from './listImports';
+export { loggingRefusal } from './logImport';
+export { parkedAccounts } from './portfolio/parkedAccounts';
 export { checkedChoices, saveChoices } from './portfolio/accountChoices';
 export { undoPortfolio } from './portfolio/undoPortfolio';
 export { downloadRecords } from './records/downloadRecords';

@@ -1,6 +1,6 @@
 import { type ImportKind, type ImportResult, type OfficeCompany, progressOf } from '@sfr/contract';
 import type { Table } from '@sfr/exchange';
-import { inEnglish, type Message, plainText } from '@sfr/messages';
+import { inEnglish } from '@sfr/messages';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -21,8 +21,6 @@ export interface Import<Kind extends ImportKind> {
   options: ImportOptions;
 }
 
-const coded = (said: Message | string) => (typeof said === 'string' ? plainText(said) : said);
-
 const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind, table, options }: Import<Kind>) => {
   const { problems, notices } = table;
   const rows = table.rows.length + table.faultyRows.length;
@@ -35,7 +33,7 @@ const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind,
     today: companyToday(backend, company),
     now: backend.now().toISOString(),
     changes: new ChangeList(),
-    doubts: [],
+    doubts: table.doubts ?? [],
   };
 
   options.onProgress?.(progressOf({ code: 'import_comparing' }));
@@ -43,7 +41,7 @@ const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind,
   const planned = isUnreadable ? undefined : await PLANNERS[kind](planning, table);
   if (rows === 0 && !isUnreadable) notices.push({ code: 'import_no_rows' });
 
-  const [codedDoubts, codedNotices] = [planning.doubts.map(coded), planning.notices.map(coded)];
+  const { doubts: codedDoubts, notices: codedNotices } = planning;
   const result: ImportResult = {
     kind,
     rows,
@@ -55,6 +53,7 @@ const plan = async <Kind extends ImportKind>(sql: Sql, { backend, company, kind,
     notices: codedNotices.map((notice) => inEnglish(notice)),
     codedDoubts,
     codedNotices,
+    priceLists: planned?.priceLists ?? [],
     layout: table.layout ?? null,
     portfolio: planned?.portfolio ?? null,
   };

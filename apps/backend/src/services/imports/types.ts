@@ -15,9 +15,9 @@ import type { Sql } from '../../db/database';
 import type { ChangeList } from './planning/ChangeList';
 
 export interface ImportOptions extends ImportSettings {
-  /** Who imports, and from what, for the log. */
+  /** Who imports, and from what, for the log. A text is a file's name. */
   by: string;
-  source: string;
+  source: string | Message;
   dryRun?: boolean;
   accounts?: AccountChoice[];
   /** One record corrected by hand: the rest of its list stays, and it wins over a seller's unexported edit. */
@@ -34,14 +34,15 @@ export interface Planning {
   options: ImportOptions;
   problems: ProblemList;
   changes: ChangeList;
-  notices: (Message | string)[];
-  doubts: (Message | string)[];
+  notices: Message[];
+  doubts: Message[];
 }
 
 export interface Plan {
   /** Runs in the transaction that the plan was made in, and only when there is no problem. */
   write: (writeNumber: number) => Promise<void>;
   portfolio?: PortfolioImportSummary;
+  priceLists?: string[];
 }
 
 /** Compares a table with what is stored, without writing. */

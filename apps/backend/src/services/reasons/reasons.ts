@@ -53,7 +53,7 @@ const writeReasons = (
       company,
       kind: 'reasons',
       table,
-      options: { by, source: 'Reasons page' },
+      options: { by, source: { code: 'import_from_reasons_page' } },
     });
   });
 

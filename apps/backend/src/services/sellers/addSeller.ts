@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { type NewSeller, newSellerSchema } from '@sfr/contract';
-import { plainCode } from '@sfr/domain';
+import { type Day, type Instant, plainCode } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -64,6 +66,21 @@ export const addSeller = async (
     }
   });
   return { accessCode, oneTimeCode };
+};
+
+/** Adds a seller who cannot sign in until the office issues a one-time code. */
+export const enrolSeller = async (
+  sql: Sql,
+  { companyId, today, now }: { companyId: string; today: Day; now: Instant },
+  { code, name }: NewSeller,
+): Promise<void> => {
+  const sellerId = randomUUID();
+  await sql
+    .insertInto('accounts')
+    .values({ id: sellerId, kind: 'seller', login: plainCode(randomCode()), createdAt: now })
+    .execute();
+  await sql.insertInto('companySellers').values({ companyId, sellerId, code, name, disabled: 0 }).execute();
+  await startPlan(sql, { companyId, sellerCode: code, today });
 };
 
 /** Lets a seller of one company work for another too, with the same code and sign-in. */

@@ -74,6 +74,7 @@ const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUplo
     creditLimitCents: null,
     termsDays: 0,
     taxExempt: 0,
+    branch: '',
     status: 'active',
     sellerCode,
   } as const;

@@ -5,6 +5,7 @@ import { Loaded, Page, Stat, StatRow } from '../../components';
 import { useCompany, useFormats, useT, useToday } from '../../hooks';
 
 import { AttentionList } from './components/AttentionList';
+import { ImportWarnings } from './components/ImportWarnings';
 import { LastBackup } from './components/LastBackup';
 import { SetupList } from './components/SetupList';
 import { WaitingEdits } from './components/WaitingEdits';
@@ -20,6 +21,7 @@ export const HomePage = () => {
       <Loaded query={overview}>
         {(answer) => (
           <>
+            <ImportWarnings overview={answer} />
             <SetupList loaded={answer.loaded} />
             {answer.loaded.sellers && (
               <>

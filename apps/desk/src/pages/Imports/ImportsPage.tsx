@@ -1,21 +1,31 @@
+import { importsApi } from '@sfr/contract';
+
 import { Page } from '../../components';
-import { useCompany, useFilters } from '../../hooks';
+import { useCan, useCompany, useFilters, useT } from '../../hooks';
 
 import { Importer } from './components/Importer';
 import { ImportLog } from './components/ImportLog';
-import { isKind } from './kinds';
+import { KINDS } from './kinds';
+import { importWords } from './words';
 
 export const ImportsPage = () => {
-  const [filters, setFilters] = useFilters({ kind: 'customers' });
-  const kind = isKind(filters.kind) ? filters.kind : 'customers';
+  const t = useT();
+  const can = useCan();
   const company = useCompany();
+  const [filters, setFilters] = useFilters({ kind: 'customers' });
+  const kinds = KINDS.filter((kind) => can(importsApi.importFile, { kind }));
+  const kind = kinds.find((allowed) => allowed === filters.kind) ?? kinds[0];
 
   return (
-    <Page
-      title="Imports"
-      purpose="Load a CSV file or an Excel workbook. You see what it changes first, and it goes in whole or not at all."
-    >
-      <Importer key={`${company.id} ${kind}`} kind={kind} onKind={(next) => setFilters({ kind: next })} />
+    <Page title={t(importWords.title)} purpose={t(importWords.purpose)}>
+      {kind && (
+        <Importer
+          key={`${company.id} ${kind}`}
+          kind={kind}
+          kinds={kinds}
+          onKind={(next) => setFilters({ kind: next })}
+        />
+      )}
       <ImportLog />
     </Page>
   );

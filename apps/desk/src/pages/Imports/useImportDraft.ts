@@ -6,6 +6,7 @@ import {
   importResultSchema,
   importsApi,
 } from '@sfr/contract';
+import type { Coded, Message } from '@sfr/messages';
 import { useRef, useState } from 'react';
 
 import { failureOf, useOfficeJob } from '../../api';
@@ -19,11 +20,11 @@ export interface Draft {
   file: File;
   settings: DraftSettings;
   preview?: ImportResult;
-  failure?: string;
+  failure?: Coded;
   isReading?: boolean;
 }
 
-const TOO_LARGE = `The file is larger than ${IMPORT_LIMITS.fileBytes / 1024 / 1024} MB. Split it.`;
+const TOO_LARGE: Message = { code: 'file_too_large', params: { megabytes: IMPORT_LIMITS.fileBytes / 1024 / 1024 } };
 
 /** A chosen file on its way in: previewed again whenever a setting changes, and imported as it was last previewed. */
 export const useImportDraft = (kind: ImportKind) => {
@@ -46,7 +47,7 @@ export const useImportDraft = (kind: ImportKind) => {
     setDraft({ file, settings, preview, isReading: true });
     const outcome = await previewing.run(inputOf({ file, settings })).then(
       (result) => ({ preview: result }),
-      (error) => ({ failure: failureOf(error).message }),
+      (error) => ({ failure: failureOf(error).why }),
     );
     if (ownTurn === turn.current) setDraft({ file, settings, ...outcome });
   };
@@ -58,9 +59,9 @@ export const useImportDraft = (kind: ImportKind) => {
       setDraft(null);
     } catch (error) {
       // The data changed since the preview, or the server was lost. A refusal brings the new preview with it.
-      const { message, details } = failureOf(error);
+      const { why, details } = failureOf(error);
       const preview = importResultSchema.safeParse(details).data;
-      setDraft(preview ? { ...draft, preview } : { ...draft, failure: message });
+      setDraft(preview ? { ...draft, preview } : { ...draft, failure: why });
     }
   };
 

@@ -16,9 +16,32 @@ interface Block {
   documents: RawRow[];
 }
 
+export const isDebt = ({ status }: RawRow): boolean => status !== 'draft' && status !== 'void';
+
 const centsOf = ({ balance }: RawRow) => toCents(Number(balance ?? 0));
 
 const totalCentsOf = (documents: RawRow[]) => documents.reduce((cents, document) => cents + centsOf(document), 0);
+
+/** A report's totals may count its drafts, or not. */
+const addsUpTo = (documents: RawRow[], total: RawRow) =>
+  [documents, documents.filter(isDebt)].some((counted) => totalCentsOf(counted) === centsOf(total));
+
+/** A subtotal is right when it equals everything since some earlier break, which allows for groups within groups. */
+class RunningTotal {
+  private cents = 0;
+  private readonly breaks = new Set([0]);
+
+  constructor(private readonly counts: (document: RawRow) => boolean) {}
+
+  add(document: RawRow, startsGroup: boolean): void {
+    if (startsGroup) this.breaks.add(this.cents);
+    if (this.counts(document)) this.cents += centsOf(document);
+  }
+
+  bearsOut(subtotal: RawRow): boolean {
+    return this.breaks.has(this.cents - centsOf(subtotal));
+  }
+}
 
 const blocksOf = (entries: Entry[]): Block[] => {
   let block: Block = { opener: undefined, documents: [] };
@@ -46,60 +69,71 @@ const grandTotalOf = (blocks: Block[]): Entry | undefined => {
   return last === below[0] ? undefined : last;
 };
 
+/**
+ * A row with only a customer and a figure could be a debt that lacks its date. It is a subtotal when every customer's
+ * documents end with one.
+ */
+const closesEachCustomer = (blocks: Block[]): boolean =>
+  blocks.every(({ documents }, index) => {
+    const closer = blocks[index + 1]?.opener;
+    return documents.every(({ customer }) => closer?.role === 'sum' && closer.label === customer);
+  }) && blocks.flatMap(({ documents }) => documents).length > 1;
+
 /** A customer named on its first document only. Without a subtotal to close the group, a blank is just a blank. */
-const fillDown = (documents: RawRow[]) => {
-  const [first, ...rest] = documents;
-  if (rest.every(({ customer }) => customer === null)) for (const document of rest) document.customer = first?.customer;
+const fillDown = ([first, ...rest]: RawRow[]) => {
+  if (!first || rest.some(({ customer }) => customer !== null)) return;
+  for (const column of ['customer', 'tax_id', 'branch'].filter((name) => first[name])) {
+    for (const document of rest) document[column] ??= first[column];
+  }
 };
 
 /** Gives each document the customer of its group, and checks each total against the documents that it covers. */
-export const followGroups = (entries: Entry[]) => {
+export const followGroups = (entries: Entry[], hasBareSubtotals = false) => {
   const blocks = blocksOf(entries);
   const grandTotal = grandTotalOf(blocks);
+  const areRepeatsSubtotals = hasBareSubtotals || closesEachCustomer(blocks);
   const wrongSubtotals: ReportFacts['wrongSubtotals'] = [];
   const undated: RawRow[] = [];
 
-  // A subtotal is right when it equals everything since some earlier break, which allows for groups within groups.
-  const breaks = new Set([0]);
-  let running = 0;
+  const runningTotals = [new RunningTotal(isDebt), new RunningTotal(() => true)];
   let subtotalled = 0;
   let isEverythingSubtotalled = true;
   let above: RawRow[] = [];
   let groupAbove: string | undefined;
 
   const roleOf = ({ label, values }: Entry, below: RawRow[]) => {
-    const closesGroup = mentionsTotal(label) || label === '' || label === groupAbove;
-    if (closesGroup && breaks.has(running - centsOf(values))) return 'subtotal';
+    const isTotal = mentionsTotal(label) || label === '' || (areRepeatsSubtotals && label === above[0]?.customer);
+    if ((isTotal || label === groupAbove) && runningTotals.some((total) => total.bearsOut(values))) return 'subtotal';
     const opensGroup = label !== '' && below.length > 0 && below.every(({ customer }) => !customer);
-    if (opensGroup && totalCentsOf(below) === centsOf(values)) return 'heading';
-    return mentionsTotal(label) ? 'wrong subtotal' : 'document';
+    if (opensGroup && addsUpTo(below, values)) return 'heading';
+    return isTotal ? 'wrong subtotal' : 'document';
   };
 
   for (const { opener, documents } of blocks) {
     const role = opener?.role === 'sum' && opener !== grandTotal ? roleOf(opener, documents) : opener?.role;
     if (opener && (role === 'subtotal' || role === 'wrong subtotal')) {
       if (above.length > 0) subtotalled += centsOf(opener.values);
-      if (role === 'subtotal' && totalCentsOf(above) === centsOf(opener.values)) fillDown(above);
+      if (role === 'subtotal' && addsUpTo(above, opener.values)) fillDown(above);
       if (role === 'wrong subtotal')
         wrongSubtotals.push({ row: opener.values.row, stated: Number(opener.values.balance) });
     } else if (above.length > 0) isEverythingSubtotalled = false;
-    if (opener && role === 'document') undated.push(Object.assign(opener.values, { customer: opener.label || null }));
+    if (opener && role === 'document') undated.push(Object.assign(opener.values, { customer: opener.label }));
 
     const isGroup = (role === 'label' || role === 'heading') && documents.every(({ customer }) => !customer);
     let customer: RawRow['customer'];
     for (const document of documents) {
       if (isGroup) document.customer = opener?.label;
-      if (document.customer && document.customer !== customer) breaks.add(running);
+      const startsGroup = document === documents[0] || Boolean(document.customer && document.customer !== customer);
+      for (const total of runningTotals) total.add(document, startsGroup);
       customer = document.customer;
-      running += centsOf(document);
     }
-    if (documents.length > 0) breaks.add(running - totalCentsOf(documents));
     above = documents;
     groupAbove = isGroup ? opener?.label : undefined;
   }
 
-  const hasSubtotals = isEverythingSubtotalled && above.length === 0 && blocks.length > 1;
-  const totalOfSubtotals = hasSubtotals && subtotalled !== 0 ? fromCents(subtotalled) : null;
-  const total = grandTotal ? fromCents(centsOf(grandTotal.values)) : totalOfSubtotals;
-  return { undated, total, wrongSubtotals };
+  const hasSubtotals = isEverythingSubtotalled && above.length === 0 && subtotalled !== 0;
+  const stated = grandTotal ? centsOf(grandTotal.values) : hasSubtotals ? subtotalled : null;
+  const all = blocks.flatMap(({ documents }) => documents);
+  const total = stated === totalCentsOf(all) ? totalCentsOf(all.filter(isDebt)) : stated;
+  return { undated, total: total === null ? null : fromCents(total), wrongSubtotals };
 };

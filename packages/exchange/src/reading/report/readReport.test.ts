@@ -117,3 +117,60 @@ test('Spanish headings and titles', async () => {
   );
   expect(report).toMatchObject({ documents: ['900.100.200-1 1250000'], total: 1_250_000, asOf: '2027-01-03' });
 });
+
+describe('the day of the balances', () => {
+  const DOCUMENT = 'Acme,1,2026-11-01,100';
+
+  test.each([
+    'Aging Date: 12/31/2026',
+    '"As of December 31, 2026",,,Page 1',
+    'Printed 2027-01-04,,As at 31-Dec-26',
+    'Desde 1 de enero de 2026 hasta 31 de diciembre de 2026',
+    'Corte: diciembre de 2026',
+    '"Tienda 20 de Julio 2010",,Thursday 31 December 2026',
+  ])('is in "%s"', async (title) => expect((await read(title, FLAT, DOCUMENT)).asOf).toBe('2026-12-31'));
+
+  test('is otherwise the day of printing', async () =>
+    expect((await read(FLAT, DOCUMENT, 'Procesado en: Enero 04 2027 08:10')).asOf).toBe('2027-01-04'));
+
+  test.each([
+    ['As of 01/06/2027', 'dateOrder'],
+    ['As of period 12', 'asOf'],
+  ])('is asked for when the title says "%s"', async (title, setting) => {
+    expect((await read(title, FLAT, DOCUMENT)).problems).toMatchObject([{ row: 1, setting }]);
+    expect((await readText('portfolio', [title, FLAT, DOCUMENT], { asOf: '2027-01-06' })).problems).toEqual([]);
+  });
+});
+
+test.each([100, 130])('drafts and void documents are no debts, under a total of %d', async (total) => {
+  const lines = ['Acme,1,2026-11-01,100,Vencida', 'Acme,,2026-11-02,30,Borrador', 'Acme,3,2026-11-02,,ANULADA'];
+  const report = await read(`${FLAT},Estado`, ...lines, `Total Acme,,,${total},`, `Total,,,${total},`);
+  expect(report).toMatchObject({ documents: ['Acme 100'], total: 100, wrongSubtotals: [], problems: [] });
+});
+
+test('a status that is new to us counts, with a notice, and a yes answers its heading', async () => {
+  const { rows, notices } = await readText('portfolio', [`${FLAT},Status`, 'Acme,1,2026-11-01,100,Sin cancelar']);
+  expect([rows.length, notices[0].code]).toEqual([1, 'report_unknown_statuses']);
+  expect((await read(`${FLAT},Anulada`, 'A,1,2026-11-01,1,Sí', 'B,2,2026-11-01,2,No')).documents).toEqual(['B 2']);
+});
+
+test('subtotals may only repeat the customer, and totals may have no label', async () => {
+  const [acme, beta] = [['Acme,1,2026-11-01,100', 'Acme,2,2026-11-01,50'], ['Beta,3,2026-11-01,20']];
+  const expected = { documents: ['Acme 100', 'Acme 50', 'Beta 20'], total: 170, wrongSubtotals: [], problems: [] };
+  expect(await read(FLAT, ...acme, 'Acme,,,150', ...beta, 'Beta,,,20')).toMatchObject(expected);
+  expect(await read(FLAT, ...acme, ',,,150', ...beta, ',,,20', ',,,170', 'Percentage of total,,,1')).toMatchObject(
+    expected,
+  );
+});
+
+test('each customer may have headings of its own', async () => {
+  const report = await read('Open items', 'Acme', GROUPED, '1,2026-11-01,100', 'Beta', GROUPED, '2,2026-11-01,20');
+  expect(report.documents).toEqual(['Acme 100', 'Beta 20']);
+});
+
+test('numbers under an unknown heading raise a doubt, until the column is chosen or declined', async () => {
+  const lines = ['Customer,Days late,Beleg,Date,Balance', 'A,3,RE-1,2026-11-01,1', 'A,4,RE-2,2026-11-02,2'];
+  expect((await readText('portfolio', lines)).doubts).toMatchObject([{ params: { heading: 'Beleg' } }]);
+  for (const map of ['number=Beleg', 'number='])
+    expect((await readText('portfolio', lines, { map })).doubts).toEqual([]);
+});

@@ -3,6 +3,7 @@ import type { ImportKind } from '@sfr/contract';
 import { planPortfolio } from '../portfolio/planPortfolio';
 import type { Planner } from '../types';
 
+import { planAccountingCodes } from './planAccountingCodes';
 import { planAllowed } from './planAllowed';
 import { planCustomers } from './planCustomers';
 import { planHistory } from './planHistory';
@@ -10,6 +11,7 @@ import { planPrices } from './planPrices';
 import { planProducts } from './planProducts';
 import { planReasons } from './planReasons';
 import { planRoutes } from './planRoutes';
+import { planSellers } from './planSellers';
 import { planStock } from './planStock';
 
 export const PLANNERS: { [Kind in ImportKind]: Planner<Kind> } = {
@@ -22,4 +24,6 @@ export const PLANNERS: { [Kind in ImportKind]: Planner<Kind> } = {
   reasons: planReasons,
   portfolio: planPortfolio,
   history: planHistory,
+  sellers: planSellers,
+  accounting_codes: planAccountingCodes,
 };

@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { createWorld, type World } from '../../../../test/createWorld';
 import { importerOf } from '../../../../test/importing';
+import { changeCompany } from '../../companies';
+import { issueSellerCode } from '../../sellers';
 
 let world: World;
 let load: ReturnType<typeof importerOf>['load'];
@@ -173,5 +175,86 @@ test('a new reason goes last and counts as visited', async () => {
   expect(await records('reasons')).toMatchObject([
     ...before,
     { code: 'rain', requires_note: true, asks_follow_up: false, visited: true, active: true },
+  ]);
+});
+
+describe('codes as people type them', () => {
+  test('another letter case, or lost zeros, name the same record', async () => {
+    await load('customers', ['code,name,tax_id', '007,Bond,900100200-1']);
+    expect(await load('customers', ['code,name', 'c1,One', '7,Bond'])).toMatchObject({ added: 0, changed: 1 });
+    expect(await load('products', ['code,name', 'p1,One'])).toMatchObject({ added: 0, changed: 1 });
+    await load('history', ['order,customer,date,product,qty', 'A,c2,2026-12-01,p2,1', 'B,900.100.200,2026-12-01,P1,1']);
+    expect(await records('history')).toMatchObject([{ customer: 'C2', product: 'P2' }, { customer: '007' }]);
+  });
+
+  test('a list with no codes updates the customers that it names', async () => {
+    await load('customers', ['code,name,tax_id', 'C1,One,900100200-1']);
+    await load('customers', ['NIT,Nombre', '900.100.200,Uno', ',Tienda Nueva 1', ',Tienda Nueva 2']);
+    expect((await records('customers')).map(({ code, name }) => `${code} ${name}`)).toEqual([
+      'C1 Uno',
+      expect.stringMatching(/^C2 /),
+      'TIENDAN2 Tienda Nueva 2',
+      'TIENDANU Tienda Nueva 1',
+    ]);
+  });
+
+  test('a barcode loses its spaces and its ".0", and one that is shared gets a notice', async () => {
+    await load('products', ['code,name,barcode', 'P1,One,7 701234 000019']);
+    const { notices } = await load('products', ['code,name,barcode', 'P2,Two,7701234000019.0']);
+    expect(notices).toEqual([expect.stringContaining('7701234000019 (P1, P2)')]);
+  });
+});
+
+describe('price lists', () => {
+  const prices = async () =>
+    (await records('prices')).map(({ product, price_list, price }) => `${product} ${price_list} ${price}`);
+
+  test('prices that name no list go in the one that is given', async () => {
+    await load('prices', ['SKU,Price', 'P1,7'], { priceList: 'Trade' });
+    await load('products', ['code,name,price', 'P2,Two,8'], { priceList: 'trade' });
+    await load('prices', ['SKU,Price', 'P1,11.123456']);
+    expect(await prices()).toEqual(['P1 Trade 7', 'P1 default 11.1235', 'P2 Trade 8', 'P2 default 10']);
+  });
+
+  test('named lists alone do not tick Prices, until one is the default in any letter case', async () => {
+    world = await createWorld();
+    ({ load, records } = importerOf(world));
+    const desk = await world.desk();
+    const isTicked = async () => (await desk.get('/overview')).body.loaded.prices;
+    await load('products', ['code,name', 'P1,One']);
+
+    expect((await load('prices', ['product,price_list,price', 'P1,Retail,2'])).notices.join()).toContain(
+      '"No price": P1',
+    );
+    expect(await isTicked()).toBe(false);
+    expect(await changeCompany(world.backend, world.company, { defaultPriceListId: 'retail' })).toMatchObject({
+      defaultPriceListId: 'Retail',
+    });
+    expect(await isTicked()).toBe(true);
+  });
+
+  test('replacing a default list that is in use needs confirming', () =>
+    expect(load('prices', ['code,Trade,Retail', 'P1,1,2'], { priceList: 'Retail' })).rejects.toThrow(
+      /confirming[^]*Retail becomes/,
+    ));
+});
+
+test('imported sellers sign in once they are given a code, and a key needs more than the import scope', async () => {
+  await load('sellers', ['Código;Vendedor', '01;Primera ruta']);
+  expect(await load('sellers', ['code,name', '1,Renamed'])).toMatchObject({ added: 0, changed: 1 });
+  const { accessCode, oneTimeCode } = await issueSellerCode(world.backend, world.company, '01', 'provider');
+  await world.request.post('/auth/login').send({ accessCode, secret: oneTimeCode }).expect(200);
+
+  const key = await world.apiKey(world.company, ['import']);
+  for (const kind of ['sellers', 'accounting_codes']) await key.post(`/imports/${kind}`, { rows: [] }).expect(403);
+});
+
+test('accounting codes are set and cleared, and a shared one gets a notice', async () => {
+  const { notices } = await load('accounting_codes', ['Cliente;Código contable', 'C1;1305', 'c2;1305']);
+  expect(notices).toEqual([expect.stringContaining('1305 (C1, C2)')]);
+  await load('accounting_codes', ['customer,product,accounting_code', 'C2,,', ',P1,4135']);
+  expect(await records('accounting_codes')).toMatchObject([
+    { customer: 'C1', accounting_code: '1305' },
+    { product: 'P1', accounting_code: '4135' },
   ]);
 });

@@ -7,14 +7,16 @@ import { someOf } from '@sfr/exchange';
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { changePlans } from '../../visits';
-import { matchPriceLists, matchSellers } from '../planning/knownSpellings';
+import { customersByEarlierCode } from '../planning/createCustomerFinder';
+import { matchOwnCodes, matchPriceLists, matchSellers } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
-import { customersByCode, customersByEarlierCode } from '../planning/references';
+import { customersByCode } from '../planning/references';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
 
+import { giveCodes } from './giveCodes';
 import { planChangeOf } from './planRoutes';
 
 type Row = ImportRow<'customers'>;
@@ -42,6 +44,7 @@ const BLANKS = {
   shop_name: '',
   email: '',
   tax_id: '',
+  branch: '',
   contact: '',
   phone: '',
   address: '',
@@ -107,6 +110,7 @@ export const toCustomerRow = (
     code: customer.code,
     name: customer.name,
     taxId: customer.tax_id ?? '',
+    branch: customer.branch ?? '',
     contact: customer.contact ?? '',
     phone: customer.phone ?? '',
     address: customer.address ?? '',
@@ -129,6 +133,8 @@ export const toCustomerRow = (
 
 export const planCustomers: Planner<'customers'> = async (planning, table) => {
   const { sql, company, options, notices } = planning;
+  await giveCodes(planning, table.rows);
+  await matchOwnCodes(planning, 'customers', table.rows);
   await matchSellers(planning, table.rows);
   const unpriced = await matchPriceLists(planning, table.rows);
   if (unpriced.length > 0) notices.push({ code: 'import_unpriced_lists', params: { lists: someOf(unpriced) } });
@@ -156,6 +162,7 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
           ...CUSTOMER_EDITABLE_FIELDS,
           'creditLimitCents',
           'termsDays',
+          'branch',
           'taxExempt',
           'status',
           'sellerCode',

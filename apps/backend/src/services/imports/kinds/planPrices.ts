@@ -1,16 +1,18 @@
+import type { ImportRow } from '@sfr/contract';
 import { indexBy, priceWithoutTax, rateOfPercent, type UnitPrice } from '@sfr/domain';
 import { someOf } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { matchPriceLists } from '../planning/knownSpellings';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
 import { KEY_GAP } from '../planning/replaceLists';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectPrices } from '../records/selectRecords';
-import type { Planner, Planning } from '../types';
+import type { Plan, Planner, Planning } from '../types';
+
+import { type ListColumns, planLists } from './planLists';
 
 type Stored = Omit<RecordOf<typeof selectPrices>, 'fromQty'>;
 
@@ -27,8 +29,13 @@ const MERGING: Merging<Stored> = {
 };
 
 /** A price from the file as it is stored: without tax. */
-export const netPrice = ({ company, options }: Planning, price: UnitPrice, taxPct: number | null): UnitPrice =>
-  options.pricesIncludeTax ? priceWithoutTax(price, rateOfPercent(taxPct) ?? company.taxRate) : price;
+export const netPrice = (
+  { company, options }: Planning,
+  price: UnitPrice,
+  taxPct: number | null,
+  includesTax?: number | null,
+): UnitPrice =>
+  (includesTax ?? options.pricesIncludeTax) ? priceWithoutTax(price, rateOfPercent(taxPct) ?? company.taxRate) : price;
 
 /** A price from one unit on is the ordinary price, and no break. */
 export const breakQtyOf = ({ min_qty: minQty }: { min_qty?: number | null }): number | null =>
@@ -48,8 +55,8 @@ export const writePrices = async ({ sql, company }: Planning, prices: Stored[]):
   await insertRows(sql, 'priceBreaks', breaks, { key: [...key, 'minQty'], update: ['price'] });
 };
 
-const ownTaxes = async ({ sql, company, options }: Planning) => {
-  if (!options.pricesIncludeTax) return new Map<string, number | null>();
+const ownTaxes = async ({ sql, company, options }: Planning, rows: ImportRow<'prices'>[]) => {
+  if (!options.pricesIncludeTax && !rows.some((row) => row.includes_tax)) return new Map<string, number | null>();
   const products = await sql
     .selectFrom('products')
     .select(['code', 'taxPct'])
@@ -73,18 +80,18 @@ const noteIdleBreaks = ({ company, notices }: Planning, changed: Stored[], store
   if (products.length > 0) notices.push({ code: 'idle_price_breaks', params: { products: someOf(products) } });
 };
 
-export const planPrices: Planner<'prices'> = async (planning, table) => {
-  const { sql, company } = planning;
-  const products = await namedProducts(planning, table);
-  await matchPriceLists(planning, table.rows);
-  const taxPcts = await ownTaxes(planning);
-  const netRows = table.rows.map((row) => ({
-    ...row,
-    min_qty: breakQtyOf(row),
-    price: netPrice(planning, row.price, taxPcts.get(row.product) ?? null),
-  }));
-  const rows = await withoutRepeats(planning, netRows, keyOf);
-  const stored: Stored[] = await loadInSteps(products.keys(), (codes) =>
+/** Plans prices that are already without tax, from a prices file or from the list columns of a products file. */
+export const planNetPrices = async (
+  planning: Planning,
+  netRows: ImportRow<'prices'>[],
+  lists?: ListColumns,
+): Promise<Plan> => {
+  const { sql, company, notices } = planning;
+  const { named, defaultList, write } = await planLists(planning, netRows, lists);
+  for (const row of netRows) row.min_qty = breakQtyOf(row);
+  const rows = await withoutRepeats(planning, netRows as (Stored & { row: number })[], keyOf);
+  const products = new Set(netRows.map(({ product }) => product));
+  const stored: Stored[] = await loadInSteps(products, (codes) =>
     selectPrices(sql, company)
       .where(isAnyOf(sql, 'productCode', codes))
       .execute(),
@@ -92,5 +99,22 @@ export const planPrices: Planner<'prices'> = async (planning, table) => {
   const byKey = indexBy(stored, keyOf);
   const changed = changedOf(await mergeRows(planning, rows, byKey, MERGING));
   noteIdleBreaks(planning, changed, byKey);
-  return { write: () => writePrices(planning, changed) };
+
+  const unpriced = new Set(changed.map(({ product }) => product));
+  for (const price of stored.concat(changed)) if (price.price_list === defaultList) unpriced.delete(price.product);
+  if (unpriced.size > 0 && planning.problems.count === 0 && !lists?.hasDefaultPrices) {
+    notices.push({
+      code: 'import_no_default_price',
+      params: { count: unpriced.size, products: someOf([...unpriced]) },
+    });
+  }
+  return { priceLists: named, write: () => writePrices(planning, changed).then(write) };
+};
+
+export const planPrices: Planner<'prices'> = async (planning, table) => {
+  await namedProducts(planning, table);
+  const taxPcts = await ownTaxes(planning, table.rows);
+  for (const row of table.rows)
+    row.price = netPrice(planning, row.price, taxPcts.get(row.product) ?? null, row.includes_tax);
+  return planNetPrices(planning, table.rows);
 };

@@ -3,21 +3,26 @@ import { someOf } from '@sfr/exchange';
 
 import type { Planning } from '../types';
 
-/** Rewrites codes that differ from a known one only in case or accents. Gives the codes that are new. */
-const respell = <Column extends string>(
+import { looseCodeOf, nameKeyOf } from './createCustomerFinder';
+import { createRespeller } from './references';
+
+const keyOf = (code: string) => looseCodeOf(foldText(code));
+
+/** Rewrites codes that differ from a known one only in case, accents or leading zeros. Gives the codes that are new. */
+export const respell = <Column extends string>(
   rows: Partial<Record<Column, string | null>>[],
   column: Column,
   known: string[],
 ): string[] => {
   const spellings = new Map(known.map((code) => [code, code]));
-  const byKey = new Map(known.map((code) => [foldText(code), code]));
+  const byKey = new Map(known.map((code) => [keyOf(code), code]));
   const fresh: string[] = [];
 
   for (const row of rows) {
     const written = row[column];
     if (!written) continue;
     if (!spellings.has(written)) {
-      const key = foldText(written);
+      const key = keyOf(written);
       if (!byKey.has(key)) fresh.push(written);
       byKey.set(key, byKey.get(key) ?? written);
       spellings.set(written, byKey.get(key) ?? written);
@@ -50,4 +55,22 @@ export const matchPriceLists = async ({ sql, company }: Planning, rows: { price_
   respell(rows, 'price_list', [...(await listsIn('customers')), ...priced]);
   const named = new Set(rows.map((row) => row.price_list ?? company.defaultPriceListId));
   return [...named].filter((list) => !priced.has(list));
+};
+
+/**
+ * A row whose code differs from a stored one only in letter case is that record, not a second one. So is one that lost
+ * its leading zeros, if the name agrees. A file that has both spellings means two records.
+ */
+export const matchOwnCodes = async (
+  planning: Planning,
+  table: 'customers' | 'products',
+  rows: { code: string; name: string }[],
+) => {
+  const spellingsOf = await createRespeller(planning, table);
+  const inFile = new Set(rows.map(({ code }) => code));
+  for (const row of rows) {
+    const [only, another] = spellingsOf(row.code);
+    if (!only || another || inFile.has(only.code)) continue;
+    if (only.code.length === row.code.length || nameKeyOf(only.name) === nameKeyOf(row.name)) row.code = only.code;
+  }
 };

@@ -1,33 +1,24 @@
+import { groupBy } from '@sfr/domain';
+import { someOf } from '@sfr/exchange';
+
 import type { Sql } from '../../../db/database';
 import { isAnyOf } from '../../../db/isAnyOf';
 import type { Planning } from '../types';
 
+import { createCustomerFinder, customersByEarlierCode, looseCodeOf } from './createCustomerFinder';
 import { loadInSteps } from './loadInSteps';
 
-const CODES_LISTED = 10;
-
-interface Rows<Row> {
-  rows: Row[];
-  faultyRows: (Partial<Row> & { row: number })[];
+interface Naming {
+  row: number;
+  customer?: string | null;
+  branch?: string | null;
+  product?: string | null;
 }
 
-export const listed = (codes: string[]): string => {
-  const more = codes.length > CODES_LISTED ? ` and ${codes.length - CODES_LISTED} more` : '';
-  return codes.slice(0, CODES_LISTED).join(', ') + more;
-};
-
-/** Customers by the codes that they had before one was replaced or merged. */
-export const customersByEarlierCode = async (sql: Sql, companyId: string) => {
-  const earlier = await sql
-    .selectFrom('customerAliases as aliases')
-    .innerJoin('customers', (join) =>
-      join.onRef('customers.companyId', '=', 'aliases.companyId').onRef('customers.id', '=', 'aliases.customerId'),
-    )
-    .select(['aliases.code as alias', 'customers.id', 'customers.code'])
-    .where('aliases.companyId', '=', companyId)
-    .execute();
-  return new Map(earlier.map(({ alias, id, code }) => [alias, { id, code }]));
-};
+interface Rows {
+  rows: Naming[];
+  faultyRows: Naming[];
+}
 
 /** Finds the customers with these codes, now or earlier. */
 export const customersByCode = async (sql: Sql, companyId: string, codes: Iterable<string>) => {
@@ -44,42 +35,69 @@ export const customersByCode = async (sql: Sql, companyId: string, codes: Iterab
   return customers;
 };
 
-const check = async <
-  Column extends 'customer' | 'product',
-  Row extends Record<Column, string> & { row: number },
-  Known,
->(
-  { problems }: Planning,
-  { rows, faultyRows }: Rows<Row>,
-  column: Column,
-  lookUp: (codes: Set<string>) => Promise<Map<string, Known>>,
-): Promise<Map<string, Known>> => {
-  const all = faultyRows.concat(rows);
+const codesIn = (rows: Naming[], column: 'customer' | 'product'): Set<string> => {
   const codes = new Set<string>();
-  for (const row of all) if (row[column] !== undefined) codes.add(row[column]);
-
-  const known = await lookUp(codes);
-  for (const row of all) {
-    const value = row[column];
-    if (value === undefined || known.has(value)) continue;
-    problems.add({ row: row.row, column, value, why: { code: 'import_unknown_code', params: { column } } });
-  }
-  return known;
+  for (const { [column]: code } of rows) if (code) codes.add(code);
+  return codes;
 };
 
-/** The customers that the rows name. Each row that names none is a problem. */
-export const namedCustomers = <Row extends { row: number; customer: string }>(planning: Planning, table: Rows<Row>) =>
-  check(planning, table, 'customer', (codes) => customersByCode(planning.sql, planning.company.id, codes));
+/** The stored codes that a file's code can be another spelling of. */
+export const createRespeller = async ({ sql, company }: Planning, table: 'customers' | 'products') => {
+  const stored = await sql.selectFrom(table).select(['code', 'name']).where('companyId', '=', company.id).execute();
+  const byLooseCode = groupBy(stored, ({ code }) => looseCodeOf(code));
+  return (code: string) => byLooseCode.get(looseCodeOf(code)) ?? [];
+};
 
-/** The products that the rows name. Each row that names none is a problem. */
-export const namedProducts = <Row extends { row: number; product: string }>(planning: Planning, table: Rows<Row>) =>
-  check(planning, table, 'product', async (codes) => {
-    const { sql, company } = planning;
-    const products = await sql
-      .selectFrom('products')
-      .select('code')
-      .where('companyId', '=', company.id)
-      .where(isAnyOf(sql, 'code', codes))
-      .execute();
-    return new Map(products.map((product) => [product.code, product]));
-  });
+/** The customers that the rows name, by the code that each row is given. A row that names none, or several, is a problem. */
+export const namedCustomers = async ({ sql, company, problems }: Planning, { rows, faultyRows }: Rows) => {
+  const all = faultyRows.concat(rows);
+  const customers = await customersByCode(sql, company.id, codesIn(all, 'customer'));
+  const unsure = all.filter(({ customer, branch }) => customer && (branch || !customers.has(customer)));
+  if (unsure.length === 0) return customers;
+
+  const finder = await createCustomerFinder(sql, company.id);
+  for (const alike of groupBy(unsure, ({ customer, branch }) => JSON.stringify([customer, branch])).values()) {
+    const naming = { customer: alike[0]?.customer ?? '', branch: alike[0]?.branch };
+    const found = [finder.coded(naming) ?? finder.candidatesFor(naming)].flat();
+    const [only] = found.length === 1 ? found : [];
+    if (only) customers.set(only.code, only);
+    const why =
+      found.length === 0
+        ? ({ code: 'import_unknown_code', params: { column: 'customer' } } as const)
+        : ({ code: 'import_several_customers', params: { codes: someOf(found.map(({ code }) => code)) } } as const);
+    for (const row of alike) {
+      if (only) row.customer = only.code;
+      else problems.add({ row: row.row, column: 'customer', value: naming.customer, why });
+    }
+  }
+  return customers;
+};
+
+/** The codes of the products that the rows name, which each row is given as it is stored. One that names none is a problem. */
+export const namedProducts = async (planning: Planning, { rows, faultyRows }: Rows): Promise<Set<string>> => {
+  const { sql, company, problems } = planning;
+  const all = faultyRows.concat(rows);
+  const products = await sql
+    .selectFrom('products')
+    .select('code')
+    .where('companyId', '=', company.id)
+    .where(isAnyOf(sql, 'code', codesIn(all, 'product')))
+    .execute();
+  const codes = new Set(products.map(({ code }) => code));
+  const unknown = all.filter(({ product }) => product && !codes.has(product));
+  if (unknown.length === 0) return codes;
+
+  const spellingsOf = await createRespeller(planning, 'products');
+  for (const row of unknown) {
+    const [only, another] = spellingsOf(row.product ?? '');
+    if (only && !another) codes.add((row.product = only.code));
+    else
+      problems.add({
+        row: row.row,
+        column: 'product',
+        value: row.product,
+        why: { code: 'import_unknown_code', params: { column: 'product' } },
+      });
+  }
+  return codes;
+};

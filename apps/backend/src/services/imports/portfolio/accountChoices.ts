@@ -1,20 +1,14 @@
 import type { AccountChoice } from '@sfr/contract';
-import { foldText, indexBy } from '@sfr/domain';
+import { indexBy } from '@sfr/domain';
 
 import type { Sql } from '../../../db/database';
 import { insertRows } from '../../../db/insertRows';
 import type { Tables } from '../../../db/tables';
 import { invalid } from '../../../errors';
+import { nameKeyOf } from '../planning/createCustomerFinder';
 import { customersByCode } from '../planning/references';
 
 export type StoredChoice = Tables['portfolioAccounts'];
-
-/** Names are the same whatever their case, accents and punctuation. */
-export const accountKeyOf = (account: string): string =>
-  foldText(account)
-    .replace(/[.,'’"]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
 
 /** The choices as they are stored. A match must name a customer. */
 export const checkedChoices = async (
@@ -28,7 +22,7 @@ export const checkedChoices = async (
     if (action === 'match' && !customers.has(customer)) {
       throw invalid({ code: 'account_match_unknown', params: { account, customer } });
     }
-    return { companyId, accountKey: accountKeyOf(account), action, customerCode: action === 'match' ? customer : null };
+    return { companyId, accountKey: nameKeyOf(account), action, customerCode: action === 'match' ? customer : null };
   });
   return [...indexBy(rows, ({ accountKey }) => accountKey).values()];
 };

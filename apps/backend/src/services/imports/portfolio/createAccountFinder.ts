@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PortfolioAccount } from '@sfr/contract';
-import { groupBy, indexBy, LIMITS, taxIdKey } from '@sfr/domain';
+import { indexBy, LIMITS } from '@sfr/domain';
 
-import { customersByEarlierCode } from '../planning/references';
+import { withBranch } from '../kinds/giveCodes';
+import { bareTaxIdOf, createCustomerFinder, nameKeyOf, type Naming } from '../planning/createCustomerFinder';
 import type { Planning } from '../types';
 
-import { accountKeyOf, type StoredChoice, storedChoices } from './accountChoices';
+import { type StoredChoice, storedChoices } from './accountChoices';
 
 export interface AccountCustomer {
   id: string;
@@ -20,69 +21,49 @@ export interface Placement {
   customers: AccountCustomer[];
 }
 
-/** "007 - Café Peña" and "Café Peña (007)". */
-const CODE_AND_NAME = [/^(?<code>\S+)\s+(?:[-–:]\s+)?(?<name>.+)$/, /^(?<name>.+) \((?<code>[^()]+)\)$/];
-
-const once = <Value>(make: () => Value) => {
-  let value: Value | undefined;
-  return () => (value ??= make());
-};
-
 /**
  * Finds the customer behind a report's account: by code, by the office's earlier match, then by tax ID or name. An
  * account that was ignored counts again once a customer answers to it, so that no debt stays hidden.
  */
-export const createAccountFinder = async ({ sql, company }: Planning, chosenNow: StoredChoice[]) => {
-  const customers = await sql
-    .selectFrom('customers')
-    .select(['id', 'code', 'name', 'taxId'])
-    .where('companyId', '=', company.id)
-    .orderBy('code')
-    .execute();
-  const byCode = indexBy(customers, ({ code }) => code);
-  const earlier = await customersByEarlierCode(sql, company.id);
-  const withCode = (code: string) => byCode.get(code) ?? byCode.get(earlier.get(code)?.code ?? '');
-  const byTaxId = once(() => groupBy(customers, ({ taxId }) => taxIdKey(taxId)));
-  const byName = once(() => groupBy(customers, ({ name }) => accountKeyOf(name)));
-  const byLooseCode = once(() => groupBy(customers, ({ code }) => code.toLowerCase()));
-
+export const createAccountFinder = async ({ sql, company, options }: Planning, chosenNow: StoredChoice[]) => {
+  const { withCode, coded, candidatesFor } = await createCustomerFinder(sql, company.id);
   const choices = indexBy([...(await storedChoices(sql, company.id)), ...chosenNow], ({ accountKey }) => accountKey);
-  const created = new Map<string, AccountCustomer>();
+  const created = new Map<string, AccountCustomer & { tax_id: string; branch: string }>();
+  const createdCodes = new Set<string>();
 
-  const candidatesFor = (account: string): AccountCustomer[] => {
-    const withBoth = CODE_AND_NAME.flatMap((pattern) => {
-      const { code = '', name = '' } = pattern.exec(account)?.groups ?? {};
-      const customer = withCode(code);
-      return customer && accountKeyOf(customer.name) === accountKeyOf(name) ? [customer] : [];
-    });
-    const withTaxId = taxIdKey(account) === '' ? [] : (byTaxId().get(taxIdKey(account)) ?? []);
-    const withName = byName().get(accountKeyOf(account)) ?? [];
-    return [...new Set([...withTaxId, ...withName, ...withBoth, ...(byLooseCode().get(account.toLowerCase()) ?? [])])];
-  };
-
-  /** A new customer's code is the account as accounting writes it, so the next import finds it. */
-  const createFor = (account: string): AccountCustomer => {
-    const existing = created.get(accountKeyOf(account));
+  /** A new customer keeps what accounting calls it, so that the next import finds it. */
+  const createFor = (account: string, { customer: name, tax_id, branch }: Naming): AccountCustomer => {
+    const existing = created.get(nameKeyOf(account));
     if (existing) return existing;
     const id = randomUUID();
-    const customer = { id, code: account.length <= LIMITS.codeLength ? account : id, name: account };
-    created.set(accountKeyOf(account), customer);
+    const wanted = tax_id ? withBranch(bareTaxIdOf(tax_id).toUpperCase(), branch) : account;
+    const code = wanted.length > LIMITS.codeLength || withCode(wanted) || createdCodes.has(wanted) ? id : wanted;
+    const customer = { id, code, name, tax_id: tax_id ?? '', branch: branch ?? '' };
+    created.set(nameKeyOf(account), customer);
+    createdCodes.add(code);
     return customer;
   };
 
-  const place = (account: string): Placement => {
-    const coded = withCode(account);
-    if (coded) return { state: 'found', customers: [coded] };
+  const place = (account: string, naming: Naming): Placement => {
+    const sure = coded(naming);
+    if (sure) return { state: 'found', customers: [sure] };
 
-    const choice = choices.get(accountKeyOf(account));
+    const choice = choices.get(nameKeyOf(account));
     const matched = choice?.action === 'match' ? withCode(choice.customerCode ?? '') : undefined;
     if (matched) return { state: 'match', customers: [matched] };
 
-    const candidates = candidatesFor(account);
+    const candidates = candidatesFor(naming);
     if (candidates.length === 1) return { state: 'found', customers: candidates };
     if (choice?.action === 'ignore') return { state: 'ignore', customers: [] };
-    if (choice?.action === 'create') return { state: 'create', customers: [createFor(account)] };
-    return { state: candidates.length === 0 ? 'unknown' : 'ambiguous', customers: candidates };
+    if (choice?.action === 'create') {
+      const madeBefore = withCode(account);
+      return madeBefore
+        ? { state: 'found', customers: [madeBefore] }
+        : { state: 'create', customers: [createFor(account, naming)] };
+    }
+    // An ambiguous account is some customer's debt, which parking would hide from its seller.
+    if (candidates.length > 1) return { state: 'ambiguous', customers: candidates };
+    return { state: options.parkUnknown ? 'parked' : 'unknown', customers: [] };
   };
 
   return { place, created };

@@ -3,10 +3,10 @@ import { type DocumentKind, groupBy, sumOf } from '@sfr/domain';
 import { forEachPaced, someOf, type Table } from '@sfr/exchange';
 import type { Message } from '@sfr/messages';
 
+import { branchKeyOf, nameKeyOf, type Naming } from '../planning/createCustomerFinder';
 import type { RecordOf, selectPortfolio } from '../records/selectRecords';
 import type { Planning } from '../types';
 
-import { accountKeyOf } from './accountChoices';
 import type { Placement } from './createAccountFinder';
 
 export type Document = Omit<RecordOf<typeof selectPortfolio>, 'as_of' | 'line'>;
@@ -42,19 +42,34 @@ const documentOf = (row: Row, kind: DocumentKind, customer: { id: string; code: 
   order: row.order ?? null,
 });
 
-/** Gives each row its customer. A row that has none is a problem, unless its account is ignored. */
+/** What a row's account is called: its customer, with the branch or tax ID that tells it from another of that name. */
+const accountNamerOf = (rows: Partial<Row>[]) => {
+  const taxIds = new Map<string | undefined, string>();
+  const namesakes = new Set<string | undefined>();
+  for (const { customer, tax_id: taxId } of rows) {
+    if (taxId && (taxIds.get(customer) ?? taxId) !== taxId) namesakes.add(customer);
+    if (taxId) taxIds.set(customer, taxId);
+  }
+  return ({ customer = '', tax_id: taxId, branch }: Partial<Row>): string => {
+    const named = namesakes.has(customer) && taxId ? `${customer} (${taxId})` : customer;
+    return named && branch && branchKeyOf(branch) !== '' ? `${named} / ${branch}` : named;
+  };
+};
+
+/** Gives each row its customer. A row that has none is a problem, unless its account is ignored or parked. */
 export const placeDocuments = async (
   { problems }: Planning,
   { rows, faultyRows }: Table<'portfolio'>,
-  place: (account: string) => Placement,
+  place: (account: string, naming: Naming) => Placement,
 ) => {
-  const byAccount = groupBy(faultyRows.concat(rows), ({ customer }) => customer ?? '');
+  const accountOf = accountNamerOf(faultyRows.concat(rows));
+  const byAccount = groupBy(faultyRows.concat(rows), accountOf);
   byAccount.delete('');
   const placements = new Map<string, Placement>();
   const accounts: PortfolioAccount[] = [];
 
   await forEachPaced(byAccount, ([account, documents]) => {
-    const placement = place(account);
+    const placement = place(account, { customer: account, ...documents[0] });
     const { state, customers } = placement;
     const why = problemWith(placement);
     if (why === undefined) placements.set(account, placement);
@@ -75,7 +90,7 @@ export const placeDocuments = async (
   const setAside: Document[] = [];
   const areCreditsUnsigned = hasUnsignedCredits(rows);
   await forEachPaced(rows, (row) => {
-    const placement = placements.get(row.customer);
+    const placement = placements.get(accountOf(row));
     const customer = placement?.customers[0];
     if (!row.issue_date && !row.due_date && placement?.state !== 'ignore') {
       problems.add({ row: row.row, column: 'issue_date', value: '', why: { code: 'document_needs_date' } });
@@ -88,7 +103,7 @@ export const placeDocuments = async (
   const customerIds = new Map<string, string>();
   for (const [account, { customers }] of placements) {
     for (const { id, code, name } of customers)
-      for (const key of [name, code, account]) customerIds.set(accountKeyOf(key), id);
+      for (const key of [name, code, account]) customerIds.set(nameKeyOf(key), id);
   }
-  return { documents, setAside, accounts, customerIdOf: (account: string) => customerIds.get(accountKeyOf(account)) };
+  return { documents, setAside, accounts, customerIdOf: (account: string) => customerIds.get(nameKeyOf(account)) };
 };

@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { type Day, groupBy, sumOf } from '@sfr/domain';
+import type { PortfolioAccount } from '@sfr/contract';
+import { type Day, sumOf } from '@sfr/domain';
 import { someOf, type Table } from '@sfr/exchange';
 import type { Message } from '@sfr/messages';
 
@@ -16,6 +17,7 @@ import type { Planner, Planning } from '../types';
 
 import { checkedChoices, saveChoices } from './accountChoices';
 import { compareBooks } from './compareBooks';
+import { countedRows } from './countedRows';
 import { createAccountFinder } from './createAccountFinder';
 import { doubtsAbout } from './doubtsAbout';
 import { type Document, placeDocuments } from './placeDocuments';
@@ -35,6 +37,11 @@ const REPLACING: Replacing<Document> = {
 };
 
 const totalOf = (documents: { balance?: number }[]) => sumOf(documents, ({ balance }) => balance ?? 0);
+
+const withBalances = (accounts: PortfolioAccount[]) =>
+  someOf(
+    accounts.map(({ account, balance }): Message => ({ code: 'account_with_balance', params: { account, balance } })),
+  );
 
 const loadCurrentDocuments = async ({ sql, company }: Planning): Promise<Document[]> => {
   const documents: Document[] = [];
@@ -59,21 +66,12 @@ const asOfDay = ({ options, today, notices }: Planning, { rows, report }: Table<
   return asOf;
 };
 
-/** A list with a row for each invoice line repeats the invoice's balance, and would multiply the debt. */
-const repeatNotices = (documents: Document[]): Message[] => {
-  const numbered = documents.filter(({ number }) => number !== '');
-  const repeated = [...groupBy(numbered, REPLACING.keyOf).values()].flatMap(([first, second]) =>
-    first && first.balance === second?.balance ? subjectOf(first) : [],
-  );
-  if (repeated.length === 0) return [];
-  return [{ code: 'portfolio_rows_repeat', params: { count: repeated.length, documents: someOf(repeated) } }];
-};
-
 export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   const { sql, company, options, problems, notices, doubts } = planning;
   const choices = await checkedChoices(sql, company.id, options.accounts ?? []);
   const { place, created } = await createAccountFinder(planning, choices);
-  const placed = await placeDocuments(planning, table, place);
+  const counted = countedRows(planning, table);
+  const placed = await placeDocuments(planning, { ...table, rows: counted.rows }, place);
   const documents = placed.documents.filter(({ balance }) => balance !== 0);
 
   const current = await currentPortfolio(sql, company.id);
@@ -87,23 +85,24 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
   const seenBatch = Math.max(postedThrough ?? 0, current?.seenBatch ?? 0);
   const billing = await planBilling(planning, { asOf, invoices, postedThrough, customerIdOf: placed.customerIdOf });
   const ignored = placed.accounts.filter(({ state }) => state === 'ignore');
+  const parked = placed.accounts.filter(({ state }) => state === 'parked');
   const summary = {
     asOf,
     throughBatch: seenBatch,
     billing: billing.summary,
-    totalRead: totalOf(table.faultyRows.concat(table.rows)),
+    totalRead: totalOf(table.faultyRows.concat(counted.rows)),
     fileTotal: table.report?.total ?? null,
     ignored: totalOf(ignored),
+    parked: totalOf(parked),
+    repeated: counted.repeated,
     total: totalOf(documents),
     previousTotal: current ? totalOf(currentDocuments) : null,
     accounts: placed.accounts,
   };
 
-  if (ignored.length > 0) {
-    const accounts = someOf(ignored.map(({ account, balance }) => `${account} (${balance.toFixed(2)})`));
-    notices.push({ code: 'portfolio_ignored', params: { accounts } });
-  }
-  if (summary.fileTotal === null && lists.size > 0) notices.push(...repeatNotices(documents));
+  if (ignored.length > 0) notices.push({ code: 'portfolio_ignored', params: { accounts: withBalances(ignored) } });
+  if (parked.length > 0) notices.push({ code: 'portfolio_parked', params: { accounts: withBalances(parked) } });
+  if (lists.size > 0) doubts.push(...counted.doubts);
   // With rows unread or unplaced, the totals and counts would raise false doubts.
   if (problems.count === 0) {
     const compared = current && { asOf: current.asOf, documents: currentDocuments };
@@ -112,10 +111,15 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
 
   const write = async (writeNumber: number) => {
     await saveChoices(sql, choices);
-    if (isSameBooks && seenBatch === current.seenBatch && !billing.isChanged) return;
+    const parkedJson = parked.length > 0 ? JSON.stringify(parked) : null;
+    if (isSameBooks && parkedJson === current.parked && seenBatch === current.seenBatch && !billing.isChanged) return;
     const customers = [...created.values()].map((customer) => toCustomerRow(planning, writeNumber, customer));
     await insertRows(sql, 'customers', customers);
-    await writePortfolio(planning, { asOf, seenBatch, documents, current, reductions }, writeNumber);
+    await writePortfolio(
+      planning,
+      { asOf, seenBatch, documents, current, reductions, parked: parkedJson },
+      writeNumber,
+    );
     await billing.write(writeNumber);
     const shown = {
       creditsOf,

@@ -21,14 +21,21 @@ const undo = () => world.sfr('undo-portfolio', '--company', 'acme');
 const ageing = async (asOf: string) =>
   (await world.sfr('report', 'ageing', '--company', 'acme', '--as-of', asOf, '--json')).json.totals;
 
-test('an invoice repeated on each of its lines is pointed out, and instalments are not', async () => {
-  const { notices } = await load([
-    '007,A,2026-11-01,50',
-    '007,A,2026-11-01,50',
-    '007,B,2026-11-01,9',
-    '007,B,2026-12-01,9',
-  ]);
-  expect(notices).toEqual([expect.stringContaining('for 1 document: A of 007.')]);
+test('an invoice repeated on each of its lines needs confirming, whatever the total says', async () => {
+  const lines = ['007,A,2026-11-01,50', '007,A,2026-11-01,50', '007,B,2026-11-01,9', '007,B,2026-12-01,9'];
+  await expect(load([...lines, 'Total,,,118'])).rejects.toThrow('for 1 document: A of 007.');
+  await load(lines, { repeats: 'once' });
+  expect(await owed()).toEqual(['007 50', '007 9', '007 9']);
+});
+
+test.each([
+  [HEADINGS, 'C2,1,2027-01-01,$5.00', 'C2,2,2027-01-01,€5.00'],
+  [HEADINGS, 'C2,1,2027-01-01,5.00', 'C2,2,2027-01-01,5.00 EUR'],
+  ['customer,due_date,Balance (EUR)', 'C2,2027-01-01,5'],
+  [`${HEADINGS},Moneda`, 'C2,1,2027-01-01,5,$', 'C2,2,2027-01-01,5,Euros'],
+])('a balance in another currency is refused: %s', async (...lines) => {
+  const { details } = await importer.load('portfolio', lines).catch((refusal) => refusal);
+  expect(details.problems).toMatchObject([{ row: lines.length, why: { params: { currency: 'EUR', ours: 'USD' } } }]);
 });
 
 test('the command says which headings it did not read', async () => {
@@ -70,7 +77,9 @@ test('ambiguous dates are refused until their order is given', async () => {
 });
 
 test('instalments stay apart, settled documents go, and a document needs a date', async () => {
-  await load(['C2,1,2027-01-01,10', 'C2,1,2027-02-01,10', 'C2,1,2027-02-01,10', 'C2,2,2027-01-01,0']);
+  await load(['C2,1,2027-01-01,10', 'C2,1,2027-02-01,10', 'C2,1,2027-02-01,10', 'C2,2,2027-01-01,0'], {
+    repeats: 'each',
+  });
   expect(await owed()).toEqual(['C2 10', 'C2 10', 'C2 10']);
   await expect(load(['C2,1,2027-01-01,10', 'C2,2,,10'])).rejects.toThrow(/Row 3.*Give an issue date or a due date/);
 });
@@ -93,6 +102,58 @@ describe('accounts', () => {
     expect(exitCode).toBe(1);
     expect(stderr).toMatch(/Row 3, customer, "Total Foods": This could be any of C2, C4[^]*Row 4[^]*--match/);
     expect(await owed()).toEqual(['C2 1']);
+  });
+
+  test('go by tax ID before name, and each branch keeps its own debts', async () => {
+    await importer.load('customers', ['code,name,tax_id,branch', 'N0,Chain,800200300-4,0', 'N1,Chain,800200300-4,1']);
+    const file = (...lines) => ['NIT,Sucursal,Cliente,Vence,Saldo', ...lines.map((line) => `${line},2027-01-01,1`)];
+    await importer.load('portfolio', file('900.100.200,,Total Foods', '800200300,01,Chain', '800.200.300-4,0,Chain'));
+    expect(await owed()).toEqual(['007 1', 'N1 1', 'N0 1']);
+
+    const refusal = await importer
+      .load('portfolio', file('800200300,2,Chain', '800200300,,Chain', '555666777,,Total Foods'))
+      .catch((error) => error);
+    expect(refusal.details.portfolio.accounts.map(({ account, state }) => `${account}: ${state}`)).toEqual([
+      'Chain / 2: unknown',
+      'Chain: ambiguous',
+      'Total Foods: unknown',
+    ]);
+
+    const withNew = file('800200300,2,Chain', '800200300,1,Chain');
+    await importer.load('portfolio', withNew, { accounts: [{ account: 'Chain / 2', action: 'create' }] });
+    expect(await importer.load('portfolio', withNew)).toMatchObject({ added: 0 });
+    expect(await owed()).toEqual(['800200300-2 1', 'N1 1']);
+  });
+
+  test('can be parked, and stay on Home until they are settled', async () => {
+    const desk = await world.desk();
+    const home = async () => (await desk.get('/overview')).body;
+    const lines = ['C2,1,2027-01-01,1', 'Newcomer,2,2027-01-01,20', 'Staff loans,3,2027-01-01,4.5'];
+
+    await sfrImport(lines, '--dry-run');
+    expect((await home()).refusedImports).toEqual([]);
+    await sfrImport(lines);
+    const refused = { kind: 'portfolio', source: 'import.csv', refusal: expect.anything(), canUndo: false };
+    expect((await home()).refusedImports).toMatchObject([refused]);
+
+    expect(await sfrImport(lines, '--park-unknown')).toMatchObject({
+      exitCode: 0,
+      stderr: expect.stringContaining('Newcomer (20.00)'),
+    });
+    expect(await owed()).toEqual(['C2 1']);
+    expect(await home()).toMatchObject({ refusedImports: [], parked: { accounts: 2, total: 24.5 } });
+    expect((await desk.get('/imports')).body.rows.slice(0, 2)).toMatchObject([{ refusal: null }, refused]);
+
+    const accounts = [
+      { account: 'Staff loans', action: 'ignore' },
+      { account: 'Newcomer', action: 'match', customer: 'C3' },
+    ];
+    await desk.put('/portfolio-accounts', { accounts }).expect(204);
+    expect((await home()).parked).toEqual({ accounts: 1, total: 20 });
+    await sfrImport(lines, '--park-unknown');
+    expect((await home()).parked).toEqual({ accounts: 0, total: 0 });
+    await undo();
+    expect((await home()).parked).toEqual({ accounts: 1, total: 20 });
   });
 
   test('can be matched, created or ignored, and the choice is remembered', async () => {

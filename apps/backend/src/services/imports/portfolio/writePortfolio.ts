@@ -13,6 +13,8 @@ export interface Replacement {
   documents: Document[];
   current: Portfolio | undefined;
   reductions: Reduction[];
+  /** JSON. */
+  parked: string | null;
 }
 
 /** Stores the documents beside the current ones and makes them current. */
@@ -22,14 +24,23 @@ export const writePortfolio = async (
   writeNumber: number,
 ): Promise<void> => {
   const { sql, company, today, now } = planning;
-  const { asOf, seenBatch, documents, current } = replacement;
+  const { asOf, seenBatch, documents, current, parked } = replacement;
   const companyId = company.id;
   const portfolioId = String(writeNumber);
 
   if (current) await prunePortfolios(sql, current, today);
   await sql
     .insertInto('portfolios')
-    .values({ companyId, id: portfolioId, asOf, seenBatch, previousId: current?.id, importedAt: now, writeNumber })
+    .values({
+      companyId,
+      id: portfolioId,
+      asOf,
+      seenBatch,
+      parked,
+      previousId: current?.id,
+      importedAt: now,
+      writeNumber,
+    })
     .execute();
   const invoices = documents.map((document, index) => ({
     companyId,

@@ -2,7 +2,7 @@ import type { MasterRecord } from '@sfr/contract';
 import { groupBy, taxIdKey } from '@sfr/domain';
 
 import type { Sql } from '../../../db/database';
-import { accountKeyOf } from '../portfolio/accountChoices';
+import { nameKeyOf } from '../planning/createCustomerFinder';
 
 const DUPLICATES_SHOWN = 3;
 
@@ -11,7 +11,7 @@ const PHONE_DIGITS = 7;
 
 const LIKENESSES = [
   { column: 'tax_id', label: 'tax ID', keyOf: taxIdKey },
-  { column: 'name', label: 'name', keyOf: accountKeyOf },
+  { column: 'name', label: 'name', keyOf: nameKeyOf },
   { column: 'phone', label: 'phone', keyOf: (phone: string) => phone.replace(/\D/g, '').slice(-PHONE_DIGITS) },
 ] as const;
 

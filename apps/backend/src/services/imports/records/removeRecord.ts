@@ -68,12 +68,12 @@ export const removeRecord = (
     const today = companyToday(backend, company);
     const removing = { sql, companyId: company.id, today, writeNumber, now: backend.now().toISOString(), by };
     const { numDeletedRows } = await REMOVERS[kind](removing, record);
-    if (numDeletedRows === 0n) throw notFound('There is no such record. It may have been removed already.');
+    if (numDeletedRows === 0n) throw notFound({ code: 'record_already_removed' });
     await logImport(backend, sql, {
       companyId: company.id,
       writeNumber,
       kind,
-      source: 'Removed by hand',
+      source: { code: 'import_removed_by_hand' },
       importedBy: by,
       rows: 1,
       added: 0,

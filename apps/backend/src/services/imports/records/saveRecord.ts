@@ -56,7 +56,7 @@ export const saveRecord = (
 ): Promise<ImportResult> =>
   backend.db.write(company.id, async (sql, writeNumber) => {
     const importRow = async (row: Partial<MasterRecord>) => {
-      const options = { by, source: 'Edited by hand', isCorrection: true };
+      const options = { by, source: { code: 'import_by_hand' }, isCorrection: true } as const;
       const table = await readRecords(kind, [row], {});
       return importWithin(sql, writeNumber, { backend, company, kind, table, options });
     };

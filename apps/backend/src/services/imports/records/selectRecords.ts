@@ -11,7 +11,7 @@ export const selectCustomers = (sql: Sql, company: OfficeCompany) =>
   sql
     .selectFrom('customers')
     .select(['code', 'name', 'taxId as tax_id', 'contact', 'phone', 'address', 'area', 'priceListId as price_list'])
-    .select(['shopName as shop_name', 'email', 'status'])
+    .select(['shopName as shop_name', 'email', 'status', 'branch'])
     .select(amountOf('creditLimitCents').as('credit_limit'))
     .select([
       'termsDays as terms_days',
@@ -109,6 +109,29 @@ export const selectHistory = (sql: Sql, company: OfficeCompany) =>
     .select(['unitPrice as unit_price', 'discountPct as discount_pct', 'line', 'customerId'])
     .where('lines.companyId', '=', company.id);
 
+export const selectSellers = (sql: Sql, company: OfficeCompany) =>
+  sql.selectFrom('companySellers').select(['code', 'name']).where('companyId', '=', company.id);
+
+export const selectAccountingCodes = (sql: Sql, company: OfficeCompany) =>
+  sql
+    .selectFrom('accountingNames as names')
+    .leftJoin('customers', (join) =>
+      join
+        .onRef('customers.companyId', '=', 'names.companyId')
+        .onRef('customers.id', '=', 'names.id')
+        .on('kind', '=', 'customer'),
+    )
+    .select([
+      'kind',
+      'names.id',
+      'customers.code as customer',
+      'names.code as accounting_code',
+      'names.name as accounting_name',
+    ])
+    .select(fragment<string | null>`case when kind = 'product' then names.id end`.as('product'))
+    .where('names.companyId', '=', company.id)
+    .where('kind', 'in', ['customer', 'product']);
+
 export const RECORD_SOURCES = {
   customers: { select: selectCustomers, orderBy: ['code'] },
   products: { select: selectProducts, orderBy: ['code'] },
@@ -119,6 +142,8 @@ export const RECORD_SOURCES = {
   reasons: { select: selectReasons, orderBy: ['position', 'code'] },
   portfolio: { select: selectPortfolio, orderBy: ['line'] },
   history: { select: selectHistory, orderBy: ['order', 'line'] },
+  sellers: { select: selectSellers, orderBy: ['code'] },
+  accounting_codes: { select: selectAccountingCodes, orderBy: ['kind', 'customer', 'product'] },
 } satisfies Record<ImportKind, object>;
 
 export type RecordOf<Select extends (...args: never[]) => { execute: () => Promise<unknown[]> }> = Awaited<

@@ -3,28 +3,25 @@ import { type AccountChoice, importsApi, type PortfolioAccount } from '@sfr/cont
 import { useState } from 'react';
 import * as yup from 'yup';
 
-import { useOfficeAction } from '../../../api';
+import { useOfficeAction, useOfficeQuery } from '../../../api';
 import { DataTable, FormDialog, Section, useColumns } from '../../../components';
-import { useNotify } from '../../../hooks';
+import { useNotify, useT } from '../../../hooks';
 import { CodeField } from '../../MasterData/components/CodeField';
 
-const MATCH_SCHEMA = yup.object({ customer: yup.string().required('Choose a customer') });
+import { accountStateWords, portfolioWords } from './portfolioWords';
 
-const isOpen = ({ state }: PortfolioAccount) => state === 'unknown' || state === 'ambiguous';
+const isOpen = ({ state }: PortfolioAccount) => ['unknown', 'ambiguous', 'parked'].includes(state);
 
-const stateText = ({ state, customers }: PortfolioAccount): string => {
-  const names = customers.map(({ code, name }) => `${code} ${name}`).join(', ');
-  return {
-    unknown: 'No such customer',
-    ambiguous: `Could be ${names}`,
-    match: `Matched to ${names}`,
-    create: 'Becomes a new customer',
-    ignore: 'Ignored',
-  }[state];
-};
+interface Props {
+  accounts: PortfolioAccount[];
+  /** Those of the stored portfolio, not of a file in hand. */
+  areParked?: boolean;
+  onChosen?: () => void;
+}
 
 /** The file's accounts that name no single customer, and what is to be done with each. */
-export const Accounts = ({ accounts, onChosen }: { accounts: PortfolioAccount[]; onChosen: () => void }) => {
+export const Accounts = ({ accounts, areParked = false, onChosen }: Props) => {
+  const t = useT();
   const column = useColumns<PortfolioAccount>();
   const saveChoices = useOfficeAction(importsApi.chooseAccounts);
   const notify = useNotify();
@@ -32,6 +29,9 @@ export const Accounts = ({ accounts, onChosen }: { accounts: PortfolioAccount[];
   if (accounts.length === 0) return null;
 
   const choose = (choices: AccountChoice[]) => saveChoices({ body: { accounts: choices } }).then(onChosen);
+  const title = t(areParked ? portfolioWords.parkedAccounts : portfolioWords.accounts);
+  const stateText = ({ state, customers }: PortfolioAccount) =>
+    t(accountStateWords[state], { names: customers.map(({ code, name }) => `${code} ${name}`.trim()) });
   const open = accounts.filter(isOpen);
 
   const button = (label: string, action: 'create' | 'ignore', chosen: PortfolioAccount[]) => (
@@ -45,21 +45,21 @@ export const Accounts = ({ accounts, onChosen }: { accounts: PortfolioAccount[];
   );
 
   const columns = [
-    column.text('account', 'Account in the file'),
-    column.number('documents', 'Documents', { width: 110 }),
-    column.money('balance', 'Balance'),
-    column.text('state', 'What happens', { valueGetter: (_state, row) => stateText(row), flex: 1.5 }),
-    column.text('choice', 'Choose', {
+    column.text('account', t(portfolioWords.account)),
+    column.number('documents', t(portfolioWords.documents), { width: 110 }),
+    column.money('balance', t(portfolioWords.balance), { width: 150 }),
+    column.text('state', t(portfolioWords.whatHappens), { valueGetter: (_state, row) => stateText(row), flex: 1.5 }),
+    column.text('choice', t(portfolioWords.choose), {
       flex: 0,
-      width: 230,
+      width: 250,
       sortable: false,
       renderCell: ({ row }) => (
         <>
           <Button size="small" onClick={() => setMatching(row)}>
-            Match
+            {t(portfolioWords.match)}
           </Button>
-          {button('Create', 'create', [row])}
-          {button('Ignore', 'ignore', [row])}
+          {button(t(portfolioWords.create), 'create', [row])}
+          {button(t(portfolioWords.ignore), 'ignore', [row])}
         </>
       ),
     }),
@@ -67,20 +67,20 @@ export const Accounts = ({ accounts, onChosen }: { accounts: PortfolioAccount[];
 
   const chooseForAll = open.length > 1 && (
     <>
-      {button(`Create all ${open.length}`, 'create', open)}
-      {button(`Ignore all ${open.length}`, 'ignore', open)}
+      {button(t(portfolioWords.createAll, { count: open.length }), 'create', open)}
+      {button(t(portfolioWords.ignoreAll, { count: open.length }), 'ignore', open)}
     </>
   );
 
   return (
     <Section
       flush
-      title="Accounts"
-      hint="These name no single customer. Each choice is remembered."
+      title={title}
+      hint={t(areParked ? portfolioWords.parkedHint : portfolioWords.accountsHint)}
       actions={chooseForAll}
     >
       <DataTable
-        label="Accounts"
+        label={title}
         columns={columns}
         rows={[...open, ...accounts.filter((account) => !isOpen(account))]}
         idOf={({ account }) => account}
@@ -88,16 +88,21 @@ export const Accounts = ({ accounts, onChosen }: { accounts: PortfolioAccount[];
       />
       {matching && (
         <FormDialog
-          title={`Match “${matching.account}”`}
-          submitLabel="Match"
+          title={t(portfolioWords.matchTitle, { account: matching.account })}
+          submitLabel={t(portfolioWords.match)}
           initialValues={{ customer: '' }}
-          validationSchema={MATCH_SCHEMA}
+          validationSchema={yup.object({ customer: yup.string().required(t(portfolioWords.chooseCustomer)) })}
           onSubmit={({ customer }) => choose([{ account: matching.account, action: 'match', customer }])}
           onClose={() => setMatching(null)}
         >
-          <CodeField kind="customers" name="customer" label="Customer" hint={stateText(matching)} />
+          <CodeField kind="customers" name="customer" label={t(portfolioWords.customer)} hint={stateText(matching)} />
         </FormDialog>
       )}
     </Section>
   );
+};
+
+export const ParkedAccounts = () => {
+  const { data } = useOfficeQuery(importsApi.parkedAccounts);
+  return data ? <Accounts areParked accounts={data.accounts} /> : null;
 };

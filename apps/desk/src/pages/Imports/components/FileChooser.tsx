@@ -2,32 +2,40 @@ import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
 import UploadIcon from '@mui/icons-material/UploadFileOutlined';
 import { Box, Button, Stack, Typography } from '@mui/material';
 import { columnsOf, type ImportKind, importsApi, masterDataApi } from '@sfr/contract';
+import { kindWords } from '@sfr/messages';
 import { type ChangeEvent, type DragEvent, useRef } from 'react';
 
 import { useDownloadUrl } from '../../../api';
 import { ChoiceFilter, Section } from '../../../components';
-import { KINDS } from '../kinds';
+import { useT } from '../../../hooks';
+import { effectWords, importWords } from '../words';
 
-const KIND_CHOICES = Object.entries(KINDS).map(([value, { title }]) => ({ value, label: title }));
+import { PackageSteps } from './PackageSteps';
 
 interface Props {
   kind: ImportKind;
+  kinds: ImportKind[];
   onKind: (kind: string) => void;
   file: File | undefined;
   onFile: (file: File) => void;
   disabled: boolean;
 }
 
-const columnNames = (kind: ImportKind, areRequired: boolean) =>
+const labelsOf = (kind: ImportKind, areRequired: boolean) =>
   columnsOf(kind)
     .filter(([name, { required = false }]) => required === areRequired && name !== 'seen_batch')
-    .map(([name]) => name)
-    .join(', ');
+    .map(([, { label }]) => label);
 
-export const FileChooser = ({ kind, onKind, file, onFile, disabled }: Props) => {
+export const FileChooser = ({ kind, kinds, onKind, file, onFile, disabled }: Props) => {
+  const t = useT();
   const downloadUrl = useDownloadUrl();
   const input = useRef<HTMLInputElement>(null);
   const workbook = { params: { kind }, query: { format: 'xlsx' } } as const;
+
+  const choices = kinds.map((value) => ({ value, label: t(kindWords[value]) }));
+  const [needed = [], optional = []] = [true, false].map((areRequired) =>
+    labelsOf(kind, areRequired).map((label) => t(label)),
+  );
 
   const takeChosen = ({ target }: ChangeEvent<HTMLInputElement>) => {
     const [chosen] = target.files ?? [];
@@ -46,17 +54,18 @@ export const FileChooser = ({ kind, onKind, file, onFile, disabled }: Props) => 
     <Section>
       <Stack spacing={2}>
         <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
-          <ChoiceFilter label="What to import" value={kind} onChange={onKind} choices={KIND_CHOICES} />
+          <ChoiceFilter label={t(importWords.whatToImport)} value={kind} onChange={onKind} choices={choices} />
           <Typography variant="body2" color="textSecondary" sx={{ flex: '1 1 240px' }}>
-            {KINDS[kind].effect}
+            {t(effectWords[kind])}
           </Typography>
           <Button startIcon={<DownloadIcon />} href={downloadUrl(importsApi.template, workbook)}>
-            Template
+            {t(importWords.template)}
           </Button>
           <Button startIcon={<DownloadIcon />} href={downloadUrl(masterDataApi.download, workbook)}>
-            Current data
+            {t(importWords.currentData)}
           </Button>
         </Box>
+        {!file && <PackageSteps kind={kind} />}
         <Box
           onDragOver={(event) => event.preventDefault()}
           onDrop={takeDropped}
@@ -70,7 +79,7 @@ export const FileChooser = ({ kind, onKind, file, onFile, disabled }: Props) => 
             borderColor: 'text.disabled',
           }}
         >
-          <input ref={input} hidden type="file" aria-label="File to import" onChange={takeChosen} />
+          <input ref={input} hidden type="file" aria-label={t(importWords.fileToImport)} onChange={takeChosen} />
           <Button
             variant={file ? 'outlined' : 'contained'}
             startIcon={<UploadIcon />}
@@ -78,13 +87,14 @@ export const FileChooser = ({ kind, onKind, file, onFile, disabled }: Props) => 
             onClick={() => input.current?.click()}
             sx={{ flexShrink: 0 }}
           >
-            {file ? 'Choose again' : 'Choose a file'}
+            {t(file ? importWords.chooseAgain : importWords.chooseFile)}
           </Button>
           <Typography variant="body2" sx={{ flex: '1 1 240px', overflowWrap: 'anywhere' }}>
             {file?.name ?? (
               <>
-                Or drop it here. It needs <strong>{columnNames(kind, true)}</strong>
-                {columnNames(kind, false) && `, and may have ${columnNames(kind, false)}`}. Your own headings will do.
+                {t(importWords.dropIt)}{' '}
+                {needed.length > 0 && <strong>{t(importWords.needs, { columns: needed })}</strong>}{' '}
+                {optional.length > 0 && t(importWords.mayHave, { columns: optional })}
               </>
             )}
           </Typography>

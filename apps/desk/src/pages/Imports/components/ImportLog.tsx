@@ -4,69 +4,77 @@ import { kindWords } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
-import { ConfirmDialog, DataTable, Loaded, Section, useColumns } from '../../../components';
+import { ConfirmDialog, DataTable, DetailDialog, Loaded, Section, useColumns } from '../../../components';
 import { useNotify, usePaging, useT } from '../../../hooks';
 
-const remarkOn = ({ undoneAt, forced }: ImportLogEntry): string => {
-  if (undoneAt) return 'Undone';
-  return forced ? 'Confirmed' : '';
-};
+import { logWords } from './logWords';
 
 export const ImportLog = () => {
   const [paging, setPaging] = usePaging(null);
   const log = useOfficeQuery(importsApi.log, { query: paging });
   const undo = useOfficeAction(importsApi.undoPortfolio);
   const [undoing, setUndoing] = useState<ImportLogEntry | null>(null);
+  const [refused, setRefused] = useState<ImportLogEntry | null>(null);
   const column = useColumns<ImportLogEntry>();
   const t = useT();
   const notify = useNotify();
 
-  const undoButton = (entry: ImportLogEntry) => (
-    <Button size="small" onClick={() => setUndoing(entry)}>
-      Undo
-    </Button>
-  );
+  const noteOn = (entry: ImportLogEntry) => {
+    if (entry.undoneAt) return t(logWords.undone);
+    if (!entry.canUndo && !entry.refusal) return entry.forced ? t(logWords.confirmed) : '';
+    return (
+      <Button
+        size="small"
+        color={entry.refusal ? 'error' : 'primary'}
+        onClick={() => (entry.refusal ? setRefused : setUndoing)(entry)}
+      >
+        {t(entry.refusal ? logWords.refused : logWords.undo)}
+      </Button>
+    );
+  };
   const columns = [
-    column.moment('importedAt', 'When', { width: 170 }),
-    column.code('kind', 'What', { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 130 }),
-    column.text('source', 'From'),
-    column.text('importedBy', 'By'),
-    column.number('rows', 'Rows', { width: 80 }),
-    column.number('added', 'Added', { width: 80 }),
-    column.number('changed', 'Changed'),
-    column.number('removed', 'Removed'),
-    column.code('canUndo', 'Note', {
-      width: 100,
-      renderCell: ({ row }) => (row.canUndo ? undoButton(row) : remarkOn(row)),
+    column.moment('importedAt', t(logWords.when), { width: 190 }),
+    column.code('kind', t(logWords.what), { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 160 }),
+    column.text('source', t(logWords.from), { valueGetter: (_source, { from }) => t(from) }),
+    column.text('importedBy', t(logWords.by)),
+    column.number('rows', t(logWords.rows), { width: 80 }),
+    column.number('added', t(logWords.added), { width: 80 }),
+    column.number('changed', t(logWords.changed)),
+    column.number('removed', t(logWords.removed)),
+    column.code('canUndo', t(logWords.note), {
+      width: 120,
+      renderCell: ({ row }) => noteOn(row),
     }),
   ];
 
   return (
-    <Section flush title="Past imports">
+    <Section flush title={t(logWords.title)}>
       <Loaded query={log}>
         {({ rows, count }) => (
           <DataTable
-            label="Past imports"
+            label={t(logWords.title)}
             columns={columns}
             rows={rows}
             idOf={({ position }) => position}
             server={{ count, paging, onPaging: setPaging }}
-            empty="Nothing has been imported yet. Start with customers and products; the other kinds name them."
+            empty={t(logWords.empty)}
           />
         )}
       </Loaded>
+      {refused?.refusal && (
+        <DetailDialog title={t(logWords.refusedTitle, { from: refused.from })} onClose={() => setRefused(null)}>
+          <Typography sx={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>{t(refused.refusal)}</Typography>
+        </DetailDialog>
+      )}
       {undoing && (
         <ConfirmDialog
           danger
-          title="Undo this portfolio import?"
-          submitLabel="Undo the import"
-          onConfirm={() => undo({ params: undoing }).then(() => notify.success('The import was undone'))}
+          title={t(logWords.undoTitle)}
+          submitLabel={t(logWords.undoIt)}
+          onConfirm={() => undo({ params: undoing }).then(() => notify.success(t(logWords.wasUndone)))}
           onClose={() => setUndoing(null)}
         >
-          <Typography>
-            The portfolio goes back to what it was before {undoing.source}. Phones get it at their next download.
-            Customers that the import created stay.
-          </Typography>
+          <Typography>{t(logWords.undoDetail, { from: undoing.from })}</Typography>
         </ConfirmDialog>
       )}
     </Section>

@@ -1,25 +1,34 @@
 import { Alert, AlertTitle } from '@mui/material';
 import type { ImportKind } from '@sfr/contract';
+import { kindWords } from '@sfr/messages';
 
 import { JobProgressBar } from '../../../components';
-import { useFormats } from '../../../hooks';
-import { KINDS } from '../kinds';
+import { useT } from '../../../hooks';
 import { useImportDraft } from '../useImportDraft';
+import { importWords } from '../words';
 
-import { Accounts } from './Accounts';
+import { Accounts, ParkedAccounts } from './Accounts';
 import { Billing } from './Billing';
 import { Changes } from './Changes';
 import { FileChooser } from './FileChooser';
 import { PortfolioTotals } from './PortfolioTotals';
 import { Problems } from './Problems';
+import { Questions } from './Questions';
 import { Reading } from './Reading';
 import { Verdict } from './Verdict';
 
 const PROBLEMS_ABOVE_SETTINGS = 6;
 
-export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: string) => void }) => {
+interface Props {
+  kind: ImportKind;
+  /** Those that the user may import. */
+  kinds: ImportKind[];
+  onKind: (kind: string) => void;
+}
+
+export const Importer = ({ kind, kinds, onKind }: Props) => {
   const { draft, imported, progress, isImporting, choose, change, confirm, discard } = useImportDraft(kind);
-  const { number } = useFormats();
+  const t = useT();
   const preview = draft?.preview;
   const isBusy = isImporting || Boolean(draft?.isReading);
   // A long list would push the settings that settle it out of sight.
@@ -27,16 +36,27 @@ export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: st
 
   return (
     <>
-      <FileChooser kind={kind} onKind={onKind} file={draft?.file} onFile={choose} disabled={isImporting} />
+      <FileChooser
+        kind={kind}
+        kinds={kinds}
+        onKind={onKind}
+        file={draft?.file}
+        onFile={choose}
+        disabled={isImporting}
+      />
       <JobProgressBar progress={progress} />
       {imported && (
         <Alert severity="success">
-          <AlertTitle>{KINDS[kind].title} imported</AlertTitle>
-          {number(imported.added)} added, {number(imported.changed)} changed, {number(imported.removed)} removed. Phones
-          get this at their next download.
+          <AlertTitle>{t(importWords.imported, { kind: t(kindWords[kind]) })}</AlertTitle>
+          {t(importWords.importedCounts, {
+            added: imported.added,
+            changed: imported.changed,
+            removed: imported.removed,
+          })}
         </Alert>
       )}
-      {draft?.failure && <Alert severity="error">{draft.failure}</Alert>}
+      {draft?.failure && <Alert severity="error">{t(draft.failure)}</Alert>}
+      {kind === 'portfolio' && !draft && <ParkedAccounts />}
       {preview && (
         <>
           <Verdict
@@ -46,6 +66,7 @@ export const Importer = ({ kind, onKind }: { kind: ImportKind; onKind: (kind: st
             onImport={confirm}
             onCancel={discard}
           />
+          <Questions preview={preview} settings={draft.settings} onChange={change} disabled={isImporting} />
           {preview.portfolio && <PortfolioTotals summary={preview.portfolio} isComplete={preview.problemCount === 0} />}
           {preview.portfolio && preview.problemCount === 0 && (
             <Billing

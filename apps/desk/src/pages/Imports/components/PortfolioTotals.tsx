@@ -2,32 +2,41 @@ import type { PortfolioImportSummary } from '@sfr/contract';
 import { subtractAmounts } from '@sfr/domain';
 
 import { Stat, StatRow } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+
+import { portfolioWords } from './portfolioWords';
 
 export const PortfolioTotals = ({ summary, isComplete }: { summary: PortfolioImportSummary; isComplete: boolean }) => {
-  const { totalRead, fileTotal, ignored, total, previousTotal, asOf } = summary;
+  const { totalRead, fileTotal, ignored, parked, total, previousTotal, asOf } = summary;
+  const t = useT();
   const { money, day } = useFormats();
   const difference = subtractAmounts(fileTotal ?? totalRead, totalRead);
+  const leftOut = [
+    ignored !== 0 && t(portfolioWords.ignored, { amount: ignored }),
+    parked !== 0 && t(portfolioWords.parked, { amount: parked }),
+  ];
 
   return (
     <StatRow>
-      <Stat label="Total read" value={money(totalRead)} hint={ignored !== 0 && `${money(ignored)} of it is ignored`} />
+      <Stat label={t(portfolioWords.totalRead)} value={money(totalRead)} hint={leftOut.filter(Boolean).join(' · ')} />
       {fileTotal === null ? (
-        <Stat label="The file's own total" value="–" hint="The file gives none" />
+        <Stat label={t(portfolioWords.fileTotal)} value="–" hint={t(portfolioWords.noFileTotal)} />
       ) : (
         <Stat
-          label="The file's own total"
+          label={t(portfolioWords.fileTotal)}
           value={money(fileTotal)}
           tone={difference === 0 ? 'success' : 'error'}
-          hint={difference === 0 ? 'Agrees' : `Differs by ${money(Math.abs(difference))}`}
+          hint={
+            difference === 0 ? t(portfolioWords.agrees) : t(portfolioWords.differs, { amount: Math.abs(difference) })
+          }
         />
       )}
       <Stat
-        label="Portfolio after this"
+        label={t(portfolioWords.after)}
         value={isComplete ? money(total) : '–'}
-        hint={previousTotal === null ? 'None is loaded now' : `Now ${money(previousTotal)}`}
+        hint={previousTotal === null ? t(portfolioWords.noneLoaded) : t(portfolioWords.now, { amount: previousTotal })}
       />
-      <Stat label="As of" value={day(asOf)} />
+      <Stat label={t(portfolioWords.asOf)} value={day(asOf)} />
     </StatRow>
   );
 };

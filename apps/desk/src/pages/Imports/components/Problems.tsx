@@ -1,27 +1,35 @@
-import type { ImportProblem, ImportResult } from '@sfr/contract';
+import { fileColumnsOf, type ImportProblem, type ImportResult } from '@sfr/contract';
 
 import { DataTable, Section, useColumns } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useT } from '../../../hooks';
+import { importWords } from '../words';
 
 import { WrappedText } from './WrappedText';
 
-export const Problems = ({ preview: { problems, problemCount } }: { preview: ImportResult }) => {
+export const Problems = ({ preview: { kind, problems, problemCount } }: { preview: ImportResult }) => {
   const column = useColumns<ImportProblem & { id: number }>();
-  const { number } = useFormats();
+  const t = useT();
   if (problemCount === 0) return null;
 
+  const labels = new Map(fileColumnsOf(kind).map(([name, { label }]) => [name, t(label)]));
   const columns = [
-    column.code('row', 'Row', { width: 80 }),
-    column.code('column', 'Column', { width: 120 }),
-    column.code('value', 'Value', { width: 180 }),
-    column.text('message', 'What is wrong', { renderCell: ({ row }) => <WrappedText text={row.message} /> }),
+    column.code('row', t(importWords.row), { width: 80 }),
+    column.code('column', t(importWords.column), {
+      width: 150,
+      valueGetter: (_name, row) => labels.get(row.column ?? ''),
+    }),
+    column.code('value', t(importWords.value), { width: 180 }),
+    column.text('message', t(importWords.whatIsWrong), { renderCell: ({ row }) => <WrappedText text={t(row.why)} /> }),
   ];
-  const shown = problemCount > problems.length ? `These are the first ${number(problems.length)}. ` : '';
+  const hint =
+    problemCount > problems.length
+      ? t(importWords.firstProblems, { count: problems.length })
+      : t(importWords.problemsHint);
 
   return (
-    <Section flush title="Problems" hint={`${shown}Change how the file is read, or correct it and choose it again.`}>
+    <Section flush title={t(importWords.problems)} hint={hint}>
       <DataTable
-        label="Problems"
+        label={t(importWords.problems)}
         columns={columns}
         rows={problems.map((problem, id) => ({ id, ...problem }))}
         idOf={({ id }) => id}

@@ -1,4 +1,4 @@
-import { Box, Divider, MenuItem, TextField } from '@mui/material';
+import { Box, Divider, MenuItem, TextField, Typography } from '@mui/material';
 import { fileColumnsOf, type ImportKind } from '@sfr/contract';
 
 import { Section } from '../../../components';
@@ -6,6 +6,7 @@ import { useT } from '../../../hooks';
 import type { Draft, DraftSettings } from '../useImportDraft';
 
 import { ReadingSettings } from './ReadingSettings';
+import { readingWords } from './readingWords';
 
 const GRID = { display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(180px, 1fr))', gap: 2 };
 
@@ -18,7 +19,7 @@ interface Props {
 
 /** Which heading each column is read from, and the settings that settle what a file leaves open. */
 export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
-  const { headings = [], examples = [], mapping = {}, headingRow } = draft.preview?.layout ?? {};
+  const { headings = [], examples = [], mapping = {}, alsoRead = [], headingRow } = draft.preview?.layout ?? {};
   const chosen = draft.settings.headings;
   const t = useT();
 
@@ -27,6 +28,11 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
     const sharing = Object.entries(mapping).filter(([, read]) => read === heading);
     onChange({ headings: { ...Object.fromEntries(sharing), ...chosen, [name]: heading } });
   };
+
+  const shown = (heading: string) =>
+    heading.replace(/\[column (\d+)\]$/, (_, number: string) => t(readingWords.unnamed, { number }));
+  const read = [...Object.values(mapping), ...alsoRead];
+  const unread = headings.filter((heading, cellIndex) => examples[cellIndex] && !read.includes(heading)).map(shown);
 
   const headingFields = fileColumnsOf(kind)
     .filter(([name]) => name !== 'seen_batch' || name in mapping)
@@ -49,12 +55,12 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
         >
           <MenuItem value="">
             <Box component="span" sx={{ color: 'text.secondary' }}>
-              Not read
+              {t(readingWords.notRead)}
             </Box>
           </MenuItem>
           {headings.map((text) => (
             <MenuItem key={text} value={text}>
-              {text}
+              {shown(text)}
             </MenuItem>
           ))}
         </TextField>
@@ -62,13 +68,14 @@ export const Reading = ({ kind, draft, onChange, disabled }: Props) => {
     });
 
   return (
-    <Section
-      title="How the file is read"
-      hint={headingRow && `The headings are on row ${headingRow}. Your choices are remembered for files like this one.`}
-    >
+    <Section title={t(readingWords.title)} hint={headingRow && t(readingWords.headingRow, { row: headingRow })}>
       <Box inert={disabled}>
         <Box sx={{ ...GRID, rowGap: 2.5, pt: 1 }}>{headingFields}</Box>
-        <Divider sx={{ mt: 1, mb: 2.5 }} />
+        <Typography variant="body2" color="textSecondary">
+          {alsoRead.length > 0 && t(readingWords.alsoRead, { headings: alsoRead.map(shown) })}{' '}
+          {unread.length > 0 && t(readingWords.unread, { headings: unread })}
+        </Typography>
+        <Divider sx={{ mt: 1.5, mb: 2.5 }} />
         <Box sx={GRID}>
           <ReadingSettings kind={kind} draft={draft} onChange={onChange} />
         </Box>

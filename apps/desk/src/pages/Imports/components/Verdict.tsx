@@ -1,10 +1,10 @@
 import { Alert, Box, Button, Checkbox, FormControlLabel, Stack } from '@mui/material';
 import type { ImportResult } from '@sfr/contract';
-import { countOf } from '@sfr/domain';
 import { useState } from 'react';
 
-import { Section } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { kitWords, Section } from '../../../components';
+import { useT } from '../../../hooks';
+import { importWords } from '../words';
 
 interface Props {
   preview: ImportResult;
@@ -15,39 +15,40 @@ interface Props {
 
 /** Whether the file can go in, what it would do, and the button that does it. */
 export const Verdict = ({ preview, isBusy, onImport, onCancel }: Props) => {
-  const { rows, added, changed, removed, problemCount, doubts, notices } = preview;
-  const { number } = useFormats();
+  const { rows, added, changed, removed, problemCount, codedDoubts: doubts, codedNotices: notices, layout } = preview;
+  const t = useT();
   const [isConfirmed, setConfirmed] = useState(false);
   const canImport = !isBusy && problemCount === 0 && (doubts.length === 0 || isConfirmed);
 
-  const counts = `${number(added)} to add, ${number(changed)} to change, ${number(removed)} to remove`;
   const outcome =
     problemCount > 0
-      ? `${countOf(problemCount, 'problem')} to settle first. Nothing has been imported.`
-      : `${number(rows)} ${rows === 1 ? 'row' : 'rows'} read: ${counts}.`;
+      ? t(importWords.toSettle, { count: problemCount })
+      : t(importWords.rowsRead, { rows, added, changed, removed });
+  const readAs =
+    layout?.recognised && t(importWords.readAs, { title: layout.recognised.title, name: layout.recognised.package });
 
   return (
     <Section>
       <Stack spacing={1.5}>
         <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
           <Alert severity={problemCount > 0 ? 'error' : 'info'} sx={{ flex: '1 1 320px', fontWeight: 500 }}>
-            {outcome}
+            {outcome} {readAs}
           </Alert>
           <Button onClick={onCancel} disabled={isBusy}>
-            Cancel
+            {t(kitWords.cancel)}
           </Button>
           <Button variant="contained" disabled={!canImport} onClick={() => onImport(isConfirmed)}>
-            Import
+            {t(importWords.import)}
           </Button>
         </Box>
-        {[...doubts, ...notices].map((text) => (
-          <Alert key={text} severity="warning" variant={doubts.includes(text) ? 'standard' : 'outlined'}>
-            {text}
+        {[...doubts, ...notices].map((said, index) => (
+          <Alert key={index} severity="warning" variant={index < doubts.length ? 'standard' : 'outlined'}>
+            {t(said)}
           </Alert>
         ))}
         {doubts.length > 0 && (
           <FormControlLabel
-            label="I have checked, and this is the right file"
+            label={t(importWords.checked)}
             control={<Checkbox checked={isConfirmed} onChange={(_event, checked) => setConfirmed(checked)} />}
           />
         )}

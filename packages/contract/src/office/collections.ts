@@ -1,5 +1,6 @@
 import {
   DISPUTE_CAUSES,
+  EXPORT_STANDINGS,
   LIMITS,
   PAYMENT_ACTIONS,
   PAYMENT_METHODS,
@@ -29,6 +30,8 @@ const fromSeller = {
 /** `late` ones have not been shown by the books after a week. `flagged` ones are still unshown, or lately voided. */
 export const PAYMENT_VIEWS = ['unshown', 'late', 'flagged', 'held', 'bounced', 'voided'] as const;
 
+export const PAYMENT_STANDINGS = [...EXPORT_STANDINGS, 'unshown'] as const;
+
 const paymentFilterSchema = z.object({
   from: daySchema.optional(),
   to: daySchema.optional(),
@@ -36,6 +39,10 @@ const paymentFilterSchema = z.object({
   method: methodSchema.optional(),
   show: z.enum(PAYMENT_VIEWS).optional(),
   batch: wholeNumberParam.optional(),
+  /** One document number. */
+  payment: wholeNumberParam.optional(),
+  /** A row of the reconciliation; `unshown` is exported, and not yet in the books. */
+  standing: z.enum(PAYMENT_STANDINGS).optional(),
 });
 
 const officePaymentSchema = z.object({

@@ -62,7 +62,21 @@ const orderEventSchema = z.object({
   batch: z.number().nullable(),
 });
 
+/** The customer's account today. `overdue` leaves out what sellers have collected, and `unseenOrders` includes this one. */
+const orderCreditSchema = z.object({
+  creditLimit: amountSchema.nullable(),
+  totalDue: amountSchema,
+  collected: amountSchema,
+  unseenOrders: amountSchema,
+  overdue: amountSchema,
+  daysOverdue: z.number(),
+  /** Over the limit, overdue, or both. */
+  concerns: z.array(messageSchema),
+});
+
 export const orderDetailSchema = officeOrderSchema.extend({
+  /** Null unless the order is waiting or held. */
+  credit: orderCreditSchema.nullable(),
   lines: z.array(officeOrderLineSchema),
   /** Oldest first. */
   events: z.array(orderEventSchema),
@@ -116,7 +130,7 @@ export const paymentReconciliationSchema = z.object({
 });
 
 /** `blocked` is a waiting order that the check keeps out of an export in the profile's format. */
-const listedOrderSchema = officeOrderSchema.extend({ blocked: z.boolean() });
+const listedOrderSchema = officeOrderSchema.extend({ blocked: z.boolean(), credit: orderCreditSchema.nullable() });
 
 export type ListedOrder = z.infer<typeof listedOrderSchema>;
 
@@ -166,6 +180,7 @@ export const ordersApi = {
 };
 
 export type OfficeOrder = z.infer<typeof officeOrderSchema>;
+export type OrderCredit = z.infer<typeof orderCreditSchema>;
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 export type OrderEvent = z.infer<typeof orderEventSchema>;
 export type OrderFilter = z.infer<typeof orderFilterSchema>;

@@ -35,6 +35,10 @@ export const collectionCodes = defineWords({
     en: '{overdue, number, money} is overdue, by up to {days, plural, one {# day} other {# days}}',
     es: 'Tiene {overdue, number, money} vencidos, con hasta {days, plural, one {# día} other {# días}} de mora',
   },
+  credit_of_customer: {
+    en: '{name} owes {totalDue, number, money}. {concerns}',
+    es: '{name} debe {totalDue, number, money}. {concerns}',
+  },
   held_for_new_customer: {
     en: 'A seller created this customer, and accounting does not have it yet',
     es: 'Un vendedor creó este cliente y contabilidad aún no lo tiene',

@@ -10,9 +10,11 @@ import { reconcilePayments } from '../../services/reconciliation/reconcilePaymen
 import { handle, type Handler } from './handle';
 
 export const orderHandlers: Handler[] = [
-  handle(ordersApi.list, ({ backend, company, query }) => backend.db.read((sql) => listOrders(sql, company, query))),
+  handle(ordersApi.list, ({ backend, company, query }) =>
+    backend.db.read((sql) => listOrders(sql, company, query, companyToday(backend, company))),
+  ),
   handle(ordersApi.get, ({ backend, company, params }) =>
-    backend.db.read((sql) => getOrderDetail(sql, company, params.document)),
+    backend.db.read((sql) => getOrderDetail(sql, company, params.document, companyToday(backend, company))),
   ),
   handle(ordersApi.act, async ({ backend, company, body, actor }) => ({
     orders: await actOnOrders(backend, company, body, actor.name),

@@ -2,6 +2,7 @@ import type { ExportOutcome, JobProgress, OfficeCompany } from '@sfr/contract';
 import { type BatchKind } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
+import { companyToday } from '../companies';
 import { readExportSetup } from '../profile/readExportSetup';
 
 import { getBatchRow, toBatch } from './batchRows';
@@ -11,7 +12,7 @@ import { leaseUndelivered } from './leaseUndelivered';
 import { planExport, type PlanRequest } from './planExport';
 import { renderBatch, type RenderedBatch } from './renderBatch';
 
-export interface Export extends PlanRequest {
+export interface Export extends Omit<PlanRequest, 'today'> {
   /** Who asked, for the record. */
   by: string;
   onProgress?: (progress: JobProgress) => void;
@@ -21,7 +22,10 @@ export interface Export extends PlanRequest {
 
 /** The plan is let go of here, so that it is not held in memory while the files are made. */
 const leaseNewBatch = async (backend: Backend, company: OfficeCompany, kind: BatchKind, request: Export) => {
-  const plan = await backend.db.read((sql) => planExport(sql, company, kind, request, request.onProgress));
+  const today = companyToday(backend, company);
+  const plan = await backend.db.read((sql) =>
+    planExport(sql, company, kind, { ...request, today }, request.onProgress),
+  );
   const lease =
     plan.documents.length + plan.carriedIds.length > 0 ? await claimBatch(backend, company, plan, request.by) : null;
   return { lease, blocked: plan.check.blocked };

@@ -8,7 +8,7 @@ import {
   type OfficeCompany,
   progressOf,
 } from '@sfr/contract';
-import { addAmounts, type BatchKind, chunksOf } from '@sfr/domain';
+import { addAmounts, type BatchKind, chunksOf, type Day } from '@sfr/domain';
 import type { FormatContext } from '@sfr/exchange';
 import { inEnglish } from '@sfr/messages';
 
@@ -16,6 +16,7 @@ import type { Sql } from '../../db/database';
 import { createCheckList } from '../exportCheck/createCheckList';
 import { type Finding, isBlocking, toFinding } from '../exportCheck/Finding';
 import { DOCUMENTS_PER_PAGE } from '../exportCheck/freezeOrders';
+import { loadCreditFindings } from '../exportCheck/loadCreditFindings';
 import { loadNamesakes, type Namesakes } from '../exportCheck/namesakes';
 import { changedCustomerIds, type Parties } from '../exportCheck/parties';
 import { addTotals, NO_ORDERS, toControlTotals } from '../orders/controlTotals';
@@ -28,6 +29,8 @@ type CheckList = ReturnType<typeof createCheckList>;
 export interface PlanRequest extends ExportRequest {
   /** The most documents to take. */
   limit?: number;
+  /** The day to which debts are aged. */
+  today: Day;
 }
 
 /** What an export would take, as of one snapshot. */
@@ -95,6 +98,7 @@ export const planExport = async <Kind extends BatchKind>(
   const changedIds = contents.carriesCustomers ? await changedCustomerIds(sql, company.id) : [];
   const parties = await contents.loadParties(sql, company.id, waiting, changedIds);
   const namesakes = await loadNamesakes(sql, company.id, format);
+  const credit = kind === 'orders' ? await loadCreditFindings(sql, company, request.today, parties) : undefined;
 
   const checking = { ...parties, companyId: company.id, profile: context.profile, format, namesakes };
   const checked = async function* () {
@@ -102,7 +106,10 @@ export const planExport = async <Kind extends BatchKind>(
       onProgress?.(
         progressOf({ code: 'export_checking', params: { kind } }, index * DOCUMENTS_PER_PAGE, waiting.length),
       );
-      yield* await contents.check(sql, page, checking);
+      for (const document of await contents.check(sql, page, checking)) {
+        const warning = credit?.get(document.customerId);
+        yield warning ? { ...document, findings: [warning, ...document.findings] } : document;
+      }
       await letOthersRun();
     }
   };

@@ -1,16 +1,17 @@
 import type { ExportRequest, OfficeCompany } from '@sfr/contract';
 
 import type { Backend } from '../../backend';
+import { companyToday } from '../companies';
 
 import { toBatch, undeliveredBatches } from './batchRows';
 import { CONTENTS, namesOf } from './contents';
 import { planExport } from './planExport';
 
 /** The check before export, with what else stands in the way. Nothing changes. */
-export const previewExport = ({ db }: Backend, company: OfficeCompany, request: ExportRequest) =>
-  db.read(async (sql) => {
+export const previewExport = (backend: Backend, company: OfficeCompany, request: ExportRequest) =>
+  backend.db.read(async (sql) => {
     const { kind = 'orders' } = request;
-    const { check } = await planExport(sql, company, kind, request);
+    const { check } = await planExport(sql, company, kind, { ...request, today: companyToday(backend, company) });
     const [undelivered] = await undeliveredBatches(sql, company.id, kind);
     const { held } = await sql
       .selectFrom(CONTENTS[kind].table)

@@ -12,7 +12,8 @@ import { planExport } from './planExport';
 
 type World = Awaited<ReturnType<typeof openExportWorld>>;
 
-const plan = ({ backend, company }: World) => backend.db.read((sql) => planExport(sql, company, 'orders', {}));
+const plan = ({ backend, company }: World) =>
+  backend.db.read((sql) => planExport(sql, company, 'orders', { today: '2027-01-06' }));
 
 const outliveLeases = ({ backend, clock }: World) =>
   clock.set(new Date(backend.now().getTime() + LEASE_MS).toISOString());

@@ -164,6 +164,25 @@ describe('a payment', () => {
     expect(await promised('broken')).toEqual([]);
   });
 
+  test('is found by its batch and its standing, and is flagged when voided after its export', async () => {
+    const { world, pay, payments } = await setUp();
+    const [first] = [await pay(10), await pay(20)];
+    await world.sfr('export', 'payments', '--company', 'acme', '--out', world.folder);
+    await pay(10, { ...first, voidReason: 'Wrong shop' });
+    await pay(40);
+
+    const queries = [
+      'batch=1',
+      'standing=reversed',
+      'standing=unshown',
+      'standing=waiting',
+      'payment=2',
+      'show=flagged',
+    ];
+    const amounts = await Promise.all(queries.map(async (query) => (await payments(query)).amount));
+    expect(amounts).toEqual([30, 10, 20, 40, 20, 10]);
+  });
+
   test('that was voided shows its reason, and stops an action on several as a whole', async () => {
     const { desk, pay, payments } = await setUp();
     await pay(10);

@@ -13,6 +13,7 @@ import type { Sql } from '../../db/database';
 import { flagsOf, type PaymentRow, selectUnshownPayments, withAllocations } from '../payments';
 
 import { customersNamedIn } from './customersNamedIn';
+import { EXPORT_STANDING } from './exportStanding';
 
 /** A void after the export leaves money in the books that was never taken. */
 const DAYS_A_VOID_IS_FLAGGED = 14;
@@ -71,14 +72,36 @@ export const toOfficePayments = async (sql: Sql, companyId: string, rows: Paymen
 export const listPayments = async (
   sql: Sql,
   scope: CompanyDay,
-  { from, to, seller, method, show, batch, page, pageSize }: PaymentFilter & { page: number; pageSize: number },
+  {
+    from,
+    to,
+    seller,
+    method,
+    show,
+    batch,
+    payment,
+    standing,
+    page,
+    pageSize,
+  }: PaymentFilter & { page: number; pageSize: number },
 ) => {
-  let matching = selectPayments(sql, scope, show).where((eb) => eb.and({ sellerCode: seller, method, batch }));
+  let matching = selectPayments(sql, scope, show).where((eb) =>
+    eb.and({ sellerCode: seller, method, batch, document: payment }),
+  );
+  if (standing === 'unshown') {
+    matching = matching
+      .where('batch', 'is not', null)
+      .where((eb) => eb.and({ state: 'collected', shownWriteNumber: null }));
+  } else if (standing !== undefined) {
+    matching = matching.where(EXPORT_STANDING, '=', standing);
+  }
   if (from !== undefined) matching = matching.where('date', '>=', from);
   if (to !== undefined) matching = matching.where('date', '<=', to);
 
   const { count } = await matching.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
-  const { cents } = await (show ? matching : matching.where('state', 'in', LIVE_PAYMENT_STATES))
+  const { cents } = await (
+    (show ?? standing ?? batch) !== undefined ? matching : matching.where('state', 'in', LIVE_PAYMENT_STATES)
+  )
     .select(({ fn }) => fn.sum<number | null>('amountCents').as('cents'))
     .executeTakeFirstOrThrow();
   const rows = await matching

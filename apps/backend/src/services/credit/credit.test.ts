@@ -103,3 +103,28 @@ test('an order of a customer that a seller created is held, and its release is o
     by: 'office@example.com',
   });
 });
+
+test('with no hold on, Orders and the export check still show who is over the limit or overdue', async () => {
+  const { world, seller, desk, orders, collect } = await setUp();
+  for (const order of [unitsFor('LIMITED', 7), unitsFor('LATE'), unitsFor('CASH')]) await seller.order(order);
+  await collect('LATE', 'F-2', 70);
+
+  const overLimit = { code: 'credit_over_limit', params: { limit: 1_000, excess: 100 } };
+  const overdue = { code: 'credit_overdue', params: { overdue: 30, days: 5 } };
+  expect(await orders()).toMatchObject([
+    { credit: { totalDue: 400, unseenOrders: 700, concerns: [overLimit] } },
+    { credit: { totalDue: 100, collected: 70, concerns: [overdue] } },
+    { credit: { totalDue: 0, concerns: [] } },
+  ]);
+  expect((await desk.get('/orders/1')).body.credit.concerns).toEqual([overLimit]);
+  expect((await desk.get('/export-check')).body).toMatchObject({
+    ready: { orders: 3 },
+    items: [
+      { level: 'warning', documents: [1], message: expect.stringMatching(/owes 400.00. Over the credit limit/) },
+      { level: 'warning', documents: [2], message: expect.stringMatching(/owes 100.00. 30.00 is overdue/) },
+    ],
+  });
+
+  await world.sfr('export', 'orders', '--company', 'acme', '--out', world.folder);
+  expect(await orders()).toMatchObject(Array(3).fill({ state: 'exported', credit: null }));
+});

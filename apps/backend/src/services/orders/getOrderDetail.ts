@@ -1,8 +1,9 @@
 import type { CheckItem, OfficeCompany, OrderDetail } from '@sfr/contract';
-import { fromCents } from '@sfr/domain';
+import { type Day, fromCents } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { notFound } from '../../errors';
+import { creditOfOrders } from '../credit/creditOfOrders';
 import { checkInProfileFormat } from '../exportCheck/checkInProfileFormat';
 import { createCheckList } from '../exportCheck/createCheckList';
 
@@ -16,7 +17,12 @@ const checkItemsOf = async (sql: Sql, company: OfficeCompany, document: number):
   return list.items();
 };
 
-export const getOrderDetail = async (sql: Sql, company: OfficeCompany, document: number): Promise<OrderDetail> => {
+export const getOrderDetail = async (
+  sql: Sql,
+  company: OfficeCompany,
+  document: number,
+  today: Day,
+): Promise<OrderDetail> => {
   const [order] = await readOfficeOrders(sql, company.id, [document]);
   if (!order) throw notFound({ code: 'no_such_order', params: { document } });
   const lines = await sql
@@ -34,6 +40,7 @@ export const getOrderDetail = async (sql: Sql, company: OfficeCompany, document:
       net: fromCents(netCents),
       tax: fromCents(taxCents),
     })),
+    credit: (await creditOfOrders(sql, company, today, [document])).get(document) ?? null,
     events: await orderEvents(sql, company.id, order),
     checkItems: ['waiting', 'held'].includes(order.state) ? await checkItemsOf(sql, company, document) : [],
   };

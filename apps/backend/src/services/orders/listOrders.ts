@@ -1,7 +1,8 @@
 import type { OfficeCompany, OrderFilter } from '@sfr/contract';
-import { LIVE_ORDER_STATES } from '@sfr/domain';
+import { type Day, LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { creditOfOrders } from '../credit/creditOfOrders';
 import { checkInProfileFormat } from '../exportCheck/checkInProfileFormat';
 import { isBlocking } from '../exportCheck/Finding';
 
@@ -18,6 +19,7 @@ export const listOrders = async (
   sql: Sql,
   company: OfficeCompany,
   { page, pageSize, ...filter }: OrderFilter & { page: number; pageSize: number },
+  today: Day,
 ) => {
   const matching = sql.selectFrom('orders').where(await filterOrders(sql, company.id, filter));
   const { count } = await matching.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
@@ -33,6 +35,11 @@ export const listOrders = async (
   const orders = await readOfficeOrders(sql, company.id, documents);
   const waiting = orders.filter(({ state }) => state === 'waiting').map(({ document }) => document);
   const blocked = await blockedAmong(sql, company, waiting);
-  const rows = orders.map((order) => ({ ...order, blocked: blocked.has(order.document) }));
+  const credit = await creditOfOrders(sql, company, today, documents);
+  const rows = orders.map((order) => ({
+    ...order,
+    blocked: blocked.has(order.document),
+    credit: credit.get(order.document) ?? null,
+  }));
   return { rows, count, totals: toControlTotals(totals) };
 };

@@ -1,16 +1,11 @@
 import type { PaymentReconciliation } from '@sfr/contract';
-import { type Cents, EXPORT_STANDINGS, type ExportStanding, fromCents, LIVE_PAYMENT_STATES } from '@sfr/domain';
+import { type Cents, EXPORT_STANDINGS, fromCents } from '@sfr/domain';
 import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
+import { EXPORT_STANDING } from '../collections';
 
 import { type Period, refuseBackwards } from './reconcile';
-
-export const EXPORT_STANDING = fragment<ExportStanding>`case
-  when payments.batch is not null then case when payments.state in (${fragment.join(LIVE_PAYMENT_STATES.map(fragment.lit))}) then 'exported' else 'reversed' end
-  when payments.state <> 'collected' then payments.state
-  when payments.held = 1 then 'held'
-  else 'waiting' end`;
 
 const totalsOf = ({ payments, cents }: { payments: number; cents: Cents } = { payments: 0, cents: 0 }) => ({
   payments,

@@ -94,6 +94,8 @@ export const paymentListWords = defineWords({
     es: 'Pasó a contabilidad en el lote {batch}. Revérselo también allá.',
   },
   batch: { en: 'Batch', es: 'Lote' },
+  ofDocument: { en: 'Document {document}', es: 'Documento {document}' },
+  exportedUnshown: { en: 'Exported, not yet in the books', es: 'Exportados sin contabilizar' },
   ofBatch: { en: 'Batch {batch}', es: 'Lote {batch}' },
   taken: { en: 'Taken', es: 'Recibido' },
   toInvoice: { en: 'To invoice {number}', es: 'A la factura {number}' },

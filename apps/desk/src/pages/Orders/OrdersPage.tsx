@@ -8,27 +8,41 @@ import { useOfficeQuery } from '../../api';
 import { DataTable, Loaded, Page, Section, useColumns } from '../../components';
 import { useFilters, useFormats, usePaging, useT, useCan } from '../../hooks';
 
+import { creditWords } from './components/creditWords';
+import { DebtCell } from './components/CustomerCredit';
 import { OrderActionDialog } from './components/OrderActionDialog';
 import { OrderDialog } from './components/OrderDialog';
 import { billingIn, NO_ORDER_FILTERS, OrderFilters } from './components/OrderFilters';
 import { OrderStateChip } from './components/OrderStateChip';
+import { ReleaseButton } from './components/ReleaseButton';
 import { ordersWords } from './words';
 
 const useOrderColumns = () => {
   const t = useT();
+  const mayRelease = useCan()(ordersApi.act);
   const column = useColumns<ListedOrder>();
   return [
     column.code('documentLabel', t(ordersWords.document), { width: 100 }),
-    column.day('date', t(ordersWords.date), { width: 115 }),
+    column.day('date', t(ordersWords.date)),
     column.text('customerName', t(ordersWords.customer)),
     column.code('number', t(ordersWords.sellersNo), { width: 115 }),
     column.code('state', t(ordersWords.state), {
       width: 130,
       renderCell: ({ row }) => <OrderStateChip state={row.state} isBlocked={row.blocked} />,
     }),
-    column.code('batch', t(ordersWords.batch), { width: 70 }),
+    column.code('batch', t(ordersWords.batch), {
+      width: 90,
+      // One that accounting may have already needs the warning in its dialog.
+      renderCell: ({ row, formattedValue }) =>
+        mayRelease && row.state === 'held' && !row.everExported ? <ReleaseButton order={row} /> : formattedValue,
+    }),
     column.number('lineCount', t(ordersWords.lines), { width: 70 }),
-    column.money('total', t(ordersWords.total)),
+    column.money('total', t(ordersWords.total), { width: 120 }),
+    column.money('credit', t(creditWords.owes), {
+      width: 150,
+      valueGetter: (_, row) => row.credit?.totalDue,
+      renderCell: ({ row, formattedValue }) => (row.credit ? <DebtCell credit={row.credit} /> : formattedValue),
+    }),
   ];
 };
 

@@ -29,7 +29,7 @@ export const DocumentLinks = ({ documents, count, naming: { kind, names } }: Pro
           {index > 0 && ', '}
           <Link
             component={RouterLink}
-            to={kind === 'orders' ? `/orders?order=${document}` : `/collections?payment=${document}`}
+            to={kind === 'orders' ? `/orders?order=${document}` : `/collections?view=payments&payment=${document}`}
             color="inherit"
           >
             {names[document] ?? document}

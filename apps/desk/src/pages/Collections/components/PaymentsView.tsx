@@ -1,8 +1,8 @@
 import FlagIcon from '@mui/icons-material/Flag';
 import { Button, Chip, Stack } from '@mui/material';
-import { collectionsApi, type OfficePayment, PAYMENT_VIEWS } from '@sfr/contract';
+import { collectionsApi, type OfficePayment, PAYMENT_STANDINGS, PAYMENT_VIEWS } from '@sfr/contract';
 import { PAYMENT_METHODS, type PaymentAction } from '@sfr/domain';
-import { paymentMethodWords, paymentStateWords } from '@sfr/messages';
+import { exportStandingWords, paymentMethodWords, paymentStateWords } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeQuery } from '../../../api';
@@ -18,11 +18,21 @@ export const PaymentsView = () => {
   const t = useT();
   const formats = useFormats();
   const mayAct = useCan()(collectionsApi.act);
-  const [filters, setFilters] = useFilters({ from: '', to: '', seller: '', method: '', show: '', batch: '' });
+  const [filters, setFilters] = useFilters({
+    from: '',
+    to: '',
+    seller: '',
+    method: '',
+    show: '',
+    batch: '',
+    payment: '',
+    standing: '',
+  });
   const [paging, setPaging] = usePaging(filters);
   const method = PAYMENT_METHODS.find((known) => known === filters.method);
   const show = PAYMENT_VIEWS.find((known) => known === filters.show);
-  const query = useOfficeQuery(collectionsApi.payments, { query: { ...filters, ...paging, method, show } });
+  const standing = PAYMENT_STANDINGS.find((known) => known === filters.standing);
+  const query = useOfficeQuery(collectionsApi.payments, { query: { ...filters, ...paging, method, show, standing } });
   const column = useColumns<OfficePayment>();
   const [openedId, setOpenedId] = useState<string | null>(null);
   const [acting, setActing] = useState<{ action: PaymentAction; payments: OfficePayment[] } | null>(null);
@@ -79,6 +89,18 @@ export const PaymentsView = () => {
             onDelete={() => setFilters({ batch: '' })}
           />
         )}
+        {filters.payment && (
+          <Chip
+            label={t(paymentListWords.ofDocument, { document: filters.payment })}
+            onDelete={() => setFilters({ payment: '' })}
+          />
+        )}
+        {standing && (
+          <Chip
+            label={t(standing === 'unshown' ? paymentListWords.exportedUnshown : exportStandingWords[standing])}
+            onDelete={() => setFilters({ standing: '' })}
+          />
+        )}
       </FilterBar>
       <Loaded query={query}>
         {({ rows, count, amount }) => (
@@ -106,7 +128,12 @@ export const PaymentsView = () => {
               empty={t(Object.values(filters).some(Boolean) ? paymentListWords.noMatch : paymentListWords.none)}
               server={{ count, paging, onPaging: setPaging }}
               onOpen={({ id }) => setOpenedId(id)}
-              totals={[[t(show ? paymentListWords.total : paymentListWords.liveTotal), formats.money(amount)]]}
+              totals={[
+                [
+                  t(show || standing || filters.batch ? paymentListWords.total : paymentListWords.liveTotal),
+                  formats.money(amount),
+                ],
+              ]}
             />
           </Section>
         )}

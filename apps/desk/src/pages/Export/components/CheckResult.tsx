@@ -13,7 +13,7 @@ import { CheckList } from './CheckList';
 
 const HELD = {
   orders: { to: '/orders?state=held', words: exportWords.heldOrders },
-  payments: { to: '/collections?show=held', words: exportWords.heldPayments },
+  payments: { to: '/collections?view=payments&show=held', words: exportWords.heldPayments },
 };
 
 export const CheckResult = ({ kind, check }: { kind: BatchKind; check: AnswerOf<typeof batchesApi.check> }) => {

@@ -11,6 +11,7 @@ import { VoidDialog } from '../../Batches/components/VoidDialog';
 import { CheckList } from '../../Export/components/CheckList';
 import { ordersWords, actionWords } from '../words';
 
+import { CustomerCredit } from './CustomerCredit';
 import { Facts } from './Facts';
 import { OrderActionDialog } from './OrderActionDialog';
 import { OrderHistory } from './OrderHistory';
@@ -72,6 +73,7 @@ const OrderBody = ({ order }: { order: OrderDetail }) => {
         ]}
       />
       {order.stateWhy && <Alert severity="warning">{t(order.stateWhy)}</Alert>}
+      {order.credit && <CustomerCredit credit={order.credit} />}
       {order.checkItems.length > 0 && <CheckList items={order.checkItems} />}
       <OrderLines order={order} />
       <OrderHistory events={order.events} />

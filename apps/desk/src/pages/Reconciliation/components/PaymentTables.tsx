@@ -20,7 +20,7 @@ export const PaymentTables = ({
   const figures = [t(reconciliationWords.payments), t(reportWords.amount)];
   const rowOf = (label: string, filters: Record<string, string>, { payments, total }: typeof received): FiguresRow => ({
     label,
-    to: `/collections?${new URLSearchParams({ ...period, ...filters })}`,
+    to: `/collections?${new URLSearchParams({ view: 'payments', ...period, ...filters })}`,
     count: payments,
     amounts: [total],
   });

@@ -13,3 +13,4 @@ export * from './message';
 export * from './saying';
 export * from './wording';
 export * from './labels/exportWords';
+export * from './labels/visitWords';

@@ -1,4 +1,4 @@
-import { addDays, type Company, createPriceLookup, type Day, DEFAULT_AGEING_EDGES, DEFAULT_REASONS } from '@sfr/domain';
+import { addDays, type Company, createPriceLookup, type Day, DEFAULT_AGEING_EDGES, defaultReasons } from '@sfr/domain';
 
 import { generateCatalogue } from './catalogue';
 import { generateCustomers, generateSellers, generateStops } from './customers';
@@ -89,7 +89,7 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
       .map(({ id }) => ({ sellerCode: sellers[0]?.code ?? '', productId: id })),
     customers,
     stops: generateStops(market, customers),
-    reasons: DEFAULT_REASONS,
+    reasons: defaultReasons(options.company?.language ?? 'en'),
     invoices: generatePortfolio(random, market, customers, size.documents, today),
     pastOrders: generatePastOrders(
       random,

@@ -1,5 +1,5 @@
 import type { OrderUpload, VisitUpload } from '@sfr/contract';
-import { addDays, type Day, type NonSaleReason, visitIdFor, weekdayOf } from '@sfr/domain';
+import { addDays, type Day, needsNote, type NonSaleReason, visitIdFor, weekdayOf } from '@sfr/domain';
 
 import { createOrderMaker } from './orders';
 import { createRandom } from './random';
@@ -11,12 +11,15 @@ export const createWorkdayMaker = (sample: SampleCompany, sellerCode: string, se
   const makeOrder = createOrderMaker(sample, sellerCode, seed);
   // A few reasons cause most lost sales.
   const likelyReasons = [...sample.reasons.slice(0, 2), ...sample.reasons.slice(0, 6), ...sample.reasons];
+  const oftenLacking = sample.products.slice(0, 4);
   // Some customers have stopped buying, so that the office has a pattern to find.
   const lapsed = new Set(sample.customers.filter((_, index) => index % 15 === 4));
 
   const noSale = (customer: SampleCustomer, date: Day, reason: NonSaleReason): VisitUpload => {
     const near = (coordinate: number | null) =>
       coordinate === null || !reason.countsAsVisited ? null : coordinate + random.between(-30, 30) / 1e5;
+    const product = reason.asksWhich === 'product' ? random.pick(oftenLacking) : null;
+    const which = product && ({ kind: 'product', id: product.id, label: product.name } as const);
     return {
       id: visitIdFor(sellerCode, date, customer.id),
       installId: 'sample',
@@ -27,7 +30,9 @@ export const createWorkdayMaker = (sample: SampleCompany, sellerCode: string, se
       status: 'no_sale',
       nonSaleReasonId: reason.id,
       reasonLabel: reason.label,
-      note: reason.requiresNote ? random.pick(sample.market.notes) : null,
+      countsAsVisited: reason.countsAsVisited,
+      which,
+      note: needsNote(reason, which) ? random.pick(sample.market.notes) : null,
       visitedAt: `${date}T${random.between(10, 17)}:${random.between(10, 59)}:00.000Z`,
       lat: near(customer.lat),
       lng: near(customer.lng),

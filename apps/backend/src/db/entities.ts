@@ -92,6 +92,8 @@ export const toReason = (row: Tables['reasons']): NonSaleReason => ({
   position: row.position,
   requiresNote: row.requiresNote === 1,
   asksFollowUp: row.asksFollowUp === 1,
+  asksWhich: row.asksWhich,
+  opensTask: row.opensTask,
   countsAsVisited: row.countsAsVisited === 1,
   active: row.active === 1,
 });

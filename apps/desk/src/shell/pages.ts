@@ -12,6 +12,8 @@ import ReasonsIcon from '@mui/icons-material/RemoveShoppingCartOutlined';
 import VisitsIcon from '@mui/icons-material/RouteOutlined';
 import SettingsIcon from '@mui/icons-material/SettingsOutlined';
 import MasterDataIcon from '@mui/icons-material/StorageOutlined';
+import CoverIcon from '@mui/icons-material/SwapHorizOutlined';
+import TasksIcon from '@mui/icons-material/TaskAltOutlined';
 import ProfileIcon from '@mui/icons-material/TuneOutlined';
 import ImportsIcon from '@mui/icons-material/UploadFileOutlined';
 import LayoutsIcon from '@mui/icons-material/ViewColumnOutlined';
@@ -20,7 +22,7 @@ import type { ComponentType } from 'react';
 
 import { pageWords } from './words';
 
-export const PAGE_GROUPS = ['', 'accounting', 'analysis', 'data', 'company'] as const;
+export const PAGE_GROUPS = ['', 'field', 'accounting', 'analysis', 'data', 'company'] as const;
 
 export interface DeskPage {
   path: string;
@@ -40,6 +42,20 @@ export const PAGES: DeskPage[] = [
     group: '',
     icon: HomeIcon,
     load: async () => (await import('../pages/Home')).HomePage,
+  },
+  {
+    path: '/cover',
+    title: pageWords.cover,
+    group: 'field',
+    icon: CoverIcon,
+    load: async () => (await import('../pages/Cover')).CoverPage,
+  },
+  {
+    path: '/tasks',
+    title: pageWords.tasks,
+    group: 'field',
+    icon: TasksIcon,
+    load: async () => (await import('../pages/Tasks')).TasksPage,
   },
   {
     path: '/orders',

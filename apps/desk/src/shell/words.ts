@@ -24,6 +24,7 @@ export const shellWords = defineWords({
 });
 
 export const groupWords = defineWords({
+  field: { en: 'Field work', es: 'Trabajo de campo' },
   accounting: { en: 'Accounting', es: 'Contabilidad' },
   analysis: { en: 'Analysis', es: 'Análisis' },
   data: { en: 'Data', es: 'Datos' },
@@ -33,6 +34,8 @@ export const groupWords = defineWords({
 export const pageWords = defineWords({
   home: { en: 'Home', es: 'Inicio' },
   collections: { en: 'Collections', es: 'Recaudos' },
+  cover: { en: 'Cover and days off', es: 'Reemplazos' },
+  tasks: { en: 'Tasks', es: 'Tareas' },
   orders: { en: 'Orders', es: 'Pedidos' },
   export: { en: 'Export', es: 'Exportar' },
   batches: { en: 'Batches', es: 'Lotes' },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { SPACE, useColors } from '../theme';
+import { SPACE, TARGET, useColors } from '../theme';
 
 import { Icon } from './Icon';
+import { type IconAction, IconButton } from './IconButton';
 import { Mark, type MarkLook } from './Mark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,14 +18,16 @@ interface Props extends AccessibilityProps {
   /** Further lines under the detail. */
   children?: ReactNode;
   chevron?: boolean;
+  /** A second thing to tap, at the row's end. */
+  action?: IconAction | false;
   onPress?: () => void;
   disabled?: boolean;
   testID?: string;
 }
 
-export const ListRow = ({ title, detail, mark, right, children, chevron, onPress, disabled, ...props }: Props) => {
+const PlainRow = ({ title, detail, mark, right, children, chevron, onPress, disabled, action, ...props }: Props) => {
   const colors = useColors();
-  const style = [styles.row, { borderBottomColor: colors.line }];
+  const style = [styles.row, { borderBottomColor: colors.line }, action && styles.besideAction];
 
   const content = (
     <>
@@ -56,6 +59,19 @@ export const ListRow = ({ title, detail, mark, right, children, chevron, onPress
   );
 };
 
+/** The action lies over the row and not in it, since a screen reader cannot reach a button inside another. */
+export const ListRow = (props: Props) =>
+  props.action ? (
+    <View>
+      <PlainRow {...props} />
+      <View style={styles.action}>
+        <IconButton {...props.action} />
+      </View>
+    </View>
+  ) : (
+    <PlainRow {...props} />
+  );
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -66,6 +82,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  besideAction: { paddingRight: TARGET, gap: SPACE.sm },
+  action: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   body: { flex: 1 },
   right: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
 });

@@ -1,5 +1,6 @@
 export { BarcodeCamera } from './camera/BarcodeCamera';
 export { DateField } from './date/DateField';
+export { dial } from './dial';
 export { capturePosition } from './location/capturePosition';
 export { LocationTracker } from './location/LocationTracker';
 export { positionIfAllowed } from './location/positionIfAllowed';

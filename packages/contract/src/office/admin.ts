@@ -55,6 +55,7 @@ const overviewSchema = z.object({
   waiting: tallySchema,
   held: tallySchema,
   undeliveredBatches: z.number(),
+  openTasks: z.number(),
   /** Delivered days ago, and the portfolio shows nothing of them. */
   unbilledBatches: z.array(z.object({ batch: z.number(), deliveredOn: daySchema })),
   portfolioAsOf: daySchema.nullable(),

@@ -7,7 +7,9 @@ import {
   LIMITS,
   PRICE_DECIMALS,
   TAX_RATE_DECIMALS,
+  TASK_KINDS,
   type Weekday,
+  WHICH_KINDS,
 } from '@sfr/domain';
 import { columnHints, columnWords, type Wording } from '@sfr/messages';
 
@@ -78,7 +80,7 @@ const quantity = (label: Wording, min = -MAX_QUANTITY) => number(label, min, MAX
 const whole = (label: Wording, max = MAX_QUANTITY) => number(label, 0, max, 0);
 const day = (label: Wording) => ({ type: 'day', label }) as const;
 const flag = (label: Wording) => ({ type: 'flag', label }) as const;
-const choice = <const Choices extends string[]>(label: Wording, choices: Choices) =>
+const choice = <const Choices extends readonly string[]>(label: Wording, choices: Choices) =>
   ({ type: 'choice', label, choices }) as const;
 const aside = <Column extends ImportColumn>(column: Column) => ({ ...column, isAside: true });
 const required = <Column extends ImportColumn>(column: Column) => ({ ...column, required: true as const });
@@ -160,6 +162,8 @@ export const IMPORT_COLUMNS = {
     position: whole(columnWords.position),
     requires_note: flag(columnWords.requiresNote),
     asks_follow_up: flag(columnWords.asksFollowUp),
+    asks_which: choice(columnWords.asksWhich, WHICH_KINDS),
+    opens_task: choice(columnWords.opensTask, TASK_KINDS),
     visited: flag(columnWords.countsAsVisited),
     active: flag(columnWords.active),
   },

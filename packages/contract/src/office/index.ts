@@ -18,4 +18,5 @@ export * from './receivables';
 export * from './reports';
 export * from './session';
 export * from './settings';
+export * from './tasks';
 export * from './visits';

@@ -1,9 +1,19 @@
-import { AT_RISK_STREAK, daysBetween, LIMITS, NO_SALE_GROUPINGS, VISIT_GROUPINGS, VISIT_RESULTS } from '@sfr/domain';
+import {
+  AT_RISK_STREAK,
+  daysBetween,
+  LIMITS,
+  LOSS_GROUPINGS,
+  NO_SALE_GROUPINGS,
+  TASK_KINDS,
+  VISIT_GROUPINGS,
+  VISIT_RESULTS,
+  WHICH_KINDS,
+} from '@sfr/domain';
 import { saying } from '@sfr/messages';
 import * as z from 'zod';
 
 import { amountSchema, daySchema } from '../primitives';
-import { reasonSchema } from '../seller/entities';
+import { competitorSchema, reasonSchema, whichSchema } from '../seller/entities';
 
 import { editSchemaOf } from './edits';
 import { endpoint, pageOf, pageQuery, wholeNumberParam } from './endpoint';
@@ -37,11 +47,15 @@ export const reasonInputSchema = z.object({
   position: z.int().nonnegative(),
   requiresNote: z.boolean(),
   asksFollowUp: z.boolean(),
+  asksWhich: z.enum(WHICH_KINDS).nullable().optional(),
+  opensTask: z.enum(TASK_KINDS).nullable().optional(),
   countsAsVisited: z.boolean(),
   active: z.boolean(),
 });
 
 const reasonEditSchema = editSchemaOf(reasonInputSchema).required({ code: true });
+
+const listedCompetitorSchema = competitorSchema.extend({ active: z.boolean() });
 
 const reasonUseSchema = reasonSchema.extend({ uses: z.number(), lastUsedOn: daySchema.nullable() });
 
@@ -66,6 +80,29 @@ const visitRatesSchema = z.object({
   strikeRate: rate,
   compliance: rate,
   coverage: rate,
+  averageOrder: amountSchema.nullable(),
+  linesPerOrder: z.number().nullable(),
+});
+
+const lossSchema = z.object({
+  count: z.number(),
+  /** An estimate: each no-sale at its shop's usual order, with tax. */
+  lost: amountSchema,
+  /** No-sales at shops that have no usual order. */
+  unvalued: z.number(),
+  shops: z.number(),
+  /** Shops that ordered again within 30 days. */
+  shopsBack: z.number(),
+});
+
+const lostSalesSchema = z.object({ rows: z.array(lossSchema.extend(named)), totals: lossSchema });
+
+export const competitorInputSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, saying({ code: 'enter_name' }))
+    .max(LIMITS.nameLength),
 });
 
 const listedVisitSchema = z.object({
@@ -80,6 +117,7 @@ const listedVisitSchema = z.object({
   made: z.boolean(),
   result: z.enum(VISIT_RESULTS),
   reasonLabel: z.string().nullable(),
+  which: whichSchema.nullable(),
   note: z.string().nullable(),
   visitedAt: z.string().nullable(),
   /** In metres from the customer. */
@@ -105,7 +143,7 @@ const customerAtRiskSchema = z.object({
 const visitListQuery = periodQuery.safeExtend({
   result: z.enum(VISIT_RESULTS).optional(),
   /** With `key`, keeps the visits of one row of that grouping. */
-  by: z.enum(NO_SALE_GROUPINGS).optional(),
+  by: z.enum([...NO_SALE_GROUPINGS, ...LOSS_GROUPINGS]).optional(),
   key: z.string().max(LIMITS.nameLength).default(''),
   ...pageQuery,
 });
@@ -138,6 +176,36 @@ export const visitsApi = {
     summary: 'Change some fields of some reasons, all of them or none',
     access: 'import',
     body: z.object({ reasons: z.array(reasonEditSchema).min(1).max(MAX_REASONS_PER_CALL) }),
+  }),
+  competitors: endpoint({
+    method: 'GET',
+    path: '/competitors',
+    summary: 'The competitors that a no-sale can name, retired ones included',
+    access: 'read',
+    answer: z.array(listedCompetitorSchema),
+  }),
+  addCompetitor: endpoint({
+    method: 'POST',
+    path: '/competitors',
+    summary: 'Add a competitor',
+    access: 'import',
+    body: competitorInputSchema,
+  }),
+  changeCompetitor: endpoint({
+    method: 'PATCH',
+    path: '/competitors/:id',
+    summary: 'Rename, retire or restore a competitor',
+    access: 'import',
+    params: z.object({ id: z.string().max(LIMITS.idLength) }),
+    body: editSchemaOf(competitorInputSchema.extend({ active: z.boolean() })),
+  }),
+  lostSales: endpoint({
+    method: 'GET',
+    path: '/analysis/lost-sales',
+    summary: "An estimate of what a period's no-sales lost, by reason, product or competitor",
+    access: 'read',
+    query: periodQuery.safeExtend({ by: z.enum(LOSS_GROUPINGS).default('reason') }),
+    answer: lostSalesSchema,
   }),
   noSales: endpoint({
     method: 'GET',
@@ -183,3 +251,5 @@ export type NoSaleTrend = z.infer<typeof noSaleTrendSchema>;
 export type VisitListQuery = z.infer<typeof visitListQuery>;
 export type ListedVisit = z.infer<typeof listedVisitSchema>;
 export type CustomerAtRisk = z.infer<typeof customerAtRiskSchema>;
+export type LostSales = z.infer<typeof lostSalesSchema>;
+export type ListedCompetitor = z.infer<typeof listedCompetitorSchema>;

@@ -4,9 +4,12 @@ import { daySchema, orNull } from '../primitives';
 
 import {
   companySchema,
+  competitorSchema,
   customerSchema,
+  followUpSchema,
   historyOrderSchema,
   invoiceSchema,
+  pastPlanSchema,
   priceBreakSchema,
   priceListSchema,
   priceSchema,
@@ -15,6 +18,7 @@ import {
   reductionSchema,
   routeSchema,
   sellerProductSchema,
+  taskSchema,
   uninvoicedOrderSchema,
   visitSchema,
 } from './entities';
@@ -54,6 +58,12 @@ export const masterAnswerSchema = sectionsSchema.partial().extend({
   company: companySchema.optional(),
   /** Sent whenever `prices` is, under its version: the first release's phones refuse a version that they do not know. */
   priceBreaks: z.array(priceBreakSchema).optional(),
+  /** These three are sent whenever `visits` is. */
+  followUps: z.array(followUpSchema).optional(),
+  tasks: z.array(taskSchema).optional(),
+  pastPlans: z.array(pastPlanSchema).optional(),
+  /** Sent whenever `reasons` is. */
+  competitors: z.array(competitorSchema).optional(),
   epoch: orNull(z.string()),
   trackingEnabled: z.boolean().optional(),
   lastOrderSequence: z.number().default(0),

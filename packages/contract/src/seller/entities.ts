@@ -17,6 +17,13 @@ import {
   type Route,
   type SellerProduct,
   type UninvoicedOrder,
+  type Competitor,
+  type FollowUp,
+  type Task,
+  TASK_KINDS,
+  type Which,
+  WHICH_KINDS,
+  LIMITS,
 } from '@sfr/domain';
 import { LANGUAGES } from '@sfr/messages';
 import * as z from 'zod';
@@ -101,6 +108,12 @@ export const routeSchema = z.object({
   name: z.string(),
 }) satisfies z.ZodType<Route>;
 
+export const whichSchema = z.object({
+  kind: z.enum(WHICH_KINDS),
+  id: z.string().min(1).max(LIMITS.nameLength),
+  label: z.string().max(LIMITS.nameLength),
+}) satisfies z.ZodType<Which>;
+
 /** A Visit, except that the spec's has no date of its own: it then takes its route's. */
 export const visitSchema = z.object({
   id: z.string(),
@@ -111,12 +124,37 @@ export const visitSchema = z.object({
   status: z.enum(['pending', 'ordered', 'no_sale']),
   nonSaleReasonId: orNull(z.string()),
   reasonLabel: orNull(z.string()),
+  countsAsVisited: orNull(z.boolean()),
+  which: orNull(whichSchema),
   note: orNull(z.string()),
   visitedAt: orNull(z.string()),
   lat: orNull(z.number()),
   lng: orNull(z.number()),
   followUpOn: orNull(daySchema),
+  sellerName: z.string().optional(),
 });
+
+export const followUpSchema = visitSchema.extend({
+  date: daySchema,
+  isSellers: z.boolean(),
+}) satisfies z.ZodType<FollowUp>;
+
+export const taskSchema = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  date: daySchema,
+  reasonLabel: z.string(),
+  note: orNull(z.string()),
+  answer: orNull(z.string()),
+  answeredOn: orNull(daySchema),
+}) satisfies z.ZodType<Task>;
+
+/** The stops that a past day ended with. */
+export const pastPlanSchema = z.object({ date: daySchema, customerIds: z.array(z.string()) });
+
+export type PastPlan = z.infer<typeof pastPlanSchema>;
+
+export const competitorSchema = z.object({ id: z.string(), name: z.string() }) satisfies z.ZodType<Competitor>;
 
 export const reasonSchema = z.object({
   id: z.string(),
@@ -126,6 +164,8 @@ export const reasonSchema = z.object({
   position: z.number().default(0),
   requiresNote: z.boolean(),
   asksFollowUp: z.boolean().default(false),
+  asksWhich: orNull(z.enum(WHICH_KINDS)),
+  opensTask: orNull(z.enum(TASK_KINDS)),
   countsAsVisited: z.boolean().default(true),
   active: z.boolean().default(true),
 }) satisfies z.ZodType<NonSaleReason>;

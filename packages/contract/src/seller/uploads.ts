@@ -15,6 +15,7 @@ import {
   unitPriceSchema,
 } from '../primitives';
 
+import { whichSchema } from './entities';
 import { disputeSchema, paymentUploadSchema, promiseUploadSchema } from './payments';
 
 // These check the shape. The backend parses each record apart and then applies the rules, so a bad one fails alone.
@@ -101,6 +102,8 @@ export const visitUploadSchema = z.object({
   status: z.enum(['pending', 'ordered', 'no_sale']),
   nonSaleReasonId: orNull(idSchema),
   reasonLabel: orNull(z.string().max(LIMITS.nameLength)),
+  countsAsVisited: orNull(z.boolean()),
+  which: orNull(whichSchema),
   note: orNull(z.string().max(LIMITS.noteLength)),
   visitedAt: orNull(instantSchema),
   lat: orNull(latitudeSchema),

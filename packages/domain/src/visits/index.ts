@@ -1,6 +1,7 @@
 export * from './dailySummaryTable';
 export * from './distanceText';
 export * from './ids';
+export * from './lostSales';
 export * from './nextStop';
 export * from './noSales';
 export * from './officeRates';

@@ -1,8 +1,8 @@
 import { addDays, type DayRange, daysBetween } from '../days';
-import { addAmounts, type Amount, fromCents, scaleRounded, toCents } from '../money';
+import { addAmounts, type Amount, type Cents, fromCents, scaleRounded, toCents } from '../money';
 
 import { isPlanned, type VisitResult } from './status';
-import { rateOf, tallyVisits, type VisitTally } from './tally';
+import { createTally, rateOf, type VisitTally } from './tally';
 import type { CountedVisit } from './types';
 
 export interface RatedVisit extends Pick<CountedVisit, 'routeId' | 'customerId' | 'status' | 'made'> {
@@ -20,19 +20,48 @@ export interface VisitRates extends VisitTally {
   assignedVisited: number;
   /** Assigned customers visited over assigned customers. */
   coverage: number | null;
+  /** With tax. */
+  averageOrder: Amount | null;
+  /** To one decimal. */
+  linesPerOrder: number | null;
 }
 
-export const visitRatesOf = (visits: readonly RatedVisit[], assignedCustomers: number): VisitRates => {
-  const tally = tallyVisits(visits);
-  const notSynced = visits.filter((visit) => isPlanned(visit) && visit.result === 'not_synced').length;
-  const visited = new Set(visits.filter((visit) => visit.made && visit.assigned).map((visit) => visit.customerId));
+export interface OrderSums {
+  orders: number;
+  cents: Cents;
+  lines: number;
+}
+
+export const createRateCounter = () => {
+  const tally = createTally();
+  const visited = new Set<string>();
+  const sums: OrderSums = { orders: 0, cents: 0, lines: 0 };
+  let notSynced = 0;
+
   return {
-    ...tally,
-    missed: tally.planned - tally.plannedMade - notSynced,
-    notSynced,
-    assigned: assignedCustomers,
-    assignedVisited: visited.size,
-    coverage: rateOf(visited.size, assignedCustomers),
+    addVisit: (visit: RatedVisit): void => {
+      tally.add(visit);
+      if (isPlanned(visit) && visit.result === 'not_synced') notSynced += 1;
+      if (visit.made && visit.assigned) visited.add(visit.customerId);
+    },
+    addOrders: ({ orders, cents, lines }: OrderSums): void => {
+      sums.orders += orders;
+      sums.cents += cents;
+      sums.lines += lines;
+    },
+    result: (assignedCustomers: number): VisitRates => {
+      const counts = tally.result();
+      return {
+        ...counts,
+        missed: counts.planned - counts.plannedMade - notSynced,
+        notSynced,
+        assigned: assignedCustomers,
+        assignedVisited: visited.size,
+        coverage: rateOf(visited.size, assignedCustomers),
+        averageOrder: sums.orders === 0 ? null : fromCents(scaleRounded(sums.cents, 1, sums.orders)),
+        linesPerOrder: sums.orders === 0 ? null : scaleRounded(sums.lines, 10, sums.orders) / 10,
+      };
+    },
   };
 };
 

@@ -1,39 +1,68 @@
-import type { Day } from '../days';
+import { type Translator, visitWords } from '@sfr/messages';
+
+import { groupBy } from '../collections';
+import { addDays, type Day } from '../days';
 import { compareKeys } from '../text';
 
-import type { CountedVisit, Visit } from './types';
+import type { CountedVisit, Task, Visit } from './types';
 
-// These read one customer's visits, in any order.
+// These read one customer's visits, by any seller and in any order.
+
+export type PastVisit = Pick<CountedVisit, 'date' | 'status' | 'made' | 'followUpOn'>;
 
 export const newestFirst = <Dated extends Pick<Visit, 'date'>>(visits: readonly Dated[]): Dated[] =>
   [...visits].sort((a, b) => compareKeys(b.date, a.date));
 
-/** The no-sale whose follow-up was still open when `day` began: no visit had been made since it. */
-export const openFollowUp = <Known extends CountedVisit>(visits: readonly Known[], day: Day): Known | null => {
-  const latest = newestFirst(visits).find((visit) => visit.date < day && (visit.made || visit.followUpOn !== null));
-  return latest?.followUpOn ? latest : null;
+const FOLLOW_UP_LAPSES_AFTER_DAYS = 90;
+
+/** A follow-up that was due before this has lapsed by `day`. */
+export const oldestFollowUpOn = (day: Day): Day => addDays(day, -FOLLOW_UP_LAPSES_AFTER_DAYS);
+
+/**
+ * The no-sales whose follow-up was still open when `day` began, the soonest due first. An order ends a follow-up at any
+ * time. From its own day on, so does a visit, or a later follow-up.
+ */
+export const openFollowUps = <Known extends PastVisit>(visits: readonly Known[], day: Day): Known[] => {
+  const earlier = visits.filter((visit) => visit.date < day);
+  const isOpen = ({ date, followUpOn }: Known) =>
+    followUpOn !== null &&
+    followUpOn >= oldestFollowUpOn(day) &&
+    !earlier.some((other) =>
+      other.status === 'ordered'
+        ? other.date >= date
+        : other.date >= followUpOn && (other.made || other.followUpOn !== null),
+    );
+  return earlier.filter(isOpen).sort((a, b) => compareKeys(a.followUpOn ?? '', b.followUpOn ?? ''));
 };
 
 /** The no-sales since the last order, newest first. Stops that the seller never reached say nothing of the customer. */
-export const noSaleStreak = <Known extends Pick<CountedVisit, 'date' | 'status' | 'made'>>(
-  visits: readonly Known[],
-): Known[] => {
-  const lastOrdered = newestFirst(visits).find((visit) => visit.status === 'ordered');
-  return newestFirst(visits.filter((visit) => visit.made && visit.date > (lastOrdered?.date ?? '')));
+export const noSaleStreak = <Known extends Omit<PastVisit, 'followUpOn'>>(visits: readonly Known[]): Known[] => {
+  const lastOrderOn = newestFirst(visits).find((visit) => visit.status === 'ordered')?.date ?? '';
+  return newestFirst(visits.filter(({ status, made, date }) => status === 'no_sale' && made && date > lastOrderOn));
 };
+
+/** Long enough for a phone that had not synced before the next visit. */
+const ANSWER_SHOWN_DAYS = 14;
+
+/** A task shows at a visit while it waits, and its answer up to the first visit after it. */
+export const isTaskCurrent = ({ answeredOn }: Task, visits: readonly PastVisit[], day: Day): boolean =>
+  answeredOn === null ||
+  answeredOn >= addDays(day, -ANSWER_SHOWN_DAYS) ||
+  !visits.some(({ made, date }) => made && date > answeredOn && date < day);
 
 export interface ReasonCount {
   label: string;
   count: number;
 }
 
-/** How often each reason was given, as the seller saw it; the commonest first. */
-export const countReasons = (visits: readonly Pick<Visit, 'reasonLabel'>[]): ReasonCount[] => {
-  const counts = new Map<string, number>();
-  for (const { reasonLabel } of visits) {
-    if (reasonLabel !== null) counts.set(reasonLabel, (counts.get(reasonLabel) ?? 0) + 1);
-  }
-  return [...counts].map(([label, count]) => ({ label, count })).sort((a, b) => b.count - a.count);
+type Reasoned = Pick<Visit, 'nonSaleReasonId' | 'reasonLabel'>;
+
+/** How often each reason was given, the commonest first. A renamed one has the label of its first visit in the list. */
+export const countReasons = (visits: readonly Reasoned[]): ReasonCount[] => {
+  const noSales = visits.filter((visit) => visit.reasonLabel !== null);
+  return [...groupBy(noSales, (visit) => visit.nonSaleReasonId ?? visit.reasonLabel).values()]
+    .map((same) => ({ label: same[0]?.reasonLabel ?? '', count: same.length }))
+    .sort((a, b) => b.count - a.count);
 };
 
 /** "Has enough stock (2), Price too high". */
@@ -41,8 +70,7 @@ export const describeReasons = (reasons: readonly ReasonCount[]): string =>
   reasons.map(({ label, count }) => (count > 1 && reasons.length > 1 ? `${label} (${count})` : label)).join(', ');
 
 /** "No sale on the last 3 visits: Has enough stock". Null when the last visit brought an order. */
-export const describeStreak = (streak: readonly Pick<Visit, 'reasonLabel'>[]): string | null => {
-  if (streak.length === 0) return null;
-  const visits = streak.length === 1 ? 'visit' : `${streak.length} visits`;
-  return `No sale on the last ${visits}: ${describeReasons(countReasons(streak))}`;
-};
+export const describeStreak = (streak: readonly Reasoned[], t: Translator): string | null =>
+  streak.length === 0
+    ? null
+    : t(visitWords.streak, { count: streak.length, reasons: describeReasons(countReasons(streak)) });

@@ -1,45 +1,57 @@
+import {
+  asksWhichWords,
+  type Language,
+  startingCategoryWords,
+  startingReasonWords,
+  visitWords,
+  type Wording,
+} from '@sfr/messages';
+
 import { groupBy } from '../collections';
 import { compareKeys, foldText } from '../text';
 
 import type { NonSaleReason } from './types';
 
-type Traits = Partial<Pick<NonSaleReason, 'requiresNote' | 'asksFollowUp' | 'countsAsVisited'>>;
+type Starting = [keyof typeof startingReasonWords, keyof typeof startingCategoryWords, Partial<NonSaleReason>?];
 
-const STARTING_SET: [code: string, label: string, category: string, traits?: Traits][] = [
-  ['STOCKED', 'Has enough stock', 'Customer'],
-  ['NO_CASH', 'Short of cash', 'Customer'],
-  ['BUYER_AWAY', 'Buyer not there', 'Customer', { asksFollowUp: true }],
-  ['CLOSED', 'Shop closed', 'Customer'],
-  ['PRICE', 'Price too high', 'Competition'],
-  ['COMPETITOR', 'Bought from a competitor', 'Competition', { requiresNote: true }],
-  ['NO_PRODUCT', 'We lack the product', 'Our service', { requiresNote: true }],
-  ['COMPLAINT', 'Unhappy with a delivery', 'Our service', { requiresNote: true, asksFollowUp: true }],
-  ['DEBT', 'Overdue debt', 'Our service'],
-  ['NO_TIME', 'Ran out of time', 'Not visited', { countsAsVisited: false }],
-  ['NO_ACCESS', 'Could not get there', 'Not visited', { countsAsVisited: false }],
-  ['OTHER', 'Another reason', 'Other', { requiresNote: true }],
+const STARTING_SET: Starting[] = [
+  ['STOCKED', 'customer'],
+  ['NO_CASH', 'customer'],
+  ['BUYER_AWAY', 'customer', { asksFollowUp: true }],
+  ['CLOSED', 'customer'],
+  ['GONE', 'customer', { opensTask: 'closure' }],
+  ['PRICE', 'competition'],
+  ['COMPETITOR', 'competition', { asksWhich: 'competitor' }],
+  ['NO_PRODUCT', 'service', { asksWhich: 'product' }],
+  ['COMPLAINT', 'service', { requiresNote: true, asksFollowUp: true, opensTask: 'complaint' }],
+  ['DEBT', 'service'],
+  ['NO_TIME', 'notVisited', { countsAsVisited: false }],
+  ['NO_ACCESS', 'notVisited', { countsAsVisited: false }],
+  ['OTHER', 'other', { requiresNote: true }],
 ];
 
 /** Positions leave room, so that a new reason fits between two others. */
 export const REASON_POSITION_STEP = 10;
 
 /** What a new company starts with. */
-export const DEFAULT_REASONS: readonly NonSaleReason[] = STARTING_SET.map(([code, label, category, traits], index) => ({
-  id: code,
-  code,
-  label,
-  category,
-  position: (index + 1) * REASON_POSITION_STEP,
-  requiresNote: false,
-  asksFollowUp: false,
-  countsAsVisited: true,
-  active: true,
-  ...traits,
-}));
+export const defaultReasons = (language: Language): NonSaleReason[] =>
+  STARTING_SET.map(([code, category, traits], index) => ({
+    id: code,
+    code,
+    label: startingReasonWords[code][language],
+    category: startingCategoryWords[category][language],
+    position: (index + 1) * REASON_POSITION_STEP,
+    requiresNote: false,
+    asksFollowUp: false,
+    asksWhich: null,
+    opensTask: null,
+    countsAsVisited: true,
+    active: true,
+    ...traits,
+  }));
 
-export const UNCATEGORISED = 'Other';
-
-export const categoryOf = ({ category }: Pick<NonSaleReason, 'category'>): string => category || UNCATEGORISED;
+export const categoryOf = ({ category }: Pick<NonSaleReason, 'category'>, language: Language): string =>
+  category || startingCategoryWords.other[language];
 
 export const compareReasons = (a: NonSaleReason, b: NonSaleReason): number =>
   a.position - b.position || compareKeys(foldText(a.label), foldText(b.label));
@@ -52,6 +64,7 @@ export interface ReasonGroup<Reason = NonSaleReason> {
 /** The active reasons that have every typed word, by category. A category stands where its first reason does. */
 export const groupReasons = <Reason extends NonSaleReason>(
   reasons: readonly Reason[],
+  language: Language,
   search = '',
 ): ReasonGroup<Reason>[] => {
   const words = foldText(search).split(/\s+/);
@@ -59,20 +72,27 @@ export const groupReasons = <Reason extends NonSaleReason>(
     const text = foldText(`${label} ${category} ${code}`);
     return active && words.every((word) => text.includes(word));
   });
-  return [...groupBy(offered.sort(compareReasons), categoryOf)].map(([category, grouped]) => ({
-    category,
-    reasons: grouped,
-  }));
+  return [...groupBy(offered.sort(compareReasons), (reason) => categoryOf(reason, language))].map(
+    ([category, grouped]) => ({
+      category,
+      reasons: grouped,
+    }),
+  );
 };
 
-/** Any other reason is saved by the tap that chooses it. */
-export const asksForMore = ({ requiresNote, asksFollowUp }: NonSaleReason): boolean => requiresNote || asksFollowUp;
+/** A reason that asks for no note or day, and tells nobody, is saved by the tap that chooses it or its "which". */
+export const hasDetails = ({ requiresNote, asksFollowUp, opensTask }: NonSaleReason): boolean =>
+  requiresNote || asksFollowUp || opensTask !== null;
 
-/** What is particular about a reason, in words. */
-export const reasonTraits = (reason: NonSaleReason): string[] => [
-  ...(reason.requiresNote ? ['Needs a note'] : []),
-  ...(reason.asksFollowUp ? ['Offers a follow-up'] : []),
-  ...(reason.countsAsVisited ? [] : ['Does not count as a visit']),
+export const asksForMore = (reason: NonSaleReason): boolean => hasDetails(reason) || reason.asksWhich !== null;
+
+/** What is particular about a reason. */
+export const reasonTraits = (reason: NonSaleReason): Wording[] => [
+  ...(reason.asksWhich ? [asksWhichWords[reason.asksWhich]] : []),
+  ...(reason.requiresNote ? [visitWords.needsNote] : []),
+  ...(reason.asksFollowUp ? [visitWords.offersFollowUp] : []),
+  ...(reason.opensTask ? [visitWords.opensTask] : []),
+  ...(reason.countsAsVisited ? [] : [visitWords.notAVisit]),
 ];
 
 /** The reasons in the given order, renumbered so that no two share a position. */

@@ -4,21 +4,17 @@ import type { Visit, VisitStatus } from './types';
 
 export const VISIT_STATUSES = ['pending', 'ordered', 'no_sale'] as const satisfies readonly VisitStatus[];
 
-export const VISIT_STATUS_TEXT: Record<VisitStatus, string> = {
-  pending: 'Pending',
-  ordered: 'Ordered',
-  no_sale: 'No sale',
-};
-
 /** The part of a visit that the seller records. */
 export type NoSaleDetails = Pick<
   Visit,
-  'nonSaleReasonId' | 'reasonLabel' | 'note' | 'visitedAt' | 'lat' | 'lng' | 'followUpOn'
+  'nonSaleReasonId' | 'reasonLabel' | 'countsAsVisited' | 'which' | 'note' | 'visitedAt' | 'lat' | 'lng' | 'followUpOn'
 >;
 
 export const NOTHING_RECORDED: NoSaleDetails = {
   nonSaleReasonId: null,
   reasonLabel: null,
+  countsAsVisited: null,
+  which: null,
   note: null,
   visitedAt: null,
   lat: null,
@@ -27,8 +23,8 @@ export const NOTHING_RECORDED: NoSaleDetails = {
 };
 
 export const noSaleDetailsOf = (visit: NoSaleDetails): NoSaleDetails => {
-  const { nonSaleReasonId, reasonLabel, note, visitedAt, lat, lng, followUpOn } = visit;
-  return { nonSaleReasonId, reasonLabel, note, visitedAt, lat, lng, followUpOn };
+  const { nonSaleReasonId, reasonLabel, countsAsVisited, which, note, visitedAt, lat, lng, followUpOn } = visit;
+  return { nonSaleReasonId, reasonLabel, countsAsVisited, which, note, visitedAt, lat, lng, followUpOn };
 };
 
 /** An off-route visit at which nothing has happened yet. */
@@ -50,8 +46,9 @@ export const asOrdered = <Known extends Visit>(visit: Known, orderedAt: Visit['v
   visitedAt: orderedAt,
 });
 
-export const isMade = (status: VisitStatus, reasonCountsAsVisited: boolean): boolean =>
-  status === 'ordered' || (status === 'no_sale' && reasonCountsAsVisited);
+/** Whether the seller was there. Rates, streaks, follow-ups and plans all go by this. */
+export const isMade = ({ status, countsAsVisited }: Pick<Visit, 'status' | 'countsAsVisited'>): boolean =>
+  status === 'ordered' || (status === 'no_sale' && countsAsVisited !== false);
 
 export const isPlanned = ({ routeId }: Pick<Visit, 'routeId'>): boolean => routeId !== null;
 
@@ -65,10 +62,10 @@ export const VISIT_RESULTS = ['ordered', 'no_sale', 'missed', 'not_synced'] as c
 export type VisitResult = (typeof VISIT_RESULTS)[number];
 
 /**
- * A stop with no outcome may still have one on the phone, until its seller has synced on a later day.
- * `lastSyncDay` is null for a seller who never has.
+ * A stop with no outcome may still have one on the phone, until that has sent all its work on a later day.
+ * `caughtUpOn` is null for a seller whose phone never has.
  */
-export const resultOf = ({ status, date }: Pick<Visit, 'status' | 'date'>, lastSyncDay: Day | null): VisitResult => {
+export const resultOf = ({ status, date }: Pick<Visit, 'status' | 'date'>, caughtUpOn: Day | null): VisitResult => {
   if (status !== 'pending') return status;
-  return lastSyncDay !== null && lastSyncDay > date ? 'missed' : 'not_synced';
+  return caughtUpOn !== null && caughtUpOn > date ? 'missed' : 'not_synced';
 };

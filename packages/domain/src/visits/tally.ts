@@ -23,20 +23,29 @@ export interface VisitTally {
   compliance: number | null;
 }
 
-export const tallyVisits = (visits: Iterable<Pick<CountedVisit, 'routeId' | 'status' | 'made'>>): VisitTally => {
+/** Counts visits one at a time, so that a long period need not be held in memory. */
+export const createTally = () => {
   const counts = { planned: 0, plannedMade: 0, made: 0, ordered: 0, noSale: 0 };
-  for (const visit of visits) {
-    if (isPlanned(visit)) counts.planned += 1;
-    if (isPlanned(visit) && visit.made) counts.plannedMade += 1;
-    if (visit.made) counts.made += 1;
-    if (visit.status === 'ordered') counts.ordered += 1;
-    if (visit.status === 'no_sale') counts.noSale += 1;
-  }
   return {
-    ...counts,
-    strikeRate: rateOf(counts.ordered, counts.made),
-    compliance: rateOf(counts.plannedMade, counts.planned),
+    add: (visit: Pick<CountedVisit, 'routeId' | 'status' | 'made'>): void => {
+      if (isPlanned(visit)) counts.planned += 1;
+      if (isPlanned(visit) && visit.made) counts.plannedMade += 1;
+      if (visit.made) counts.made += 1;
+      if (visit.status === 'ordered') counts.ordered += 1;
+      if (visit.status === 'no_sale') counts.noSale += 1;
+    },
+    result: (): VisitTally => ({
+      ...counts,
+      strikeRate: rateOf(counts.ordered, counts.made),
+      compliance: rateOf(counts.plannedMade, counts.planned),
+    }),
   };
+};
+
+const tallyVisits = (visits: readonly CountedVisit[]): VisitTally => {
+  const tally = createTally();
+  for (const visit of visits) tally.add(visit);
+  return tally.result();
 };
 
 export interface DaySummary extends VisitTally {

@@ -9,6 +9,38 @@ export interface Route {
   name: string;
 }
 
+export const WHICH_KINDS = ['product', 'competitor'] as const;
+
+export type WhichKind = (typeof WHICH_KINDS)[number];
+
+/** The product that we lacked, or the competitor who sold, under the name that the seller saw. */
+export interface Which {
+  kind: WhichKind;
+  id: string;
+  label: string;
+}
+
+export interface Competitor {
+  id: string;
+  name: string;
+}
+
+/** A `closure` is a shop closed for good, whose task offers to retire the customer. */
+export const TASK_KINDS = ['complaint', 'closure'] as const;
+
+export type TaskKind = (typeof TASK_KINDS)[number];
+
+/** What a no-sale asked of the office. Its id is the visit's. */
+export interface Task {
+  id: string;
+  customerId: string;
+  date: Day;
+  reasonLabel: string;
+  note: string | null;
+  answer: string | null;
+  answeredOn: Day | null;
+}
+
 /** There is one visit per seller, day and customer. Off the route, it has no route and a sequence of 0. */
 export interface Visit {
   id: string;
@@ -20,11 +52,22 @@ export interface Visit {
   nonSaleReasonId: string | null;
   /** The reason as the seller saw it, whatever it has been renamed to since. */
   reasonLabel: string | null;
+  /** As the reason stood when it was given, so that editing it leaves past figures alone. Null where nobody noted it. */
+  countsAsVisited: boolean | null;
+  which: Which | null;
   note: string | null;
   visitedAt: Instant | null;
   lat: number | null;
   lng: number | null;
   followUpOn: Day | null;
+  /** Only on another seller's visit. */
+  sellerName?: string;
+}
+
+/** A no-sale whose follow-up is open, whoever recorded it. */
+export interface FollowUp extends Visit {
+  /** False where the seller only covers the shop, so that going back is for whoever has it. */
+  isSellers: boolean;
 }
 
 export interface NonSaleReason {
@@ -35,12 +78,14 @@ export interface NonSaleReason {
   position: number;
   requiresNote: boolean;
   asksFollowUp: boolean;
+  asksWhich: WhichKind | null;
+  opensTask: TaskKind | null;
   /** False for reasons such as "ran out of time", where the seller never got there. */
   countsAsVisited: boolean;
   active: boolean;
 }
 
-/** A visit with what the rates need to know: `made` is an order, or a reason that counts as visited. */
+/** A visit with what `isMade` says of it. */
 export interface CountedVisit extends Visit {
   made: boolean;
 }

@@ -1,8 +1,10 @@
+import { inEnglish } from '@sfr/messages';
+
 import {
   blankVisit,
   type CountedVisit,
   dailySummaries,
-  DEFAULT_REASONS,
+  defaultReasons,
   describeStreak,
   distanceText,
   groupReasons,
@@ -10,14 +12,14 @@ import {
   noSaleFor,
   noSaleProblem,
   noSaleStreak,
-  openFollowUp,
+  openFollowUps,
   periodBefore,
   resultOf,
   usualOrderValue,
 } from '.';
 
 const DAY = '2027-01-06';
-const reason = (code: string) => DEFAULT_REASONS.find((candidate) => candidate.code === code)!;
+const reason = (code: string) => defaultReasons('en').find((candidate) => candidate.code === code)!;
 
 const visit = (date: string, given: Partial<CountedVisit> = {}): CountedVisit => ({
   ...blankVisit(date, date, 'C1'),
@@ -39,7 +41,7 @@ describe('the list of reasons', () => {
     { ...reason('STOCKED'), position: 0, active: false },
   ];
   const codes = (search?: string) =>
-    groupReasons(reasons, search).map((group) => [group.category, group.reasons.map(({ code }) => code)]);
+    groupReasons(reasons, 'en', search).map((group) => [group.category, group.reasons.map(({ code }) => code)]);
 
   test('is grouped by category in the order of positions, without retired reasons', () => {
     expect(codes()).toEqual([
@@ -57,12 +59,15 @@ describe('the list of reasons', () => {
 describe('a no-sale', () => {
   const choice = (code: string, note: string | null = null, followUpOn: string | null = null) => ({
     reason: reason(code),
+    which: null,
     note,
     followUpOn,
   });
 
   test.each([
     [choice('STOCKED'), null],
+    [choice('NO_PRODUCT'), 'This reason needs a note'],
+    [{ ...choice('NO_PRODUCT'), which: { kind: 'product', id: 'P1', label: 'Rice' } }, null],
     [choice('OTHER'), 'This reason needs a note'],
     [choice('OTHER', ' \n\t '), 'This reason needs a note'],
     [choice('OTHER', ` ${'x'.repeat(500)} `), null],
@@ -70,11 +75,12 @@ describe('a no-sale', () => {
     [choice('BUYER_AWAY', null, DAY), 'The follow-up must be after the day of the visit'],
     [choice('BUYER_AWAY', null, '2027-01-07'), null],
   ])('is checked before it is saved (%#)', (given, problem) => {
-    expect(noSaleProblem(visit(DAY), given)).toBe(problem);
+    const found = noSaleProblem(visit(DAY), given);
+    expect(found && inEnglish(found)).toBe(problem);
   });
 
   test('is refused on a visit with a confirmed order', () => {
-    expect(noSaleProblem(ordered(DAY), choice('STOCKED'))).toMatch(/confirmed order/);
+    expect(noSaleProblem(ordered(DAY), choice('STOCKED'))).toEqual({ code: 'visit_has_order' });
   });
 
   const stamp = { visitedAt: 'at the shop', lat: 4.6, lng: -74.1 };
@@ -103,18 +109,30 @@ describe('what happened before', () => {
       notReached('2026-12-22'),
       noSale('2027-01-05', 'Has enough stock'),
     ];
-    expect(describeStreak(noSaleStreak(visits))).toBe(
+    expect(describeStreak(noSaleStreak(visits), inEnglish)).toBe(
       'No sale on the last 3 visits: Has enough stock (2), Price too high',
     );
-    expect(describeStreak(noSaleStreak([...visits, ordered(DAY)]))).toBeNull();
+    expect(describeStreak(noSaleStreak([...visits, ordered(DAY)]), inEnglish)).toBeNull();
   });
 
-  test('a follow-up stays open until a visit is made on an earlier day than the one asked about', () => {
-    const asked = noSale('2027-01-01', 'Buyer not there', { followUpOn: '2027-01-02' });
-    expect(openFollowUp([asked], '2027-01-01')).toBeNull();
-    expect(openFollowUp([asked, notReached('2027-01-02'), ordered(DAY)], DAY)).toBe(asked);
-    expect(openFollowUp([asked, ordered('2027-01-05')], DAY)).toBeNull();
-    expect(openFollowUp([asked, noSale('2027-01-05', 'Shop closed')], DAY)).toBeNull();
+  const asked = noSale('2026-12-28', 'Buyer not there', { followUpOn: '2027-01-04' });
+  const sooner = noSale('2026-12-30', 'Buyer not there', { followUpOn: '2026-12-31' });
+  const putOff = notReached('2027-01-04', { followUpOn: '2027-01-08' });
+
+  test.each([
+    ['a routine no-sale before its day', [noSale('2026-12-30', 'Shop closed')], [asked]],
+    ['a stop that was never reached', [notReached('2027-01-04')], [asked]],
+    ['an order on the day that is asked about', [ordered(DAY)], [asked]],
+    ['another follow-up before its day', [sooner], [sooner, asked]],
+    ['an order before its day', [ordered('2026-12-30')], []],
+    ['a visit on its day', [noSale('2027-01-04', 'Shop closed')], []],
+    ['being put off on its day', [putOff], [putOff]],
+  ])('a follow-up after %s', (_, later, open) => {
+    expect(openFollowUps([asked, ...later], DAY)).toEqual(open);
+  });
+
+  test('a follow-up lapses 90 days after its day', () => {
+    expect(['2027-04-04', '2027-04-05'].map((day) => openFollowUps([asked], day).length)).toEqual([1, 0]);
   });
 
   test('the usual order is the average of those with a total, to the cent', () => {

@@ -9,6 +9,8 @@ export const columnWords = defineWords({
   area: { en: 'Area', es: 'Zona' },
   asOf: { en: 'As of', es: 'Fecha de corte' },
   asksFollowUp: { en: 'Asks for a follow-up', es: 'Pide seguimiento' },
+  asksWhich: { en: 'Asks which', es: 'Pregunta cuál' },
+  opensTask: { en: 'Opens a task', es: 'Abre una tarea' },
   balance: { en: 'Balance', es: 'Saldo' },
   barcode: { en: 'Barcode', es: 'Código de barras' },
   caseQty: { en: 'Units in a case', es: 'Unidades en una caja' },

@@ -18,6 +18,8 @@ export const selectCacheProblem = (state: SellerState) => state.cached.problem;
 export const selectRoutes = (state: SellerState) => state.cached.sections.routes;
 export const selectDownloadedVisits = (state: SellerState) => state.cached.sections.visits;
 export const selectPastVisits = (state: SellerState) => state.cached.sections.pastVisits;
+export const selectFollowUps = (state: SellerState) => state.cached.sections.followUps;
+export const selectCompetitors = (state: SellerState) => state.cached.sections.competitors;
 export const selectReasons = (state: SellerState) => state.cached.sections.reasons;
 export const selectPriceLists = (state: SellerState) => state.cached.sections.priceLists;
 export const selectReductions = (state: SellerState) => state.cached.sections.reductions;

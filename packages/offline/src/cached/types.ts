@@ -1,10 +1,25 @@
-import type { MasterSections } from '@sfr/contract';
-import type { Company, Day, HistoryOrder, Instant, Invoice, PriceBreak, Visit } from '@sfr/domain';
+import type { MasterSections, PastPlan } from '@sfr/contract';
+import type {
+  Company,
+  Competitor,
+  Day,
+  FollowUp,
+  HistoryOrder,
+  Instant,
+  Invoice,
+  PriceBreak,
+  Task,
+  Visit,
+} from '@sfr/domain';
 
 import type { Problem } from '../problems';
 
 export interface Sections extends Omit<MasterSections, 'visits'> {
   visits: Visit[];
+  followUps: FollowUp[];
+  tasks: Task[];
+  pastPlans: PastPlan[];
+  competitors: Competitor[];
   priceBreaks: PriceBreak[];
   /** A copy of the invoices of the customers on routes, so that Route need not wait for the whole portfolio. */
   routeInvoices: Invoice[];

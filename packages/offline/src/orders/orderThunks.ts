@@ -124,9 +124,6 @@ export const confirmOrder = orderThunk(async (workspace, orderId: string) => {
     return isAsShown ? confirmed(workspace, repriced) : repriced;
   });
   if (canEditOrder(order)) throw new Refusal({ code: 'prices_changed' });
-
-  // The order is saved, and outranks a no-sale in any case. If this fails, deleting the order clears it first.
-  await clearNoSale(workspace, order).catch(() => undefined);
   return order;
 });
 
@@ -144,7 +141,6 @@ export const reopenOrder = orderThunk(async (workspace, orderId: string) => {
   };
 
   const order = reopenable(existing(selectOrder(workspace.getState(), orderId)));
-  await clearNoSale(workspace, order);
   await retireNumber(workspace, order);
   return changeOrder(workspace, orderId, (current, state) =>
     atTodaysPrices(state, { ...reopenable(current), status: 'draft', visitId: null, confirmedAtDownload: null }),

@@ -35,7 +35,12 @@ const datedVisits = (visits: MasterSections['visits'], routes: readonly Route[])
 export const masterSectionsOf = (answer: MasterAnswer, known: MasterAnswer['versions'], held: Sections) => {
   const { visits, ...others } = changedSections(answer, known);
   const sections: Partial<Sections> = others;
-  if (visits) sections.visits = datedVisits(visits, sections.routes ?? held.routes);
+  if (visits) {
+    const { followUps = [], tasks = [], pastPlans = [] } = answer;
+    Object.assign(sections, { followUps, tasks, pastPlans });
+    sections.visits = datedVisits(visits, sections.routes ?? held.routes);
+  }
+  if (sections.reasons) sections.competitors = answer.competitors ?? [];
   if (sections.customers?.some((customer) => customer.serverId === null)) {
     sections.customers = sections.customers.map((customer) => ({
       ...customer,
@@ -74,6 +79,12 @@ export const withPhoneIds = (sections: Partial<Sections>, state: SellerState): P
 
   const translated = { ...sections };
   if (sections.customers) translated.customers = sections.customers.map((row) => ({ ...row, id: phoneIdOf(row.id) }));
+  if (sections.pastPlans) {
+    translated.pastPlans = sections.pastPlans.map((plan) => ({
+      ...plan,
+      customerIds: plan.customerIds.map(phoneIdOf),
+    }));
+  }
   for (const [name, rows] of Object.entries<unknown[]>(sections)) {
     if (!rows.every(namesCustomer)) continue;
     Object.assign(translated, { [name]: rows.map((row) => ({ ...row, customerId: phoneIdOf(row.customerId) })) });
@@ -83,7 +94,7 @@ export const withPhoneIds = (sections: Partial<Sections>, state: SellerState): P
 
 export const withRouteInvoices = (sections: Partial<Sections>, held: Sections): Partial<Sections> => {
   if (!sections.visits && !sections.invoices) return sections;
-  const { visits, invoices } = { ...held, ...sections };
-  const onRoutes = new Set(visits.map((visit) => visit.customerId));
+  const { visits, followUps, invoices } = { ...held, ...sections };
+  const onRoutes = new Set([...visits, ...followUps].map((visit) => visit.customerId));
   return { ...sections, routeInvoices: invoices.filter((invoice) => onRoutes.has(invoice.customerId)) };
 };

@@ -1,8 +1,9 @@
-import { groupBy, isPlanned, noSaleDetailsOf, NOTHING_RECORDED } from '@sfr/domain';
+import { type Day, groupBy, isPlanned, noSaleDetailsOf, NOTHING_RECORDED, routeIdFor } from '@sfr/domain';
 
 import { selectDownloadedVisits, selectMasterStamp } from '../cached/selectors';
 import { selectCustomerOrders } from '../orders/selectors';
 import { isInDownload } from '../owned/isInDownload';
+import { selectSellerCode } from '../session/selectors';
 import type { Workspace } from '../workspace/types';
 
 import { reviseVisit } from './reviseVisit';
@@ -13,7 +14,7 @@ import { visitKey } from './visitKey';
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 /**
- * A confirmed order ends the visit's no-sale for good, so that deleting the order leaves the visit pending. An order
+ * Deleting a confirmed order leaves the visit pending, so the no-sale that the order outranked goes with it. An order
  * whose upload went unanswered needs the same record: until it is withdrawn, downloads may call the visit ordered.
  */
 export const clearNoSale = (workspace: Workspace, ref: VisitRef): Promise<void> =>
@@ -33,7 +34,7 @@ const adoptDownloadedOutcomes = async (workspace: Workspace) => {
   const state = workspace.getState();
   const download = selectMasterStamp(state)?.download ?? 0;
   for (const [id, visit] of selectDownloadedByKey(state)) {
-    if (!selectOutcomes(state).has(id)) continue;
+    if (!selectOutcomes(state).has(id) || visit.status === 'ordered') continue;
     const details = visit.status === 'no_sale' ? noSaleDetailsOf(visit) : NOTHING_RECORDED;
     await workspace.change('visits', id, (record) =>
       record && isInDownload(record, download) && !isSame(noSaleDetailsOf(record), details)
@@ -49,13 +50,26 @@ const rememberPlans = async (workspace: Workspace) => {
   const stopsByDay = groupBy(selectDownloadedVisits(state).filter(isPlanned), (visit) => visit.date);
   // An earlier day appears in a download only through its follow-ups, which are not its whole plan.
   const days = [...new Set([...stopsByDay.keys(), ...state.owned.dayPlans.keys()])].filter((day) => day >= today);
+  const remember = (day: Day, customerIds: string[], routeId: string) => {
+    const plan: DayPlan | undefined = customerIds.length > 0 ? { id: day, routeId, customerIds } : undefined;
+    return workspace.change('dayPlans', day, (current) => (isSame(current, plan) ? current : plan));
+  };
 
   for (const day of days) {
     const stops = stopsByDay.get(day) ?? [];
-    const routeId = stops[0]?.routeId;
-    const customerIds = stops.map((stop) => stop.customerId);
-    const plan: DayPlan | undefined = routeId ? { id: day, routeId, customerIds } : undefined;
-    await workspace.change('dayPlans', day, (current) => (isSame(current, plan) ? current : plan));
+    await remember(
+      day,
+      stops.map((stop) => stop.customerId),
+      stops[0]?.routeId ?? '',
+    );
+  }
+  // Of a day that this phone knows nothing about, the plan alone would say that nobody was visited.
+  const workedDays = new Set(
+    [...selectOutcomes(state).values(), ...selectFirstOrderByKey(state).values()].map(({ date }) => date),
+  );
+  for (const { date, customerIds } of state.cached.sections.pastPlans) {
+    const isKnown = state.owned.dayPlans.has(date) || workedDays.has(date);
+    if (isKnown && date < today) await remember(date, customerIds, routeIdFor(selectSellerCode(state) ?? '', date));
   }
 };
 

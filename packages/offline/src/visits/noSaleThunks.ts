@@ -1,4 +1,5 @@
 import {
+  addDays,
   cleanNote,
   type Day,
   type NonSaleReason,
@@ -7,6 +8,7 @@ import {
   NOTHING_RECORDED,
   type Position,
   type Visit,
+  type Which,
 } from '@sfr/domain';
 
 import { selectCustomer } from '../customers/selectors';
@@ -16,15 +18,18 @@ import { workspaceThunk } from '../workspace/workspaceThunk';
 
 import { reviseVisit } from './reviseVisit';
 import { selectReasonsById, selectVisitLookup } from './selectors';
-import { selectRouteDay } from './selectRouteDay';
-import type { VisitRef } from './types';
-import { visitKey } from './visitKey';
+import { pendingStopsOf, selectRouteDay } from './selectRouteDay';
+import type { NoteRef, VisitRef } from './types';
+import { noteKey, visitKey } from './visitKey';
 
 export interface NoSaleInput {
   customerId: string;
   reasonId: string;
+  which?: Which | null;
   note?: string | null;
   followUpOn?: Day | null;
+  /** In place of a day: counted from the day on which the no-sale is saved. */
+  followUpInDays?: number;
 }
 
 /** `before` is what `restoreVisits` needs to take the change back. */
@@ -37,7 +42,7 @@ const visitOf = (workspace: Workspace, ref: VisitRef) => selectVisitLookup(works
 
 const reasonOf = (workspace: Workspace, reasonId: string): NonSaleReason => {
   const reason = selectReasonsById(workspace.getState()).get(reasonId);
-  if (!reason) throw new Refusal('invalid', 'This reason is no longer on the list. Choose another');
+  if (!reason) throw new Refusal({ code: 'reason_gone' });
   return reason;
 };
 
@@ -45,26 +50,34 @@ const saveNoSale = async (workspace: Workspace, input: NoSaleInput): Promise<Vis
   const ref = { customerId: input.customerId, date: workspace.today() };
   const choice = {
     reason: reasonOf(workspace, input.reasonId),
+    which: input.which ?? null,
     note: input.note ?? null,
-    followUpOn: input.followUpOn ?? null,
+    followUpOn: input.followUpInDays ? addDays(ref.date, input.followUpInDays) : (input.followUpOn ?? null),
   };
   const before = visitOf(workspace, ref);
   await reviseVisit(workspace, ref, (visit) => {
     const problem = noSaleProblem(visit, choice);
-    if (problem) throw new Refusal('invalid', problem);
+    if (problem) throw new Refusal(problem);
     return noSaleFor(visit, choice, workspace.now().toISOString());
   });
   return { before, after: visitOf(workspace, ref) };
 };
 
+/** The no-sale is saved by now, so a draft that cannot be removed must not make it look lost. */
+const discardNoteDrafts = async (workspace: Workspace, ref: VisitRef) => {
+  const drafts = [...workspace.getState().owned.noteDrafts.values()].filter(
+    (draft) => visitKey(draft) === visitKey(ref),
+  );
+  for (const { id } of drafts) await workspace.change('noteDrafts', id, () => undefined).catch(() => undefined);
+};
+
 /** Records today's no-sale with a customer, or changes it. The position follows through `stampVisitPosition`. */
 export const recordNoSale = workspaceThunk(async (workspace, input: NoSaleInput) => {
   if (!selectCustomer(workspace.getState(), input.customerId)) {
-    throw new Refusal('invalid', 'This customer is no longer on your list');
+    throw new Refusal({ code: 'visit_customer_gone' });
   }
   const change = await saveNoSale(workspace, input);
-  // The no-sale is saved by now, so a draft that cannot be removed must not make it look lost.
-  await workspace.change('noteDrafts', visitKey(change.after), () => undefined).catch(() => undefined);
+  await discardNoteDrafts(workspace, change.after);
   return change;
 });
 
@@ -79,21 +92,20 @@ export const stampVisitPosition = workspaceThunk(
     }),
 );
 
-/** Gives every stop of today's route that is still pending one reason, which must not count as a visit. */
+/** Gives every stop and due follow-up that is still pending one reason, which must not count as a visit. */
 export const closeDay = workspaceThunk(async (workspace, input: Omit<NoSaleInput, 'customerId'>) => {
   if (reasonOf(workspace, input.reasonId).countsAsVisited) {
-    throw new Refusal('invalid', 'That reason counts as a visit, so give it to each stop on its own');
+    throw new Refusal({ code: 'reason_counts_as_visit' });
   }
   const changes: VisitChange[] = [];
-  for (const { visit } of selectRouteDay(workspace.getState(), workspace.today()).planned) {
-    if (visit.status === 'pending')
-      changes.push(await saveNoSale(workspace, { ...input, customerId: visit.customerId }));
+  for (const { customer } of pendingStopsOf(selectRouteDay(workspace.getState(), workspace.today()))) {
+    changes.push(await saveNoSale(workspace, { ...input, customerId: customer.id }));
   }
   return changes;
 });
 
 const restoreVisit = (workspace: Workspace, earlier: Visit) => {
-  if (earlier.date !== workspace.today()) throw new Refusal('invalid', 'A no-sale can be changed only on its own day');
+  if (earlier.date !== workspace.today()) throw new Refusal({ code: 'no_sale_day_over' });
   return reviseVisit(workspace, earlier, (visit) => (visit.status === 'ordered' ? null : earlier));
 };
 
@@ -114,8 +126,8 @@ export const everyStopOn = (date: Day): VisitRef => ({ customerId: '', date });
 
 /** Keeps a half-typed note. One that says no more than the saved note needs no draft. */
 export const saveNoteDraft = workspaceThunk(
-  async (workspace, { customerId, date, text }: VisitRef & { text: string }) => {
-    const id = visitKey({ customerId, date });
+  async (workspace, { customerId, date, reasonId, text }: NoteRef & { text: string }) => {
+    const id = noteKey({ customerId, date, reasonId });
     await workspace.change('noteDrafts', id, () =>
       cleanNote(text) === visitOf(workspace, { customerId, date }).note ? undefined : { id, customerId, date, text },
     );

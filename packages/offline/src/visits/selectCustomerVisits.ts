@@ -1,15 +1,27 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { asOrdered, blankVisit, type CountedVisit, groupBy, indexBy, newestFirst } from '@sfr/domain';
+import {
+  asOrdered,
+  blankVisit,
+  type CountedVisit,
+  type Day,
+  groupBy,
+  indexBy,
+  isTaskCurrent,
+  newestFirst,
+  type Visit,
+} from '@sfr/domain';
 
-import { selectHistoryByCustomer, selectPastVisits } from '../cached/selectors';
+import { selectFollowUps, selectHistoryByCustomer, selectPastVisits } from '../cached/selectors';
 import type { SellerState } from '../state';
 
 import { selectVisitCounter } from './selectors';
 import { selectOwnVisitsByCustomer } from './selectOwnVisits';
 
-const selectPastByCustomer = createSelector(selectPastVisits, (visits) => groupBy(visits, (visit) => visit.customerId));
+const selectPastByCustomer = createSelector([selectPastVisits, selectFollowUps], (visits, followUps) =>
+  groupBy<Visit, string>([...visits, ...followUps], (visit) => visit.customerId),
+);
 
-/** Looks up what came of a customer's visits, by this seller or another: one a day, newest first. */
+/** Looks up what came of a customer's visits, by this seller or another, newest first. A day with an order has only that. */
 export const selectCustomerVisitLookup = createSelector(
   [selectOwnVisitsByCustomer, selectPastByCustomer, selectHistoryByCustomer, selectVisitCounter],
   (ownVisitsOf, pastByCustomer, historyByCustomer, counted) =>
@@ -22,11 +34,28 @@ export const selectCustomerVisitLookup = createSelector(
         asOrdered(blankVisit(id, date, customerId), null),
       );
       const outcomes = [...past, ...own, ...ordered].filter((visit) => visit.status !== 'pending');
-      return newestFirst([...indexBy(outcomes, (visit) => visit.date).values()].map(counted));
+      const orderDays = new Set(outcomes.flatMap(({ status, date }) => (status === 'ordered' ? [date] : [])));
+      const standing = outcomes.filter(({ status, date }) => status === 'ordered' || !orderDays.has(date));
+      return newestFirst(
+        [...indexBy(standing, ({ date, sellerName = '' }) => date + sellerName).values()].map(counted),
+      );
     },
 );
 
+const selectCustomerId = (_state: SellerState, customerId: string) => customerId;
+
 export const selectCustomerVisits = createSelector(
-  [selectCustomerVisitLookup, (_state: SellerState, customerId: string) => customerId],
+  [selectCustomerVisitLookup, selectCustomerId],
   (visitsOf, customerId) => visitsOf(customerId),
+);
+
+export const selectCurrentTasks = createSelector(
+  [
+    (state: SellerState) => state.cached.sections.tasks,
+    selectCustomerVisits,
+    selectCustomerId,
+    (_state: SellerState, _customerId: string, day: Day) => day,
+  ],
+  (tasks, visits, customerId, day) =>
+    tasks.filter((task) => task.customerId === customerId && isTaskCurrent(task, visits, day)),
 );

@@ -4,13 +4,15 @@ import {
   type CountedVisit,
   type Customer,
   type Day,
+  indexBy,
   isPlanned,
-  openFollowUp,
+  openFollowUps,
   type Visit,
 } from '@sfr/domain';
 
-import { selectDownloadedVisits, selectRoutes } from '../cached/selectors';
+import { selectDownloadedVisits, selectFollowUps, selectMasterStamp, selectRoutes } from '../cached/selectors';
 import { selectCustomersById } from '../customers/selectors';
+import { isInDownload } from '../owned/isInDownload';
 import type { SellerState } from '../state';
 
 import { selectCustomerVisitLookup } from './selectCustomerVisits';
@@ -41,17 +43,27 @@ const selectDownloadedFollowUps = createSelector(selectDownloadedVisits, (visits
   visits.filter((visit) => visit.followUpOn !== null),
 );
 
-/** By customer, the seller's no-sales whose follow-up is due on the day or overdue. */
+interface Due {
+  asked: Visit;
+  isSellers: boolean;
+}
+
+/** By customer, the follow-up that is due on the day or overdue. Once the office has one, it says whose it is. */
 const selectDueFollowUps = createSelector(
-  [selectDownloadedFollowUps, selectOutcomes, selectVisitLookup, selectCustomerVisitLookup, selectDay],
-  (downloaded, outcomes, visitAt, visitsOf, day): ReadonlyMap<string, Visit> => {
+  [selectFollowUps, selectDownloadedFollowUps, selectOutcomes, selectMasterStamp, selectCustomerVisitLookup, selectDay],
+  (listed, amongVisits, outcomes, stamp, visitsOf, day): ReadonlyMap<string, Due> => {
     const isDue = ({ followUpOn }: Pick<Visit, 'followUpOn'>) => followUpOn !== null && followUpOn <= day;
-    const due = [...downloaded, ...outcomes.values()]
-      .filter(isDue)
-      .map(visitAt)
-      .filter((visit) => isDue(visit) && openFollowUp(visitsOf(visit.customerId), day)?.id === visit.id)
-      .sort((a, b) => compareKeys(a.followUpOn ?? '', b.followUpOn ?? ''));
-    return new Map(due.map((visit) => [visit.customerId, visit]));
+    const unlisted = [...outcomes.values()].filter((outcome) => !isInDownload(outcome, stamp?.download ?? 0));
+    const isSellersByCustomer = new Map<string, boolean>([
+      ...[...amongVisits, ...unlisted].filter(isDue).map(({ customerId }) => [customerId, true] as const),
+      ...listed.filter(isDue).map(({ customerId, isSellers }) => [customerId, isSellers] as const),
+    ]);
+    const due = [...isSellersByCustomer].flatMap(([customerId, isSellers]) => {
+      const asked = openFollowUps(visitsOf(customerId), day).find(isDue);
+      return asked ? [{ asked, isSellers }] : [];
+    });
+    due.sort((a, b) => compareKeys(a.asked.followUpOn ?? '', b.asked.followUpOn ?? ''));
+    return indexBy(due, ({ asked }) => asked.customerId);
   },
 );
 
@@ -61,19 +73,26 @@ export const selectRouteDay = createSelector(
     const stopsOf = (visits: CountedVisit[]): RouteStop[] =>
       visits.flatMap((visit) => {
         const customer = customersById.get(visit.customerId);
-        return customer ? [{ visit, customer, followsUp: dueByCustomer.get(customer.id) ?? null }] : [];
+        return customer ? [{ visit, customer, followsUp: dueByCustomer.get(customer.id)?.asked ?? null }] : [];
       });
 
     const ofDay = visitsOn(date);
-    const followUps = [...dueByCustomer.keys()].map((customerId) => visitAt({ customerId, date }));
+    const ownDueIds = new Set([...dueByCustomer].flatMap(([customerId, due]) => (due.isSellers ? [customerId] : [])));
+    const followUps = [...ownDueIds].map((customerId) => visitAt({ customerId, date }));
+    const isRetired = ({ customerId, status }: Visit) =>
+      status === 'pending' && customersById.get(customerId)?.status === 'inactive';
     const offRoute = ofDay.filter(
-      (visit) => !isPlanned(visit) && visit.status !== 'pending' && !dueByCustomer.has(visit.customerId),
+      (visit) => !isPlanned(visit) && visit.status !== 'pending' && !ownDueIds.has(visit.customerId),
     );
     return {
       routeName: routes.find((route) => route.date === date)?.name ?? null,
       planned: stopsOf(ofDay.filter(isPlanned).sort((a, b) => a.sequence - b.sequence)),
-      followUps: stopsOf(followUps.filter((visit) => !isPlanned(visit))),
+      followUps: stopsOf(followUps.filter((visit) => !isPlanned(visit) && !isRetired(visit))),
       offRoute: stopsOf(offRoute.sort((a, b) => compareKeys(a.visitedAt ?? '', b.visitedAt ?? ''))),
     };
   },
 );
+
+/** What closing the day has to deal with. */
+export const pendingStopsOf = ({ planned, followUps }: RouteDay): RouteStop[] =>
+  [...planned, ...followUps].filter(({ visit }) => visit.status === 'pending');

@@ -17,8 +17,8 @@ import { isInDownload } from '../owned/isInDownload';
 import { selectSellerCode } from '../session/selectors';
 import type { SellerState } from '../state';
 
-import type { Outcome, VisitRef } from './types';
-import { visitKey } from './visitKey';
+import type { NoteRef, Outcome, VisitRef } from './types';
+import { noteKey, visitKey } from './visitKey';
 
 export const selectOutcomes = (state: SellerState) => state.owned.visits;
 
@@ -49,11 +49,12 @@ const selectOverlay = createSelector(
 export const selectRecordedVisit = (state: SellerState, ref: VisitRef): Visit =>
   selectOverlay(state)(ref, selectOutcomes(state).get(visitKey(ref)));
 
-/** Adds what follows from the reason: whether the visit was made, and the label if the server sent none. */
+/** Adds whether the visit was made. What an older server or record did not note is taken from the reason. */
 export const selectVisitCounter = createSelector(selectReasonsById, (reasonsById) => (visit: Visit): CountedVisit => {
   const reason = visit.nonSaleReasonId === null ? undefined : reasonsById.get(visit.nonSaleReasonId);
   const reasonLabel = visit.reasonLabel ?? reason?.label ?? null;
-  return { ...visit, reasonLabel, made: isMade(visit.status, reason?.countsAsVisited ?? true) };
+  const known = { ...visit, reasonLabel, countsAsVisited: visit.countsAsVisited ?? reason?.countsAsVisited ?? null };
+  return { ...known, made: isMade(known) };
 });
 
 /** Remembers each visit that it has built, so that saving one outcome builds one visit and not the whole day. */
@@ -83,5 +84,5 @@ export const selectVisitId = (state: SellerState, customerId: string, date: Day)
 export const selectVisitRejection = (state: SellerState, ref: VisitRef) =>
   selectOutcomes(state).get(visitKey(ref))?.rejectReason ?? null;
 
-export const selectNoteDraft = (state: SellerState, ref: VisitRef): string | null =>
-  state.owned.noteDrafts.get(visitKey(ref))?.text ?? null;
+export const selectNoteDraft = (state: SellerState, ref: NoteRef): string | null =>
+  state.owned.noteDrafts.get(noteKey(ref))?.text ?? null;

@@ -17,6 +17,11 @@ export interface Outcome extends VisitRef, NoSaleDetails {
   rejectReason: Coded | null;
 }
 
+/** Which note: one typed for a reason belongs to that reason, and one typed on the list to whichever is tapped. */
+export interface NoteRef extends VisitRef {
+  reasonId?: string;
+}
+
 /** A note that was typed and not saved yet. */
 export interface NoteDraft extends VisitRef {
   id: string;

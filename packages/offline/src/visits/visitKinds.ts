@@ -1,4 +1,4 @@
-import { messageSchema, type VisitUpload } from '@sfr/contract';
+import { messageSchema, type VisitUpload, whichSchema } from '@sfr/contract';
 import { LIMITS, noSaleDetailsOf } from '@sfr/domain';
 import * as z from 'zod';
 
@@ -15,6 +15,8 @@ const outcomeSchema = () =>
   visitRefSchema().extend({
     nonSaleReasonId: z.string().nullable(),
     reasonLabel: z.string().nullable(),
+    countsAsVisited: z.boolean().nullable().default(null),
+    which: whichSchema.nullable().default(null),
     note: z.string().nullable(),
     visitedAt: z.string().nullable(),
     lat: z.number().nullable(),
@@ -26,7 +28,9 @@ const outcomeSchema = () =>
   });
 
 const uploadOf = ({ record, customerId, revised }: Outgoing<Outcome>, state: SellerState): VisitUpload => {
-  const { id, routeId, status } = selectVisitLookup(state)(record);
+  const { id, routeId } = selectVisitLookup(state)(record);
+  // A no-sale goes up also under an order, since it stands again if that order is refused.
+  const status = record.nonSaleReasonId === null ? 'pending' : 'no_sale';
   const revision = record.revision ?? revised.revision;
   return { id, ...revised, revision, routeId, customerId, date: record.date, status, ...noSaleDetailsOf(record) };
 };

@@ -74,7 +74,7 @@ test('an order replaces a no-sale for good, a draft does not, and a no-sale cann
 
   const orderId = await readyOrder(phone, customerId);
   expect(visit()).toMatchObject({ status: 'ordered', reasonLabel: null });
-  expect(await phone.attempt(recordNoSale({ customerId, reasonId: 'PRICE' }))).toEqual(failure('invalid'));
+  expect(await phone.attempt(recordNoSale({ customerId, reasonId: 'PRICE' }))).toEqual(failure('visit_has_order'));
 
   await phone.run(deleteOrder(orderId));
   expect(visit().status).toBe('pending');
@@ -88,7 +88,7 @@ test('undo goes back one step, and only on the same day', async () => {
   expect(visit()).toMatchObject({ nonSaleReasonId: 'OTHER', note: 'First' });
 
   moveTo(TOMORROW);
-  expect(await phone.attempt(removeNoSale({ customerId, date: TODAY }))).toEqual(failure('invalid'));
+  expect(await phone.attempt(removeNoSale({ customerId, date: TODAY }))).toEqual(failure('no_sale_day_over'));
   expect(visit().status).toBe('no_sale');
 });
 

@@ -23,6 +23,7 @@ import * as phones from './020-phones';
 import * as paymentBatches from './021-payment-batches';
 import * as creditControl from './022-credit-control';
 import * as packageFiles from './023-package-files';
+import * as tasks from './024-tasks';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -49,4 +50,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '021-payment-batches': paymentBatches,
   '022-credit-control': creditControl,
   '023-package-files': packageFiles,
+  '024-tasks': tasks,
 };

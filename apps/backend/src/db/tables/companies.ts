@@ -51,5 +51,7 @@ export interface CompanyTables {
     name: string;
     disabled: Flag;
     lastSyncAt: Instant | null;
+    /** When the phone last had no orders or outcomes left to send. */
+    caughtUpAt: Instant | null;
   };
 }

@@ -5,7 +5,9 @@ import {
   type DocumentKind,
   type Instant,
   type UnitPrice,
+  type TaskKind,
   type Weekday,
+  type WhichKind,
 } from '@sfr/domain';
 
 import type { Flag } from '../columns';
@@ -97,6 +99,8 @@ export interface MasterDataTables {
     position: number;
     requiresNote: Flag;
     asksFollowUp: Flag;
+    asksWhich: WhichKind | null;
+    opensTask: TaskKind | null;
     countsAsVisited: Flag;
     active: Flag;
   };

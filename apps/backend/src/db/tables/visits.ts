@@ -1,4 +1,4 @@
-import type { Day, Instant, Weekday } from '@sfr/domain';
+import type { Day, Instant, TaskKind, Weekday, WhichKind } from '@sfr/domain';
 
 import type { Flag } from '../columns';
 
@@ -17,8 +17,11 @@ export interface VisitTables {
     /** Null while there is no no-sale. */
     reasonCode: string | null;
     reasonLabel: string | null;
-    /** As the reason stood when the no-sale arrived, so that editing a reason leaves past figures alone. */
+    /** As the reason stood when the no-sale was recorded, so that editing a reason leaves past figures alone. */
     countsAsVisited: Flag;
+    whichKind: WhichKind | null;
+    whichId: string | null;
+    whichLabel: string | null;
     note: string | null;
     visitedAt: Instant | null;
     lat: number | null;
@@ -26,8 +29,15 @@ export interface VisitTables {
     /** Whole metres from where the customer was then recorded to be. */
     distance: number | null;
     followUpOn: Day | null;
+    /** What the no-sale asks of the office. It stands even when an order outranks the no-sale. */
+    task: TaskKind | null;
+    answer: string | null;
+    answeredAt: Instant | null;
+    answeredBy: string | null;
     writeNumber: number;
   };
+
+  competitors: { companyId: string; id: string; name: string; active: Flag };
 
   sellerPlans: {
     companyId: string;

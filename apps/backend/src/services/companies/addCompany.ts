@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type NewCompany, newCompanySchema, type OfficeCompany } from '@sfr/contract';
-import { decimalsOf, DEFAULT_AGEING_EDGES, DEFAULT_REASONS, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
+import { decimalsOf, DEFAULT_AGEING_EDGES, defaultReasons, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
@@ -13,8 +13,8 @@ import { settingsColumns } from './settingsColumns';
 
 const DEFAULT_PRICE_LIST = 'default';
 
-const startingReasons = (companyId: string) =>
-  DEFAULT_REASONS.map((reason) => ({
+const startingReasons = ({ id: companyId, language }: OfficeCompany) =>
+  defaultReasons(language).map((reason) => ({
     companyId,
     code: reason.code,
     label: reason.label,
@@ -22,6 +22,8 @@ const startingReasons = (companyId: string) =>
     position: reason.position,
     requiresNote: toFlag(reason.requiresNote),
     asksFollowUp: toFlag(reason.asksFollowUp),
+    asksWhich: reason.asksWhich,
+    opensTask: reason.opensTask,
     countsAsVisited: toFlag(reason.countsAsVisited),
     active: toFlag(reason.active),
   }));
@@ -64,7 +66,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
       .returning('id')
       .executeTakeFirst();
     if (!added) throw conflict('company_exists', { code: 'company_exists', params: { id: company.id } });
-    await insertRows(sql, 'reasons', startingReasons(company.id));
+    await insertRows(sql, 'reasons', startingReasons(company));
   });
   return company;
 };

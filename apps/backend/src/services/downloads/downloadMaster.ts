@@ -14,7 +14,7 @@ import { companyToday } from '../companies';
 import { portfolioForDownload } from '../receivables/portfolioForDownload';
 import { markSynced } from '../sellers';
 import { versionOf } from '../versionOf';
-import { routesForDownload, fixPlans } from '../visits';
+import { fixPlans, visitsForDownload } from '../visits';
 import { sellerCustomers, type SellerDay } from '../visits';
 
 type Versions = MasterAnswer['versions'];
@@ -39,7 +39,7 @@ const lastSequenceOf = async (sql: Sql, { companyId, sellerCode }: SellerDay): P
   return last ?? 0;
 };
 
-const readSellerSections = async (sql: Sql, scope: SellerDay) => {
+const readSellerSections = async (sql: Sql, company: OfficeCompany, scope: SellerDay) => {
   const { companyId, sellerCode, today } = scope;
   const customers = await sellerCustomers(sql, scope).selectAll().orderBy('code').execute();
   const customerIds = new Set(customers.map((customer) => customer.id));
@@ -51,13 +51,21 @@ const readSellerSections = async (sql: Sql, scope: SellerDay) => {
     .orderBy('code')
     .execute();
   const allowedIds = await allowedProductIds(sql, companyId, sellerCode);
-  const { routes, visits } = await routesForDownload(sql, scope);
+  const competitors = await sql
+    .selectFrom('competitors')
+    .select(['id', 'name'])
+    .where((eb) => eb.and({ companyId, active: 1 }))
+    .orderBy('name')
+    .execute();
+  const { routes, visits, ...withVisits } = await visitsForDownload(sql, company, scope, customerIds);
 
   return {
     customers: customers.map((row) => ({ ...toCustomer(row), companyId })),
     sellerProducts: allowedIds.map((productId) => ({ sellerCode, productId })),
     routes: routes.map((route) => ({ ...route, companyId })),
-    visits: visits.filter((visit) => customerIds.has(visit.customerId)),
+    visits,
+    withVisits,
+    competitors,
     reasons: reasons.map((row) => ({ ...toReason(row), companyId })),
     ...(await portfolioForDownload(sql, companyId, { sellerCode, customerIds, today })),
   };
@@ -81,7 +89,7 @@ export const downloadMaster = async (
   return backend.db.read(async (sql) => {
     const { catalogue, ...state } = await sellingState(backend.db, sql, companyId);
     const tally = await state.countStock();
-    const { portfolioAsOf, ...sellerSections } = await readSellerSections(sql, scope);
+    const { portfolioAsOf, withVisits, competitors, ...sellerSections } = await readSellerSections(sql, company, scope);
     const products = [...catalogue.products.values()];
     const sections: MasterSections = {
       ...sellerSections,
@@ -91,7 +99,11 @@ export const downloadMaster = async (
       prices: catalogue.prices,
     };
 
-    const versions = { ...versionsOfCatalogue(catalogue) };
+    const versions: Versions = {
+      ...versionsOfCatalogue(catalogue),
+      visits: versionOf([sections.visits, withVisits]),
+      reasons: versionOf([sections.reasons, competitors]),
+    };
     for (const section of MASTER_SECTIONS) versions[section] ??= versionOf(sections[section]);
     const isKnown = (section: MasterSection) => known.has(`${section}.${versions[section]}`);
 
@@ -111,6 +123,8 @@ export const downloadMaster = async (
       portfolioAsOf,
       versions,
       ...sent,
+      ...(sent.visits && withVisits),
+      ...(sent.reasons && { competitors }),
       ...(sent.prices && { priceBreaks: catalogue.priceBreaks }),
     };
   });

@@ -14,6 +14,7 @@ import type { Sql } from '../../db/database';
 import { collectionsAttention } from '../collections';
 import { hasDefaultPrices } from '../companies';
 import { parkedAccounts, standingRefusals } from '../imports';
+import { countTasks } from '../reasons/tasks';
 import { currentPortfolio, unbilledBatches } from '../receivables';
 
 /** A seller who synced yesterday may simply not have started yet. */
@@ -82,6 +83,7 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     today: await tallyOrders(sql, id, LIVE_ORDER_STATES, today),
     waiting: await tallyOrders(sql, id, ['waiting']),
     held: await tallyOrders(sql, id, ['held']),
+    openTasks: await countTasks(sql, id),
     undeliveredBatches: (await countUndeliveredBatches(sql, id)).count,
     unbilledBatches: portfolio ? await unbilledBatches(sql, company, today) : [],
     parked: { accounts: parked.length, total: sumOf(parked, ({ balance }) => balance) },

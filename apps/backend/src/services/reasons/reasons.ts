@@ -27,11 +27,20 @@ export const listReasons = (backend: Backend, company: OfficeCompany): Promise<R
       });
   });
 
-const toImportRow = ({ requiresNote, asksFollowUp, countsAsVisited, ...sameNames }: ReasonInput) => ({
+const toImportRow = ({
+  requiresNote,
+  asksFollowUp,
+  asksWhich,
+  opensTask,
+  countsAsVisited,
+  ...sameNames
+}: ReasonInput) => ({
   ...sameNames,
   requires_note: requiresNote,
   asks_follow_up: asksFollowUp,
   visited: countsAsVisited,
+  ...(asksWhich !== undefined && { asks_which: asksWhich }),
+  ...(opensTask !== undefined && { opens_task: opensTask }),
 });
 
 /** An edit on the desk is a small import, with the same checks and the same log. */

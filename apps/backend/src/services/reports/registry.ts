@@ -6,7 +6,7 @@ import { loadReport } from './loadReport';
 import { reconciliationReport } from './reconciliationReport';
 import { salesReport } from './salesReport';
 import { taxReport } from './taxReport';
-import { noSalesReport, visitsReport } from './visitReports';
+import { lostSalesReport, noSalesReport, visitsReport } from './visitReports';
 
 /** In the order that the desk lists them. */
 export const REPORTS: readonly ReportDefinition[] = [
@@ -16,6 +16,7 @@ export const REPORTS: readonly ReportDefinition[] = [
   collectionsReport,
   collectionSheet,
   noSalesReport,
+  lostSalesReport,
   visitsReport,
   reconciliationReport,
   loadReport,

@@ -167,6 +167,7 @@ describe('the office API', () => {
       'collection-sheet',
       'collections',
       'load',
+      'lost-sales',
       'no-sales',
       'reconciliation',
       'sales',

@@ -35,7 +35,7 @@ const addToCompany = async (
   const company = await getCompany(sql, companyId);
   const added = await sql
     .insertInto('companySellers')
-    .values({ companyId, sellerId, code, name, disabled: 0, lastSyncAt: null })
+    .values({ companyId, sellerId, code, name, disabled: 0, lastSyncAt: null, caughtUpAt: null })
     .onConflict((existing) => existing.doNothing())
     .returning('code')
     .executeTakeFirst();

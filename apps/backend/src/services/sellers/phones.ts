@@ -7,7 +7,7 @@ import { isAnyOf } from '../../db/isAnyOf';
 import { type CompanyRef, placesOfSeller } from '../access';
 
 import { getSeller } from './getSeller';
-import { markSynced } from './markSynced';
+import { markCaughtUp, markSynced } from './markSynced';
 
 /** For each seller. Every reinstall counts as another phone. */
 const PHONES_KEPT = 5;
@@ -46,6 +46,7 @@ export const checkInPhone = (
         .where(isAnyOf(sql, 'installId', others.slice(PHONES_KEPT - 1)))
         .execute();
       await markSynced(sql, companyId, sellerCode, backend.now());
+      if (!unsent.orders && !unsent.visits) await markCaughtUp(sql, companyId, sellerCode, backend.now());
 
       const { sellerId } = await getSeller(sql, companyId, sellerCode);
       const { epoch } = await sql

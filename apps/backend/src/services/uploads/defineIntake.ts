@@ -12,7 +12,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { whyInvalid } from '../../parseInput';
 import { companyToday } from '../companies';
-import { markSynced } from '../sellers';
+import { markSynced, markWorkSent } from '../sellers';
 
 import { loadEarlierAnswers } from './loadEarlierAnswers';
 import { ACCEPTED, rejected, type Verdict } from './verdicts';
@@ -109,6 +109,7 @@ export const defineIntake =
       await judge.store?.();
       await answers.store();
       await markSynced(sql, company.id, sellerCode, backend.now());
+      if (name === 'orders' || name === 'visits') await markWorkSent(sql, company.id, sellerCode, backend.now());
       return { results, judge };
     };
 

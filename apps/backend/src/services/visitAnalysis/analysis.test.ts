@@ -68,7 +68,7 @@ describe("a day's work", () => {
     },
   );
 
-  test('the rates divide as they say, and a silent stop is missed only after a later sync', async () => {
+  test('the rates divide as they say, and a silent stop is missed only after a later upload', async () => {
     const { rows, totals } = await world.report('visits', ...today);
     expect(rows).toMatchObject([
       { key: 'S1', planned: 4, made: 3, ordered: 2, noSale: 2, missed: 1, notSynced: 1 },
@@ -95,6 +95,9 @@ describe("a day's work", () => {
 
     world.setDay('2027-01-07');
     await world.north.master();
+    expect((await world.report('visits', ...today)).totals).toMatchObject({ missed: 1, notSynced: 1 });
+
+    await world.north.upload(noSaleOf('C1', 'CLOSED', { date: '2027-01-07' }));
     expect((await world.report('visits', ...today)).totals).toMatchObject({ missed: 2, notSynced: 0 });
     desk = await world.desk('next-day@example.com');
     expect((await read(`/analysis/visits?${PERIOD}&result=missed`)).count).toBe(2);

@@ -5,7 +5,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { standingNoSales, type VisitScope } from '../visits/loadVisits';
 
-import { type GroupedVisit, loadDirectory, type Named } from './directory';
+import { type Directory, loadDirectory, type Named } from './directory';
 import { type Period, scopeOf } from './period';
 
 export interface NoSaleCount {
@@ -16,21 +16,41 @@ export interface NoSaleCount {
 
 type Request = Period & { by: NoSaleGrouping };
 
-const loadNoSales = (sql: Sql, { companyId, sellerCode, from, to }: VisitScope): Promise<GroupedVisit[]> =>
-  standingNoSales(sql, companyId)
-    .select(['sellerCode', 'date', 'customerId', 'reasonCode as nonSaleReasonId'])
-    .where((eb) => eb.between('date', from, to))
-    .where((eb) => eb.and({ sellerCode }))
+const GROUPED_COLUMNS = {
+  reason: 'reasonCode',
+  category: 'reasonCode',
+  seller: 'sellerCode',
+  customer: 'customerId',
+  area: 'customerId',
+  date: 'date',
+} as const satisfies Record<NoSaleGrouping, string>;
+
+/** The database counts by the column that the grouping reads, and those few counts are then named and added up. */
+const countBy = async (sql: Sql, scope: VisitScope, by: NoSaleGrouping, { groupOf }: Directory) => {
+  const column = GROUPED_COLUMNS[by];
+  const rows = await standingNoSales(sql, scope.companyId)
+    .select((eb) => [eb.ref(column).$notNull().as('value'), eb.fn.countAll<number>().as('count')])
+    .where((eb) => eb.between('date', scope.from, scope.to))
+    .where((eb) => eb.and({ sellerCode: scope.sellerCode }))
+    .groupBy(column)
     .execute();
 
-const countBy = (noSales: readonly GroupedVisit[], groupOf: (visit: GroupedVisit) => Named) => {
   const counts = new Map<string, Named & { count: number }>();
-  for (const noSale of noSales) {
-    const group = groupOf(noSale);
-    counts.set(group.key, { ...group, count: (counts.get(group.key)?.count ?? 0) + 1 });
+  for (const { value, count } of rows) {
+    const group = groupOf[by]({
+      nonSaleReasonId: value,
+      sellerCode: value,
+      customerId: value,
+      date: value,
+      which: null,
+    });
+    counts.set(group.key, { ...group, count: (counts.get(group.key)?.count ?? 0) + count });
   }
   return counts;
 };
+
+const totalOf = (counts: ReadonlyMap<string, { count: number }>) =>
+  [...counts.values()].reduce((total, { count }) => total + count, 0);
 
 /** Days come in order; any other grouping has its commonest first. */
 const rankRows = <Row extends Named & { count: number }>(rows: Row[], by: NoSaleGrouping, total: number) =>
@@ -40,38 +60,37 @@ const rankRows = <Row extends Named & { count: number }>(rows: Row[], by: NoSale
 
 export const countNoSales = (backend: Backend, company: OfficeCompany, request: Request) =>
   backend.db.read(async (sql) => {
-    const { groupOf } = await loadDirectory(sql, company);
-    const noSales = await loadNoSales(sql, scopeOf(backend, company, request));
-    const count = noSales.length;
+    const directory = await loadDirectory(backend, sql, company);
+    const counts = await countBy(sql, scopeOf(backend, company, request), request.by, directory);
+    const count = totalOf(counts);
     const totals: NoSaleCount = { count, share: rateOf(count, count) };
-    return { rows: rankRows([...countBy(noSales, groupOf[request.by]).values()], request.by, count), totals };
+    return { rows: rankRows([...counts.values()], request.by, count), totals };
   });
 
 /** A group that had no-sales only in the period before is listed too: that it fell to nothing is the news. */
 export const noSaleTrend = (backend: Backend, company: OfficeCompany, request: Request & DayRange) =>
   backend.db.read(async (sql): Promise<NoSaleTrend> => {
-    const { groupOf } = await loadDirectory(sql, company);
+    const directory = await loadDirectory(backend, sql, company);
     const before = periodBefore(request);
-    const noSales = await loadNoSales(sql, scopeOf(backend, company, request));
-    const noSalesBefore = await loadNoSales(sql, scopeOf(backend, company, { ...request, ...before }));
+    const countIn = (days: DayRange, by: NoSaleGrouping) =>
+      countBy(sql, scopeOf(backend, company, { ...request, ...days }), by, directory);
+    const counts = await countIn({ from: request.from, to: request.to }, request.by);
+    const countsBefore = await countIn(before, request.by);
 
-    const byDay = countBy([...noSales, ...noSalesBefore], groupOf.date);
+    const byDay = await countIn({ from: before.from, to: request.to }, 'date');
     const days = daysIn(request).map((date, offset) => ({
       date,
       count: byDay.get(date)?.count ?? 0,
       countBefore: byDay.get(addDays(before.from, offset))?.count ?? 0,
     }));
 
-    const groupRows = () => {
-      const counts = countBy(noSales, groupOf[request.by]);
-      const countsBefore = countBy(noSalesBefore, groupOf[request.by]);
-      return [...new Map([...countsBefore, ...counts]).values()].map(({ key, label }) => ({
+    const groupRows = () =>
+      [...new Map([...countsBefore, ...counts]).values()].map(({ key, label }) => ({
         key,
         label,
         count: counts.get(key)?.count ?? 0,
         countBefore: countsBefore.get(key)?.count ?? 0,
       }));
-    };
     const dayRows = () =>
       days
         .filter((day) => day.count + day.countBefore > 0)
@@ -79,8 +98,8 @@ export const noSaleTrend = (backend: Backend, company: OfficeCompany, request: R
 
     return {
       before,
-      rows: rankRows(request.by === 'date' ? dayRows() : groupRows(), request.by, noSales.length),
-      totals: { count: noSales.length, countBefore: noSalesBefore.length },
+      rows: rankRows(request.by === 'date' ? dayRows() : groupRows(), request.by, totalOf(counts)),
+      totals: { count: totalOf(counts), countBefore: totalOf(countsBefore) },
       days,
     };
   });

@@ -1,46 +1,42 @@
-import type { CustomerAtRisk, OfficeCompany } from '@sfr/contract';
-import {
-  type Amount,
-  compareKeys,
-  countReasons,
-  groupBy,
-  indexBy,
-  LIVE_ORDER_STATES,
-  newestFirst,
-  pastOrdersOf,
-  usualOrderValue,
-} from '@sfr/domain';
+import { type CustomerAtRisk, MAX_ANALYSIS_DAYS, type OfficeCompany } from '@sfr/contract';
+import { addDays, type Amount, compareKeys, countReasons, type Day, groupBy, indexBy, noSaleStreak } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { sellingState } from '../catalogue';
 import { companyToday } from '../companies/companyToday';
-import { lastOrders } from '../downloads/downloadHistory';
+import { usualOrders } from '../downloads/lastOrders';
 import { customerDebts } from '../receivables/customerDebts';
+import { lastOrderDay, orderedOn } from '../visits/orderDays';
+import { toOfficeVisit } from '../visits/visitRows';
 
 import { loadDirectory } from './directory';
 
-/** Visits that were made and brought nothing, since each customer's last order, here or in imported history. */
-const noSalesSinceLastOrder = (sql: Sql, companyId: string) =>
-  sql
-    .selectFrom('visits')
-    .select(['customerId', 'sellerCode', 'date', 'reasonLabel'])
-    .where((eb) => eb.and({ companyId, countsAsVisited: 1 }))
-    .where(({ not, exists, selectFrom }) => {
-      const laterOrder = selectFrom('orders')
-        .select('orders.date')
-        .whereRef('orders.companyId', '=', 'visits.companyId')
-        .whereRef('orders.customerId', '=', 'visits.customerId')
-        .whereRef('orders.date', '>=', 'visits.date')
-        .where('orders.state', 'in', LIVE_ORDER_STATES);
-      const laterImportedOrder = selectFrom('historyLines')
-        .select('historyLines.date')
-        .whereRef('historyLines.companyId', '=', 'visits.companyId')
-        .whereRef('historyLines.customerId', '=', 'visits.customerId')
-        .whereRef('historyLines.date', '>=', 'visits.date');
-      return not(exists(laterOrder)).and(not(exists(laterImportedOrder)));
-    })
+/** Each customer's no-sales in a row, within a year. The query only skips what lies before the last order. */
+const loadStreaks = async (sql: Sql, companyId: string, today: Day) => {
+  const shops = sql
+    .selectFrom('customers')
+    .select(['id', lastOrderDay('customers.id').as('lastOrderOn')])
+    .where('companyId', '=', companyId);
+  const yearAgo = addDays(today, -MAX_ANALYSIS_DAYS);
+  const rows = await sql
+    .selectFrom(shops.as('shops'))
+    // In a cross join SQLite keeps this order, and so reads only the end of each customer's visits.
+    .crossJoin('visits')
+    .selectAll('visits')
+    .select('lastOrderOn')
+    .where('visits.companyId', '=', companyId)
+    .whereRef('visits.customerId', '=', 'shops.id')
+    .where((eb) => eb('visits.date', '>=', eb.fn.coalesce('lastOrderOn', eb.val(yearAgo))))
+    .where('visits.reasonCode', 'is not', null)
     .execute();
+
+  const recent = rows.filter(({ date }) => date > yearAgo && date <= today);
+  return [...groupBy(recent, (row) => row.customerId)].map(([customerId, noSales]) => {
+    const lastOrderOn = noSales[0]?.lastOrderOn;
+    const visits = [...noSales.map(toOfficeVisit), ...(lastOrderOn ? [orderedOn(customerId, lastOrderOn)] : [])];
+    return { customerId, streak: noSaleStreak(visits) };
+  });
+};
 
 const byUsualOrder = (a: CustomerAtRisk, b: CustomerAtRisk) =>
   (b.usualOrder ?? -1) - (a.usualOrder ?? -1) || b.noSales - a.noSales || compareKeys(a.code, b.code);
@@ -52,24 +48,26 @@ export const customersAtRisk = (
   { inARow, seller }: { inARow: number; seller?: string },
 ): Promise<CustomerAtRisk[]> =>
   backend.db.read(async (sql) => {
-    const noSales = newestFirst(await noSalesSinceLastOrder(sql, company.id));
-    const streaks = [...groupBy(noSales, (noSale) => noSale.customerId)].filter(
-      ([, streak]) => streak.length >= inARow && (seller === undefined || streak[0]?.sellerCode === seller),
+    const today = companyToday(backend, company);
+    const { customerOf, isInactive, sellerName, reasonOf } = await loadDirectory(backend, sql, company);
+    const streaks = (await loadStreaks(sql, company.id, today)).filter(
+      ({ customerId, streak }) =>
+        streak.length >= inARow &&
+        !isInactive(customerId) &&
+        (seller === undefined || streak[0]?.sellerCode === seller),
     );
-    const customerIds = new Set(streaks.map(([customerId]) => customerId));
+    const customerIds = new Set(streaks.map(({ customerId }) => customerId));
 
-    const { customerOf, sellerName } = await loadDirectory(sql, company);
-    const history = await lastOrders(sql, await sellingState(backend.db, sql, company.id), customerIds);
-    const historyByCustomer = groupBy(history, (row) => row.customerId);
-    const debts = await customerDebts(sql, company, companyToday(backend, company), ({ id }) => customerIds.has(id));
+    const usualByCustomer = await usualOrders(backend, sql, company.id, customerIds);
+    const debts = await customerDebts(sql, company, today, ({ id }) => customerIds.has(id));
     const debtByCustomer = indexBy(debts.rows, (row) => row.customer.id);
     const overdueOf = (customerId: string): Amount | null =>
       debts.portfolio ? (debtByCustomer.get(customerId)?.debt.overdue ?? 0) : null;
 
     return streaks
-      .map(([customerId, streak]) => {
+      .map(({ customerId, streak }) => {
         const { code, name, area } = customerOf(customerId);
-        const orders = pastOrdersOf(historyByCustomer.get(customerId) ?? []);
+        const usual = usualByCustomer.get(customerId);
         return {
           code,
           name,
@@ -77,9 +75,9 @@ export const customersAtRisk = (
           sellerName: sellerName(streak[0]?.sellerCode ?? ''),
           noSales: streak.length,
           since: streak.at(-1)?.date ?? '',
-          reasons: countReasons(streak),
-          lastOrderOn: orders[0]?.date ?? null,
-          usualOrder: usualOrderValue(orders),
+          reasons: countReasons(streak.map((visit) => ({ ...visit, reasonLabel: reasonOf(visit).label }))),
+          lastOrderOn: usual?.lastOrderOn ?? null,
+          usualOrder: usual?.value ?? null,
           overdue: overdueOf(customerId),
         };
       })

@@ -3,10 +3,11 @@ import { compareKeys, isOnRecord, isPlanned, type VisitResult } from '@sfr/domai
 
 import type { Backend } from '../../backend';
 import { loadVisits, type VisitScope } from '../visits/loadVisits';
+import { loadPlanners } from '../visits/planners';
 import type { OfficeVisit } from '../visits/visitRows';
 
 import { type Directory, loadDirectory } from './directory';
-import { scopeOf } from './period';
+import { scopeOf, weeksOf } from './period';
 
 const latestFirst = (a: OfficeVisit, b: OfficeVisit) =>
   compareKeys(b.date, a.date) || compareKeys(b.visitedAt ?? '', a.visitedAt ?? '') || compareKeys(a.id, b.id);
@@ -16,7 +17,7 @@ const hasResult = (visit: OfficeVisit, actual: VisitResult, wanted: VisitResult)
   actual === wanted || (wanted === 'missed' && actual === 'no_sale' && isPlanned(visit) && !visit.made);
 
 const toListed = (visit: OfficeVisit, directory: Directory): ListedVisit => {
-  const { id, date, sellerCode, made, reasonLabel, note, visitedAt, distance, followUpOn } = visit;
+  const { id, date, sellerCode, made, reasonLabel, which, note, visitedAt, distance, followUpOn } = visit;
   const customer = directory.customerOf(visit.customerId);
   return {
     id,
@@ -30,6 +31,7 @@ const toListed = (visit: OfficeVisit, directory: Directory): ListedVisit => {
     made,
     result: directory.resultOf(visit),
     reasonLabel,
+    which,
     note,
     visitedAt,
     distance,
@@ -46,12 +48,22 @@ const narrowed = (scope: VisitScope, { by, key }: VisitListQuery, { customers }:
 export const listVisits = (backend: Backend, company: OfficeCompany, query: VisitListQuery) =>
   backend.db.read(async (sql) => {
     const { result, by, key, page, pageSize } = query;
-    const directory = await loadDirectory(sql, company);
-    const visits = (await loadVisits(sql, narrowed(scopeOf(backend, company, query), query, directory)))
-      .filter(isOnRecord)
-      .filter((visit) => result === undefined || hasResult(visit, directory.resultOf(visit), result))
-      .filter((visit) => by === undefined || directory.groupOf[by](visit).key === key)
-      .sort(latestFirst);
-    const rows = visits.slice(page * pageSize, (page + 1) * pageSize).map((visit) => toListed(visit, directory));
-    return { rows, count: visits.length };
+    const directory = await loadDirectory(backend, sql, company);
+    const scope = narrowed(scopeOf(backend, company, query), query, directory);
+    const planners = await loadPlanners(sql, scope);
+
+    const rows: ListedVisit[] = [];
+    let count = 0;
+    for (const week of await weeksOf(sql, scope)) {
+      const visits = (await loadVisits(sql, week, { planners }))
+        .filter(isOnRecord)
+        .filter((visit) => result === undefined || hasResult(visit, directory.resultOf(visit), result))
+        .filter((visit) => by === undefined || directory.groupOf[by](visit).key === key);
+      const start = Math.max(0, page * pageSize - count);
+      const onPage =
+        rows.length < pageSize ? visits.sort(latestFirst).slice(start, start + pageSize - rows.length) : [];
+      rows.push(...onPage.map((visit) => toListed(visit, directory)));
+      count += visits.length;
+    }
+    return { rows, count };
   });

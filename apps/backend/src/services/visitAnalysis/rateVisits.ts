@@ -1,47 +1,80 @@
 import type { OfficeCompany } from '@sfr/contract';
-import { compareKeys, groupBy, isOnRecord, type VisitGrouping, visitRatesOf } from '@sfr/domain';
+import {
+  compareKeys,
+  createRateCounter,
+  groupBy,
+  isOnRecord,
+  LIVE_ORDER_STATES,
+  type VisitGrouping,
+} from '@sfr/domain';
 
 import type { Backend } from '../../backend';
-import { loadVisits } from '../visits/loadVisits';
+import type { Sql } from '../../db/database';
+import { loadVisits, type VisitScope } from '../visits/loadVisits';
+import { loadPlanners } from '../visits/planners';
 
 import { loadDirectory } from './directory';
-import { type Period, scopeOf } from './period';
+import { type Period, scopeOf, weeksOf } from './period';
+
+const sumOrders = (sql: Sql, { companyId, sellerCode, from, to }: VisitScope, by: VisitGrouping) => {
+  const column = by === 'seller' ? 'sellerCode' : 'date';
+  return sql
+    .selectFrom('orders')
+    .select(({ fn, ref }) => [
+      ref(column).as('key'),
+      fn.countAll<number>().as('orders'),
+      fn.sum<number>('totalCents').as('cents'),
+      fn.sum<number>('lineCount').as('lines'),
+    ])
+    .where((eb) => eb.and({ companyId, sellerCode }))
+    .where((eb) => eb.between('date', from, to))
+    .where('state', 'in', LIVE_ORDER_STATES)
+    .groupBy(column)
+    .execute();
+};
 
 /** Strike rate, compliance and coverage. A seller who has customers is listed even without a visit. */
 export const rateVisits = (backend: Backend, company: OfficeCompany, request: Period & { by: VisitGrouping }) =>
   backend.db.read(async (sql) => {
     const { by, seller } = request;
-    const directory = await loadDirectory(sql, company);
-    const visits = (await loadVisits(sql, scopeOf(backend, company, request))).filter(isOnRecord).map((visit) => ({
-      key: directory.groupOf[by](visit).key,
-      routeId: visit.routeId,
-      customerId: visit.customerId,
-      status: visit.status,
-      made: visit.made,
-      result: directory.resultOf(visit),
-      assigned: directory.customerOf(visit.customerId).sellerCode === visit.sellerCode,
-    }));
+    const scope = scopeOf(backend, company, request);
+    const directory = await loadDirectory(backend, sql, company);
+    const planners = await loadPlanners(sql, scope);
 
-    const assignedTo = directory.customers.flatMap(({ sellerCode }) =>
-      sellerCode !== null && (seller === undefined || sellerCode === seller) ? [sellerCode] : [],
-    );
+    const all = createRateCounter();
+    const counters = new Map<string, typeof all>();
+    const counterOf = (key: string) => {
+      const counter = counters.get(key) ?? createRateCounter();
+      counters.set(key, counter);
+      return counter;
+    };
+
+    for (const week of await weeksOf(sql, scope)) {
+      for (const visit of (await loadVisits(sql, week, { planners })).filter(isOnRecord)) {
+        const { routeId, customerId, status, made } = visit;
+        const assigned = directory.assignedTo(customerId) === visit.sellerCode;
+        const rated = { routeId, customerId, status, made, assigned, result: directory.resultOf(visit) };
+        for (const counter of [all, counterOf(directory.groupOf[by](visit).key)]) counter.addVisit(rated);
+      }
+    }
+    for (const sums of await sumOrders(sql, scope, by)) {
+      for (const counter of [all, counterOf(sums.key)]) counter.addOrders(sums);
+    }
+
+    const assignedTo = directory.customers
+      .flatMap(({ id }) => directory.assignedTo(id) ?? [])
+      .filter((sellerCode) => seller === undefined || sellerCode === seller);
     const assignedBySeller = groupBy(assignedTo, (sellerCode) => sellerCode);
-    const visitsByKey = groupBy(visits, (visit) => visit.key);
-
     const sellerRow = (key: string) => ({
       key,
       label: directory.sellerName(key),
-      ...visitRatesOf(visitsByKey.get(key) ?? [], assignedBySeller.get(key)?.length ?? 0),
+      ...counterOf(key).result(assignedBySeller.get(key)?.length ?? 0),
     });
-    const dayRow = (key: string) => ({
-      key,
-      label: key,
-      ...visitRatesOf(visitsByKey.get(key) ?? [], assignedTo.length),
-    });
+    const dayRow = (key: string) => ({ key, label: key, ...counterOf(key).result(assignedTo.length) });
     const rows =
       by === 'seller'
-        ? [...new Set([...visitsByKey.keys(), ...assignedBySeller.keys()])].map(sellerRow)
-        : [...visitsByKey.keys()].map(dayRow);
+        ? [...new Set([...counters.keys(), ...assignedBySeller.keys()])].map(sellerRow)
+        : [...counters.keys()].map(dayRow);
 
-    return { rows: rows.sort((a, b) => compareKeys(a.key, b.key)), totals: visitRatesOf(visits, assignedTo.length) };
+    return { rows: rows.sort((a, b) => compareKeys(a.key, b.key)), totals: all.result(assignedTo.length) };
   });

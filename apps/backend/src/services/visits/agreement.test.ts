@@ -1,4 +1,4 @@
-import { addDays, DEFAULT_REASONS, type Visit } from '@sfr/domain';
+import { addDays, defaultReasons, type Visit } from '@sfr/domain';
 import {
   closeDay,
   confirmOrder,
@@ -33,7 +33,7 @@ const anyStep = fc.oneof(
     weight: 4,
     arbitrary: step('noSale', {
       customer,
-      reason: fc.constantFrom(...DEFAULT_REASONS),
+      reason: fc.constantFrom(...defaultReasons('en')),
       note: fc.constantFrom('a', '=b\n🍋'),
     }),
   },

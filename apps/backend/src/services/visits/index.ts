@@ -1,4 +1,4 @@
-export { recentOutcomes, routesForDownload } from './downloads';
+export { recentOutcomes, visitsForDownload } from './downloads';
 export { mergeCustomerVisits } from './mergeCustomerVisits';
 export { backdatePlans, changePlans, fixPlans, type PlanChange, startPlan } from './plans';
 export { sellerCustomerIds, sellerCustomers, type SellerDay } from './sellerCustomers';

@@ -2,7 +2,7 @@ import { asOrdered, type Day, type DayRange, indexBy, type Instant, LIVE_ORDER_S
 
 import type { Sql } from '../../db/database';
 
-import { loadPlanners, unfixedStops } from './planners';
+import { loadPlanners, type Planner, unfixedStops } from './planners';
 import {
   blankRow,
   idOf,
@@ -51,7 +51,11 @@ export const orderedVisits = (sql: Sql, companyId: string) =>
     .groupBy(['date', 'sellerCode', 'customerId']);
 
 /** Every visit of the range: planned, recorded or ordered. Stops are planned no further than `plannedThrough`. */
-export const loadVisits = async (sql: Sql, scope: VisitScope, plannedThrough = scope.today): Promise<OfficeVisit[]> => {
+export const loadVisits = async (
+  sql: Sql,
+  scope: VisitScope,
+  { plannedThrough = scope.today, planners }: { plannedThrough?: Day; planners?: Planner[] } = {},
+): Promise<OfficeVisit[]> => {
   const { companyId, sellerCode, customerId, from, to } = scope;
   const rows = await sql
     .selectFrom('visits')
@@ -65,13 +69,13 @@ export const loadVisits = async (sql: Sql, scope: VisitScope, plannedThrough = s
     .where((eb) => eb.between('date', from, to))
     .execute();
   const plannedDays = { from, to: to < plannedThrough ? to : plannedThrough };
-  const stops = (await loadPlanners(sql, scope))
+  const stops = (planners ?? (await loadPlanners(sql, scope)))
     .flatMap((planner) => unfixedStops(planner, plannedDays))
     .filter((stop) => customerId === undefined || stop.customerId === customerId);
   return combineVisits(companyId, { rows, stops, ordered });
 };
 
-/** Rows whose no-sale stands: no live order outranks it. */
+/** Rows whose no-sale no live order outranks, for counting in SQL. A property test holds it to `combineVisits`. */
 export const standingNoSales = (sql: Sql, companyId: string) =>
   sql
     .selectFrom('visits')

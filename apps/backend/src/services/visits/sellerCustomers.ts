@@ -2,7 +2,7 @@ import type { Day } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 
-import { isWeekdaySlot } from './planners';
+import { isWeekdaySlot, type PlannerScope } from './planners';
 
 export interface SellerDay {
   companyId: string;
@@ -10,13 +10,16 @@ export interface SellerDay {
   today: Day;
 }
 
-/** A subquery for the customers whom the seller calls on from today: by route, by cover, or by a plan that stands. */
-export const calledOnIds = (sql: Sql, { companyId, sellerCode, today }: SellerDay) => {
-  const onRoutes = sql
+/** A subquery for the customers on a seller's routes, or without a seller on anybody's. */
+export const onRouteIds = (sql: Sql, { companyId, sellerCode, today }: PlannerScope) =>
+  sql
     .selectFrom('routeStops')
     .select('customerId')
     .where((eb) => eb.and({ companyId, sellerCode }))
     .where((eb) => eb('slot', '>=', today).or(isWeekdaySlot));
+
+/** The customers whom the seller calls on from today: by route, by cover, or by a plan that stands. */
+const calledOnIds = (sql: Sql, { companyId, sellerCode, today }: SellerDay) => {
   const covered = sql
     .selectFrom('absences')
     .innerJoin('routeStops', (join) =>
@@ -35,7 +38,7 @@ export const calledOnIds = (sql: Sql, { companyId, sellerCode, today }: SellerDa
     .where((eb) => eb.and({ companyId, sellerCode }))
     .where('date', '>=', today)
     .where('routeName', 'is not', null);
-  return onRoutes.unionAll(covered).unionAll(planned);
+  return onRouteIds(sql, { companyId, sellerCode, today }).unionAll(covered).unionAll(planned);
 };
 
 /** The one filter on what a seller sees: their own customers, those with no seller, and those whom they call on. */

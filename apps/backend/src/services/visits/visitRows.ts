@@ -1,4 +1,4 @@
-import { type CountedVisit, type Day, isMade, routeIdFor, visitIdFor } from '@sfr/domain';
+import { type CountedVisit, type Day, isMade, routeIdFor, visitIdFor, type Which } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
@@ -21,16 +21,23 @@ export interface OfficeVisit extends CountedVisit {
   distance: number | null;
 }
 
+export const NO_ANSWER = { answer: null, answeredAt: null, answeredBy: null } as const satisfies Partial<VisitRow>;
+
 export const NO_OUTCOME = {
   reasonCode: null,
   reasonLabel: null,
   countsAsVisited: 0,
+  whichKind: null,
+  whichId: null,
+  whichLabel: null,
   note: null,
   visitedAt: null,
   lat: null,
   lng: null,
   distance: null,
   followUpOn: null,
+  task: null,
+  ...NO_ANSWER,
 } as const satisfies Partial<VisitRow>;
 
 export const OUTCOME_COLUMNS = Object.keys(NO_OUTCOME) as (keyof typeof NO_OUTCOME)[];
@@ -54,8 +61,12 @@ export const blankRow = (companyId: string, { sellerCode, date, customerId }: Vi
   writeNumber: 0,
 });
 
+export const whichOf = (row: Pick<VisitRow, 'whichKind' | 'whichId' | 'whichLabel'>): Which | null =>
+  row.whichKind && { kind: row.whichKind, id: row.whichId ?? '', label: row.whichLabel ?? '' };
+
 export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
   const status = row.reasonCode === null ? 'pending' : 'no_sale';
+  const countsAsVisited = status === 'no_sale' ? row.countsAsVisited === 1 : null;
   return {
     id: idOf(row),
     sellerCode: row.sellerCode,
@@ -65,9 +76,11 @@ export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
     date: row.date,
     sequence: row.sequence,
     status,
-    made: isMade(status, row.countsAsVisited === 1),
+    made: isMade({ status, countsAsVisited }),
     nonSaleReasonId: row.reasonCode,
     reasonLabel: row.reasonLabel,
+    countsAsVisited,
+    which: whichOf(row),
     note: row.note,
     visitedAt: row.visitedAt,
     lat: row.lat,

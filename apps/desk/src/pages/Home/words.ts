@@ -68,6 +68,15 @@ export const homeWords = defineWords({
     en: 'Add or enable {codes}, or give their customers and routes to another seller.',
     es: 'Agregue o habilite a {codes}, o pase sus clientes y rutas a otro vendedor.',
   },
+  openTasks: {
+    en: '{count, plural, one {# task from a visit waits} other {# tasks from visits wait}} for an answer',
+    es: '{count, plural, one {# tarea de una visita espera} other {# tareas de visitas esperan}} respuesta',
+  },
+  openTasksDetail: {
+    en: 'Complaints, and shops that have closed for good.',
+    es: 'Reclamos y negocios que cerraron definitivamente.',
+  },
+  seeTasks: { en: 'See tasks', es: 'Ver tareas' },
   newCustomers: {
     en: '{count, plural, one {# new customer} other {# new customers}} from sellers',
     es: '{count, plural, one {# cliente nuevo} other {# clientes nuevos}} de los vendedores',

@@ -8,13 +8,18 @@ import { Link } from 'react-router';
 
 import { useOfficeAction, useOfficeQuery } from '../../api';
 import { Loaded, Page, Section } from '../../components';
-import { useNotify } from '../../hooks';
+import { useCan, useCompany, useNotify, useT } from '../../hooks';
 
+import { Competitors } from './components/Competitors';
 import { ReasonDialog } from './components/ReasonDialog';
 import { ReasonsTable } from './components/ReasonsTable';
+import { reasonPageWords } from './words';
 
 export const ReasonsPage = () => {
+  const t = useT();
   const notify = useNotify();
+  const { language } = useCompany();
+  const canChange = useCan()(visitsApi.changeReasons);
   const query = useOfficeQuery(visitsApi.reasons);
   const add = useOfficeAction(visitsApi.addReason);
   const changeReasons = useOfficeAction(visitsApi.changeReasons);
@@ -23,7 +28,7 @@ export const ReasonsPage = () => {
   const change = (reasons: ReasonEdit[]) => changeReasons({ body: { reasons } });
   const save = async (reason: ReasonInput, edit: Partial<ReasonEdit>) => {
     await (editing === 'new' ? add({ body: reason }) : change([{ ...edit, code: reason.code }]));
-    notify.success(`“${reason.label}” is saved`);
+    notify.success(t(reasonPageWords.saved, { name: reason.label }));
   };
   const reorder = (groups: ReasonGroup<ReasonUse>[]) => {
     const ordered = groups.flatMap((group) => group.reasons);
@@ -34,46 +39,54 @@ export const ReasonsPage = () => {
   };
   const setActive = (reason: ReasonUse, active: boolean) =>
     void change([{ code: reason.code, active, base: { active: reason.active } }]).then(
-      () => notify.success(`“${reason.label}” is ${active ? 'offered again' : 'retired'}`),
+      () =>
+        notify.success(t(active ? reasonPageWords.offeredAgain : reasonPageWords.isRetired, { name: reason.label })),
       notify.failure,
     );
   const actions = { onEdit: setEditing, onSetActive: setActive };
 
   return (
     <Page
-      title="Reasons"
-      purpose="What a seller can answer when a visit brings no order. Phones get changes at their next download."
+      title={t(reasonPageWords.title)}
+      purpose={t(reasonPageWords.purpose)}
       actions={
-        <>
-          <Button component={Link} to="/imports?kind=reasons" variant="outlined" startIcon={<ImportIcon />}>
-            Import a file
-          </Button>
-          <Button variant="contained" startIcon={<AddIcon />} onClick={() => setEditing('new')}>
-            Add a reason
-          </Button>
-        </>
+        canChange && (
+          <>
+            <Button component={Link} to="/imports?kind=reasons" variant="outlined" startIcon={<ImportIcon />}>
+              {t(reasonPageWords.importFile)}
+            </Button>
+            <Button variant="contained" startIcon={<AddIcon />} onClick={() => setEditing('new')}>
+              {t(reasonPageWords.add)}
+            </Button>
+          </>
+        )
       }
     >
       <Loaded query={query}>
         {(reasons) => {
-          const offered = groupReasons(reasons);
+          const offered = groupReasons(reasons, language);
           const retired = reasons.filter((reason) => !reason.active);
           return (
             <>
               {offered.length === 0 ? (
-                <Alert severity="warning">No reason is offered, so sellers cannot record a no-sale. Add one.</Alert>
+                <Alert severity="warning">{t(reasonPageWords.noneOffered)}</Alert>
               ) : (
-                <Section
-                  title="Offered to sellers"
-                  hint="In the order of the phone’s list. Put the commonest first."
-                  flush
-                >
-                  <ReasonsTable label="Offered reasons" groups={offered} onReorder={reorder} {...actions} />
+                <Section title={t(reasonPageWords.offered)} hint={t(reasonPageWords.offeredHint)} flush>
+                  <ReasonsTable
+                    label={t(reasonPageWords.offeredTable)}
+                    groups={offered}
+                    onReorder={reorder}
+                    {...actions}
+                  />
                 </Section>
               )}
               {retired.length > 0 && (
-                <Section title="Retired" hint="No longer offered. Past visits and reports keep them." flush>
-                  <ReasonsTable label="Retired reasons" groups={[{ category: '', reasons: retired }]} {...actions} />
+                <Section title={t(reasonPageWords.retired)} hint={t(reasonPageWords.retiredHint)} flush>
+                  <ReasonsTable
+                    label={t(reasonPageWords.retiredTable)}
+                    groups={[{ category: '', reasons: retired }]}
+                    {...actions}
+                  />
                 </Section>
               )}
               {editing && (
@@ -88,6 +101,7 @@ export const ReasonsPage = () => {
           );
         }}
       </Loaded>
+      <Competitors />
     </Page>
   );
 };

@@ -1,4 +1,4 @@
-import type { DayRange, NoSaleGrouping, VisitResult } from '@sfr/domain';
+import type { DayRange, LossGrouping, NoSaleGrouping, VisitResult } from '@sfr/domain';
 
 export interface Period extends DayRange {
   seller?: string;
@@ -8,7 +8,7 @@ export interface Period extends DayRange {
 export interface Selection extends Period {
   title: string;
   result?: VisitResult;
-  by?: NoSaleGrouping;
+  by?: NoSaleGrouping | LossGrouping;
   key?: string;
 }
 
@@ -16,12 +16,3 @@ export interface ViewProps {
   period: Period;
   onOpen: (selection: Selection) => void;
 }
-
-export const GROUPING_LABELS: Record<NoSaleGrouping, string> = {
-  reason: 'Reason',
-  category: 'Category',
-  seller: 'Seller',
-  customer: 'Customer',
-  area: 'Area',
-  date: 'Date',
-};

@@ -1,42 +1,70 @@
-import { asksForMore, compareReasons, countOf, type Day, type NonSaleReason } from '@sfr/domain';
-import { closeDay, everyStopOn, selectReasons, selectRouteDay } from '@sfr/offline';
+import { asksForMore, compareReasons, type NonSaleReason, shopNameOf } from '@sfr/domain';
+import {
+  closeDay,
+  everyStopOn,
+  type NoSaleInput,
+  pendingStopsOf,
+  type RouteStop,
+  selectReasons,
+  selectRouteDay,
+} from '@sfr/offline';
 import { useState } from 'react';
 
-import { Button, Dialog, EmptyState, List, ListRow, ProblemNotice, Screen, SectionTitle, Text } from '../../components';
-import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask, useToday } from '../../hooks';
+import {
+  Button,
+  Dialog,
+  EmptyState,
+  List,
+  ListRow,
+  type MarkLook,
+  ProblemNotice,
+  Screen,
+  SectionTitle,
+  Text,
+  useSnackbar,
+} from '../../components';
+import { kitWords } from '../../components/words';
+import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask, useToday, useT } from '../../hooks';
 
 import { ReasonDetails } from './components/ReasonDetails';
 import { ReasonRow } from './components/ReasonRow';
-import { useNoteDraft } from './useNoteDraft';
 import { useUndoOffer } from './useUndoOffer';
+import { closeDayWords, noSaleWords } from './words';
 
 export const CloseDayScreen = () => {
+  const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const today = useToday();
   const offerUndo = useUndoOffer();
   const { run, busy, problem } = useTask();
-  const { planned } = useAppSelector((state) => selectRouteDay(state, today));
+  const day = useAppSelector((state) => selectRouteDay(state, today));
   const reasons = useAppSelector(selectReasons);
   const [isChoosing, setIsChoosing] = useState(false);
   const [chosen, setChosen] = useState<NonSaleReason | null>(null);
-  const [note, setNote] = useNoteDraft(everyStopOn(today));
+  const show = useSnackbar();
 
-  const pending = planned
-    .map((stop, index) => ({ ...stop, number: index + 1 }))
-    .filter(({ visit }) => visit.status === 'pending');
+  const pending = pendingStopsOf(day);
+  const markOf = (stop: RouteStop): MarkLook =>
+    day.planned.includes(stop) ? { text: day.planned.indexOf(stop) + 1 } : { icon: 'calendar-refresh', tone: 'info' };
   const notVisitedReasons = reasons.filter((reason) => reason.active && !reason.countsAsVisited).sort(compareReasons);
-  const stopCount = countOf(pending.length, 'stop');
+  const count = pending.length;
 
-  const closeAll = (reason: NonSaleReason, details?: { note: string; followUpOn: Day | null }) =>
+  const closeAll = (reason: NonSaleReason, details?: Omit<NoSaleInput, 'customerId' | 'reasonId'>) =>
     run(
       () => dispatch(closeDay({ reasonId: reason.id, ...details })),
       (changes) => {
-        offerUndo(`${countOf(changes.length, 'stop')} closed: ${reason.label}`, changes);
+        offerUndo(t(closeDayWords.closed, { count: changes.length, reason: reason.label }), changes);
         navigation.popTo('Tabs', { screen: 'Route' });
       },
     );
+
+  const open = ({ customer }: RouteStop) => {
+    // The last shop's Undo would seem to be about this one.
+    show(null);
+    navigation.navigate('NoSale', { customerId: customer.id, closingDay: true });
+  };
 
   const choose = (reason: NonSaleReason) => {
     setIsChoosing(false);
@@ -47,15 +75,13 @@ export const CloseDayScreen = () => {
   if (chosen) {
     return (
       <ReasonDetails
-        subtitle="Every pending stop"
+        subtitle={t(closeDayWords.everyStop)}
         reason={chosen}
-        today={today}
-        note={note}
-        onNoteChange={setNote}
+        visit={everyStopOn(today)}
         busy={busy}
         problem={problem}
-        saveLabel={`Close ${stopCount}`}
-        onSave={(followUpOn) => void closeAll(chosen, { note, followUpOn })}
+        saveLabel={t(closeDayWords.close, { count })}
+        onSave={(details) => void closeAll(chosen, details)}
         onBack={() => setChosen(null)}
       />
     );
@@ -66,53 +92,51 @@ export const CloseDayScreen = () => {
       <ProblemNotice problem={problem} />
       {notVisitedReasons.length > 0 ? (
         <Button
-          label={`One reason for ${stopCount}`}
+          label={t(closeDayWords.oneReason, { count })}
           icon="check-all"
           busy={busy}
           onPress={() => setIsChoosing(true)}
         />
       ) : (
-        <Text variant="detail">
-          To close them all at once, ask the office for a reason that does not count as a visit.
-        </Text>
+        <Text variant="detail">{t(closeDayWords.noSuchReason)}</Text>
       )}
     </>
   );
 
   return (
-    <Screen title="Close the day" subtitle={formats.longDay(today)} footer={pending.length > 0 && footer}>
+    <Screen title={t(closeDayWords.title)} subtitle={formats.longDay(today)} footer={pending.length > 0 && footer}>
       <List
         items={pending}
         keyOf={({ visit }) => visit.id}
         header={
           pending.length > 0 ? (
-            <SectionTitle title="Tap a stop to give its reason" note={`${pending.length} pending`} />
+            <SectionTitle title={t(closeDayWords.tapStop)} note={t(closeDayWords.pending, { count })} />
           ) : null
         }
-        renderItem={({ customer, number }) => (
+        renderItem={(stop) => (
           <ListRow
-            mark={{ text: number }}
-            title={customer.name}
-            detail={customer.area}
+            mark={markOf(stop)}
+            title={shopNameOf(stop.customer)}
+            detail={day.planned.includes(stop) ? stop.customer.area : t(noSaleWords.followUp)}
             chevron
-            onPress={() => navigation.navigate('NoSale', { customerId: customer.id, closingDay: true })}
+            onPress={() => open(stop)}
           />
         )}
         empty={
           <EmptyState
             icon="flag-checkered"
             tone="success"
-            title="Every stop has an outcome"
-            text="Upload your work, so that the office has it today."
-            action={{ label: 'Go to Sync', onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
+            title={t(closeDayWords.allDone)}
+            text={t(closeDayWords.upload)}
+            action={{ label: t(kitWords.goToSync), onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
           />
         }
       />
       {isChoosing && (
         <Dialog
-          title={`Why ${pending.length === 1 ? 'was' : 'were'} ${stopCount} not visited?`}
-          message="These reasons do not count as a visit, and no position is recorded."
-          dismissLabel="Cancel"
+          title={t(closeDayWords.why, { count })}
+          message={t(closeDayWords.notVisits)}
+          dismissLabel={t(kitWords.cancel)}
           onDismiss={() => setIsChoosing(false)}
         >
           {notVisitedReasons.map((reason) => (

@@ -1,3 +1,3 @@
 export { CloseDayScreen } from './CloseDayScreen';
 export { NoSaleScreen } from './NoSaleScreen';
-export { useUndoOffer } from './useUndoOffer';
+export { useUndoOffer, useUndoStaysHere } from './useUndoOffer';

@@ -1,13 +1,15 @@
-import type { Visit } from '@sfr/domain';
+import { reasonText, type Visit } from '@sfr/domain';
 import { type NoSaleInput, recordNoSale, selectCustomerOrders, stampVisitPosition } from '@sfr/offline';
 
 import { positionIfAllowed, useDevicePosition } from '../../device';
-import { useAppDispatch, useAppSelector, useTask } from '../../hooks';
+import { useAppDispatch, useAppSelector, useTask, useT } from '../../hooks';
 
 import { useUndoOffer } from './useUndoOffer';
+import { noSaleWords } from './words';
 
 /** Saves at once, and adds the position whenever GPS has one. */
-export const useSaveNoSale = (customerId: string, onSaved: () => void) => {
+export const useSaveNoSale = (customerId: string, onSaved: () => void, nameInUndo?: string) => {
+  const t = useT();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoOffer();
   const { run, busy, problem } = useTask();
@@ -27,7 +29,11 @@ export const useSaveNoSale = (customerId: string, onSaved: () => void) => {
       (change) => {
         // A correction is made from elsewhere, so only a visit's first stamp gets a position.
         if (change.after.visitedAt !== change.before.visitedAt) void stamp(change.after);
-        offerUndo(`No sale: ${change.after.reasonLabel}${hasDraft ? '. The draft order is kept' : ''}`, [change]);
+        const reason = reasonText(change.after) ?? '';
+        const saved = nameInUndo
+          ? t(noSaleWords.savedAt, { customer: nameInUndo, reason })
+          : t(noSaleWords.saved, { reason });
+        offerUndo(hasDraft ? t(noSaleWords.draftKept, { saved }) : saved, [change]);
         onSaved();
       },
     );

@@ -7,7 +7,7 @@ import {
   salesTable,
 } from '@sfr/domain';
 import { reportPage } from '@sfr/exchange/portable';
-import { inEnglish, type Translator } from '@sfr/messages';
+import { groupingWords, reportWords, type Translator } from '@sfr/messages';
 import { selectCompany, selectConfirmedOrders, selectDailySummaries, selectWasPurged } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 
@@ -19,11 +19,7 @@ import { DailySummary } from './components/DailySummary';
 import { type Period, PeriodChoice, rangeOf } from './components/PeriodChoice';
 import { SalesLine } from './components/SalesLine';
 import { ShareDialog } from './components/ShareDialog';
-
-const PURGE_TEXT = 'Some orders of this period were purged from this phone, so these figures are incomplete.';
-
-const GROUPING_LABELS: Record<LocalSalesGrouping, string> = { product: 'Product', supplier: 'Supplier', date: 'Date' };
-const GROUPINGS = LOCAL_SALES_GROUPINGS.map((value) => ({ value, label: GROUPING_LABELS[value] }));
+import { reportScreenWords } from './words';
 
 export const ReportsScreen = () => {
   const formats = useFormats();
@@ -48,28 +44,30 @@ export const ReportsScreen = () => {
       salesTable(sales, range, by, reader),
       ...(summaries ? [dailySummaryTable(summaries, range, reader)] : []),
     ];
-    return wasPurged ? tables.map((table) => ({ ...table, subtitle: `${table.subtitle}. ${PURGE_TEXT}` })) : tables;
+    return wasPurged
+      ? tables.map((table) => ({ ...table, subtitle: `${table.subtitle}. ${reader(reportScreenWords.purged)}` }))
+      : tables;
   };
 
   return (
     <Screen
-      title="Reports"
-      subtitle="Confirmed orders on this phone"
+      title={t(reportScreenWords.title)}
+      subtitle={t(reportScreenWords.subtitle)}
       actions={[
         {
           icon: 'printer-outline',
-          label: 'Print',
+          label: t(reportScreenWords.print),
           onPress: () => void print(reportPage(tablesOnScreen(t), companyName, formats, t.language)),
         },
-        { icon: 'share-variant-outline', label: 'Share', onPress: () => setIsSharing(true) },
+        { icon: 'share-variant-outline', label: t(reportScreenWords.share), onPress: () => setIsSharing(true) },
       ]}
       top={<PeriodChoice period={period} today={today} onChange={setPeriod} />}
       footer={
         <Row spread wrap>
-          <Figure label="Quantity" value={formats.number(totals.qty)} />
-          <Figure label="Net" value={formats.money(totals.net)} align="right" />
-          <Figure label="Tax" value={formats.money(totals.tax)} align="right" />
-          <Figure label="Amount" value={formats.money(totals.amount)} align="right" total />
+          <Figure label={t(reportWords.quantity)} value={formats.number(totals.qty)} />
+          <Figure label={t(reportWords.net)} value={formats.money(totals.net)} align="right" />
+          <Figure label={t(reportWords.tax)} value={formats.money(totals.tax)} align="right" />
+          <Figure label={t(reportWords.amount)} value={formats.money(totals.amount)} align="right" total />
         </Row>
       }
     >
@@ -82,24 +80,27 @@ export const ReportsScreen = () => {
           <>
             {wasPurged && (
               <Column padded>
-                <Notice tone="warning" text={PURGE_TEXT} />
+                <Notice tone="warning" text={t(reportScreenWords.purged)} />
               </Column>
             )}
             <DailySummary days={summaries} onToggle={setWithSummary} />
-            <Segments label="Group by" options={GROUPINGS} value={by} onChange={setBy} />
+            <Segments
+              label={t(reportScreenWords.groupBy)}
+              options={LOCAL_SALES_GROUPINGS.map((value) => ({ value, label: t(groupingWords[value]) }))}
+              value={by}
+              onChange={setBy}
+            />
           </>
         }
         empty={
           <EmptyState
             icon="chart-box-outline"
-            title="No confirmed orders in this period"
-            text="Drafts and rejected orders are not counted. Choose another period, or confirm an order."
+            title={t(reportScreenWords.empty)}
+            text={t(reportScreenWords.emptyAdvice)}
           />
         }
       />
-      {isSharing && (
-        <ShareDialog tables={tablesOnScreen(inEnglish)} range={range} onDismiss={() => setIsSharing(false)} />
-      )}
+      {isSharing && <ShareDialog tablesFor={tablesOnScreen} range={range} onDismiss={() => setIsSharing(false)} />}
     </Screen>
   );
 };

@@ -1,19 +1,21 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { positionOf } from '@sfr/domain';
+import { positionOf, shopNameOf } from '@sfr/domain';
 import { selectHasMasterData, selectRouteDay, selectUnsentOrders } from '@sfr/offline';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { NoMasterData, Screen, useSnackbar } from '../../components';
+import { NoMasterData, Screen } from '../../components';
 import { RouteMap } from '../../device';
-import { useAppNavigation, useAppSelector, useFormats, useToday } from '../../hooks';
+import { useAppNavigation, useAppSelector, useFormats, useToday, useT } from '../../hooks';
+import { useUndoStaysHere } from '../NoSale';
 
 import { NoRoute } from './components/NoRoute';
 import { RouteProgress } from './components/RouteProgress';
 import { StatusChips } from './components/StatusChips';
 import { StopList } from './components/StopList';
 import { allStopsOf, type StatusFilter } from './routeItems';
+import { routeWords } from './words';
 
 export const RouteScreen = () => {
+  const t = useT();
   const navigation = useAppNavigation();
   const formats = useFormats();
   const today = useToday();
@@ -22,10 +24,7 @@ export const RouteScreen = () => {
   const unsentOrders = useAppSelector((state) => selectUnsentOrders(state).length);
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [wantsMap, setWantsMap] = useState(false);
-
-  // An Undo must not follow the seller to the next customer, where it would seem to be about that visit.
-  const show = useSnackbar();
-  useFocusEffect(useCallback(() => () => show(null), [show]));
+  useUndoStaysHere();
 
   const stops = allStopsOf(day);
   const hasPlan = day.planned.length > 0;
@@ -35,7 +34,7 @@ export const RouteScreen = () => {
       day.planned.map(({ visit, customer }, index) => ({
         id: customer.id,
         number: index + 1,
-        name: customer.name,
+        name: shopNameOf(customer),
         status: visit.status,
         position: positionOf(customer),
       })),
@@ -51,17 +50,17 @@ export const RouteScreen = () => {
 
   return (
     <Screen
-      title="Route"
+      title={t(routeWords.title)}
       subtitle={formats.longDay(today)}
       actions={[
         hasPlan && {
           icon: showsMap ? 'format-list-numbered' : 'map-outline',
-          label: showsMap ? 'Show list' : 'Show map',
+          label: t(showsMap ? routeWords.showList : routeWords.showMap),
           onPress: () => setWantsMap(!showsMap),
         },
         {
           icon: 'clipboard-text-outline',
-          label: 'Orders',
+          label: t(routeWords.orders),
           badge: unsentOrders,
           onPress: () => navigation.navigate('Orders'),
         },

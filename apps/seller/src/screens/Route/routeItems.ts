@@ -1,10 +1,13 @@
 import type { VisitStatus } from '@sfr/domain';
+import type { Wording } from '@sfr/messages';
 import type { RouteDay, RouteStop } from '@sfr/offline';
+
+import { routeWords } from './words';
 
 export type StatusFilter = VisitStatus | 'all';
 
 export type RouteItem =
-  | { kind: 'title'; key: string; title: string }
+  | { kind: 'title'; key: string; title: Wording }
   /** `number` is null for a stop that is not on the route. */
   | { kind: 'stop'; key: string; stop: RouteStop; number: number | null };
 
@@ -20,12 +23,16 @@ export const routeItems = (day: RouteDay, filter: StatusFilter): RouteItem[] => 
       }))
       .filter(({ stop }) => filter === 'all' || stop.visit.status === filter);
 
-  const section = (title: string, stops: RouteStop[]): RouteItem[] => {
+  const section = (title: Wording, stops: RouteStop[]): RouteItem[] => {
     const rows = rowsOf(stops, false);
-    return rows.length === 0 ? [] : [{ kind: 'title', key: title, title }, ...rows];
+    return rows.length === 0 ? [] : [{ kind: 'title', key: title.en, title }, ...rows];
   };
 
-  return [...rowsOf(day.planned, true), ...section('Follow-ups', day.followUps), ...section('Off route', day.offRoute)];
+  return [
+    ...rowsOf(day.planned, true),
+    ...section(routeWords.followUps, day.followUps),
+    ...section(routeWords.offRoute, day.offRoute),
+  ];
 };
 
 export const allStopsOf = ({ planned, followUps, offRoute }: RouteDay): RouteStop[] => [

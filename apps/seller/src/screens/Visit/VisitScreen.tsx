@@ -1,18 +1,22 @@
 import { selectCustomer, selectCustomerOrders, selectVisit } from '@sfr/offline';
 
 import { Button, Column, EmptyState, Row, Screen, Text } from '../../components';
-import { useAppNavigation, useAppSelector, useToday } from '../../hooks';
+import { useAppNavigation, useAppSelector, useToday, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
+import { useUndoStaysHere } from '../NoSale';
 import { DebtSummary } from '../Receivables';
 
 import { CustomerCard } from './components/CustomerCard';
 import { CustomerLinks } from './components/CustomerLinks';
 import { LastOutcomes } from './components/LastOutcomes';
 import { NoSaleCard } from './components/NoSaleCard';
+import { OfficeAnswers } from './components/OfficeAnswers';
 import { VisitOrders } from './components/VisitOrders';
+import { visitScreenWords } from './words';
 
 export const VisitScreen = ({ route: { params } }: ScreenProps<'Visit'>) => {
   const { customerId } = params;
+  const t = useT();
   const navigation = useAppNavigation();
   const today = useToday();
   const customer = useAppSelector((state) => selectCustomer(state, customerId));
@@ -20,15 +24,16 @@ export const VisitScreen = ({ route: { params } }: ScreenProps<'Visit'>) => {
   const hasDraft = useAppSelector((state) =>
     selectCustomerOrders(state, customerId).some((order) => order.status === 'draft' && order.lines.length > 0),
   );
+  useUndoStaysHere();
 
   if (!customer) {
     return (
-      <Screen title="Visit">
+      <Screen title={t(visitScreenWords.title)}>
         <EmptyState
           icon="store-off-outline"
-          title="This customer is no longer on your list"
-          text="Orders that you took for them are kept."
-          action={{ label: 'See orders', onPress: () => navigation.navigate('Orders') }}
+          title={t(visitScreenWords.gone)}
+          text={t(visitScreenWords.ordersKept)}
+          action={{ label: t(visitScreenWords.seeOrders), onPress: () => navigation.navigate('Orders') }}
         />
       </Screen>
     );
@@ -36,20 +41,18 @@ export const VisitScreen = ({ route: { params } }: ScreenProps<'Visit'>) => {
 
   const footer = (
     <>
-      {visit.status === 'ordered' && (
-        <Text variant="caption">A visit with a confirmed order cannot take a no-sale.</Text>
-      )}
+      {visit.status === 'ordered' && <Text variant="caption">{t(visitScreenWords.hasOrder)}</Text>}
       <Row>
         <Button
           grow
           mode="outlined"
-          label={visit.status === 'no_sale' ? 'Change reason' : 'No sale'}
+          label={visit.status === 'no_sale' ? t(visitScreenWords.changeReason) : t(visitScreenWords.noSale)}
           disabled={visit.status === 'ordered'}
           onPress={() => navigation.navigate('NoSale', { customerId })}
         />
         <Button
           grow
-          label={hasDraft ? 'Continue draft' : 'New order'}
+          label={hasDraft ? t(visitScreenWords.continueDraft) : t(visitScreenWords.newOrder)}
           onPress={() => navigation.navigate('OrderEditor', { customerId })}
         />
       </Row>
@@ -57,10 +60,16 @@ export const VisitScreen = ({ route: { params } }: ScreenProps<'Visit'>) => {
   );
 
   return (
-    <Screen title="Visit" subtitle={visit.routeId === null ? 'Off route' : 'On today’s route'} scroll footer={footer}>
+    <Screen
+      title={t(visitScreenWords.title)}
+      subtitle={visit.routeId === null ? t(visitScreenWords.offRoute) : t(visitScreenWords.onRoute)}
+      scroll
+      footer={footer}
+    >
       <Column padded gap="sm">
         <CustomerCard customer={customer} visit={visit} />
         {visit.status === 'no_sale' && <NoSaleCard visit={visit} customer={customer} />}
+        <OfficeAnswers customerId={customerId} today={today} />
         <LastOutcomes customerId={customerId} today={today} />
         <DebtSummary customerId={customerId} />
         <CustomerLinks customerId={customerId} />

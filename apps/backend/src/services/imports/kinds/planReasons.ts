@@ -1,4 +1,4 @@
-import { indexBy } from '@sfr/domain';
+import { foldText, indexBy } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
@@ -6,11 +6,37 @@ import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectReasons } from '../records/selectRecords';
 import type { Planner } from '../types';
 
-const MERGING: Merging<RecordOf<typeof selectReasons>> = {
-  columns: ['code', 'label', 'category', 'position', 'requires_note', 'asks_follow_up', 'visited', 'active'],
+type Reason = RecordOf<typeof selectReasons>;
+
+const MERGING: Merging<Reason> = {
+  columns: [
+    'code',
+    'label',
+    'category',
+    'position',
+    'requires_note',
+    'asks_follow_up',
+    'asks_which',
+    'opens_task',
+    'visited',
+    'active',
+  ],
   subjectOf: ({ code, label }) => `${code} ${label}`,
-  blanks: { category: '' },
+  blanks: { category: '', asks_which: null, opens_task: null },
   defaults: { requires_note: 0, asks_follow_up: 0, visited: 1, active: 1 },
+};
+
+const wordsOf = (text: string) => foldText(text).split(/\s+/).join(' ');
+
+/** A category typed in another letter case is the one that other reasons have, and not a second heading on the phone. */
+const takeKnownCategories = (rows: { category?: string | null }[], others: Reason[]) => {
+  const known = others.map(({ category }) => category);
+  for (const row of rows) {
+    const { category } = row;
+    if (!category || known.includes(category)) continue;
+    row.category = known.find((other) => wordsOf(other) === wordsOf(category)) ?? category;
+    known.push(row.category);
+  }
 };
 
 export const planReasons: Planner<'reasons'> = async (planning, table) => {
@@ -21,7 +47,20 @@ export const planReasons: Planner<'reasons'> = async (planning, table) => {
   let last = [...stored.values(), ...table.rows].reduce((most, { position }) => Math.max(most, position ?? 0), 0);
   for (const row of rows.values()) if (!stored.has(row.code)) row.position ??= ++last;
 
-  const reasons = changedOf(await mergeRows(planning, rows, stored, MERGING)).map((reason) => ({
+  const others = [...stored.values()].filter(({ code }) => !rows.has(code));
+  takeKnownCategories([...rows.values()], others);
+  const merged = await mergeRows(planning, rows, stored, MERGING);
+
+  // A seller could not tell two such reasons apart. A pair that is stored already does not stop other changes.
+  const offered = [...others, ...merged.map(({ after }) => after)].filter(({ active }) => active === 1);
+  for (const { row, before, after } of merged) {
+    if (after.active === 0 || (before?.active === 1 && before.label === after.label)) continue;
+    const twin = offered.find(({ code, label }) => code !== after.code && wordsOf(label) === wordsOf(after.label));
+    const why = twin && ({ code: 'reason_label_taken', params: { code: twin.code } } as const);
+    if (why) planning.problems.add({ row: row.row, column: 'label', value: after.label, why });
+  }
+
+  const reasons = changedOf(merged).map((reason) => ({
     companyId: company.id,
     code: reason.code,
     label: reason.label,
@@ -29,6 +68,8 @@ export const planReasons: Planner<'reasons'> = async (planning, table) => {
     position: reason.position,
     requiresNote: reason.requires_note,
     asksFollowUp: reason.asks_follow_up,
+    asksWhich: reason.asks_which,
+    opensTask: reason.opens_task,
     countsAsVisited: reason.visited,
     active: reason.active,
   }));
@@ -36,7 +77,17 @@ export const planReasons: Planner<'reasons'> = async (planning, table) => {
     write: () =>
       insertRows(sql, 'reasons', reasons, {
         key: ['companyId', 'code'],
-        update: ['label', 'category', 'position', 'requiresNote', 'asksFollowUp', 'countsAsVisited', 'active'],
+        update: [
+          'label',
+          'category',
+          'position',
+          'requiresNote',
+          'asksFollowUp',
+          'asksWhich',
+          'opensTask',
+          'countsAsVisited',
+          'active',
+        ],
       }),
   };
 };

@@ -79,7 +79,8 @@ export const selectReasons = (sql: Sql, company: OfficeCompany) =>
   sql
     .selectFrom('reasons')
     .select(['code', 'label', 'category', 'position', 'requiresNote as requires_note'])
-    .select(['asksFollowUp as asks_follow_up', 'countsAsVisited as visited', 'active'])
+    .select(['asksFollowUp as asks_follow_up', 'asksWhich as asks_which', 'opensTask as opens_task'])
+    .select(['countsAsVisited as visited', 'active'])
     .where('companyId', '=', company.id);
 
 export const selectPortfolio = (sql: Sql, company: OfficeCompany) =>

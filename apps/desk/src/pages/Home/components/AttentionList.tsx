@@ -66,6 +66,12 @@ const tasksOf = (overview: CompanyOverview, today: Day, formats: Formats, t: Tra
       action: t(homeWords.seeSellers),
       to: '/sellers',
     },
+    overview.openTasks > 0 && {
+      title: t(homeWords.openTasks, { count: overview.openTasks }),
+      detail: t(homeWords.openTasksDetail),
+      action: t(homeWords.seeTasks),
+      to: '/tasks',
+    },
     newCustomers > 0 && {
       title: t(homeWords.newCustomers, { count: newCustomers }),
       detail: t(homeWords.newCustomersDetail),

@@ -1,9 +1,10 @@
 import { Box, Button, Chip, TableCell, TableRow, Typography } from '@mui/material';
-import type { ReasonUse } from '@sfr/contract';
+import { type ReasonUse, visitsApi } from '@sfr/contract';
 import { reasonTraits } from '@sfr/domain';
 import type { ReactNode } from 'react';
 
-import { useFormats } from '../../../hooks';
+import { useCan, useFormats, useT } from '../../../hooks';
+import { reasonPageWords } from '../words';
 
 export interface ReasonActions {
   onEdit: (reason: ReasonUse) => void;
@@ -16,8 +17,11 @@ interface Props extends ReasonActions {
 }
 
 export const ReasonRow = ({ reason, moveButtons, onEdit, onSetActive }: Props) => {
+  const t = useT();
   const formats = useFormats();
-  const toggleLabel = reason.active ? 'Retire' : 'Restore';
+  const canChange = useCan()(visitsApi.changeReasons);
+  const toggleLabel = t(reason.active ? reasonPageWords.retire : reasonPageWords.restore);
+  const named = (action: string) => t(reasonPageWords.actionOn, { action, name: reason.label });
 
   return (
     <TableRow hover>
@@ -30,19 +34,25 @@ export const ReasonRow = ({ reason, moveButtons, onEdit, onSetActive }: Props) =
       <TableCell>
         <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 0.5 }}>
           {reasonTraits(reason).map((trait) => (
-            <Chip key={trait} label={trait} variant="outlined" />
+            <Chip key={trait.en} label={t(trait)} variant="outlined" />
           ))}
         </Box>
       </TableCell>
       <TableCell align="right">{formats.number(reason.uses)}</TableCell>
       <TableCell>{reason.lastUsedOn === null ? '–' : formats.day(reason.lastUsedOn)}</TableCell>
       <TableCell align="right" sx={{ whiteSpace: 'nowrap' }}>
-        <Button size="small" aria-label={`Edit ${reason.label}`} onClick={() => onEdit(reason)}>
-          Edit
+        <Button
+          size="small"
+          disabled={!canChange}
+          aria-label={named(t(reasonPageWords.edit))}
+          onClick={() => onEdit(reason)}
+        >
+          {t(reasonPageWords.edit)}
         </Button>
         <Button
           size="small"
-          aria-label={`${toggleLabel} ${reason.label}`}
+          disabled={!canChange}
+          aria-label={named(toggleLabel)}
           onClick={() => onSetActive(reason, !reason.active)}
         >
           {toggleLabel}

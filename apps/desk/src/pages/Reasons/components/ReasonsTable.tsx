@@ -2,6 +2,9 @@ import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow } from
 import type { ReasonUse } from '@sfr/contract';
 import type { ReasonGroup } from '@sfr/domain';
 
+import { useT } from '../../../hooks';
+import { reasonPageWords } from '../words';
+
 import { MoveButtons } from './MoveButtons';
 import { type ReasonActions, ReasonRow } from './ReasonRow';
 
@@ -15,6 +18,7 @@ interface Props extends ReasonActions {
 }
 
 export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) => {
+  const t = useT();
   const moveButtonsFor = (group: Group, reason: ReasonUse) =>
     onReorder && (
       <MoveButtons
@@ -30,14 +34,14 @@ export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) =>
       <Table size="small" aria-label={label} sx={{ tableLayout: 'fixed', minWidth: 900 }}>
         <TableHead>
           <TableRow>
-            <TableCell>Reason and code</TableCell>
-            <TableCell width={270}>On the phone</TableCell>
+            <TableCell>{t(reasonPageWords.reasonAndCode)}</TableCell>
+            <TableCell width={270}>{t(reasonPageWords.onPhone)}</TableCell>
             <TableCell width={70} align="right">
-              Used
+              {t(reasonPageWords.used)}
             </TableCell>
-            <TableCell width={124}>Last used</TableCell>
-            <TableCell width={220} align="right">
-              Actions
+            <TableCell width={124}>{t(reasonPageWords.lastUsed)}</TableCell>
+            <TableCell width={250} align="right">
+              {t(reasonPageWords.actions)}
             </TableCell>
           </TableRow>
         </TableHead>
@@ -49,7 +53,12 @@ export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) =>
                   {group.category}
                 </TableCell>
                 <TableCell align="right">
-                  <MoveButtons name={`category ${group.category}`} item={group} among={groups} onReorder={onReorder} />
+                  <MoveButtons
+                    name={t(reasonPageWords.category, { name: group.category })}
+                    item={group}
+                    among={groups}
+                    onReorder={onReorder}
+                  />
                 </TableCell>
               </TableRow>
             )}

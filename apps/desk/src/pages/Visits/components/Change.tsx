@@ -1,15 +1,16 @@
 import { Box } from '@mui/material';
 
-import { useFormats } from '../../../hooks';
+import { useT } from '../../../hooks';
+import { analysisWords } from '../words';
 
 /** More no-sales is the bad direction. */
 export const Change = ({ change }: { change: number }) => {
-  const formats = useFormats();
-  if (change === 0) return 'No change';
+  const t = useT();
+  if (change === 0) return t(analysisWords.noChange);
 
   return (
     <Box component="span" sx={{ color: change > 0 ? 'error.main' : 'success.main' }}>
-      {`${change > 0 ? '▲' : '▼'} ${formats.number(Math.abs(change))} ${change > 0 ? 'more' : 'fewer'}`}
+      {t(change > 0 ? analysisWords.more : analysisWords.fewer, { count: Math.abs(change) })}
     </Box>
   );
 };

@@ -4,7 +4,8 @@ import { LineChart } from '@mui/x-charts/LineChart';
 import type { NoSaleTrend } from '@sfr/contract';
 
 import { Section } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+import { analysisWords } from '../words';
 
 const HEIGHT = 260;
 const LARGEST_ROWS = 7;
@@ -21,21 +22,26 @@ interface Props {
 
 /** Pictures of figures that the table also has, which is where a keyboard or a screen reader finds them. */
 export const NoSaleCharts = ({ trend: { rows, days }, grouping, labelOf, onOpenRow }: Props) => {
+  const t = useT();
   const formats = useFormats();
   const { palette } = useTheme();
   const largest = [...rows].sort((a, b) => b.count - a.count).slice(0, LARGEST_ROWS);
   const labelByKey = new Map(largest.map((row) => [row.key, labelOf(row)]));
 
   const seriesOf = (counted: readonly Pick<Row, 'count' | 'countBefore'>[]) => [
-    { label: 'This period', color: palette.primary.main, data: counted.map(({ count }) => count) },
-    { label: 'Period before', color: palette.grey[500], data: counted.map(({ countBefore }) => countBefore) },
+    { label: t(analysisWords.thisPeriod), color: palette.primary.main, data: counted.map(({ count }) => count) },
+    {
+      label: t(analysisWords.periodBefore),
+      color: palette.grey[500],
+      data: counted.map(({ countBefore }) => countBefore),
+    },
   ];
 
   return (
     <Box
       sx={{ display: 'grid', gap: 2, gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'repeat(2, minmax(0, 1fr))' } }}
     >
-      <Section title={`Most no-sales by ${grouping}`}>
+      <Section title={t(analysisWords.mostBy, { by: grouping })}>
         <BarChart
           height={HEIGHT}
           layout="horizontal"
@@ -50,7 +56,7 @@ export const NoSaleCharts = ({ trend: { rows, days }, grouping, labelOf, onOpenR
           onItemClick={(_, { dataIndex }) => largest[dataIndex] && onOpenRow(largest[dataIndex])}
         />
       </Section>
-      <Section title="Day by day">
+      <Section title={t(analysisWords.dayByDay)}>
         <LineChart
           height={HEIGHT}
           skipAnimation

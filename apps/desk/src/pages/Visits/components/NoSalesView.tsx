@@ -1,10 +1,12 @@
 import { type NoSaleTrend, visitsApi } from '@sfr/contract';
 import { isDay, type NoSaleGrouping } from '@sfr/domain';
+import { groupingWords, reportWords, visitWords } from '@sfr/messages';
 
 import { useOfficeQuery } from '../../../api';
 import { DataTable, Loaded, Section, Stat, StatRow, useColumns } from '../../../components';
-import { useFormats } from '../../../hooks';
-import { GROUPING_LABELS, type ViewProps } from '../selection';
+import { useFormats, useT } from '../../../hooks';
+import { type ViewProps } from '../selection';
+import { analysisWords } from '../words';
 
 import { Change } from './Change';
 import { NoSaleCharts } from './NoSaleCharts';
@@ -14,20 +16,24 @@ type Row = NoSaleTrend['rows'][number];
 const changeOf = ({ count, countBefore }: Pick<Row, 'count' | 'countBefore'>) => count - countBefore;
 
 export const NoSalesView = ({ period, by, onOpen }: ViewProps & { by: NoSaleGrouping }) => {
+  const t = useT();
   const formats = useFormats();
   const column = useColumns<Row>();
   const query = useOfficeQuery(visitsApi.noSales, { query: { ...period, by } });
 
   // While another grouping loads, the rows are still those of the last one.
-  const labelOf = ({ label }: Row) => (by === 'date' && isDay(label) ? formats.day(label) : label);
+  const labelOf = ({ key, label }: Row) => {
+    if (by === 'area' && key === '') return t(visitWords.noArea);
+    return by === 'date' && isDay(label) ? formats.day(label) : label;
+  };
   const openRow = (row: Row) => onOpen({ ...period, title: labelOf(row), result: 'no_sale', by, key: row.key });
 
   const columns = [
-    column.text('label', GROUPING_LABELS[by], { valueFormatter: (_, row) => labelOf(row) }),
-    column.number('count', 'No-sales', { width: 110 }),
-    column.percent('share', 'Share of all no-sales', { width: 180 }),
-    column.number('countBefore', 'Period before', { width: 140 }),
-    column.number('change', 'Trend', {
+    column.text('label', t(groupingWords[by]), { valueFormatter: (_, row) => labelOf(row) }),
+    column.number('count', t(reportWords.noSales), { width: 110 }),
+    column.percent('share', t(reportWords.shareOfNoSales), { width: 180 }),
+    column.number('countBefore', t(analysisWords.periodBefore), { width: 140 }),
+    column.number('change', t(analysisWords.trend), {
       width: 130,
       valueGetter: (_, row) => changeOf(row),
       renderCell: ({ row }) => <Change change={changeOf(row)} />,
@@ -42,36 +48,44 @@ export const NoSalesView = ({ period, by, onOpen }: ViewProps & { by: NoSaleGrou
         return (
           <>
             <StatRow>
-              <Stat label="No-sales" value={formats.number(totals.count)} hint="Visits with a reason and no order" />
               <Stat
-                label="Against the period before"
+                label={t(reportWords.noSales)}
+                value={formats.number(totals.count)}
+                hint={t(analysisWords.noSalesAre)}
+              />
+              <Stat
+                label={t(analysisWords.against)}
                 value={<Change change={changeOf(totals)} />}
-                hint={`${formats.number(totals.countBefore)} from ${formats.day(before.from)} to ${formats.day(before.to)}`}
+                hint={t(analysisWords.before, { count: totals.countBefore, ...before })}
               />
               {risen && changeOf(risen) > 0 && (
-                <Stat label="Largest rise" value={<Change change={changeOf(risen)} />} hint={labelOf(risen)} />
+                <Stat
+                  label={t(analysisWords.largestRise)}
+                  value={<Change change={changeOf(risen)} />}
+                  hint={labelOf(risen)}
+                />
               )}
             </StatRow>
             {rows.length > 0 && (
               <NoSaleCharts
                 trend={trend}
-                grouping={GROUPING_LABELS[by].toLowerCase()}
+                grouping={t(groupingWords[by]).toLowerCase()}
                 labelOf={labelOf}
                 onOpenRow={openRow}
               />
             )}
             <Section flush>
               <DataTable
-                label="No-sales"
+                label={t(reportWords.noSales)}
                 columns={columns}
                 rows={rows}
                 idOf={(row) => `key:${row.key}`}
                 loading={query.isFetching}
-                empty="No no-sales in this period. They show here once sellers have uploaded them."
+                empty={t(analysisWords.noNoSales)}
                 onOpen={openRow}
                 totals={[
-                  ['No-sales', formats.number(totals.count)],
-                  ['Period before', formats.number(totals.countBefore)],
+                  [t(reportWords.noSales), formats.number(totals.count)],
+                  [t(analysisWords.periodBefore), formats.number(totals.countBefore)],
                 ]}
               />
             </Section>

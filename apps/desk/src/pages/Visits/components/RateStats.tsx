@@ -1,36 +1,47 @@
 import type { VisitRates } from '@sfr/domain';
+import { reportWords } from '@sfr/messages';
 
 import { Stat, StatRow } from '../../../components';
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+import { analysisWords } from '../words';
 
 /** Each rate says what it divides by. */
 export const RateStats = ({ rates }: { rates: VisitRates }) => {
-  const { number, percent } = useFormats();
+  const t = useT();
+  const { money, number, percent } = useFormats();
+  const { ordered, made, plannedMade, planned, assignedVisited, assigned, notSynced, averageOrder } = rates;
   const shown = (rate: number | null) => (rate === null ? '–' : percent(rate));
 
   return (
     <StatRow>
       <Stat
-        label="Strike rate"
+        label={t(analysisWords.strikeRate)}
         value={shown(rates.strikeRate)}
-        hint={`${number(rates.ordered)} with an order, of ${number(rates.made)} visits made`}
+        hint={t(analysisWords.strikeRateOf, { ordered, made })}
       />
       <Stat
-        label="Compliance"
+        label={t(analysisWords.compliance)}
         value={shown(rates.compliance)}
-        hint={`${number(rates.plannedMade)} made on their day, of ${number(rates.planned)} visits planned`}
+        hint={t(analysisWords.complianceOf, { plannedMade, planned })}
       />
       <Stat
-        label="Coverage"
+        label={t(analysisWords.coverage)}
         value={shown(rates.coverage)}
-        hint={`${number(rates.assignedVisited)} visited, of ${number(rates.assigned)} customers now assigned`}
+        hint={t(analysisWords.coverageOf, { assignedVisited, assigned })}
       />
       <Stat
-        label="Missed"
+        label={t(reportWords.missed)}
         value={number(rates.missed)}
         tone={rates.missed > 0 ? 'error' : undefined}
-        hint={`Another ${number(rates.notSynced)} not synced: their outcome may still be on a phone`}
+        hint={t(analysisWords.missedAnd, { notSynced })}
       />
+      {averageOrder !== null && (
+        <Stat
+          label={t(reportWords.averageOrder)}
+          value={money(averageOrder)}
+          hint={t(analysisWords.averageOf, { lines: rates.linesPerOrder ?? 0 })}
+        />
+      )}
     </StatRow>
   );
 };

@@ -1,15 +1,16 @@
 import { Chip, type ChipProps, TableCell, TableRow, Typography } from '@mui/material';
 import type { ListedVisit } from '@sfr/contract';
-import { distanceText, FAR_FROM_CUSTOMER_METRES, type VisitResult } from '@sfr/domain';
+import { distanceText, FAR_FROM_CUSTOMER_METRES, reasonText, type VisitResult } from '@sfr/domain';
 import type { ReactNode } from 'react';
 
-import { useFormats } from '../../../hooks';
+import { useFormats, useT } from '../../../hooks';
+import { analysisWords, resultWords } from '../words';
 
-export const RESULT_LOOKS: Record<VisitResult, { label: string; color: ChipProps['color'] }> = {
-  ordered: { label: 'Ordered', color: 'success' },
-  no_sale: { label: 'No sale', color: 'warning' },
-  missed: { label: 'Missed', color: 'error' },
-  not_synced: { label: 'Not synced', color: 'default' },
+const RESULT_COLORS: Record<VisitResult, ChipProps['color']> = {
+  ordered: 'success',
+  no_sale: 'warning',
+  missed: 'error',
+  not_synced: 'default',
 };
 
 const Detail = ({ children, color = 'textSecondary' }: { children: ReactNode; color?: string }) => (
@@ -19,6 +20,7 @@ const Detail = ({ children, color = 'textSecondary' }: { children: ReactNode; co
 );
 
 export const VisitRow = ({ visit }: { visit: ListedVisit }) => {
+  const t = useT();
   const formats = useFormats();
   const { distance } = visit;
 
@@ -34,24 +36,28 @@ export const VisitRow = ({ visit }: { visit: ListedVisit }) => {
       </TableCell>
       <TableCell>
         {visit.sellerName}
-        {!visit.planned && <Detail>Off route</Detail>}
+        {!visit.planned && <Detail>{t(analysisWords.offRoute)}</Detail>}
       </TableCell>
       <TableCell>
-        <Chip variant="outlined" {...RESULT_LOOKS[visit.result]} />
-        {visit.result === 'no_sale' && !visit.made && <Detail>Not visited</Detail>}
+        <Chip variant="outlined" label={t(resultWords[visit.result])} color={RESULT_COLORS[visit.result]} />
+        {visit.result === 'no_sale' && !visit.made && <Detail>{t(analysisWords.notVisited)}</Detail>}
       </TableCell>
       <TableCell>
-        {visit.reasonLabel}
+        {reasonText(visit)}
         {visit.note !== null && (
           <Typography variant="body2" color="textSecondary" sx={{ whiteSpace: 'pre-wrap' }}>
             {visit.note}
           </Typography>
         )}
-        {visit.followUpOn !== null && <Detail color="info">{`Follow-up on ${formats.day(visit.followUpOn)}`}</Detail>}
+        {visit.followUpOn !== null && (
+          <Detail color="info">{t(analysisWords.followUpOn, { day: visit.followUpOn })}</Detail>
+        )}
       </TableCell>
       <TableCell align="right">
         {distance === null ? '–' : distanceText(distance, formats)}
-        {distance !== null && distance > FAR_FROM_CUSTOMER_METRES && <Detail color="error">Far away</Detail>}
+        {distance !== null && distance > FAR_FROM_CUSTOMER_METRES && (
+          <Detail color="error">{t(analysisWords.farAway)}</Detail>
+        )}
       </TableCell>
     </TableRow>
   );

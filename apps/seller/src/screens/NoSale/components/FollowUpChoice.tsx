@@ -1,54 +1,62 @@
 import { addDays, type Day } from '@sfr/domain';
-import { useState } from 'react';
+import type { NoSaleInput } from '@sfr/offline';
 
 import { Chips, Column, SectionTitle, Text } from '../../../components';
 import { DateField } from '../../../device';
-import { useFormats } from '../../../hooks';
+import { useT } from '../../../hooks';
+import { followUpWords, noSaleWords } from '../words';
+
+/** "Tomorrow" is kept as a number of days, so that it is still tomorrow when midnight passes with the form open. */
+export type FollowUp = Pick<NoSaleInput, 'followUpOn' | 'followUpInDays'>;
+
+type Option = keyof typeof followUpWords;
+
+const OPTIONS: Option[] = ['tomorrow', 'nextWeek', 'date', 'none'];
+
+export const TOMORROW = { followUpInDays: 1 };
+const NEXT_WEEK = { followUpInDays: 7 };
+
+/** The choice that gives a saved day. */
+export const followUpFor = (followUpOn: Day | null, today: Day): FollowUp =>
+  [TOMORROW, NEXT_WEEK].find(({ followUpInDays }) => addDays(today, followUpInDays) === followUpOn) ?? { followUpOn };
+
+const optionOf = (value: FollowUp): Option => {
+  if (value.followUpOn) return 'date';
+  if (value.followUpInDays === undefined) return 'none';
+  return value.followUpInDays === TOMORROW.followUpInDays ? 'tomorrow' : 'nextWeek';
+};
 
 interface Props {
   today: Day;
-  value: Day | null;
-  onChange: (day: Day | null) => void;
+  value: FollowUp;
+  onChange: (followUp: FollowUp) => void;
 }
 
-const OPTIONS = [
-  { value: 'tomorrow', label: 'Tomorrow' },
-  { value: 'nextWeek', label: 'Next week' },
-  { value: 'date', label: 'Date' },
-  { value: 'none', label: 'None' },
-] as const;
-
-type Option = (typeof OPTIONS)[number]['value'];
-
 export const FollowUpChoice = ({ today, value, onChange }: Props) => {
-  const formats = useFormats();
+  const t = useT();
   const tomorrow = addDays(today, 1);
-  const days: Record<Option, Day | null> = {
-    tomorrow,
-    nextWeek: addDays(today, 7),
-    date: value ?? tomorrow,
-    none: null,
-  };
-  const [option, setOption] = useState(OPTIONS.find((offered) => days[offered.value] === value)?.value ?? 'date');
-
-  const choose = (chosen: Option) => {
-    setOption(chosen);
-    onChange(days[chosen]);
-  };
+  const day = value.followUpInDays === undefined ? value.followUpOn : addDays(today, value.followUpInDays);
+  const choices = { tomorrow: TOMORROW, nextWeek: NEXT_WEEK, date: { followUpOn: day ?? tomorrow }, none: {} };
 
   return (
     <>
-      <SectionTitle title="Follow-up" />
-      <Chips label="Follow-up" options={OPTIONS} value={option} onChange={choose} />
+      <SectionTitle title={t(noSaleWords.followUp)} />
+      <Chips
+        label={t(noSaleWords.followUp)}
+        options={OPTIONS.map((option) => ({ value: option, label: t(followUpWords[option]) }))}
+        value={optionOf(value)}
+        onChange={(option) => onChange(choices[option])}
+      />
       <Column padded>
-        {option === 'date' && (
-          <DateField label="Follow-up day" value={value ?? tomorrow} min={tomorrow} onChange={onChange} />
+        {value.followUpOn && (
+          <DateField
+            label={t(noSaleWords.followUpDay)}
+            value={value.followUpOn}
+            min={tomorrow}
+            onChange={(followUpOn) => onChange({ followUpOn })}
+          />
         )}
-        <Text variant="detail">
-          {value === null
-            ? 'The customer comes up again with their usual route.'
-            : `On your Route from ${formats.longDay(value)}, until visited.`}
-        </Text>
+        <Text variant="detail">{day ? t(noSaleWords.followUpFrom, { day }) : t(noSaleWords.noFollowUp)}</Text>
       </Column>
     </>
   );

@@ -1,15 +1,18 @@
 import { EmptyState } from '../../../components';
-import { useAppNavigation } from '../../../hooks';
+import { kitWords } from '../../../components/words';
+import { useAppNavigation, useT } from '../../../hooks';
+import { noSaleWords } from '../words';
 
 export const NoReasons = () => {
+  const t = useT();
   const navigation = useAppNavigation();
 
   return (
     <EmptyState
       icon="playlist-remove"
-      title="No reasons are set up"
-      text="Ask the office to add non-sale reasons, then download master data. The visit stays pending until then."
-      action={{ label: 'Go to Sync', onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
+      title={t(noSaleWords.noReasons)}
+      text={t(noSaleWords.noReasonsAdvice)}
+      action={{ label: t(kitWords.goToSync), onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
     />
   );
 };

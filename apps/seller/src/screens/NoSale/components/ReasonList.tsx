@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, List, SectionTitle } from '../../../components';
+import { useT } from '../../../hooks';
+import { noSaleWords } from '../words';
 
 import { ReasonRow } from './ReasonRow';
 
@@ -14,25 +16,29 @@ interface Props {
   onChoose: (reason: NonSaleReason) => void;
 }
 
-export const ReasonList = ({ groups, search, currentId, header, onChoose }: Props) => (
-  <List
-    items={groups}
-    keyOf={(group) => group.category}
-    resetKey={search}
-    header={header}
-    empty={<EmptyState icon="magnify" title="No reason matches" text="Try fewer words, or close the search." />}
-    renderItem={({ category, reasons }) => (
-      <View>
-        <SectionTitle title={category} />
-        {reasons.map((reason) => (
-          <ReasonRow
-            key={reason.id}
-            reason={reason}
-            isCurrent={reason.id === currentId}
-            onPress={() => onChoose(reason)}
-          />
-        ))}
-      </View>
-    )}
-  />
-);
+export const ReasonList = ({ groups, search, currentId, header, onChoose }: Props) => {
+  const t = useT();
+
+  return (
+    <List
+      items={groups}
+      keyOf={(group) => group.category}
+      resetKey={search}
+      header={header}
+      empty={<EmptyState icon="magnify" title={t(noSaleWords.noMatch)} text={t(noSaleWords.noMatchAdvice)} />}
+      renderItem={({ category, reasons }) => (
+        <View>
+          <SectionTitle title={category} />
+          {reasons.map((reason) => (
+            <ReasonRow
+              key={reason.id}
+              reason={reason}
+              isCurrent={reason.id === currentId}
+              onPress={() => onChoose(reason)}
+            />
+          ))}
+        </View>
+      )}
+    />
+  );
+};

@@ -2,7 +2,9 @@ import { asksForMore, type NonSaleReason, reasonTraits } from '@sfr/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '../../../components';
+import { useT } from '../../../hooks';
 import { SPACE, useColors } from '../../../theme';
+import { noSaleWords } from '../words';
 
 interface Props {
   reason: NonSaleReason;
@@ -12,8 +14,11 @@ interface Props {
 
 /** The label is never cut short, since two reasons may differ only at their end. */
 export const ReasonRow = ({ reason, isCurrent, onPress }: Props) => {
+  const t = useT();
   const colors = useColors();
-  const traits = reasonTraits(reason).join(' · ');
+  const traits = reasonTraits(reason)
+    .map((trait) => t(trait))
+    .join(' · ');
 
   return (
     <Touchable onPress={onPress} style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.line }]}>
@@ -21,7 +26,7 @@ export const ReasonRow = ({ reason, isCurrent, onPress }: Props) => {
         <Text>{reason.label}</Text>
         {traits !== '' && <Text variant="caption">{traits}</Text>}
       </View>
-      {isCurrent && <Badge label="Current" tone="warning" icon="check" />}
+      {isCurrent && <Badge label={noSaleWords.current} tone="warning" icon="check" />}
       {asksForMore(reason) && <Icon name="chevron-right" tone="muted" />}
     </Touchable>
   );

@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Chips, Row } from '../../../components';
 import { DateField } from '../../../device';
+import { useT } from '../../../hooks';
 import { SPACE } from '../../../theme';
+import { periodWords, reportScreenWords } from '../words';
 
 const PRESETS = {
   today: (today: Day) => ({ from: today, to: today }),
@@ -17,12 +19,7 @@ export type Period = keyof typeof PRESETS | DayRange;
 export const rangeOf = (period: Period, today: Day): DayRange =>
   typeof period === 'string' ? PRESETS[period](today) : period;
 
-const OPTIONS = [
-  { value: 'today', label: 'Today' },
-  { value: 'week', label: '7 days' },
-  { value: 'month', label: 'This month' },
-  { value: 'dates', label: 'Dates' },
-] as const;
+const OPTIONS = ['today', 'week', 'month', 'dates'] as const;
 
 interface Props {
   period: Period;
@@ -31,21 +28,30 @@ interface Props {
 }
 
 export const PeriodChoice = ({ period, today, onChange }: Props) => {
+  const t = useT();
   const { from, to } = rangeOf(period, today);
   const chosen = typeof period === 'string' ? period : 'dates';
 
   return (
     <>
-      <Chips<(typeof OPTIONS)[number]['value']>
-        label="Period"
-        options={OPTIONS}
+      <Chips<(typeof OPTIONS)[number]>
+        label={t(reportScreenWords.period)}
+        options={OPTIONS.map((value) => ({ value, label: t(periodWords[value]) }))}
         value={chosen}
         onChange={(option) => onChange(option === 'dates' ? { from, to } : option)}
       />
       {chosen === 'dates' && (
         <Row style={styles.dates}>
-          <DateField label="From" value={from} onChange={(day) => onChange({ from: day, to: day > to ? day : to })} />
-          <DateField label="To" value={to} onChange={(day) => onChange({ from: day < from ? day : from, to: day })} />
+          <DateField
+            label={t(reportScreenWords.from)}
+            value={from}
+            onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
+          />
+          <DateField
+            label={t(reportScreenWords.to)}
+            value={to}
+            onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
+          />
         </Row>
       )}
     </>

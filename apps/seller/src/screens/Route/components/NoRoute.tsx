@@ -1,18 +1,23 @@
 import { Button, EmptyState } from '../../../components';
-import { useAppNavigation } from '../../../hooks';
-
-export const NO_ROUTE_TEXT = 'No route for today – sync or pick any customer';
+import { kitWords } from '../../../components/words';
+import { useAppNavigation, useT } from '../../../hooks';
+import { routeWords } from '../words';
 
 export const NoRoute = () => {
+  const t = useT();
   const navigation = useAppNavigation();
 
   return (
     <EmptyState
       icon="map-marker-off-outline"
-      title={NO_ROUTE_TEXT}
-      action={{ label: 'Pick a customer', onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }) }}
+      title={t(routeWords.noRoute)}
+      action={{ label: t(routeWords.pickCustomer), onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }) }}
     >
-      <Button mode="outlined" label="Go to Sync" onPress={() => navigation.popTo('Tabs', { screen: 'Sync' })} />
+      <Button
+        mode="outlined"
+        label={t(kitWords.goToSync)}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Sync' })}
+      />
     </EmptyState>
   );
 };

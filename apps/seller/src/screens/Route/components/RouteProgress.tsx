@@ -1,13 +1,15 @@
-import { countOf } from '@sfr/domain';
 import type { RouteDay } from '@sfr/offline';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Progress, Row, Text } from '../../../components';
+import { useT } from '../../../hooks';
 import { SPACE } from '../../../theme';
 import { RouteOverdue } from '../../Receivables';
+import { routeWords } from '../words';
 
 export const RouteProgress = ({ day: { routeName, planned, followUps } }: { day: RouteDay }) => {
+  const t = useT();
   const done = planned.filter(({ visit }) => visit.status !== 'pending').length;
   const waiting = followUps.filter(({ visit }) => visit.status === 'pending').length;
   const customerIds = useMemo(() => planned.map(({ customer }) => customer.id), [planned]);
@@ -16,17 +18,17 @@ export const RouteProgress = ({ day: { routeName, planned, followUps } }: { day:
     <Column gap="xs" style={styles.block}>
       <Row spread>
         <Text variant="name" numberOfLines={1} style={styles.name}>
-          {routeName || 'Today’s route'}
+          {routeName || t(routeWords.unnamed)}
         </Text>
         {waiting > 0 && (
           <Text variant="detail" tone="info">
-            {countOf(waiting, 'follow-up')}
+            {t(routeWords.followUpCount, { count: waiting })}
           </Text>
         )}
-        <Text variant="detail">{`${done} of ${planned.length} done`}</Text>
+        <Text variant="detail">{t(routeWords.done, { done, planned: planned.length })}</Text>
       </Row>
       <Progress
-        label="Stops done"
+        label={t(routeWords.progress)}
         fraction={done / planned.length}
         tone={done === planned.length ? 'success' : 'primary'}
       />

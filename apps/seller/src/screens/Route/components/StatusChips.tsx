@@ -1,8 +1,10 @@
-import { VISIT_STATUS_TEXT, VISIT_STATUSES } from '@sfr/domain';
+import { VISIT_STATUSES } from '@sfr/domain';
 import type { RouteStop } from '@sfr/offline';
 
-import { Chips } from '../../../components';
+import { Chips, STATUS_LOOKS } from '../../../components';
+import { useT } from '../../../hooks';
 import type { StatusFilter } from '../routeItems';
+import { routeWords } from '../words';
 
 interface Props {
   stops: RouteStop[];
@@ -11,16 +13,17 @@ interface Props {
 }
 
 export const StatusChips = ({ stops, value, onChange }: Props) => {
+  const t = useT();
   const statuses = VISIT_STATUSES.map((status) => ({
     value: status,
-    label: VISIT_STATUS_TEXT[status],
+    label: t(STATUS_LOOKS[status].label),
     count: stops.filter(({ visit }) => visit.status === status).length,
   }));
 
   return (
     <Chips<StatusFilter>
-      label="Show stops"
-      options={[{ value: 'all', label: 'All' }, ...statuses]}
+      label={t(routeWords.filter)}
+      options={[{ value: 'all', label: t(routeWords.all) }, ...statuses]}
       value={value}
       onChange={onChange}
     />

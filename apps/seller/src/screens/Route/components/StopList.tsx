@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { nextStopOf } from '@sfr/domain';
-import type { RouteDay } from '@sfr/offline';
+import { pendingStopsOf, type RouteDay } from '@sfr/offline';
 import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, EmptyState, List, type ListHandle, Notice, SectionTitle } from '../../../components';
-import { useAppNavigation } from '../../../hooks';
+import { useAppNavigation, useT } from '../../../hooks';
 import { type RouteItem, routeItems, type StatusFilter } from '../routeItems';
+import { noStopWords, routeWords } from '../words';
 
-import { NO_ROUTE_TEXT } from './NoRoute';
 import { StopRow } from './StopRow';
 
 interface Props {
@@ -20,14 +20,8 @@ interface Props {
 /** The stop just dealt with stays in sight above the next one. */
 const NEXT_STOP_POSITION = 0.4;
 
-const NOTHING_TO_SHOW: Record<StatusFilter, string> = {
-  all: 'No stops',
-  pending: 'Every stop has an outcome',
-  ordered: 'No orders yet today',
-  no_sale: 'No no-sales today',
-};
-
 export const StopList = ({ day, filter, onOpen }: Props) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const list = useRef<ListHandle<RouteItem>>(null);
   const items = useMemo(() => routeItems(day, filter), [day, filter]);
@@ -42,7 +36,7 @@ export const StopList = ({ day, filter, onOpen }: Props) => {
 
   const renderItem = (item: RouteItem) =>
     item.kind === 'title' ? (
-      <SectionTitle title={item.title} />
+      <SectionTitle title={t(item.title)} />
     ) : (
       <StopRow stop={item.stop} number={item.number} isNext={item.key === nextId} onOpen={onOpen} />
     );
@@ -61,29 +55,23 @@ export const StopList = ({ day, filter, onOpen }: Props) => {
         header={
           day.planned.length > 0 ? null : (
             <Column padded>
-              <Notice text={NO_ROUTE_TEXT} />
+              <Notice text={t(routeWords.noRoute)} />
             </Column>
           )
         }
         footer={
-          day.planned.some(({ visit }) => visit.status === 'pending') ? (
+          pendingStopsOf(day).length > 0 ? (
             <Column padded>
               <Button
                 mode="outlined"
                 icon="flag-checkered"
-                label="Close the day"
+                label={t(routeWords.closeDay)}
                 onPress={() => navigation.navigate('CloseDay')}
               />
             </Column>
           ) : null
         }
-        empty={
-          <EmptyState
-            icon="filter-check-outline"
-            title={NOTHING_TO_SHOW[filter]}
-            text="Choose All to see every stop."
-          />
-        }
+        empty={<EmptyState icon="filter-check-outline" title={t(noStopWords[filter])} text={t(routeWords.chooseAll)} />}
       />
     </View>
   );

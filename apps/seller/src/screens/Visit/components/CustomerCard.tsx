@@ -3,18 +3,20 @@ import { selectCustomerRejection, selectCustomerTimeline } from '@sfr/offline';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Fact, Row, STATUS_LOOKS, Text } from '../../../components';
-import { useAppSelector, useFormats } from '../../../hooks';
+import { useAppSelector, useFormats, useT } from '../../../hooks';
+import { visitScreenWords } from '../words';
 
 const joined = (...parts: string[]) => parts.filter(Boolean).join(' · ');
 
 export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: Visit }) => {
+  const t = useT();
   const formats = useFormats();
   const rejection = useAppSelector((state) => selectCustomerRejection(state, customer.id));
   const lastOrder = useAppSelector((state) =>
     selectCustomerTimeline(state, customer.id).find((entry) => entry.kind === 'order'),
   );
   const look = STATUS_LOOKS[visit.status];
-  const terms = customer.termsDays > 0 ? `${customer.termsDays}-day terms` : '';
+  const terms = customer.termsDays > 0 ? t(visitScreenWords.terms, { days: customer.termsDays }) : '';
   const details = [
     joined(customer.address, customer.area),
     joined(customer.contact, customer.phone),
@@ -30,8 +32,15 @@ export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: V
         <Badge {...look} />
       </Row>
       <Text variant="detail">{details.filter(Boolean).join('\n')}</Text>
-      {rejection !== null && <Text variant="detail" tone="danger">{`Not accepted by the office: ${rejection}`}</Text>}
-      <Fact label="Last order" value={lastOrder ? formats.day(lastOrder.date) : 'None on this phone'} />
+      {rejection !== null && (
+        <Text variant="detail" tone="danger">
+          {t(visitScreenWords.customerRefused, { why: rejection })}
+        </Text>
+      )}
+      <Fact
+        label={t(visitScreenWords.lastOrder)}
+        value={lastOrder ? formats.day(lastOrder.date) : t(visitScreenWords.noLastOrder)}
+      />
     </Card>
   );
 };

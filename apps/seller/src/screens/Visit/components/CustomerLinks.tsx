@@ -1,16 +1,19 @@
+import type { Wording } from '@sfr/messages';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName, Row, Text, Touchable } from '../../../components';
-import { useAppNavigation } from '../../../hooks';
+import { useAppNavigation, useT } from '../../../hooks';
 import { CORNER, SPACE, useColors } from '../../../theme';
+import { visitScreenWords } from '../words';
 
 const LINKS = [
-  { screen: 'Portfolio', label: 'Portfolio', icon: 'wallet-outline' },
-  { screen: 'History', label: 'History', icon: 'history' },
-  { screen: 'CustomerForm', label: 'Edit customer', icon: 'store-edit-outline' },
-] as const satisfies { screen: string; label: string; icon: IconName }[];
+  { screen: 'Portfolio', label: visitScreenWords.portfolio, icon: 'wallet-outline' },
+  { screen: 'History', label: visitScreenWords.history, icon: 'history' },
+  { screen: 'CustomerForm', label: visitScreenWords.editCustomer, icon: 'store-edit-outline' },
+] as const satisfies { screen: string; label: Wording; icon: IconName }[];
 
 export const CustomerLinks = ({ customerId }: { customerId: string }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const colors = useColors();
 
@@ -24,7 +27,7 @@ export const CustomerLinks = ({ customerId }: { customerId: string }) => {
         >
           <Icon name={icon} />
           <Text variant="detail" tone="primary" align="center">
-            {label}
+            {t(label)}
           </Text>
         </Touchable>
       ))}

@@ -1,15 +1,27 @@
-import { type Customer, distanceText, type Formats, metresBetween, positionOf, type Visit } from '@sfr/domain';
+import {
+  type Customer,
+  distanceText,
+  type Formats,
+  metresBetween,
+  positionOf,
+  reasonText,
+  type Visit,
+} from '@sfr/domain';
+import type { Translator } from '@sfr/messages';
 import { removeNoSale, selectVisitRejection } from '@sfr/offline';
 
 import { Button, Card, Notice, ProblemNotice, Row, Text } from '../../../components';
 import { useAppDispatch, useAppNavigation, useAppSelector, useFormats, useTask, useT } from '../../../hooks';
 import { useUndoOffer } from '../../NoSale';
+import { visitScreenWords } from '../words';
 
-const placeText = (visit: Visit, customer: Customer, formats: Formats): string => {
+const placeText = (visit: Visit, customer: Customer, formats: Formats, t: Translator): string => {
   const seller = positionOf(visit);
   const shop = positionOf(customer);
-  if (!seller) return 'no position';
-  return shop ? `${distanceText(metresBetween(seller, shop), formats)} from the customer` : 'position recorded';
+  if (!seller) return t(visitScreenWords.noPosition);
+  return shop
+    ? t(visitScreenWords.away, { distance: distanceText(metresBetween(seller, shop), formats) })
+    : t(visitScreenWords.positioned);
 };
 
 /** Today's no-sale, which can still be changed or taken back. */
@@ -21,32 +33,35 @@ export const NoSaleCard = ({ visit, customer }: { visit: Visit; customer: Custom
   const offerUndo = useUndoOffer();
   const { run, problem } = useTask();
   const rejection = useAppSelector((state) => selectVisitRejection(state, visit));
-  const time = visit.visitedAt === null ? 'Today' : `Today at ${formats.time(visit.visitedAt)}`;
+  const time =
+    visit.visitedAt === null ? t(visitScreenWords.today) : t(visitScreenWords.todayAt, { time: visit.visitedAt });
 
   const remove = () =>
     run(
       () => dispatch(removeNoSale(visit)),
-      (change) => offerUndo('The visit is pending again', [change]),
+      (change) => offerUndo(t(visitScreenWords.pendingAgain), [change]),
     );
 
   return (
     <Card tone="warning">
-      <Text variant="name">{visit.reasonLabel ?? 'No sale'}</Text>
+      <Text variant="name">{reasonText(visit) ?? t(visitScreenWords.noSale)}</Text>
       {visit.note !== null && <Text>{visit.note}</Text>}
-      <Text variant="detail">{`${time} · ${placeText(visit, customer, formats)}`}</Text>
+      <Text variant="detail">{`${time} · ${placeText(visit, customer, formats, t)}`}</Text>
       {visit.followUpOn !== null && (
-        <Text variant="detail" tone="info">{`Follow-up on ${formats.longDay(visit.followUpOn)}`}</Text>
+        <Text variant="detail" tone="info">
+          {t(visitScreenWords.followUpOn, { day: visit.followUpOn })}
+        </Text>
       )}
-      {rejection !== null && <Notice tone="danger" title="Not accepted by the office" text={t(rejection)} />}
+      {rejection !== null && <Notice tone="danger" title={t(visitScreenWords.refused)} text={t(rejection)} />}
       <ProblemNotice problem={problem} />
       <Row wrap gap="xs">
         <Button
           grow
           mode="text"
-          label={visit.note === null ? 'Add a note' : 'Edit note'}
+          label={visit.note === null ? t(visitScreenWords.addNote) : t(visitScreenWords.editNote)}
           onPress={() => navigation.navigate('NoSale', { customerId: customer.id, editing: true })}
         />
-        <Button grow mode="text" label="Take back" onPress={() => void remove()} />
+        <Button grow mode="text" label={t(visitScreenWords.takeBack)} onPress={() => void remove()} />
       </Row>
     </Card>
   );

@@ -3,13 +3,15 @@ import { selectCustomerOrders, selectCustomerTimeline } from '@sfr/offline';
 import { useState } from 'react';
 
 import { Column, OrderRow, Segments, Text } from '../../../components';
-import { useAppNavigation, useAppSelector } from '../../../hooks';
+import { useAppNavigation, useAppSelector, useT } from '../../../hooks';
 import { PastOrderRow } from '../../History';
+import { visitScreenWords } from '../words';
 
 /** More than these are a tap away, in History and in Orders. */
 const EARLIER_ORDERS_SHOWN = 10;
 
 export const VisitOrders = ({ customerId, today }: { customerId: string; today: Day }) => {
+  const t = useT();
   const navigation = useAppNavigation();
   const onPhone = useAppSelector((state) => selectCustomerOrders(state, customerId));
   const timeline = useAppSelector((state) => selectCustomerTimeline(state, customerId));
@@ -26,10 +28,10 @@ export const VisitOrders = ({ customerId, today }: { customerId: string; today: 
   return (
     <>
       <Segments
-        label="Orders"
+        label={t(visitScreenWords.orders)}
         options={[
-          { value: 'today', label: 'Today’s orders', count: todays.length },
-          { value: 'earlier', label: 'Earlier orders', count: earlier.length },
+          { value: 'today', label: t(visitScreenWords.todaysOrders), count: todays.length },
+          { value: 'earlier', label: t(visitScreenWords.earlierOrders), count: earlier.length },
         ]}
         value={view}
         onChange={setView}
@@ -44,7 +46,7 @@ export const VisitOrders = ({ customerId, today }: { customerId: string; today: 
       {shown.length === 0 && (
         <Column padded>
           <Text variant="detail" align="center">
-            {view === 'today' ? 'No order yet today' : 'No earlier orders on this phone'}
+            {view === 'today' ? t(visitScreenWords.noneToday) : t(visitScreenWords.noneEarlier)}
           </Text>
         </Column>
       )}

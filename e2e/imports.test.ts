@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import { dayInZone } from '@sfr/domain';
 import type { Page } from 'playwright-core';
 
 import { describeWithData, outsideData } from '../test/outsideData';
@@ -67,15 +66,13 @@ describeInBrowser('a new company on an empty server', () => {
       const oneTimeCode = await desk.getByLabel('One-time code', { exact: true }).innerText();
       await tap(desk, 'Close');
 
-      await goToPage(desk, 'Master data');
-      await desk.getByRole('tab', { name: 'Routes' }).click();
-      await tap(desk, 'Add route stop');
-      await choose(desk, 'Seller', /North seller/);
+      await goToPage(desk, 'Routes');
+      await tap(desk, 'Add a stop');
       await desk.getByRole('combobox', { name: 'Customer' }).fill('berglunds');
       await desk.getByRole('option', { name: 'BERGS' }).click();
-      await desk.getByLabel('Date').fill(dayInZone(new Date(), TIME_ZONE));
+      await choose(desk, 'Comes', /^Only on/);
       await tap(desk, 'Save');
-      await desk.getByRole('gridcell', { name: 'Berglunds snabbköp' }).waitFor();
+      await desk.getByRole('cell', { name: /^Berglunds snabbköp/ }).waitFor();
 
       const phone = await running.browser.newPage();
       await phone.goto(running.product.url);

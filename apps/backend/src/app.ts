@@ -36,7 +36,7 @@ export const createApp = (serving: Serving): Koa => {
     .use(logRequests(log))
     .use(warnOfIgnoredProxy(log))
     .use(answerFailures(log))
-    .use(securityHeaders())
+    .use(securityHeaders(settings))
     .use(allowOtherSites())
     .use(forbidCaching)
     .use(compress({ br: false, zstd: false, threshold: COMPRESS_ABOVE_BYTES }))

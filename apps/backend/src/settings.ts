@@ -21,6 +21,10 @@ const environmentSchema = z.object({
   SFR_LOCK_SECONDS: wholeNumber(1, 600).default(8),
   SFR_BACKUPS: wholeNumber(0, 365).default(3),
   SFR_BACKUP_FOLDER: z.string().optional(),
+  SFR_MAPBOX_TOKEN: z
+    .string()
+    .startsWith('pk.', saying(plainText('Give a public token, starting with "pk.": every desk user can read it')))
+    .optional(),
   SFR_LOG: z.enum(['silent', 'error', 'warn', 'info', 'http']).default('info'),
 });
 
@@ -45,6 +49,7 @@ export const readSettings = (environment: Environment) => {
       folder: path.resolve(variables.SFR_BACKUP_FOLDER ?? path.join(dataFolder, 'backups')),
       kept: variables.SFR_BACKUPS,
     },
+    mapboxToken: variables.SFR_MAPBOX_TOKEN,
     logLevel: variables.SFR_LOG,
   };
 };

@@ -7,7 +7,7 @@ const NONE = "'none'";
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 
 /** Scripts come only from our own files, and a page can send what it holds nowhere but to `servers`. */
-const policyFor = (servers: string[]) =>
+const policyFor = (servers: string[], tileServers: string[]) =>
   helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -18,7 +18,7 @@ const policyFor = (servers: string[]) =>
         connectSrc: servers,
         // MUI and React Native for Web write their style sheets at run time.
         styleSrc: [SELF, "'unsafe-inline'"],
-        imgSrc: [SELF, 'data:', 'blob:'],
+        imgSrc: [SELF, 'data:', 'blob:', ...tileServers],
         fontSrc: [SELF, 'data:'],
         // Receipts and reports are printed from a frame.
         frameSrc: [SELF, 'blob:'],
@@ -32,8 +32,8 @@ const policyFor = (servers: string[]) =>
   });
 
 /** On a developer's own machine, the phone's web build may also be pointed at another server there. */
-export const securityHeaders = (): Middleware => {
-  const strict = policyFor([SELF]);
-  const local = policyFor([SELF, ...LOOPBACK_HOSTS.map((host) => `http://${host}:*`)]);
+export const securityHeaders = ({ mapboxToken }: { mapboxToken?: string }): Middleware => {
+  const strict = policyFor([SELF], mapboxToken ? ['https://api.mapbox.com'] : []);
+  const local = policyFor([SELF, ...LOOPBACK_HOSTS.map((host) => `http://${host}:*`)], []);
   return (ctx, next) => (ctx.path === '/' && LOOPBACK_HOSTS.includes(ctx.hostname) ? local : strict)(ctx, next);
 };

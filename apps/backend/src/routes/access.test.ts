@@ -1,4 +1,4 @@
-import { fullPathOf, jobsApi, type Permission, permissionsOf, ROLES, SCOPES } from '@sfr/contract';
+import { fullPathOf, jobsApi, type Permission, permissionsOf, ROLES, SCOPES, todayApi } from '@sfr/contract';
 
 import { createWorld, type World } from '../../test/createWorld';
 import { dumpTables } from '../../test/dumpTables';
@@ -66,7 +66,7 @@ describe('inside a company', () => {
     billing: ['billing'],
     manage: ['manage'],
   };
-  const endpoints = [...OFFICE_HANDLERS.map(({ endpoint }) => endpoint), jobsApi.get];
+  const endpoints = [...OFFICE_HANDLERS.map(({ endpoint }) => endpoint), jobsApi.get, todayApi.map];
   const needs = ({ name }: Route) =>
     permissionsOf(endpoints.find((endpoint) => `${endpoint.method} ${fullPathOf(endpoint)}` === name)!);
   const officeRoutes = () => guarded.filter(ofOffice).filter(ofCompany);

@@ -1,5 +1,5 @@
 import Router, { type RouterContext } from '@koa/router';
-import { type Endpoint, FILE, fullPathOf, isCompanyScoped, jobsApi } from '@sfr/contract';
+import { type Endpoint, FILE, fullPathOf, isCompanyScoped, jobsApi, todayApi } from '@sfr/contract';
 
 import { OFFICE_HANDLERS } from '../controllers/office';
 import { type Download, handle, type Handler } from '../controllers/office/handle';
@@ -55,8 +55,9 @@ const serve =
 
 export const officeRouter = (serving: Serving): Router => {
   const jobHandler = handle(jobsApi.get, ({ company, params }) => serving.jobs.get(company.id, params.jobId));
+  const mapHandler = handle(todayApi.map, async () => ({ mapboxToken: serving.settings.mapboxToken ?? null }));
   const router = new Router();
-  for (const handler of [...OFFICE_HANDLERS, jobHandler]) {
+  for (const handler of [...OFFICE_HANDLERS, jobHandler, mapHandler]) {
     router.register(fullPathOf(handler.endpoint), [handler.endpoint.method], serve(serving, handler));
   }
   return router;

@@ -9,6 +9,7 @@ import { officeApi } from './officeApi';
 import { failureOf, type InputOf, type OfficeFailure, requestFor } from './request';
 
 const JOB_POLL_MS = 250;
+const LIVE_POLL_MS = 30_000;
 
 type InputArgs<Called extends Endpoint> =
   object extends InputOf<Called> ? [input?: InputOf<Called>] : [input: InputOf<Called>];
@@ -39,6 +40,16 @@ export const useOfficeQuery = <Called extends Endpoint>(
     isFetching,
     refetch: () => void refetch(),
   };
+};
+
+/** Reads an endpoint again and again, while the page is in view. */
+export const useLiveQuery = <Called extends Endpoint>(endpoint: Called, ...input: InputArgs<Called>) => {
+  officeApi.useReadQuery(requestFor(endpoint, useCompanyId(), input[0]), {
+    pollingInterval: LIVE_POLL_MS,
+    skipPollingIfUnfocused: true,
+    refetchOnFocus: true,
+  });
+  return useOfficeQuery(endpoint, ...input);
 };
 
 /** Calls an endpoint that changes something. The call rejects with an OfficeFailure. */

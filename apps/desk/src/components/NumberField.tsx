@@ -1,4 +1,4 @@
-import { Button, TextField, type TextFieldProps } from '@mui/material';
+import { Box, Button, TextField, type TextFieldProps } from '@mui/material';
 import { hasAtMostDecimals } from '@sfr/domain';
 import { readTypedNumber } from '@sfr/exchange/portable';
 import { type Message, saying } from '@sfr/messages';
@@ -39,7 +39,8 @@ const problemOf = (value: number | null, { min = -Infinity, max = Infinity, deci
 /** With the reader's decimal mark and no thousands marks, so that it reads one way only. */
 const useFigureText = () => {
   const { locale } = useLanguage();
-  return (value: number) => value.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 20 });
+  return (value: number, useGrouping = false) =>
+    value.toLocaleString(locale, { useGrouping, maximumFractionDigits: 20 });
 };
 
 /** A figure outside a form. It is read as the importer reads a cell, and asks when it could be either of two. */
@@ -58,9 +59,11 @@ export const NumberInput = ({ value, onChange, problem, hint, min, max, decimals
 
   const question = shown && shown.readings.length > 1 && (
     <>
-      {t(kitWords.whichFigure)}
+      <Box component="span" sx={{ display: 'block' }}>
+        {t(kitWords.whichFigure)}
+      </Box>
       {shown.readings.map((reading) => (
-        <Button key={reading} size="small" variant="outlined" sx={{ ml: 1, mt: 0.5 }} onClick={() => onChange(reading)}>
+        <Button key={reading} size="small" variant="outlined" sx={{ mr: 1, mt: 0.5 }} onClick={() => onChange(reading)}>
           {textOf(reading)}
         </Button>
       ))}
@@ -111,7 +114,7 @@ export const NumberField = ({ name, asPercent = false, ...rest }: FieldProps) =>
     return problem ? saying(problem) : undefined;
   };
   const [{ value, onBlur }, , { setValue }] = useField<number | null>({ name, validate });
-  useFieldLook(name, { label: rest.label, describe: (held: number) => textOf(Number(shownOf(held))) });
+  useFieldLook(name, { label: rest.label, describe: (held: number) => textOf(Number(shownOf(held)), true) });
 
   return (
     <NumberInput

@@ -1,4 +1,5 @@
 export { useFieldLook } from './clashes';
+export * from './CodeField';
 export * from './DataTable';
 export * from './DetailDialog';
 export * from './fields';

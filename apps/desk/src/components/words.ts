@@ -35,4 +35,5 @@ export const kitWords = defineWords({
   to: { en: 'To', es: 'Hasta' },
   allSellers: { en: 'All sellers', es: 'Todos los vendedores' },
   progress: { en: '{step}: {done, number} of {total, number}', es: '{step}: {done, number} de {total, number}' },
+  noOption: { en: 'Nothing matches', es: 'Nada coincide' },
 });

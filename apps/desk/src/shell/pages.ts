@@ -2,10 +2,12 @@ import type { SvgIconComponent } from '@mui/icons-material';
 import ReportsIcon from '@mui/icons-material/AssessmentOutlined';
 import SellersIcon from '@mui/icons-material/BadgeOutlined';
 import ReconciliationIcon from '@mui/icons-material/BalanceOutlined';
+import RoutesIcon from '@mui/icons-material/CalendarViewWeekOutlined';
 import ExportIcon from '@mui/icons-material/FileDownloadOutlined';
 import HomeIcon from '@mui/icons-material/HomeOutlined';
 import AgeingIcon from '@mui/icons-material/HourglassBottomOutlined';
 import BatchesIcon from '@mui/icons-material/Inventory2Outlined';
+import TodayIcon from '@mui/icons-material/MapOutlined';
 import CollectionsIcon from '@mui/icons-material/PaymentsOutlined';
 import OrdersIcon from '@mui/icons-material/ReceiptLongOutlined';
 import ReasonsIcon from '@mui/icons-material/RemoveShoppingCartOutlined';
@@ -42,6 +44,20 @@ export const PAGES: DeskPage[] = [
     group: '',
     icon: HomeIcon,
     load: async () => (await import('../pages/Home')).HomePage,
+  },
+  {
+    path: '/today',
+    title: pageWords.today,
+    group: 'field',
+    icon: TodayIcon,
+    load: async () => (await import('../pages/Today')).TodayPage,
+  },
+  {
+    path: '/routes',
+    title: pageWords.routes,
+    group: 'field',
+    icon: RoutesIcon,
+    load: async () => (await import('../pages/Routes')).RoutesPage,
   },
   {
     path: '/cover',

@@ -36,6 +36,8 @@ export const pageWords = defineWords({
   collections: { en: 'Collections', es: 'Recaudos' },
   cover: { en: 'Cover and days off', es: 'Reemplazos' },
   tasks: { en: 'Tasks', es: 'Tareas' },
+  today: { en: 'Today', es: 'Hoy' },
+  routes: { en: 'Routes', es: 'Rutas' },
   orders: { en: 'Orders', es: 'Pedidos' },
   export: { en: 'Export', es: 'Exportar' },
   batches: { en: 'Batches', es: 'Lotes' },

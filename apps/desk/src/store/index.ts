@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { officeApi } from '../api/officeApi';
@@ -11,6 +12,8 @@ export const store = configureStore({
   // Uploads carry files, which are not serialisable.
   middleware: (defaults) => defaults({ serializableCheck: false }).concat(officeApi.middleware),
 });
+
+setupListeners(store.dispatch);
 
 export const useDeskDispatch = useDispatch.withTypes<typeof store.dispatch>();
 export const useDeskSelector = useSelector.withTypes<ReturnType<typeof store.getState>>();

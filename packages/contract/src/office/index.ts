@@ -19,4 +19,5 @@ export * from './reports';
 export * from './session';
 export * from './settings';
 export * from './tasks';
+export * from './today';
 export * from './visits';

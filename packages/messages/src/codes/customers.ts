@@ -21,7 +21,7 @@ export const customerCodes = defineWords({
   stop_week_too_late: { en: 'The week runs from 1 to {everyWeeks}', es: 'La semana va de 1 a {everyWeeks}' },
   customer_field: {
     en: '{field, select, taxId {Tax ID} name {Business name} shopName {Shop name} contact {Contact name} phone {Phone} email {Email} address {Address} area {Area} priceListId {Price list} lat {Latitude} other {Longitude}}',
-    es: '{field, select, taxId {Identificación tributaria} name {Razón social} shopName {Nombre comercial} contact {Nombre del contacto} phone {Teléfono} email {Correo electrónico} address {Dirección} area {Zona} priceListId {Lista de precios} lat {Latitud} other {Longitud}}',
+    es: '{field, select, taxId {Identificación fiscal} name {Razón social} shopName {Nombre comercial} contact {Nombre del contacto} phone {Teléfono} email {Correo electrónico} address {Dirección} area {Zona} priceListId {Lista de precios} lat {Latitud} other {Longitud}}',
   },
   enter_business_name: { en: 'Enter the business name', es: 'Escriba la razón social' },
   bad_latitude: { en: 'Latitude runs from -90 to 90', es: 'La latitud va de -90 a 90' },

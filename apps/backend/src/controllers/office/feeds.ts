@@ -1,9 +1,10 @@
-import { feedsApi } from '@sfr/contract';
+import { feedsApi, todayApi } from '@sfr/contract';
 
 import { companyToday } from '../../services/companies';
 import { changedCustomers, changedOrders, changedVisits, latestPositions, tracksOn } from '../../services/feeds';
+import { sellersToday } from '../../services/home/sellersToday';
 
-import { handle, type Handler } from './handle';
+import { handle, handleLong, type Handler } from './handle';
 
 export const feedHandlers: Handler[] = [
   handle(feedsApi.orders, ({ backend, company, query }) =>
@@ -20,7 +21,11 @@ export const feedHandlers: Handler[] = [
 
   handle(feedsApi.positions, ({ backend, company }) => backend.db.read((sql) => latestPositions(sql, company.id))),
 
-  handle(feedsApi.tracks, ({ backend, company, query: { day = companyToday(backend, company), seller } }) =>
+  handleLong(todayApi.get, ({ backend, company }) =>
+    backend.db.read((sql) => sellersToday(sql, company.id, companyToday(backend, company))),
+  ),
+
+  handleLong(feedsApi.tracks, ({ backend, company, query: { day = companyToday(backend, company), seller } }) =>
     backend.db.read((sql) => tracksOn(sql, company, day, seller)),
   ),
 ];

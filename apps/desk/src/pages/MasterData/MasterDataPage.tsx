@@ -19,6 +19,7 @@ export const MasterDataPage = () => {
   const can = useCan();
   const { kind } = useParams();
   const [editing, setEditing] = useState<{ kind: ViewKind; record?: MasterRecord } | null>(null);
+  if (kind === 'routes') return <Navigate replace to="/routes" />;
   if (!isViewKind(kind)) return <Navigate replace to="/data/customers" />;
 
   const { add }: View = VIEWS[kind];

@@ -19,7 +19,7 @@ export const VIEWS = {
   customers: {
     edit: dataWords.editCustomers,
     add: dataWords.addCustomers,
-    shown: ['code', 'name', 'shop_name', 'tax_id', 'area', 'seller', 'price_list', 'credit_limit', 'status'],
+    shown: ['code', 'name', 'tax_id', 'area', 'seller', 'price_list', 'credit_limit'],
     empty: dataWords.noCustomers,
   },
   products: {
@@ -48,14 +48,6 @@ export const VIEWS = {
     shown: ['seller', 'product', 'product_name'],
     empty: dataWords.noAllowed,
     removal: dataWords.allowedRemoval,
-  },
-  routes: {
-    edit: dataWords.editRoutes,
-    add: dataWords.addRoutes,
-    remove: dataWords.removeRoutes,
-    shown: ['seller', 'weekday', 'date', 'sequence', 'customer', 'customer_name', 'name'],
-    empty: dataWords.noRoutes,
-    removal: dataWords.routeRemoval,
   },
   portfolio: {
     shown: ['customer', 'customer_name', 'number', 'kind', 'issue_date', 'due_date', 'balance'],

@@ -12,9 +12,6 @@ export const dataWords = defineWords({
   editAllowed: { en: 'Edit allowed product', es: 'Editar producto permitido' },
   addAllowed: { en: 'Add allowed product', es: 'Agregar producto permitido' },
   removeAllowed: { en: 'Remove this allowed product?', es: '¿Quitar este producto permitido?' },
-  editRoutes: { en: 'Edit route stop', es: 'Editar parada de ruta' },
-  addRoutes: { en: 'Add route stop', es: 'Agregar parada de ruta' },
-  removeRoutes: { en: 'Remove this route stop?', es: '¿Quitar esta parada de ruta?' },
   noCustomers: { en: 'There are no customers yet.', es: 'Aún no hay clientes.' },
   noProducts: { en: 'There are no products yet.', es: 'Aún no hay productos.' },
   noPrices: {
@@ -33,11 +30,6 @@ export const dataWords = defineWords({
     en: 'The seller can no longer sell it. A seller whose list becomes empty may sell every product.',
     es: 'El vendedor ya no podrá venderlo. Si su lista queda vacía, podrá vender todos los productos.',
   },
-  noRoutes: { en: 'There are no routes yet.', es: 'Aún no hay rutas.' },
-  routeRemoval: {
-    en: 'A day that a phone has already begun keeps the stop.',
-    es: 'Un día que el teléfono ya empezó conserva la parada.',
-  },
   noPortfolio: { en: 'No portfolio is loaded.', es: 'No hay cartera cargada.' },
   noHistory: { en: 'No past orders have been imported.', es: 'No se han importado pedidos anteriores.' },
   importFile: { en: 'Import a file', es: 'Importar un archivo' },
@@ -47,7 +39,6 @@ export const dataWords = defineWords({
     es: 'Lo que descargan los teléfonos. Las existencias son la cifra de contabilidad, antes de nuestros pedidos.',
   },
   kinds: { en: 'Kind of data', es: 'Tipo de datos' },
-  noOption: { en: 'Nothing matches', es: 'Nada coincide' },
   saved: { en: 'Saved.', es: 'Guardado.' },
   mayBeDuplicate: {
     en: 'Seller {seller} created this customer, who may be {others}.',
@@ -67,7 +58,6 @@ export const dataWords = defineWords({
     es: 'Agregue primero un vendedor en la página Vendedores',
   },
   product: { en: 'Product', es: 'Producto' },
-  none: { en: 'None', es: 'Ninguno' },
   search: { en: 'Search', es: 'Buscar' },
   bySellers: { en: 'Created by sellers', es: 'Creados por vendedores' },
   csv: { en: 'CSV', es: 'CSV' },

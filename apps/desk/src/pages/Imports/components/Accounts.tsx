@@ -4,9 +4,8 @@ import { useState } from 'react';
 import * as yup from 'yup';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
-import { DataTable, FormDialog, Section, useColumns } from '../../../components';
+import { CodeField, DataTable, FormDialog, Section, useColumns } from '../../../components';
 import { useNotify, useT } from '../../../hooks';
-import { CodeField } from '../../MasterData/components/CodeField';
 
 import { accountStateWords, portfolioWords } from './portfolioWords';
 

@@ -15,13 +15,13 @@ import { failureOf, useOfficeAction } from '../../../api';
 import { FormDialog } from '../../../components';
 import { useNotify, useT } from '../../../hooks';
 import { fieldsOf, formSchemaOf, valuesOf } from '../recordForm';
-import { type View, VIEWS } from '../views';
+import { type View, type ViewKind, VIEWS } from '../views';
 import { dataWords } from '../words';
 
 import { RecordField } from './RecordField';
 
 interface Props {
-  kind: EditableKind;
+  kind: EditableKind & ViewKind;
   /** Undefined adds a record. */
   stored: MasterRecord | undefined;
   onClose: () => void;

@@ -1,13 +1,11 @@
 import type { ImportColumn } from '@sfr/contract';
-import { columnWords, weekdayWords } from '@sfr/messages';
+import { columnWords } from '@sfr/messages';
 import { useField } from 'formik';
 
-import { CheckField, ChoiceField, InputField, NumberField } from '../../../components';
+import { CheckField, ChoiceField, CodeField, InputField, NumberField } from '../../../components';
 import { useSellerChoices, useT } from '../../../hooks';
 import { useCellText } from '../useCellText';
 import { dataWords } from '../words';
-
-import { CodeField } from './CodeField';
 
 interface Props {
   name: string;
@@ -35,10 +33,6 @@ export const RecordField = ({ name, column, disabled }: Props) => {
     return <CodeField kind="customers" name={name} label={t(columnWords.customer)} />;
   if (name === 'product' && !disabled) return <CodeField kind="products" name={name} label={t(dataWords.product)} />;
   if (column.type === 'flag') return <CheckField {...field} />;
-  if (column.type === 'weekday') {
-    const days = Object.entries(weekdayWords).map(([value, day]) => ({ value, label: t(day) }));
-    return <ChoiceField {...field} choices={[{ value: '', label: t(dataWords.none) }, ...days]} />;
-  }
   if (column.type === 'choice') {
     return (
       <ChoiceField {...field} choices={column.choices.map((value) => ({ value, label: cellText(column, value) }))} />

@@ -5,11 +5,11 @@ import { useOfficeAction } from '../../../api';
 import { ConfirmDialog } from '../../../components';
 import { useT } from '../../../hooks';
 import { useCellText } from '../useCellText';
-import { VIEWS } from '../views';
+import { type ViewKind, VIEWS } from '../views';
 import { dataWords } from '../words';
 
 interface Props {
-  kind: RemovableKind;
+  kind: RemovableKind & ViewKind;
   record: MasterRecord;
   onClose: () => void;
 }

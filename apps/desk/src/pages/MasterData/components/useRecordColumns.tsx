@@ -2,8 +2,10 @@ import DeleteIcon from '@mui/icons-material/DeleteOutlined';
 import { Chip, IconButton } from '@mui/material';
 import type { GridColDef } from '@mui/x-data-grid';
 import { columnsOf, type MasterRecord } from '@sfr/contract';
-import { columnWords, type Translator, type Wording } from '@sfr/messages';
+import { type CustomerStatus } from '@sfr/domain';
+import { columnWords, customerStatusWords, type Translator, type Wording } from '@sfr/messages';
 
+import { widthOfText } from '../../../components';
 import { useT } from '../../../hooks';
 import { useCellText } from '../useCellText';
 import { type ViewKind, VIEWS } from '../views';
@@ -14,15 +16,29 @@ interface Row {
   record: MasterRecord;
 }
 
+const LONGEST_AMOUNT = '$ 999.999.999,99'.length;
+
 const NAME_HEADINGS = new Map<string, Wording>([
   ['product_name', dataWords.product],
   ['customer_name', columnWords.customer],
 ]);
 
+const CustomerName = ({ record: { name, shop_name: shopName, status } }: Row) => {
+  const t = useT();
+  return (
+    <>
+      {status !== 'active' && (
+        <Chip variant="outlined" label={t(customerStatusWords[status as CustomerStatus])} sx={{ mr: 1 }} />
+      )}
+      {[name, shopName].filter(Boolean).join(' · ')}
+    </>
+  );
+};
+
 const originColumn = (t: Translator): GridColDef<Row> => ({
   field: 'created_by',
   headerName: t(dataWords.createdBy),
-  width: 180,
+  width: 150,
   renderCell: ({ row: { record } }) => {
     if (!record.created_by) return '';
     if (!record.likely_duplicates) return <Chip size="small" label={record.created_by} />;
@@ -44,14 +60,17 @@ export const useRecordColumns = (kind: ViewKind, onRemove?: (record: MasterRecor
     const label = heading ? t(heading) : field;
     const align = column?.type === 'number' ? 'right' : 'left';
     const isName = field.endsWith('name');
+    // A figure with its end cut off reads as another figure.
+    const longest = Math.max(label.length, column?.type === 'number' && column.isMoney ? LONGEST_AMOUNT : 0);
     return {
       field,
       headerName: label,
       valueGetter: (_value, { record }) => cellText(column, record[field]),
+      renderCell: kind === 'customers' && field === 'name' ? ({ row }) => <CustomerName {...row} /> : undefined,
       align,
       headerAlign: align,
       flex: isName ? 2 : 1,
-      minWidth: isName ? 160 : Math.max(80, label.length * 10),
+      minWidth: isName ? 200 : Math.max(80, widthOfText(longest)),
     };
   });
 

@@ -4,10 +4,11 @@ import { LIMITS } from '@sfr/domain';
 import { useField } from 'formik';
 import { useState } from 'react';
 
-import { useOfficeQuery } from '../../../api';
-import { useFieldProblem } from '../../../components';
-import { useT } from '../../../hooks';
-import { dataWords } from '../words';
+import { useOfficeQuery } from '../api';
+import { useT } from '../hooks';
+
+import { useFieldProblem } from './fields';
+import { kitWords } from './words';
 
 const OPTIONS_SHOWN = 20;
 
@@ -36,7 +37,7 @@ export const CodeField = ({ kind, name, label, hint }: Props) => {
       filterOptions={(options) => options}
       getOptionLabel={(record) => `${record.code} ${record.name}`}
       isOptionEqualToValue={(option, value) => option.code === value.code}
-      noOptionsText={t(dataWords.noOption)}
+      noOptionsText={t(kitWords.noOption)}
       onInputChange={(_event, text) => setSearch(text.slice(0, LIMITS.nameLength))}
       onChange={(_event, record) => {
         setChosen(record);

@@ -121,10 +121,10 @@ export const sellersApi = {
   change: endpoint({
     method: 'PATCH',
     path: '/sellers/:code',
-    summary: 'Rename, disable or enable a seller in this company',
+    summary: 'Rename, disable or enable a seller in this company. The code can change until an order or receipt has it',
     access: 'office',
     params: byCode,
-    body: editSchemaOf(z.object({ name: newSellerSchema.shape.name, disabled: z.boolean() })),
+    body: editSchemaOf(newSellerSchema.extend({ disabled: z.boolean() })),
   }),
   link: endpoint({
     method: 'POST',

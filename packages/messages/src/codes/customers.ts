@@ -47,4 +47,12 @@ export const customerCodes = defineWords({
     en: 'The stored value has changed again. Look at it, and decide once more.',
     es: 'El valor guardado cambió otra vez. Revíselo y decida de nuevo.',
   },
+  seller_code_on_documents: {
+    en: 'Orders or receipts carry the code {code}, so it stays. Add a seller under the new code, and hand the routes over',
+    es: 'Hay pedidos o recibos con el código {code}, así que no puede cambiar. Agregue un vendedor con el código nuevo y entréguele las rutas',
+  },
+  seller_code_shared: {
+    en: 'This seller signs in to other companies under the same code, so it stays',
+    es: 'Este vendedor entra a otras empresas con el mismo código, así que no puede cambiar',
+  },
 });

@@ -50,6 +50,8 @@ export interface CompanyTables {
     sellerId: string;
     name: string;
     disabled: Flag;
+    /** Null for a seller of the first release. */
+    addedAt: Instant | null;
     lastSyncAt: Instant | null;
     /** When the phone last had no orders or outcomes left to send. */
     caughtUpAt: Instant | null;

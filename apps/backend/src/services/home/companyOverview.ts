@@ -68,8 +68,8 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
   const workingCodes = new Set(working.map((seller) => seller.code));
   const portfolio = await currentPortfolio(sql, id);
   const parked = await parkedAccounts(sql, id);
-  const isUnsynced = (lastSyncAt: string | null) =>
-    lastSyncAt === null || daysBetween(dayInZone(new Date(lastSyncAt), timeZone), today) >= DAYS_BEFORE_UNSYNCED;
+  const isUnsynced = (since: string | null) =>
+    since === null || daysBetween(dayInZone(new Date(since), timeZone), today) >= DAYS_BEFORE_UNSYNCED;
 
   return {
     loaded: {
@@ -90,7 +90,7 @@ export const companyOverview = async (sql: Sql, company: OfficeCompany, today: D
     refusedImports: await standingRefusals(sql, id, addDays(today, -DAYS_A_REFUSAL_SHOWS)),
     portfolioAsOf: portfolio?.asOf ?? null,
     unsyncedSellers: working
-      .filter((seller) => isUnsynced(seller.lastSyncAt))
+      .filter((seller) => isUnsynced(seller.lastSyncAt ?? seller.addedAt))
       .map(({ code, name, lastSyncAt }) => ({ code, name, lastSyncAt })),
     missingSellers: (await sellerCodesInUse(sql, id)).filter((code) => !workingCodes.has(code)).sort(),
     collections: await collectionsAttention(sql, { companyId: id, today }),

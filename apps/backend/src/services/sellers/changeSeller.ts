@@ -10,22 +10,23 @@ import { companyToday, getCompany } from '../companies';
 import { changePlans } from '../visits';
 
 import { getSeller } from './getSeller';
+import { replaceSellerCode } from './sellerCodes';
 
 /** The name and the disabling hold for this company only. */
 export const changeSeller = (
   backend: Backend,
   company: CompanyRef,
   code: string,
-  { base, ...changes }: { name?: string; disabled?: boolean; base?: Base },
+  { base, ...changes }: { code?: string; name?: string; disabled?: boolean; base?: Base },
 ): Promise<void> =>
   backend.db.write(company.id, async (sql, writeNumber) => {
     const seller = await getSeller(sql, company.id, code);
-    const stored = { name: seller.name, disabled: seller.disabled === 1 };
-    const { name, disabled } = { ...stored, ...takeEdit(stored, changes, base) };
+    const stored = { code, name: seller.name, disabled: seller.disabled === 1 };
+    const { code: newCode, name, disabled } = { ...stored, ...takeEdit(stored, changes, base) };
     const today = companyToday(backend, await getCompany(sql, company.id));
     const change = { companyId: company.id, today, writeNumber, now: backend.now().toISOString(), by: null };
-    await changePlans(sql, change, () =>
-      sql
+    await changePlans(sql, change, async () => {
+      await sql
         .updateTable('companySellers')
         .set({
           name: parseInput(newSellerSchema.shape.name, name),
@@ -33,6 +34,7 @@ export const changeSeller = (
         })
         .where('companyId', '=', company.id)
         .where('code', '=', code)
-        .execute(),
-    );
+        .execute();
+      if (newCode !== code) await replaceSellerCode(sql, change, seller, newCode);
+    });
   });

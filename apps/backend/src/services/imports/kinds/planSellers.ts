@@ -23,9 +23,9 @@ export const planSellers: Planner<'sellers'> = async (planning, table) => {
   const count = changed.filter(({ before }) => !before).length;
   if (count > 0) notices.push({ code: 'import_sellers_need_codes', params: { count } });
 
-  const write = async () => {
+  const write = async (writeNumber: number) => {
     for (const { before, after: seller } of changed) {
-      if (!before) await enrolSeller(sql, { companyId: company.id, today, now }, seller);
+      if (!before) await enrolSeller(sql, { companyId: company.id, today, now, writeNumber }, seller);
       else
         await sql
           .updateTable('companySellers')

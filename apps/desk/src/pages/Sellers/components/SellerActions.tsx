@@ -80,12 +80,13 @@ export const SellerActions = ({ seller, onCodes }: Props) => {
         <FormDialog
           title={t(sellerWords.renameTitle, { name: seller.name })}
           submitLabel={t(sellerWords.save)}
-          initialValues={{ name: seller.name }}
-          validate={validateWith(newSellerSchema.pick({ name: true }))}
+          initialValues={{ name: seller.name, code: seller.code }}
+          validate={validateWith(newSellerSchema)}
           onSubmit={(_values, edit) => change({ params, body: edit })}
           onClose={closeDialog}
         >
           <InputField name="name" label={t(sellerWords.name)} autoFocus />
+          <InputField name="code" label={t(sellerWords.sellerCode)} hint={t(sellerWords.newCodeHint)} />
         </FormDialog>
       )}
       {dialog === 'link' && <LinkDialog seller={seller} onClose={closeDialog} />}

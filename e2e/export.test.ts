@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import type { Locator, Page } from 'playwright-core';
 
 import { addLine, confirmOrder, openPhone, readFigure, startOrder, sync, tap } from './phone';
-import { accessibilityProblems, expectText } from './support/browser';
+import { accessibilityProblems, expectText, expectNoText } from './support/browser';
 import { choose, goToPage, openDesk } from './support/desk';
 import { describeInBrowser, withProductAndBrowser } from './support/suite';
 
@@ -126,5 +126,59 @@ describeInBrowser('the accounting export', () => {
     await desk.goto(`${running.product.url}/desk/reconciliation?from=${held.date}`);
     await follow(desk, 'Held');
     await expectText(desk.getByRole('grid'), `SO-${held.document}`);
+  });
+
+  describe('when the newest batch goes out again', () => {
+    const reopenExport = async () => {
+      const desk = await openDesk(running.browser, running.product, '/export');
+      const office = `${running.product.url}/office/companies/andina`;
+      const [{ number }] = (await (await desk.request.get(`${office}/batches`)).json()).rows;
+      await desk.request.post(`${office}/batches/${number}/voids`, { data: { reason: 'Again' } });
+      await desk.reload();
+      return { desk, office, exportButton: desk.getByRole('button', { name: /^Export \d+ orders$/ }) };
+    };
+
+    test('a file that left the server and never arrived is no success, and is offered again', async () => {
+      const { desk, exportButton } = await reopenExport();
+      await desk.route('**/download?*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+      await exportButton.click();
+      await expectText(desk, 'its file did not arrive');
+      await expectNoText(desk, 'is exported');
+
+      await desk.getByRole('button', { name: /^Download batch/ }).click();
+      await expectText(desk, 'came first, as it was made');
+      await expectNoText(desk, 'comes first');
+    });
+
+    test('whoever else got the same file meanwhile is named', async () => {
+      const { desk, office, exportButton } = await reopenExport();
+      const { key } = await (await desk.request.post(`${office}/api-keys`, { data: { name: 'Billing', scopes: ['billing'] } })).json();
+      const asColleague = { method: 'POST', headers: { Authorization: `Bearer ${key}` } };
+      await desk.route('**/download?*', async (route) => {
+        await fetch(route.request().url().replace(/download.*/, 'acknowledgement'), asColleague);
+        await route.continue();
+      });
+      await exportButton.click();
+      await expectText(desk, /Billing also has batch \d+/);
+    });
+
+    test('the way back from a fix keeps the format and the seller', async () => {
+      const { desk } = await reopenExport();
+      await choose(desk, 'Format', 'Xero');
+      await choose(desk, 'Seller', /S01/);
+      await follow(desk, 'Open the codes');
+      await follow(desk, 'Go to the export');
+      await desk.waitForURL(/export\?format=xero&seller=S01/);
+    });
+  });
+
+  test('a layout that is saved with a mistake out of view shows that mistake', async () => {
+    const desk = await openDesk(running.browser, running.product, '/layouts?from=siigo');
+    await desk.getByLabel('Name', { exact: true }).fill('Ours');
+    const width = desk.getByLabel('Width of column 31');
+    await width.fill('0');
+    await press(desk, 'Save layout');
+    await width.and(desk.locator(':focus')).waitFor();
+    expect((await width.boundingBox())!.y).toBeLessThan(desk.viewportSize()!.height * 0.7);
   });
 });

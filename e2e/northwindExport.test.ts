@@ -1,3 +1,5 @@
+import { acceptPayments } from '../apps/backend/src/services/uploads';
+import { randomUUID } from 'node:crypto';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -113,6 +115,21 @@ describeWithData('northwind')("Northwind's 830 orders, up through the seller API
     ).toBe(NET);
   });
 
+  test('erpnext, differing by exactly what the check predicts when each price is rounded to cents', async () => {
+    const { roundingDifference } = await sfr('export', 'orders', '--format', 'erpnext', '--dry-run');
+    const halfToEven = (units, divisor) => {
+      const [whole, left] = [Math.floor(units / divisor), units % divisor];
+      return whole + Number(left * 2 > divisor || (left * 2 === divisor && whole % 2 === 1));
+    };
+    const nets = [];
+    for (const row of recordsIn((await exportAs('erpnext'))[0])) {
+      if (row.customer) nets.push(0);
+      nets[nets.length - 1] += row['items.qty'] * halfToEven(Math.round(row['items.rate'] * 10_000), 100);
+    }
+    expect(nets).toHaveLength(830);
+    expect(sum(nets, (net) => net + halfToEven(net * TAX_PERCENT, 100)) - NET - tax).toBe(cents(roundingDifference));
+  });
+
   test('every report gives the same totals', async () => {
     const groupings = ['product', 'supplier', 'date', 'seller', 'customer'];
     for (const report of [...groupings.map((by) => ['sales', '--by', by]), ['tax']]) {
@@ -144,6 +161,32 @@ describeWithData('northwind')("Northwind's 830 orders, up through the seller API
         ['income:discounts', listed - NET],
         ['liabilities:tax', -tax],
       ]);
+    });
+
+    test("has each customer's orders less payments as its balance, and the money in cash and bank", async () => {
+      const methods = ['cash', 'transfer', 'cheque', 'card'];
+      const payments = northwind.orders.slice(0, 500).map((order, index) => ({
+        ...{ id: randomUUID(), number: `R-${index + 1}`, customerId: order.customerId, reference: `a, b: ${index}` },
+        ...{ date: order.date, createdAt: `${order.date}T15:00:00.000Z`, method: methods[index % 4], allocations: [] },
+        amount: Math.ceil(((order.net + order.tax) * (1 + (index % 5))) / 4) / 100,
+      }));
+      await acceptPayments(world.backend, world.company, 'S1', payments);
+      const { files, ...batch } = await sfr('export', 'payments', '--format', 'journal', '--out', world.folder);
+      const books = path.join(world.folder, 'with-payments.journal');
+      writeFileSync(books, [...(await exportAs('journal')), ...files].map((file) => `include ${file}\n`).join(''));
+
+      const balancesOf = (...query) => {
+        const text = hledger('-f', books, 'balance', ...query, '--empty', '--no-total', '--format', '%(account)=%(total)');
+        return Object.fromEntries([...text.matchAll(/(\S+)= *(\S+)/g)].map(([, name, amount]) => [name, cents(amount)]));
+      };
+      const owed = {};
+      for (const { customerId, net, tax } of northwind.orders) owed[customerId] = (owed[customerId] ?? 0) + net + tax;
+      for (const { customerId, amount } of payments) owed[customerId] -= cents(amount);
+      const paidIn = (isCash) => sumColumn(payments.filter(({ method }) => (method === 'cash') === isCash), 'amount');
+
+      expect([batch.payments, hledger('-f', books, 'check', '-s')]).toEqual([500, '']);
+      expect(balancesOf('receivable', '--pivot', 'customer')).toEqual(owed);
+      expect(balancesOf('cash', 'bank')).toEqual({ 'assets:cash': paidIn(true), 'assets:bank': paidIn(false) });
     });
   });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -46,7 +47,22 @@ export const openExportWorld = async (options?: WorldOptions) => {
     return sent;
   };
 
+  let receipts = 0;
+  /** 10.00 in cash from C1, on account, unless told otherwise. */
+  const pay = async (given: object = {}) => {
+    const createdAt = world.backend.now().toISOString();
+    const payment = {
+      ...{ id: randomUUID(), number: `S1-R${(receipts += 1)}`, customerId: 'C1', date: createdAt.slice(0, 10), createdAt },
+      ...{ method: 'cash', reference: '', amount: 10, allocations: [], ...given },
+    };
+    const { body } = await seller.post('/payments', { payments: [payment] }).expect(200);
+    if (body.results[0].status !== 'accepted') throw new Error(body.results[0].reason);
+    return payment;
+  };
+
+  const exportPayments = (...args: string[]) => sfr('export', 'payments', '--out', newFolder(), ...args);
+
   const exportNow = (...args: string[]) => sfr('export', 'orders', '--out', newFolder(), ...args);
 
-  return { ...world, addSeller: world.seller, seller, sfr, newFolder, order, orders, exportNow };
+  return { ...world, addSeller: world.seller, runSfr: world.sfr, seller, sfr, newFolder, order, orders, exportNow, pay, exportPayments };
 };

@@ -97,6 +97,8 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')
       const { json } = await world.sfr('export', 'again', '1', '--company', 'acme', '--out', world.folder, '--json');
       expect(json).toMatchObject({ orders: 1, total: 35.7 });
       expect(readFileSync(json.files[0], 'utf8')).toContain('Café Ñandú');
+      const desk = await world.desk('other@example.com');
+      expect((await desk.get('/batches/1').expect(200)).body).toMatchObject({ kind: 'orders', status: 'delivered', holders: [{}] });
     });
   },
 );

@@ -25,6 +25,12 @@ describe('after the prefix changes', () => {
     expect(await found('INV-2')).toEqual([]);
   });
 
+  test('the check calls each order by its own name', async () => {
+    const { sfr, desk } = await setUp();
+    await sfr('export', 'void', '1', '--reason', 'Import failed');
+    expect((await desk.get('/export-check')).body.names).toEqual({ 1: 'INV-1' });
+  });
+
   test('it is voided by that name, and goes out under it again', async () => {
     const { sfr, exportNow } = await setUp();
     await sfr('export', 'void', '1', '--order', 'INV-1', '--reason', 'Import failed');

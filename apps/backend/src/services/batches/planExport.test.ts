@@ -155,6 +155,20 @@ describe('the profile', () => {
     expect(rowsOfCsv((await world.exportNow()).json.files[0])).toMatchObject([{ document: 'SO-5000' }]);
   });
 
+  test('takes back a start that no order has used, but never into numbers that a restore may have lost', async () => {
+    const world = await openExportWorld();
+    const desk = await world.desk();
+    await world.order();
+    await desk.patch('/profile', { nextDocument: 500_000 }).expect(200);
+    await desk.patch('/profile', { nextDocument: 1 }).expect(409);
+    expect((await desk.patch('/profile', { nextDocument: 2 }).expect(200)).body.nextDocument).toBe(2);
+
+    const backup = `${world.folder}/backup`;
+    await world.runSfr('backup', backup);
+    await world.runSfr('restore', backup);
+    await (await world.desk('other@example.com')).patch('/profile', { nextDocument: 50 }).expect(409);
+  });
+
   test('changes only what it is given, and refuses an unknown format or books closed ahead of time', async () => {
     const desk = await (await openExportWorld()).desk();
     await desk.patch('/profile', { format: 'odoo', closedThrough: '2026-12-31' }).expect(200);

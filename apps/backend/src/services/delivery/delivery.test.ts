@@ -18,7 +18,7 @@ const withDeskBatch = async (format: string) => {
   const desk = await world.desk();
   const job = await desk.job(desk.post('/batches', { format }));
   const detail = async () => batchDetailSchema.parse((await desk.get('/batches/1')).body);
-  return { ...world, desk, job, detail };
+  return { ...world, signInToDesk: world.desk, desk, job, detail };
 };
 
 describe('a batch made on the desk', () => {
@@ -35,6 +35,25 @@ describe('a batch made on the desk', () => {
       files: [{ sha256: sha256(bytes), size: bytes.length }],
     });
     expect((await desk.job(desk.post('/batches', {}))).result).toMatchObject({ batch: null });
+  });
+
+  test('is not delivered by a download that will be acknowledged, and names everyone who acknowledges it', async () => {
+    const world = await withDeskBatch('ubl');
+    const { desk, detail, clock } = world;
+    await bytesOf(desk.get('/batches/1/download?willAcknowledge=true'));
+    await bytesOf(desk.get('/batches/1/files/1?willAcknowledge=true'));
+    expect(await detail()).toMatchObject({ status: 'undelivered', holders: [] });
+
+    await desk.post('/batches/1/acknowledgement?file=3').expect(404);
+    expect((await desk.post('/batches/1/acknowledgement?file=1')).body.status).toBe('undelivered');
+    expect((await desk.post('/batches/1/acknowledgement?file=2')).body.status).toBe('delivered');
+
+    clock.set('2027-01-06T15:01:00.000Z');
+    const colleague = await world.signInToDesk('ana@example.com');
+    expect((await colleague.post('/batches/1/acknowledgement')).body).toMatchObject({
+      deliveredBy: 'office@example.com',
+      holders: [{ by: 'office@example.com' }, { by: 'ana@example.com' }],
+    });
   });
 
   test('with several files downloads as one zip, the same each time, whose files match their checksums', async () => {

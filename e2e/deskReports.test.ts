@@ -53,7 +53,10 @@ describeInBrowser("the desk's reports and layouts", () => {
   test('a layout is edited with a live preview, saved, and exported by its name', async () => {
     const page = await openDesk(running.browser, running.product, '/layouts');
     const preview = page.getByRole('region', { name: 'Preview' });
-    await page.getByRole('link', { name: /^Sage 50/ }).click();
+    await page
+      .getByRole('link', { name: /^Sage 50/ })
+      .first()
+      .click();
     await expectText(preview, 'Type,Account Reference,');
 
     await choose(page, 'Delimiter', 'Semicolon');

@@ -152,10 +152,18 @@ describeInBrowser('the accounting export', () => {
 
     test('whoever else got the same file meanwhile is named', async () => {
       const { desk, office, exportButton } = await reopenExport();
-      const { key } = await (await desk.request.post(`${office}/api-keys`, { data: { name: 'Billing', scopes: ['billing'] } })).json();
+      const { key } = await (
+        await desk.request.post(`${office}/api-keys`, { data: { name: 'Billing', scopes: ['billing'] } })
+      ).json();
       const asColleague = { method: 'POST', headers: { Authorization: `Bearer ${key}` } };
       await desk.route('**/download?*', async (route) => {
-        await fetch(route.request().url().replace(/download.*/, 'acknowledgement'), asColleague);
+        await fetch(
+          route
+            .request()
+            .url()
+            .replace(/download.*/, 'acknowledgement'),
+          asColleague,
+        );
         await route.continue();
       });
       await exportButton.click();

@@ -1,6 +1,5 @@
-import { acceptPayments } from '../apps/backend/src/services/uploads';
-import { randomUUID } from 'node:crypto';
 import { execFileSync, spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -9,6 +8,7 @@ import { findFormat } from '@sfr/exchange';
 import { readSheet } from 'read-excel-file/node';
 
 import { sampleOrders } from '../apps/backend/src/services/exportCheck/sampleOrders';
+import { acceptPayments } from '../apps/backend/src/services/uploads';
 import { createWorld } from '../apps/backend/test/createWorld';
 import { describeIf, describeWithData, outsideData } from '../test/outsideData';
 
@@ -176,13 +176,28 @@ describeWithData('northwind')("Northwind's 830 orders, up through the seller API
       writeFileSync(books, [...(await exportAs('journal')), ...files].map((file) => `include ${file}\n`).join(''));
 
       const balancesOf = (...query) => {
-        const text = hledger('-f', books, 'balance', ...query, '--empty', '--no-total', '--format', '%(account)=%(total)');
-        return Object.fromEntries([...text.matchAll(/(\S+)= *(\S+)/g)].map(([, name, amount]) => [name, cents(amount)]));
+        const text = hledger(
+          '-f',
+          books,
+          'balance',
+          ...query,
+          '--empty',
+          '--no-total',
+          '--format',
+          '%(account)=%(total)',
+        );
+        return Object.fromEntries(
+          [...text.matchAll(/(\S+)= *(\S+)/g)].map(([, name, amount]) => [name, cents(amount)]),
+        );
       };
       const owed = {};
       for (const { customerId, net, tax } of northwind.orders) owed[customerId] = (owed[customerId] ?? 0) + net + tax;
       for (const { customerId, amount } of payments) owed[customerId] -= cents(amount);
-      const paidIn = (isCash) => sumColumn(payments.filter(({ method }) => (method === 'cash') === isCash), 'amount');
+      const paidIn = (isCash) =>
+        sumColumn(
+          payments.filter(({ method }) => (method === 'cash') === isCash),
+          'amount',
+        );
 
       expect([batch.payments, hledger('-f', books, 'check', '-s')]).toEqual([500, '']);
       expect(balancesOf('receivable', '--pivot', 'customer')).toEqual(owed);

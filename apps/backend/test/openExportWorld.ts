@@ -52,7 +52,13 @@ export const openExportWorld = async (options?: WorldOptions) => {
   const pay = async (given: object = {}) => {
     const createdAt = world.backend.now().toISOString();
     const payment = {
-      ...{ id: randomUUID(), number: `S1-R${(receipts += 1)}`, customerId: 'C1', date: createdAt.slice(0, 10), createdAt },
+      ...{
+        id: randomUUID(),
+        number: `S1-R${(receipts += 1)}`,
+        customerId: 'C1',
+        date: createdAt.slice(0, 10),
+        createdAt,
+      },
       ...{ method: 'cash', reference: '', amount: 10, allocations: [], ...given },
     };
     const { body } = await seller.post('/payments', { payments: [payment] }).expect(200);
@@ -64,5 +70,17 @@ export const openExportWorld = async (options?: WorldOptions) => {
 
   const exportNow = (...args: string[]) => sfr('export', 'orders', '--out', newFolder(), ...args);
 
-  return { ...world, addSeller: world.seller, runSfr: world.sfr, seller, sfr, newFolder, order, orders, exportNow, pay, exportPayments };
+  return {
+    ...world,
+    addSeller: world.seller,
+    runSfr: world.sfr,
+    seller,
+    sfr,
+    newFolder,
+    order,
+    orders,
+    exportNow,
+    pay,
+    exportPayments,
+  };
 };

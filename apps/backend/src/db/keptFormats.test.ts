@@ -98,7 +98,11 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')
       expect(json).toMatchObject({ orders: 1, total: 35.7 });
       expect(readFileSync(json.files[0], 'utf8')).toContain('Café Ñandú');
       const desk = await world.desk('other@example.com');
-      expect((await desk.get('/batches/1').expect(200)).body).toMatchObject({ kind: 'orders', status: 'delivered', holders: [{}] });
+      expect((await desk.get('/batches/1').expect(200)).body).toMatchObject({
+        kind: 'orders',
+        status: 'delivered',
+        holders: [{}],
+      });
     });
   },
 );

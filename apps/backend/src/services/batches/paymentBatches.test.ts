@@ -10,7 +10,12 @@ import { importRows } from '../imports';
 const receiptsIn = ({ json }) => [...new Set(json.files.flatMap(rowsOfCsv).map((row) => row.receipt))];
 
 const loadInvoices = async (world, ...balances) => {
-  const rows = balances.map((balance, index) => ({ customer: 'C1', number: `F${index + 1}`, due_date: '2026-12-20', balance }));
+  const rows = balances.map((balance, index) => ({
+    customer: 'C1',
+    number: `F${index + 1}`,
+    due_date: '2026-12-20',
+    balance,
+  }));
   await importRows(world.backend, world.company, 'portfolio', rows, { by: 'test', source: 'test', force: true });
   const { invoices } = (await world.seller.get('/portfolio')).body;
   return invoices.map(({ id, number }) => ({ invoiceId: id, number }));
@@ -22,7 +27,11 @@ describe('sfr export payments', () => {
     const [invoice] = await loadInvoices(world, 1000);
     const { id } = await world.pay({ amount: 1100, allocations: [{ ...invoice, amount: 1000 }] });
 
-    expect((await world.sfr('export', 'payments', '--dry-run')).json).toMatchObject({ batch: null, payments: 1, total: 1100 });
+    expect((await world.sfr('export', 'payments', '--dry-run')).json).toMatchObject({
+      batch: null,
+      payments: 1,
+      total: 1100,
+    });
     const { json } = await world.exportPayments();
     expect(json).toMatchObject({ batch: 1, payments: 1, total: 1100, blocked: [] });
     expect(path.basename(json.files[0])).toBe('acme-payments-00001.csv');
@@ -36,11 +45,18 @@ describe('sfr export payments', () => {
 
   test('leaves a blocked payment waiting, and refuses a format that takes none', async () => {
     const world = await openExportWorld();
-    await (await world.desk()).put('/accounting-names', { kind: 'customer', code: 'C2', accountingCode: 'A B' }).expect(204);
+    await (
+      await world.desk()
+    )
+      .put('/accounting-names', { kind: 'customer', code: 'C2', accountingCode: 'A B' })
+      .expect(204);
     await world.pay();
     await world.pay({ customerId: 'C2' });
 
-    expect(await world.exportPayments('--format', 'tryton')).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('for payments') });
+    expect(await world.exportPayments('--format', 'tryton')).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('for payments'),
+    });
     expect(await world.exportPayments('--format', 'sage50')).toMatchObject({
       exitCode: 3,
       json: { payments: 1, blocked: [{ number: 'S1-R2' }] },
@@ -68,7 +84,10 @@ describe('sfr export payments', () => {
     const first = await world.exportPayments();
 
     expect((await world.sfr('export', 'void', '1', '--order', '2', '--reason', 'Wrong')).exitCode).toBe(1);
-    expect((await world.sfr('export', 'void', '1', '--payment', 's1-r2', '--reason', 'Wrong')).json).toMatchObject({ payments: 1, total: 25 });
+    expect((await world.sfr('export', 'void', '1', '--payment', 's1-r2', '--reason', 'Wrong')).json).toMatchObject({
+      payments: 1,
+      total: 25,
+    });
     const second = await world.exportPayments();
     expect([receiptsIn(second), second.json.checkItems]).toMatchObject([['S1-R2'], [{ kind: 'exported_before' }]]);
 
@@ -137,7 +156,8 @@ test('after any history, each live payment is in exactly one standing file, and 
         if (step === 'export') await exportNow();
         if (step === 'export twice at once') await Promise.all([exportNow(), exportNow()]);
         if (step === 'seller voids' && payment) await world.pay(Object.assign(payment, { voidReason: 'Typo' }));
-        if (step === 'void batch' && standing.delete(batch)) await world.sfr('export', 'void', `${batch}`, '--reason', 'Failed');
+        if (step === 'void batch' && standing.delete(batch))
+          await world.sfr('export', 'void', `${batch}`, '--reason', 'Failed');
       }
       await exportNow();
 

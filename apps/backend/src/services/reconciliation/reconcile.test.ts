@@ -47,7 +47,13 @@ describe('the reconciliation report', () => {
     const world = await openExportWorld();
     for (const qty of [1, 10, 100]) await world.order({ lines: [{ productId: 'P1', qty }] });
     await world.exportNow();
-    const invoices = [11.9, 100].map((balance, index) => ({ customer: 'C1', number: `F${index + 1}`, order: `${index + 1}`, issue_date: '2027-01-06', balance }));
+    const invoices = [11.9, 100].map((balance, index) => ({
+      customer: 'C1',
+      number: `F${index + 1}`,
+      order: `${index + 1}`,
+      issue_date: '2027-01-06',
+      balance,
+    }));
     await importRows(world.backend, world.company, 'portfolio', invoices, { by: 'test', source: 'test' });
     const desk = await world.desk();
 
@@ -58,9 +64,12 @@ describe('the reconciliation report', () => {
       ['posted', 0, 0, 0],
       ['unbilled', 1, 1190, 0],
     ]);
-    const opened = async (standing) => (await desk.get(`/orders?billing=${standing}`)).body.rows.map((row) => row.document);
+    const opened = async (standing) =>
+      (await desk.get(`/orders?billing=${standing}`)).body.rows.map((row) => row.document);
     expect(await Promise.all(['billed', 'short', 'unbilled', 'marked'].map(opened))).toEqual([[1], [2], [3], []]);
-    expect((await world.sfr('report', 'reconciliation', '--by', 'short')).json.rows).toMatchObject([{ invoice: 'F2', difference: 19 }]);
+    expect((await world.sfr('report', 'reconciliation', '--by', 'short')).json.rows).toMatchObject([
+      { invoice: 'F2', difference: 19 },
+    ]);
   });
 
   test('refuses a period that ends before it starts, and points to an order that is dated after today', async () => {
@@ -70,8 +79,14 @@ describe('the reconciliation report', () => {
 
     await desk.get('/reconciliation?from=2027-01-06&to=2027-01-01').expect(400);
     await desk.get('/reconciliation/payments?from=2027-01-06&to=2027-01-01').expect(400);
-    expect((await desk.get('/reconciliation?to=2027-01-06')).body).toMatchObject({ received: { orders: 0 }, postdated: { orders: 1 } });
-    expect((await desk.get('/reconciliation?to=2027-03-01')).body).toMatchObject({ received: { orders: 1 }, postdated: { orders: 0 } });
+    expect((await desk.get('/reconciliation?to=2027-01-06')).body).toMatchObject({
+      received: { orders: 0 },
+      postdated: { orders: 1 },
+    });
+    expect((await desk.get('/reconciliation?to=2027-03-01')).body).toMatchObject({
+      received: { orders: 1 },
+      postdated: { orders: 0 },
+    });
   });
 
   test('lists exported orders that no invoice has named, once there is a portfolio', async () => {

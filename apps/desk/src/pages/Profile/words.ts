@@ -17,7 +17,7 @@ export const profileWords = defineWords({
     en: 'Exports use it unless told otherwise.',
     es: 'Las exportaciones lo usan, salvo que se indique otro.',
   },
-  paymentFormat: { en: 'Format of payments', es: 'Formato de los abonos' },
+  paymentFormat: { en: 'Payments go out as', es: 'Formato de los abonos' },
   followsOrders: { en: 'Follow the orders: {format}', es: 'Según los pedidos: {format}' },
   dateOrder: { en: 'Date order', es: 'Orden de la fecha' },
   dateOrderHint: {

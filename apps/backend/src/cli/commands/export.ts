@@ -7,7 +7,7 @@ import { getBatchRow } from '../../services/batches/batchRows';
 import { findReceipt } from '../../services/batches/contents/paymentContents';
 import { previewExport } from '../../services/batches/previewExport';
 import { voidBatch } from '../../services/batches/voidBatch';
-import { findFiles } from '../../services/batchFiles/findFiles';
+import { findFiles } from '../../services/batchFiles/storedFiles';
 import { exportToFolder, writeBatchAgain } from '../../services/delivery/exportToFolder';
 import { findDocument } from '../../services/orders/officeOrders';
 import { COMMAND_LINE_ACTOR as by } from '../actor';

@@ -1,18 +1,32 @@
 import { Tab, Tabs } from '@mui/material';
 import { reportsApi, type ReportSummary } from '@sfr/contract';
+import { type ReportTable } from '@sfr/domain';
 
 import { useOfficeQuery } from '../../api';
-import { Loaded, Page, ReportExportButtons, Section } from '../../components';
-import { useLanguage, useT } from '../../hooks';
+import { Loaded, Page, ReportExportButtons, Section, Stat, StatRow } from '../../components';
+import { useLanguage, useT, useFormats } from '../../hooks';
 
-import { HeadlineTotals } from './components/HeadlineTotals';
 import { ReportFilters } from './components/ReportFilters';
 import { ReportGrid } from './components/ReportGrid';
+import { totalsOf } from './totalsOf';
 import { useReportFilters } from './useReportFilters';
 import { reportsPageWords } from './words';
 
 /** A batch's own dialog has the others. */
 const isByDays = ({ period }: ReportSummary) => period !== 'batch';
+
+const MOST_SHOWN = 4;
+
+/** A report ends in the figures that matter most, and its totals can be a long scroll away. */
+const HeadlineTotals = ({ table }: { table: ReportTable }) => (
+  <StatRow>
+    {totalsOf(table, useFormats())
+      .slice(-MOST_SHOWN)
+      .map(([label, value]) => (
+        <Stat key={label} label={label} value={value} />
+      ))}
+  </StatRow>
+);
 
 export const ReportsPage = () => {
   const t = useT();

@@ -4,8 +4,8 @@ import type { Cell } from 'write-excel-file/node';
 import type { FileWriter } from '../exportFormat';
 import { type FrozenDocument } from '../frozen';
 import { cellStyleOf, cellWriter, isTextKind } from '../layouts/cellText';
-import { type ColumnFacts, rowMaker, type Table } from '../layouts/columns';
-import type { FieldValue } from '../layouts/fields';
+import { rowMaker, type Table } from '../layouts/columns';
+import { type FieldValue, type ColumnFacts } from '../layouts/fields';
 import type { Codes } from '../targets/target';
 import { AMOUNT_FORMAT, columnWidths, dayCell, headingCell, numberCell, textCell, workbookBytes } from '../workbook';
 

@@ -5,8 +5,7 @@ import { guardFormula, looksLikeFormula } from '../text/csv';
 import { amountText, decimalText } from '../text/decimalText';
 import { isUnicode, respell } from '../text/repertoire';
 
-import type { ColumnFacts } from './columns';
-import { type FieldKind, type FieldValue, MAX_PRICE_DECIMALS, type FieldFacts } from './fields';
+import { type FieldKind, type FieldValue, MAX_PRICE_DECIMALS, type FieldFacts, type ColumnFacts } from './fields';
 
 /** How a file spells its values. */
 export interface CellStyle extends Pick<Layout, 'dateStyle' | 'decimalMark' | 'encoding'> {

@@ -8,8 +8,8 @@ import type { Codes, Target } from '../targets/target';
 import { ENCODING_LABELS, isUnicode, respell } from '../text/repertoire';
 
 import { type CellStyle, cellWriter, isTextKind, needsGuard, widthOf } from './cellText';
-import type { ColumnFacts, RowShape } from './columns';
-import type { FieldFacts, FieldValue } from './fields';
+import type { RowShape } from './columns';
+import { type FieldFacts, type FieldValue, type ColumnFacts } from './fields';
 
 const ADVICE: Record<Fix['place'], Message> = {
   customer: { code: 'advise_customer' },

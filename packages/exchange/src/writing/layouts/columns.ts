@@ -1,17 +1,13 @@
-import { isConstantField, type Layout, type LayoutColumn, type LayoutField } from '@sfr/contract';
+import { isConstantField, type Layout, type LayoutField } from '@sfr/contract';
 import type { BatchKind } from '@sfr/domain';
 
 import type { FrozenByKind, FrozenDocument } from '../frozen';
 import { partsByRate } from '../lineFigures';
 import type { Codes } from '../targets/target';
 
-import type { Field, FieldFacts, FieldValue } from './fields';
+import { type Field, type FieldValue, type ColumnFacts } from './fields';
 import { ORDER_FIELDS } from './orderFields';
 import { PAYMENT_FIELDS } from './paymentFields';
-
-export interface ColumnFacts extends Pick<LayoutColumn, 'heading' | 'width' | 'matched'> {
-  field: FieldFacts;
-}
 
 export interface Column<Frozen extends FrozenDocument> extends ColumnFacts {
   field: Field<Frozen>;

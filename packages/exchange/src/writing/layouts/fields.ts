@@ -1,4 +1,4 @@
-import type { SharedField } from '@sfr/contract';
+import { type SharedField, type LayoutColumn } from '@sfr/contract';
 import type { MessageCode } from '@sfr/messages';
 
 import type { Fix } from '../findings';
@@ -33,6 +33,10 @@ export interface FieldFacts extends Origin {
 export interface Field<Frozen extends FrozenDocument> extends FieldFacts {
   read?: (document: Frozen, codes: Codes) => FieldValue;
   readLine?: (line: LineOf<Frozen>, document: Frozen, codes: Codes) => FieldValue;
+}
+
+export interface ColumnFacts extends Pick<LayoutColumn, 'heading' | 'width' | 'matched'> {
+  field: FieldFacts;
 }
 
 export const MAX_PRICE_DECIMALS = 7;

@@ -3,7 +3,8 @@ import type { Codes } from '../targets/target';
 import { BYTE_ORDER_MARK, CRLF, delimitedText } from '../text/csv';
 
 import { cellStyleOf, cellWriter, cutTo, headingText, isTextKind, widthOf } from './cellText';
-import { type ColumnFacts, rowMaker, type Table } from './columns';
+import { rowMaker, type Table } from './columns';
+import { type ColumnFacts } from './fields';
 
 /** A table as text: how a file starts, and what each run of documents adds. */
 export const layoutText = <Frozen extends FrozenDocument>(table: Table<Frozen>, codes: Codes) => {

@@ -16,6 +16,7 @@ export * from './orders/selectLineNotices';
 export * from './orders/selectors';
 export type * from './orders/types';
 export { countsInWords, selectPendingCounts, selectUnsentEverywhere, type UnsentCounts } from './owned/unsent';
+export * from './payments';
 export * from './pings/selectors';
 export { recordPing, sendPings } from './pings/thunks';
 export type { Problem, Result } from './problems';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useT } from '../hooks/useLanguage';
+import { useFormats, useT } from '../hooks/useLanguage';
 import { CORNER, SPACE, TYPE, useColors } from '../theme';
 
 import { useDecimalMark } from './Keypad';
@@ -13,18 +13,22 @@ interface Props {
   label: string;
   entry: Entry;
   /** The keypad types into the active box. */
-  active: boolean;
-  invalid: boolean;
+  active?: boolean;
+  invalid?: boolean;
+  /** For money, whose thousands are marked as they are typed: a missing zero is the usual mistake. */
+  amount?: 'wide' | 'narrow';
   onPress: () => void;
 }
 
-export const EntryBox = ({ label, entry, active, invalid, onPress }: Props) => {
+export const EntryBox = ({ label, entry, active = true, invalid, amount, onPress }: Props) => {
   const t = useT();
+  const { number } = useFormats();
   const colors = useColors();
   const borderColor = colors[active ? 'primary' : 'line'];
   const decimalMark = useDecimalMark();
   const { cases, rest } = partsOf(entry);
-  const text = cases === null ? rest.replace('.', decimalMark) : t(kitWords.typedCases, { cases, units: rest });
+  const typed = rest.replace('.', decimalMark).replace(/^\d+/, (whole) => (amount ? number(Number(whole)) : whole));
+  const text = cases === null ? typed : t(kitWords.typedCases, { cases, units: rest });
 
   return (
     <Touchable
@@ -38,7 +42,7 @@ export const EntryBox = ({ label, entry, active, invalid, onPress }: Props) => {
         {label}
       </Text>
       <Text
-        variant={cases === null ? 'display' : 'total'}
+        variant={amount === 'narrow' ? 'name' : cases === null ? 'display' : 'total'}
         tone={invalid ? 'danger' : 'text'}
         style={[styles.value, active && entry.selected && { backgroundColor: colors.line }]}
       >

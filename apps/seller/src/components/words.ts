@@ -1,6 +1,10 @@
 import { defineWords } from '@sfr/messages';
 
 export const kitWords = defineWords({
+  keepEditing: { en: 'Keep editing', es: 'Seguir editando' },
+  discard: { en: 'Discard', es: 'Descartar' },
+  notSavedYet: { en: 'What you typed is not saved yet.', es: 'Lo que escribió aún no está guardado.' },
+  discardTitle: { en: 'Discard your changes?', es: '¿Descartar los cambios?' },
   back: { en: 'Back', es: 'Volver' },
   cancel: { en: 'Cancel', es: 'Cancelar' },
   close: { en: 'Close', es: 'Cerrar' },

@@ -17,6 +17,13 @@ export type StackParams = {
   /** `editing` opens today's no-sale at its note; `closingDay` returns to Close the day instead of Route. */
   NoSale: { customerId: string; editing?: boolean; closingDay?: boolean };
   Portfolio: { customerId: string; find?: string; isReduced?: boolean };
+  /** An invoice that is named is paid first. */
+  Collect: { customerId: string; invoiceId?: string; number?: string };
+  Receipt: { paymentId: string };
+  VoidPayment: { paymentId: string };
+  Promise: { customerId: string };
+  Dispute: { customerId: string; invoiceId: string; number: string };
+  Handover: undefined;
   History: { customerId: string; orderId?: string };
   CloseDay: undefined;
   /** `repeats` names a past order to start from. */

@@ -5,6 +5,14 @@ import { CustomerFormScreen, CustomersScreen } from '../screens/Customers';
 import { HistoryScreen } from '../screens/History';
 import { CloseDayScreen, NoSaleScreen } from '../screens/NoSale';
 import { OrderDetailsScreen, OrderEditorScreen, OrderLineScreen, OrdersScreen } from '../screens/Orders';
+import {
+  CollectScreen,
+  DisputeScreen,
+  HandoverScreen,
+  PromiseScreen,
+  ReceiptScreen,
+  VoidPaymentScreen,
+} from '../screens/Payments';
 import { ProductDetailScreen, ProductsScreen } from '../screens/Products';
 import { PortfolioScreen } from '../screens/Receivables';
 import { ReportsScreen } from '../screens/Reports';
@@ -29,7 +37,10 @@ export const TABS: { [Name in keyof TabParams]: { screen: ComponentType<ScreenPr
 
 export const STACKED: { [Name in StackName]: ComponentType<ScreenProps<Name>> } = {
   CloseDay: CloseDayScreen,
+  Collect: CollectScreen,
   CustomerForm: CustomerFormScreen,
+  Dispute: DisputeScreen,
+  Handover: HandoverScreen,
   History: HistoryScreen,
   NoSale: NoSaleScreen,
   OrderDetails: OrderDetailsScreen,
@@ -39,9 +50,12 @@ export const STACKED: { [Name in StackName]: ComponentType<ScreenProps<Name>> } 
   Password: ChangePasswordScreen,
   Portfolio: PortfolioScreen,
   ProductDetail: ProductDetailScreen,
+  Promise: PromiseScreen,
   Purge: PurgeScreen,
+  Receipt: ReceiptScreen,
   Scanner: ScannerScreen,
   Settings: SettingsScreen,
   SignInAgain: SignInAgainScreen,
   Visit: VisitScreen,
+  VoidPayment: VoidPaymentScreen,
 };

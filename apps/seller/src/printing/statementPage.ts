@@ -1,7 +1,7 @@
-import { type AgedDocument, bandsOf, type Debt, sortDocuments, standingOf } from '@sfr/domain';
+import { type AgedDocument, bandsOf, type Debt, sortDocuments, standingOf, subtractAmounts } from '@sfr/domain';
 import { html, printPage } from '@sfr/exchange/portable';
 import { debtWords, documentKindWords, type Translator } from '@sfr/messages';
-import type { Statement } from '@sfr/offline';
+import type { Collecting, Statement } from '@sfr/offline';
 
 import type { Reader } from '../hooks/useLanguage';
 
@@ -56,9 +56,17 @@ const ageingTable = ({ debt, company }: Statement, { t, formats: { money } }: Re
   </table>`;
 };
 
-const documentRow = (document: AgedDocument, { t, formats: { day, money } }: Reader) =>
+const documentRow = (
+  document: AgedDocument,
+  { collectedOn, disputeOn }: Collecting,
+  { t, formats: { day, money } }: Reader,
+) =>
   html`<tr>
-    <td><span class="muted">${t(documentKindWords[document.kind])}</span> ${document.number}</td>
+    <td>
+      <span class="muted">${t(documentKindWords[document.kind])}</span> ${document.number}
+      ${collectedOn.has(document.id) && html`<br />${t(statementWords.collected, { amount: collectedOn.get(document.id) ?? 0 })}`}
+      ${disputeOn.get(document.id)?.answer === null && html`<br />${t(statementWords.disputed)}`}
+    </td>
     <td class="day">${document.issueDate !== null && day(document.issueDate)}</td>
     <td class="day">${document.dueDate !== null && day(document.dueDate)}</td>
     <td class="figure danger">${document.daysOverdue > 0 && document.daysOverdue}</td>
@@ -67,7 +75,7 @@ const documentRow = (document: AgedDocument, { t, formats: { day, money } }: Rea
     <td class="figure">${money(document.balance)}</td>
   </tr>`;
 
-const documentTable = ({ documents, debt }: Statement, { t, formats }: Reader) =>
+const documentTable = ({ documents, debt, collecting }: Statement, { t, formats }: Reader) =>
   html`<table class="documents">
     <thead>
       <tr>
@@ -81,11 +89,22 @@ const documentTable = ({ documents, debt }: Statement, { t, formats }: Reader) =
       </tr>
     </thead>
     <tbody>
-      ${sortDocuments(documents, 'due').map((document) => documentRow(document, { t, formats }))}
+      ${sortDocuments(documents, 'due').map((document) => documentRow(document, collecting, { t, formats }))}
       <tr class="total">
         <td colspan="6">${t(debtWords.accountBalance)}</td>
         <td class="figure">${formats.money(debt.total)}</td>
       </tr>
+      ${
+        collecting.collected > 0 &&
+        html`<tr>
+            <td colspan="6">${t(debtWords.collected)}</td>
+            <td class="figure">${formats.money(0 - collecting.collected)}</td>
+          </tr>
+          <tr class="total">
+            <td colspan="6">${t(statementWords.afterCollected)}</td>
+            <td class="figure">${formats.money(subtractAmounts(debt.total, collecting.collected))}</td>
+          </tr>`
+      }
     </tbody>
   </table>`;
 
@@ -116,7 +135,7 @@ export const statementPage = (statement: Statement, reader: Reader): string => {
     html`${STYLE}${head}
       <p class="headline">${headline(debt, reader)}</p>
       ${ageingTable(statement, reader)}
-      ${documents.length > 0 ? documentTable(statement, reader) : html`<p class="note">${t(statementWords.noDocuments)}</p>`}
+      ${documents.length > 0 || statement.collecting.collected > 0 ? documentTable(statement, reader) : html`<p class="note">${t(statementWords.noDocuments)}</p>`}
       <p class="note muted">${t(statementWords.note, { asOf: balancesAsOf, today })}</p>`,
     t.language,
   );

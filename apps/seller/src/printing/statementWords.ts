@@ -12,4 +12,10 @@ export const statementWords = defineWords({
     en: 'Payments and invoices entered after {asOf} are not shown. Days overdue are counted to {today, date, day}.',
     es: 'No aparecen los pagos ni las facturas registrados después del {asOf}. Los días de mora se cuentan al {today, date, day}.',
   },
+  collected: {
+    en: '{amount, number, money} collected, not yet in the books',
+    es: '{amount, number, money} recaudado, aún sin contabilizar',
+  },
+  disputed: { en: 'In dispute', es: 'En reclamo' },
+  afterCollected: { en: 'Balance after those payments', es: 'Saldo después de esos pagos' },
 });

@@ -22,6 +22,7 @@ import {
   uninvoicedOrderSchema,
   visitSchema,
 } from './entities';
+import { collectionSections } from './payments';
 
 const portfolioSections = {
   invoices: z.array(invoiceSchema),
@@ -67,6 +68,8 @@ export const masterAnswerSchema = sectionsSchema.partial().extend({
   epoch: orNull(z.string()),
   trackingEnabled: z.boolean().optional(),
   lastOrderSequence: z.number().default(0),
+  lastPaymentSequence: z.number().default(0),
+  ...collectionSections,
   portfolioAsOf,
   versions: z.partialRecord(z.enum(MASTER_SECTIONS), z.string()).default({}),
 });
@@ -75,6 +78,7 @@ export const portfolioAnswerSchema = z.object({
   ...portfolioSections,
   reductions: portfolioSections.reductions.default([]),
   invoiced: portfolioSections.invoiced.default([]),
+  ...collectionSections,
   portfolioAsOf,
 });
 

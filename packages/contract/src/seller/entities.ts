@@ -131,6 +131,7 @@ export const visitSchema = z.object({
   lat: orNull(z.number()),
   lng: orNull(z.number()),
   followUpOn: orNull(daySchema),
+  collectedAt: z.string().nullish(),
   sellerName: z.string().optional(),
 });
 

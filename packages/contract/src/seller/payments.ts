@@ -1,12 +1,13 @@
 import {
   type Allocation,
   type AnsweredDispute,
-  type ClosedPayment,
   type Collected,
   DISPUTE_CAUSES,
   type FollowedPromise,
   LIMITS,
   PAYMENT_METHODS,
+  PAYMENT_STATES,
+  type StatedPayment,
 } from '@sfr/domain';
 import * as z from 'zod';
 
@@ -57,26 +58,34 @@ export const paymentUploadSchema = paymentSchema.extend({
 
 export const promiseUploadSchema = promiseSchema.extend({ withdrawn: z.boolean().default(false) });
 
-/** They are small, and come with every master and portfolio download. */
+/** They come with every master and portfolio download, under no version: the first release's phones refuse a new one. */
 export const collectionSections = {
-  collected: z.array(
-    z.object({
-      paymentId: z.string(),
-      customerId: z.string(),
-      amount: amountSchema,
-      allocations: z.array(allocationSchema).default([]),
-    }) satisfies z.ZodType<Collected>,
-  ),
-  closedPayments: z.array(
-    z.object({
-      paymentId: z.string(),
-      state: z.enum(['posted', 'bounced', 'voided']),
-    }) satisfies z.ZodType<ClosedPayment>,
-  ),
-  promises: z.array(
-    promiseSchema.extend({ sellerCode: z.string(), paid: amountSchema }) satisfies z.ZodType<FollowedPromise>,
-  ),
-  disputes: z.array(disputeSchema.extend({ answer: orNull(z.string()) }) satisfies z.ZodType<AnsweredDispute>),
+  collected: z
+    .array(
+      z.object({
+        paymentId: z.string(),
+        customerId: z.string(),
+        amount: amountSchema,
+        allocations: z.array(allocationSchema).default([]),
+      }) satisfies z.ZodType<Collected>,
+    )
+    .default([]),
+  /** The seller's own of the last week, and those that bounced lately. */
+  payments: z
+    .array(
+      paymentSchema.extend({
+        customerName: z.string(),
+        state: z.enum(PAYMENT_STATES),
+        stateReason: orNull(z.string()),
+      }) satisfies z.ZodType<StatedPayment>,
+    )
+    .default([]),
+  promises: z
+    .array(promiseSchema.extend({ sellerCode: z.string(), paid: amountSchema }) satisfies z.ZodType<FollowedPromise>)
+    .default([]),
+  disputes: z
+    .array(disputeSchema.extend({ answer: orNull(z.string()) }) satisfies z.ZodType<AnsweredDispute>)
+    .default([]),
 };
 
 export type PaymentUpload = z.infer<typeof paymentUploadSchema>;

@@ -1,6 +1,8 @@
-import { groupBy } from '../collections';
+import type { Message } from '@sfr/messages';
+
+import { groupBy, indexBy } from '../collections';
 import { addAmounts, type Amount, subtractAmounts, sumOf } from '../money';
-import type { Invoice } from '../receivables';
+import { type AgedDocument, type Invoice, sortDocuments } from '../receivables';
 
 import { type Allocation, type InvoiceReference, type Payment, PAYMENT_METHODS } from './types';
 
@@ -29,6 +31,30 @@ export const collectedByInvoice = (invoices: readonly Findable[], allocations: r
 export interface Payable extends InvoiceReference {
   open: Amount;
 }
+
+/** What is left to collect of each invoice, the longest overdue first. */
+export const payablesOf = (
+  invoices: readonly Invoice[],
+  aged: readonly AgedDocument[],
+  collected: ReadonlyMap<string, Amount>,
+) => {
+  const byId = indexBy(invoices, ({ id }) => id);
+  return sortDocuments(aged, 'due').flatMap(({ id, number, balance, daysOverdue }) => {
+    const open = subtractAmounts(balance, collected.get(id) ?? 0);
+    return open > 0 ? { invoiceId: id, number, dueDate: byId.get(id)?.dueDate ?? null, open, daysOverdue } : [];
+  });
+};
+
+/** What a seller can ask for. Credits and money on account lower the total, and what is overdue cannot be more. */
+export const amountsToCollect = (
+  payables: readonly (Payable & { daysOverdue: number })[],
+  totalDue: Amount,
+  collected: Amount,
+) => {
+  const total = Math.max(0, subtractAmounts(totalDue, collected));
+  const overdue = sumOf(payables, ({ open, daysOverdue }) => (daysOverdue > 0 ? open : 0));
+  return { total, overdue: Math.min(total, overdue) };
+};
 
 /** Fills the invoices in their order. The seller's own figures, by invoice id, are kept and the rest flows round them. */
 export const allocate = (
@@ -61,4 +87,17 @@ export const totalsByMethod = (payments: readonly Pick<Payment, 'method' | 'amou
     const own = byMethod.get(method);
     return own ? { method, count: own.length, amount: sumOf(own, ({ amount }) => amount) } : [];
   });
+};
+
+/** For Confirm: what is past the company's first ageing edge and still to be collected. */
+export const oldDebtMessage = (
+  payables: readonly (Payable & { daysOverdue: number })[],
+  totalToCollect: Amount,
+  [days = 0]: readonly number[],
+): Message | null => {
+  const amount = Math.min(
+    totalToCollect,
+    sumOf(payables, ({ open, daysOverdue }) => (daysOverdue > days ? open : 0)),
+  );
+  return amount > 0 ? { code: 'old_overdue_debt', params: { amount, days } } : null;
 };

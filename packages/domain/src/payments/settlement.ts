@@ -60,22 +60,49 @@ export const unshownAmountOf = (payment: TrackedPayment): Amount => {
   return subtractAmounts(payment.amount, shown, payment.onAccountShownAt === null ? 0 : onAccountPart(payment));
 };
 
+/** Beyond this many waiting on one invoice, the oldest are taken first. */
+const MOST_COMBINED = 12;
+
+/** The parts that add up to exactly this amount, the older ones by preference. */
+const combinationOf = (parts: readonly TrackedAllocation[], amount: Amount): TrackedAllocation[] => {
+  const bySum = new Map<Amount, TrackedAllocation[]>([[0, []]]);
+  for (const part of parts.slice(0, MOST_COMBINED)) {
+    for (const [sum, some] of [...bySum]) {
+      const next = addAmounts(sum, part.amount);
+      if (next <= amount && !bySum.has(next)) bySum.set(next, [...some, part]);
+    }
+  }
+  return bySum.get(amount) ?? [];
+};
+
 const showAllocations = (payments: readonly TrackedPayment[], { at, falls }: AccountBooks) => {
   const parts = payments.flatMap(({ takenAfter, allocations }) => allocations.map((part) => ({ takenAfter, part })));
+  const waiting = () => parts.filter(({ part }) => part.shownAt === null);
+  const shownOn = (invoice: Named, isCounted: (shownAt: number) => boolean) =>
+    sumOf(parts, ({ part }) =>
+      part.shownAt !== null && isCounted(part.shownAt) && isSameInvoice(part, invoice) ? part.amount : 0,
+    );
 
-  // A fall of exactly one payment's size is that payment, also when an older one is waiting.
-  for (const fits of [
-    (free: Amount, amount: Amount) => free === amount,
-    (free: Amount, amount: Amount) => free >= amount,
-  ]) {
-    for (const { takenAfter, part } of parts.filter((entry) => entry.part.shownAt === null)) {
-      const since = falls.filter((fall) => fall.at > takenAfter && isSameInvoice(fall, part));
-      const hasLeft = since.some(({ balance, dueDate }) => balance === 0 && dueDate === part.dueDate);
-      const claimed = sumOf(parts, ({ part: other }) =>
-        (other.shownAt ?? 0) > takenAfter && isSameInvoice(other, part) ? other.amount : 0,
-      );
-      if (hasLeft || fits(subtractAmounts(sumOf(since, sizeOf), claimed), part.amount)) part.shownAt = at;
-    }
+  // Accounting enters payments in any order, so a fall of exactly some payments' size is those payments.
+  for (const fall of falls.filter((each) => each.at === at)) {
+    const possible = waiting().flatMap(({ takenAfter, part }) =>
+      at > takenAfter && isSameInvoice(fall, part) ? part : [],
+    );
+    const free = subtractAmounts(
+      sizeOf(fall),
+      shownOn(fall, (shownAt) => shownAt === at),
+    );
+    for (const part of combinationOf(possible, free)) part.shownAt = at;
+  }
+
+  for (const { takenAfter, part } of waiting()) {
+    const since = falls.filter((fall) => fall.at > takenAfter && isSameInvoice(fall, part));
+    const hasLeft = since.some(({ balance, dueDate }) => balance === 0 && dueDate === part.dueDate);
+    const free = subtractAmounts(
+      sumOf(since, sizeOf),
+      shownOn(part, (shownAt) => shownAt > takenAfter),
+    );
+    if (hasLeft || free >= part.amount) part.shownAt = at;
   }
 };
 

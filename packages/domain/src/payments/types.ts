@@ -47,10 +47,12 @@ export interface Collected {
   allocations: Allocation[];
 }
 
-/** A seller's own payment that counts no more: `posted` also when an import showed it. */
-export interface ClosedPayment {
-  paymentId: string;
-  state: Exclude<PaymentState, 'collected'>;
+/** A seller's own payment as it stands: `posted` also when an import showed it. */
+export interface StatedPayment extends Payment {
+  customerName: string;
+  state: PaymentState;
+  /** Why it was voided or bounced. */
+  stateReason: string | null;
 }
 
 export interface PromiseToPay {

@@ -9,6 +9,8 @@ import { referenceKey } from './documents';
 export interface Debtor {
   customer: Customer;
   debt: Debt;
+  /** Not yet in the books. */
+  collected: Amount;
   creditLeft: Amount | null;
 }
 

@@ -47,17 +47,25 @@ export const asOrdered = <Known extends Visit>(visit: Known, orderedAt: Visit['v
 });
 
 /** Whether the seller was there. Rates, streaks, follow-ups and plans all go by this. */
-export const isMade = ({ status, countsAsVisited }: Pick<Visit, 'status' | 'countsAsVisited'>): boolean =>
-  status === 'ordered' || (status === 'no_sale' && countsAsVisited !== false);
+export const isMade = ({
+  status,
+  countsAsVisited,
+  collectedAt,
+}: Pick<Visit, 'status' | 'countsAsVisited' | 'collectedAt'>): boolean =>
+  status === 'ordered' || (status === 'no_sale' && countsAsVisited !== false) || Boolean(collectedAt);
+
+/** Whether the seller has nothing recorded there yet. */
+export const isUntouched = ({ status, collectedAt }: Pick<Visit, 'status' | 'collectedAt'>): boolean =>
+  status === 'pending' && !collectedAt;
 
 export const isPlanned = ({ routeId }: Pick<Visit, 'routeId'>): boolean => routeId !== null;
 
 /** An off-route no-sale that was taken back leaves a pending visit, which counts nowhere. */
-export const isOnRecord = (visit: Pick<Visit, 'routeId' | 'status'>): boolean =>
-  isPlanned(visit) || visit.status !== 'pending';
+export const isOnRecord = (visit: Pick<Visit, 'routeId' | 'status' | 'collectedAt'>): boolean =>
+  isPlanned(visit) || !isUntouched(visit);
 
 /** How a visit stands with the office. */
-export const VISIT_RESULTS = ['ordered', 'no_sale', 'missed', 'not_synced'] as const;
+export const VISIT_RESULTS = ['ordered', 'no_sale', 'collected', 'missed', 'not_synced'] as const;
 
 export type VisitResult = (typeof VISIT_RESULTS)[number];
 
@@ -65,7 +73,11 @@ export type VisitResult = (typeof VISIT_RESULTS)[number];
  * A stop with no outcome may still have one on the phone, until that has sent all its work on a later day.
  * `caughtUpOn` is null for a seller whose phone never has.
  */
-export const resultOf = ({ status, date }: Pick<Visit, 'status' | 'date'>, caughtUpOn: Day | null): VisitResult => {
+export const resultOf = (
+  { status, date, collectedAt }: Pick<Visit, 'status' | 'date' | 'collectedAt'>,
+  caughtUpOn: Day | null,
+): VisitResult => {
   if (status !== 'pending') return status;
+  if (collectedAt) return 'collected';
   return caughtUpOn !== null && caughtUpOn > date ? 'missed' : 'not_synced';
 };

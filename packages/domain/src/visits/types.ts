@@ -60,6 +60,8 @@ export interface Visit {
   lat: number | null;
   lng: number | null;
   followUpOn: Day | null;
+  /** When the seller recorded a payment, a promise or a dispute. That makes the visit, and leaves its status alone. */
+  collectedAt?: Instant | null;
   /** Only on another seller's visit. */
   sellerName?: string;
 }

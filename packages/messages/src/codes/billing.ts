@@ -106,4 +106,16 @@ export const billingCodes = defineWords({
     en: '{count, plural, one {# with no invoice is} other {# with no invoice are}} taken as posted or paid in cash.',
     es: '{count, plural, one {# sin factura se da por contabilizado o pagado} other {# sin factura se dan por contabilizados o pagados}} de contado.',
   },
+  cash_sale: {
+    en: 'Cash sale: this customer has no credit, so {due, number, money} is to be paid on delivery.',
+    es: 'Venta de contado: este cliente no tiene cupo, así que debe pagar {due, number, money} contra entrega.',
+  },
+  cash_sale_with_debt: {
+    en: 'Cash sale: this customer has no credit, so {due, number, money} is to be paid on delivery. They also owe {owed, number, money}.',
+    es: 'Venta de contado: este cliente no tiene cupo, así que debe pagar {due, number, money} contra entrega. Además debe {owed, number, money}.',
+  },
+  old_overdue_debt: {
+    en: '{amount, number, money} has been overdue for more than {days, number} days.',
+    es: 'Hay {amount, number, money} con más de {days, number} días de mora.',
+  },
 });

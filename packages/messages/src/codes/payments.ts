@@ -52,4 +52,44 @@ export const paymentCodes = defineWords({
     en: 'Accepted, and flagged for the office: {flags}',
     es: 'Aceptado, con aviso a la oficina: {flags}',
   },
+  sync_payments: { en: 'Payments', es: 'Pagos' },
+  sync_promises: { en: 'Promises to pay', es: 'Promesas de pago' },
+  sync_disputes: { en: 'Disputes', es: 'Reclamos' },
+  uploading_payments: { en: 'Uploading payments', es: 'Enviando pagos' },
+  uploading_promises: { en: 'Uploading promises', es: 'Enviando promesas' },
+  uploading_disputes: { en: 'Uploading disputes', es: 'Enviando reclamos' },
+  unsent_payments: {
+    en: '{count, plural, one {# payment} other {# payments}}',
+    es: '{count, plural, one {# pago} other {# pagos}}',
+  },
+  unsent_promises: {
+    en: '{count, plural, one {# promise to pay} other {# promises to pay}}',
+    es: '{count, plural, one {# promesa de pago} other {# promesas de pago}}',
+  },
+  unsent_disputes: {
+    en: '{count, plural, one {# dispute} other {# disputes}}',
+    es: '{count, plural, one {# reclamo} other {# reclamos}}',
+  },
+  payments_to_upload: {
+    en: '{count, plural, one {# payment} other {# payments}} to upload',
+    es: '{count, plural, one {# pago} other {# pagos}} por enviar',
+  },
+  payments_unsupported: {
+    en: 'This server takes no payments. Tell the office about this one yourself',
+    es: 'Este servidor no recibe pagos. Informe usted de este a la oficina',
+  },
+  payment_closed: {
+    en: 'Accounting has dealt with this payment, so only the office can change it',
+    es: 'Contabilidad ya tramitó este pago; solo la oficina puede cambiarlo',
+  },
+  payment_needs_void_reason: {
+    en: 'Give the reason for voiding: the office sees it',
+    es: 'Indique el motivo de la anulación: la oficina lo verá',
+  },
+  dispute_invoice_gone: { en: 'That invoice is no longer open', es: 'Esa factura ya no está pendiente' },
+  dispute_is_open: { en: 'That invoice is in dispute already', es: 'Esa factura ya tiene un reclamo abierto' },
+  payment_dated_long_ago: {
+    en: 'It is dated {date, date, day}, long before it arrived',
+    es: 'Tiene fecha del {date, date, day}, mucho antes de su llegada',
+  },
 });

@@ -17,4 +17,5 @@ export const debtWords = defineWords({
   amount: { en: 'Amount', es: 'Valor' },
   paid: { en: 'Paid', es: 'Abonado' },
   balance: { en: 'Balance', es: 'Saldo' },
+  collected: { en: 'Collected, not yet in the books', es: 'Recaudado, aún sin contabilizar' },
 });

@@ -14,12 +14,6 @@ export const paymentStateWords = defineWords({
   voided: { en: 'Voided', es: 'Anulado' },
 });
 
-export const promiseStatusWords = defineWords({
-  open: { en: 'Promised', es: 'Prometido' },
-  kept: { en: 'Kept', es: 'Cumplida' },
-  broken: { en: 'Broken', es: 'Incumplida' },
-});
-
 export const disputeCauseWords = defineWords({
   already_paid: { en: 'Already paid', es: 'Ya la pagó' },
   not_delivered: { en: 'Goods not delivered', es: 'No recibió la mercancía' },

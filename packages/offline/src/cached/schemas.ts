@@ -9,7 +9,12 @@ const stampSchema = z.object({ download: z.int(), syncedAt: z.string() });
 
 export const stampsSchema: z.ZodType<Stamps> = z.object({
   master: stampSchema
-    .extend({ company: companySchema, trackingEnabled: z.boolean(), lastOrderSequence: z.number() })
+    .extend({
+      company: companySchema,
+      trackingEnabled: z.boolean(),
+      lastOrderSequence: z.number(),
+      lastPaymentSequence: z.number().default(0),
+    })
     .nullable(),
   portfolio: stampSchema.extend({ loaded: z.boolean(), asOf: daySchema.nullable() }).nullable(),
   history: stampSchema.nullable(),

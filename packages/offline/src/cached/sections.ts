@@ -20,6 +20,10 @@ export const EMPTY_SECTIONS: Sections = {
   reductions: [],
   uninvoiced: [],
   invoiced: [],
+  collected: [],
+  payments: [],
+  promises: [],
+  disputes: [],
   history: [],
   pastVisits: [],
 };

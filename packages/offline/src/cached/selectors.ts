@@ -10,6 +10,7 @@ export const selectPortfolioStamp = (state: SellerState) => state.cached.stamps.
 export const selectHistoryStamp = (state: SellerState) => state.cached.stamps.history;
 
 export const selectMasterDownload = (state: SellerState) => selectMasterStamp(state)?.download ?? 0;
+export const selectPortfolioDownload = (state: SellerState) => selectPortfolioStamp(state)?.download ?? 0;
 
 export const selectHasMasterData = (state: SellerState) => selectMasterStamp(state) !== null;
 export const selectIsLoadingCache = (state: SellerState) => state.cached.isLoading;

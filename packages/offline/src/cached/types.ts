@@ -1,4 +1,4 @@
-import type { MasterSections, PastPlan } from '@sfr/contract';
+import type { CollectionSections, MasterSections, PastPlan } from '@sfr/contract';
 import type {
   Company,
   Competitor,
@@ -14,7 +14,7 @@ import type {
 
 import type { Problem } from '../problems';
 
-export interface Sections extends Omit<MasterSections, 'visits'> {
+export interface Sections extends Omit<MasterSections, 'visits'>, CollectionSections {
   visits: Visit[];
   followUps: FollowUp[];
   tasks: Task[];
@@ -39,6 +39,7 @@ export interface MasterStamp extends DownloadStamp {
   company: Company;
   trackingEnabled: boolean;
   lastOrderSequence: number;
+  lastPaymentSequence: number;
 }
 
 export interface PortfolioStamp extends DownloadStamp {

@@ -1,5 +1,6 @@
 import { customerDraftKind, customerKind } from '../customers/customerKind';
 import { orderKind } from '../orders/orderKind';
+import { disputeKind, paymentKind, promiseKind } from '../payments/paymentKinds';
 import { pingKind } from '../pings/pingKind';
 import { syncNotesKind } from '../syncNotes/syncNotesKind';
 import { dayPlanKind, noteDraftKind, outcomeKind } from '../visits/visitKinds';
@@ -10,7 +11,11 @@ import type { Collection, OwnedRecord, OwnedRecords } from './types';
 /** In the order of uploading: a record comes after those that it names. */
 const KINDS = {
   customers: customerKind,
+  // Before the orders, whose credit the office judges on arrival.
+  payments: paymentKind,
   orders: orderKind,
+  promises: promiseKind,
+  disputes: disputeKind,
   visits: outcomeKind,
   pings: pingKind,
   customerDrafts: customerDraftKind,

@@ -2,12 +2,16 @@ import type { LocationPing } from '@sfr/domain';
 
 import type { CustomerChange, CustomerDraft } from '../customers/types';
 import type { LocalOrder } from '../orders/types';
+import type { LocalDispute, LocalPayment, LocalPromise } from '../payments/types';
 import type { SyncNotes } from '../syncNotes/types';
 import type { DayPlan, NoteDraft, Outcome } from '../visits/types';
 
 /** The record type of each owned collection. Every record has an `id` and is stored under a key of its own. */
 export interface OwnedRecords {
   orders: LocalOrder;
+  payments: LocalPayment;
+  promises: LocalPromise;
+  disputes: LocalDispute;
   customers: CustomerChange;
   visits: Outcome;
   customerDrafts: CustomerDraft;

@@ -9,18 +9,17 @@ import {
   type UninvoicedOrder,
 } from '@sfr/domain';
 
-import { selectInvoiced, selectPortfolioStamp, selectUninvoiced } from '../cached/selectors';
+import { selectInvoiced, selectPortfolioDownload, selectUninvoiced } from '../cached/selectors';
 import { selectCustomer } from '../customers/selectors';
 import { selectConfirmedOrders, selectOrder, selectOrderRecords } from '../orders/selectors';
 import type { LocalOrder } from '../orders/types';
 import { isInDownload } from '../owned/isInDownload';
+import { selectCollectedAmount } from '../payments/selectors';
 import type { SellerState } from '../state';
 
 import { selectCustomerInvoices } from './portfolioSelectors';
 
 const NO_ORDERS: readonly UninvoicedOrder[] = [];
-
-const selectPortfolioDownload = (state: SellerState) => selectPortfolioStamp(state)?.download ?? 0;
 
 const isNewerThan = (download: number, order: LocalOrder) => order.resend || !isInDownload(order, download);
 
@@ -56,10 +55,12 @@ export const selectCreditStanding = createSelector(
     (state: SellerState, customerId: string) => selectCustomer(state, customerId)?.creditLimit ?? null,
     selectCustomerInvoices,
     (state: SellerState, customerId: string) => selectUnseenOrdersByCustomer(state).get(customerId) ?? NO_ORDERS,
+    selectCollectedAmount,
     (_: SellerState, _customerId: string, openOrderId?: string) => openOrderId,
   ],
-  (creditLimit, invoices: readonly Invoice[], unseen, openOrderId): CreditStanding => ({
+  (creditLimit, invoices: readonly Invoice[], unseen, collected, openOrderId): CreditStanding => ({
     creditLimit,
+    collected,
     totalDue: sumOf(invoices, ({ balance }) => balance),
     unseenOrders: sumOf(unseen, ({ orderId, total }) => (orderId === openOrderId ? 0 : total)),
   }),

@@ -16,6 +16,7 @@ import {
 
 import { selectDownloadedVisits, selectInvoicesByCustomer } from '../cached/selectors';
 import { selectCustomersById } from '../customers/selectors';
+import { selectCollectedByCustomer } from '../payments/selectors';
 import type { SellerState } from '../state';
 
 import { selectUnseenOrdersByCustomer } from './creditSelectors';
@@ -46,14 +47,20 @@ const selectDebts = createSelector(
 
 /** Every customer with an open or just paid document, or with orders that use up credit. */
 const selectDebtors = createSelector(
-  [selectDebts, selectUnseenOrdersByCustomer, selectReductionsByCustomer],
-  (debts, unseen, reduced): Debtor[] =>
+  [selectDebts, selectUnseenOrdersByCustomer, selectReductionsByCustomer, selectCollectedByCustomer],
+  (debts, unseen, reduced, payments): Debtor[] =>
     debts
       .filter(({ customer, debt }) => debt.documentCount > 0 || unseen.has(customer.id) || reduced.has(customer.id))
       .map(({ customer, debt }) => {
         const unseenOrders = sumOf(unseen.get(customer.id) ?? [], ({ total }) => total);
-        const creditLeft = creditLeftOf({ creditLimit: customer.creditLimit, totalDue: debt.total, unseenOrders });
-        return { customer, debt, creditLeft };
+        const collected = sumOf(payments.get(customer.id) ?? [], ({ amount }) => amount);
+        const creditLeft = creditLeftOf({
+          creditLimit: customer.creditLimit,
+          totalDue: debt.total,
+          unseenOrders,
+          collected,
+        });
+        return { customer, debt, collected, creditLeft };
       }),
 );
 
@@ -123,4 +130,9 @@ export const selectDebtCounts = createSelector(
 export const selectDebtTotals = createSelector(
   [(state: SellerState, view: DebtView) => selectDebtorsByFilter(state, view).get(view.filter), selectAgeingEdges],
   (debtors, edges) => addAgeings(debtors?.map(({ debt }) => debt) ?? [], edges),
+);
+
+export const selectDebtsCollected = createSelector(
+  [(state: SellerState, view: DebtView) => selectDebtorsByFilter(state, view).get(view.filter)],
+  (debtors) => sumOf(debtors ?? [], ({ collected }) => collected),
 );

@@ -2,3 +2,4 @@ export * from './creditSelectors';
 export * from './debtListSelectors';
 export * from './portfolioSelectors';
 export * from './selectOverdueOf';
+export * from './selectStatement';

@@ -47,26 +47,10 @@ export const selectCustomerDebt = createSelector(
     hasPortfolio ? debtOf(invoices, termsDays, { today, edges }) : null,
 );
 
-const selectCustomerDocuments = createSelector(
+export const selectCustomerDocuments = createSelector(
   [selectCustomerInvoices, selectTermsDays, selectAgeingEdges, todayOf],
   (invoices, termsDays, edges, today) => invoices.map((invoice) => ageDocument(invoice, termsDays, { today, edges })),
 );
-
-/** One customer's account as it is shown, printed and shared. Null with no portfolio, or no such customer. */
-export const selectStatement = createSelector(
-  [
-    selectCompanyOrNull,
-    selectCustomer,
-    selectCustomerDebt,
-    selectCustomerDocuments,
-    (state: SellerState, _customerId: string, today: Day) => selectFreshness(state, today),
-    todayOf,
-  ],
-  (company, customer, debt, documents, freshness, today) =>
-    company && customer && debt && freshness ? { company, customer, debt, documents, freshness, today } : null,
-);
-
-export type Statement = NonNullable<ReturnType<typeof selectStatement>>;
 
 export const selectReductionsByCustomer = createSelector([selectReductions], (reductions) =>
   groupBy(reductions, ({ customerId }) => customerId),

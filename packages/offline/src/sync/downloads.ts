@@ -71,6 +71,7 @@ const masterStampOf = (workspace: Workspace, answer: MasterAnswer, stamp: Downlo
     company: answer.company ?? selectCompany(state),
     trackingEnabled: answer.trackingEnabled ?? state.session.account?.trackingEnabled ?? false,
     lastOrderSequence: answer.lastOrderSequence,
+    lastPaymentSequence: answer.lastPaymentSequence,
   };
 };
 

@@ -34,7 +34,8 @@ const datedVisits = (visits: MasterSections['visits'], routes: readonly Route[])
 
 export const masterSectionsOf = (answer: MasterAnswer, known: MasterAnswer['versions'], held: Sections) => {
   const { visits, ...others } = changedSections(answer, known);
-  const sections: Partial<Sections> = others;
+  const { collected, payments, promises, disputes } = answer;
+  const sections: Partial<Sections> = { ...others, collected, payments, promises, disputes };
   if (visits) {
     const { followUps = [], tasks = [], pastPlans = [] } = answer;
     Object.assign(sections, { followUps, tasks, pastPlans });

@@ -10,6 +10,7 @@ export const BLANK_SYNC_NOTES: SyncNotes = {
   downloadCounter: 0,
   uploadCounter: 0,
   retiredSequence: 0,
+  retiredPaymentSequence: 0,
   epoch: null,
   purgedDays: [],
   unsupported: [],

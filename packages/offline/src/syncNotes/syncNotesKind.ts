@@ -13,6 +13,7 @@ export const syncNotesKind = phoneOnlyKind<SyncNotes>({
       downloadCounter: z.int(),
       uploadCounter: z.int(),
       retiredSequence: z.int(),
+      retiredPaymentSequence: z.int().default(0),
       epoch: z.string().nullable(),
       purgedDays: z.array(daySchema),
       unsupported: z.array(z.string()),

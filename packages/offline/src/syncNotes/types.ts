@@ -22,6 +22,8 @@ export interface SyncNotes {
   uploadCounter: number;
   /** The highest order sequence among orders that are no longer on the phone. */
   retiredSequence: number;
+  /** The same for receipts. */
+  retiredPaymentSequence: number;
   /** The server's epoch at the last download. */
   epoch: string | null;
   /** The days that have lost orders to a purge or a reset. */

@@ -3,7 +3,13 @@ import { dailySummaries, type DayRange, indexBy, isWithin } from '@sfr/domain';
 
 import type { SellerState } from '../state';
 
-import { selectDownloadedByKey, selectFirstOrderByKey, selectOutcomes, selectVisitLookup } from './selectors';
+import {
+  selectCollectingByKey,
+  selectDownloadedByKey,
+  selectFirstOrderByKey,
+  selectOutcomes,
+  selectVisitLookup,
+} from './selectors';
 import type { VisitRef } from './types';
 import { visitKey } from './visitKey';
 
@@ -12,14 +18,17 @@ export const selectDailySummaries = createSelector(
     selectDownloadedByKey,
     selectOutcomes,
     selectFirstOrderByKey,
+    selectCollectingByKey,
     selectVisitLookup,
     (state: SellerState) => state.owned.dayPlans,
     (_state: SellerState, range: DayRange) => range.from,
     (_state: SellerState, range: DayRange) => range.to,
   ],
-  (downloaded, outcomes, orders, visitAt, dayPlans, from, to) => {
+  (downloaded, outcomes, orders, collecting, visitAt, dayPlans, from, to) => {
     const isInRange = ({ date }: VisitRef) => isWithin(date, { from, to });
-    const known = [...downloaded.values(), ...outcomes.values(), ...orders.values()].filter(isInRange).map(visitAt);
+    const known = [...downloaded.values(), ...outcomes.values(), ...orders.values(), ...collecting.values()]
+      .filter(isInRange)
+      .map(visitAt);
     const planned = [...dayPlans.values()]
       .filter((plan) => isWithin(plan.id, { from, to }))
       .flatMap(({ id: date, routeId, customerIds }) =>

@@ -1,19 +1,29 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { type CountedVisit, groupBy } from '@sfr/domain';
 
-import { selectDownloadedByKey, selectFirstOrderByKey, selectOutcomes, selectVisitLookup } from './selectors';
+import {
+  selectCollectingByKey,
+  selectDownloadedByKey,
+  selectFirstOrderByKey,
+  selectOutcomes,
+  selectVisitLookup,
+} from './selectors';
 import type { VisitRef } from './types';
 
 /** Makes a lookup of the seller's own visits, planned, recorded or ordered, by their day or by their customer. */
 const ownVisitsBy = (field: keyof VisitRef) => {
   // Grouped apart from the outcomes, so that saving one does not go over every order again.
-  const selectGroups = createSelector([selectDownloadedByKey, selectFirstOrderByKey], (downloaded, orders) =>
-    groupBy(new Map<string, VisitRef>([...downloaded, ...orders]).values(), (ref) => ref[field]),
+  const selectGroups = createSelector(
+    [selectDownloadedByKey, selectFirstOrderByKey, selectCollectingByKey],
+    (downloaded, orders, collecting) =>
+      groupBy(new Map<string, VisitRef>([...downloaded, ...orders, ...collecting]).values(), (ref) => ref[field]),
   );
   const selectOutcomeGroups = createSelector(
-    [selectOutcomes, selectDownloadedByKey, selectFirstOrderByKey],
-    (outcomes, downloaded, orders) => {
-      const others = [...outcomes.values()].filter(({ id }) => !downloaded.has(id) && !orders.has(id));
+    [selectOutcomes, selectDownloadedByKey, selectFirstOrderByKey, selectCollectingByKey],
+    (outcomes, downloaded, orders, collecting) => {
+      const others = [...outcomes.values()].filter(
+        ({ id }) => !downloaded.has(id) && !orders.has(id) && !collecting.has(id),
+      );
       return groupBy(others, (outcome) => outcome[field]);
     },
   );

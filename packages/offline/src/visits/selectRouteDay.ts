@@ -5,7 +5,9 @@ import {
   type Customer,
   type Day,
   indexBy,
+  isOnRecord,
   isPlanned,
+  isUntouched,
   openFollowUps,
   type Visit,
 } from '@sfr/domain';
@@ -13,6 +15,8 @@ import {
 import { selectDownloadedVisits, selectFollowUps, selectMasterStamp, selectRoutes } from '../cached/selectors';
 import { selectCustomersById } from '../customers/selectors';
 import { isInDownload } from '../owned/isInDownload';
+import { selectPromisesByCustomer } from '../payments/selectors';
+import { selectSellerCode } from '../session/selectors';
 import type { SellerState } from '../state';
 
 import { selectCustomerVisitLookup } from './selectCustomerVisits';
@@ -31,9 +35,11 @@ export interface RouteDay {
   routeName: string | null;
   /** In the order of the route. */
   planned: RouteStop[];
+  /** Customers off the route who promised this seller to pay on the day, and have no follow-up due. */
+  promises: RouteStop[];
   /** Due follow-ups with customers who are not on the route; the longest due first. */
   followUps: RouteStop[];
-  /** Other customers who had an order or a no-sale that day. */
+  /** Other customers who were seen that day. */
   offRoute: RouteStop[];
 }
 
@@ -67,9 +73,27 @@ const selectDueFollowUps = createSelector(
   },
 );
 
+const selectPromisingIds = createSelector(
+  [selectPromisesByCustomer, selectSellerCode, selectDay],
+  (promisesOf, seller, day) => {
+    const due = [...promisesOf.values()]
+      .flat()
+      .filter(({ sellerCode, dueOn }) => sellerCode === seller && dueOn === day);
+    return new Set(due.map(({ customerId }) => customerId));
+  },
+);
+
 export const selectRouteDay = createSelector(
-  [selectRoutes, selectOwnVisitsByDay, selectDueFollowUps, selectVisitLookup, selectCustomersById, selectDay],
-  (routes, visitsOn, dueByCustomer, visitAt, customersById, date): RouteDay => {
+  [
+    selectRoutes,
+    selectOwnVisitsByDay,
+    selectDueFollowUps,
+    selectVisitLookup,
+    selectCustomersById,
+    selectPromisingIds,
+    selectDay,
+  ],
+  (routes, visitsOn, dueByCustomer, visitAt, customersById, promisingIds, date): RouteDay => {
     const stopsOf = (visits: CountedVisit[]): RouteStop[] =>
       visits.flatMap((visit) => {
         const customer = customersById.get(visit.customerId);
@@ -81,12 +105,20 @@ export const selectRouteDay = createSelector(
     const followUps = [...ownDueIds].map((customerId) => visitAt({ customerId, date }));
     const isRetired = ({ customerId, status }: Visit) =>
       status === 'pending' && customersById.get(customerId)?.status === 'inactive';
+    const promises = [...promisingIds].flatMap((customerId) =>
+      ownDueIds.has(customerId) ? [] : visitAt({ customerId, date }),
+    );
     const offRoute = ofDay.filter(
-      (visit) => !isPlanned(visit) && visit.status !== 'pending' && !ownDueIds.has(visit.customerId),
+      (visit) =>
+        !isPlanned(visit) &&
+        isOnRecord(visit) &&
+        !ownDueIds.has(visit.customerId) &&
+        !promisingIds.has(visit.customerId),
     );
     return {
       routeName: routes.find((route) => route.date === date)?.name ?? null,
       planned: stopsOf(ofDay.filter(isPlanned).sort((a, b) => a.sequence - b.sequence)),
+      promises: stopsOf(promises.filter((visit) => !isPlanned(visit))),
       followUps: stopsOf(followUps.filter((visit) => !isPlanned(visit) && !isRetired(visit))),
       offRoute: stopsOf(offRoute.sort((a, b) => compareKeys(a.visitedAt ?? '', b.visitedAt ?? ''))),
     };
@@ -95,4 +127,4 @@ export const selectRouteDay = createSelector(
 
 /** What closing the day has to deal with. */
 export const pendingStopsOf = ({ planned, followUps }: RouteDay): RouteStop[] =>
-  [...planned, ...followUps].filter(({ visit }) => visit.status === 'pending');
+  [...planned, ...followUps].filter(({ visit }) => isUntouched(visit));

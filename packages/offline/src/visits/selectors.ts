@@ -29,6 +29,17 @@ export const selectDownloadedByKey = createSelector(selectDownloadedVisits, (vis
 /** Orders are listed newest first, so each visit is left with its earliest. */
 export const selectFirstOrderByKey = createSelector(selectConfirmedOrders, (orders) => indexBy(orders, visitKey));
 
+/** A payment, a promise or a dispute of each visit that has one. */
+export const selectCollectingByKey = createSelector(
+  [
+    (state: SellerState) => state.owned.payments,
+    (state: SellerState) => state.owned.promises,
+    (state: SellerState) => state.owned.disputes,
+  ],
+  (payments, promises, disputes) =>
+    indexBy([...payments.values(), ...promises.values(), ...disputes.values()], visitKey),
+);
+
 /** Lays the seller's own record over the visit as it was downloaded. Orders are not considered. */
 const selectOverlay = createSelector(
   [selectSellerCode, selectDownloadedByKey, selectMasterStamp],
@@ -59,10 +70,12 @@ export const selectVisitCounter = createSelector(selectReasonsById, (reasonsById
 
 /** Remembers each visit that it has built, so that saving one outcome builds one visit and not the whole day. */
 const selectVisitBuilder = createSelector(
-  [selectOverlay, selectFirstOrderByKey, selectVisitCounter],
-  (overlay, orderByKey, counted) =>
+  [selectOverlay, selectFirstOrderByKey, selectCollectingByKey, selectVisitCounter],
+  (overlay, orderByKey, collectingByKey, counted) =>
     weakMapMemoize((date: Day, customerId: string, outcome: Outcome | undefined): CountedVisit => {
-      const recorded = overlay({ customerId, date }, outcome);
+      const visit = overlay({ customerId, date }, outcome);
+      const collectedAt = collectingByKey.get(visitKey(visit))?.createdAt;
+      const recorded = collectedAt ? { ...visit, collectedAt } : visit;
       const order = orderByKey.get(visitKey(recorded));
       return counted(order ? asOrdered(recorded, order.createdAt) : recorded);
     }),

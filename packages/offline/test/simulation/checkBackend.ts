@@ -90,7 +90,7 @@ export const checkBackend = async (history: History, company: Company): Promise<
 
 export const checkPhoneAtRest = (history: History, seat: Seat, stocks: number[]) => {
   const { state } = seat.handset.phone;
-  const { drafts, ...pending } = selectPendingCounts(state);
+  const { drafts, rejectedVisits, ...pending } = selectPendingCounts(state);
   assert.deepEqual(
     Object.entries(pending).filter(([, count]) => count > 0),
     [],

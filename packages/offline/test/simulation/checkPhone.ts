@@ -12,6 +12,7 @@ import {
 
 import { note } from './happenings';
 import { CUSTOMER_IDS, nameIn, priceIn, PRODUCT_IDS } from './office';
+import { checkCollected } from './payments';
 import { seatOf } from './seller';
 import type { ExpectedOrder, Fate, Handset, History, Seat } from './types';
 
@@ -69,6 +70,7 @@ export const checkPhone = (history: History, handset: Handset) => {
   if (!seat) return;
   const { state } = handset.phone;
   checkWholeDownload(seat, state);
+  checkCollected(history, seat);
   for (const order of history.orders.values()) {
     if (order.seat === seat) checkOrder(history, order, state);
     else assert.equal(selectOrder(state, order.id), undefined, 'An order shows under another company');

@@ -1,10 +1,21 @@
+import assert from 'node:assert/strict';
+
 import type { Random } from '@sfr/sample';
 
-import type { History } from './types';
+import type { SellerThunk } from '../../src';
+
+import type { Handset, History } from './types';
 
 export const note = ({ events, counts }: History, who: string, what: string, detail = '') => {
   events.push(`${who}: ${what} ${detail}`);
   counts.set(what, (counts.get(what) ?? 0) + 1);
+};
+
+export const attempt = async <Value>(history: History, handset: Handset, thunk: SellerThunk<Value>) => {
+  const result = await handset.phone.attempt(thunk);
+  if (!result.ok) note(history, handset.name, `told ${result.error.code}`, result.error.message);
+  assert.notEqual(result.ok || result.error.code, 'unexpected');
+  return result;
 };
 
 /** Picks one of the names, each as often as its weight says. */

@@ -2,13 +2,14 @@ import type { ImportKind, MasterRecord } from '@sfr/contract';
 
 import { exportBatch } from '../../../../apps/backend/src/services/batches/exportBatch';
 import { voidBatch } from '../../../../apps/backend/src/services/batches/voidBatch';
-import { changeCompany, companyToday } from '../../../../apps/backend/src/services/companies';
+import { changeCompany } from '../../../../apps/backend/src/services/companies';
 import { markDelivered } from '../../../../apps/backend/src/services/delivery/delivery';
 import { importRows } from '../../../../apps/backend/src/services/imports';
 import { actOnOrders } from '../../../../apps/backend/src/services/orders/actOnOrders';
 import { endSellerSignIns } from '../../../../apps/backend/src/services/sellers';
 
 import { note, pickWeighted } from './happenings';
+import { exportPayments, importBooks } from './payments';
 import { officeDecidesEdit, officeEditsAddress } from './sharedEdits';
 import type { Company, History } from './types';
 
@@ -99,12 +100,9 @@ const ACTIONS = {
 
   'import prices': importPrices,
 
-  'import portfolio': async (history, company) => {
-    const today = companyToday(history.world.backend, company);
-    await load(history, company, 'portfolio', [
-      { customer: 'C1', balance: history.random.between(1, 99), due_date: today },
-    ]);
-  },
+  'import portfolio': importBooks,
+
+  'export payments': exportPayments,
 
   'change the tax rate': async ({ world, random }, company) => {
     Object.assign(company, await changeCompany(world.backend, company, { taxRate: random.pick([0.1, 0.19, 0.21]) }));
@@ -138,7 +136,8 @@ export const officeActs = async (history: History) => {
     'look at waiting edits': 2,
     'import stock': 3,
     'import prices': 4,
-    'import portfolio': 1,
+    'import portfolio': 4,
+    'export payments': 2,
     'change the tax rate': 1,
     'cancel an order': 1,
     'void a batch': 1,

@@ -3,10 +3,10 @@ import type { Network } from '../createTestPhone';
 
 import { delaying } from './faultyNetwork';
 import { connect } from './handsets';
-import { deliverLateRequests, note } from './happenings';
+import { attempt, deliverLateRequests, note } from './happenings';
 import { importStock, PRODUCT_IDS } from './office';
 import type { Sabotage } from './sabotage';
-import { attempt, editCustomer, SELLER_ACTIONS } from './seller';
+import { editCustomer, SELLER_ACTIONS } from './seller';
 import type { History, Seat } from './types';
 
 /** An upload is held up until the next has overtaken it. It takes too many steps in a row to be left to chance. */

@@ -17,11 +17,12 @@ import { checkBackend, checkPhoneAtRest } from './checkBackend';
 import { checkPhone } from './checkPhone';
 import { faultyNetwork } from './faultyNetwork';
 import { connect, finishRequests, handOutPhones, reopen } from './handsets';
-import { deliverLateRequests, note, pickWeighted } from './happenings';
+import { attempt, deliverLateRequests, note, pickWeighted } from './happenings';
 import { exportWaiting, importPrices, importStock, officeActs, openCompany, PRODUCT_IDS, releaseHeld } from './office';
 import { overtakeAnUpload } from './overtaking';
+import { checkCollectedAtRest, checkStoredPayments, exportPayments, importBooks, sellerCollects } from './payments';
 import type { Sabotage } from './sabotage';
-import { attempt, confirm, seatOf, sellerActs } from './seller';
+import { confirm, seatOf, sellerActs } from './seller';
 import { officeDecidesEdit, officeEditsAddress, sellerEditsAddress } from './sharedEdits';
 import type { Handset, History, Seat } from './types';
 
@@ -82,9 +83,10 @@ const takeStep = async (history: History, sabotage: Sabotage) => {
 
   const weights = {
     seller: 24,
-    sync: 11,
+    collecting: 7,
+    sync: 13,
     morning: 1,
-    office: 6,
+    office: 8,
     clock: 2,
     late: 2,
     overtaking: 1,
@@ -106,6 +108,10 @@ const takeStep = async (history: History, sabotage: Sabotage) => {
     await importPrices(history, seatOf(handset)!.company);
     breakStorage(history, handset, 9, 70);
     await attempt(history, handset, downloadMaster());
+  }
+  if (kind === 'collecting') {
+    breakStorage(history, handset, 1);
+    await sellerCollects(history, seatOf(handset));
   }
   if (kind === 'seller' || kind === 'sync') {
     breakStorage(history, handset, kind === 'sync' ? 14 : 4);
@@ -157,11 +163,15 @@ const closeBooks = async (history: History) => {
     for (const seat of seats) await uploadEverything(history, seat);
     await releaseHeld(history, company);
     await exportWaiting(history, company);
+    await exportPayments(history, company);
+    await importBooks(history, company);
+    await checkStoredPayments(history, company);
 
     const stocks = await checkBackend(history, company);
     for (const seat of seats) {
       await syncWell(history, seat, syncAll);
       checkPhoneAtRest(history, seat, stocks);
+      checkCollectedAtRest(history, seat);
     }
   }
   await finishRequests(history);
@@ -187,6 +197,7 @@ export const runHistory = async (world: World, seed: number, sabotage: Sabotage 
     companies: [],
     handsets: [],
     orders: new Map(),
+    payments: [],
     lateRequests: [],
     requests: [],
     counts: new Map(),
@@ -195,6 +206,7 @@ export const runHistory = async (world: World, seed: number, sabotage: Sabotage 
 
   try {
     history.companies = [await openCompany(history, `first-${seed}`), await openCompany(history, `second-${seed}`)];
+    for (const company of history.companies) await importBooks(history, company);
     history.handsets = await handOutPhones(history, sabotage);
     for (const handset of history.handsets) {
       connect(history, handset, sabotage);

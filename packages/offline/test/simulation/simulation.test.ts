@@ -29,6 +29,8 @@ test('nothing is lost or doubled, whatever fails', async () => {
       'told killed',
       'seller acts during a sync',
       'withdrawal queued',
+      'payment booked',
+      'void a payment',
       'sees a clash',
       'decides a waiting edit',
       'histories with a rejection',

@@ -21,6 +21,14 @@ export interface ExpectedOrder {
   wasCancelled: boolean;
 }
 
+export interface ExpectedPayment {
+  seat: Seat;
+  amount: number;
+  /** Two of them after a kill, until the phone is next looked at. */
+  fates: ('taken' | 'voided' | 'unsaved')[];
+  isBooked: boolean;
+}
+
 export interface Company extends OfficeCompany {
   /** Raised by each import of the price list, and written into products, prices and customers alike. */
   edition: number;
@@ -64,6 +72,7 @@ export interface History {
   companies: Company[];
   handsets: Handset[];
   orders: Map<string, ExpectedOrder>;
+  payments: ExpectedPayment[];
   /** Uploads that the phone gave up on, and that are still to reach the server. */
   lateRequests: (() => Promise<unknown>)[];
   /** Requests under way. One can outlive the app that sent it. */

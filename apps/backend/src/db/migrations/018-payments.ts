@@ -16,6 +16,7 @@ const FROM_SELLER = {
 
 export const up = async (db: Kysely<unknown>): Promise<void> => {
   await addColumns(db, 'companies', { collecting: ['int', 1], lastPayment: ['int', 0] });
+  await addColumns(db, 'visits', { collectedAt: 'text?' });
 
   await createTable(db, 'payments', {
     columns: {

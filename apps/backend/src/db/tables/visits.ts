@@ -29,6 +29,8 @@ export interface VisitTables {
     /** Whole metres from where the customer was then recorded to be. */
     distance: number | null;
     followUpOn: Day | null;
+    /** When the seller recorded a payment, a promise or a dispute. */
+    collectedAt: Instant | null;
     /** What the no-sale asks of the office. It stands even when an order outranks the no-sale. */
     task: TaskKind | null;
     answer: string | null;

@@ -11,6 +11,7 @@ import type { Sql } from '../../db/database';
 import { toCustomer, toReason } from '../../db/entities';
 import { allowedProductIds, type Catalogue, sellingState } from '../catalogue';
 import { companyToday } from '../companies';
+import { collectionsForDownload, lastPaymentSequenceOf } from '../payments';
 import { portfolioForDownload } from '../receivables/portfolioForDownload';
 import { markSynced } from '../sellers';
 import { versionOf } from '../versionOf';
@@ -120,6 +121,11 @@ export const downloadMaster = async (
       epoch: state.epoch,
       trackingEnabled: state.company.trackingEnabled,
       lastOrderSequence: await lastSequenceOf(sql, scope),
+      lastPaymentSequence: await lastPaymentSequenceOf(sql, companyId, sellerCode),
+      ...(await collectionsForDownload(sql, {
+        ...scope,
+        customerIds: new Set(sections.customers.map(({ id }) => id)),
+      })),
       portfolioAsOf,
       versions,
       ...sent,

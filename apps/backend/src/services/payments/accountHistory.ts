@@ -1,4 +1,4 @@
-import { addDays, type Day, type Fall, groupBy, LIVE_PAYMENT_STATES } from '@sfr/domain';
+import { addDays, type Day, type Fall, groupBy } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { toReduction } from '../../db/entities';
@@ -9,7 +9,7 @@ import { selectUnshownPayments, withAllocations } from './paymentRows';
 /** Payments this recent are followed even once shown, so that a fall of theirs is not taken for another's. */
 const FOLLOWED_DAYS = 60;
 
-/** Each customer's live payments, recent or still unshown, oldest first. */
+/** Each customer's payments, recent or still unshown, oldest first. */
 export const loadPaymentsOf = async (sql: Sql, companyId: string, customerIds: readonly string[], today: Day) => {
   const ofCustomers = isAnyOf(sql, 'customerId', customerIds);
   const firstDay = addDays(today, -FOLLOWED_DAYS);
@@ -19,7 +19,6 @@ export const loadPaymentsOf = async (sql: Sql, companyId: string, customerIds: r
     .where('companyId', '=', companyId)
     .where(ofCustomers)
     .where('date', '>=', firstDay)
-    .where('state', 'in', LIVE_PAYMENT_STATES)
     .execute();
   const old = await selectUnshownPayments(sql, companyId).selectAll().where(ofCustomers).execute();
   const rows = [...old.filter(({ date }) => date < firstDay), ...recent].sort((a, b) => a.document - b.document);

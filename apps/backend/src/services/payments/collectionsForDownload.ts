@@ -1,5 +1,13 @@
 import type { CollectionSections } from '@sfr/contract';
-import { addDays, type Collected, type Day, fromCents, unshownAmountOf } from '@sfr/domain';
+import {
+  addDays,
+  type Collected,
+  compareKeys,
+  type Day,
+  fromCents,
+  type StatedPayment,
+  unshownAmountOf,
+} from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
@@ -8,6 +16,7 @@ import { selectUnshownPayments, withAllocations } from './paymentRows';
 
 /** How long a phone is told what became of a payment, a promise or a dispute. */
 const NOTICE_DAYS = 30;
+const OWN_PAYMENT_DAYS = 7;
 
 /** What every seller has collected from these customers and the books do not show yet. */
 export const collectedFrom = async (
@@ -37,23 +46,59 @@ interface Scope {
   today: Day;
 }
 
+/** So that the cash to hand over and the receipts outlive a reset or a lost phone. */
+const ownPayments = async (sql: Sql, { companyId, sellerCode, today }: Scope): Promise<StatedPayment[]> => {
+  const rows = await sql
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and({ companyId, sellerCode }))
+    .where('date', '>=', addDays(today, -NOTICE_DAYS))
+    .where((eb) => eb('date', '>=', addDays(today, -OWN_PAYMENT_DAYS)).or('state', '=', 'bounced'))
+    .execute();
+  rows.sort((a, b) => a.document - b.document);
+  return (await withAllocations(sql, companyId, rows)).map(({ row, amount, allocations }) => {
+    const { id, number, customerId, customerName, date, createdAt, method, reference, stateReason } = row;
+    const state = row.state === 'collected' && row.shownWriteNumber !== null ? 'posted' : row.state;
+    const parts = allocations.map(({ line, shownAt, ...allocation }) => allocation);
+    return {
+      id,
+      number,
+      customerId,
+      customerName,
+      date,
+      createdAt,
+      method,
+      reference,
+      amount,
+      allocations: parts,
+      state,
+      stateReason,
+    };
+  });
+};
+
+export const lastPaymentSequenceOf = async (sql: Sql, companyId: string, sellerCode: string): Promise<number> => {
+  const { last } = await sql
+    .selectFrom('payments')
+    .select(({ fn }) => fn.max<number | null>('sequence').as('last'))
+    .where((eb) => eb.and({ companyId, sellerCode }))
+    .executeTakeFirstOrThrow();
+  return last ?? 0;
+};
+
 export const collectionsForDownload = async (sql: Sql, scope: Scope): Promise<CollectionSections> => {
-  const { companyId, sellerCode, customerIds, today } = scope;
+  const { companyId, customerIds, today } = scope;
   const firstDay = addDays(today, -NOTICE_DAYS);
   const ofCustomers = isAnyOf(sql, 'customerId', customerIds);
 
-  const own = await sql
-    .selectFrom('payments')
-    .select(['id', 'state', 'shownWriteNumber'])
-    .where((eb) => eb.and({ companyId, sellerCode }))
-    .where('date', '>=', firstDay)
-    .execute();
   const promises = await sql
     .selectFrom('promises')
     .select(['id', 'customerId', 'sellerCode', 'date', 'createdAt', 'dueOn', 'amountCents', 'paidCents'])
     .where((eb) => eb.and({ companyId, withdrawn: 0 }))
     .where('dueOn', '>=', firstDay)
     .where(ofCustomers)
+    .orderBy('dueOn')
+    .orderBy('id')
     .execute();
   const disputes = await sql
     .selectFrom('disputes')
@@ -64,12 +109,11 @@ export const collectionsForDownload = async (sql: Sql, scope: Scope): Promise<Co
     .where(ofCustomers)
     .execute();
 
+  disputes.sort((a, b) => compareKeys(a.createdAt + a.id, b.createdAt + b.id));
+
   return {
     collected: await collectedFrom(sql, companyId, customerIds),
-    closedPayments: own.flatMap(({ id: paymentId, state, shownWriteNumber }) => {
-      if (state !== 'collected') return { paymentId, state };
-      return shownWriteNumber === null ? [] : { paymentId, state: 'posted' as const };
-    }),
+    payments: await ownPayments(sql, scope),
     promises: promises.map(({ amountCents, paidCents, ...promise }) => ({
       ...promise,
       amount: fromCents(amountCents),

@@ -1,4 +1,4 @@
-import { type Allocation, fromCents, groupBy, type TrackedPayment } from '@sfr/domain';
+import { type Allocation, fromCents, groupBy, LIVE_PAYMENT_STATES, type TrackedPayment } from '@sfr/domain';
 import type { Coded } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
@@ -9,6 +9,7 @@ export type PaymentRow = Tables['payments'];
 
 export interface LoadedPayment extends TrackedPayment {
   row: PaymentRow;
+  isLive: boolean;
   allocations: (Allocation & { line: number; shownAt: number | null })[];
 }
 
@@ -44,6 +45,7 @@ export const withAllocations = async (
 
   return rows.map((row) => ({
     row,
+    isLive: LIVE_PAYMENT_STATES.some((state) => state === row.state),
     number: row.number,
     reference: row.reference,
     date: row.date,

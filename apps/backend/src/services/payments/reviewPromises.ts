@@ -56,7 +56,7 @@ export const reviewPromises = async (
     const fell = sumOf(falls, ({ previousBalance, balance }) => subtractAmounts(previousBalance, balance));
     const collected = collectedTowards(
       promise,
-      payments.map(({ row, amount }) => ({ ...row, amount })),
+      payments.flatMap(({ row, amount, isLive }) => (isLive ? { ...row, amount } : [])),
     );
 
     const paidCents = toCents(paidTowards(collected, { fell, explained }));

@@ -37,6 +37,12 @@ const saveShown = async (
     .execute();
 };
 
+/** A voided or bounced payment keeps the falls that showed it, and claims no more. */
+const asTracked = (payment: LoadedPayment): LoadedPayment =>
+  payment.isLive
+    ? payment
+    : { ...payment, shownAt: 0, allocations: payment.allocations.filter(({ shownAt }) => shownAt !== null) };
+
 /** Marks what the books show of these customers' payments. */
 export const settlePaymentsOf = async (
   sql: Sql,
@@ -52,8 +58,8 @@ export const settlePaymentsOf = async (
       falls: fallsOf.get(customerId) ?? [],
       credits: books.creditsOf.get(customerId) ?? [],
     };
-    for (const [index, after] of showPayments(payments, account).entries()) {
-      await saveShown(sql, write, payments[index] ?? after, after);
+    for (const [index, after] of showPayments(payments.map(asTracked), account).entries()) {
+      if (after.isLive) await saveShown(sql, write, payments[index] ?? after, after);
     }
   }
 };

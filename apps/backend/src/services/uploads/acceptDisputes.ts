@@ -4,7 +4,7 @@ import { amountProblem, disputeProblem, toCents } from '@sfr/domain';
 import { defineIntake } from './defineIntake';
 import { findCustomers } from './findCustomers';
 import { ACCEPTED, rejected, type Verdict } from './verdicts';
-import { arrivalColumns } from './visitRecords';
+import { arrivalColumns, markVisitMade } from './visitRecords';
 
 /** The invoice is not looked for: it may have left the books since, and the office should hear of it all the same. */
 export const acceptDisputes = defineIntake({
@@ -33,11 +33,12 @@ export const acceptDisputes = defineIntake({
       const problem = disputeProblem(dispute) ?? amountProblem(dispute.balance);
       if (problem) return rejected(problem);
 
+      const columns = arrivalColumns(arrival, dispute, customer.id);
       const { invoiceId, number: invoiceNumber, dueDate, balance, cause, note } = dispute;
       await sql
         .insertInto('disputes')
         .values({
-          ...arrivalColumns(arrival, dispute, customer.id),
+          ...columns,
           invoiceId,
           invoiceNumber,
           dueDate,
@@ -46,6 +47,7 @@ export const acceptDisputes = defineIntake({
           note,
         })
         .execute();
+      await markVisitMade(arrival, columns);
       return ACCEPTED;
     };
     return { keyOf: ({ id }) => id, take };

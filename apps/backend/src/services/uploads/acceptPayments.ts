@@ -1,6 +1,7 @@
 import type { PaymentUpload } from '@sfr/contract';
 import {
   amountProblem,
+  daysBetween,
   fitToInvoices,
   groupBy,
   invoicesBefore,
@@ -29,7 +30,10 @@ import { currentPortfolio, selectInvoices } from '../receivables';
 import { type Arrival, defineIntake, type VerdictOn } from './defineIntake';
 import { findCustomers } from './findCustomers';
 import { ACCEPTED, rejected } from './verdicts';
-import { arrivalColumns, booksWriteNumberAt } from './visitRecords';
+import { arrivalColumns, booksWriteNumberAt, markVisitMade } from './visitRecords';
+
+/** An older date more likely comes from a wrong clock, which must not let earlier falls pass for this payment. */
+const TRUSTED_AGE_DAYS = 14;
 
 const accepted = (flags: Coded[]): VerdictOn<'payments'> => {
   if (flags.length === 0) return ACCEPTED;
@@ -103,7 +107,8 @@ export const acceptPayments = defineIntake({
 
     const takeNew = async (payment: PaymentUpload, customer: Tables['customers']) => {
       const columns = arrivalColumns(arrival, payment, customer.id);
-      const takenAfter = await booksWriteNumberAt(arrival, columns.createdAt);
+      const isStale = daysBetween(payment.date, today) > TRUSTED_AGE_DAYS;
+      const takenAfter = isStale ? books.at : await booksWriteNumberAt(arrival, columns.createdAt);
       const falls = books.fallsOf.get(customer.id)?.filter(({ at }) => at > takenAfter) ?? [];
       const invoices = invoicesBefore(books.invoicesOf.get(customer.id) ?? [], falls);
       const { allocations, flags } = fitToInvoices(payment, invoices);
@@ -111,6 +116,7 @@ export const acceptPayments = defineIntake({
       const held = restoredAt !== null && (payment.resent === true || columns.createdAt < restoredAt);
       if (held) flags.push({ code: 'payment_after_restore' });
       if (payment.date > today) flags.push({ code: 'payment_dated_ahead', params: { date: payment.date, today } });
+      if (isStale) flags.push({ code: 'payment_dated_long_ago', params: { date: payment.date } });
       if (!isSellers(customer.id)) flags.push({ code: 'payment_for_anothers_customer' });
       if (!company.collecting) flags.push({ code: 'payment_while_off' });
 
@@ -118,7 +124,9 @@ export const acceptPayments = defineIntake({
         payment.voidReason === null
           ? (await loadPaymentsOf(sql, companyId, [customer.id], today)).get(customer.id)
           : [];
-      const others = (earlier ?? []).map((other) => ({ ...other, sellerCode: other.row.sellerCode }));
+      const others = (earlier ?? []).flatMap((other) =>
+        other.isLive ? { ...other, sellerCode: other.row.sellerCode } : [],
+      );
       for (const { other, number } of overlapsOf({ sellerCode, takenAfter, allocations }, others, invoices)) {
         flags.push({
           code: 'payment_collected_twice',
@@ -162,6 +170,7 @@ export const acceptPayments = defineIntake({
         amountCents: toCents(amount),
       }));
       await insertRows(sql, 'allocations', parts);
+      await markVisitMade(arrival, columns);
       return accepted(flags);
     };
 

@@ -7,7 +7,7 @@ import { reviewPromises } from '../payments';
 import { defineIntake } from './defineIntake';
 import { findCustomers } from './findCustomers';
 import { ACCEPTED, rejected, type Verdict } from './verdicts';
-import { arrivalColumns, booksWriteNumberAt } from './visitRecords';
+import { arrivalColumns, booksWriteNumberAt, markVisitMade } from './visitRecords';
 
 /** A promise never changes, and once withdrawn stays so, in whatever order its copies arrive. */
 export const acceptPromises = defineIntake({
@@ -57,6 +57,7 @@ export const acceptPromises = defineIntake({
           booksWriteNumber: await booksWriteNumberAt(arrival, columns.createdAt),
         })
         .execute();
+      await markVisitMade(arrival, columns);
       return ACCEPTED;
     };
 

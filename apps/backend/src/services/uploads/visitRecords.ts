@@ -1,5 +1,7 @@
 import type { Day, Instant } from '@sfr/domain';
 
+import { blankRow, saveVisitRows } from '../visits/visitRows';
+
 import type { Arrival } from './defineIntake';
 
 interface MadeAtVisit {
@@ -40,3 +42,14 @@ export const booksWriteNumberAt = async ({ sql, scope }: Arrival, moment: Instan
     .executeTakeFirst();
   return last?.writeNumber ?? 0;
 };
+
+/** Notes on the day's visit that the seller was there. */
+export const markVisitMade = (
+  { sql }: Arrival,
+  { companyId, sellerCode, date, customerId, createdAt, writeNumber }: ReturnType<typeof arrivalColumns>,
+) =>
+  saveVisitRows(
+    sql,
+    [{ ...blankRow(companyId, { sellerCode, date, customerId }), collectedAt: createdAt, writeNumber }],
+    ['collectedAt'],
+  );

@@ -62,7 +62,7 @@ export const loadVisits = async (
     .selectAll()
     .where((eb) => eb.and({ companyId, sellerCode, customerId }))
     .where((eb) => eb.between('date', from, to))
-    .where((eb) => eb('dropped', '=', 0).or('reasonCode', 'is not', null))
+    .where((eb) => eb('dropped', '=', 0).or('reasonCode', 'is not', null).or('collectedAt', 'is not', null))
     .execute();
   const ordered = await orderedVisits(sql, companyId)
     .where((eb) => eb.and({ sellerCode, customerId }))

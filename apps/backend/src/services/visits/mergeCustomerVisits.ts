@@ -18,6 +18,7 @@ const mergeRows = (absorbed: VisitRow, kept: VisitRow = absorbed): VisitRow => {
     routeName,
     sequence,
     dropped,
+    collectedAt: kept.collectedAt ?? absorbed.collectedAt,
   };
 };
 
@@ -39,5 +40,5 @@ export const mergeCustomerVisits = async (sql: Sql, { companyId, fromId, intoId,
   const merged = absorbed
     .map((row) => ({ ...row, customerId: intoId }))
     .map((row) => ({ ...mergeRows(row, keptById.get(idOf(row))), writeNumber }));
-  await saveVisitRows(sql, merged, [...PLAN_COLUMNS, ...OUTCOME_COLUMNS]);
+  await saveVisitRows(sql, merged, [...PLAN_COLUMNS, ...OUTCOME_COLUMNS, 'collectedAt']);
 };

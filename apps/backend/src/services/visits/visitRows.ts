@@ -58,6 +58,7 @@ export const blankRow = (companyId: string, { sellerCode, date, customerId }: Vi
   sequence: 0,
   dropped: 0,
   ...NO_OUTCOME,
+  collectedAt: null,
   writeNumber: 0,
 });
 
@@ -76,7 +77,7 @@ export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
     date: row.date,
     sequence: row.sequence,
     status,
-    made: isMade({ status, countsAsVisited }),
+    made: isMade({ status, countsAsVisited, collectedAt: row.collectedAt }),
     nonSaleReasonId: row.reasonCode,
     reasonLabel: row.reasonLabel,
     countsAsVisited,
@@ -87,6 +88,7 @@ export const toOfficeVisit = (row: VisitRow): OfficeVisit => {
     lng: row.lng,
     distance: row.distance,
     followUpOn: row.followUpOn,
+    collectedAt: row.collectedAt,
   };
 };
 

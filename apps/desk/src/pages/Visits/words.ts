@@ -113,6 +113,7 @@ export const analysisWords = defineWords({
 export const resultWords = defineWords({
   ordered: { en: 'Ordered', es: 'Con pedido' },
   no_sale: { en: 'No sale', es: 'No venta' },
+  collected: { en: 'Collection call', es: 'Visita de cobro' },
   missed: { en: 'Missed', es: 'No hecha' },
   not_synced: { en: 'Not synced', es: 'Sin sincronizar' },
 });

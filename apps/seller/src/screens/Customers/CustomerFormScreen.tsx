@@ -10,12 +10,11 @@ import {
 import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 
-import { Button, Column, Notice, ProblemNotice, Screen, useSnackbar } from '../../components';
+import { Button, Column, Notice, ProblemNotice, Screen, useSnackbar, LeaveGuard } from '../../components';
 import { useAppDispatch, useAppNavigation, useAppSelector, useAppStore, useT, useTask } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
 import { CustomerFields } from './components/CustomerFields';
-import { LeaveGuard } from './components/LeaveGuard';
 import { RefusedChange } from './components/RefusedChange';
 import { useCustomerDraft } from './useCustomerDraft';
 import { customerWords } from './words';

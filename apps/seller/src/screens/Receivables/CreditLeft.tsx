@@ -16,18 +16,20 @@ export const CreditLeft = ({ customerId, orderId }: { customerId: string; orderI
   const formats = useFormats();
   const freshness = useFreshness();
   const standing = useAppSelector((state) => selectCreditStanding(state, customerId, orderId));
-  const left = creditLeftOf(
-    standing,
-    useAppSelector((state) => selectOrder(state, orderId)?.total),
-  );
+  const total = useAppSelector((state) => selectOrder(state, orderId)?.total ?? 0);
+  const left = creditLeftOf(standing, total);
   if (left === null) return null;
 
-  const { label, value, tone } = creditLeftLook(left, t, formats);
+  const isCashSale = standing.creditLimit === 0 && left < 0 && Math.abs(left) <= total;
+  const { label, value, tone } = {
+    ...creditLeftLook(left, t, formats),
+    ...(isCashSale && { label: t(receivableWords.cashSale), tone: 'text' as const }),
+  };
   return (
     <View testID="credit-left">
       <Row spread accessible role="group" aria-label={`${label}: ${value}`}>
         <Text variant="detail" tone={tone} style={styles.label}>
-          {t(left < 0 ? receivableWords.overLimitWithOrder : receivableWords.creditLeftWithOrder)}
+          {isCashSale ? label : t(left < 0 ? receivableWords.overLimitWithOrder : receivableWords.creditLeftWithOrder)}
         </Text>
         <Text variant="label" tone={tone}>
           {value}

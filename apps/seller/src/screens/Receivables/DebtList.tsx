@@ -1,5 +1,5 @@
 import { DEBT_FILTERS, type DebtFilter, type DebtSort } from '@sfr/domain';
-import { selectDebtCounts, selectDebtList, selectDebtTotals } from '@sfr/offline';
+import { selectDebtCounts, selectDebtList, selectDebtsCollected, selectDebtTotals } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { SPACE, useColors } from '../../theme';
 
 import { AgeingBar } from './components/AgeingBar';
 import { AgeingLegend } from './components/AgeingLegend';
+import { CollectedLine } from './components/CollectedLine';
 import { DataAge, StaleNotice } from './components/DataAge';
 import { DebtFigures } from './components/DebtFigures';
 import { DebtorRow } from './components/DebtorRow';
@@ -32,6 +33,7 @@ export const DebtList = ({ query }: { query: string }) => {
   const debtors = useAppSelector((state) => selectDebtList(state, view));
   const counts = useAppSelector((state) => selectDebtCounts(state, view));
   const totals = useAppSelector((state) => selectDebtTotals(state, view));
+  const collected = useAppSelector((state) => selectDebtsCollected(state, view));
   const freshness = useFreshness();
   const refresh = useRefreshDebts();
   if (!freshness) return <NoPortfolio />;
@@ -78,6 +80,7 @@ export const DebtList = ({ query }: { query: string }) => {
       <Footer>
         <Column gap="xs" testID="debt-totals">
           <DebtFigures ageing={totals} />
+          <CollectedLine amount={collected} />
           {!isSearching && <AgeingBar ageing={totals} />}
           {!isSearching && <AgeingLegend ageing={totals} />}
           <DataAge freshness={freshness} />

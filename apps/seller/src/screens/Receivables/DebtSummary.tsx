@@ -1,5 +1,5 @@
 import { type Standing, standingOf } from '@sfr/domain';
-import { selectCustomerDebt } from '@sfr/offline';
+import { selectCollectedAmount, selectCustomerDebt } from '@sfr/offline';
 
 import { Card, Column, Icon, Notice, Row } from '../../components';
 import { useAppNavigation, useAppSelector, useToday, useT } from '../../hooks';
@@ -7,6 +7,7 @@ import type { Tone } from '../../theme';
 
 import { AgeingBar } from './components/AgeingBar';
 import { AgeingLegend } from './components/AgeingLegend';
+import { CollectedLine } from './components/CollectedLine';
 import { DataAge, StaleNotice } from './components/DataAge';
 import { DebtAges } from './components/DebtAges';
 import { DebtFigures } from './components/DebtFigures';
@@ -27,6 +28,7 @@ export const DebtSummary = ({ customerId }: { customerId: string }) => {
   const navigation = useAppNavigation();
   const today = useToday();
   const debt = useAppSelector((state) => selectCustomerDebt(state, customerId, today));
+  const collected = useAppSelector((state) => selectCollectedAmount(state, customerId));
   const freshness = useFreshness();
   const { onPress: refresh } = useRefreshDebts();
 
@@ -51,6 +53,7 @@ export const DebtSummary = ({ customerId }: { customerId: string }) => {
       >
         <Column gap="sm">
           <DebtFigures ageing={debt} />
+          <CollectedLine amount={collected} />
           {debt.total > 0 && (
             <Column gap="xs">
               <AgeingBar ageing={debt} />

@@ -129,6 +129,15 @@ export const receivableWords = defineWords({
   seenOn: { en: 'Seen {day, date, day}', es: 'Visto el {day, date, day}' },
   noLongerListed: { en: 'No longer listed', es: 'Ya no figura' },
   fell: { en: 'Reduced', es: 'Reducida' },
+  collectedNote: {
+    en: '{amount, number, money} collected, not yet in the books',
+    es: '{amount, number, money} recaudado, aún sin contabilizar',
+  },
+  disputed: { en: 'In dispute', es: 'En reclamo' },
+  disputeAnswered: { en: 'Dispute answered', es: 'Reclamo respondido' },
+  collect: { en: 'Collect', es: 'Cobrar' },
+  dispute: { en: 'Dispute', es: 'Reclamar' },
+  cashSale: { en: 'Cash sale, to pay on delivery', es: 'De contado, contra entrega' },
 });
 
 export const staleAdviceWords = defineWords({

@@ -1,5 +1,5 @@
 import { positionOf, shopNameOf } from '@sfr/domain';
-import { selectHasMasterData, selectRouteDay, selectUnsentOrders } from '@sfr/offline';
+import { selectHasMasterData, selectOwnPayments, selectRouteDay, selectUnsentOrders } from '@sfr/offline';
 import { useMemo, useState } from 'react';
 
 import { NoMasterData, Screen } from '../../components';
@@ -22,6 +22,7 @@ export const RouteScreen = () => {
   const day = useAppSelector((state) => selectRouteDay(state, today));
   const hasMasterData = useAppSelector(selectHasMasterData);
   const unsentOrders = useAppSelector((state) => selectUnsentOrders(state).length);
+  const hasPayments = useAppSelector((state) => selectOwnPayments(state).length > 0);
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [wantsMap, setWantsMap] = useState(false);
   useUndoStaysHere();
@@ -57,6 +58,11 @@ export const RouteScreen = () => {
           icon: showsMap ? 'format-list-numbered' : 'map-outline',
           label: t(showsMap ? routeWords.showList : routeWords.showMap),
           onPress: () => setWantsMap(!showsMap),
+        },
+        hasPayments && {
+          icon: 'cash-multiple',
+          label: t(routeWords.handover),
+          onPress: () => navigation.navigate('Handover'),
         },
         {
           icon: 'clipboard-text-outline',

@@ -30,13 +30,15 @@ export const routeItems = (day: RouteDay, filter: StatusFilter): RouteItem[] => 
 
   return [
     ...rowsOf(day.planned, true),
+    ...section(routeWords.promises, day.promises),
     ...section(routeWords.followUps, day.followUps),
     ...section(routeWords.offRoute, day.offRoute),
   ];
 };
 
-export const allStopsOf = ({ planned, followUps, offRoute }: RouteDay): RouteStop[] => [
+export const allStopsOf = ({ planned, promises, followUps, offRoute }: RouteDay): RouteStop[] => [
   ...planned,
+  ...promises,
   ...followUps,
   ...offRoute,
 ];

@@ -27,6 +27,8 @@ export const routeWords = defineWords({
     es: 'No hay ruta para hoy: sincronice o elija un cliente',
   },
   pickCustomer: { en: 'Pick a customer', es: 'Elegir un cliente' },
+  promises: { en: 'Promises to pay', es: 'Promesas de pago' },
+  handover: { en: 'Cash to hand over', es: 'Dinero por entregar' },
 });
 
 export const noStopWords = defineWords({

@@ -4,6 +4,7 @@ import { Button, Column, EmptyState, Row, Screen, Text } from '../../components'
 import { useAppNavigation, useAppSelector, useToday, useT } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 import { useUndoStaysHere } from '../NoSale';
+import { VisitCollecting, VisitPayments } from '../Payments';
 import { DebtSummary } from '../Receivables';
 
 import { CustomerCard } from './components/CustomerCard';
@@ -72,9 +73,11 @@ export const VisitScreen = ({ route: { params } }: ScreenProps<'Visit'>) => {
         <OfficeAnswers customerId={customerId} today={today} />
         <LastOutcomes customerId={customerId} today={today} />
         <DebtSummary customerId={customerId} />
+        <VisitCollecting customerId={customerId} />
         <CustomerLinks customerId={customerId} />
       </Column>
       <VisitOrders customerId={customerId} today={today} />
+      <VisitPayments customerId={customerId} />
     </Screen>
   );
 };

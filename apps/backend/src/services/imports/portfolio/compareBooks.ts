@@ -24,7 +24,9 @@ interface Compared {
   currentDocuments: Document[];
 }
 
-const listedOf = (document: Document): BillingRow & Pick<Document, 'kind'> => ({
+type Row = BillingRow & Pick<Document, 'kind'>;
+
+const listedOf = (document: Document): Row => ({
   customerId: document.customerId,
   number: document.number,
   kind: document.kind,
@@ -37,11 +39,17 @@ const listedOf = (document: Document): BillingRow & Pick<Document, 'kind'> => ({
 });
 
 /** Each customer's credits. Where accounting keeps one running line of money on account, what it grew by is new. */
-const creditsIn = (rows: BillingRow[], { added, changed }: Pairing<BillingRow>) => {
+const creditsIn = (rows: Row[], { added, changed }: Pairing<Row>, known: ReadonlySet<string>) => {
   const appeared = new Set(added);
-  const credits = rows.flatMap((row) =>
-    row.balance < 0 ? { ...row, amount: 0 - row.balance, isNew: appeared.has(row) } : [],
-  );
+  // An overpaid invoice is dated when it was issued, not when the money came.
+  const credits = rows
+    .filter(({ balance }) => balance < 0)
+    .map((row) => ({
+      ...row,
+      issueDate: known.has(row.customerId + row.number) ? null : row.issueDate,
+      amount: 0 - row.balance,
+      isNew: appeared.has(row),
+    }));
   for (const { before, after } of changed) {
     const growth = subtractAmounts(
       sumOf(before, ({ balance }) => balance),
@@ -65,7 +73,7 @@ export const compareBooks = ({ asOf, documents, setAside, current, currentDocume
   const isLater = current !== undefined && asOf >= current.asOf;
   return {
     invoices: rows.filter(({ kind }) => kind === 'invoice'),
-    creditsOf: creditsIn(rows, pairing),
+    creditsOf: creditsIn(rows, pairing, known),
     reductions: isLater ? reductionsIn(pairing, asOf, setAside.map(listedOf)) : [],
   };
 };

@@ -9,6 +9,7 @@ import { analysisWords, resultWords } from '../words';
 const RESULT_COLORS: Record<VisitResult, ChipProps['color']> = {
   ordered: 'success',
   no_sale: 'warning',
+  collected: 'info',
   missed: 'error',
   not_synced: 'default',
 };

@@ -12,7 +12,7 @@ export const CreditWorking = ({ customerId }: { customerId: string }) => {
   const t = useT();
   const formats = useFormats();
   const standing = useAppSelector((state) => selectCreditStanding(state, customerId));
-  const { creditLimit, totalDue, unseenOrders } = standing;
+  const { creditLimit, totalDue, unseenOrders, collected = 0 } = standing;
   const left = creditLeftOf(standing);
   if (left === null && unseenOrders === 0) return null;
 
@@ -25,6 +25,7 @@ export const CreditWorking = ({ customerId }: { customerId: string }) => {
           value={creditLimit === null ? t(receivableWords.noLimit) : formats.money(creditLimit)}
         />
         <Fact label={t(debtWords.accountBalance)} value={formats.money(totalDue)} />
+        {collected > 0 && <Fact label={t(debtWords.collected)} value={formats.money(0 - collected)} />}
         <Fact label={t(receivableWords.unseenOrders)} value={formats.money(unseenOrders)} />
         {result && <Fact total {...result} />}
       </Card>

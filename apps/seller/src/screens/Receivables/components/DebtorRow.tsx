@@ -10,6 +10,7 @@ import { overdueText, totalLook } from '../looks';
 import { receivableWords } from '../words';
 
 import { AgeingBar } from './AgeingBar';
+import { CollectedLine } from './CollectedLine';
 
 const MARKS: Record<Standing, MarkLook> = {
   overdue: { icon: 'exclamation-thick', tone: 'danger' },
@@ -21,7 +22,13 @@ const MARKS: Record<Standing, MarkLook> = {
 /** Shorter queries are in too many numbers to mean one. */
 const LEAST_NUMBER_LENGTH = 3;
 
-const DebtorRowView = ({ debtor: { customer, debt, creditLeft }, query }: { debtor: Debtor; query: string }) => {
+const DebtorRowView = ({
+  debtor: { customer, debt, collected, creditLeft },
+  query,
+}: {
+  debtor: Debtor;
+  query: string;
+}) => {
   const t = useT();
   const navigation = useAppNavigation();
   const colors = useColors();
@@ -62,6 +69,7 @@ const DebtorRowView = ({ debtor: { customer, debt, creditLeft }, query }: { debt
           {standing === 'inCredit' && <Badge tone="success" label={total.label} />}
           {creditLeft !== null && creditLeft < 0 && <Badge tone="warning" label={receivableWords.overLimitBadge} />}
         </Row>
+        <CollectedLine amount={collected} />
         {standing === 'overdue' && (
           <View style={styles.lateness}>
             <Text variant="detail" tone="danger">

@@ -1,10 +1,12 @@
 import { type AgedDocument, isCredit } from '@sfr/domain';
 import { documentKindWords, type Translator } from '@sfr/messages';
+import type { Collecting } from '@sfr/offline';
 
-import { Badge, Text } from '../../../components';
+import { Badge, Row, Text } from '../../../components';
 import { useFormats, useT } from '../../../hooks';
 import { receivableWords } from '../words';
 
+import { CollectedLine } from './CollectedLine';
 import { LedgerRow } from './LedgerRow';
 import { Swatch } from './Swatch';
 
@@ -35,7 +37,14 @@ const Lateness = ({ document: { daysOverdue, dueInDays, band } }: { document: Ag
   return band === 'notDue' ? <Text variant="detail">{t({ code: 'band_not_due' })}</Text> : null;
 };
 
-export const DocumentRow = ({ document }: { document: AgedDocument }) => {
+interface Props {
+  document: AgedDocument;
+  collecting: Collecting;
+  onPress?: () => void;
+}
+
+export const DocumentRow = ({ document, collecting, onPress }: Props) => {
+  const dispute = collecting.disputeOn.get(document.id);
   const t = useT();
   const formats = useFormats();
   const undated = t(isCredit(document) ? receivableWords.inFavour : receivableWords.noDueDate);
@@ -50,6 +59,18 @@ export const DocumentRow = ({ document }: { document: AgedDocument }) => {
       when={document.dueDate === null ? undated : t(receivableWords.dueOn, { day: document.dueDate })}
       status={<Lateness document={document} />}
       story={storyOf(document, t)}
-    />
+      onPress={onPress}
+    >
+      <CollectedLine amount={collecting.collectedOn.get(document.id) ?? 0} />
+      {dispute && (
+        <Row>
+          {dispute.answer === null ? (
+            <Badge tone="warning" icon="comment-question-outline" label={receivableWords.disputed} />
+          ) : (
+            <Badge tone="info" icon="comment-check-outline" label={receivableWords.disputeAnswered} />
+          )}
+        </Row>
+      )}
+    </LedgerRow>
   );
 };

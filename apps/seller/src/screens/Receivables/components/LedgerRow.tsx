@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '../../../components';
+import { Row, Text, Touchable } from '../../../components';
 import { useT } from '../../../hooks';
 import { SPACE, type Tone, useColors } from '../../../theme';
 import { receivableWords } from '../words';
@@ -15,16 +15,32 @@ interface Props {
   when: string;
   status: ReactNode;
   story: string;
+  /** Further lines. */
+  children?: ReactNode;
+  onPress?: () => void;
   testID: string;
 }
 
 /** One document on three lines: its number and amount, when it is due and how that stands, and the rest in words. */
-export const LedgerRow = ({ lead, number, amount, amountTone, when, status, story, testID }: Props) => {
+export const LedgerRow = ({
+  lead,
+  number,
+  amount,
+  amountTone,
+  when,
+  status,
+  story,
+  children,
+  onPress,
+  testID,
+}: Props) => {
   const t = useT();
   const colors = useColors();
 
-  return (
-    <View accessible testID={testID} style={[styles.row, { borderBottomColor: colors.line }]}>
+  const frame = { testID, style: [styles.row, { borderBottomColor: colors.line }] };
+
+  const content = (
+    <>
       <Row>
         {lead}
         <Text variant="name" numberOfLines={2} style={styles.number}>
@@ -42,7 +58,18 @@ export const LedgerRow = ({ lead, number, amount, amountTone, when, status, stor
           {status}
         </Row>
         <Text variant="caption">{story}</Text>
+        {children}
       </View>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} {...frame}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible {...frame}>
+      {content}
     </View>
   );
 };

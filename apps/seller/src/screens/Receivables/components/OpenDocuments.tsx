@@ -10,10 +10,12 @@ import { debtSortWords, receivableWords } from '../words';
 
 import { AgeingBar } from './AgeingBar';
 import { BandPicker } from './BandPicker';
+import { CollectedLine } from './CollectedLine';
 import { CreditWorking } from './CreditWorking';
 import { DataAge, StaleNotice } from './DataAge';
 import { DebtFigures } from './DebtFigures';
 import { DocumentRow } from './DocumentRow';
+import { InvoiceDialog } from './InvoiceDialog';
 import { SortChoice } from './SortChoice';
 
 const SORTS: readonly DocumentSort[] = ['due', 'newest', 'balance'];
@@ -26,7 +28,8 @@ interface Props {
 }
 
 export const OpenDocuments = ({ statement, found, query }: Props) => {
-  const { customer, debt, freshness } = statement;
+  const { company, customer, debt, freshness, collecting } = statement;
+  const [chosen, setChosen] = useState<AgedDocument | null>(null);
   const t = useT();
   const colors = useColors();
   const [chosenBand, setBand] = useState<Band | null>(null);
@@ -45,6 +48,7 @@ export const OpenDocuments = ({ statement, found, query }: Props) => {
       <Column padded gap="sm" style={{ backgroundColor: colors.surface }}>
         <StaleNotice freshness={freshness} />
         <DebtFigures ageing={debt} />
+        <CollectedLine amount={collecting.collected} />
         <AgeingBar ageing={debt} chosen={band} />
         {found.length > 0 && <BandPicker ageing={debt} chosen={band} onChoose={setBand} />}
         <DataAge freshness={freshness} />
@@ -80,23 +84,35 @@ export const OpenDocuments = ({ statement, found, query }: Props) => {
   };
 
   return (
-    <List
-      items={shown}
-      keyOf={(document) => document.id}
-      renderItem={(document) => <DocumentRow document={document} />}
-      header={
-        isSearching ? (
-          <Column padded>
-            <DataAge freshness={freshness} flagStale />
-          </Column>
-        ) : (
-          overview
-        )
-      }
-      footer={isSearching ? null : <CreditWorking customerId={customer.id} />}
-      empty={empty()}
-      resetKey={query}
-    />
+    <>
+      <List
+        extraData={collecting}
+        items={shown}
+        keyOf={(document) => document.id}
+        renderItem={(document) => (
+          <DocumentRow
+            document={document}
+            collecting={collecting}
+            onPress={company.collecting && document.balance > 0 ? () => setChosen(document) : undefined}
+          />
+        )}
+        header={
+          isSearching ? (
+            <Column padded>
+              <DataAge freshness={freshness} flagStale />
+            </Column>
+          ) : (
+            overview
+          )
+        }
+        footer={isSearching ? null : <CreditWorking customerId={customer.id} />}
+        empty={empty()}
+        resetKey={query}
+      />
+      {chosen && found.includes(chosen) && (
+        <InvoiceDialog invoice={chosen} collecting={collecting} onDismiss={() => setChosen(null)} />
+      )}
+    </>
   );
 };
 

@@ -1,3 +1,4 @@
+import { isUntouched } from '@sfr/domain';
 import type { RouteDay } from '@sfr/offline';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,8 +11,8 @@ import { routeWords } from '../words';
 
 export const RouteProgress = ({ day: { routeName, planned, followUps } }: { day: RouteDay }) => {
   const t = useT();
-  const done = planned.filter(({ visit }) => visit.status !== 'pending').length;
-  const waiting = followUps.filter(({ visit }) => visit.status === 'pending').length;
+  const done = planned.filter(({ visit }) => !isUntouched(visit)).length;
+  const waiting = followUps.filter(({ visit }) => isUntouched(visit)).length;
   const customerIds = useMemo(() => planned.map(({ customer }) => customer.id), [planned]);
 
   return (

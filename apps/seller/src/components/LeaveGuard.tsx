@@ -1,12 +1,14 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Dialog } from '../../../components';
-import { useAppNavigation, useT } from '../../../hooks';
-import { customerWords } from '../words';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useT } from '../hooks/useLanguage';
+
+import { Dialog } from './Dialog';
+import { kitWords } from './words';
 
 /** Asks before any way out of the screen, the system's back button included, drops what was typed. */
-export const LeaveGuard = ({ hasChanges, onDiscard }: { hasChanges: boolean; onDiscard: () => void }) => {
+export const LeaveGuard = ({ hasChanges, onDiscard }: { hasChanges: boolean; onDiscard?: () => void }) => {
   const t = useT();
   const navigation = useAppNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
@@ -14,17 +16,17 @@ export const LeaveGuard = ({ hasChanges, onDiscard }: { hasChanges: boolean; onD
   if (!wayOut) return null;
 
   const discard = () => {
-    onDiscard();
+    onDiscard?.();
     setWayOut(null);
     navigation.dispatch(wayOut);
   };
 
   return (
     <Dialog
-      title={t(customerWords.discardTitle)}
-      message={t(customerWords.notSavedYet)}
-      confirm={{ label: t(customerWords.discard), tone: 'danger', onPress: discard }}
-      dismissLabel={t(customerWords.keepEditing)}
+      title={t(kitWords.discardTitle)}
+      message={t(kitWords.notSavedYet)}
+      confirm={{ label: t(kitWords.discard), tone: 'danger', onPress: discard }}
+      dismissLabel={t(kitWords.keepEditing)}
       onDismiss={() => setWayOut(null)}
     />
   );

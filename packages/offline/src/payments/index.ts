@@ -1,0 +1,3 @@
+export * from './selectCollecting';
+export * from './selectors';
+export * from './thunks';

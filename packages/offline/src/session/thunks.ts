@@ -1,5 +1,5 @@
 import type { PasswordRequest } from '@sfr/contract';
-import { LIMITS } from '@sfr/domain';
+import { type Company, LIMITS } from '@sfr/domain';
 
 import { problemOf, Refusal } from '../problems';
 import type { StoreContext } from '../runtime';
@@ -51,31 +51,37 @@ export const start = sessionThunk((context) =>
   }),
 );
 
-/** A sync that is running stops. What it has not sent stays with its own company. */
-export const chooseCompany = sessionThunk(async (context, companyId: string) => {
+const open = async (context: StoreContext, companyId: string) => {
   const account = signedInAccount(context);
   if (!account.companies.some(({ id }) => id === companyId)) throw new Refusal({ code: 'forbidden' });
   if (context.runtime.workspace?.companyId === companyId) return;
 
   await changeAccount(context, { activeCompanyId: companyId });
   await starting(context, () => openWorkspace(context, account, companyId));
-});
+};
 
-/** Asks whether the office has let the seller back in, and opens the company if so. */
+/** A sync that is running stops. What it has not sent stays with its own company. */
+export const chooseCompany = sessionThunk(open);
+
+/** Asks whether the office has let the seller back into any locked company, and opens this one if it is among them. */
 export const tryLockedCompany = sessionThunk(async (context, companyId: string) => {
   const { runtime } = context;
+  const { token } = runtime;
   const account = signedInAccount(context);
-  const company = account.lockedCompanies.find(({ id }) => id === companyId);
-  if (!company) return;
-  if (runtime.token === null) throw new Refusal({ code: 'session_expired' });
+  if (token === null) throw new Refusal({ code: 'session_expired' });
 
-  // Every server takes an upload of nothing, from a seller who has access.
-  await runtime.connect(account.serverAddress).forCompany({ token: runtime.token, companyId }).upload('orders', []);
-  await starting(context, async () => {
-    await followCompanies(context, account.id, (known) => [...known, company]);
-    await changeAccount(context, { activeCompanyId: companyId });
-    await openWorkspace(context, account, companyId);
-  });
+  const regained: Company[] = [];
+  for (const company of account.lockedCompanies) {
+    try {
+      // Every server takes an upload of nothing, from a seller who has access.
+      await runtime.connect(account.serverAddress).forCompany({ token, companyId: company.id }).upload('orders', []);
+      regained.push(company);
+    } catch (error) {
+      if (problemOf(error).code !== 'forbidden') throw error;
+    }
+  }
+  await followCompanies(context, account.id, (known) => [...known, ...regained]);
+  await open(context, companyId);
 });
 
 export const setPassword = sessionThunk(async (context, passwords: PasswordRequest) => {

@@ -15,7 +15,7 @@ export const signInWords = defineWords({
   changeServer: { en: 'Change server', es: 'Cambiar servidor' },
   accessCode: { en: 'Access code', es: 'Código de acceso' },
   accessCodeMissing: { en: 'Enter your access code', es: 'Escriba su código de acceso' },
-  secret: { en: 'Password or one-time code', es: 'Contraseña o código de un solo uso' },
+  secret: { en: 'Password or one-time code', es: 'Contraseña o código único' },
   secretMissing: { en: 'Enter your password or one-time code', es: 'Escriba su contraseña o su código de un solo uso' },
   signIn: { en: 'Sign in', es: 'Ingresar' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },

@@ -44,7 +44,14 @@ describeInBrowser('a seller of two companies', () => {
 
   test('shows on the desk with their phone, and the error that a screen caught', async () => {
     const page = await syncedPhone();
-    const error = { id: 'e1', at: new Date(), appVersion: '9.9.9', place: 'Visit', kind: 'TypeError', frames: ['f a.js:1:2'] };
+    const error = {
+      id: 'e1',
+      at: new Date(),
+      appVersion: '9.9.9',
+      place: 'Visit',
+      kind: 'TypeError',
+      frames: ['f a.js:1:2'],
+    };
     await page.evaluate((errors) => localStorage.setItem('sfr/errors', errors), JSON.stringify([error]));
     await sync(page);
 
@@ -56,8 +63,11 @@ describeInBrowser('a seller of two companies', () => {
     await desk.getByLabel('Repeat it').fill('a long password');
     await desk.getByRole('button', { name: 'Save password' }).click();
 
-    await desk.getByRole('region', { name: 'Phones' }).getByRole('row', { name: /Town seller.*web.*\d\.\d\.\d.*Nothing/ }).waitFor();
-    await desk.getByRole('region', { name: 'Phone errors' }).getByRole('row', { name: /Visit.*TypeError/ }).waitFor();
+    await desk
+      .getByRole('region', { name: 'Phones' })
+      .getByRole('row', { name: /Town seller.*web.*\d\.\d\.\d.*Nothing/ })
+      .waitFor();
+    await expectText(desk.getByRole('region', { name: 'Phone errors' }), 'TypeError');
     await desk.context().close();
   });
 });

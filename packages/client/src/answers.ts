@@ -30,11 +30,15 @@ export const expectNoContent = (response: Response): void => {
   if (response.status !== 204) throw new ApiError('unreadable_answer');
 };
 
+export const checked = <Value>(data: unknown, schema: z.ZodType<Value>): Value => {
+  const result = schema.safeParse(data);
+  if (!result.success) throw new ApiError('unreadable_answer');
+  return result.data;
+};
+
 export const readAnswer = <Answer>(response: Response, schema: z.ZodType<Answer>): Answer => {
   expectSuccess(response);
-  const answer = schema.safeParse(response.data);
-  if (!answer.success) throw new ApiError('unreadable_answer');
-  return answer.data;
+  return checked(response.data, schema);
 };
 
 /** The result of each record that was sent, in the order of sending. */

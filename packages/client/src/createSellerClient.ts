@@ -1,4 +1,5 @@
 import {
+  CHANGES_TYPE,
   checkInAnswerSchema,
   historyAnswerSchema,
   loginAnswerSchema,
@@ -7,11 +8,12 @@ import {
   portfolioAnswerSchema,
 } from '@sfr/contract';
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type * as z from 'zod';
 
 import { expectNoContent, expectSuccess, readAnswer, readResults } from './answers';
 import { ApiError } from './ApiError';
-import { readInSlices } from './readInSlices';
-import type { CompanyAccess, CompanyApi, SellerClient } from './types';
+import { Misfit, readDownload } from './readDownload';
+import type { CompanyAccess, CompanyApi, Downloaded, HeldLists, OnRowsRead, SellerClient } from './types';
 
 /** In milliseconds. axios would otherwise wait for ever. A download may take any time, but not be silent this long. */
 export const DEADLINES = { access: 15_000, upload: 60_000, download: 180_000 };
@@ -21,6 +23,12 @@ export interface ClientOptions {
   /** Another way to carry requests, such as a simulated network. */
   adapter?: AxiosAdapter;
 }
+
+/** axios would parse the answer in one go. */
+const AS_CHANGES: AxiosRequestConfig = {
+  headers: { Accept: `${CHANGES_TYPE}, application/json;q=0.9` },
+  transformResponse: [],
+};
 
 const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
 
@@ -40,12 +48,12 @@ export const createSellerClient = (
     const call = (path: string, request: AxiosRequestConfig) =>
       send({
         url: `/companies/${encodeURIComponent(companyId)}/${path}`,
-        headers: { ...bearer(token), 'X-Company-Id': companyId },
         signal,
         ...request,
+        headers: { ...bearer(token), 'X-Company-Id': companyId, ...request.headers },
       });
     // axios's own timeout covers the whole call on Android, where a slow download would never end.
-    const download = async (path: string, params = {}) => {
+    const fetchText = async (path: string, params: object) => {
       const request = new AbortController();
       const abort = () => request.abort();
       let silence = setTimeout(abort, deadlines.download);
@@ -56,7 +64,7 @@ export const createSellerClient = (
       signal?.addEventListener('abort', abort);
       if (signal?.aborted) abort();
       try {
-        return await call(path, { params, signal: request.signal, onDownloadProgress });
+        return await call(path, { ...AS_CHANGES, params, signal: request.signal, onDownloadProgress });
       } finally {
         // A last progress event can come after the answer.
         abort();
@@ -64,18 +72,28 @@ export const createSellerClient = (
         signal?.removeEventListener('abort', abort);
       }
     };
+    const download = <Answer extends object>(path: string, schema: z.ZodType<Answer> & Pick<z.ZodObject, 'shape'>) => {
+      const get = async (held: HeldLists = {}, onRowsRead?: OnRowsRead): Promise<Downloaded<Answer>> => {
+        const known = Object.entries(held).flatMap(([name, list]) =>
+          list && name in schema.shape ? [`${name}.${list.version}`] : [],
+        );
+        const response = await fetchText(path, known.length === 0 ? {} : { held: known.join(',') });
+        return readDownload(response, schema, held, onRowsRead).catch((error: unknown) => {
+          if (!(error instanceof Misfit)) throw error;
+          if (known.length === 0) throw new ApiError('unreadable_answer');
+          return get({}, onRowsRead);
+        });
+      };
+      return get;
+    };
     const upload = (path: string, data: object) => call(path, { method: 'post', data, timeout: deadlines.upload });
 
     return {
       checkIn: async (data) =>
         readAnswer(await call('check-in', { method: 'post', data, timeout: deadlines.access }), checkInAnswerSchema),
-      getMaster: async (versions = {}, onRowsRead) => {
-        const known = Object.entries(versions).map(([section, version]) => `${section}.${version}`);
-        const params = known.length === 0 ? {} : { known: known.join(',') };
-        return readInSlices(await download('master', params), masterAnswerSchema, onRowsRead);
-      },
-      getPortfolio: async (onRowsRead) => readInSlices(await download('portfolio'), portfolioAnswerSchema, onRowsRead),
-      getHistory: async (onRowsRead) => readInSlices(await download('history'), historyAnswerSchema, onRowsRead),
+      getMaster: download('master', masterAnswerSchema),
+      getPortfolio: download('portfolio', portfolioAnswerSchema),
+      getHistory: download('history', historyAnswerSchema),
       upload: async (name, records) => readResults(await upload(name, { [name]: records }), name, records),
       uploadPings: async (pings) => {
         readAnswer(await upload('locations', { pings }), pingsAnswerSchema);

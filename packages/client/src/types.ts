@@ -22,13 +22,20 @@ export interface CompanyAccess {
 /** Awaited between the slices in which a download is checked: the moment to show progress and let the screen draw. */
 export type OnRowsRead = (done: number, total: number) => Promise<void>;
 
+/** The lists that the caller has from earlier downloads, by their names on the wire, each as it was given. */
+export type HeldLists = Partial<Record<string, { version: string; rows: readonly unknown[] }>>;
+
+export type Downloaded<Answer> = Omit<Answer, 'versions'> & { versions: Record<string, string> };
+
+/** Gives the whole answer, of which only what differs from `held` had to travel. */
+type Download<Answer> = (held?: HeldLists, onRowsRead?: OnRowsRead) => Promise<Downloaded<Answer>>;
+
 /** Every call gives a checked answer or throws an `ApiError`. An upload's answer names every record that was sent. */
 export interface CompanyApi {
   checkIn: (phone: CheckIn) => Promise<CheckInAnswer>;
-  /** The server may leave out the sections whose versions are `known`. */
-  getMaster: (known?: MasterAnswer['versions'], onRowsRead?: OnRowsRead) => Promise<MasterAnswer>;
-  getPortfolio: (onRowsRead?: OnRowsRead) => Promise<PortfolioAnswer>;
-  getHistory: (onRowsRead?: OnRowsRead) => Promise<HistoryAnswer>;
+  getMaster: Download<MasterAnswer>;
+  getPortfolio: Download<PortfolioAnswer>;
+  getHistory: Download<HistoryAnswer>;
   upload: <Name extends UploadName>(name: Name, records: UploadOf<Name>[]) => Promise<UploadResultOf<Name>[]>;
   uploadPings: (pings: PingUpload[]) => Promise<void>;
   withdrawOrder: (orderId: string) => Promise<'withdrawn' | 'already_exported'>;

@@ -13,6 +13,7 @@ export * from './payments';
 export * from './plainCode';
 export * from './receivables';
 export * from './reports';
+export * from './rowChanges';
 export * from './search';
 export * from './text';
 export * from './tracking';

@@ -13,6 +13,9 @@ import { addSeller, endSellerSignIns } from '../services/sellers';
 
 // What a phone may count on from any server: the spec's six calls, through the phone's own client.
 
+const productsIn = ({ products, stock }) =>
+  products.map((product, index) => ({ ...product, stock: stock?.[index] ?? product.stock }));
+
 const sample = generateCompany({
   seed: 3,
   today: '2027-01-06',
@@ -53,7 +56,7 @@ describe.each([
     const session = await client.signIn(credentials);
     const api = client.forCompany({ token: session.token, companyId });
     const master = await api.getMaster();
-    const product = master.products!.find(({ stock, active }) => active && stock > 50)!;
+    const product = productsIn(master).find(({ stock, active }) => active && stock > 50)!;
     const order = (given: Partial<GivenOrder> = {}) =>
       orderOf({
         customerId: master.customers![0]!.id,
@@ -106,7 +109,7 @@ describe.each([
     ];
     expect(await api.upload('orders', [bad, good])).toMatchObject(expected);
     expect(await api.upload('orders', [bad, good])).toMatchObject(expected);
-    expect((await api.getMaster()).products!.find(({ id }) => id === product.id)!.stock).toBe(product.stock - 3);
+    expect(productsIn(await api.getMaster()).find(({ id }) => id === product.id)!.stock).toBe(product.stock - 3);
     expect(await api.upload('orders', [order({ id: bad.id })])).toMatchObject([{ status: 'accepted' }]);
   });
 

@@ -2,7 +2,7 @@ import Router, { type RouterContext } from '@koa/router';
 import { type UploadName, UPLOADS } from '@sfr/contract';
 
 import { authController } from '../controllers/seller/auth';
-import { downloadsController as downloads } from '../controllers/seller/downloads';
+import { type Download, downloadsController as downloads } from '../controllers/seller/downloads';
 import type { SellerCall } from '../controllers/seller/SellerCall';
 import { uploadsController as uploads } from '../controllers/seller/uploads';
 import { identifySeller } from '../middleware/identifySeller';
@@ -23,7 +23,7 @@ export const sellerRouter = (serving: Serving): Router => {
     ...(await identifySeller(backend, ctx, ctx.params.companyId ?? '')),
   });
 
-  const download = (controller: Controller<object>) => async (ctx: RouterContext) => {
+  const download = (controller: Controller<Download>) => async (ctx: RouterContext) => {
     const call = await callOf(ctx);
     await inLane(ctx, call.company.id, () => controller(call));
   };

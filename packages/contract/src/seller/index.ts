@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './changes';
 export * from './checkIn';
 export * from './downloads';
 export * from './entities';

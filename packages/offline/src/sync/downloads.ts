@@ -1,28 +1,34 @@
-import type { MasterAnswer } from '@sfr/contract';
+import { ApiError, type Downloaded } from '@sfr/client';
+import { type MasterAnswer, masterAnswerSchema, portfolioAnswerSchema } from '@sfr/contract';
 import type { Message } from '@sfr/messages';
 
 import { buildIndexes } from '../cached/loadCache';
 import { selectHasMasterData } from '../cached/selectors';
 import { cacheFilled } from '../cached/slice';
-import type { DownloadStamp, Sections, Stamps } from '../cached/types';
+import type { DownloadStamp, Stamps } from '../cached/types';
 import { subjectOfOrder } from '../orders/orderKind';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectOrder } from '../orders/selectors';
 import { selectCompany } from '../session/selectors';
-import type { SectionVersions } from '../storage/createCacheStorage';
 import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
 import { mergeVisits } from '../visits/lifecycle';
 import type { Workspace } from '../workspace/types';
 
 import { followEpoch } from './followEpoch';
-import { historySectionsOf, masterSectionsOf, portfolioDateOf, withPhoneIds, withRouteInvoices } from './readDownloads';
+import {
+  changedSections,
+  completed,
+  heldLists,
+  HISTORY_SHELVING,
+  portfolioDateOf,
+  type Shelving,
+  shelvingFor,
+  withPhoneIds,
+  withRouteInvoices,
+} from './readDownloads';
 import type { SyncRun } from './SyncRun';
 
-interface Download {
-  stamps: Partial<Stamps>;
-  sections: Partial<Sections>;
-  versions?: SectionVersions;
-}
+const REQUIRED_LISTS = ['customers', 'products', 'prices'] as const;
 
 const heldSections = (workspace: Workspace) => workspace.getState().cached.sections;
 
@@ -35,7 +41,7 @@ const showing =
   };
 
 /** Raises the counter before asking, so that whatever the seller does from here on counts as after this download. */
-const beginDownload = async (run: SyncRun) => {
+const beginDownload = async (run: SyncRun, shelving: Shelving, { whole = false } = {}) => {
   const { workspace } = run;
   const { downloadCounter } = await changeSyncNotes(workspace, (notes) => ({
     downloadCounter: notes.downloadCounter + 1,
@@ -44,10 +50,12 @@ const beginDownload = async (run: SyncRun) => {
   // Nothing is kept of a stored download that could not be read.
   const pointer = workspace.getState().cached.problem ? null : await workspace.cache.readPointer();
 
-  const makeCurrent = async ({ versions = {}, ...download }: Download) => {
+  const makeCurrent = async (answer: Downloaded<object>, newStamps: Partial<Stamps>) => {
     const state = workspace.getState();
-    const stamps = { ...state.cached.stamps, ...download.stamps };
-    const sections = withRouteInvoices(withPhoneIds(download.sections, state), state.cached.sections);
+    const held = state.cached.sections;
+    const stamps = { ...state.cached.stamps, ...newStamps };
+    const { sections: changed, versions } = changedSections(shelving, answer, held);
+    const sections = withRouteInvoices(withPhoneIds(completed(changed, held), state), held);
     try {
       const update = { download: downloadCounter, stamps, sections, versions };
       await workspace.cache.commit(pointer, update, showing(run, { code: 'saving_download' }));
@@ -58,13 +66,13 @@ const beginDownload = async (run: SyncRun) => {
   };
   return {
     stamp,
-    heldVersions: pointer?.versions ?? {},
+    held: whole ? {} : heldLists(shelving, heldSections(workspace), pointer?.versions ?? {}),
     onRowsRead: showing(run, { code: 'checking_download' }),
     makeCurrent,
   };
 };
 
-const masterStampOf = (workspace: Workspace, answer: MasterAnswer, stamp: DownloadStamp) => {
+const masterStampOf = (workspace: Workspace, answer: Downloaded<MasterAnswer>, stamp: DownloadStamp) => {
   const state = workspace.getState();
   return {
     ...stamp,
@@ -77,17 +85,16 @@ const masterStampOf = (workspace: Workspace, answer: MasterAnswer, stamp: Downlo
 
 export const downloadMasterData = async (run: SyncRun, { whole = false } = {}): Promise<Message> => {
   const { workspace, api } = run;
-  const { stamp, heldVersions, onRowsRead, makeCurrent } = await beginDownload(run);
-  const known = whole ? {} : heldVersions;
-  const answer = await api.getMaster(known, onRowsRead);
-  const sections = masterSectionsOf(answer, known, heldSections(workspace));
+  const { stamp, held, onRowsRead, makeCurrent } = await beginDownload(run, shelvingFor(masterAnswerSchema), { whole });
+  const answer = await api.getMaster(held, onRowsRead);
+  if (REQUIRED_LISTS.some((list) => !answer[list])) throw new ApiError('unreadable_answer');
 
   const wasRestored = await followEpoch(workspace, answer.epoch);
   const stamps = {
     master: masterStampOf(workspace, answer, stamp),
     portfolio: { ...stamp, ...portfolioDateOf(answer) },
   };
-  await makeCurrent({ stamps, sections, versions: answer.versions });
+  await makeCurrent(answer, stamps);
   await mergeVisits(workspace);
   await buildIndexes(workspace);
   await repriceDrafts(workspace);
@@ -101,16 +108,16 @@ export const downloadDebts = async (run: SyncRun): Promise<Message> => {
   // Debts mean nothing without their customers.
   if (!selectHasMasterData(run.workspace.getState())) return downloadMasterData(run);
 
-  const { stamp, onRowsRead, makeCurrent } = await beginDownload(run);
-  const { portfolioAsOf, ...sections } = await run.api.getPortfolio(onRowsRead);
-  await makeCurrent({ stamps: { portfolio: { ...stamp, ...portfolioDateOf({ portfolioAsOf }) } }, sections });
-  return { code: 'got_debts', params: { count: sections.invoices.length } };
+  const { stamp, held, onRowsRead, makeCurrent } = await beginDownload(run, shelvingFor(portfolioAnswerSchema));
+  const answer = await run.api.getPortfolio(held, onRowsRead);
+  await makeCurrent(answer, { portfolio: { ...stamp, ...portfolioDateOf(answer) } });
+  return { code: 'got_debts', params: { count: answer.invoices.length } };
 };
 
-export const downloadHistory = async (run: SyncRun): Promise<Message> => {
+export const downloadHistory = async (run: SyncRun, { whole = false } = {}): Promise<Message> => {
   const { workspace, api, notice } = run;
-  const { stamp, onRowsRead, makeCurrent } = await beginDownload(run);
-  const answer = await api.getHistory(onRowsRead);
+  const { stamp, held, onRowsRead, makeCurrent } = await beginDownload(run, HISTORY_SHELVING, { whole });
+  const answer = await api.getHistory(held, onRowsRead);
 
   for (const { id, reason } of answer.cancelled) {
     const order = selectOrder(workspace.getState(), id);
@@ -120,7 +127,7 @@ export const downloadHistory = async (run: SyncRun): Promise<Message> => {
     notice({ ...subjectOfOrder(order), reason: { code: 'office_cancelled_order', params: { reason } } });
   }
 
-  await makeCurrent({ stamps: { history: stamp }, sections: historySectionsOf(answer, heldSections(workspace)) });
+  await makeCurrent(answer, { history: stamp });
   const orders = new Set(answer.history.map((row) => row.orderId ?? `${row.customerId} ${row.date}`));
   return { code: 'got_history', params: { count: orders.size } };
 };

@@ -1,27 +1,45 @@
-import { ApiError } from '@sfr/client';
-import { type HistoryAnswer, MASTER_SECTIONS, type MasterAnswer, type MasterSections } from '@sfr/contract';
+import type { Downloaded, HeldLists } from '@sfr/client';
+import type { MasterAnswer, MasterSections } from '@sfr/contract';
 import type { Route, Visit } from '@sfr/domain';
 
-import type { PortfolioStamp, Sections } from '../cached/types';
+import { EMPTY_SECTIONS } from '../cached/sections';
+import type { PortfolioStamp, SectionName, Sections } from '../cached/types';
 import { selectCustomerChanges } from '../customers/selectors';
 import type { SellerState } from '../state';
+import type { SectionVersions } from '../storage/createCacheStorage';
 
 // Turns the server's answers into the sections that the phone keeps.
 
-const REQUIRED_SECTIONS: readonly string[] = ['customers', 'products', 'prices'];
+const SECTION_NAMES = Object.keys(EMPTY_SECTIONS) as SectionName[];
 
-/** The sections that replace the phone's. One that is left out must be one that the phone said it holds. */
-const changedSections = (answer: MasterAnswer, known: MasterAnswer['versions']): Partial<MasterSections> => {
-  const entries = MASTER_SECTIONS.flatMap((name): [string, unknown[]][] => {
-    const rows = answer[name];
-    if (rows) return [[name, rows]];
-    // New products carry their own stock.
-    if (name === 'stock' && answer.products) return [[name, []]];
-    if (known[name] !== undefined && known[name] === answer.versions[name]) return [];
-    if (REQUIRED_SECTIONS.includes(name)) throw new ApiError('unreadable_answer');
-    return [[name, []]];
-  });
-  return Object.fromEntries(entries);
+/** The section in which a download's lists are kept, by their names on the wire. */
+export type Shelving = Partial<Record<string, SectionName>>;
+
+export const shelvingFor = (schema: { shape: object }): Shelving =>
+  Object.fromEntries(SECTION_NAMES.filter((name) => name in schema.shape).map((name) => [name, name]));
+
+export const HISTORY_SHELVING: Shelving = { history: 'history', visits: 'pastVisits' };
+
+const shelves = (shelving: Shelving) => Object.entries(shelving) as [list: string, section: SectionName][];
+
+export const heldLists = (shelving: Shelving, sections: Sections, versions: SectionVersions): HeldLists =>
+  Object.fromEntries(
+    shelves(shelving).flatMap(([list, section]) => {
+      const version = versions[section];
+      return version === undefined ? [] : [[list, { version, rows: sections[section] }]];
+    }),
+  );
+
+/** The sections that replace the phone's, and their versions. A list that a server does not have is an empty one. */
+export const changedSections = (shelving: Shelving, answer: Downloaded<object>, held: Sections) => {
+  const lists = answer as Partial<Record<string, unknown>>;
+  const changed = shelves(shelving).filter(([list, section]) => lists[list] !== held[section]);
+  const byName = <Value>(valueOf: (list: string) => Value) =>
+    Object.fromEntries(changed.map(([list, section]) => [section, valueOf(list)]));
+  return {
+    sections: byName((list) => lists[list] ?? []) as Partial<Sections>,
+    versions: byName((list) => answer.versions[list]) as SectionVersions,
+  };
 };
 
 const datedVisits = (visits: MasterSections['visits'], routes: readonly Route[]): Visit[] => {
@@ -32,24 +50,17 @@ const datedVisits = (visits: MasterSections['visits'], routes: readonly Route[])
   });
 };
 
-export const masterSectionsOf = (answer: MasterAnswer, known: MasterAnswer['versions'], held: Sections) => {
-  const { visits, ...others } = changedSections(answer, known);
-  const { collected, payments, promises, disputes } = answer;
-  const sections: Partial<Sections> = { ...others, collected, payments, promises, disputes };
-  if (visits) {
-    const { followUps = [], tasks = [], pastPlans = [] } = answer;
-    Object.assign(sections, { followUps, tasks, pastPlans });
-    sections.visits = datedVisits(visits, sections.routes ?? held.routes);
-  }
-  if (sections.reasons) sections.competitors = answer.competitors ?? [];
+/** Fills in what a server with only the spec's fields leaves out. */
+export const completed = (given: Partial<Sections>, held: Sections): Partial<Sections> => {
+  const sections = { ...given };
+  if (given.visits) sections.visits = datedVisits(given.visits, given.routes ?? held.routes);
+  if (given.pastVisits) sections.pastVisits = datedVisits(given.pastVisits, held.routes);
   if (sections.customers?.some((customer) => customer.serverId === null)) {
     sections.customers = sections.customers.map((customer) => ({
       ...customer,
       serverId: customer.serverId ?? customer.id,
     }));
   }
-  if (sections.prices) sections.priceBreaks = answer.priceBreaks ?? [];
-  // The spec's server names its price lists only in its prices.
   if (sections.prices && sections.priceLists?.length === 0) {
     sections.priceLists = [...new Set(sections.prices.map((price) => price.priceListId))].map((id) => ({
       id,
@@ -58,11 +69,6 @@ export const masterSectionsOf = (answer: MasterAnswer, known: MasterAnswer['vers
   }
   return sections;
 };
-
-export const historySectionsOf = ({ history, visits }: HistoryAnswer, held: Sections): Partial<Sections> => ({
-  history,
-  pastVisits: datedVisits(visits, held.routes),
-});
 
 /** Null says that nothing was imported. A server that does not date its portfolio leaves the field out. */
 export const portfolioDateOf = ({ portfolioAsOf }: Pick<MasterAnswer, 'portfolioAsOf'>) =>

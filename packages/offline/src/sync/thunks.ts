@@ -23,17 +23,19 @@ const masterJob = ({ whole }: { whole: boolean }): SyncJob => ({
 
 const MASTER = masterJob({ whole: false });
 
-const HISTORY: SyncJob = {
+const historyJob = ({ whole }: { whole: boolean }): SyncJob => ({
   kind: 'history',
   steps: () => [
     {
       part: 'history',
       label: { code: 'sync_history' },
       activity: { code: 'downloading_history' },
-      run: downloadHistory,
+      run: (run) => downloadHistory(run, { whole }),
     },
   ],
-};
+});
+
+const HISTORY = historyJob({ whole: false });
 
 const DEBTS: SyncJob = {
   kind: 'debts',
@@ -83,4 +85,4 @@ export const syncAll = syncThunk((context) => [
 ]);
 
 /** Downloads everything anew. What the phone holds goes only once its replacement has arrived. */
-export const clearCache = syncThunk(() => [masterJob({ whole: true }), HISTORY]);
+export const clearCache = syncThunk(() => [masterJob({ whole: true }), historyJob({ whole: true })]);

@@ -1,12 +1,44 @@
-import { downloadHistory, downloadMaster, downloadPortfolio } from '../../services/downloads';
+import { CHANGES_TYPE } from '@sfr/contract';
+
+import {
+  type Changes,
+  changesOf,
+  downloadHistory,
+  downloadMaster,
+  downloadPortfolio,
+  readMaster,
+} from '../../services/downloads';
 
 import type { SellerCall } from './SellerCall';
 
+export type Download = { whole: object } | { changes: Changes };
+
+/** From `list.version,list.version`. */
+const versionsIn = (named: unknown) =>
+  new Map([...String(named).matchAll(/(\w+)\.([\w-]+)/g)].map(([, list = '', version = '']) => [list, version]));
+
+const wantsChanges = ({ ctx }: SellerCall) => ctx.accepts('json', CHANGES_TYPE) === CHANGES_TYPE;
+
+const answerWith = async (call: SellerCall, whole: object, versions?: Record<string, string>): Promise<Download> => {
+  if (!wantsChanges(call)) return { whole };
+  const { backend, company, sellerCode, ctx } = call;
+  const seller = { companyId: company.id, sellerCode };
+  return { changes: await changesOf(backend, seller, whole, versionsIn(ctx.query.held), versions) };
+};
+
 export const downloadsController = {
-  master: ({ backend, company, sellerCode, ctx }: SellerCall) =>
-    downloadMaster(backend, company, sellerCode, new Set(String(ctx.query.known ?? '').split(','))),
+  master: async (call: SellerCall): Promise<Download> => {
+    const { backend, company, sellerCode, ctx } = call;
+    if (!wantsChanges(call)) {
+      return { whole: await downloadMaster(backend, company, sellerCode, versionsIn(ctx.query.known)) };
+    }
+    const { master, versions } = await readMaster(backend, company, sellerCode);
+    return answerWith(call, master, versions);
+  },
 
-  history: ({ backend, company, sellerCode }: SellerCall) => downloadHistory(backend, company, sellerCode),
+  history: async (call: SellerCall) =>
+    answerWith(call, await downloadHistory(call.backend, call.company, call.sellerCode)),
 
-  portfolio: ({ backend, company, sellerCode }: SellerCall) => downloadPortfolio(backend, company, sellerCode),
+  portfolio: async (call: SellerCall) =>
+    answerWith(call, await downloadPortfolio(call.backend, call.company, call.sellerCode)),
 };

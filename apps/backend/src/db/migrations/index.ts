@@ -24,6 +24,7 @@ import * as paymentBatches from './021-payment-batches';
 import * as creditControl from './022-credit-control';
 import * as packageFiles from './023-package-files';
 import * as tasks from './024-tasks';
+import * as rowPrints from './025-row-prints';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -51,4 +52,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '022-credit-control': creditControl,
   '023-package-files': packageFiles,
   '024-tasks': tasks,
+  '025-row-prints': rowPrints,
 };

@@ -61,6 +61,18 @@ export interface AccessTables {
     seenAt: Instant;
   };
 
+  /** What a list in a download held, so that the next can send only what has changed. Losing it loses nothing. */
+  rowPrints: {
+    companyId: string;
+    list: string;
+    version: string;
+    /** Null once a second seller has been sent it. */
+    sellerCode: string | null;
+    usedAt: Instant;
+    /** One for each row, separated by commas. */
+    prints: string;
+  };
+
   signInAttempts: { key: string; points: number; expiresAt: Instant };
 
   /** One row at most. */

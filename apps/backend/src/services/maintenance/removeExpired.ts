@@ -2,6 +2,8 @@ import type { Backend } from '../../backend';
 import { daysFromNow } from '../daysFromNow';
 
 const JOB_DAYS = 1;
+/** A phone that has been away longer downloads in full the lists that have changed. */
+const ROW_PRINT_DAYS = 14;
 
 /** Removes old pings, ended sign-ins, spent attempt counts and the records of old jobs. */
 export const removeExpired = async (backend: Backend, { pingDays }: { pingDays: number }): Promise<void> => {
@@ -10,6 +12,7 @@ export const removeExpired = async (backend: Backend, { pingDays }: { pingDays: 
     await sql.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
     await sql.deleteFrom('signInAttempts').where('expiresAt', '<=', now).execute();
     await sql.deleteFrom('jobs').where('updatedAt', '<', daysFromNow(backend, -JOB_DAYS)).execute();
+    await sql.deleteFrom('rowPrints').where('usedAt', '<', daysFromNow(backend, -ROW_PRINT_DAYS)).execute();
   });
 
   // Seller by seller, which the index serves and which keeps each transaction short.

@@ -39,6 +39,17 @@ export interface PortfolioDownload {
 const byCustomer = <Row extends { customerId: string }>(rows: Row[]): Row[] =>
   [...groupBy(rows, ({ customerId }) => customerId).values()].flat();
 
+/**
+ * A document's line changes with every import, and would make each look new to a phone. Only those that share a number
+ * need it to tell them apart.
+ */
+const withLastingIds = (invoices: Invoice[]): Invoice[] => {
+  const byNumber = groupBy(invoices, ({ number }) => number);
+  return invoices.map((invoice) =>
+    byNumber.get(invoice.number)?.length === 1 ? { ...invoice, id: `#${invoice.number}` } : invoice,
+  );
+};
+
 const recentReductions = async (sql: Sql, companyId: string, { customerIds, today }: PortfolioScope) => {
   const rows = await sql
     .selectFrom('reductions')
@@ -83,7 +94,7 @@ export const portfolioForDownload = async (
 
   return {
     portfolioAsOf: portfolio?.asOf ?? null,
-    invoices: byCustomer(invoices.map(toInvoice)),
+    invoices: byCustomer(withLastingIds(invoices.map(toInvoice))),
     reductions: await recentReductions(sql, companyId, scope),
     uninvoiced: uninvoiced.map(({ id, customerId, totalCents }) => ({
       orderId: id,

@@ -14,7 +14,8 @@ import { placedProblem } from '../refusalOf';
 
 const readOne = async <Kind extends RemovableKind>(kind: Kind, record: Partial<MasterRecord>) => {
   const { rows, problems } = await readRecords(kind, [record], {});
-  if (!rows[0] || problems.count > 0) throw invalid(withCommas(problems.byRow().map(placedProblem)));
+  if (!rows[0] || problems.count > 0)
+    throw invalid({ code: 'field_problems', params: { problems: withCommas(problems.byRow().map(placedProblem)) } });
   return rows[0];
 };
 

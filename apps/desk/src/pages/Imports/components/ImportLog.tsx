@@ -5,13 +5,14 @@ import { useState } from 'react';
 
 import { useOfficeAction, useOfficeQuery } from '../../../api';
 import { ConfirmDialog, DataTable, DetailDialog, Loaded, Section, useColumns } from '../../../components';
-import { useNotify, usePaging, useT } from '../../../hooks';
+import { useCan, useNotify, usePaging, useT } from '../../../hooks';
 
 import { logWords } from './logWords';
 
 export const ImportLog = () => {
   const [paging, setPaging] = usePaging(null);
   const log = useOfficeQuery(importsApi.log, { query: paging });
+  const mayUndo = useCan()(importsApi.undoPortfolio);
   const undo = useOfficeAction(importsApi.undoPortfolio);
   const [undoing, setUndoing] = useState<ImportLogEntry | null>(null);
   const [refused, setRefused] = useState<ImportLogEntry | null>(null);
@@ -21,7 +22,7 @@ export const ImportLog = () => {
 
   const noteOn = (entry: ImportLogEntry) => {
     if (entry.undoneAt) return t(logWords.undone);
-    if (!entry.canUndo && !entry.refusal) return entry.forced ? t(logWords.confirmed) : '';
+    if (!(entry.canUndo && mayUndo) && !entry.refusal) return entry.forced ? t(logWords.confirmed) : '';
     return (
       <Button
         size="small"

@@ -62,13 +62,13 @@ export const confirm = async (history: History, order: ExpectedOrder) => {
   const stocks = () => PRODUCT_IDS.map((id) => selectOffers(phone.state)(id, null).stock);
   const { customerId, total } = selectOrder(phone.state, order.id)!;
   const stocksBefore = stocks();
-  const clearsNoSale = showsNoSale(seat, customerId) && phone.device.capacity === Infinity;
 
   const result = await attempt(history, seat.handset, confirmOrder(order.id));
   order.fates = afterSaving(result, order.fates, 'confirmed');
   if (!result.ok && !wasKilled(result)) return;
   order.total = total;
-  expectOutcome(seat, customerId, (before) => (result.ok && clearsNoSale ? [null] : [...before, null]));
+  // The no-sale stays under the order, and goes with it if that is deleted.
+  expectOutcome(seat, customerId, (before) => [...before, null]);
   if (!result.ok) return;
 
   const lowered = PRODUCT_IDS.map((id, index) => stocksBefore[index]! - (order.quantities.get(id) ?? 0));

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { Page } from 'playwright-core';
+import { readSheet } from 'read-excel-file/node';
 
 import { describeWithData, outsideData } from '../test/outsideData';
 
@@ -14,6 +15,8 @@ const PASSWORD = 'north wind';
 
 const portfolioFile = (name: string) => path.join(__dirname, '../apps/backend/test/fixtures/portfolio', `${name}.csv`);
 
+const packageFile = (name: string) => path.join(__dirname, '../apps/backend/test/fixtures/packages', name);
+
 const csv = (...lines: string[]) => ({ name: 'file.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
 
 const chooseFile = (desk: Page, file: string | ReturnType<typeof csv>) =>
@@ -21,15 +24,15 @@ const chooseFile = (desk: Page, file: string | ReturnType<typeof csv>) =>
 
 const importShown = async (desk: Page) => {
   await tap(desk, 'Import');
-  await expectText(desk, /^\w+ imported$/);
+  await expectText(desk, /^[\w -]+ imported$/);
 };
 
 describeInBrowser('a new company on an empty server', () => {
   const running = withProductAndBrowser('serve');
 
-  const openNewDesk = async (id: string) => {
+  const openNewDesk = async (id: string, currency = 'USD') => {
     const { product, browser } = running;
-    const terms = ['--currency', 'USD', '--tax-rate', '0.19', '--max-discount', '10', '--time-zone', TIME_ZONE];
+    const terms = ['--currency', currency, '--tax-rate', '0.19', '--max-discount', '10', '--time-zone', TIME_ZONE];
     product.sfr('company', 'add', id, '--name', id, ...terms);
     const { email, oneTimeCode } = product.sfr('user', 'add', `${id}@example.com`, '--company', id);
 
@@ -93,18 +96,113 @@ describeInBrowser('a new company on an empty server', () => {
     });
   });
 
+  test('gets from a Colombian company’s own files to its first export, with no column mapped', async () => {
+    const desk = await openNewDesk('farol', 'COP');
+    const preview = async (kind: string, file: string | ReturnType<typeof csv>) => {
+      await desk.goto(`${running.product.url}/desk/imports?kind=${kind}`);
+      await chooseFile(desk, typeof file === 'string' ? packageFile(`set-up/${file}`) : file);
+    };
+
+    await choose(desk, 'Your accounting package', 'Siigo');
+    await tap(desk, 'Export orders for Siigo');
+    await expectText(desk, 'Orders now go out for Siigo');
+
+    await preview('products', 'productos-iva-listas.xlsx');
+    await expectText(desk, 'Say which is the default');
+    expect(await accessibilityProblems(desk)).toEqual([]);
+    await choose(desk, 'Default price list', 'TAT');
+    await importShown(desk);
+    await preview('products', 'siigo-productos.xlsx');
+    await expectText(desk, 'Read as Productos y servicios, from Siigo');
+    await choose(desk, 'A blank tax means', 'No tax');
+    await importShown(desk);
+    for (const [kind, file] of [
+      ['sellers', csv('Código;Nombre', '01;Ruta centro')],
+      ['customers', 'clientes-con-sucursales.xlsx'],
+      ['prices', 'listas-en-columnas.csv'],
+      ['routes', 'rutero-quincenal.xlsx'],
+      ['portfolio', 'cartera-por-sucursal.csv'],
+      ['history', 'ventas.csv'],
+      ['reasons', 'causales.csv'],
+    ] as const) {
+      await preview(kind, file);
+      await importShown(desk);
+    }
+
+    await goToPage(desk, 'Sellers');
+    await tap(desk, /Ruta centro/);
+    await desk.getByRole('menuitem', { name: 'Issue a one-time code' }).click();
+    const accessCode = await desk.getByLabel('Access code', { exact: true }).innerText();
+    const oneTimeCode = await desk.getByLabel('One-time code', { exact: true }).innerText();
+    await tap(desk, 'Close');
+
+    const phone = await running.browser.newPage();
+    await phone.goto(running.product.url);
+    await signIn(phone, accessCode, oneTimeCode);
+    await choosePassword(phone, PASSWORD);
+    await pickCompany(phone, 'farol');
+    await sync(phone);
+    await openTab(phone, 'Customers');
+    await tapRow(phone, 'El Farol Norte');
+    await expectText(phone, '263,150');
+    await tap(phone, /^New order/);
+    await addLine(phone, 'ARROZ 500 G', 10);
+    await confirmOrder(phone);
+    await tap(phone, 'Done');
+    expect(await sync(phone, 'Upload orders')).toBe('Sync finished');
+
+    await goToPage(desk, 'Export');
+    const [download] = await Promise.all([desk.waitForEvent('download'), tap(desk, 'Export 1 order')]);
+    const [headings, line] = await readSheet(await download.path());
+    expect(Object.fromEntries(headings.map((heading, index) => [heading, String(line[index])]))).toMatchObject({
+      'Identificación tercero': '900111222',
+      Sucursal: '1',
+      'Código producto': '1001',
+      'Valor unitario': '2150',
+      'Valor Forma de Pago': '21500',
+    });
+  });
+
+  test('shows on Home what an unattended import refused or parked, until it is settled', async () => {
+    const desk = await openNewDesk('mornings');
+    const morning = (...args: string[]) =>
+      running.product.trySfr('import', 'portfolio', packageFile('receivables/xero-aged-detail.xlsx'), '--company', 'mornings', ...args);
+    await chooseFile(desk, csv('code,name', 'LAMP01,Lamplight Stores', 'PINE02,Piñón Market'));
+    await importShown(desk);
+
+    expect(morning().status).toBe(1);
+    await desk.goto(`${running.product.url}/desk/`);
+    await expectText(desk, 'Portfolio: an import was refused');
+    await desk.getByRole('link', { name: 'Settle' }).click();
+    await tap(desk.getByRole('row', { name: 'xero-aged-detail.xlsx' }), 'Refused');
+    await expectText(desk.getByRole('dialog'), '"WREN03": No customer has this code');
+
+    expect(morning('--park-unknown').status).toBe(0);
+    await desk.goto(`${running.product.url}/desk/`);
+    await expectText(desk, '$980.00 is parked');
+    await desk.getByRole('link', { name: 'Settle' }).click();
+    await tap(desk.getByRole('grid', { name: 'Parked accounts' }), 'Create');
+    await expectText(desk, 'Becomes a new customer');
+    expect(morning().status).toBe(0);
+    expect(running.product.sfr('report', 'ageing', '--company', 'mornings').totals.total).toBe(128_460.75);
+  });
+
   test('maps headings, settles accounts and dates, confirms a doubt and undoes it', async () => {
     const desk = await openNewDesk('debts');
     const portfolioTotal = () => running.product.sfr('report', 'ageing', '--company', 'debts').totals.total;
 
     await chooseFile(desk, csv('Ref,Shop', '007,Café Peña', 'C2,TF Supermarkets'));
     await expectText(desk, 'No heading was found for code, name');
-    await choose(desk, 'Code', 'Ref');
-    await choose(desk, 'Name', 'Shop');
+    await choose(desk, 'Code *', 'Ref');
+    await choose(desk, 'Name *', 'Shop');
     await importShown(desk);
 
     await desk.goto(`${running.product.url}/desk/imports?kind=portfolio`);
     await chooseFile(desk, portfolioFile('ageing-report'));
+    await desk.getByRole('combobox', { name: /^Order/ }).click();
+    await desk.getByRole('option', { name: 'Num' }).click();
+    await expectText(desk.getByRole('combobox', { name: /^Order/ }), 'Num');
+    await expectText(desk.getByRole('combobox', { name: 'Number' }), 'Num');
     await expectText(desk.getByRole('group', { name: "The file's own total" }), '$1,481.54');
     expect(await accessibilityProblems(desk)).toEqual([]);
     const accounts = desk.getByRole('grid', { name: 'Accounts' });

@@ -107,6 +107,8 @@ const withBlanksLeftOpen = (kind: ImportKind, fields: Field[]): Field[] => {
   if (!open) return fields;
   const [name, column] = open;
   const field = fields.find((found) => found.name === name) ?? { name, column, cellIndex: -1 };
+  // Among prices that name their list, one that does not is a slip.
+  if (name === 'price_list' && field.cellIndex >= 0) return fields;
   return [{ ...field, blank: '' }, ...fields.filter((other) => other !== field)];
 };
 

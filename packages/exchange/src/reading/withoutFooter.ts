@@ -9,7 +9,12 @@ const LONGEST_FOOTER = 10;
 /** Figures, under a total's label or none, with none of the other codes or names that a record has. */
 const isTotal = ({ cells }: Line, fields: Field[]): boolean => {
   const [label = ''] = filledTextsOf(cells);
-  const named = fields.filter(({ column, cellIndex }) => column.type !== 'number' && textOf(cells[cellIndex]) !== '');
+  // A careless sum also adds up branches and phone numbers.
+  const named = fields.filter(({ column, cellIndex }) => {
+    const text = textOf(cells[cellIndex]);
+    const isSummed = column.type === 'number' || (column.type === 'code' && !column.required && /^\d+$/.test(text) && text !== label);
+    return text !== '' && !isSummed;
+  });
   return named.length === 0 ? /\d/.test(label) : named.length === 1 && (isBareTotal(label) || isGrandTotal(label));
 };
 

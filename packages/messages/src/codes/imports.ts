@@ -128,4 +128,8 @@ export const importCodes = defineWords({
     en: 'This balance is in {currency}, and the company’s currency is {ours}. Save the report with its amounts in {ours}',
     es: 'Este saldo está en {currency} y la moneda de la empresa es {ours}. Guarde el informe con los valores en {ours}',
   },
+  import_into_default_list: {
+    en: 'Prices that name no list go in the default one.',
+    es: 'Los precios que no indican lista van a la predeterminada.',
+  },
 });

@@ -9,8 +9,7 @@ import { isAnyOf } from '../../../db/isAnyOf';
 import { changePlans } from '../../visits';
 import { customersByEarlierCode } from '../planning/createCustomerFinder';
 import { matchOwnCodes, matchPriceLists, matchSellers } from '../planning/knownSpellings';
-import { loadInSteps } from '../planning/loadInSteps';
-import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
+import { mergeInSteps, type Merging } from '../planning/mergeRows';
 import { customersByCode } from '../planning/references';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectCustomers } from '../records/selectRecords';
@@ -20,11 +19,7 @@ import { giveCodes } from './giveCodes';
 import { planChangeOf } from './planRoutes';
 
 type Row = ImportRow<'customers'>;
-type Stored = RecordOf<typeof selectCustomers> & {
-  id?: string;
-  unexportedFields: string | null;
-  awaitsAccounting: 0 | 1;
-};
+type Stored = RecordOf<typeof selectCustomers> & { id?: string };
 
 const COLUMN_OF_FIELD = {
   taxId: 'tax_id',
@@ -82,9 +77,13 @@ const underCurrentCodes = async ({ sql, company, notices }: Planning, rows: Row[
 };
 
 /** Accounting has not had these edits yet, so its file cannot be meant to undo them. */
-const keepSellersEdits = ({ notices }: Planning, rows: Map<string, Row>, stored: Stored[]) => {
-  const keptFor = stored.filter((customer) => {
-    if (!customer.unexportedFields && !customer.awaitsAccounting) return false;
+const keepSellersEdits = async ({ sql, company, notices }: Planning, rows: Map<string, Row>) => {
+  const edits = await selectCustomers(sql, company)
+    .select(['unexportedFields', 'awaitsAccounting'])
+    .where((eb) => eb.or([eb('unexportedFields', 'is not', null), eb('awaitsAccounting', '=', 1)]))
+    .orderBy('code')
+    .execute();
+  const keptFor = edits.filter((customer) => {
     const row = rows.get(customer.code);
     const edited = JSON.parse(customer.unexportedFields ?? '[]') as CustomerField[];
     const overwritten = (customer.awaitsAccounting ? CUSTOMER_EDITABLE_FIELDS : edited)
@@ -140,40 +139,45 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
   if (unpriced.length > 0) notices.push({ code: 'import_unpriced_lists', params: { lists: someOf(unpriced) } });
 
   const rows = await withoutRepeats(planning, await underCurrentCodes(planning, table.rows), ({ code }) => code);
-  const stored: Stored[] = await loadInSteps(rows.keys(), (codes) =>
-    selectCustomers(sql, company)
-      .select(['id', 'unexportedFields', 'awaitsAccounting'])
-      .where(isAnyOf(sql, 'code', codes))
-      .execute(),
-  );
-  if (!options.isCorrection) keepSellersEdits(planning, rows, stored);
-  const byCode = indexBy(stored, ({ code }) => code);
-  const merged = await mergeRows(planning, rows, byCode, MERGING);
-  const changed = changedOf(merged);
+  if (!options.isCorrection) await keepSellersEdits(planning, rows);
+  let movesRoutes = false;
+  const writeInSteps = await mergeInSteps(planning, rows, MERGING, {
+    load: async (codes) =>
+      indexBy<Stored, string>(
+        await selectCustomers(sql, company)
+          .select('id')
+          .where(isAnyOf(sql, 'code', codes))
+          .execute(),
+        ({ code }) => code,
+      ),
+    isDue: ({ before, after, isChanged }) => {
+      movesRoutes ||= before !== undefined && (before.status === 'inactive') !== (after.status === 'inactive');
+      return isChanged;
+    },
+  });
 
   const save = (writeNumber: number) =>
-    insertRows(
-      sql,
-      'customers',
-      changed.map((customer) => toCustomerRow(planning, writeNumber, customer)),
-      {
-        key: ['companyId', 'id'],
-        update: [
-          ...CUSTOMER_EDITABLE_FIELDS,
-          'creditLimitCents',
-          'termsDays',
-          'branch',
-          'taxExempt',
-          'status',
-          'sellerCode',
-          'updatedAt',
-          'writeNumber',
-        ],
-      },
+    writeInSteps((changed) =>
+      insertRows(
+        sql,
+        'customers',
+        changed.map(({ after }) => toCustomerRow(planning, writeNumber, after)),
+        {
+          key: ['companyId', 'id'],
+          update: [
+            ...CUSTOMER_EDITABLE_FIELDS,
+            'creditLimitCents',
+            'termsDays',
+            'branch',
+            'taxExempt',
+            'status',
+            'sellerCode',
+            'updatedAt',
+            'writeNumber',
+          ],
+        },
+      ),
     );
-  const movesRoutes = merged.some(
-    ({ before, after }) => before && (before.status === 'inactive') !== (after.status === 'inactive'),
-  );
   return {
     write: (writeNumber) =>
       movesRoutes ? changePlans(sql, planChangeOf(planning, writeNumber), () => save(writeNumber)) : save(writeNumber),

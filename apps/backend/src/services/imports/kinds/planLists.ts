@@ -21,6 +21,7 @@ export const planLists = async (planning: Planning, rows: { price_list: string }
   const { sql, company, options, problems, notices, doubts } = planning;
   const unnamed = new Set(rows.filter((row) => row.price_list === ''));
   for (const row of unnamed) row.price_list = options.priceList ?? company.defaultPriceListId;
+  if (unnamed.size > 0 && !options.priceList) notices.push({ code: 'import_into_default_list' });
   const fresh = await matchPriceLists(planning, rows);
   const named = unnamed.size > 0 ? [] : [...new Set(rows.map((row) => row.price_list))];
   if (fresh.length > 0 && !options.isCorrection)

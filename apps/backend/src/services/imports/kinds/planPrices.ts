@@ -28,15 +28,6 @@ const MERGING: Merging<Stored> = {
   defaults: {},
 };
 
-/** A price from the file as it is stored: without tax. */
-export const netPrice = (
-  { company, options }: Planning,
-  price: UnitPrice,
-  taxPct: number | null,
-  includesTax?: number | null,
-): UnitPrice =>
-  (includesTax ?? options.pricesIncludeTax) ? priceWithoutTax(price, rateOfPercent(taxPct) ?? company.taxRate) : price;
-
 /** A price from one unit on is the ordinary price, and no break. */
 export const breakQtyOf = ({ min_qty: minQty }: { min_qty?: number | null }): number | null =>
   minQty && minQty > 1 ? minQty : null;
@@ -55,15 +46,27 @@ export const writePrices = async ({ sql, company }: Planning, prices: Stored[]):
   await insertRows(sql, 'priceBreaks', breaks, { key: [...key, 'minQty'], update: ['price'] });
 };
 
-const ownTaxes = async ({ sql, company, options }: Planning, rows: ImportRow<'prices'>[]) => {
-  if (!options.pricesIncludeTax && !rows.some((row) => row.includes_tax)) return new Map<string, number | null>();
-  const products = await sql
+interface Taxed {
+  tax_pct?: number | null;
+  includes_tax?: number | null;
+}
+
+/** Gives a price from the file as it is stored: without tax, at the rate that its row gives or else its product's. */
+export const createTaxRemover = async ({ sql, company, options }: Planning, rows: Taxed[]) => {
+  const includesTax = (row: Taxed) => row.includes_tax ?? options.pricesIncludeTax;
+  const taxed = sql
     .selectFrom('products')
     .select(['code', 'taxPct'])
     .where('companyId', '=', company.id)
-    .where('taxPct', 'is not', null)
-    .execute();
-  return new Map(products.map(({ code, taxPct }) => [code, taxPct]));
+    .where('taxPct', 'is not', null);
+  const taxPcts = new Map(
+    (rows.some(includesTax) ? await taxed.execute() : []).map(({ code, taxPct }) => [code, taxPct]),
+  );
+
+  return (product: string, price: UnitPrice, row: Taxed): UnitPrice => {
+    const { tax_pct: taxPct = taxPcts.get(product) ?? null } = row;
+    return includesTax(row) ? priceWithoutTax(price, rateOfPercent(taxPct) ?? company.taxRate) : price;
+  };
 };
 
 /** A break that is no cheaper than the ordinary price, or has none to fall from, is stored and never applies. */
@@ -113,8 +116,7 @@ export const planNetPrices = async (
 
 export const planPrices: Planner<'prices'> = async (planning, table) => {
   await namedProducts(planning, table);
-  const taxPcts = await ownTaxes(planning, table.rows);
-  for (const row of table.rows)
-    row.price = netPrice(planning, row.price, taxPcts.get(row.product) ?? null, row.includes_tax);
+  const removeTax = await createTaxRemover(planning, table.rows);
+  for (const row of table.rows) row.price = removeTax(row.product, row.price, row);
   return planNetPrices(planning, table.rows);
 };

@@ -1,19 +1,19 @@
 import type { ImportRow } from '@sfr/contract';
-import { type Day, foldText, groupBy, indexBy } from '@sfr/domain';
-import { someOf, type Table } from '@sfr/exchange';
+import { type Day, foldText, indexBy } from '@sfr/domain';
+import type { Table } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
 import { matchOwnCodes } from '../planning/knownSpellings';
-import { loadInSteps } from '../planning/loadInSteps';
-import { type Merged, mergeRows, type Merging } from '../planning/mergeRows';
+import { type Merged, mergeInSteps, type Merging } from '../planning/mergeRows';
 import { stockBasisOf } from '../planning/seenBatchOf';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectProducts } from '../records/selectRecords';
 import type { Planner, Planning } from '../types';
 
+import { createBarcodeWatch, tidyBarcode } from './barcodes';
 import { isNewCount } from './isNewCount';
-import { netPrice, planNetPrices, writePrices } from './planPrices';
+import { createTaxRemover, planNetPrices, writePrices } from './planPrices';
 
 type Row = ImportRow<'products'>;
 type Stored = RecordOf<typeof selectProducts> & { stockWriteNumber: number; stockDay: Day | null };
@@ -38,41 +38,6 @@ const MERGING: Merging<Stored> = {
   defaults: { pack_content: 1, stock: 0, active: 1 },
 };
 
-/** As it is printed under the bars, or as a program wrote the number. */
-const TYPED_BARCODE = /^\d[\d ]*(?:[.,]0+)?$/;
-
-const tidyBarcodes = (rows: Row[]) => {
-  for (const row of rows) {
-    if (row.barcode && TYPED_BARCODE.test(row.barcode)) row.barcode = row.barcode.replace(/ |[.,]0+$/g, '');
-  }
-};
-
-/** A scan finds only one of them. */
-const noteSharedBarcodes = async ({ sql, company, notices }: Planning, merged: Merged<Row, Stored>[]) => {
-  const fresh = new Set(
-    merged.flatMap(({ before, after }) => (after.barcode === before?.barcode ? [] : (after.barcode ?? []))),
-  );
-  if (fresh.size === 0) return;
-  const stored = await sql
-    .selectFrom('products')
-    .select(['code', 'barcode', 'active'])
-    .where('companyId', '=', company.id)
-    .where(isAnyOf(sql, 'barcode', fresh))
-    .execute();
-  const products = indexBy([...stored, ...merged.map(({ after }) => after)], ({ code }) => code);
-  const carrying = [...products.values()].filter(({ barcode, active }) => active && barcode && fresh.has(barcode));
-  const shared = [...groupBy(carrying, ({ barcode }) => barcode)].flatMap(([barcode, some]) =>
-    some.length > 1
-      ? `${barcode} (${some
-          .slice(0, 5)
-          .map(({ code }) => code)
-          .join(', ')})`
-      : [],
-  );
-  if (shared.length > 0)
-    notices.push({ code: 'import_shared_barcodes', params: { count: shared.length, barcodes: someOf(shared) } });
-};
-
 /** The prices that are not for the default list: those of list columns, or all of them if another list is named. */
 const listPricesOf = (
   { company, options }: Planning,
@@ -87,68 +52,76 @@ const listPricesOf = (
   });
 };
 
+const hasTaxesAsFractions = (rows: Row[]): boolean =>
+  rows.some((row) => row.tax_pct) && rows.every((row) => (row.tax_pct ?? 0) < 1);
+
+/** Takes the tax off every price in the file, and gives those that are for other lists than the default. */
+const netPricesOf = async (planning: Planning, table: Table<'products'>): Promise<ImportRow<'prices'>[]> => {
+  const listPrices = listPricesOf(planning, table);
+  const removeTax = await createTaxRemover(planning, table.rows);
+  for (const row of table.rows) row.price &&= removeTax(row.code, row.price, row);
+
+  const byRow = indexBy(listPrices.length > 0 ? table.rows : [], ({ row }) => row);
+  return listPrices.flatMap((listed) => {
+    const row = byRow.get(listed.row);
+    return row ? Object.assign(listed, { product: row.code, price: removeTax(row.code, listed.price, row) }) : [];
+  });
+};
+
 export const planProducts: Planner<'products'> = async (planning, table) => {
   const { sql, company, doubts } = planning;
   await matchOwnCodes(planning, 'products', table.rows);
-  tidyBarcodes(table.rows);
-  if (table.rows.some((row) => row.tax_pct) && table.rows.every((row) => (row.tax_pct ?? 0) < 1))
-    doubts.push({ code: 'import_small_taxes' });
-  const listPrices = listPricesOf(planning, table);
-  const rows = await withoutRepeats(planning, table.rows, ({ code }) => code);
-  const stored = await loadInSteps(rows.keys(), (codes) =>
-    selectProducts(sql, company)
-      .select(['stockWriteNumber', 'stockDay'])
-      .where(isAnyOf(sql, 'code', codes))
-      .execute(),
-  );
-  const byCode = indexBy(stored, ({ code }) => code);
-  const withoutTax = (row: Row, price: number) =>
-    netPrice(
-      planning,
-      price,
-      row.tax_pct === undefined ? (byCode.get(row.code)?.tax_pct ?? null) : row.tax_pct,
-      row.includes_tax,
-    );
-  for (const row of rows.values()) row.price &&= withoutTax(row, row.price);
-  const merged = await mergeRows(planning, rows, byCode, MERGING);
-  await noteSharedBarcodes(planning, merged);
+  for (const row of table.rows) row.barcode &&= tidyBarcode(row.barcode);
+  if (hasTaxesAsFractions(table.rows)) doubts.push({ code: 'import_small_taxes' });
+  const listPrices = await netPricesOf(planning, table);
 
-  const byRow = indexBy(listPrices.length > 0 ? table.rows : [], ({ row }) => row);
-  const netPrices = listPrices.flatMap((listed) => {
-    const row = byRow.get(listed.row);
-    return row ? Object.assign(listed, { product: row.code, price: withoutTax(row, listed.price) }) : [];
+  const rows = await withoutRepeats(planning, table.rows, ({ code }) => code);
+  const barcodes = createBarcodeWatch(planning);
+  const writeInSteps = await mergeInSteps(planning, rows, MERGING, {
+    load: async (codes) =>
+      indexBy(
+        await selectProducts(sql, company)
+          .select(['stockWriteNumber', 'stockDay'])
+          .where(isAnyOf(sql, 'code', codes))
+          .execute(),
+        ({ code }) => code,
+      ),
+    isDue: (product) => {
+      if (product.after.barcode !== product.before?.barcode) barcodes.see(product.after);
+      return product.isChanged || isNewCount(product);
+    },
   });
+  await barcodes.noteShared((code) => rows.get(code));
+
   const columns = table.listPrices && {
     hasDefaultPrices: table.rows.some(({ price }) => price),
     mainList: table.mainList,
   };
-  const lists = netPrices.length > 0 ? await planNetPrices(planning, netPrices, columns) : undefined;
+  const lists = listPrices.length > 0 ? await planNetPrices(planning, listPrices, columns) : undefined;
   const basis = await stockBasisOf(planning);
 
-  const write = async (writeNumber: number) => {
-    const products = merged
-      .filter((product) => product.isChanged || isNewCount(product))
-      .map((product) => {
-        const { before, after } = product;
-        const lastCount = isNewCount(product) ? undefined : before;
-        return {
-          companyId: company.id,
-          code: after.code,
-          name: after.name,
-          barcode: after.barcode,
-          supplier: after.supplier,
-          packContent: after.pack_content,
-          unit: after.unit,
-          taxPct: after.tax_pct,
-          category: after.category,
-          caseQty: after.case_qty,
-          active: after.active,
-          stock: after.stock,
-          stockSeenBatch: lastCount?.seen_batch ?? basis.stockSeenBatch,
-          stockDay: lastCount ? lastCount.stockDay : basis.stockDay,
-          stockWriteNumber: lastCount?.stockWriteNumber ?? writeNumber,
-        };
-      });
+  const writeSome = async (merged: Merged<Row, Stored>[], writeNumber: number) => {
+    const products = merged.map((product) => {
+      const { before, after } = product;
+      const lastCount = isNewCount(product) ? undefined : before;
+      return {
+        companyId: company.id,
+        code: after.code,
+        name: after.name,
+        barcode: after.barcode,
+        supplier: after.supplier,
+        packContent: after.pack_content,
+        unit: after.unit,
+        taxPct: after.tax_pct,
+        category: after.category,
+        caseQty: after.case_qty,
+        active: after.active,
+        stock: after.stock,
+        stockSeenBatch: lastCount?.seen_batch ?? basis.stockSeenBatch,
+        stockDay: lastCount ? lastCount.stockDay : basis.stockDay,
+        stockWriteNumber: lastCount?.stockWriteNumber ?? writeNumber,
+      };
+    });
     await insertRows(sql, 'products', products, {
       key: ['companyId', 'code'],
       update: [
@@ -174,6 +147,9 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
         : { product: code, price_list: company.defaultPriceListId, min_qty: null, price },
     );
     await writePrices(planning, prices);
+  };
+  const write = async (writeNumber: number) => {
+    await writeInSteps((merged) => writeSome(merged, writeNumber));
     await lists?.write(writeNumber);
   };
   return { write, priceLists: lists?.priceLists };

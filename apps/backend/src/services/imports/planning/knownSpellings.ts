@@ -1,9 +1,11 @@
-import { foldText } from '@sfr/domain';
+import { foldText, indexBy } from '@sfr/domain';
 import { someOf } from '@sfr/exchange';
 
+import { isAnyOf } from '../../../db/isAnyOf';
 import type { Planning } from '../types';
 
 import { looseCodeOf, nameKeyOf } from './createCustomerFinder';
+import { loadInSteps } from './loadInSteps';
 import { createRespeller } from './references';
 
 const keyOf = (code: string) => looseCodeOf(foldText(code));
@@ -66,11 +68,25 @@ export const matchOwnCodes = async (
   table: 'customers' | 'products',
   rows: { code: string; name: string }[],
 ) => {
-  const spellingsOf = await createRespeller(planning, table);
+  const { sql, company } = planning;
+  const storedCodeOf = await createRespeller(planning, table);
+  const respelled = rows.filter(({ code }) => (storedCodeOf(code) ?? code) !== code);
+  if (respelled.length === 0) return;
+
   const inFile = new Set(rows.map(({ code }) => code));
-  for (const row of rows) {
-    const [only, another] = spellingsOf(row.code);
-    if (!only || another || inFile.has(only.code)) continue;
-    if (only.code.length === row.code.length || nameKeyOf(only.name) === nameKeyOf(row.name)) row.code = only.code;
+  const names = await loadInSteps(new Set(respelled.flatMap(({ code }) => storedCodeOf(code) ?? [])), (codes) =>
+    sql
+      .selectFrom(table)
+      .select(['code', 'name'])
+      .where('companyId', '=', company.id)
+      .where(isAnyOf(sql, 'code', codes))
+      .execute(),
+  );
+  const byCode = indexBy(names, ({ code }) => code);
+  for (const row of respelled) {
+    const stored = byCode.get(storedCodeOf(row.code) ?? '');
+    if (!stored || inFile.has(stored.code)) continue;
+    if (stored.code.length === row.code.length || nameKeyOf(stored.name) === nameKeyOf(row.name))
+      row.code = stored.code;
   }
 };

@@ -41,11 +41,12 @@ const codesIn = (rows: Naming[], column: 'customer' | 'product'): Set<string> =>
   return codes;
 };
 
-/** The stored codes that a file's code can be another spelling of. */
+/** Finds the one stored code that a file's code is, or is another spelling of. */
 export const createRespeller = async ({ sql, company }: Planning, table: 'customers' | 'products') => {
-  const stored = await sql.selectFrom(table).select(['code', 'name']).where('companyId', '=', company.id).execute();
-  const byLooseCode = groupBy(stored, ({ code }) => looseCodeOf(code));
-  return (code: string) => byLooseCode.get(looseCodeOf(code)) ?? [];
+  const stored = await sql.selectFrom(table).select('code').where('companyId', '=', company.id).execute();
+  const spellings = new Map<string, string | undefined>();
+  for (const { code } of stored) spellings.set(looseCodeOf(code), spellings.has(looseCodeOf(code)) ? undefined : code);
+  return (code: string) => spellings.get(looseCodeOf(code));
 };
 
 /** The customers that the rows name, by the code that each row is given. A row that names none, or several, is a problem. */
@@ -87,10 +88,10 @@ export const namedProducts = async (planning: Planning, { rows, faultyRows }: Ro
   const unknown = all.filter(({ product }) => product && !codes.has(product));
   if (unknown.length === 0) return codes;
 
-  const spellingsOf = await createRespeller(planning, 'products');
+  const storedCodeOf = await createRespeller(planning, 'products');
   for (const row of unknown) {
-    const [only, another] = spellingsOf(row.product ?? '');
-    if (only && !another) codes.add((row.product = only.code));
+    const code = storedCodeOf(row.product ?? '');
+    if (code) codes.add((row.product = code));
     else
       problems.add({
         row: row.row,

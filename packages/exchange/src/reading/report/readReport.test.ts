@@ -163,6 +163,12 @@ test('subtotals may only repeat the customer, and totals may have no label', asy
   );
 });
 
+test("Xero's invoices that await approval are drafts", async () => {
+  const lines = ['Acme,1,2026-11-01,100,40,Awaiting Payment', 'Acme,2,2026-11-01,9,9,Submitted'];
+  const { documents } = await read('ContactName,InvoiceNumber,DueDate,Total,InvoiceAmountDue,Status', ...lines);
+  expect(documents).toEqual(['Acme 40']);
+});
+
 test('each customer may have headings of its own', async () => {
   const report = await read('Open items', 'Acme', GROUPED, '1,2026-11-01,100', 'Beta', GROUPED, '2,2026-11-01,20');
   expect(report.documents).toEqual(['Acme 100', 'Beta 20']);

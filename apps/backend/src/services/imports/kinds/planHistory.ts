@@ -4,7 +4,7 @@ import { forEachPaced } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { loadInSteps } from '../planning/loadInSteps';
+import { loadInSteps, withSharedTexts } from '../planning/loadInSteps';
 import { namedCustomers, namedProducts } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { selectHistory } from '../records/selectRecords';
@@ -56,7 +56,8 @@ export const planHistory: Planner<'history'> = async (planning, table) => {
       .where(isAnyOf(sql, 'orderNumber', numbers))
       .orderBy('orderNumber')
       .orderBy('line')
-      .execute(),
+      .execute()
+      .then((lines) => withSharedTexts(lines, ['order', 'customer', 'customerId', 'date', 'product'])),
   );
   const { lists, items } = await replaceLists<Line>(planning, incoming, stored, REPLACING);
 

@@ -9,7 +9,7 @@ import { insertRows } from '../../../db/insertRows';
 import { settleByImport } from '../../payments';
 import { currentPortfolio } from '../../receivables/portfolios';
 import { toCustomerRow } from '../kinds/planCustomers';
-import { ROWS_PER_STEP } from '../planning/loadInSteps';
+import { ROWS_PER_STEP, withSharedTexts } from '../planning/loadInSteps';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
 import { namedBatchOf } from '../planning/seenBatchOf';
 import { selectPortfolio } from '../records/selectRecords';
@@ -51,7 +51,7 @@ const loadCurrentDocuments = async ({ sql, company }: Planning): Promise<Documen
       .orderBy('line')
       .limit(ROWS_PER_STEP)
       .execute();
-    documents.push(...some);
+    documents.push(...withSharedTexts(some, ['customer', 'customerId', 'kind', 'issue_date', 'due_date', 'as_of']));
     if (some.length < ROWS_PER_STEP) return documents;
     lastLine = some.at(-1)?.line ?? lastLine;
     await letOthersRun();

@@ -166,7 +166,14 @@ describeInBrowser('a new company on an empty server', () => {
   test('shows on Home what an unattended import refused or parked, until it is settled', async () => {
     const desk = await openNewDesk('mornings');
     const morning = (...args: string[]) =>
-      running.product.trySfr('import', 'portfolio', packageFile('receivables/xero-aged-detail.xlsx'), '--company', 'mornings', ...args);
+      running.product.trySfr(
+        'import',
+        'portfolio',
+        packageFile('receivables/xero-aged-detail.xlsx'),
+        '--company',
+        'mornings',
+        ...args,
+      );
     await chooseFile(desk, csv('code,name', 'LAMP01,Lamplight Stores', 'PINE02,Piñón Market'));
     await importShown(desk);
 

@@ -73,7 +73,11 @@ export const fieldsUnder = (kind: ImportKind, headings: Headings, lines: Line[],
 
     field.reword = rewordingOf(kind, field, heading, lines);
     if (name === 'tax_pct') field.blank = blankTaxOf(field, heading, lines, settings);
-    const isDoubtful = kind !== 'portfolio' && !choices.has(name) && DOUBTFUL_HEADINGS.includes(headingKey(heading));
+    const isDoubtful =
+      kind !== 'portfolio' &&
+      !choices.has(name) &&
+      headingKey(heading) !== name &&
+      DOUBTFUL_HEADINGS.includes(headingKey(heading));
     return isDoubtful && !fits(field, lines) ? [] : [field];
   };
 

@@ -221,7 +221,9 @@ export const LEADING_HEADINGS: Partial<Record<string, string[]>> = {
 };
 
 /** These often mean something else, as "Estado" means a province, so they count only over cells that fit. */
-export const DOUBTFUL_HEADINGS = keysIn('estado, forma de pago, tax, impuesto, desde');
+export const DOUBTFUL_HEADINGS = keysIn(
+  'estado, status, terms, payment terms, forma de pago, tax, vat, iva, impuesto, desde',
+);
 
 /** Beside one of these, "Total" is what is still owed. In any other list it is what was invoiced. */
 export const AGEING_HEADINGS = keysIn('current, not due, not yet due, corriente, por vencer, no vencido');

@@ -12,7 +12,8 @@ const isTotal = ({ cells }: Line, fields: Field[]): boolean => {
   // A careless sum also adds up branches and phone numbers.
   const named = fields.filter(({ column, cellIndex }) => {
     const text = textOf(cells[cellIndex]);
-    const isSummed = column.type === 'number' || (column.type === 'code' && !column.required && /^\d+$/.test(text) && text !== label);
+    const isSummed =
+      column.type === 'number' || (column.type === 'code' && !column.required && /^\d+$/.test(text) && text !== label);
     return text !== '' && !isSummed;
   });
   return named.length === 0 ? /\d/.test(label) : named.length === 1 && (isBareTotal(label) || isGrandTotal(label));

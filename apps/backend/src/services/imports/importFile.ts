@@ -70,4 +70,5 @@ const readAndImport: FileImport = async (...call) => {
 
 /** Imports a CSV or XLSX file whole, or throws a refusal whose details are the result. */
 export const importFile = withLeanHeap((backend, company, kind, bytes, options) =>
-  readAndImport(backend, company, kind, bytes, options).catch(loggingRefusal(backend, company, kind, options)));
+  readAndImport(backend, company, kind, bytes, options).catch(loggingRefusal(backend, company, kind, options)),
+);

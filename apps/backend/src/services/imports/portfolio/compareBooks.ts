@@ -67,7 +67,11 @@ export const compareBooks = ({ asOf, documents, setAside, current, currentDocume
   const pairing = pairDocuments(currentDocuments.map(listedOf), rows);
   // A further instalment, or an invoice that is now overpaid, is a new row and no new invoice.
   const addedNumbers = new Set(currentDocuments.length > 0 ? pairing.added.map(({ number }) => number) : []);
-  const known = new Set(currentDocuments.flatMap(({ customerId, number }) => (number && addedNumbers.has(number) ? customerId + number : [])));
+  const known = new Set(
+    currentDocuments.flatMap(({ customerId, number }) =>
+      number && addedNumbers.has(number) ? customerId + number : [],
+    ),
+  );
   for (const row of pairing.added) row.isNew = !known.has(row.customerId + row.number);
 
   // What an older file lacks had not been invoiced yet; it was not paid.

@@ -48,11 +48,11 @@ export const createVisitsWorld = async () => {
 
   const north = await sellerNamed('S1');
 
-  /** A fresh install of the real store, signed in as S1, whose calendar follows the company's. */
-  const installPhone = async () => {
+  /** A fresh install of the real store, signed in as S1 unless told, whose calendar follows the company's. */
+  const installPhone = async ({ accessCode } = north) => {
     const now = () => localNoon(companyToday(world.backend, world.company));
     const phone = await createTestPhone({ serverAddress: world.url, now });
-    await phone.signInTo(world.company.id, { accessCode: north.accessCode, password: PASSWORD });
+    await phone.signInTo(world.company.id, { accessCode, password: PASSWORD });
     await phone.run(downloadMaster());
     return phone;
   };

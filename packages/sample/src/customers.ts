@@ -1,10 +1,13 @@
-import { type Day, groupBy, type Weekday } from '@sfr/domain';
+import { addDays, type Day, groupBy, weekdayOf } from '@sfr/domain';
 
 import type { Market } from './markets/market';
 import type { Random } from './random';
 import type { SampleCustomer, SampleSeller, WeeklyStop } from './types';
 
 const MAX_STOPS_A_DAY = 30;
+
+/** The week is laid out around today, so that a sample has the same route and the same past on any weekday. */
+const TODAYS_AREA = 2;
 
 export const generateSellers = (market: Market, count: number): SampleSeller[] =>
   Array.from({ length: count }, (_, index) => ({
@@ -56,14 +59,14 @@ export const generateCustomers = (
 };
 
 /** A route for every day of the week, walked from west to east. */
-export const generateStops = (market: Market, customers: SampleCustomer[]): WeeklyStop[] =>
+export const generateStops = (market: Market, customers: SampleCustomer[], today: Day): WeeklyStop[] =>
   [...groupBy(customers, ({ sellerCode, area }) => `${sellerCode} ${area}`).values()].flatMap((neighbours) =>
     neighbours
       .slice(0, MAX_STOPS_A_DAY)
       .sort((a, b) => (a.lng ?? 0) - (b.lng ?? 0))
       .map(({ id, sellerCode, area }, index) => ({
         sellerCode,
-        weekday: (market.areas.indexOf(area) + 1) as Weekday,
+        weekday: weekdayOf(addDays(today, market.areas.indexOf(area) - TODAYS_AREA)),
         routeName: area,
         customerId: id,
         sequence: index + 1,

@@ -88,7 +88,7 @@ export const generateCompany = (options: SampleOptions): SampleCompany => {
       .filter((_, index) => allowedProducts > 0 && index % allowedEvery < 1)
       .map(({ id }) => ({ sellerCode: sellers[0]?.code ?? '', productId: id })),
     customers,
-    stops: generateStops(market, customers),
+    stops: generateStops(market, customers, today),
     reasons: defaultReasons(options.company?.language ?? 'en'),
     invoices: generatePortfolio(random, market, customers, size.documents, today),
     pastOrders: generatePastOrders(

@@ -24,7 +24,9 @@ const sellerSchema = z.object({
   hasPassword: z.boolean(),
   signIns: z.number(),
 });
-const phoneSchema = checkInSchema.extend({ sellerCode: z.string(), sellerName: z.string(), lastSyncAt: instantSchema });
+const phoneSchema = checkInSchema
+  .omit({ clock: true })
+  .extend({ sellerCode: z.string(), sellerName: z.string(), lastSyncAt: instantSchema });
 const sellerCodesSchema = z.object({ accessCode: z.string(), oneTimeCode: z.string() });
 const userCodeSchema = z.object({ email: z.string(), oneTimeCode: z.string() });
 const userSchema = z.object({ id: z.string(), email: z.string(), role: z.enum(ROLES), hasPassword: z.boolean() });

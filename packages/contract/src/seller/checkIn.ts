@@ -34,6 +34,8 @@ export const checkInSchema = z.object({
   /** Such as `android 34`. */
   system: wordSchema,
   unsent: unsentCountsSchema,
+  /** The time by the phone's own clock. */
+  clock: instantSchema.optional(),
   errors: z.array(phoneErrorSchema).max(PHONE_ERRORS_KEPT).default([]),
 });
 

@@ -47,7 +47,10 @@ export const createCheckIn = (context: StoreContext): SyncStep => {
       if (saying === lastSaid && errors.length === 0) return null;
       lastSaid = saying;
 
-      const answer = await api.checkIn({ installId, appVersion, system, unsent, errors }).catch(unlessAboutAccess);
+      const clock = workspace.now().toISOString();
+      const answer = await api
+        .checkIn({ installId, appVersion, system, unsent, errors, clock })
+        .catch(unlessAboutAccess);
       if (!answer) return null;
       await errorLog.forget(errors);
       await sessionQueue(() => followCompanies(context, account.id, () => answer.companies));

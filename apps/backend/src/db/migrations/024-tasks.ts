@@ -31,6 +31,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     key: ['companyId', 'id'],
   });
 
+  await addColumns(db, 'phones', { sureAt: 'text?' });
   await addColumns(db, 'companySellers', { caughtUpAt: 'text?' });
   await sql`update "companySellers" set "caughtUpAt" = "lastSyncAt"`.execute(db);
 };

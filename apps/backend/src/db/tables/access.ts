@@ -59,6 +59,8 @@ export interface AccessTables {
     /** The latest, newest first, as JSON. */
     errors: string;
     seenAt: Instant;
+    /** The earlier of `seenAt` and the phone's own clock then: a moment that has surely come. */
+    sureAt: Instant | null;
   };
 
   /** What a list in a download held, so that the next can send only what has changed. Losing it loses nothing. */

@@ -52,8 +52,18 @@ describe('sfr export orders', () => {
     await world.order();
     expect(rowsOfCsv((await world.exportNow()).json.files[0])[0]?.date).toBe(day);
 
-    const before = (asOf: string) => world.backend.db.read((sql) => lastBatchBefore(sql, world.company, asOf));
+    const before = (asOf: string) => world.backend.db.read((sql) => lastBatchBefore(sql, world.company, asOf, nextDay));
     expect([await before(day), await before(nextDay)]).toEqual([0, 1]);
+  });
+
+  test('a stock count allows for a batch that a fast clock dated next year, from the day after its orders', async () => {
+    const world = await openExportWorld();
+    await world.order();
+    world.clock.set('2028-01-06T15:00:00.000Z');
+    await world.exportNow();
+
+    const seenOn = (today: string) => world.backend.db.read((sql) => lastBatchBefore(sql, world.company, today, today));
+    expect([await seenOn('2027-01-06'), await seenOn('2027-01-07')]).toEqual([0, 1]);
   });
 
   test('a withdrawn, cancelled or held order is in no batch, until the held one is released', async () => {

@@ -17,7 +17,7 @@ export const checkInPhone = (
   backend: Backend,
   { id: companyId }: CompanyRef,
   sellerCode: string,
-  { installId, appVersion, system, unsent, errors }: CheckIn,
+  { installId, appVersion, system, unsent, errors, clock }: CheckIn,
 ): Promise<CheckInAnswer> =>
   backend.db.write(
     companyId,
@@ -34,9 +34,11 @@ export const checkInPhone = (
       const earlier = JSON.parse(phones.find((phone) => phone.installId === installId)?.errors ?? '[]') as PhoneError[];
       const latest = [...indexBy([...errors, ...earlier], ({ id }) => id).values()].slice(0, PHONE_ERRORS_KEPT);
       const said = { appVersion, system, unsent: JSON.stringify(unsent), errors: JSON.stringify(latest) };
-      await insertRows(sql, 'phones', [{ ...seller, installId, ...said, seenAt: backend.now().toISOString() }], {
+      const now = backend.now();
+      const sureAt = new Date(Math.min(now.getTime(), clock ? Date.parse(clock) : Infinity)).toISOString();
+      await insertRows(sql, 'phones', [{ ...seller, installId, ...said, seenAt: now.toISOString(), sureAt }], {
         key: ['companyId', 'sellerCode', 'installId'],
-        update: ['appVersion', 'system', 'unsent', 'errors', 'seenAt'],
+        update: ['appVersion', 'system', 'unsent', 'errors', 'seenAt', 'sureAt'],
       });
 
       const others = phones.map((phone) => phone.installId).filter((id) => id !== installId);

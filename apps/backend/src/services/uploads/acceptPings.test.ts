@@ -35,3 +35,21 @@ test('pings are removed after the stated number of days, and live sign-ins stay'
   expect(await storedPings(world)).toMatchObject([{ id: 'kept' }]);
   await seller.get('/history').expect(200);
 });
+
+test('a clock that jumps ahead removes no ping, also when a phone syncs meanwhile', async () => {
+  const world = await createWorld({ company: { trackingEnabled: true } });
+  const seller = await world.seller('S1');
+  await seller.get('/master');
+  await seller.post('/locations', { pings: [ping('a', '2027-01-06T14:00:00Z')] });
+
+  world.clock.set('2027-01-20T15:00:00.000Z');
+  await removeExpired(world.backend, { pingDays: 7 });
+  const phone = { installId: 'phone', appVersion: '1', system: 'android', unsent: {} };
+  await seller.post('/check-in', { ...phone, clock: '2027-01-06T16:00:00Z' }).expect(200);
+  await removeExpired(world.backend, { pingDays: 7 });
+  expect(await storedPings(world)).toHaveLength(1);
+
+  await seller.post('/check-in', { ...phone, clock: '2027-01-20T15:00:00Z' }).expect(200);
+  await removeExpired(world.backend, { pingDays: 7 });
+  expect(await storedPings(world)).toEqual([]);
+});

@@ -156,3 +156,60 @@ test('a reason edited on the desk reaches phones, and leaves past figures alone'
   const file = await desk.get('/reports/no-sales/file?type=csv').expect(200);
   expect(file.text).toContain("STOCKED,'=Full,1,1");
 });
+
+test('what was lost is each no-sale at its shop’s usual order, by reason, product and competitor', async () => {
+  world = await createVisitsWorld();
+  desk = await world.desk();
+  await desk.post('/competitors', { name: 'Rival' }).expect(204);
+  await desk.post('/competitors', { name: 'RIVAL' }).expect(409);
+  const [{ id, name }] = (await world.north.master()).competitors;
+  const rival = { kind: 'competitor', id, label: name } as const;
+  const lacking = { kind: 'product', id: 'P1', label: 'Product P1' } as const;
+
+  // With tax, C1's orders are of 119 and 357, C2's of 11.90, and C3 has none. Only C1 is back within 30 days.
+  await world.north.sell('C1', '2026-11-01', 10);
+  await world.north.sell('C1', '2026-12-31', 30);
+  await world.north.sell('C2', '2027-01-01', 1);
+  await world.north.upload(
+    noSaleOf('C1', 'COMPETITOR', { date: '2026-12-01', which: rival }),
+    noSaleOf('C1', 'NO_PRODUCT', { date: '2026-12-15', which: lacking }),
+    noSaleOf('C2', 'COMPETITOR', { date: '2026-12-01', which: rival }),
+    noSaleOf('C3', 'COMPETITOR', { note: 'A van' }),
+  );
+  await desk.patch(`/competitors/${id}`, { name: 'Rival Ltd' }).expect(204);
+
+  const lostBy = (by: string) => world.report('lost-sales', '--by', by);
+  expect(await lostBy('reason')).toMatchObject({
+    rows: [
+      { key: 'COMPETITOR', count: 3, lost: 249.9, unvalued: 1, shops: 3, shopsBack: 1 },
+      { key: 'NO_PRODUCT', count: 1, lost: 238, shops: 1, shopsBack: 1 },
+    ],
+    totals: { count: 4, lost: 487.9, shops: 3, shopsBack: 1 },
+  });
+  expect((await lostBy('competitor')).rows).toMatchObject([{ label: 'Rival Ltd', count: 2, lost: 249.9 }]);
+  expect((await lostBy('product')).rows).toMatchObject([{ key: 'P1', lost: 238 }]);
+  expect((await world.report('visits')).totals).toMatchObject({ averageOrder: 162.63, linesPerOrder: 1 });
+
+  const pageOf = async (page: number) =>
+    (await read(`/analysis/visits?from=2026-11-01&to=${TODAY}&pageSize=3&page=${page}`)).rows.map(({ date }) => date);
+  expect([await pageOf(1), await pageOf(2)]).toEqual([['2026-12-15', '2026-12-01', '2026-12-01'], ['2026-11-01']]);
+});
+
+test('a renamed reason stays one at risk; a second label is refused, and a category keeps its spelling', async () => {
+  world = await createVisitsWorld();
+  desk = await world.desk();
+  await world.north.upload(...['2027-01-03', '2027-01-04'].map((date) => noSaleOf('C1', 'PRICE', { date })));
+  await world.load('reasons', [{ code: 'PRICE', label: 'Too dear', category: 'CUSTOMER' }]);
+  await world.north.upload(noSaleOf('C1', 'PRICE'));
+
+  expect((await read('/analysis/customers-at-risk'))[0].reasons).toEqual([{ label: 'Too dear', count: 3 }]);
+  expect(await read('/reasons')).toContainEqual(expect.objectContaining({ code: 'PRICE', category: 'Customer' }));
+  await expect(world.load('reasons', [{ code: 'NEW', label: 'too  DEAR' }])).rejects.toThrow('PRICE has this label');
+});
+
+test("a new company's reasons are in its language", async () => {
+  world = await createVisitsWorld();
+  const company = await world.addCompany('tienda', { language: 'es' });
+  const { body } = await (await world.desk('oficina@example.com', [company])).get('/reasons');
+  expect(body[0]).toMatchObject({ code: 'STOCKED', label: 'Tiene existencias', category: 'Cliente' });
+});

@@ -1,5 +1,6 @@
 import {
   closeDay,
+  confirmOrder,
   downloadMaster,
   fetchHistory,
   recordNoSale,
@@ -7,12 +8,16 @@ import {
   resetCompanyData,
   restoreVisits,
   saveCustomer,
+  selectCurrentTasks,
   selectCustomerVisits,
+  selectDailySummaries,
   selectPendingCounts,
   selectResetBlockers,
   selectRouteDay,
   selectVisit,
   selectVisitRejection,
+  setLine,
+  startOrder,
   syncAll,
   uploadWork,
 } from '@sfr/offline';
@@ -113,4 +118,72 @@ test('a refused outcome stays on the phone with the cause, and goes up once it i
   await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'STOCKED' }));
   await phone.run(syncAll());
   expect(await reasonsInOffice()).toEqual(['STOCKED']);
+});
+
+test('a follow-up set while covering goes to whoever has the shop, and closing the day takes it in', async () => {
+  await world.sfr('route', 'cover', '--from', 'S1', '--to', 'S2', '--date', TODAY, '--company', 'acme');
+  const covering = await world.installPhone(world.south);
+  await covering.run(recordNoSale({ customerId: 'C1', reasonId: 'BUYER_AWAY', note: 'At noon', followUpInDays: 1 }));
+  await covering.run(syncAll());
+  await phone.run(downloadMaster());
+  world.setDay(TOMORROW);
+
+  expect(selectRouteDay(covering.state, TOMORROW).followUps).toEqual([]);
+  expect(selectRouteDay(phone.state, TOMORROW).followUps).toMatchObject([
+    { followsUp: { customerId: 'C1', note: 'At noon', sellerName: 'Seller S2' } },
+  ]);
+  expect(await phone.run(closeDay({ reasonId: 'NO_TIME' }))).toMatchObject([{ after: { customerId: 'C1' } }]);
+});
+
+test('a morning download leaves unsent visits not synced, and the rest are missed once the phone has none', async () => {
+  await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'PRICE' }));
+  world.setDay(TOMORROW);
+  await phone.run(downloadMaster());
+  expect((await world.report('visits')).totals).toMatchObject({ missed: 0, notSynced: 3 });
+  await phone.run(uploadWork());
+  expect((await world.report('visits')).totals).toMatchObject({ made: 1, missed: 2, notSynced: 0 });
+});
+
+test('a rejected order leaves the no-sale before it standing, on the phone and in the office', async () => {
+  await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'PRICE' }));
+  await phone.run(syncAll());
+  const orderId = await phone.run(startOrder('C1'));
+  await phone.run(setLine({ orderId, productId: 'P1', qty: 1 }));
+  await phone.run(confirmOrder(orderId));
+  await world.load('products', [{ code: 'P1', name: 'Product P1', active: false }]);
+  await phone.attempt(syncAll());
+  expect([reasonsOn(phone)[0], await reasonsInOffice()]).toEqual(['PRICE', ['PRICE']]);
+});
+
+test('editing a reason leaves past strike rates alone on the phone too', async () => {
+  await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'PRICE' }));
+  await world.load('reasons', [{ code: 'PRICE', label: 'Price too high', visited: false }]);
+  world.setDay(TOMORROW);
+  await phone.run(syncAll());
+  expect(selectDailySummaries(phone.state, { from: TODAY, to: TODAY })).toMatchObject([{ made: 1 }]);
+  expect((await world.report('visits')).totals.made).toBe(1);
+});
+
+test("a task is answered once, can retire the shop, and its answer shows up to the seller's next visit", async () => {
+  await world.planRoute({ weekday: 4 }, ['C1', 'C2']);
+  await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'COMPLAINT', note: 'Broken eggs' }));
+  await phone.run(recordNoSale({ customerId: 'C2', reasonId: 'GONE' }));
+  await phone.run(syncAll());
+  const desk = await world.desk();
+  const { rows } = (await desk.get('/tasks')).body;
+  expect(rows).toMatchObject([{ kind: 'complaint', note: 'Broken eggs' }, { kind: 'closure' }]);
+
+  await desk.post('/tasks/answers', { ...rows[0], answer: 'Credit note sent' }).expect(204);
+  await desk.post('/tasks/answers', { ...rows[0], answer: 'Again' }).expect(409);
+  await desk.post('/tasks/answers', { ...rows[1], answer: 'Retired', retire: true }).expect(204);
+  await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'COMPLAINT', note: 'Six broken eggs' }));
+  await phone.run(syncAll());
+  expect((await desk.get('/overview')).body.openTasks).toBe(0);
+  expect(selectRouteDay(phone.state, TOMORROW).planned).toMatchObject([{ customer: { id: 'C1' } }]);
+  expect((await world.report('visits')).totals.assigned).toBe(5);
+
+  world.setDay('2027-01-28');
+  await phone.run(recordNoSale({ customerId: 'C1', reasonId: 'STOCKED' }));
+  expect(selectCurrentTasks(phone.state, 'C1', '2027-01-28')).toMatchObject([{ answer: 'Credit note sent' }]);
+  expect(selectCurrentTasks(phone.state, 'C1', '2027-02-04')).toEqual([]);
 });

@@ -25,5 +25,5 @@ export const stockBasisOf = async (planning: Planning) => {
   const named = await namedBatchOf(planning);
   if (named !== undefined) return { stockSeenBatch: named, stockDay: null };
   const stockDay = options.asOf ?? today;
-  return { stockSeenBatch: await lastBatchBefore(sql, company, stockDay), stockDay };
+  return { stockSeenBatch: await lastBatchBefore(sql, company, stockDay, today), stockDay };
 };

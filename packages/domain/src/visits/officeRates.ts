@@ -1,5 +1,5 @@
 import { addDays, type DayRange, daysBetween } from '../days';
-import { addAmounts, type Amount, type Cents, fromCents, scaleRounded, toCents } from '../money';
+import { addAmounts, type Amount, type Cents, type Decimals, fromCents, scaleRounded, stepOf, toCents } from '../money';
 
 import { isPlanned, type VisitResult } from './status';
 import { createTally, rateOf, type VisitTally } from './tally';
@@ -32,7 +32,13 @@ export interface OrderSums {
   lines: number;
 }
 
-export const createRateCounter = () => {
+/** In the company's smallest unit: a company of whole pesos has no use for an average with cents. */
+const averageOf = (cents: Cents, count: number, decimals: Decimals): Amount | null => {
+  const unit = stepOf(decimals);
+  return count === 0 ? null : fromCents(scaleRounded(cents, 1, count * unit) * unit);
+};
+
+export const createRateCounter = (decimals: Decimals) => {
   const tally = createTally();
   const visited = new Set<string>();
   const sums: OrderSums = { orders: 0, cents: 0, lines: 0 };
@@ -58,7 +64,7 @@ export const createRateCounter = () => {
         assigned: assignedCustomers,
         assignedVisited: visited.size,
         coverage: rateOf(visited.size, assignedCustomers),
-        averageOrder: sums.orders === 0 ? null : fromCents(scaleRounded(sums.cents, 1, sums.orders)),
+        averageOrder: averageOf(sums.cents, sums.orders, decimals),
         linesPerOrder: sums.orders === 0 ? null : scaleRounded(sums.lines, 10, sums.orders) / 10,
       };
     },
@@ -82,7 +88,7 @@ export type VisitGrouping = (typeof VISIT_GROUPINGS)[number];
 export const AT_RISK_STREAK = 3;
 
 /** The average of the orders that have a total, or null when none has. */
-export const usualOrderValue = (orders: readonly { total: Amount | null }[]): Amount | null => {
+export const usualOrderValue = (orders: readonly { total: Amount | null }[], decimals: Decimals): Amount | null => {
   const totals = orders.flatMap((order) => order.total ?? []);
-  return totals.length === 0 ? null : fromCents(scaleRounded(toCents(addAmounts(...totals)), 1, totals.length));
+  return averageOf(toCents(addAmounts(...totals)), totals.length, decimals);
 };

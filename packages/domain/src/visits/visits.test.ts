@@ -136,8 +136,9 @@ describe('what happened before', () => {
   });
 
   test('the usual order is the average of those with a total, to the cent', () => {
-    expect(usualOrderValue([{ total: 0.1 }, { total: null }, { total: 0.25 }])).toBe(0.18);
-    expect(usualOrderValue([{ total: null }])).toBeNull();
+    expect(usualOrderValue([{ total: 0.1 }, { total: null }, { total: 0.25 }], 2)).toBe(0.18);
+    expect(usualOrderValue([{ total: 1_000 }, { total: 1_001 }], 0)).toBe(1_001);
+    expect(usualOrderValue([{ total: null }], 2)).toBeNull();
   });
 });
 

@@ -12,7 +12,7 @@ import { rateVisits } from '../../services/visitAnalysis/rateVisits';
 import { handle, type Handler, handleLong } from './handle';
 
 export const visitHandlers: Handler[] = [
-  handle(visitsApi.reasons, ({ backend, company }) => listReasons(backend, company)),
+  handleLong(visitsApi.reasons, ({ backend, company }) => listReasons(backend, company)),
   handle(visitsApi.saveReasons, ({ backend, company, body, actor }) =>
     saveReasons(backend, company, body.reasons, actor.name),
   ),

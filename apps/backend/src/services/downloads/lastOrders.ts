@@ -89,7 +89,10 @@ export const usualOrders = async (backend: Backend, sql: Sql, companyId: string,
       const totals = orders.map((order) => ({
         total: 'document' in order ? fromCents(order.totalCents) : (order.rows[0]?.orderTotal ?? null),
       }));
-      return [customerId, { lastOrderOn: orders[0]?.date ?? null, value: usualOrderValue(totals) }];
+      return [
+        customerId,
+        { lastOrderOn: orders[0]?.date ?? null, value: usualOrderValue(totals, state.company.decimals) },
+      ];
     }),
   );
   return new Map(entries);

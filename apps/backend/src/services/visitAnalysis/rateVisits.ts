@@ -41,10 +41,10 @@ export const rateVisits = (backend: Backend, company: OfficeCompany, request: Pe
     const directory = await loadDirectory(backend, sql, company);
     const planners = await loadPlanners(sql, scope);
 
-    const all = createRateCounter();
+    const all = createRateCounter(company.decimals);
     const counters = new Map<string, typeof all>();
     const counterOf = (key: string) => {
-      const counter = counters.get(key) ?? createRateCounter();
+      const counter = counters.get(key) ?? createRateCounter(company.decimals);
       counters.set(key, counter);
       return counter;
     };

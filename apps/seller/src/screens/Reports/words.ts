@@ -2,7 +2,7 @@ import { defineWords } from '@sfr/messages';
 
 export const reportScreenWords = defineWords({
   title: { en: 'Reports', es: 'Informes' },
-  subtitle: { en: 'Confirmed orders on this phone', es: 'Pedidos confirmados en este teléfono' },
+  subtitle: { en: 'Confirmed orders on this phone', es: 'Pedidos de este teléfono' },
   print: { en: 'Print', es: 'Imprimir' },
   share: { en: 'Share', es: 'Compartir' },
   purged: {

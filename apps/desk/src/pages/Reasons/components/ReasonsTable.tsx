@@ -39,8 +39,8 @@ export const ReasonsTable = ({ label, groups, onReorder, ...actions }: Props) =>
             <TableCell width={70} align="right">
               {t(reasonPageWords.used)}
             </TableCell>
-            <TableCell width={124}>{t(reasonPageWords.lastUsed)}</TableCell>
-            <TableCell width={250} align="right">
+            <TableCell width={160}>{t(reasonPageWords.lastUsed)}</TableCell>
+            <TableCell width={236} align="right">
               {t(reasonPageWords.actions)}
             </TableCell>
           </TableRow>

@@ -20,7 +20,7 @@ export const RatesView = ({ period, by, onOpen }: ViewProps & { by: VisitGroupin
   const labelOf = ({ label }: Row) => (by === 'date' && isDay(label) ? formats.day(label) : label);
 
   const columns = [
-    column.text('label', t(groupingWords[by]), { valueFormatter: (_, row) => labelOf(row) }),
+    column.text('label', t(groupingWords[by]), { minWidth: 160, valueFormatter: (_, row) => labelOf(row) }),
     column.number('planned', t(reportWords.planned), { width: 115 }),
     column.number('made', t(reportWords.made), { width: 75 }),
     column.number('ordered', t(reportWords.ordered), { width: 105 }),

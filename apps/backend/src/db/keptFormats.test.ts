@@ -2,6 +2,7 @@ import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import Sqlite from 'better-sqlite3';
 import { sql as fragment } from 'kysely';
 
 import { createWorld, PASSWORD } from '../../test/createWorld';
@@ -106,3 +107,34 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')
     });
   },
 );
+
+test("the first release's layouts lose their copies of codes, and its orders keep the prefix of their batch", async () => {
+  const file = path.join((await createWorld()).folder, 'kept.sqlite');
+  writeFileSync(file, gunzipSync(readFileSync(path.join(FIXTURES, 'format-1.sqlite.gz'))));
+  const taxCodes = [{ rate: 0.19, code: 'IVA' }];
+  const profile = {
+    documentPrefix: 'F27-',
+    layouts: [{ name: 'Ours', basedOn: 'xero' }],
+    codes: [
+      { format: 'xero', salesAccount: '410', taxAccount: '820', taxCodes },
+      { format: 'Ours', salesAccount: '410', taxAccount: '999', taxCodes },
+    ],
+  };
+  const kept = new Sqlite(file);
+  kept.prepare('insert or replace into exportProfiles values (?, ?)').run('acme', JSON.stringify(profile));
+  kept.exec(`update batches set settings = json_set(settings, '$.profile.documentPrefix', 'INV-')`);
+  kept.close();
+
+  const db = await openDatabase({ file });
+  const [orders, profiles] = await db
+    .read(async (sql) => [
+      await sql.selectFrom('orders').select('exportedName').orderBy('document').execute(),
+      await sql.selectFrom('exportProfiles').select('profile').execute(),
+    ])
+    .finally(db.close);
+  expect(orders).toEqual([{ exportedName: 'INV-1' }, { exportedName: null }]);
+  expect(JSON.parse(profiles[0].profile).codes).toEqual([
+    profile.codes[0],
+    { format: 'Ours', salesAccount: '', taxAccount: '999', taxCodes: [] },
+  ]);
+});

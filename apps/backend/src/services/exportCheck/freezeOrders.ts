@@ -1,5 +1,5 @@
 import type { ExportProfile } from '@sfr/contract';
-import { addDays, fromCents, groupBy, nameOfOrder, postingDateOf } from '@sfr/domain';
+import { addDays, fromCents, nameOfOrder, postingDateOf } from '@sfr/domain';
 import type { FrozenLine, FrozenOrder } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
@@ -106,6 +106,8 @@ export const freezeOrders = async (
   context: FreezingContext,
 ): Promise<FrozenOrder[]> => {
   const documents = orders.map((order) => order.document);
-  const lines = groupBy(await readLines(sql, context.companyId, documents), (line) => line.document);
-  return orders.map((order) => freezeOrder(order, lines.get(order.document) ?? [], context));
+  const lines = await readLines(sql, context.companyId, documents);
+  // Not `groupBy`: V8 learns from the check that its arrays live long, and would keep every page's lines for a while.
+  const linesOf = ({ document }: OrderToFreeze) => lines.filter((line) => line.document === document);
+  return orders.map((order) => freezeOrder(order, linesOf(order), context));
 };

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { localDay } from '@sfr/domain';
+import { localDay, sumOf } from '@sfr/domain';
 import { demoCompanies } from '@sfr/sample';
 import Papa from 'papaparse';
 import type { Locator, Page } from 'playwright-core';
@@ -127,6 +127,21 @@ describeInBrowser('the accounting export', () => {
     await desk.goto(`${running.product.url}/desk/reconciliation?from=${held.date}`);
     await follow(desk, 'Held');
     await expectText(desk.getByRole('grid'), `SO-${held.document}`);
+  });
+
+  test('payments are exported on their own tab, and the reconciliation opens those that went', async () => {
+    const desk = await openDesk(running.browser, running.product, '/export');
+    const check = `${running.product.url}/office/companies/andina/export-check?kind=payments`;
+    const { ready } = await (await desk.request.get(check)).json();
+    await desk.getByRole('tab', { name: 'Payments' }).click();
+    await choose(desk, 'Format', 'CSV');
+    const rows = rowsOf((await downloadBy(desk, `Export ${ready.orders} payments`)).text);
+    expect(sumOf(rows, (row) => Number(row.amount))).toBe(ready.total);
+    await expectText(desk, 'Nothing is waiting here');
+
+    await desk.goto(`${running.product.url}/desk/reconciliation?kind=payments&from=${rows[0].date}`);
+    await follow(desk, 'Exported');
+    await expectText(desk.getByRole('grid').first(), rows[0].receipt);
   });
 
   describe('when the newest batch goes out again', () => {

@@ -8,6 +8,8 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import { BARE_STRINGS } from './bareStrings.js';
+
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 /** Imports run downward only: each workspace may import just the ones listed for it. */
@@ -127,6 +129,20 @@ export default typescript.config(
     },
   },
   { files: ['apps/{seller,desk}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
+  {
+    files: ['apps/{seller,desk}/src/**'],
+    ignores: [...TESTS, '**/*[wW]ords.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...BARE_STRINGS,
+        {
+          selector: 'JSXAttribute[name.name="selectTextOnFocus"]',
+          message: 'Android loses a letter: useSelectOnFocus.',
+        },
+      ],
+    },
+  },
   ...layerRules,
   {
     files: ['apps/backend/src/services/**'],

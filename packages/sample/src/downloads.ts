@@ -93,5 +93,5 @@ export const historyOf = (sample: SampleCompany, sellerCode = 'S01'): HistoryAns
         orderTotal: total,
       }));
     });
-  return { history, visits: [], cancelled: [] };
+  return { history, visits: [], cancelled: [], held: [] };
 };

@@ -20,7 +20,8 @@ export const OrderRow = ({ order, titledBy = 'customer' }: Props) => {
   const formats = useFormats();
   const look = orderLook(order);
   const summary = `${formats.day(order.date)} · ${t(kitWords.lines, { count: order.lines.length })}`;
-  const reason = order.cancelReason ?? (order.rejectReason && t(order.rejectReason));
+  const why = order.rejectReason ?? order.holdReason;
+  const reason = order.cancelReason ?? (why && t(why));
 
   return (
     <ListRow
@@ -36,7 +37,7 @@ export const OrderRow = ({ order, titledBy = 'customer' }: Props) => {
       onPress={() => navigation.navigate('OrderEditor', { orderId: order.id })}
     >
       {reason ? (
-        <Text variant="detail" tone="danger">
+        <Text variant="detail" tone={order.holdReason ? 'warning' : 'danger'}>
           {reason}
         </Text>
       ) : null}

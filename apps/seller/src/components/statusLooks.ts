@@ -13,16 +13,19 @@ export interface StatusLook {
 }
 
 /** A state has one word, one icon and one colour everywhere. */
-export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled', StatusLook & { label: Wording }> = {
+export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled' | 'held', StatusLook & { label: Wording }> = {
   draft: { label: statusWords.draft, icon: 'pencil', tone: 'mark' },
   ready: { label: statusWords.ready, icon: 'arrow-up-bold', tone: 'info' },
   sent: { label: statusWords.sent, icon: 'check-bold', tone: 'success' },
   rejected: { label: statusWords.rejected, icon: 'alert', tone: 'danger' },
+  held: { label: statusWords.held, icon: 'pause', tone: 'warning' },
   cancelled: { label: statusWords.cancelled, icon: 'cancel', tone: 'muted' },
   pending: { label: statusWords.pending, icon: 'circle-outline', tone: 'muted' },
   ordered: { label: statusWords.ordered, icon: 'check-bold', tone: 'success' },
   no_sale: { label: statusWords.noSale, icon: 'cart-off', tone: 'warning' },
 };
 
-export const orderLook = ({ status, cancelReason }: Pick<Order, 'status' | 'cancelReason'>): StatusLook =>
-  STATUS_LOOKS[cancelReason === null ? status : 'cancelled'];
+export const orderLook = ({ status, cancelReason, holdReason }: Pick<Order, 'status' | 'cancelReason' | 'holdReason'>): StatusLook => {
+  if (cancelReason !== null) return STATUS_LOOKS.cancelled;
+  return STATUS_LOOKS[holdReason ? 'held' : status];
+};

@@ -40,6 +40,7 @@ export const statusWords = defineWords({
   ready: { en: 'Ready', es: 'Listo' },
   sent: { en: 'Sent', es: 'Enviado' },
   rejected: { en: 'Rejected', es: 'Rechazado' },
+  held: { en: 'Held', es: 'Retenido' },
   cancelled: { en: 'Cancelled', es: 'Cancelado' },
   pending: { en: 'Pending', es: 'Pendiente' },
   ordered: { en: 'Ordered', es: 'Con pedido' },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { daySchema, orNull } from '../primitives';
+import { daySchema, messageSchema, orNull } from '../primitives';
 
 import {
   companySchema,
@@ -86,6 +86,8 @@ export const historyAnswerSchema = z.object({
   history: z.array(historyOrderSchema),
   visits: z.array(visitSchema).default([]),
   cancelled: z.array(z.object({ id: z.string(), reason: z.string() })).default([]),
+  /** All of the seller's orders that wait for the office to release them. */
+  held: z.array(z.object({ id: z.string(), why: messageSchema })).default([]),
 });
 
 export type MasterSections = z.infer<typeof sectionsSchema>;

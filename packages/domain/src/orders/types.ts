@@ -66,6 +66,8 @@ export interface Order extends OrderTotals, OrderDetails {
   rejectReason: Coded | null;
   /** Set when the office cancelled it after it was sent. */
   cancelReason: string | null;
+  /** Set while the office holds it. It is still `sent`, and counts in every total. */
+  holdReason?: Coded | null;
   printedCount: number;
 }
 

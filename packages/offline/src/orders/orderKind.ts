@@ -50,6 +50,7 @@ const schema = () =>
     total: amountSchema,
     rejectReason: messageSchema.nullable(),
     cancelReason: z.string().nullable(),
+    holdReason: messageSchema.nullish(),
     printedCount: z.int(),
     priceChanges: z.array(z.object({ productId: z.string(), previousPrice: unitPriceSchema })),
     taxChanges: z.array(z.object({ productId: z.string(), previousRate: z.number() })).default([]),

@@ -6,6 +6,7 @@ import { buildIndexes } from '../cached/loadCache';
 import { selectHasMasterData } from '../cached/selectors';
 import { cacheFilled } from '../cached/slice';
 import type { DownloadStamp, Stamps } from '../cached/types';
+import { followHolds } from '../orders/followHolds';
 import { subjectOfOrder } from '../orders/orderKind';
 import { repriceDrafts } from '../orders/repriceDrafts';
 import { selectOrder } from '../orders/selectors';
@@ -126,6 +127,7 @@ export const downloadHistory = async (run: SyncRun, { whole = false } = {}): Pro
     await workspace.change('orders', id, (current) => current && { ...current, ...cancelled });
     notice({ ...subjectOfOrder(order), reason: { code: 'office_cancelled_order', params: { reason } } });
   }
+  await followHolds(run, answer.held);
 
   await makeCurrent(answer, { history: stamp });
   const orders = new Set(answer.history.map((row) => row.orderId ?? `${row.customerId} ${row.date}`));

@@ -6,6 +6,7 @@ import { sellingState } from '../catalogue';
 import { companyToday } from '../companies';
 import { sellerCustomerIds, recentOutcomes } from '../visits';
 
+import { heldOrders } from './heldOrders';
 import { lastOrders } from './lastOrders';
 
 const cancelledOrders = async (sql: Sql, companyId: string, sellerCode: string) => {
@@ -27,5 +28,6 @@ export const downloadHistory = (backend: Backend, company: OfficeCompany, seller
       history: await lastOrders(sql, state, customerIds),
       visits: await recentOutcomes(sql, scope, customerIds),
       cancelled: await cancelledOrders(sql, company.id, sellerCode),
+      held: await heldOrders(sql, company.id, sellerCode),
     };
   });

@@ -81,7 +81,7 @@ export const ConfirmedOrder = ({ order, onDone }: { order: LocalOrder; onDone: (
                   <Badge {...look} />
                   <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
                 </Row>
-                <Text variant="detail">{whereItStands}</Text>
+                <Text variant="detail">{order.holdReason ? t(order.holdReason) : whereItStands}</Text>
                 <OrderDetailLines order={order} />
               </Card>
             </Column>

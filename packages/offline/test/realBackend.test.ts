@@ -117,14 +117,18 @@ test('a download in which nothing changed rewrites no section', async () => {
 test('the seller is told once that the office holds an order, without its private note, and once of the release', async () => {
   const { world, phone } = await setUp();
   const orderId = await readyOrder(phone, 'C1');
-  const noticesOfSync = async () => (await phone.run(syncAll())).flatMap(({ notices }) => notices.map(({ reason }) => reason));
+  const noticesOfSync = async () =>
+    (await phone.run(syncAll())).flatMap(({ notices }) => notices.map(({ reason }) => reason));
   await phone.run(syncAll());
 
   await world.sfr('order', 'hold', '1', '--reason', 'We do not trust this shop', '--company', 'acme');
   expect(await noticesOfSync()).toEqual([{ code: 'office_holds_order' }]);
   expect(await noticesOfSync()).toEqual([]);
   await phone.restart();
-  expect(selectOrder(phone.state, orderId)).toMatchObject({ status: 'sent', holdReason: { code: 'office_holds_order' } });
+  expect(selectOrder(phone.state, orderId)).toMatchObject({
+    status: 'sent',
+    holdReason: { code: 'office_holds_order' },
+  });
 
   await world.sfr('order', 'release', '1', '--company', 'acme');
   expect(await noticesOfSync()).toEqual([{ code: 'office_released_order' }]);

@@ -25,7 +25,11 @@ export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled' | 'hel
   no_sale: { label: statusWords.noSale, icon: 'cart-off', tone: 'warning' },
 };
 
-export const orderLook = ({ status, cancelReason, holdReason }: Pick<Order, 'status' | 'cancelReason' | 'holdReason'>): StatusLook => {
+export const orderLook = ({
+  status,
+  cancelReason,
+  holdReason,
+}: Pick<Order, 'status' | 'cancelReason' | 'holdReason'>): StatusLook => {
   if (cancelReason !== null) return STATUS_LOOKS.cancelled;
   return STATUS_LOOKS[holdReason ? 'held' : status];
 };

@@ -39,8 +39,14 @@ export const collectionCodes = defineWords({
     en: '{name} owes {totalDue, number, money}. {concerns}',
     es: '{name} debe {totalDue, number, money}. {concerns}',
   },
-  office_holds_order: { en: 'The office is holding this order. Ask the office why.', es: 'La oficina retuvo este pedido. Consulte el motivo con la oficina.' },
-  office_holds_order_for: { en: 'The office is holding this order: {reasons}', es: 'La oficina retuvo este pedido: {reasons}' },
+  office_holds_order: {
+    en: 'The office is holding this order. Ask the office why.',
+    es: 'La oficina retuvo este pedido. Consulte el motivo con la oficina.',
+  },
+  office_holds_order_for: {
+    en: 'The office is holding this order: {reasons}',
+    es: 'La oficina retuvo este pedido: {reasons}',
+  },
   office_released_order: { en: 'The office has released this order.', es: 'La oficina liberó este pedido.' },
   held_for_new_customer: {
     en: 'A seller created this customer, and accounting does not have it yet',

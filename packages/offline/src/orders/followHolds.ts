@@ -8,7 +8,9 @@ import { subjectOfOrder } from './orderKind';
 
 /** Marks the orders that the office holds, and tells the seller once of each hold and each release. */
 export const followHolds = async ({ workspace, notice }: SyncRun, held: HistoryAnswer['held']): Promise<void> => {
-  const reasons = new Map(held.map(({ id, why }) => [id, isMessageCode(why.code) ? why : { code: 'office_holds_order' }]));
+  const reasons = new Map(
+    held.map(({ id, why }) => [id, isMessageCode(why.code) ? why : { code: 'office_holds_order' }]),
+  );
 
   for (const order of workspace.getState().owned.orders.values()) {
     const holdReason = reasons.get(order.id) ?? null;

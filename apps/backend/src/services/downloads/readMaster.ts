@@ -72,6 +72,9 @@ const readSellerLists = async (sql: Sql, company: OfficeCompany, scope: SellerDa
   };
 };
 
+/** Holds are the office's business, and change nothing on the phone. */
+const withoutHolds = ({ holdOverLimit, holdOverdueDays, holdNewCustomers, ...company }: OfficeCompany) => company;
+
 /** All of a seller's master data, with the versions of the lists that every seller shares. */
 export const readMaster = async (backend: Backend, company: OfficeCompany, sellerCode: string) => {
   const companyId = company.id;
@@ -87,7 +90,7 @@ export const readMaster = async (backend: Backend, company: OfficeCompany, selle
     const tally = await state.countStock();
     const { products, versions } = sharedListsOf(catalogue);
     const master = {
-      company: { ...state.company, lastMasterSync: backend.now().toISOString() },
+      company: { ...withoutHolds(state.company), lastMasterSync: backend.now().toISOString() },
       epoch: state.epoch,
       trackingEnabled: state.company.trackingEnabled,
       lastOrderSequence: await lastSequenceOf(sql, scope),

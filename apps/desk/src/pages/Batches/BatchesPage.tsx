@@ -31,7 +31,7 @@ export const BatchesPage = () => {
       renderCell: ({ row }) => <BatchStatusChip status={row.status} />,
     }),
     column.number('orders', t(batchKindWords[kind]), { width: 90 }),
-    ...(kind === 'orders' ? [column.money('subtotal', t(batchWords.net)), column.money('tax', t(batchWords.tax))] : []),
+    ...(kind === 'orders' ? [column.money('subtotal', t(batchWords.net))] : []),
     column.money('total', t(batchWords.total)),
   ];
 

@@ -201,7 +201,7 @@ describeInBrowser('a new company on an empty server', () => {
     await chooseFile(desk, csv('Ref,Shop', '007,Café Peña', 'C2,TF Supermarkets'));
     await expectText(desk, 'No heading was found for code, name');
     await choose(desk, 'Code *', 'Ref');
-    await choose(desk, 'Name *', 'Shop');
+    await choose(desk, /^Name \*/, 'Shop');
     await importShown(desk);
 
     await desk.goto(`${running.product.url}/desk/imports?kind=portfolio`);

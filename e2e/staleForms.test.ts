@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { accessibilityProblems, expectText } from './support/browser';
-import { goToPage, openDesk } from './support/desk';
+import { choose, goToPage, openDesk } from './support/desk';
 import { describeInBrowser, withProductAndBrowser } from './support/suite';
 
 describeInBrowser('a desk form saved from a stale page', () => {
@@ -149,6 +149,56 @@ describeInBrowser('a desk form saved from a stale page', () => {
     const after = await stored('/reasons');
     expect(after.slice(0, 2)).toMatchObject([{ code: second.code }, { label: 'My words', requiresNote: true }]);
     expect(after).toContainEqual(expect.objectContaining({ code: third.code, active: false }));
+  });
+
+  test('a stop of a route', async () => {
+    const { seller, customer, weekday } = (await stored('/data/routes')).rows.find((stop) => stop.weekday);
+    const routeOf = async () => (await stored(`/route-weeks/${seller}?date=2099-01-05`))[weekday - 1];
+    const { date, stops } = await routeOf();
+    await open(`/routes?seller=${seller}&date=${date}`);
+    await press(`Edit ${stops[0].name}`);
+    await field('Route name').fill('Mine');
+    await colleague('PUT', '/data/routes', {
+      record: { seller, customer, weekday, name: 'Theirs', every_weeks: 2 },
+      isNew: false,
+    });
+    await saveThroughClash('Save', 'Route name', ['Theirs', 'Mine'], 'mine');
+    const saved = await routeOf();
+    expect([saved.name, saved.stops[0].everyWeeks]).toEqual(['Mine', 2]);
+  });
+
+  test('a competitor', async () => {
+    await colleague('POST', '/competitors', { name: 'Rival' });
+    const { id } = (await stored('/competitors')).find(({ name }) => name === 'Rival');
+    await open('/reasons');
+    await press('Rival');
+    await field('Name').fill('Mine');
+    await colleague('PATCH', `/competitors/${id}`, { name: 'Theirs', active: false });
+    await saveThroughClash('Save', 'Name', ['Theirs', 'Mine'], 'mine');
+    expect(await stored('/competitors')).toContainEqual(expect.objectContaining({ name: 'Mine', active: false }));
+  });
+
+  test("a dispute's answer", async () => {
+    const [{ id, invoiceNumber }] = await stored('/disputes');
+    await open('/collections');
+    await page.getByRole('tab', { name: 'Disputes' }).click();
+    await page.getByRole('gridcell', { name: invoiceNumber, exact: true }).click();
+    await field('Answer').fill('Mine');
+    await colleague('PATCH', `/disputes/${id}`, { answer: 'Theirs' });
+    await saveThroughClash('Send the answer', 'Answer', ['Theirs', 'Mine'], 'theirs');
+    expect(await stored('/disputes?answered=true')).toContainEqual(expect.objectContaining({ id, answer: 'Theirs' }));
+  });
+
+  test("a user's role", async () => {
+    const email = 'new@example.com';
+    const userOf = async () => (await stored('/users')).find((user) => user.email === email);
+    await colleague('POST', '/users', { email, role: 'office' });
+    await open('/settings');
+    await page.getByRole('row', { name: email }).getByRole('button', { name: 'Change role' }).click();
+    await choose(page, 'Role', 'Administrator');
+    await colleague('PATCH', `/users/${(await userOf()).id}`, { role: 'supervisor' });
+    await saveThroughClash('Save', 'Role', ['Supervisor', 'Administrator'], 'theirs');
+    expect((await userOf()).role).toBe('supervisor');
   });
 
   test("a seller's name", async () => {

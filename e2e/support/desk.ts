@@ -23,7 +23,7 @@ export const goToPage = (page: Page, title: string) =>
   page.getByRole('navigation', { name: 'Pages' }).getByRole('link', { name: title, exact: true }).click();
 
 /** Picks an option in a drop-down list. */
-export const choose = async (page: Page, label: string, option: string | RegExp) => {
+export const choose = async (page: Page, label: string | RegExp, option: string | RegExp) => {
   await page.getByRole('combobox', { name: label }).click();
   await page.getByRole('option', { name: option }).first().click();
 };

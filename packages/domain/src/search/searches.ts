@@ -1,6 +1,6 @@
 import type { Product } from '../catalogue';
 import { indexBy } from '../collections';
-import { type Customer, taxIdKey } from '../customers';
+import { type Customer, shopNameOf, taxIdKey } from '../customers';
 
 import { createBarcodeLookup } from './createBarcodeLookup';
 import { createSearch, type Search } from './createSearch';
@@ -21,8 +21,8 @@ export const createCustomerSearch = (customers: readonly Customer[]): Search<Cus
   createSearch(
     customers.filter(({ status }) => status !== 'inactive'),
     {
-      name: (customer) => customer.name,
-      details: ({ code, taxId, area, contact, address, shopName = '' }) =>
-        `${shopName} ${code} ${taxId} ${taxIdKey(taxId)} ${area} ${contact} ${address}`,
+      name: shopNameOf,
+      details: ({ code, taxId, area, contact, address, name, shopName }) =>
+        `${shopName ? name : ''} ${code} ${taxId} ${taxIdKey(taxId)} ${area} ${contact} ${address}`,
     },
   );

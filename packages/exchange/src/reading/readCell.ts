@@ -5,6 +5,7 @@ import { parseChoice, parseDocumentKind, parseFlag, parseWeekday } from './parse
 import { parseDay } from './parseDay';
 import { parseNumber } from './parseNumber';
 import { BadCell, type Spelled } from './reading';
+import { hasThousands, readTypedNumber } from './readTypedNumber';
 import { UNCALCULATED } from './sheet';
 
 export type Value = string | number | null;
@@ -48,13 +49,9 @@ const readNumber = (column: NumberColumn, cell: Cell, written: string): Reading 
   if (cell === UNCALCULATED) return new BadCell({ code: 'cell_uncalculated' });
   const number = typeof cell === 'number' ? cell : parseNumber(written);
   if (typeof number === 'number') return checkNumber(column, number);
-  if (number instanceof BadCell || column.max >= 1_000) return number;
-
-  // Coordinates and percentages never reach a thousand, so their mark is a decimal one, and says nothing of the file.
-  const [smallest = 0] = Object.values(number.values)
-    .filter((value) => value !== undefined)
-    .sort((a, b) => Math.abs(a) - Math.abs(b));
-  return checkNumber(column, smallest);
+  if (number instanceof BadCell || hasThousands(column.max)) return number;
+  // Its mark says nothing of the file.
+  return checkNumber(column, readTypedNumber(written, column.max)[0] ?? 0);
 };
 
 /** A column has few different dates, and reading one is slow. */

@@ -42,4 +42,12 @@ export const visitScreenWords = defineWords({
   notVisited: { en: 'Not visited last time: {reason}', es: 'Sin visita la última vez: {reason}' },
   taskWaits: { en: 'Waiting for the office', es: 'Pendiente en la oficina' },
   taskAnswered: { en: 'The office answered on {day, date, day}', es: 'La oficina respondió el {day, date, day}' },
+  customerBlocked: {
+    en: 'This customer is blocked. The office will hold its orders.',
+    es: 'Este cliente está bloqueado. La oficina retendrá sus pedidos.',
+  },
+  customerInactive: {
+    en: 'This customer is inactive. The office will hold its orders.',
+    es: 'Este cliente está inactivo. La oficina retendrá sus pedidos.',
+  },
 });

@@ -1,4 +1,4 @@
-import type { Customer, Visit } from '@sfr/domain';
+import { type Customer, shopNameOf, type Visit } from '@sfr/domain';
 import { selectCustomerRejection, selectCustomerTimeline } from '@sfr/offline';
 import { StyleSheet } from 'react-native';
 
@@ -18,8 +18,9 @@ export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: V
   const look = STATUS_LOOKS[visit.status];
   const terms = customer.termsDays > 0 ? t(visitScreenWords.terms, { days: customer.termsDays }) : '';
   const details = [
+    customer.shopName ? customer.name : '',
     joined(customer.address, customer.area),
-    joined(customer.contact, customer.phone),
+    joined(customer.contact, customer.phone, customer.email ?? ''),
     joined(customer.code, terms),
   ];
 
@@ -27,11 +28,16 @@ export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: V
     <Card tone={visit.status === 'pending' ? 'primary' : look.tone}>
       <Row spread style={styles.head}>
         <Text role="heading" aria-level={2} variant="title" style={styles.name}>
-          {customer.name}
+          {shopNameOf(customer)}
         </Text>
         <Badge {...look} />
       </Row>
       <Text variant="detail">{details.filter(Boolean).join('\n')}</Text>
+      {(customer.status ?? 'active') !== 'active' && (
+        <Text variant="detail" tone="warning">
+          {t(customer.status === 'blocked' ? visitScreenWords.customerBlocked : visitScreenWords.customerInactive)}
+        </Text>
+      )}
       {rejection !== null && (
         <Text variant="detail" tone="danger">
           {t(visitScreenWords.customerRefused, { why: rejection })}

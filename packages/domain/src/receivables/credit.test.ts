@@ -1,6 +1,7 @@
 import { createTranslator } from '@sfr/messages';
 
 import { createFormats } from '../formats';
+import { oldDebtMessage } from '../payments';
 
 import { creditLeftOf, creditWarningMessage, creditWarningOf } from './credit';
 
@@ -36,4 +37,24 @@ test('the warnings are worded apart, and give both parts of the editor’s figur
   expect(textOf(standing(1_000, 0, 600))).toBe(
     'Earlier orders of $600.00 are not invoiced yet. With them, this order passes the limit of $1,000.00 by $200.00.',
   );
+});
+
+test.each([
+  ['owes nothing', standing(0), { code: 'cash_sale', params: { due: 600 } }],
+  ['has paid part in advance', { ...standing(0), collected: 200 }, { code: 'cash_sale', params: { due: 400 } }],
+  ['has a debt', standing(0, 50), { code: 'cash_sale_with_debt', params: { due: 600, owed: 50 } }],
+])('an order of a cash customer who %s is worded as a cash sale', (_, credit, message) => {
+  expect(creditWarningMessage(creditWarningOf(credit, 600)!)).toEqual(message);
+});
+
+test('Confirm mentions debt past the first ageing edge, as far as credits and payments leave any', () => {
+  const payables = [30, 31].map((daysOverdue) => ({
+    invoiceId: '',
+    number: '',
+    dueDate: null,
+    open: 100,
+    daysOverdue,
+  }));
+  const mentioned = [200, 40, 0].map((total) => oldDebtMessage(payables, total, [30, 60])?.params);
+  expect(mentioned).toEqual([{ amount: 100, days: 30 }, { amount: 40, days: 30 }, undefined]);
 });

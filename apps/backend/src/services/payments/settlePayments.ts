@@ -1,4 +1,4 @@
-import { type Credit, showPayments } from '@sfr/domain';
+import { type Credit, groupBy, showPayments } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
@@ -13,27 +13,49 @@ export interface ShownBooks {
   creditsOf: ReadonlyMap<string, readonly Credit[]>;
 }
 
+interface Change {
+  before: LoadedPayment;
+  after: LoadedPayment;
+}
+
+/** Whatever is newly shown is shown by the same import, so a few statements store it all. */
 const saveShown = async (
   sql: Sql,
   { companyId, writeNumber }: PaymentsWrite,
-  before: LoadedPayment,
-  after: LoadedPayment,
+  changes: readonly Change[],
+  at: number,
 ) => {
-  const key = { companyId, document: after.row.document };
-  const parts = after.allocations.filter(({ shownAt }, index) => shownAt !== before.allocations[index]?.shownAt);
-  for (const { line, shownAt } of parts) {
+  const among = (rows: readonly { document: number }[]) =>
+    isAnyOf(
+      sql,
+      'document',
+      rows.map(({ document }) => document),
+    );
+  const parts = changes.flatMap(({ before, after }) =>
+    after.allocations.flatMap(({ line, shownAt }, index) =>
+      shownAt === before.allocations[index]?.shownAt ? [] : { document: after.row.document, line },
+    ),
+  );
+  for (const [line, onLine] of groupBy(parts, (part) => part.line)) {
     await sql
       .updateTable('allocations')
-      .set({ shownWriteNumber: shownAt })
-      .where((eb) => eb.and({ ...key, line }))
+      .set({ shownWriteNumber: at })
+      .where((eb) => eb.and({ companyId, line }))
+      .where(among(onLine))
       .execute();
   }
-  if (parts.length === 0 && after.shownAt === before.shownAt && after.onAccountShownAt === before.onAccountShownAt)
-    return;
-  await sql
-    .updateTable('payments')
-    .set({ shownWriteNumber: after.shownAt, onAccountShownWriteNumber: after.onAccountShownAt, writeNumber })
-    .where((eb) => eb.and(key))
+
+  const changedIn = (part: 'shownAt' | 'onAccountShownAt') =>
+    changes.flatMap(({ before, after }) => (before[part] === after[part] ? [] : after.row));
+  const update = sql.updateTable('payments').set({ writeNumber }).where('companyId', '=', companyId);
+  await update.where(among(parts)).execute();
+  await update
+    .set({ onAccountShownWriteNumber: at })
+    .where(among(changedIn('onAccountShownAt')))
+    .execute();
+  await update
+    .set({ shownWriteNumber: at })
+    .where(among(changedIn('shownAt')))
     .execute();
 };
 
@@ -52,16 +74,17 @@ export const settlePaymentsOf = async (
 ) => {
   const paymentsOf = await loadPaymentsOf(sql, write.companyId, customerIds, write.today);
   const fallsOf = await loadFallsOf(sql, write.companyId, [...paymentsOf.keys()]);
-  for (const [customerId, payments] of paymentsOf) {
+  const changes = [...paymentsOf].flatMap(([customerId, payments]) => {
     const account = {
       at: books.at,
       falls: fallsOf.get(customerId) ?? [],
       credits: books.creditsOf.get(customerId) ?? [],
     };
-    for (const [index, after] of showPayments(payments.map(asTracked), account).entries()) {
-      if (after.isLive) await saveShown(sql, write, payments[index] ?? after, after);
-    }
-  }
+    return showPayments(payments.map(asTracked), account).flatMap((after, index) =>
+      after.isLive ? { before: payments[index] ?? after, after } : [],
+    );
+  });
+  await saveShown(sql, write, changes, books.at);
 };
 
 interface ImportedBooks extends Pick<ShownBooks, 'creditsOf'> {

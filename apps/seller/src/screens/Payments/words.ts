@@ -93,7 +93,6 @@ export const promiseWords = defineWords({
   withdrawTitle: { en: 'Remove this promise?', es: '¿Quitar esta promesa?' },
   dueToday: { en: 'Promised {amount, number, money} for today', es: 'Prometió {amount, number, money} para hoy' },
   keptToday: { en: 'Paid what was promised', es: 'Pagó lo prometido' },
-  collectedToday: { en: 'Collected {amount, number, money}', es: 'Cobrado: {amount, number, money}' },
 });
 
 export const disputeWords = defineWords({

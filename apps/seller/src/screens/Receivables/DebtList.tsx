@@ -53,6 +53,7 @@ export const DebtList = ({ query }: { query: string }) => {
         />
         <IconButton {...refresh} />
       </Row>
+      <DataAge freshness={freshness} />
     </View>
   );
 
@@ -79,11 +80,10 @@ export const DebtList = ({ query }: { query: string }) => {
       />
       <Footer>
         <Column gap="xs" testID="debt-totals">
-          <DebtFigures ageing={totals} />
+          <DebtFigures brief ageing={totals} />
           <CollectedLine amount={collected} />
           {!isSearching && <AgeingBar ageing={totals} />}
           {!isSearching && <AgeingLegend ageing={totals} />}
-          <DataAge freshness={freshness} />
         </Column>
       </Footer>
     </View>
@@ -92,5 +92,5 @@ export const DebtList = ({ query }: { query: string }) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { paddingHorizontal: SPACE.md, borderBottomWidth: StyleSheet.hairlineWidth },
+  header: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs, borderBottomWidth: StyleSheet.hairlineWidth },
 });

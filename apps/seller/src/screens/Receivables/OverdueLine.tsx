@@ -1,21 +1,27 @@
 import { standingOf } from '@sfr/domain';
-import { selectCustomerDebt } from '@sfr/offline';
+import { selectCollectedAmount, selectCustomerDebt } from '@sfr/offline';
 
 import { Text } from '../../components';
-import { useAppSelector, useToday, useT } from '../../hooks';
+import { useAppSelector, useT, useToday } from '../../hooks';
 
+import { CollectedLine } from './components/CollectedLine';
 import { overdueText } from './looks';
 
-/** A line for a customer's row. It draws nothing unless the customer is overdue. */
+/** For a customer's row: what is overdue, and what is collected and not yet in the books. It often draws nothing. */
 export const OverdueLine = ({ customerId }: { customerId: string }) => {
   const t = useT();
   const today = useToday();
   const debt = useAppSelector((state) => selectCustomerDebt(state, customerId, today));
-  if (!debt || standingOf(debt) !== 'overdue') return null;
+  const collected = useAppSelector((state) => selectCollectedAmount(state, customerId));
 
   return (
-    <Text variant="detail" tone="danger">
-      {overdueText(debt, t)}
-    </Text>
+    <>
+      {debt && standingOf(debt) === 'overdue' && (
+        <Text variant="detail" tone="danger">
+          {overdueText(debt, t)}
+        </Text>
+      )}
+      <CollectedLine amount={collected} />
+    </>
   );
 };

@@ -81,7 +81,7 @@ export const receivableWords = defineWords({
   findInvoice: { en: 'Find an invoice', es: 'Buscar una factura' },
   documents: { en: 'Documents', es: 'Documentos' },
   print: { en: 'Print', es: 'Imprimir' },
-  shareStatement: { en: 'Share statement', es: 'Compartir estado' },
+  shareStatement: { en: 'Share statement', es: 'Compartir' },
   onlyNumbers: { en: 'Only numbers with “{text}”', es: 'Solo números con “{text}”' },
   showAll: { en: 'Show all', es: 'Ver todo' },
   filterByAge: { en: 'Filter by age', es: 'Filtrar por edad' },

@@ -24,7 +24,7 @@ export const Billing = ({ billing, isPosting, disabled, onPost }: Props) => {
   const canPost = postableBatch !== null && !isPosting;
   const action = (canPost || isPosting) && (
     <Button
-      color="inherit"
+      variant="outlined"
       size="small"
       disabled={disabled}
       onClick={() => onPost(canPost ? postableBatch : undefined)}

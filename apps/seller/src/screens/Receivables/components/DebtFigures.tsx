@@ -9,7 +9,7 @@ import { totalLook } from '../looks';
 import { receivableWords } from '../words';
 
 /** The two figures that a seller is asked for first. Nothing is red for a customer who is no debtor. */
-export const DebtFigures = ({ ageing }: { ageing: Ageing }) => {
+export const DebtFigures = ({ ageing, brief }: { ageing: Ageing; brief?: boolean }) => {
   const t = useT();
   const formats = useFormats();
   const owes = ageing.total > 0;
@@ -28,7 +28,7 @@ export const DebtFigures = ({ ageing }: { ageing: Ageing }) => {
           />
         </View>
       )}
-      {owes && ageing.overdue > ageing.total && (
+      {!brief && owes && ageing.overdue > ageing.total && (
         <Text variant="detail" tone="success" style={styles.credits}>
           {t(receivableWords.lessCredits, { amount: Math.abs(ageing.credits) })}
         </Text>

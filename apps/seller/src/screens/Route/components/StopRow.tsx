@@ -4,7 +4,7 @@ import type { RouteStop } from '@sfr/offline';
 import { Badge, ListRow, type MarkLook, STATUS_LOOKS, Text, useSnackbar } from '../../../components';
 import { dial } from '../../../device';
 import { useFormats, useT } from '../../../hooks';
-import { CollectingLines } from '../../Payments';
+import { PromiseLine } from '../../Payments';
 import { OverdueLine } from '../../Receivables';
 import { routeWords } from '../words';
 
@@ -46,7 +46,7 @@ export const StopRow = ({ stop: { visit, customer, followsUp }, number, isNext, 
       onPress={() => onOpen(customer.id)}
     >
       <OverdueLine customerId={customer.id} />
-      <CollectingLines customerId={customer.id} day={visit.date} />
+      <PromiseLine customerId={customer.id} day={visit.date} />
       {visit.status === 'no_sale' && visit.reasonLabel !== null && (
         <Text variant="detail" tone="warning" numberOfLines={3}>
           {reasonText(visit)}

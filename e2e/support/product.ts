@@ -4,18 +4,19 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const SFR = path.resolve(__dirname, '../..', process.env.SFR_DIST ?? 'dist', 'sfr.cjs');
+const DIST = path.resolve(__dirname, '../..', process.env.SFR_DIST ?? 'dist');
 
 export type Product = Awaited<ReturnType<typeof startProduct>>;
 
 /** The built `sfr demo` or an empty `sfr serve`, on a free port and a data folder of its own. */
-export const startProduct = async (command: 'demo' | 'serve' = 'demo') => {
+export const startProduct = async (command: 'demo' | 'serve' = 'demo', dist = DIST) => {
+  const program = path.join(dist, 'sfr.cjs');
   const folder = mkdtempSync(path.join(tmpdir(), 'sfr-e2e-'));
   const data = path.join(folder, 'data');
   const { DATABASE_URL, ...inherited } = process.env;
   const env = { ...inherited, SFR_DATA: data, SFR_BACKUPS: '0' };
 
-  const server = spawn(process.execPath, [SFR, command, '--port', '0'], {
+  const server = spawn(process.execPath, [program, command, '--port', '0'], {
     env,
   });
   let output = '';
@@ -32,7 +33,7 @@ export const startProduct = async (command: 'demo' | 'serve' = 'demo') => {
 
   /** Runs a command on the same data, whatever its exit status. */
   const trySfr = (...args: string[]) =>
-    spawnSync(process.execPath, [SFR, ...args], { env, cwd: folder, encoding: 'utf8', maxBuffer: 1 << 28 });
+    spawnSync(process.execPath, [program, ...args], { env, cwd: folder, encoding: 'utf8', maxBuffer: 1 << 28 });
 
   /** Runs a command with `--json` and returns what it printed. */
   const sfr = (...args: string[]) => {

@@ -65,7 +65,7 @@ describe('a large download', () => {
     const master = await api().getMaster({}, async (done, total) => void reports.push([done, total]));
 
     expect(master).toEqual(masterAnswerSchema.parse(answer.body));
-    expect(reports).toEqual([1_000, 2_000, 3_000, 4_000, 4_500, 4_501, 4_502].map((done) => [done, 4_502]));
+    expect(reports).toEqual([0, 1_000, 2_000, 3_000, 4_000, 4_500, 4_501, 4_502].map((done) => [done, 4_502]));
   });
 
   test.each([

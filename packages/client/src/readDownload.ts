@@ -73,6 +73,7 @@ export const readDownload = async <Answer extends object>(
   for (const [name, value] of Object.entries(head))
     if (Array.isArray(value) && Object.hasOwn(schema.shape, name)) lists.set(name, []);
   let done = 0;
+  await onRowsRead?.(done, rowCount);
   for (const [name, rows] of slices) {
     if (!Array.isArray(rows)) throw new ApiError('unreadable_answer');
     lists.get(name)?.push(...checked(rows, schema.shape[name] as z.ZodType<unknown[]>));

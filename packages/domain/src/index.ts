@@ -15,6 +15,7 @@ export * from './receivables';
 export * from './reports';
 export * from './rowChanges';
 export * from './search';
+export * from './steps';
 export * from './text';
 export * from './tracking';
 export * from './visits';

@@ -1,11 +1,8 @@
 import { ApiError, type ApiFailure } from '@sfr/client';
-import { type Coded, inEnglish, knownOr, type Message } from '@sfr/messages';
+import { type Coded, knownOr, type Message } from '@sfr/messages';
 
 /** What went wrong, for the screen to word. */
-export interface Problem extends Coded {
-  /** @deprecated Show `t(problem)`. */
-  message: string;
-}
+export type Problem = Coded;
 
 export type Result<Value> = { ok: true; value: Value } | { ok: false; error: Problem };
 
@@ -13,14 +10,10 @@ export type Result<Value> = { ok: true; value: Value } | { ok: false; error: Pro
 export class Refusal extends Error {
   readonly problem: Problem;
 
-  constructor(why: Message | Problem);
-  /** @deprecated Pass a Message. */
-  constructor(code: string, text: string);
-  constructor(why: Message | Problem | string, text?: string) {
-    const coded = typeof why === 'string' ? { code: why } : why;
-    super(text ?? ('message' in coded ? coded.message : inEnglish(coded)));
+  constructor(why: Message) {
+    super(why.code);
     this.name = 'Refusal';
-    this.problem = { ...coded, message: this.message };
+    this.problem = why;
   }
 }
 
@@ -46,8 +39,7 @@ const apiProblem = ({ failure, body }: ApiError): Message | Coded => {
 
 export const problemOf = (error: unknown): Problem => {
   if (error instanceof Refusal) return error.problem;
-  const why = error instanceof ApiError ? apiProblem(error) : { code: 'unexpected' };
-  return { ...why, message: inEnglish(why) };
+  return error instanceof ApiError ? apiProblem(error) : { code: 'unexpected' };
 };
 
 export const resultOf = <Value>(

@@ -35,7 +35,7 @@ export interface TestPhoneOptions {
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
-export const KILLED = { ok: false, error: { code: 'killed', message: 'The app was killed' } } as const;
+export const KILLED = { ok: false, error: { code: 'killed' } } as const;
 
 const overHttp = axios.getAdapter('http');
 const nextTurn = () => new Promise<void>((resolve) => setImmediate(resolve));
@@ -87,7 +87,7 @@ export const createTestPhone = async (options: TestPhoneOptions) => {
     /** The thunk's value. Throws when it fails. */
     run: async <Value>(thunk: SellerThunk<Value>): Promise<Value> => {
       const result = await phone.attempt(thunk);
-      if (!result.ok) throw new Error(`${result.error.code}: ${result.error.message}`);
+      if (!result.ok) throw new Error(JSON.stringify(result.error));
       return result.value;
     },
 

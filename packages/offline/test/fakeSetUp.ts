@@ -73,7 +73,7 @@ export const newCustomer = (details: Partial<CustomerDetails> = {}): CustomerDet
 /** Matches a message by its English words, which may themselves be a matcher. */
 export const saying = (english: unknown) => ({
   asymmetricMatch: (said: Coded) => {
-    const text = (said as { message?: string }).message ?? inEnglish(said);
+    const text = inEnglish(said);
     return typeof english === 'string' ? text === english : (english as jest.AsymmetricMatcher).asymmetricMatch(text);
   },
 });

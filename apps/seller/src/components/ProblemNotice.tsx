@@ -1,4 +1,3 @@
-import { knownOr } from '@sfr/messages';
 import type { Problem } from '@sfr/offline';
 
 import { useT } from '../hooks/useLanguage';
@@ -7,5 +6,5 @@ import { Notice } from './Notice';
 
 export const ProblemNotice = ({ problem }: { problem: Problem | null }) => {
   const t = useT();
-  return problem && <Notice tone="danger" text={t(knownOr(problem, problem.message))} />;
+  return problem && <Notice tone="danger" text={t(problem)} />;
 };

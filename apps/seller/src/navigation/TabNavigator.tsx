@@ -10,6 +10,7 @@ import { useAppSelector, useAppStore, useT } from '../hooks';
 import { TYPE, useColors } from '../theme';
 
 import type { TabParams } from './params';
+import { QuietWhileHidden } from './QuietWhileHidden';
 import { ScreenGuard } from './ScreenGuard';
 import { TABS } from './screens';
 import { tabWords } from './words';
@@ -41,7 +42,7 @@ export const TabNavigator = () => {
     <Tabs.Navigator
       initialRouteName={firstTab}
       tabBar={renderTabBar}
-      screenLayout={({ route, children }) => <ScreenGuard route={route}>{children}</ScreenGuard>}
+      screenLayout={({ route, children }) => <QuietWhileHidden tabKey={route.key}><ScreenGuard route={route}>{children}</ScreenGuard></QuietWhileHidden>}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

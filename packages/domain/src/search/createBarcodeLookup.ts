@@ -1,5 +1,7 @@
 import type { Product } from '../catalogue';
+import { inOneGo, type Steps } from '../steps';
 
+const PRODUCTS_PER_STEP = 4_000;
 const GTIN_LENGTH = 14;
 const GTIN = /^\d{8,14}$/;
 const UPC_E = /^([01])(\d\d)(\d)(\d)(\d)(\d)(\d)$/;
@@ -27,7 +29,7 @@ const gtinsOf = (code: string): string[] =>
   GTIN.test(code) ? [code, expandUpcE(code)].flatMap((each) => each?.padStart(GTIN_LENGTH, '0') ?? []) : [];
 
 /** Scanners and labels add and drop zeros, so a code that has no exact match is tried again as a full GTIN. */
-export const createBarcodeLookup = (products: readonly Product[]): BarcodeLookup => {
+export const buildBarcodeLookup = function* (products: readonly Product[]): Steps<BarcodeLookup> {
   const exact = new Map<string, Product>();
   const byGtin = new Map<string, Product>();
   // When products share a barcode, one that is still sold wins.
@@ -35,7 +37,8 @@ export const createBarcodeLookup = (products: readonly Product[]): BarcodeLookup
     if (!index.get(key)?.active) index.set(key, product);
   };
 
-  for (const product of products) {
+  for (const [index, product] of products.entries()) {
+    if (index % PRODUCTS_PER_STEP === 0) yield;
     const { barcode } = product;
     if (!barcode) continue;
     keep(exact, barcode, product);
@@ -47,3 +50,5 @@ export const createBarcodeLookup = (products: readonly Product[]): BarcodeLookup
     return exact.get(code) ?? gtinsOf(code).flatMap((gtin) => byGtin.get(gtin) ?? [])[0];
   };
 };
+
+export const createBarcodeLookup = (products: readonly Product[]) => inOneGo(buildBarcodeLookup(products));

@@ -1,3 +1,4 @@
+import { inOneGo, mapInSteps, type Steps } from '../steps';
 import { compareKeys, foldText } from '../text';
 
 /** The items that hold every word of the query, whatever its accents, case and word order. */
@@ -12,6 +13,8 @@ export interface SearchFields<Item> {
   exact?: (query: string) => Item | undefined;
 }
 
+const ITEMS_PER_STEP = 2_000;
+
 interface Entry<Item> {
   key: string;
   item: Item;
@@ -21,14 +24,13 @@ const entriesHolding = <Item>(entries: readonly Entry<Item>[], word: string) =>
   entries.filter((entry) => entry.key.includes(word));
 
 /** Folds and sorts once. While the seller types on, only the previous results and the changed words are looked at. */
-export const createSearch = <Item>(
+export const buildSearch = function* <Item>(
   items: readonly Item[],
   { name, details, exact }: SearchFields<Item>,
-): Search<Item> => {
+): Steps<Search<Item>> {
   // No word holds a line break, and it sorts before any letter, so that one key serves for both jobs.
-  const entries = items
-    .map((item) => ({ key: foldText(`${name(item)}\n${details(item)}`), item }))
-    .sort((a, b) => compareKeys(a.key, b.key));
+  const entries = yield* mapInSteps(items, ITEMS_PER_STEP, (item) => ({ key: foldText(`${name(item)}\n${details(item)}`), item }));
+  entries.sort((a, b) => compareKeys(a.key, b.key));
   const everything = { query: '', words: [] as string[], entries, results: entries.map((entry) => entry.item) };
   let last = everything;
 
@@ -48,3 +50,5 @@ export const createSearch = <Item>(
     return results;
   };
 };
+
+export const createSearch = <Item>(items: readonly Item[], fields: SearchFields<Item>) => inOneGo(buildSearch(items, fields));

@@ -1,10 +1,13 @@
+import { inOneGo } from '../steps';
 import fc from 'fast-check';
 
 import type { Product } from '../catalogue';
 
 import { createBarcodeLookup } from './createBarcodeLookup';
 import { createSearch } from './createSearch';
-import { createProductSearch } from './searches';
+import { buildProductSearch } from './searches';
+
+const createProductSearch = (items) => inOneGo(buildProductSearch(items));
 
 const product = (code: string, name: string, barcode: string | null = null, active = true) =>
   ({ id: code, code, name, barcode, active }) as Product;

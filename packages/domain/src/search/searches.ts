@@ -1,15 +1,16 @@
 import type { Product } from '../catalogue';
 import { indexBy } from '../collections';
 import { type Customer, shopNameOf, taxIdKey } from '../customers';
+import type { Steps } from '../steps';
 
-import { createBarcodeLookup } from './createBarcodeLookup';
-import { createSearch, type Search } from './createSearch';
+import { buildBarcodeLookup } from './createBarcodeLookup';
+import { buildSearch, type Search } from './createSearch';
 
 /** By name or code. A whole barcode finds its product too, since hardware scanners type into the search field. */
-export const createProductSearch = (products: readonly Product[]): Search<Product> => {
+export const buildProductSearch = function* (products: readonly Product[]): Steps<Search<Product>> {
   const byCode = indexBy(products, (product) => product.code.toLowerCase());
-  const byBarcode = createBarcodeLookup(products);
-  return createSearch(products, {
+  const byBarcode = yield* buildBarcodeLookup(products);
+  return yield* buildSearch(products, {
     name: (product) => product.name,
     details: (product) => product.code,
     exact: (query) => byCode.get(query.toLowerCase()) ?? byBarcode(query),
@@ -17,8 +18,8 @@ export const createProductSearch = (products: readonly Product[]): Search<Produc
 };
 
 /** Inactive customers are on no list. */
-export const createCustomerSearch = (customers: readonly Customer[]): Search<Customer> =>
-  createSearch(
+export const buildCustomerSearch = (customers: readonly Customer[]): Steps<Search<Customer>> =>
+  buildSearch(
     customers.filter(({ status }) => status !== 'inactive'),
     {
       name: shopNameOf,

@@ -1,6 +1,9 @@
-import { selectCustomerSearch } from '../customers/selectors';
-import { problemOf, Refusal } from '../problems';
+import type { Message } from '@sfr/messages';
+
+import { selectCustomersById, selectCustomerSearch } from '../customers/selectors';
 import { PRODUCT_INDEXES } from '../products/selectors';
+import { selectDebtAgeing } from '../receivables/debtListSelectors';
+import type { SellerState } from '../state';
 import type { CacheStorage, Pointer } from '../storage/createCacheStorage';
 import type { Workspace } from '../workspace/types';
 
@@ -10,7 +13,7 @@ import { cacheDropped, cacheFilled, NOTHING_CACHED } from './slice';
 import type { CachedState } from './types';
 
 // An unreadable download must not lock the seller out of their work: it counts as none, and the screen says why.
-const UNREADABLE = problemOf(new Refusal({ code: 'unreadable_cache' }));
+const UNREADABLE: Message = { code: 'unreadable_cache' };
 
 /** What Route needs. The pointer is null when nothing is left to load. */
 export const loadEarlyCache = async (
@@ -37,10 +40,17 @@ export const loadLateCache = async ({ cache, dispatch, pause }: Workspace, point
   }
 };
 
-/** Builds the slow indexes one at a time, so that no screen has to wait for them all at its first use. */
-export const buildIndexes = async ({ getState, pause }: Workspace) => {
-  for (const select of [...PRODUCT_INDEXES, selectCustomerSearch, selectInvoicesByCustomer, selectHistoryByCustomer]) {
+/**
+ * Builds the indexes in short steps, so that no screen has to wait for them. A download has them built for the state
+ * that it is about to make, since open screens would otherwise ask for them all at once.
+ */
+export const buildIndexes = async ({ getState, pause, today }: Workspace, stateOf = getState) => {
+  for (const select of [...PRODUCT_INDEXES.quick, selectCustomersById, selectInvoicesByCustomer, selectHistoryByCustomer]) {
     await pause();
-    select(getState());
+    select(stateOf());
+  }
+  const selectDebts = (state: SellerState) => selectDebtAgeing(state, today());
+  for (const select of [...PRODUCT_INDEXES.slow, selectCustomerSearch, selectDebts]) {
+    while (select(stateOf()).step()) await pause();
   }
 };

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { createCustomerSearch, type Customer, groupBy, indexBy, nameOfField, taxIdKey } from '@sfr/domain';
+import { buildCustomerSearch, type Customer, groupBy, indexBy, nameOfField, taxIdKey } from '@sfr/domain';
 import { type Message } from '@sfr/messages';
 
 import { selectMasterDownload } from '../cached/selectors';
+import { stepwise } from '../cached/stepwise';
 import { isInDownload } from '../owned/isInDownload';
 import type { SellerState } from '../state';
 
@@ -38,10 +39,10 @@ export const selectCustomersById = createSelector(
 export const selectCustomer = (state: SellerState, customerId: string) => selectCustomersById(state).get(customerId);
 
 export const selectCustomerSearch = createSelector([selectCustomersById], (customers) =>
-  createCustomerSearch([...customers.values()]),
+  stepwise(buildCustomerSearch([...customers.values()])),
 );
 
-export const selectCustomerMatches = (state: SellerState, query: string) => selectCustomerSearch(state)(query);
+export const selectCustomerMatches = (state: SellerState, query: string) => selectCustomerSearch(state).value()(query);
 
 const selectCustomersByTaxId = createSelector([selectCustomersById], (customers) =>
   groupBy(customers.values(), (customer) => taxIdKey(customer.taxId)),

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  createBarcodeLookup,
+  buildBarcodeLookup,
+  buildProductSearch,
   createPriceLookup,
-  createProductSearch,
   indexBy,
   isAllowed,
   type Pricing,
@@ -15,6 +15,7 @@ import {
 } from '@sfr/domain';
 
 import { selectDefaultPriceListId, selectMasterStamp } from '../cached/selectors';
+import { stepwise } from '../cached/stepwise';
 import { selectConfirmedOrders } from '../orders/selectors';
 import { selectSellerCode } from '../session/selectors';
 import type { SellerState } from '../state';
@@ -55,14 +56,14 @@ const selectPriceLookup = createSelector(
   createPriceLookup,
 );
 
-const selectBarcodeLookup = createSelector([selectProducts], createBarcodeLookup);
+const selectBarcodeLookup = createSelector([selectProducts], (products) => stepwise(buildBarcodeLookup(products)));
 
 const selectActiveProducts = createSelector([selectProducts], (products) => products.filter(({ active }) => active));
 
-const selectProductSearch = createSelector([selectActiveProducts], createProductSearch);
+const selectProductSearch = createSelector([selectActiveProducts], (products) => stepwise(buildProductSearch(products)));
 
 const selectAllowedSearch = createSelector([selectActiveProducts, selectAllowedIds], (products, allowedIds) =>
-  createProductSearch(products.filter((product) => isAllowed(product.id, allowedIds))),
+  stepwise(buildProductSearch(products.filter((product) => isAllowed(product.id, allowedIds)))),
 );
 
 const selectOrderableSearch = (state: SellerState) =>
@@ -92,12 +93,14 @@ export const selectOffers = createSelector(
 );
 
 /** The whole catalogue, restricted products included. */
-export const selectProductMatches = (state: SellerState, query: string) => selectProductSearch(state)(query);
+export const selectProductMatches = (state: SellerState, query: string) => selectProductSearch(state).value()(query);
 
 /** Only the products that this seller is allowed. */
-export const selectOrderableMatches = (state: SellerState, query: string) => selectOrderableSearch(state)(query);
+export const selectOrderableMatches = (state: SellerState, query: string) => selectOrderableSearch(state).value()(query);
 
-export const selectProductByBarcode = (state: SellerState, barcode: string) => selectBarcodeLookup(state)(barcode);
+export const selectProductByBarcode = (state: SellerState, barcode: string) => selectBarcodeLookup(state).value()(barcode);
 
-/** The indexes that are slow to build, for building one at a time before a screen asks. */
-export const PRODUCT_INDEXES = [selectProductsById, selectPriceLookup, selectBarcodeLookup, selectOrderableSearch];
+export const PRODUCT_INDEXES = {
+  quick: [selectProducts, selectProductsById, selectPriceLookup],
+  slow: [selectBarcodeLookup, selectOrderableSearch, selectProductSearch],
+};

@@ -10,11 +10,13 @@ import {
   type Debtor,
   DEBTOR_TESTS,
   type DebtSort,
+  mapInSteps,
   sortDebtors,
   sumOf,
 } from '@sfr/domain';
 
 import { selectDownloadedVisits, selectInvoicesByCustomer } from '../cached/selectors';
+import { stepwise } from '../cached/stepwise';
 import { selectCustomersById } from '../customers/selectors';
 import { selectCollectedByCustomer } from '../payments/selectors';
 import type { SellerState } from '../state';
@@ -34,16 +36,22 @@ export interface DebtView {
 
 const dayOf = (_: SellerState, today: Day) => today;
 
-const selectDebts = createSelector(
+const CUSTOMERS_PER_STEP = 500;
+
+export const selectDebtAgeing = createSelector(
   [selectCustomersById, selectInvoicesByCustomer, selectAgeingEdges, dayOf],
   (customers, invoices, edges, today) => {
     const basis = { today, edges };
-    return [...customers.values()].map((customer) => ({
-      customer,
-      debt: debtOf(invoices.get(customer.id) ?? [], customer.termsDays, basis),
-    }));
+    return stepwise(
+      mapInSteps([...customers.values()], CUSTOMERS_PER_STEP, (customer) => ({
+        customer,
+        debt: debtOf(invoices.get(customer.id) ?? [], customer.termsDays, basis),
+      })),
+    );
   },
 );
+
+const selectDebts = (state: SellerState, today: Day) => selectDebtAgeing(state, today).value();
 
 /** Every customer with an open or just paid document, or with orders that use up credit. */
 const selectDebtors = createSelector(

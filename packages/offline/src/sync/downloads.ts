@@ -4,7 +4,7 @@ import type { Message } from '@sfr/messages';
 
 import { buildIndexes } from '../cached/loadCache';
 import { selectHasMasterData } from '../cached/selectors';
-import { cacheFilled } from '../cached/slice';
+import { cachedReducer, cacheFilled } from '../cached/slice';
 import type { DownloadStamp, Stamps } from '../cached/types';
 import { followHolds } from '../orders/followHolds';
 import { subjectOfOrder } from '../orders/orderKind';
@@ -57,10 +57,13 @@ const beginDownload = async (run: SyncRun, shelving: Shelving, { whole = false }
     const stamps = { ...state.cached.stamps, ...newStamps };
     const { sections: changed, versions } = changedSections(shelving, answer, held);
     const sections = withRouteInvoices(withPhoneIds(completed(changed, held), state), held);
+    const filled = cacheFilled({ stamps, sections });
+    const cached = cachedReducer(state.cached, filled);
+    await buildIndexes(workspace, () => ({ ...workspace.getState(), cached }));
     try {
       const update = { download: downloadCounter, stamps, sections, versions };
       await workspace.cache.commit(pointer, update, showing(run, { code: 'saving_download' }));
-      workspace.dispatch(cacheFilled({ stamps, sections }));
+      workspace.dispatch(filled);
     } finally {
       await workspace.cache.sweep();
     }
@@ -97,7 +100,6 @@ export const downloadMasterData = async (run: SyncRun, { whole = false } = {}): 
   };
   await makeCurrent(answer, stamps);
   await mergeVisits(workspace);
-  await buildIndexes(workspace);
   await repriceDrafts(workspace);
 
   const { customers, products } = heldSections(workspace);

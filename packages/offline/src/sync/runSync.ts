@@ -1,3 +1,5 @@
+import type { Message } from '@sfr/messages';
+
 import { type Problem, Refusal } from '../problems';
 import { changeSyncNotes } from '../syncNotes/changeSyncNotes';
 import type { SyncNotes, SyncLog } from '../syncNotes/types';
@@ -93,6 +95,6 @@ export const runSync = (workspace: Workspace, jobs: readonly SyncJob[], checkIn:
     }
 
     const failure = failureOf(results) ?? (results.every(({ error }) => error) ? results[0]?.error : null);
-    if (failure) throw new Refusal(failure);
+    if (failure) throw new Refusal(failure as Message);
     return results;
   });

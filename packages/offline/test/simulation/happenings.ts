@@ -13,7 +13,7 @@ export const note = ({ events, counts }: History, who: string, what: string, det
 
 export const attempt = async <Value>(history: History, handset: Handset, thunk: SellerThunk<Value>) => {
   const result = await handset.phone.attempt(thunk);
-  if (!result.ok) note(history, handset.name, `told ${result.error.code}`, result.error.message);
+  if (!result.ok) note(history, handset.name, `told ${result.error.code}`);
   assert.notEqual(result.ok || result.error.code, 'unexpected');
   return result;
 };

@@ -143,7 +143,7 @@ const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => 
 export const acceptCustomers = defineIntake({
   name: 'customers',
   extras: { serverId: null },
-  revised: 'at every upload',
+  revised: 'perUpload',
   open: async ({ backend, sql, scope, writeNumber }, uploads) => {
     const state = await sellingState(backend.db, sql, scope.companyId);
     const intake: Intake = { sql, scope, state, stamp: { updatedAt: backend.now().toISOString(), writeNumber } };

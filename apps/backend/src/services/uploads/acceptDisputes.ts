@@ -10,7 +10,7 @@ import { arrivalColumns, markVisitMade } from './visitRecords';
 export const acceptDisputes = defineIntake({
   name: 'disputes',
   extras: {},
-  revised: 'at every change',
+  revised: 'perChange',
   open: async (arrival, disputes) => {
     const { sql, scope } = arrival;
     const { customerOf } = await findCustomers(

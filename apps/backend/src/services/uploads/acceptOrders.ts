@@ -33,7 +33,7 @@ const settledVerdicts = async (sql: Sql, companyId: string, sellerCode: string, 
 export const acceptOrders = defineIntake({
   name: 'orders',
   extras: {},
-  revised: 'at every upload',
+  revised: 'perUpload',
   open: async (arrival, orders, ids) => {
     const { sql, company, scope } = arrival;
     const settled = await settledVerdicts(sql, scope.companyId, scope.sellerCode, ids);

@@ -88,7 +88,7 @@ const loadBooks = async ({ sql, scope: { companyId } }: Arrival, customerIds: st
 export const acceptPayments = defineIntake({
   name: 'payments',
   extras: { flags: [] },
-  revised: 'at every change',
+  revised: 'perChange',
   open: async (arrival, payments) => {
     const { sql, scope, company, writeNumber } = arrival;
     const { companyId, sellerCode, today } = scope;

@@ -13,7 +13,7 @@ import { arrivalColumns, booksWriteNumberAt, markVisitMade } from './visitRecord
 export const acceptPromises = defineIntake({
   name: 'promises',
   extras: {},
-  revised: 'at every change',
+  revised: 'perChange',
   open: async (arrival, promises) => {
     const { sql, scope, writeNumber } = arrival;
     const { customerOf } = await findCustomers(

@@ -100,7 +100,7 @@ const noSaleColumns = (
 export const acceptVisits = defineIntake({
   name: 'visits',
   extras: {},
-  revised: 'at every change',
+  revised: 'perChange',
   open: async ({ sql, scope, writeNumber }, uploads) => {
     const { companyId, sellerCode, today } = scope;
     const { customerOf, isSellers, reasonByCode, rowById, orderedIds } = await loadReferences(sql, scope, uploads);

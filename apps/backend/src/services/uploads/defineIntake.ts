@@ -51,7 +51,7 @@ interface Intake<Name extends UploadName> {
    * When the sender raises `revision`. Where only a change does, a refused revision is judged again, and an overtaken
    * one is no failure.
    */
-  revised: 'at every upload' | 'at every change';
+  revised: 'perUpload' | 'perChange';
   /** `ids` are those of all records, the unreadable ones too. */
   open: (arrival: Arrival, uploads: UploadOf<Name>[], ids: string[]) => Promise<Judge<Name>>;
 }
@@ -80,7 +80,7 @@ export const defineIntake =
     const parsed = records.map((record) => parse(name, record));
     const uploads = parsed.flatMap((entry) => ('upload' in entry ? [entry.upload] : []));
     const scope = { companyId: company.id, sellerCode, today: companyToday(backend, company) };
-    const isPerChange = revised === 'at every change';
+    const isPerChange = revised === 'perChange';
 
     const takeAll = async (sql: Sql, writeNumber: number) => {
       const ids = parsed.map(({ id }) => id);

@@ -42,7 +42,11 @@ export const TabNavigator = () => {
     <Tabs.Navigator
       initialRouteName={firstTab}
       tabBar={renderTabBar}
-      screenLayout={({ route, children }) => <QuietWhileHidden tabKey={route.key}><ScreenGuard route={route}>{children}</ScreenGuard></QuietWhileHidden>}
+      screenLayout={({ route, children }) => (
+        <QuietWhileHidden tabKey={route.key}>
+          <ScreenGuard route={route}>{children}</ScreenGuard>
+        </QuietWhileHidden>
+      )}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

@@ -29,7 +29,10 @@ export const buildSearch = function* <Item>(
   { name, details, exact }: SearchFields<Item>,
 ): Steps<Search<Item>> {
   // No word holds a line break, and it sorts before any letter, so that one key serves for both jobs.
-  const entries = yield* mapInSteps(items, ITEMS_PER_STEP, (item) => ({ key: foldText(`${name(item)}\n${details(item)}`), item }));
+  const entries = yield* mapInSteps(items, ITEMS_PER_STEP, (item) => ({
+    key: foldText(`${name(item)}\n${details(item)}`),
+    item,
+  }));
   entries.sort((a, b) => compareKeys(a.key, b.key));
   const everything = { query: '', words: [] as string[], entries, results: entries.map((entry) => entry.item) };
   let last = everything;
@@ -51,4 +54,5 @@ export const buildSearch = function* <Item>(
   };
 };
 
-export const createSearch = <Item>(items: readonly Item[], fields: SearchFields<Item>) => inOneGo(buildSearch(items, fields));
+export const createSearch = <Item>(items: readonly Item[], fields: SearchFields<Item>) =>
+  inOneGo(buildSearch(items, fields));

@@ -1,7 +1,7 @@
-import { inOneGo } from '../steps';
 import fc from 'fast-check';
 
 import type { Product } from '../catalogue';
+import { inOneGo } from '../steps';
 
 import { createBarcodeLookup } from './createBarcodeLookup';
 import { createSearch } from './createSearch';

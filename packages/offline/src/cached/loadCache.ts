@@ -45,7 +45,12 @@ export const loadLateCache = async ({ cache, dispatch, pause }: Workspace, point
  * that it is about to make, since open screens would otherwise ask for them all at once.
  */
 export const buildIndexes = async ({ getState, pause, today }: Workspace, stateOf = getState) => {
-  for (const select of [...PRODUCT_INDEXES.quick, selectCustomersById, selectInvoicesByCustomer, selectHistoryByCustomer]) {
+  for (const select of [
+    ...PRODUCT_INDEXES.quick,
+    selectCustomersById,
+    selectInvoicesByCustomer,
+    selectHistoryByCustomer,
+  ]) {
     await pause();
     select(stateOf());
   }

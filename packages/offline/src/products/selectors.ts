@@ -60,7 +60,9 @@ const selectBarcodeLookup = createSelector([selectProducts], (products) => stepw
 
 const selectActiveProducts = createSelector([selectProducts], (products) => products.filter(({ active }) => active));
 
-const selectProductSearch = createSelector([selectActiveProducts], (products) => stepwise(buildProductSearch(products)));
+const selectProductSearch = createSelector([selectActiveProducts], (products) =>
+  stepwise(buildProductSearch(products)),
+);
 
 const selectAllowedSearch = createSelector([selectActiveProducts, selectAllowedIds], (products, allowedIds) =>
   stepwise(buildProductSearch(products.filter((product) => isAllowed(product.id, allowedIds)))),
@@ -96,9 +98,11 @@ export const selectOffers = createSelector(
 export const selectProductMatches = (state: SellerState, query: string) => selectProductSearch(state).value()(query);
 
 /** Only the products that this seller is allowed. */
-export const selectOrderableMatches = (state: SellerState, query: string) => selectOrderableSearch(state).value()(query);
+export const selectOrderableMatches = (state: SellerState, query: string) =>
+  selectOrderableSearch(state).value()(query);
 
-export const selectProductByBarcode = (state: SellerState, barcode: string) => selectBarcodeLookup(state).value()(barcode);
+export const selectProductByBarcode = (state: SellerState, barcode: string) =>
+  selectBarcodeLookup(state).value()(barcode);
 
 export const PRODUCT_INDEXES = {
   quick: [selectProducts, selectProductsById, selectPriceLookup],

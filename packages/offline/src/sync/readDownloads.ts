@@ -79,7 +79,9 @@ const namesCustomer = (row: unknown): row is { customerId: string } =>
 
 /** A customer created here keeps its id for good, so that no order or visit has to be rewritten when it is uploaded. */
 export const withPhoneIds = (sections: Partial<Sections>, state: SellerState): Partial<Sections> => {
-  const renamed = [...selectCustomerChanges(state).values()].filter(({ id, customer, hasServerAlias }) => hasServerAlias && customer.serverId !== id);
+  const renamed = [...selectCustomerChanges(state).values()].filter(
+    ({ id, customer, hasServerAlias }) => hasServerAlias && customer.serverId !== id,
+  );
   if (renamed.length === 0) return sections;
   const phoneIds = new Map(renamed.map(({ id, customer }) => [customer.serverId, id]));
   const phoneIdOf = (serverId: string) => phoneIds.get(serverId) ?? serverId;

@@ -24,7 +24,8 @@ export const IMPORT_LIMITS = {
   unpackedBytes: 250 * MEGABYTE,
   rows: 500_000,
   columns: 200,
-  cells: 10_000_000,
+  /** A blank one counts as a quarter. */
+  cells: 5_000_000,
   /** From a sheet's first cell to its farthest value. */
   workbookArea: 30_000_000,
   pushedRows: 50_000,

@@ -3,7 +3,16 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
-import { type FitOf, isEmptyRow, NO_CELLS, refuseLargeSheet, type Sheet, SPREADSHEET_ROWS, TOP_ROWS } from './sheet';
+import {
+  type FitOf,
+  isEmptyRow,
+  NO_CELLS,
+  refuseLargeSheet,
+  type Sheet,
+  SPREADSHEET_ROWS,
+  TOP_ROWS,
+  weightOf,
+} from './sheet';
 import { UnreadableFile } from './UnreadableFile';
 
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
@@ -60,7 +69,7 @@ export const readCsv = (bytes: Buffer, separator: FileSettings['separator'], fit
         sheet.push(isFilled ? cells : NO_CELLS);
         if (!isFilled) continue;
         filledRows += 1;
-        cellCount += cells.length;
+        cellCount += weightOf(cells);
       }
       // A spreadsheet can save a million empty rows under the table.
       refuseLargeSheet(Math.max(filledRows, sheet.length - SPREADSHEET_ROWS), cellCount);

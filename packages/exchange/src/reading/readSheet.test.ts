@@ -155,9 +155,10 @@ describe('refusals', () => {
     }
   });
 
-  test('too many bytes or rows', async () => {
+  test('too many bytes, rows or cells', async () => {
     await expect(readSheet(Buffer.alloc(IMPORT_LIMITS.fileBytes + 1))).rejects.toThrow('larger than 50 MB');
     await expect(read('a,b\n'.repeat(IMPORT_LIMITS.rows + 1_000))).rejects.toThrow('more than 500,000 rows');
+    await expect(read(`${'a,'.repeat(199)}a\n`.repeat(25_001))).rejects.toThrow('5 million cells');
   });
 
   test('a workbook that unpacks to a huge size', async () => {

@@ -36,6 +36,10 @@ export const megabytesOf = (bytes: number): number => bytes / 1024 / 1024;
 /** Room for the titles, headings and totals around the largest table. */
 const SPARE_ROWS = 100;
 
+/** What a row counts for against the limit on cells. A blank takes a quarter of a value's memory. */
+export const weightOf = (cells: readonly Cell[]): number =>
+  cells.reduce<number>((weight, cell) => weight + (cell === null || cell === '' ? 1 / 4 : 1), 0);
+
 export const refuseLargeSheet = (rows: number, cells: number): void => {
   if (cells > IMPORT_LIMITS.cells) throw new UnreadableFile({ code: 'file_too_many_cells' }, true);
   if (rows <= IMPORT_LIMITS.rows + SPARE_ROWS) return;

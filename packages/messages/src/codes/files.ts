@@ -12,8 +12,8 @@ export const fileCodes = defineWords({
     es: 'El archivo tiene más de {rows} filas. Divídalo.',
   },
   file_too_many_cells: {
-    en: 'The file has more than 10 million cells. Delete the columns that are not needed, or split it.',
-    es: 'El archivo tiene más de 10 millones de celdas. Borre las columnas que no hacen falta o divídalo.',
+    en: 'The file has more than 5 million cells. Delete the columns that are not needed, or split it.',
+    es: 'El archivo tiene más de 5 millones de celdas. Borre las columnas que no hacen falta o divídalo.',
   },
   file_other_encoding: {
     en: 'The text reads as "{garbled}", so it is in an encoding such as Windows-1251 or DOS. Save it as XLSX, or as "CSV UTF-8".',
@@ -55,7 +55,10 @@ export const fileCodes = defineWords({
       '{name, select, code {código} name {nombre} customer {cliente} product {producto} seller {vendedor} ' +
       'price {precio} price_list {lista de precios} stock {existencias} date {fecha} weekday {día de la semana} ' +
       'label {motivo} balance {saldo} issue_date {fecha de emisión} due_date {vencimiento} order {pedido} ' +
-      'qty {cantidad} kind {tipo} accounting_code {código contable} other {esa columna}}',
+      'qty {cantidad} kind {tipo} accounting_code {código contable} accounting_name {nombre contable} ' +
+      'tax_pct {impuesto} tax_id {identificación} branch {sucursal} number {número} amount {valor} currency {moneda} ' +
+      'as_of {fecha de corte} status {estado} active {activo} barcode {código de barras} credit_limit {cupo} ' +
+      'terms_days {plazo} phone {teléfono} address {dirección} unit_price {precio} sequence {secuencia} other {otra columna}}',
   },
   either: { en: '{one} or {other}', es: '{one} o {other}' },
   both: { en: '{one}, {other}', es: '{one}, {other}' },

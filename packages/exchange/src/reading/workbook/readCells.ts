@@ -1,6 +1,6 @@
 import { type Cell, IMPORT_LIMITS } from '@sfr/contract';
 
-import { NO_CELLS, refuseLargeSheet, type Sheet, SPREADSHEET_ROWS, TOP_ROWS, UNCALCULATED } from '../sheet';
+import { NO_CELLS, refuseLargeSheet, type Sheet, SPREADSHEET_ROWS, TOP_ROWS, UNCALCULATED, weightOf } from '../sheet';
 import { UnreadableFile } from '../UnreadableFile';
 
 import { addressOf, cornersOf } from './addresses';
@@ -72,7 +72,7 @@ export const readCells = async (readPart: ReadPart, contents: Contents, path: st
     while (sheet.length < row) sheet.push(NO_CELLS);
     // A copy has no spare capacity.
     sheet[row] = cells.slice();
-    refuseLargeSheet(++filledRows, (cellCount += cells.length));
+    refuseLargeSheet(++filledRows, (cellCount += weightOf(cells)));
     cells = [];
   };
 

@@ -8,6 +8,7 @@ import { CodeField, DataTable, FormDialog, Section, useColumns } from '../../../
 import { useNotify, useT } from '../../../hooks';
 
 import { accountStateWords, portfolioWords } from './portfolioWords';
+import { WrappedText } from './WrappedText';
 
 const isOpen = ({ state }: PortfolioAccount) => ['unknown', 'ambiguous', 'parked'].includes(state);
 
@@ -44,10 +45,15 @@ export const Accounts = ({ accounts, areParked = false, onChosen }: Props) => {
   );
 
   const columns = [
-    column.text('account', t(portfolioWords.account)),
+    column.text('account', t(portfolioWords.account), {
+      flex: 1.5,
+      renderCell: ({ row }) => <WrappedText text={row.account} />,
+    }),
     column.number('documents', t(portfolioWords.documents), { width: 110 }),
     column.money('balance', t(portfolioWords.balance), { width: 150 }),
-    column.text('state', t(portfolioWords.whatHappens), { valueGetter: (_state, row) => stateText(row), flex: 1.5 }),
+    column.text('state', t(portfolioWords.whatHappens), {
+      renderCell: ({ row }) => <WrappedText text={stateText(row)} />,
+    }),
     column.text('choice', t(portfolioWords.choose), {
       flex: 0,
       width: 250,

@@ -35,10 +35,9 @@ export const ImportLog = () => {
   };
   const columns = [
     column.moment('importedAt', t(logWords.when), { width: 190 }),
-    column.code('kind', t(logWords.what), { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 160 }),
-    column.text('source', t(logWords.from), { valueGetter: (_source, { from }) => t(from) }),
+    column.code('kind', t(logWords.what), { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 150 }),
+    column.text('source', t(logWords.from), { valueGetter: (_source, { from }) => t(from), flex: 1.5 }),
     column.text('importedBy', t(logWords.by)),
-    column.number('rows', t(logWords.rows), { width: 80 }),
     column.number('added', t(logWords.added), { width: 80 }),
     column.number('changed', t(logWords.changed)),
     column.number('removed', t(logWords.removed)),

@@ -10,7 +10,6 @@ export const logWords = defineWords({
   what: { en: 'What', es: 'Qué' },
   from: { en: 'From', es: 'Origen' },
   by: { en: 'By', es: 'Quién' },
-  rows: { en: 'Rows', es: 'Filas' },
   added: { en: 'Added', es: 'Nuevos' },
   changed: { en: 'Changed', es: 'Cambios' },
   removed: { en: 'Removed', es: 'Quitados' },

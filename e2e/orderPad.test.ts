@@ -167,7 +167,8 @@ describeInBrowser('the order pad', () => {
     await tap(page, /^Supplier/);
     await choose(dialog(page), 'Works');
     await expectNoText(page, 'Brooms');
-    await expectText(page, /2,200 per UND · case of 12/);
+    await expectText(page, /2,200 per UND$/);
+    await expectText(page, 'case of 12');
     await expectText(page, /From 24: COP.2,000/);
 
     await quantityOf(page, 'Bleach').click();

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { type Tone, useColors } from '../theme';
 
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** Icons only illustrate: the control around one carries the label. */
-export const Icon = ({ name, tone = 'primary', color, size = 24 }: Props) => {
+export const Icon = memo(({ name, tone = 'primary', color, size = 24 }: Props) => {
   const colors = useColors();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? colors[tone]} />;
-};
+});

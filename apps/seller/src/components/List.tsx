@@ -18,6 +18,9 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraD
   ref?: Ref<ListHandle<Item> | null>;
 }
 
+/** Rows drawn beyond the edges are drawn again at every letter of a search, so they are few. */
+const DRAW_DISTANCE = 120;
+
 const FOLLOW_DATA = { disabled: true };
 
 export const List = <Item,>({
@@ -49,6 +52,7 @@ export const List = <Item,>({
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={FOLLOW_DATA}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...props}

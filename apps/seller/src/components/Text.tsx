@@ -1,8 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { type Tone, TYPE, useColors } from '../theme';
+import { type Colors, THEMES, type Tone, TYPE, useColors } from '../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -12,14 +12,19 @@ interface Props extends TextProps {
   children: ReactNode;
 }
 
+const inksOf = weakMapMemoize((colors: Colors) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))),
+);
+
+/** Lists draw it by the hundred, so it takes only ready-made styles. Paper's own Text makes two objects each time. */
 export const Text = ({ variant = 'body', tone, align, style, ...props }: Props) => {
-  const colors = useColors();
+  const inks = inksOf(useColors());
   const usualTone = variant === 'detail' || variant === 'caption' ? 'muted' : 'text';
 
   return (
-    <PaperText
+    <NativeText
       maxFontSizeMultiplier={1.6}
-      style={[styles.figures, styles[variant], { color: colors[tone ?? usualTone], textAlign: align }, style]}
+      style={[styles.text, styles[variant], inks[tone ?? usualTone], align && styles[align], style]}
       {...props}
     />
   );
@@ -27,5 +32,7 @@ export const Text = ({ variant = 'body', tone, align, style, ...props }: Props) 
 
 const styles = StyleSheet.create({
   ...TYPE,
-  figures: { fontVariant: ['tabular-nums'] },
+  text: { fontFamily: THEMES.light.paper.fonts.default.fontFamily, fontVariant: ['tabular-nums'], textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

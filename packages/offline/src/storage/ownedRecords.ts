@@ -9,7 +9,8 @@ import { FORMAT, type Loose, migrated } from './migrations';
 import { reading, writeRecord } from './records';
 import type { KeyValueStorage } from './types';
 
-const schemaOf = weakMapMemoize((collection: Collection) => kindOf(collection).schema());
+/** The first one takes as long to build as a screen does to draw. */
+export const schemaOf = weakMapMemoize((collection: Collection) => kindOf(collection).schema());
 
 /** A record is checked as it is written, so a start need check only those of an earlier format. */
 export const writeOwned = async (

@@ -11,7 +11,7 @@ import { followCompanies } from '../session/followCompanies';
 import type { Account } from '../session/types';
 import type { Pointer } from '../storage/createCacheStorage';
 import { workspaceKeys } from '../storage/keys';
-import { readOwned } from '../storage/ownedRecords';
+import { readOwned, schemaOf } from '../storage/ownedRecords';
 
 import { workspaceOpened } from './actions';
 import { createWorkspace } from './createWorkspace';
@@ -26,6 +26,8 @@ const finishLoading = async (workspace: Workspace, pointer: Pointer | null) => {
 const catchUp = async (workspace: Workspace) => {
   await workspace.whenLoaded();
   await buildIndexes(workspace);
+  await workspace.pause();
+  schemaOf('orders');
   // The app may have been killed between a download and its repricing.
   await repriceDrafts(workspace);
 };

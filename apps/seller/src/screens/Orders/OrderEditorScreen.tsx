@@ -20,6 +20,7 @@ export const OrderEditorScreen = ({ route: { params } }: ScreenProps<'OrderEdito
     return order && canEditOrder(order) ? 'editor' : order;
   });
 
+  if (!opened && !problem) return null;
   if (!opened || !shown) {
     return (
       <Screen title={t(orderWords.order)}>

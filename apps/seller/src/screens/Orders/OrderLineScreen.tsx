@@ -108,9 +108,9 @@ export const OrderLineScreen = ({ route: { params } }: ScreenProps<'OrderLine'>)
             <Text variant="detail">
               {[
                 `${texts.price(unitPrice, taxRate)} ${texts.per(product)}`,
-                ...texts.packing(product),
+                texts.content(product), texts.caseOf(product),
                 t(productWords.inStock, { stock }),
-              ].join(' · ')}
+              ].filter(Boolean).join(' · ')}
             </Text>
           )}
         </Card>

@@ -10,8 +10,8 @@ export const orderWords = defineWords({
   taxAt: { en: 'Tax {rate, number, percent}', es: 'Impuesto {rate, number, percent}' },
   total: { en: 'Total', es: 'Total' },
   taxOfRate: {
-    en: '{taxRate, number, percent} on {net, number, money}: {tax, number, money}',
-    es: '{taxRate, number, percent} sobre {net, number, money}: {tax, number, money}',
+    en: 'Tax {taxRate, number, percent}: {tax, number, money}',
+    es: 'Impuesto {taxRate, number, percent}: {tax, number, money}',
   },
   totalOfLines: {
     en: 'Total of {count, plural, one {# line} other {# lines}}',

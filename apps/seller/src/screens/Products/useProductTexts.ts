@@ -23,11 +23,9 @@ export const useProductTexts = () => {
       [unit ? t(productWords.per, { unit }) : t(productWords.each), withTax && t(productWords.withTax)]
         .filter(Boolean)
         .join(', '),
-    /** What one unit holds and how many make a case, where that is not one. */
-    packing: ({ packContent, caseQty }: Product): string[] => [
-      ...(packContent > 0 && packContent !== 1 ? [t(productWords.holds, { content: packContent })] : []),
-      ...(caseQty && caseQty > 1 ? [t(productWords.caseOf, { count: caseQty })] : []),
-    ],
+    // Null where there is nothing to say.
+    content: ({ packContent: content }: Product) => (content > 0 && content !== 1 ? t(productWords.holds, { content }) : null),
+    caseOf: ({ caseQty: count }: Product) => (count && count > 1 ? t(productWords.caseOf, { count }) : null),
     priceBreak: ({ minQty, price: net }: PriceBreak, taxRate: number) =>
       t(productWords.fromQty, { qty: minQty, price: price(net, taxRate) }),
   };

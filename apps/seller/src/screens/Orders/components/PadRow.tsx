@@ -40,11 +40,12 @@ export const PadRow = memo(({ orderId, product, lastQuantities, active, actions 
   const price = priceAt(pricing, qty);
   const cheaper = nextBreak(pricing, qty);
   const cases = inCases(qty, product.caseQty);
+  const inCasesOrCase = cases ? t(cases) : texts.caseOf(product);
   const isShort = stock <= 0 || exceedsStock(qty, stock);
   const terms = [
     price !== null && `${texts.price(price, taxRate)} ${texts.per(product)}`,
     line?.discountPct ? t(lineWords.off, { discount: line.discountPct }) : null,
-    ...texts.packing(product),
+    texts.content(product),
   ];
   const before = lastQuantities ? t(lineWords.last, { quantities: lastQuantities }) : product.code;
   const named = { product: product.name };
@@ -103,9 +104,9 @@ export const PadRow = memo(({ orderId, product, lastQuantities, active, actions 
             </Touchable>
           </View>
         )}
-        {cases && (
-          <Text variant="label" tone="success" align="center">
-            {t(cases)}
+        {inCasesOrCase && (
+          <Text variant="caption" tone={cases ? 'success' : 'muted'} align="center" style={cases && styles.bold}>
+            {inCasesOrCase}
           </Text>
         )}
         {cheaper && !block && (
@@ -123,6 +124,7 @@ const styles = StyleSheet.create({
   about: { flex: 1, padding: SPACE.sm, paddingRight: 0 },
   // From the top, so that the plus stays under the thumb when the row grows.
   side: { width: 152, alignItems: 'center', paddingVertical: SPACE.sm },
+  bold: { fontWeight: '700' },
   stepper: { flexDirection: 'row' },
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER },
   box: { width: 56, borderWidth: 2 },

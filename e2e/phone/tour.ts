@@ -64,10 +64,10 @@ export const tourPhone = async (browser: Browser, url: string, context: BrowserC
   await tap(page, 'New order');
   await stopAt('empty-order', /^Order /);
   await tap(page, 'Suggested');
-  await search(page, 'Search products', scarce.name.split(' ')[0]!);
-  await row(page, scarce.code).waitFor();
+  await search(page, 'Search products', scarce.name.split(' ').slice(0, 2).join(' '));
+  await row(page, scarce.name).waitFor();
   await stopAt('product-search');
-  await tapRow(page, scarce.code);
+  await tapRow(page, scarce.name);
   await typeOnKeypad(page, 12);
   await stopAt('quantity', 'Quantity');
   await tap(page, /^(Add to order|Save line)$/);

@@ -108,9 +108,12 @@ export const OrderLineScreen = ({ route: { params } }: ScreenProps<'OrderLine'>)
             <Text variant="detail">
               {[
                 `${texts.price(unitPrice, taxRate)} ${texts.per(product)}`,
-                texts.content(product), texts.caseOf(product),
+                texts.content(product),
+                texts.caseOf(product),
                 t(productWords.inStock, { stock }),
-              ].filter(Boolean).join(' · ')}
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           )}
         </Card>

@@ -24,7 +24,8 @@ export const useProductTexts = () => {
         .filter(Boolean)
         .join(', '),
     // Null where there is nothing to say.
-    content: ({ packContent: content }: Product) => (content > 0 && content !== 1 ? t(productWords.holds, { content }) : null),
+    content: ({ packContent: content }: Product) =>
+      content > 0 && content !== 1 ? t(productWords.holds, { content }) : null,
     caseOf: ({ caseQty: count }: Product) => (count && count > 1 ? t(productWords.caseOf, { count }) : null),
     priceBreak: ({ minQty, price: net }: PriceBreak, taxRate: number) =>
       t(productWords.fromQty, { qty: minQty, price: price(net, taxRate) }),

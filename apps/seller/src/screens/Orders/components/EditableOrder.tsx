@@ -24,6 +24,7 @@ const Editor = ({ order, repetition }: Pick<OpenedOrder, 'repetition'> & { order
   const { id: orderId } = order;
   const t = useT();
   const navigation = useAppNavigation();
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
   const report = useReportedEdit();
@@ -50,8 +51,10 @@ const Editor = ({ order, repetition }: Pick<OpenedOrder, 'repetition'> & { order
 
   const stepBack = () => {
     Keyboard.dismiss();
+    const isEmpty = selectOrder(store.getState(), orderId)?.lines.length === 0;
     if (typing) pad.move('hide');
-    else show(hasUsual ? 'usual' : 'lines');
+    else if (view === 'results') pad.search('');
+    else show(hasUsual && isEmpty ? 'usual' : 'lines');
   };
 
   const starts = useMemo(

@@ -23,7 +23,9 @@ export const OrderTotals = ({ order }: { order: Order }) => {
         <Figure grow total label={t(orderWords.total)} value={formats.money(order.total)} align="right" />
       </Row>
       {taxes.length > 1 && (
-        <Text variant="caption">{taxed.map(({ taxRate, tax }) => t(orderWords.taxOfRate, { taxRate, tax })).join(' · ')}</Text>
+        <Text variant="caption">
+          {taxed.map(({ taxRate, tax }) => t(orderWords.taxOfRate, { taxRate, tax })).join(' · ')}
+        </Text>
       )}
     </>
   );

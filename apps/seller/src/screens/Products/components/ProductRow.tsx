@@ -24,7 +24,9 @@ export const ProductRow = memo(({ product, priceListId, onPress }: Props) => {
     <ListRow
       mark={{ icon: 'package-variant-closed', tone: block ? 'muted' : 'mark' }}
       title={product.name}
-      detail={[product.code, texts.per(product), texts.content(product), texts.caseOf(product)].filter(Boolean).join(' · ')}
+      detail={[product.code, texts.per(product), texts.content(product), texts.caseOf(product)]
+        .filter(Boolean)
+        .join(' · ')}
       right={
         <>
           {price !== null && <Text variant="name">{texts.price(price, taxRate)}</Text>}

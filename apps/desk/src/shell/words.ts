@@ -10,7 +10,7 @@ export const shellWords = defineWords({
   crashed: { en: 'This page stopped working', es: 'Esta página dejó de funcionar' },
   nothingLost: { en: 'Nothing that was saved is lost.', es: 'No se perdió nada de lo guardado.' },
   reload: { en: 'Reload', es: 'Recargar' },
-  signInAgain: { en: 'Sign in again', es: 'Inicie sesión de nuevo' },
+  signInAgain: { en: 'Sign in again', es: 'Ingrese de nuevo' },
   noCompany: {
     en: 'Your account belongs to no company. Ask a colleague to add you again.',
     es: 'Su cuenta no pertenece a ninguna empresa. Pida a un colega que la agregue de nuevo.',

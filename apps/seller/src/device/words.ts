@@ -30,7 +30,7 @@ export const locationWords = defineWords({
   },
   noFix: {
     en: 'No GPS position. Check that location is on, and try again outside.',
-    es: 'No hay posición GPS. Revise que la ubicación esté activada e inténtelo al aire libre.',
+    es: 'No hay señal de GPS. Revise que la ubicación esté activada e inténtelo al aire libre.',
   },
 });
 
@@ -42,14 +42,14 @@ export const mapWords = defineWords({
     en: 'You are {km, number} km from the nearest stop.',
     es: 'Está a {km, number} km de la parada más cercana.',
   },
-  nonePlaced: { en: 'No stop has a position', es: 'Ninguna parada tiene posición' },
+  nonePlaced: { en: 'No stop has a position', es: 'Ninguna parada tiene ubicación' },
   nonePlacedHelp: {
     en: 'At the shop, open Edit customer and capture its GPS position.',
-    es: 'En la tienda, abra Editar cliente y capture su posición GPS.',
+    es: 'En la tienda, abra Editar cliente y capture su ubicación GPS.',
   },
   unplaced: {
     en: '{count, plural, one {# stop has} other {# stops have}} no position: no. {numbers}',
-    es: '{count, plural, one {# parada no tiene} other {# paradas no tienen}} posición: n.º {numbers}',
+    es: '{count, plural, one {# parada no tiene} other {# paradas no tienen}} ubicación: n.º {numbers}',
   },
   mapbox: { en: '© Mapbox', es: '© Mapbox' },
   openStreetMap: { en: '© OpenStreetMap', es: '© OpenStreetMap' },

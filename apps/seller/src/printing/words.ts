@@ -12,7 +12,8 @@ export const receiptWords = defineWords({
   delivery: { en: 'Delivery', es: 'Entrega' },
   poNumber: { en: 'PO number', es: 'Orden de compra' },
   note: { en: 'Note', es: 'Nota' },
-  cancelled: { en: 'Cancelled.', es: 'Cancelado.' },
+  // Alone on a receipt, “cancelado” reads as “paid” in much of Latin America.
+  cancelled: { en: 'Cancelled.', es: 'Pedido cancelado: no se entregará.' },
   product: { en: 'Product', es: 'Producto' },
   qty: { en: 'Qty', es: 'Cant.' },
   price: { en: 'Price', es: 'Precio' },

@@ -49,10 +49,10 @@ export const customerCodes = defineWords({
   },
   seller_code_on_documents: {
     en: 'Orders or receipts carry the code {code}, so it stays. Add a seller under the new code, and hand the routes over',
-    es: 'Hay pedidos o recibos con el código {code}, así que no puede cambiar. Agregue un vendedor con el código nuevo y entréguele las rutas',
+    es: 'Hay pedidos o recibos con el código {code}, así que no puede cambiar. Agregue un vendedor con el código nuevo y traspásele las rutas',
   },
   seller_code_shared: {
     en: 'This seller signs in to other companies under the same code, so it stays',
-    es: 'Este vendedor entra a otras empresas con el mismo código, así que no puede cambiar',
+    es: 'Este vendedor ingresa a otras empresas con el mismo código, así que no puede cambiar',
   },
 });

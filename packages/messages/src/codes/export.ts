@@ -11,11 +11,11 @@ export const exportCodes = defineWords({
   },
   report_takes_no_period: {
     en: 'The {name} report is as of one day, and takes no period',
-    es: 'El informe {name} es a una fecha de corte y no admite un período',
+    es: 'El informe {name} es a una fecha de corte y no admite un periodo',
   },
   report_takes_no_day: {
     en: 'The {name} report takes a period, and no as-of day',
-    es: 'El informe {name} admite un período, no una fecha de corte',
+    es: 'El informe {name} admite un periodo, no una fecha de corte',
   },
   report_takes_no_seller: {
     en: 'The {name} report covers all sellers, and takes none',
@@ -23,7 +23,7 @@ export const exportCodes = defineWords({
   },
   period_reversed: {
     en: 'The period starts on {from, date, day}, after its end on {to, date, day}',
-    es: 'El período empieza el {from, date, day}, después de su fin el {to, date, day}',
+    es: 'El periodo empieza el {from, date, day}, después de su fin el {to, date, day}',
   },
   no_such_format: {
     en: 'There is no format "{name}". Choose one of: {known}',
@@ -31,7 +31,7 @@ export const exportCodes = defineWords({
   },
   no_such_payment_format: {
     en: 'There is no format "{name}" for payments. Choose one of: {known}',
-    es: 'No existe el formato "{name}" para abonos. Elija entre: {known}',
+    es: 'No existe el formato "{name}" para pagos. Elija entre: {known}',
   },
   no_such_layout: { en: 'There is no layout "{name}"', es: 'No existe la plantilla "{name}"' },
   no_seller_to_export: { en: 'There is no seller "{code}"', es: 'No existe el vendedor "{code}"' },
@@ -49,7 +49,7 @@ export const exportCodes = defineWords({
   },
   layout_keeps_kind: {
     en: 'A layout cannot change from orders to payments, or back. Start a new one',
-    es: 'Una plantilla no puede pasar de pedidos a abonos, ni al revés. Cree una nueva',
+    es: 'Una plantilla no puede pasar de pedidos a pagos, ni al revés. Cree una nueva',
   },
   closed_in_future: {
     en: 'The books cannot be closed through a day that has not come yet',
@@ -95,15 +95,15 @@ export const exportCodes = defineWords({
   },
   payment_already_shown: {
     en: 'The imported books already show the payment. Exporting it may record it twice: mark it as posted instead.',
-    es: 'La cartera importada ya muestra el abono. Si lo exporta, puede registrarse dos veces: márquelo como contabilizado.',
+    es: 'La cartera importada ya muestra el pago. Si lo exporta, puede registrarse dos veces: márquelo como contabilizado.',
   },
   payment_exported_before: {
     en: 'Accounting may have the payment from an earlier batch. {secondImport}',
-    es: 'Contabilidad puede tener el abono de un lote anterior. {secondImport}',
+    es: 'Contabilidad puede tener el pago de un lote anterior. {secondImport}',
   },
   payment_in_closed_books: {
     en: 'The books are closed through {closed, date, day}. The payment keeps its date and is posted on {posted, date, day}.',
-    es: 'La contabilidad está cerrada hasta el {closed, date, day}. El abono conserva su fecha y se contabiliza el {posted, date, day}.',
+    es: 'La contabilidad está cerrada hasta el {closed, date, day}. El pago conserva su fecha y se contabiliza el {posted, date, day}.',
   },
   payment_of_new_customer: {
     en: '{name} ({code}) is a new customer that accounting does not have yet. Export the orders first: the customers file goes with them.',
@@ -114,8 +114,8 @@ export const exportCodes = defineWords({
     es: 'El cliente {code} queda fuera del archivo de clientes. {why}',
   },
 
-  export_checking: { en: 'Checking {kind}', es: 'Revisando los {kind, select, orders {pedidos} other {abonos}}' },
-  export_writing: { en: 'Writing {kind}', es: 'Escribiendo los {kind, select, orders {pedidos} other {abonos}}' },
+  export_checking: { en: 'Checking {kind}', es: 'Revisando los {kind, select, orders {pedidos} other {pagos}}' },
+  export_writing: { en: 'Writing {kind}', es: 'Escribiendo los {kind, select, orders {pedidos} other {pagos}}' },
   export_waiting: { en: 'Waiting for the export of batch {batch}', es: 'Esperando la exportación del lote {batch}' },
   export_downloading: { en: 'Downloading', es: 'Descargando' },
   no_such_batch: { en: 'There is no batch {batch}', es: 'No existe el lote {batch}' },
@@ -126,7 +126,7 @@ export const exportCodes = defineWords({
   },
   batch_was_voided: {
     en: 'Batch {batch} was voided, and its {kind} will come in another batch',
-    es: 'El lote {batch} se anuló, y sus {kind, select, orders {pedidos} other {abonos}} saldrán en otro lote',
+    es: 'El lote {batch} se anuló, y sus {kind, select, orders {pedidos} other {pagos}} saldrán en otro lote',
   },
   batch_already_voided: { en: 'Batch {batch} is already voided', es: 'El lote {batch} ya está anulado' },
   files_already_voided: { en: 'Those files are already voided', es: 'Esos archivos ya están anulados' },
@@ -136,7 +136,7 @@ export const exportCodes = defineWords({
   },
   not_in_batch: {
     en: '{kind, select, orders {Order} other {Payment}} {document} is not in batch {batch}',
-    es: 'El {kind, select, orders {pedido} other {abono}} {document} no está en el lote {batch}',
+    es: 'El {kind, select, orders {pedido} other {pago}} {document} no está en el lote {batch}',
   },
   batch_in_use: {
     en: 'An export is working on batch {batch}. Try again when it has finished',
@@ -152,11 +152,11 @@ export const exportCodes = defineWords({
   },
   batch_too_large_to_take: {
     en: 'Batch {batch} is undelivered and has {count} {kind}. Download its files, or void it to take its {kind} in smaller batches',
-    es: 'El lote {batch} no se ha entregado y tiene {count} {kind, select, orders {pedidos} other {abonos}}. Descargue sus archivos, o anúlelo para tomarlos en lotes más pequeños',
+    es: 'El lote {batch} no se ha entregado y tiene {count} {kind, select, orders {pedidos} other {pagos}}. Descargue sus archivos, o anúlelo para tomarlos en lotes más pequeños',
   },
   voided_by_restore: {
     en: 'Not delivered when the backup was made. Its {kind} are held, since it may have been since',
-    es: 'No se había entregado cuando se hizo la copia de seguridad. Sus {kind, select, orders {pedidos} other {abonos}} quedan retenidos, porque pudo entregarse después',
+    es: 'No se había entregado cuando se hizo la copia de seguridad. Sus {kind, select, orders {pedidos} other {pagos}} quedan retenidos, porque pudo entregarse después',
   },
   cancel_needs_reason: {
     en: 'Give the reason for cancelling: the seller sees it',

@@ -113,12 +113,12 @@ export const fileCodes = defineWords({
     es: 'Esta fórmula se guardó sin su resultado. Abra el libro en una hoja de cálculo y guárdelo de nuevo',
   },
   cell_control_character: { en: 'This has a control character in it', es: 'Contiene un carácter de control' },
-  cell_too_long: { en: 'Use at most {most} characters', es: 'Use máximo {most} caracteres' },
+  cell_too_long: { en: 'Use at most {most} characters', es: 'Use como máximo {most} caracteres' },
   cell_too_small: { en: 'The least allowed is {least, number}', es: 'El mínimo permitido es {least, number}' },
   cell_too_large: { en: 'The most allowed is {most, number}', es: 'El máximo permitido es {most, number}' },
   cell_too_precise: {
     en: '{decimals, plural, =0 {Write a whole number} one {Use at most # decimal} other {Use at most # decimals}}',
-    es: '{decimals, plural, =0 {Escriba un número entero} one {Use máximo # decimal} other {Use máximo # decimales}}',
+    es: '{decimals, plural, =0 {Escriba un número entero} one {Use como máximo # decimal} other {Use como máximo # decimales}}',
   },
   cell_other_convention: {
     en: 'This is not written with {convention, select, dmy {the day first} mdy {the month first} point {a decimal point} other {a decimal comma}}',

@@ -5,14 +5,14 @@ export const formatCodes = defineWords({
   format_sage: { en: 'Sage 50 (UK)', es: 'Sage 50 (Reino Unido)' },
   format_ubl: { en: 'UBL 2.1 Order', es: 'Pedido UBL 2.1' },
   format_journal: { en: 'Journal (hledger, Ledger)', es: 'Libro diario (hledger, Ledger)' },
-  format_takes_no_payments: { en: 'The format "{name}" takes no payments', es: 'El formato "{name}" no admite abonos' },
+  format_takes_no_payments: { en: 'The format "{name}" takes no payments', es: 'El formato "{name}" no admite pagos' },
   bad_sheet_name: {
     en: 'Use up to 31 letters, digits, spaces and . _ -',
     es: 'Use hasta 31 letras, dígitos, espacios y . _ -',
   },
   layout_field_of_other_kind: {
     en: 'Orders and payments cannot share a layout',
-    es: 'Los pedidos y los abonos no pueden compartir una plantilla',
+    es: 'Los pedidos y los pagos no pueden compartir una plantilla',
   },
 
   again_unknown: {
@@ -57,7 +57,7 @@ export const formatCodes = defineWords({
   },
   again_payments: {
     en: 'The receiving system may record these payments twice. Take out the ones already imported first.',
-    es: 'El sistema que los recibe puede registrar estos abonos dos veces. Quite primero los que ya importó.',
+    es: 'El sistema que los recibe puede registrar estos pagos dos veces. Quite primero los que ya importó.',
   },
 
   default_codes: {
@@ -70,7 +70,7 @@ export const formatCodes = defineWords({
   },
   row_of_several_rates: {
     en: 'An order has several rates of tax, and the layout has one row for it. Give the layout a row per tax rate',
-    es: 'Un pedido tiene varias tarifas de impuesto y el diseño le da una sola fila. Use una fila por tarifa',
+    es: 'Un pedido tiene varias tarifas de impuesto y la plantilla le da una sola fila. Use una fila por tarifa',
   },
   iif_several_rates: {
     en: 'An order is taxed at several rates, and an IIF invoice has one. Export it in another format',
@@ -133,7 +133,7 @@ export const formatCodes = defineWords({
   },
   payment_too_many_rows: {
     en: 'A payment needs more than the {rows} rows that one file takes, and a payment is never split. Export it in another format',
-    es: 'Un abono pasa de las {rows} filas que admite un archivo, y un abono nunca se divide. Expórtelo en otro formato',
+    es: 'Un pago pasa de las {rows} filas que admite un archivo, y un pago nunca se divide. Expórtelo en otro formato',
   },
   account_blank: {
     en: 'The {account, select, receivableAccount {receivable} salesAccount {sales} discountAccount {discount} taxAccount {tax} cashAccount {cash} other {bank}} account is blank',
@@ -216,13 +216,13 @@ export const formatCodes = defineWords({
     es: 'Fecha de entrega o contable, la posterior',
   },
   holds_date: { en: 'Order date', es: 'Fecha del pedido' },
-  holds_payment_date: { en: 'Payment date', es: 'Fecha del abono' },
+  holds_payment_date: { en: 'Payment date', es: 'Fecha del pago' },
   holds_posting_date: { en: 'Posting date', es: 'Fecha contable' },
   holds_due_date: { en: 'Due date', es: 'Fecha de vencimiento' },
   holds_terms_days: { en: 'Terms in days', es: 'Plazo en días' },
   holds_terms_code: { en: 'Code for cash or credit', es: 'Código de forma de pago' },
   holds_customer_code: { en: 'Customer code', es: 'Código del cliente' },
-  holds_customer_tax_id: { en: 'Customer tax ID', es: 'Identificación tributaria del cliente' },
+  holds_customer_tax_id: { en: 'Customer tax ID', es: 'Identificación fiscal del cliente' },
   holds_customer_bare_tax_id: {
     en: 'Customer tax ID without its check digit',
     es: 'Identificación del cliente sin dígito de verificación',
@@ -244,7 +244,7 @@ export const formatCodes = defineWords({
   holds_receivable_account: { en: 'Receivable account', es: 'Cuenta por cobrar' },
   holds_voucher_type: { en: 'Voucher type of invoices', es: 'Tipo de comprobante de las facturas' },
   holds_order_constant: { en: 'Constant of the order', es: 'Constante del pedido' },
-  holds_payment_constant: { en: 'Constant of the payment', es: 'Constante del abono' },
+  holds_payment_constant: { en: 'Constant of the payment', es: 'Constante del pago' },
   holds_sales_account: { en: 'Sales account', es: 'Cuenta de ventas' },
   holds_discount_account: { en: 'Discount account', es: 'Cuenta de descuentos' },
   holds_tax_account: { en: 'Tax account', es: 'Cuenta de impuestos' },
@@ -281,8 +281,8 @@ export const formatCodes = defineWords({
   holds_charge_account: { en: 'Tax row: account', es: 'Fila de impuesto: cuenta' },
   holds_charge_pct: { en: 'Tax row: rate in percent', es: 'Fila de impuesto: tarifa en porcentaje' },
   holds_receipt: { en: 'Receipt number', es: 'Número de recibo' },
-  holds_payment_id: { en: 'Payment UUID', es: 'UUID del abono' },
-  holds_payment_external_id: { en: 'External id of the payment', es: 'Id. externo del abono' },
+  holds_payment_id: { en: 'Payment UUID', es: 'UUID del pago' },
+  holds_payment_external_id: { en: 'External id of the payment', es: 'Id. externo del pago' },
   holds_payment_summary: { en: 'Receipt number and its invoices', es: 'Número de recibo y sus facturas' },
   holds_method: { en: 'Method', es: 'Medio de pago' },
   holds_method_name: { en: 'Method as accounting calls it', es: 'Medio de pago según contabilidad' },
@@ -292,7 +292,7 @@ export const formatCodes = defineWords({
     es: 'Referencia o, si falta, el número de recibo',
   },
   holds_cheque_number: { en: 'Cheque number', es: 'Número de cheque' },
-  holds_payment_amount: { en: 'Payment amount', es: 'Valor del abono' },
+  holds_payment_amount: { en: 'Payment amount', es: 'Valor del pago' },
   holds_deposit_account: { en: 'Cash or bank account', es: 'Cuenta de caja o banco' },
   holds_receipt_voucher_type: { en: 'Voucher type of receipts', es: 'Tipo de comprobante de los recibos' },
   holds_invoice: { en: 'Invoice number', es: 'Número de factura' },

@@ -108,7 +108,7 @@ export const importCodes = defineWords({
   },
   import_sellers_need_codes: {
     en: '{count, plural, one {# new seller} other {# new sellers}} cannot sign in yet. Give each a one-time code on the Sellers page.',
-    es: '{count, plural, one {# vendedor nuevo aún no puede} other {# vendedores nuevos aún no pueden}} iniciar sesión. Dé a cada uno un código de un solo uso en la página Vendedores.',
+    es: '{count, plural, one {# vendedor nuevo aún no puede} other {# vendedores nuevos aún no pueden}} ingresar. Dé a cada uno un código de un solo uso en la página Vendedores.',
   },
   import_customer_or_product: {
     en: 'Give a customer or a product, not both',

@@ -76,7 +76,7 @@ export const orderCodes = defineWords({
   },
   batch_has_no_goods: {
     en: 'Batch {batch} holds payments, so there is nothing to load',
-    es: 'El lote {batch} es de abonos, así que no hay nada que cargar',
+    es: 'El lote {batch} es de pagos, así que no hay nada que cargar',
   },
   bad_decimals: { en: 'Orders are rounded to 0 or 2 decimals', es: 'Los pedidos se redondean a 0 o 2 decimales' },
   subject_price_break: {

@@ -7,14 +7,14 @@ export const requestCodes = defineWords({
   body_not_json: { en: 'Send the body as application/json', es: 'Envíe el cuerpo como application/json' },
   unreadable_json: { en: 'The body could not be read as JSON', es: 'No se pudo leer el cuerpo como JSON' },
   body_cut_short: { en: 'The body could not be read as a whole file', es: 'El archivo no llegó completo' },
-  no_such_job: { en: 'There is no such job', es: 'No existe esa tarea' },
+  no_such_job: { en: 'There is no such job', es: 'No existe ese proceso' },
   job_interrupted: {
     en: 'The server stopped during this work. It was done whole or not at all: look, then start it again.',
-    es: 'El servidor se detuvo durante esta tarea. Se hizo completa o no se hizo: revise y vuelva a iniciarla.',
+    es: 'El servidor se detuvo durante este proceso. Se hizo completo o no se hizo: revise y vuelva a iniciarlo.',
   },
   out_of_memory: {
     en: 'The server ran out of memory during this work. Try a smaller file or a shorter period, or have it given more memory.',
-    es: 'El servidor se quedó sin memoria durante esta tarea. Pruebe con un archivo más pequeño o un periodo más corto, o pida que le asignen más memoria.',
+    es: 'El servidor se quedó sin memoria durante este proceso. Pruebe con un archivo más pequeño o un periodo más corto, o pida que le asignen más memoria.',
   },
   disk_full: {
     en: "The server's disk is full, so nothing can be saved. Tell whoever runs the server.",

@@ -71,7 +71,7 @@ export const visitCodes = defineWords({
   },
   nothing_to_hand_over: {
     en: '{seller} has no such stops or customers to hand over',
-    es: '{seller} no tiene esas paradas ni clientes que entregar',
+    es: '{seller} no tiene esas paradas ni clientes que traspasar',
   },
   no_such_absence: {
     en: 'No such cover or day off is set for {date, date, day}',

@@ -15,7 +15,7 @@ export const collectionReportWords = defineWords({
     es: 'Cada factura pendiente de los clientes de un vendedor, o de la ruta de un día, con lo que falta cobrar.',
   },
   due: { en: 'Due', es: 'Vence' },
-  daysOverdue: { en: 'Days late', es: 'Días mora' },
+  daysOverdue: { en: 'Days late', es: 'Días de mora' },
   balance: { en: 'Balance', es: 'Saldo' },
   collected: { en: 'Collected since', es: 'Ya recaudado' },
   toCollect: { en: 'To collect', es: 'Por cobrar' },

@@ -30,7 +30,7 @@ export const reconciliationWords = defineWords({
   batch: { en: 'Batch {batch}', es: 'Lote {batch}' },
   difference: { en: 'Difference', es: 'Diferencia' },
   invoice: { en: 'Invoice', es: 'Factura' },
-  payments: { en: 'Payments', es: 'Abonos' },
+  payments: { en: 'Payments', es: 'Pagos' },
   byState: { en: 'Reconciliation of received orders', es: 'Conciliación de los pedidos recibidos' },
   byBatch: { en: 'Exported orders by batch', es: 'Pedidos exportados por lote' },
   byBilling: { en: 'Exported orders and their billing', es: 'Pedidos exportados y su facturación' },
@@ -40,6 +40,6 @@ export const reconciliationWords = defineWords({
     es: 'Pedidos exportados que ninguna factura menciona',
   },
   byShort: { en: 'Orders billed for less', es: 'Pedidos facturados por menos' },
-  byPayment: { en: 'Reconciliation of received payments', es: 'Conciliación de los abonos recibidos' },
+  byPayment: { en: 'Reconciliation of received payments', es: 'Conciliación de los pagos recibidos' },
   noPortfolio: { en: 'Not known: no portfolio has been imported', es: 'No se sabe: aún no se ha importado la cartera' },
 });

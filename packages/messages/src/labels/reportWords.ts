@@ -35,7 +35,7 @@ export const reportWords = defineWords({
   ageing: { en: 'Ageing', es: 'Cartera por edades' },
   ageingAbout: {
     en: 'What customers owe, by how long it is overdue.',
-    es: 'Lo que deben los clientes, según los días de vencido.',
+    es: 'Lo que deben los clientes, según los días de mora.',
   },
   ageingBy: { en: 'Ageing by {by}', es: 'Cartera por {by}' },
   overdue: { en: 'Overdue', es: 'Vencido' },
@@ -71,7 +71,7 @@ export const reportWords = defineWords({
   made: { en: 'Made', es: 'Hechas' },
   visited: { en: 'Visited', es: 'Visitados' },
   ordered: { en: 'Ordered', es: 'Con pedido' },
-  noSale: { en: 'No sale', es: 'Sin venta' },
+  noSale: { en: 'No sale', es: 'No venta' },
   missed: { en: 'Missed', es: 'No hechas' },
   notSynced: { en: 'Not synced', es: 'Sin sincronizar' },
   strikeRate: { en: 'Strike rate (of visits made)', es: 'Efectividad (de las hechas)' },
@@ -107,5 +107,5 @@ export const groupingWords = defineWords({
   uninvoiced: { en: 'Uninvoiced', es: 'Sin facturar' },
   billing: { en: 'Billing', es: 'Facturación' },
   short: { en: 'Billed for less', es: 'Facturado por menos' },
-  payment: { en: 'Payments', es: 'Abonos' },
+  payment: { en: 'Payments', es: 'Pagos' },
 });

@@ -18,7 +18,7 @@ export const asksWhichWords = defineWords({
 });
 
 export const taskKindWords = defineWords({
-  complaint: { en: 'Complaint', es: 'Reclamo' },
+  complaint: { en: 'Complaint', es: 'Queja' },
   closure: { en: 'Closed for good', es: 'Cierre definitivo' },
 });
 

@@ -10,7 +10,7 @@ export const ageingPageWords = defineWords({
   anotherDay: { en: 'Another day', es: 'Otro día' },
   today: { en: 'Today', es: 'Hoy' },
   groupBy: { en: 'Group by', es: 'Agrupar por' },
-  asOf: { en: 'As of', es: 'Al día' },
+  asOf: { en: 'As of', es: 'Con corte al' },
   kept: { en: 'Kept portfolios', es: 'Carteras guardadas' },
   noPortfolio: {
     en: 'No portfolio loaded. Until there is one, neither the office nor the sellers can see what is owed.',

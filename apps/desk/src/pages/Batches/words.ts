@@ -6,7 +6,7 @@ export const batchWords = defineWords({
     en: 'Each export, frozen with its control totals. A batch downloads again byte for byte.',
     es: 'Cada exportación, congelada con sus totales de control. Un lote se vuelve a descargar idéntico.',
   },
-  kinds: { en: 'Orders or payments', es: 'Pedidos o abonos' },
+  kinds: { en: 'Orders or payments', es: 'Pedidos o pagos' },
   newExport: { en: 'New export', es: 'Nueva exportación' },
   none: { en: 'No batches yet. The first export makes one.', es: 'Aún no hay lotes. La primera exportación crea uno.' },
   batch: { en: 'Batch', es: 'Lote' },
@@ -20,7 +20,7 @@ export const batchWords = defineWords({
   lines: { en: '{count, plural, one {# line} other {# lines}}', es: '{count, plural, one {# línea} other {# líneas}}' },
   dated: {
     en: '{kind, select, orders {Orders} other {Payments}} dated',
-    es: 'Fecha de los {kind, select, orders {pedidos} other {abonos}}',
+    es: 'Fecha de los {kind, select, orders {pedidos} other {pagos}}',
   },
   madeBy: { en: '{at, date, moment} by {by}', es: '{at, date, moment} por {by}' },
   delivered: { en: 'Delivered', es: 'Entregado' },
@@ -36,7 +36,7 @@ export const batchWords = defineWords({
     es: 'Por {total, number, money}. Los archivos de abajo aún contienen lo anulado.',
   },
   checkThen: { en: 'What the check said at the time', es: 'Lo que dijo la revisión en su momento' },
-  seeContents: { en: 'See its {kind}', es: 'Ver sus {kind, select, orders {pedidos} other {abonos}}' },
+  seeContents: { en: 'See its {kind}', es: 'Ver sus {kind, select, orders {pedidos} other {pagos}}' },
   download: { en: 'Download', es: 'Descargar' },
   downloadAgain: { en: 'Download again', es: 'Descargar de nuevo' },
   downloadZip: { en: 'Download as zip', es: 'Descargar en zip' },
@@ -66,7 +66,7 @@ export const batchWords = defineWords({
   },
   holdsOne: {
     en: '{kind, select, orders {order} other {payment}} {name}',
-    es: '{kind, select, orders {pedido} other {abono}} {name}',
+    es: '{kind, select, orders {pedido} other {pago}} {name}',
   },
   holdsMany: { en: '{what}, from {first} to {last}', es: '{what}, del {first} al {last}' },
   bytes: { en: '{size, number} bytes', es: '{size, number} bytes' },
@@ -96,7 +96,7 @@ export const statusWords = defineWords({
 
 export const batchKindWords = defineWords({
   orders: { en: 'Orders', es: 'Pedidos' },
-  payments: { en: 'Payments', es: 'Abonos' },
+  payments: { en: 'Payments', es: 'Pagos' },
 });
 
 export const countWords = defineWords({
@@ -106,6 +106,6 @@ export const countWords = defineWords({
   },
   payments: {
     en: '{count, plural, one {# payment} other {# payments}}',
-    es: '{count, plural, one {# abono} other {# abonos}}',
+    es: '{count, plural, one {# pago} other {# pagos}}',
   },
 });

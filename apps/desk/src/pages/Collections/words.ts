@@ -4,7 +4,7 @@ export const collectionsWords = defineWords({
   title: { en: 'Collections', es: 'Recaudos' },
   purpose: {
     en: 'What sellers have collected and handed over, and what customers have promised or disputed.',
-    es: 'Lo que los vendedores recaudaron y entregaron, y lo que los clientes prometieron u objetaron.',
+    es: 'Lo que los vendedores recaudaron y entregaron, y lo que los clientes prometieron o reclamaron.',
   },
   sheet: { en: 'Collection sheet', es: 'Planilla de cobro' },
   date: { en: 'Date', es: 'Fecha' },

@@ -15,8 +15,8 @@ export const coverWords = defineWords({
   dayOff: { en: 'Day off', es: 'Día libre' },
   dayOffTitle: { en: 'Give a day off', es: 'Dar un día libre' },
   dayOffHint: { en: 'Its stops count against nobody.', es: 'Sus paradas no cuentan contra nadie.' },
-  handOver: { en: 'Hand over', es: 'Entregar' },
-  handOverTitle: { en: 'Hand over routes for good', es: 'Entregar rutas definitivamente' },
+  handOver: { en: 'Hand over', es: 'Traspasar' },
+  handOverTitle: { en: 'Hand over routes for good', es: 'Traspasar rutas definitivamente' },
   handOverHint: {
     en: 'From today. Change these customers’ seller in accounting too, or its next file gives them back.',
     es: 'Desde hoy. Cambie también el vendedor de estos clientes en contabilidad, o su próximo archivo los devolverá.',
@@ -38,7 +38,7 @@ export const coverWords = defineWords({
   },
   handedOver: {
     en: 'Handed over {stops, plural, one {# stop} other {# stops}} and {customers, plural, one {# customer} other {# customers}}',
-    es: 'Entrega hecha: {stops, plural, one {# parada} other {# paradas}} y {customers, plural, one {# cliente} other {# clientes}}',
+    es: 'Traspaso hecho: {stops, plural, one {# parada} other {# paradas}} y {customers, plural, one {# cliente} other {# clientes}}',
   },
   coming: { en: 'Today and coming days', es: 'Hoy y próximos días' },
   noneComing: { en: 'Every seller works their own route.', es: 'Cada vendedor hace su propia ruta.' },

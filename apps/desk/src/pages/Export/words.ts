@@ -4,7 +4,7 @@ export const exportWords = defineWords({
   title: { en: 'Export', es: 'Exportar' },
   purpose: {
     en: 'Send the waiting {kind} to accounting. Each {kind, select, orders {order} other {payment}} goes out once.',
-    es: 'Envíe a contabilidad los {kind, select, orders {pedidos} other {abonos}} en espera. Cada uno sale una sola vez.',
+    es: 'Envíe a contabilidad los {kind, select, orders {pedidos} other {pagos}} en espera. Cada uno sale una sola vez.',
   },
   exportSome: { en: 'Export {what}', es: 'Exportar {what}' },
   exportCustomers: {
@@ -20,7 +20,7 @@ export const exportWords = defineWords({
   format: { en: 'Format', es: 'Formato' },
   upTo: {
     en: '{kind, select, orders {Orders} other {Payments}} dated up to',
-    es: '{kind, select, orders {Pedidos} other {Abonos}} hasta el',
+    es: '{kind, select, orders {Pedidos} other {Pagos}} hasta el',
   },
   seller: { en: 'Seller', es: 'Vendedor' },
   changeProfile: { en: 'Change the profile', es: 'Cambiar el perfil' },
@@ -32,7 +32,7 @@ export const exportWords = defineWords({
   },
   nothingWaits: {
     en: 'Nothing is waiting here. {kind, select, orders {Orders} other {Payments}} appear when sellers upload them.',
-    es: 'Aquí no hay nada en espera. Los {kind, select, orders {pedidos} other {abonos}} aparecen cuando los vendedores sincronizan.',
+    es: 'Aquí no hay nada en espera. Los {kind, select, orders {pedidos} other {pagos}} aparecen cuando los vendedores sincronizan.',
   },
   nothingFound: { en: 'The check found nothing.', es: 'La revisión no encontró nada.' },
   willWait: {
@@ -62,16 +62,16 @@ export const exportWords = defineWords({
   },
   heldPayments: {
     en: '{count, plural, one {# held payment} other {# held payments}}',
-    es: '{count, plural, one {# abono retenido} other {# abonos retenidos}}',
+    es: '{count, plural, one {# pago retenido} other {# pagos retenidos}}',
   },
 
   noBatch: {
     en: 'No batch was made, since no {kind, select, orders {order} other {payment}} was ready any more.',
-    es: 'No se hizo ningún lote, porque ya no había {kind, select, orders {pedidos} other {abonos}} listos.',
+    es: 'No se hizo ningún lote, porque ya no había {kind, select, orders {pedidos} other {pagos}} listos.',
   },
   leftWaiting: {
     en: 'Left waiting: {count} blocked {kind, select, orders {order} other {payment}}{count, plural, one {} other {s}}.',
-    es: '{count, plural, one {Queda} other {Quedan}} en espera por bloqueo: {count} {kind, select, orders {pedido} other {abono}}{count, plural, one {} other {s}}.',
+    es: '{count, plural, one {Queda} other {Quedan}} en espera por bloqueo: {count} {kind, select, orders {pedido} other {pago}}{count, plural, one {} other {s}}.',
   },
   exported: { en: 'Batch {batch} is exported', es: 'Se exportó el lote {batch}' },
   cameFirst: { en: 'Batch {batch} came first, as it was made', es: 'Primero salió el lote {batch}, tal como se hizo' },

@@ -62,7 +62,7 @@ export const homeWords = defineWords({
   },
   missingSellers: {
     en: 'Customers or routes name {count, plural, one {# seller} other {# sellers}} who cannot sign in',
-    es: 'Hay clientes o rutas de {count, plural, one {# vendedor que no puede} other {# vendedores que no pueden}} iniciar sesión',
+    es: 'Hay clientes o rutas de {count, plural, one {# vendedor que no puede} other {# vendedores que no pueden}} ingresar',
   },
   missingSellersDetail: {
     en: 'Add or enable {codes}, or give their customers and routes to another seller.',
@@ -74,7 +74,7 @@ export const homeWords = defineWords({
   },
   openTasksDetail: {
     en: 'Complaints, and shops that have closed for good.',
-    es: 'Reclamos y negocios que cerraron definitivamente.',
+    es: 'Quejas y negocios que cerraron definitivamente.',
   },
   seeTasks: { en: 'See tasks', es: 'Ver tareas' },
   newCustomers: {
@@ -97,7 +97,7 @@ export const homeWords = defineWords({
   sellers: { en: 'Sellers', es: 'Vendedores' },
   sellersStep: {
     en: 'Each gets codes to sign in on the phone.',
-    es: 'Cada uno recibe códigos para iniciar sesión en el teléfono.',
+    es: 'Cada uno recibe códigos para ingresar en el teléfono.',
   },
   importRoutes: { en: 'Import routes', es: 'Importar rutas' },
   routesStep: {

@@ -38,7 +38,7 @@ export const importWords = defineWords({
   },
   toSettle: {
     en: '{count, plural, one {# problem} other {# problems}} to settle first. Nothing has been imported.',
-    es: '{count, plural, one {Falta resolver # problema} other {Faltan resolver # problemas}}. No se ha importado nada.',
+    es: '{count, plural, one {Falta resolver # problema} other {Falta resolver # problemas}}. No se ha importado nada.',
   },
   rowsRead: {
     en: '{rows, plural, one {# row} other {# rows}} read: {added, number} to add, {changed, number} to change, {removed, number} to remove.',

@@ -23,7 +23,7 @@ export const layoutWords = defineWords({
     es: 'Los lotes que se hicieron con ella conservan sus archivos.',
   },
   start: { en: 'Start a new layout', es: 'Crear una plantilla' },
-  startForPayments: { en: 'Start a layout of payments', es: 'Crear una plantilla de abonos' },
+  startForPayments: { en: 'Start a layout of payments', es: 'Crear una plantilla de pagos' },
   startHint: {
     en: "You get a copy to change, which keeps that format's codes and checks.",
     es: 'Recibe una copia para modificar, que sigue los códigos y las revisiones de ese formato.',
@@ -49,12 +49,12 @@ export const layoutWords = defineWords({
   withMark: { en: 'UTF-8 with a byte order mark', es: 'UTF-8 con marca BOM' },
   rowPer: { en: 'One row per', es: 'Una fila por' },
   orderCells: { en: "An order's cells", es: 'Las celdas del pedido' },
-  paymentCells: { en: "A payment's cells", es: 'Las celdas del abono' },
+  paymentCells: { en: "A payment's cells", es: 'Las celdas del pago' },
   dates: { en: 'Dates', es: 'Fechas' },
   decimals: { en: 'Decimals', es: 'Decimales' },
   mostRows: { en: 'Most rows in a file', es: 'Máx. filas por archivo' },
   mostOrders: { en: 'Most orders in a file', es: 'Máx. pedidos por archivo' },
-  mostPayments: { en: 'Most payments in a file', es: 'Máx. abonos por archivo' },
+  mostPayments: { en: 'Most payments in a file', es: 'Máx. pagos por archivo' },
   sheet: { en: 'Sheet name', es: 'Nombre de la hoja' },
   headingRow: { en: 'Heading row', es: 'Fila de encabezados' },
   guard: { en: 'Guard against formulas', es: 'Proteger contra fórmulas' },
@@ -90,7 +90,7 @@ export const layoutWords = defineWords({
     en: 'Made-up orders, since none have arrived yet.',
     es: 'Pedidos de ejemplo, porque aún no ha llegado ninguno.',
   },
-  madeUpPayments: { en: 'Made-up payments.', es: 'Abonos de ejemplo.' },
+  madeUpPayments: { en: 'Made-up payments.', es: 'Pagos de ejemplo.' },
   latest: { en: 'The first lines of your latest orders.', es: 'Las primeras líneas de sus últimos pedidos.' },
   behind: {
     en: 'Correct the marked fields to bring it up to date.',
@@ -122,14 +122,14 @@ export const rowWords = defineWords({
   orders_order: { en: 'Order', es: 'Pedido' },
   orders_rate: { en: 'Tax rate', es: 'Tarifa de impuesto' },
   payments_line: { en: 'Invoice', es: 'Factura' },
-  payments_order: { en: 'Payment', es: 'Abono' },
+  payments_order: { en: 'Payment', es: 'Pago' },
 });
 
 export const fieldGroupWords = defineWords({
   orders_document: { en: 'The order', es: 'El pedido' },
   orders_line: { en: 'The line', es: 'La línea' },
   orders_row: { en: 'Every row', es: 'Todas las filas' },
-  payments_document: { en: 'The payment', es: 'El abono' },
+  payments_document: { en: 'The payment', es: 'El pago' },
   payments_line: { en: 'The invoice', es: 'La factura' },
   payments_row: { en: 'Every row', es: 'Todas las filas' },
 });

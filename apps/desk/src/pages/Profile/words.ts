@@ -17,7 +17,7 @@ export const profileWords = defineWords({
     en: 'Exports use it unless told otherwise.',
     es: 'Las exportaciones lo usan, salvo que se indique otro.',
   },
-  paymentFormat: { en: 'Payments go out as', es: 'Formato de los abonos' },
+  paymentFormat: { en: 'Payments go out as', es: 'Formato de los pagos' },
   followsOrders: { en: 'Follow the orders: {format}', es: 'Según los pedidos: {format}' },
   dateOrder: { en: 'Date order', es: 'Orden de la fecha' },
   dateOrderHint: {
@@ -121,7 +121,7 @@ export const codeWords = defineWords({
   discountAccount: { en: 'Discounts account', es: 'Cuenta de descuentos' },
   taxAccount: { en: 'Tax account', es: 'Cuenta de impuestos' },
   cashAccount: { en: 'Account for cash collected', es: 'Cuenta del efectivo recaudado' },
-  bankAccount: { en: 'Account for other payments', es: 'Cuenta de los demás abonos' },
+  bankAccount: { en: 'Account for other payments', es: 'Cuenta de los demás pagos' },
   companyName: { en: 'Company name in accounting', es: 'Nombre de la empresa en contabilidad' },
   warehouse: { en: 'Warehouse', es: 'Bodega' },
   branch: { en: 'Branch of a customer that has none', es: 'Sucursal del cliente que no tiene una' },

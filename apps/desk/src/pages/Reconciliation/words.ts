@@ -3,11 +3,11 @@ import { defineWords } from '@sfr/messages';
 export const reconcileWords = defineWords({
   purpose: {
     en: 'Account for every order dated in a period. Each row opens its orders.',
-    es: 'Dé cuenta de cada pedido de un periodo. Cada fila abre sus pedidos.',
+    es: 'Vea qué pasó con cada pedido de un periodo. Cada fila abre sus pedidos.',
   },
   paymentsPurpose: {
     en: 'Account for every payment dated in a period. Each row opens its payments.',
-    es: 'Dé cuenta de cada abono de un periodo. Cada fila abre sus abonos.',
+    es: 'Vea qué pasó con cada pago de un periodo. Cada fila abre sus pagos.',
   },
   received: { en: 'Received', es: 'Recibidos' },
   orders: { en: 'What became of the orders', es: 'Qué pasó con los pedidos' },
@@ -32,9 +32,9 @@ export const reconcileWords = defineWords({
   byBatch: { en: 'Exported, by batch', es: 'Exportados, por lote' },
   byBatchHint: {
     en: 'Only the {kind} of this period that still stand in each batch.',
-    es: 'Solo los {kind, select, orders {pedidos} other {abonos}} de este periodo que siguen vigentes en cada lote.',
+    es: 'Solo los {kind, select, orders {pedidos} other {pagos}} de este periodo que siguen vigentes en cada lote.',
   },
-  payments: { en: 'What became of the payments', es: 'Qué pasó con los abonos' },
+  payments: { en: 'What became of the payments', es: 'Qué pasó con los pagos' },
   paymentsHint: {
     en: 'Reverse by hand, in accounting, any that was voided or bounced after its export.',
     es: 'Reverse a mano, en contabilidad, los que se anularon o devolvieron después de exportarse.',

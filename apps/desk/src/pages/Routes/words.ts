@@ -10,7 +10,7 @@ export const routeWords = defineWords({
   },
   noSellers: {
     en: 'Add a seller on the Sellers page, then plan their week here.',
-    es: 'Agregue un vendedor en la página Vendedores y luego planee aquí su semana.',
+    es: 'Agregue un vendedor en la página Vendedores y luego programe aquí su semana.',
   },
   previousWeek: { en: 'Previous week', es: 'Semana anterior' },
   nextWeek: { en: 'Next week', es: 'Semana siguiente' },

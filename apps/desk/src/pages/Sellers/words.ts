@@ -65,10 +65,10 @@ export const sellerWords = defineWords({
   disableTitle: { en: 'Disable {name}?', es: '¿Desactivar a {name}?' },
   disableEffect: {
     en: "The seller can no longer sync with this company, so have them upload their orders first. Past orders and visits stay, and the seller's routes stop counting as planned.",
-    es: 'El vendedor ya no podrá sincronizar con esta empresa, así que pídale enviar antes sus pedidos. Los pedidos y las visitas anteriores se conservan, y sus rutas dejan de contar como planeadas.',
+    es: 'El vendedor ya no podrá sincronizar con esta empresa, así que pídale enviar antes sus pedidos. Los pedidos y las visitas anteriores se conservan, y sus rutas dejan de contar como programadas.',
   },
   newCodeHint: {
     en: 'It can change until an order or receipt has it. The seller then signs in again.',
-    es: 'Puede cambiar mientras no esté en un pedido o recibo. Luego el vendedor inicia sesión de nuevo.',
+    es: 'Puede cambiar mientras no esté en un pedido o recibo. Luego el vendedor ingresa de nuevo.',
   },
 });

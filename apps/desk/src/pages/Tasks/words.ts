@@ -16,7 +16,7 @@ export const taskWords = defineWords({
   from: { en: '{seller}, {date, date, day}: {reason}', es: '{seller}, {date, date, day}: {reason}' },
   answeredBy: { en: 'Answered by {by}, {at, date, moment}', es: 'Respondió {by}, {at, date, moment}' },
   answer: { en: 'Answer', es: 'Responder' },
-  answerFor: { en: 'Answer for {customer}', es: 'Responder por {customer}' },
+  answerFor: { en: 'Answer for {customer}', es: 'Responder sobre {customer}' },
   answerField: { en: 'Answer for the seller', es: 'Respuesta para el vendedor' },
   send: { en: 'Send the answer', es: 'Enviar la respuesta' },
   retire: { en: 'Retire this customer', es: 'Retirar este cliente' },

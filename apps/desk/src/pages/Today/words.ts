@@ -21,7 +21,7 @@ export const todayWords = defineWords({
   map: { en: 'Tracks and stops', es: 'Recorridos y paradas' },
   trackingOff: {
     en: 'Tracking is off in Settings, so phones send no positions.',
-    es: 'El registro de ubicación está apagado en Ajustes, así que los teléfonos no envían posiciones.',
+    es: 'El registro de ubicación está apagado en Ajustes, así que los teléfonos no envían ubicaciones.',
   },
   doneOf: { en: '{done, number} of {planned, number}', es: '{done, number} de {planned, number}' },
   lastSeen: { en: '{name}, {at, date, time}', es: '{name}, {at, date, time}' },
@@ -32,7 +32,7 @@ export const todayWords = defineWords({
   zoomOut: { en: 'Zoom out', es: 'Alejar' },
   nothingToDraw: {
     en: 'Nothing to draw yet. Tracks show as phones send positions, and stops once their customers have one.',
-    es: 'Aún no hay nada que dibujar. Los recorridos aparecen cuando los teléfonos envían posiciones, y las paradas cuando sus clientes tienen ubicación.',
+    es: 'Aún no hay nada que dibujar. Los recorridos aparecen cuando los teléfonos envían su ubicación, y las paradas cuando sus clientes tienen una.',
   },
 });
 

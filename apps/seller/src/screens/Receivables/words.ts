@@ -125,7 +125,7 @@ export const receivableWords = defineWords({
     en: 'From {before, number, money} to {after, number, money}',
     es: 'De {before, number, money} a {after, number, money}',
   },
-  wasDue: { en: 'due {day, date, day}', es: 'vence el {day, date, day}' },
+  wasDue: { en: 'due {day, date, day}', es: 'vencía el {day, date, day}' },
   seenOn: { en: 'Seen {day, date, day}', es: 'Visto el {day, date, day}' },
   noLongerListed: { en: 'No longer listed', es: 'Ya no figura' },
   fell: { en: 'Reduced', es: 'Reducida' },

@@ -35,5 +35,5 @@ export const noStopWords = defineWords({
   all: { en: 'No stops', es: 'No hay paradas' },
   pending: { en: 'Every stop has an outcome', es: 'Todas las paradas tienen resultado' },
   ordered: { en: 'No orders yet today', es: 'Aún no hay pedidos hoy' },
-  no_sale: { en: 'No no-sales today', es: 'Hoy no hay no ventas' },
+  no_sale: { en: 'No no-sales today', es: 'Ninguna no venta hoy' },
 });

@@ -27,7 +27,7 @@ export const settingsWords = defineWords({
     en: 'The saved printer could not be read. Choose it again.',
     es: 'No se pudo leer la impresora guardada. Elíjala de nuevo.',
   },
-  tracking: { en: 'GPS tracking', es: 'Seguimiento por GPS' },
+  tracking: { en: 'GPS tracking', es: 'Registro de ubicación' },
   trackingOn: {
     en: 'Company policy: your position is sent while the app is open.',
     es: 'Política de la empresa: su ubicación se envía mientras la aplicación está abierta.',

@@ -12,7 +12,7 @@ export const logWords = defineWords({
   by: { en: 'By', es: 'Quién' },
   added: { en: 'Added', es: 'Nuevos' },
   changed: { en: 'Changed', es: 'Cambios' },
-  removed: { en: 'Removed', es: 'Quitados' },
+  removed: { en: 'Removed', es: 'Eliminados' },
   note: { en: 'Note', es: 'Nota' },
   undone: { en: 'Undone', es: 'Deshecha' },
   confirmed: { en: 'Confirmed', es: 'Confirmada' },

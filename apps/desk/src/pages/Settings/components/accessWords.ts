@@ -9,11 +9,11 @@ export const roleWords = defineWords({
 export const roleHints = defineWords({
   administrator: {
     en: 'Does everything, including users, keys and company settings.',
-    es: 'Puede hacer todo, incluidos los usuarios, las claves y la configuración de la empresa.',
+    es: 'Puede hacer todo, incluidos los usuarios, las claves y los ajustes de la empresa.',
   },
   office: {
     en: 'Does everything but users, keys and company settings.',
-    es: 'Puede hacer todo, salvo los usuarios, las claves y la configuración de la empresa.',
+    es: 'Puede hacer todo, salvo los usuarios, las claves y los ajustes de la empresa.',
   },
   supervisor: { en: 'Reads everything, and changes only routes.', es: 'Consulta todo y solo cambia las rutas.' },
 });

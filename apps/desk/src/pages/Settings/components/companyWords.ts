@@ -3,9 +3,9 @@ import { defineWords } from '@sfr/messages';
 export const companyWords = defineWords({
   title: { en: 'Company', es: 'Empresa' },
   name: { en: 'Name', es: 'Nombre' },
-  nameHint: { en: 'On receipts and statements.', es: 'Aparece en los recibos y estados de cuenta.' },
+  nameHint: { en: 'On receipts and statements.', es: 'Aparece en los comprobantes, recibos y estados de cuenta.' },
   language: { en: "Customers' language", es: 'Idioma de los clientes' },
-  languageHint: { en: 'Of receipts and statements.', es: 'El de los recibos y estados de cuenta.' },
+  languageHint: { en: 'Of receipts and statements.', es: 'El de los comprobantes, recibos y estados de cuenta.' },
   currency: { en: 'Currency', es: 'Moneda' },
   currencyHint: {
     en: 'A code such as USD. Changing it converts nothing.',

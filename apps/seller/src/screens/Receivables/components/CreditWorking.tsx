@@ -25,7 +25,7 @@ export const CreditWorking = ({ customerId }: { customerId: string }) => {
           value={creditLimit === null ? t(receivableWords.noLimit) : formats.money(creditLimit)}
         />
         <Fact label={t(debtWords.accountBalance)} value={formats.money(totalDue)} />
-        {collected > 0 && <Fact label={t(debtWords.collected)} value={formats.money(0 - collected)} />}
+        {collected > 0 && <Fact label={t(debtWords.collected)} value={formats.money(collected)} />}
         <Fact label={t(receivableWords.unseenOrders)} value={formats.money(unseenOrders)} />
         {result && <Fact total {...result} />}
       </Card>

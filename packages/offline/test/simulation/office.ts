@@ -1,9 +1,9 @@
 import type { ImportKind, MasterRecord } from '@sfr/contract';
 
 import { exportBatch } from '../../../../apps/backend/src/services/batches/exportBatch';
+import { markDelivered } from '../../../../apps/backend/src/services/batches/markDelivered';
 import { voidBatch } from '../../../../apps/backend/src/services/batches/voidBatch';
 import { changeCompany } from '../../../../apps/backend/src/services/companies';
-import { markDelivered } from '../../../../apps/backend/src/services/delivery/delivery';
 import { importRows } from '../../../../apps/backend/src/services/imports';
 import { actOnOrders } from '../../../../apps/backend/src/services/orders/actOnOrders';
 import { endSellerSignIns } from '../../../../apps/backend/src/services/sellers';

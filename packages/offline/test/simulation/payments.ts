@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { localDay, sumOf } from '@sfr/domain';
 
 import { exportBatch } from '../../../../apps/backend/src/services/batches/exportBatch';
-import { markDelivered } from '../../../../apps/backend/src/services/delivery/delivery';
+import { markDelivered } from '../../../../apps/backend/src/services/batches/markDelivered';
 import { importRows } from '../../../../apps/backend/src/services/imports';
 import {
   collectPayment,

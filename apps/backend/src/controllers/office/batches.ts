@@ -3,9 +3,9 @@ import { batchesApi } from '@sfr/contract';
 import { listBatches } from '../../services/batches/batchRows';
 import { exportBatch } from '../../services/batches/exportBatch';
 import { getBatchDetail } from '../../services/batches/getBatchDetail';
+import { acknowledgeBatch } from '../../services/batches/markDelivered';
 import { previewExport } from '../../services/batches/previewExport';
 import { voidBatch } from '../../services/batches/voidBatch';
-import { acknowledgeBatch } from '../../services/delivery/delivery';
 import { downloadBatch, downloadBatchFile } from '../../services/delivery/downloads';
 import { takeBatch } from '../../services/delivery/takeBatch';
 

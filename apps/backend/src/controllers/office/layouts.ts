@@ -1,7 +1,7 @@
 import { layoutsApi } from '@sfr/contract';
 
-import { addLayout, changeLayout, listLayouts, removeLayout } from '../../services/layouts/ownLayouts';
-import { tryLayout } from '../../services/layouts/tryLayout';
+import { addLayout, changeLayout, listLayouts, removeLayout } from '../../services/exportSettings/ownLayouts';
+import { tryLayout } from '../../services/exportSettings/tryLayout';
 
 import { handle, type Handler } from './handle';
 

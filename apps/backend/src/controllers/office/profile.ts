@@ -1,8 +1,8 @@
 import { profileApi } from '@sfr/contract';
 
-import { replaceCustomerCode } from '../../services/customers/replaceCustomerCode';
+import { replaceCustomerCode } from '../../services/customerCodes/replaceCustomerCode';
+import { changeCodes, changeProfile, getSavedProfile } from '../../services/exportSettings/savedProfile';
 import { listAccountingNames, setAccountingName } from '../../services/profile/accountingNames';
-import { changeCodes, changeProfile, getSavedProfile } from '../../services/profile/savedProfile';
 
 import { handle, type Handler } from './handle';
 

@@ -11,7 +11,14 @@ import { getCompany } from '../companies';
 
 import { listApiKeys } from './apiKeys';
 import { type Authority, companiesOfUser, type CompanyRef, requireAuthority } from './authority';
-import { type KnownSecrets, newAccount, newOneTimeCode, NO_ONE_TIME_CODE } from './secrets';
+import {
+  addAccount,
+  type KnownSecrets,
+  newAccount,
+  newOneTimeCode,
+  NO_ONE_TIME_CODE,
+  saveOneTimeCode,
+} from './secrets';
 import { endSessions, findAccount } from './sessions';
 
 export interface DeskUserCode {
@@ -83,7 +90,7 @@ export const addDeskUser = async (
       await sql.updateTable('accounts').set(secrets).where('id', '=', userId).execute();
       if (gainsCompany) await endSessions(sql, userId);
     } else {
-      await insertRows(sql, 'accounts', [account]);
+      await addAccount(sql, account);
     }
 
     const links = companyIds.map((companyId) => ({ companyId, userId, role: role ?? 'administrator' }));
@@ -102,7 +109,7 @@ export const issueDeskUserCode = async (
   return backend.db.writeShared(async (sql) => {
     const { email } = await getDeskUser(sql, company.id, userId);
     await requireAuthorityOver(sql, authority, userId, email);
-    await sql.updateTable('accounts').set(codeColumns).where('id', '=', userId).execute();
+    await saveOneTimeCode(sql, userId, codeColumns);
     return { email, oneTimeCode };
   });
 };

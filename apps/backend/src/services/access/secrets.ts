@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { type Instant, LIMITS, plainCode } from '@sfr/domain';
 import bcrypt from 'bcrypt';
+import type { Insertable } from 'kysely';
 
 import type { Backend } from '../../backend';
+import type { Sql } from '../../db/database';
+import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { invalid } from '../../errors';
 import { daysFromNow } from '../daysFromNow';
@@ -73,3 +76,9 @@ export const newAccount = async (
   };
   return { account, ...code };
 };
+
+export const addAccount = (sql: Sql, account: Insertable<Account>) => insertRows(sql, 'accounts', [account]);
+
+/** It replaces any earlier code. */
+export const saveOneTimeCode = (sql: Sql, accountId: string, columns: Pick<Account, keyof typeof NO_ONE_TIME_CODE>) =>
+  sql.updateTable('accounts').set(columns).where('id', '=', accountId).returning('login').executeTakeFirstOrThrow();

@@ -1,10 +1,11 @@
 import path from 'node:path';
 
 import { type Database, type Sql } from '../../db/database';
+import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../errors';
 
-import { createChunkReader } from './chunks';
+import { createChunkReader, type Rendering } from './chunks';
 
 type RenderedBatch = Pick<Tables['batches'], 'companyId' | 'number'> & { renderingId: string };
 
@@ -40,3 +41,34 @@ export const findFiles = async (sql: Sql, companyId: string, batch: number, path
     return number;
   });
 };
+
+/** Answers whether that was the last file that nobody had. */
+export const markFileDownloaded = async (
+  sql: Sql,
+  companyId: string,
+  batch: number,
+  file: number,
+): Promise<boolean> => {
+  const { numUpdatedRows } = await sql
+    .updateTable('batchFiles')
+    .set({ downloaded: 1 })
+    .where((eb) => eb.and({ companyId, batch, number: file }))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw notFound({ code: 'no_such_batch_file', params: { batch, file } });
+  const missing = await sql
+    .selectFrom('batchFiles')
+    .select('number')
+    .where((eb) => eb.and({ companyId, batch, downloaded: 0 }))
+    .limit(1)
+    .executeTakeFirst();
+  return !missing;
+};
+
+export const addFiles = (sql: Sql, files: readonly Tables['batchFiles'][]) => insertRows(sql, 'batchFiles', files);
+
+export const dropOtherRenderings = (sql: Sql, { companyId, batch, renderingId }: Rendering) =>
+  sql
+    .deleteFrom('batchChunks')
+    .where((eb) => eb.and({ companyId, batch }))
+    .where('renderingId', '!=', renderingId)
+    .execute();

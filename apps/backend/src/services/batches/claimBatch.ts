@@ -7,8 +7,8 @@ import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
-import { isAnyOf } from '../../db/isAnyOf';
-import { companyToday } from '../companies';
+import { companyToday, setLastNumber } from '../companies';
+import { markCustomersExported } from '../customers/customerRows';
 import { changedCustomerIds } from '../exportCheck/parties';
 
 import type { BatchSettings } from './batchRows';
@@ -55,7 +55,7 @@ const claimDocuments = async (sql: Sql, claim: BatchWrite, plan: ExportPlan) => 
   return { totals, ...dates, customerIds: new Set(customers.map(({ customerId }) => customerId)) };
 };
 
-/** A customer who was edited again since the check stays marked, so that the next batch carries that edit. Answers how many it carries. */
+/** Answers how many customers the batch carries. */
 const claimCustomers = async (sql: Sql, claim: BatchWrite, plan: ExportPlan, ordering: ReadonlySet<string>) => {
   const { companyId, batch } = claim;
   const stillChanged = new Set(plan.carriedIds.length > 0 ? await changedCustomerIds(sql, companyId) : []);
@@ -67,13 +67,7 @@ const claimCustomers = async (sql: Sql, claim: BatchWrite, plan: ExportPlan, ord
       return { companyId, batch, customerId, customer: JSON.stringify(kept), carried: toFlag(carried.has(customerId)) };
     });
   await insertRows(sql, 'batchCustomers', rows);
-  await sql
-    .updateTable('customers')
-    .set({ awaitsAccounting: 0, unexportedFields: null })
-    .where('companyId', '=', companyId)
-    .where(isAnyOf(sql, 'id', carried))
-    .where('writeNumber', '<=', plan.writeNumber)
-    .execute();
+  await markCustomersExported(sql, companyId, carried, plan.writeNumber);
   return carried.size;
 };
 
@@ -101,7 +95,7 @@ export const claimBatch = (backend: Backend, company: OfficeCompany, plan: Expor
     if (totals.orders + carried === 0) return null;
 
     const day = companyToday(backend, company);
-    await sql.updateTable('companies').set({ lastBatch: claim.batch }).where('id', '=', companyId).execute();
+    await setLastNumber(sql, companyId, 'lastBatch', claim.batch);
     const lease = newLeaseColumns(backend);
     await sql
       .insertInto('batches')

@@ -1,5 +1,6 @@
 import type { Sql } from '../../db/database';
-import { type BatchCustomer, unexportedFieldsOf } from '../exportCheck/parties';
+import { markCustomerUnexported } from '../customers/customerRows';
+import type { BatchCustomer } from '../exportCheck/parties';
 
 import type { BatchRow } from './batchRows';
 
@@ -14,22 +15,7 @@ export const handBackCustomers = async (sql: Sql, { companyId, number }: BatchRo
 
   for (const { customerId: id, customer } of carried) {
     const { inCustomersFile: sent }: BatchCustomer = JSON.parse(customer);
-    const current = await sql
-      .selectFrom('customers')
-      .select(['unexportedFields', 'awaitsAccounting'])
-      .where((eb) => eb.and({ companyId, id }))
-      .executeTakeFirst();
-    // One that was merged away since has nothing left to tell accounting.
-    if (!current || !sent) continue;
-    const fields = [...new Set([...sent.changed, ...unexportedFieldsOf(current)])];
-    await sql
-      .updateTable('customers')
-      .set({
-        awaitsAccounting: sent.change === 'new' ? 1 : current.awaitsAccounting,
-        unexportedFields: fields.length > 0 ? JSON.stringify(fields) : null,
-      })
-      .where((eb) => eb.and({ companyId, id }))
-      .execute();
+    if (sent) await markCustomerUnexported(sql, { companyId, id }, sent);
   }
   return carried.length;
 };

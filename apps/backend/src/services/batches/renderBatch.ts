@@ -4,9 +4,9 @@ import { type JobProgress, progressOf } from '@sfr/contract';
 import { customersFile } from '@sfr/exchange';
 
 import type { Database } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { createChunkWriter, type Rendering } from '../batchFiles/chunks';
+import { addFiles, dropOtherRenderings } from '../batchFiles/storedFiles';
 
 import { baseNameOf, type BatchKey, type BatchRow, getBatchRow } from './batchRows';
 import { openFrozenBatch } from './openFrozenBatch';
@@ -79,18 +79,14 @@ const seal = (db: Database, rendering: Rendering, files: readonly FileRow[]): Pr
     const batch = await getBatchRow(sql, companyId, number);
     const renderingId = batch.renderingId ?? rendering.renderingId;
     if (batch.renderingId === null) {
-      await insertRows(sql, 'batchFiles', files);
+      await addFiles(sql, files);
       await sql
         .updateTable('batches')
         .set({ renderingId })
         .where((eb) => eb.and({ companyId, number }))
         .execute();
     }
-    await sql
-      .deleteFrom('batchChunks')
-      .where((eb) => eb.and({ companyId, batch: number }))
-      .where('renderingId', '!=', renderingId)
-      .execute();
+    await dropOtherRenderings(sql, { ...rendering, renderingId });
     return { ...batch, renderingId };
   });
 

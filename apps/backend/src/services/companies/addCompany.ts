@@ -1,32 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { type NewCompany, newCompanySchema, type OfficeCompany } from '@sfr/contract';
-import { decimalsOf, DEFAULT_AGEING_EDGES, defaultReasons, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
+import { decimalsOf, DEFAULT_AGEING_EDGES, DEFAULT_UNBILLED_DAYS } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
-import { toFlag } from '../../db/columns';
-import { insertRows } from '../../db/insertRows';
 import { conflict } from '../../errors';
 import { parseInput } from '../../parseInput';
 
+import { addDefaultReasons } from './saveReasons';
 import { settingsColumns } from './settingsColumns';
 
 const DEFAULT_PRICE_LIST = 'default';
-
-const startingReasons = ({ id: companyId, language }: OfficeCompany) =>
-  defaultReasons(language).map((reason) => ({
-    companyId,
-    code: reason.code,
-    label: reason.label,
-    category: reason.category,
-    position: reason.position,
-    requiresNote: toFlag(reason.requiresNote),
-    asksFollowUp: toFlag(reason.asksFollowUp),
-    asksWhich: reason.asksWhich,
-    opensTask: reason.opensTask,
-    countsAsVisited: toFlag(reason.countsAsVisited),
-    active: toFlag(reason.active),
-  }));
 
 export const addCompany = async (backend: Backend, input: NewCompany): Promise<OfficeCompany> => {
   const settings = parseInput(newCompanySchema, input);
@@ -66,7 +50,7 @@ export const addCompany = async (backend: Backend, input: NewCompany): Promise<O
       .returning('id')
       .executeTakeFirst();
     if (!added) throw conflict('company_exists', { code: 'company_exists', params: { id: company.id } });
-    await insertRows(sql, 'reasons', startingReasons(company));
+    await addDefaultReasons(sql, company);
   });
   return company;
 };

@@ -1,5 +1,7 @@
 export * from './addCompany';
 export * from './changeCompany';
+export * from './companyMarks';
 export * from './companyToday';
 export * from './getCompany';
-export { hasDefaultPrices } from './priceLists';
+export { hasDefaultPrices, setDefaultPriceList } from './priceLists';
+export { saveReasons } from './saveReasons';

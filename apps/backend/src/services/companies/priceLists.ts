@@ -19,3 +19,6 @@ export const spelledAsStored = async (sql: Sql, companyId: string, list: string)
   const alike = stored.map(({ priceListId }) => priceListId).filter((id) => foldText(id) === foldText(list));
   return alike.includes(list) ? list : (alike[0] ?? list);
 };
+
+export const setDefaultPriceList = (sql: Sql, companyId: string, defaultPriceListId: string) =>
+  sql.updateTable('companies').set({ defaultPriceListId }).where('id', '=', companyId).execute();

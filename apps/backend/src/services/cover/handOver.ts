@@ -1,13 +1,14 @@
 import type { HandOver, OfficeCompany } from '@sfr/contract';
 import { type Day, EVERY_WEEK, groupBy, isDay, type Weekday, weekdayOf } from '@sfr/domain';
+import { sql as fragment } from 'kysely';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import { conflict } from '../../errors';
+import { passCustomersOn } from '../customers/customerRows';
 import { getSeller } from '../sellers';
-import type { PlanChange } from '../visits';
+import { type PlanChange, replaceStops } from '../visits';
 import { appendStops, inRouteOrder, isWeekdaySlot, loadPlanners, replacesWeekday } from '../visits/planners';
 
 import { getTaker, writePlans } from './writePlans';
@@ -35,14 +36,9 @@ const moveStops = async (sql: Sql, { companyId, today }: PlanChange, { from, to,
         : ofSlot.filter((stop) => stop.sellerCode === code);
     const route = appendStops(routeOf(to), routeOf(from));
     const routeName = route[0]?.routeName ?? '';
-    await sql
-      .deleteFrom('routeStops')
-      .where((eb) => eb.and({ companyId, slot }))
-      .where('sellerCode', 'in', [from, to])
-      .execute();
-    await insertRows(
+    await replaceStops(
       sql,
-      'routeStops',
+      { companyId, sellerCodes: [from, to], slots: [slot] },
       route.map((stop) => ({
         ...stop,
         sellerCode: to,
@@ -68,16 +64,15 @@ export const handOver = (backend: Backend, company: OfficeCompany, request: Hand
 
     const stillCalledOn = comingStops(sql, companyId, today).select('customerId').where('sellerCode', '=', giver.code);
     const movedIds = moved.map((stop) => stop.customerId);
-    const { numUpdatedRows } = await sql
-      .updateTable('customers')
-      .set({ sellerCode: taker.code, updatedAt: now, writeNumber })
-      .where((eb) => eb.and({ companyId, sellerCode: giver.code }))
-      .$if(request.weekday !== null, (update) =>
-        update.where(isAnyOf(sql, 'id', movedIds)).where('id', 'not in', stillCalledOn),
-      )
-      .executeTakeFirstOrThrow();
+    const onlyMoved = [isAnyOf(sql, 'id', movedIds), fragment<boolean>`id not in ${stillCalledOn}`];
+    const customers = await passCustomersOn(
+      sql,
+      { companyId, from: giver.code, to: taker.code },
+      { updatedAt: now, writeNumber },
+      request.weekday === null ? [] : onlyMoved,
+    );
 
-    const counts = { stops: moved.length, customers: Number(numUpdatedRows) };
+    const counts = { stops: moved.length, customers };
     if (counts.stops + counts.customers === 0) {
       throw conflict('no_stops', { code: 'nothing_to_hand_over', params: { seller: giver.name } });
     }

@@ -8,9 +8,8 @@ import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { conflict, notFound } from '../../errors';
-import { unexportedFieldsOf } from '../exportCheck/parties';
 
-export type Stamp = Pick<Tables['customers'], 'updatedAt' | 'writeNumber'>;
+import { type Stamp, unexportedFieldsOf } from './customerRows';
 
 type Author = Pick<Tables['waitingEdits'], 'companyId' | 'customerId' | 'sellerCode' | 'installId'>;
 

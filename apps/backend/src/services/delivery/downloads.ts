@@ -3,11 +3,10 @@ import { Readable } from 'node:stream';
 import type { Backend } from '../../backend';
 import { notFound, tooLarge } from '../../errors';
 import { baseNameOf, type BatchKey } from '../batches/batchRows';
+import { markDelivered } from '../batches/markDelivered';
 import { renderBatch } from '../batches/renderBatch';
 import { storedFiles } from '../batchFiles/storedFiles';
 import { ZIP_LIMITS, zipFiles } from '../batchFiles/zipFiles';
-
-import { markDelivered } from './delivery';
 
 interface Taker {
   by: string;

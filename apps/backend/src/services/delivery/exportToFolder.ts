@@ -8,11 +8,10 @@ import { conflict } from '../../errors';
 import { getBatchRow, readCheckItems, toBatch } from '../batches/batchRows';
 import { type Export, exportBatch } from '../batches/exportBatch';
 import { renewLease } from '../batches/lease';
+import { markDelivered } from '../batches/markDelivered';
 import { renderBatch, type RenderedBatch } from '../batches/renderBatch';
 import { storedFiles } from '../batchFiles/storedFiles';
 import { writeToFolder } from '../batchFiles/writeToFolder';
-
-import { markDelivered } from './delivery';
 
 export interface Destination {
   folder: string;

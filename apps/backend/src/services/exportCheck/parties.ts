@@ -1,11 +1,12 @@
 import type { AccountingNameKind } from '@sfr/contract';
-import { type CustomerField, indexBy } from '@sfr/domain';
+import { indexBy } from '@sfr/domain';
 import type { ChangedCustomer, FrozenCustomer } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
 import { toCustomer } from '../../db/entities';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
+import { unexportedFieldsOf } from '../customers/customerRows';
 
 // Orders never change once accepted. What they point at does, so a batch keeps a copy of these.
 
@@ -38,9 +39,6 @@ const accountingNamesOf = async (sql: Sql, companyId: string, kind: AccountingNa
     .execute();
   return indexBy(rows, (row) => row.id);
 };
-
-export const unexportedFieldsOf = (row: { unexportedFields: string | null }): CustomerField[] =>
-  JSON.parse(row.unexportedFields ?? '[]');
 
 const toBatchCustomer = (row: Tables['customers'], known?: { code: string; name: string }): BatchCustomer => {
   const { id, serverId, syncState, updatedAt, ...details } = toCustomer(row);

@@ -1,4 +1,4 @@
-export { accountingPackageOf, chooseAccountingPackage } from './accountingPackage';
+export { accountingPackageOf, chooseAccountingPackage } from '../companies/accountingPackage';
 export { importFile, previewFile } from './importFile';
 export { importRows } from './importRows';
 export { listImports, standingRefusals } from './listImports';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { importerOf } from '../../../test/importing';
 import { openExportWorld } from '../../../test/openExportWorld';
-import { replaceCustomerCode } from '../customers/replaceCustomerCode';
+import { replaceCustomerCode } from '../customerCodes/replaceCustomerCode';
 
 const HEADINGS = 'customer,number,issue_date,balance';
 const owing = (number: string, balance: number, issued = '2026-12-01') => `C1,${number},${issued},${balance}`;

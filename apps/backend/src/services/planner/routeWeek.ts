@@ -3,9 +3,9 @@ import { addDays, type Day, daysIn, groupBy, isDay, isDueOn, mondayOf, shopNameO
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import { notFound } from '../../errors';
 import { writePlans } from '../cover/writePlans';
+import { reorderStops } from '../visits';
 import { inRouteOrder, replacesWeekday, type RouteStop } from '../visits/planners';
 
 const loadStops = async (sql: Sql, companyId: string, sellerCode: string, slots: RouteStop['slot'][]) => {
@@ -56,9 +56,8 @@ export const moveStop = (backend: Backend, company: OfficeCompany, move: StopMov
     if (!moved || place < 0) throw notFound({ code: 'record_gone' });
 
     const ordered = [...others.slice(0, place), moved, ...others.slice(place)];
-    const stops = ordered.map(({ stop }, index) => ({ ...stop, sequence: index + 1 }));
-    await insertRows(sql, 'routeStops', stops, {
-      key: ['companyId', 'sellerCode', 'slot', 'customerId'],
-      update: ['sequence'],
-    });
+    await reorderStops(
+      sql,
+      ordered.map(({ stop }) => stop),
+    );
   });

@@ -5,6 +5,7 @@ import { sql as fragment } from 'kysely';
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
+import type { Tables } from '../../db/tables';
 import { notFound } from '../../errors';
 import { takeEdit } from '../../takeEdit';
 
@@ -63,17 +64,31 @@ export const listAccountingNames = async (sql: Sql, companyId: string, query: Na
   return { rows: found.slice(start, start + query.pageSize), count: found.length };
 };
 
+/** Answers what was stored. */
+export const removeAccountingName = (sql: Sql, key: Pick<Tables['accountingNames'], 'companyId' | 'kind' | 'id'>) =>
+  sql
+    .deleteFrom('accountingNames')
+    .where((eb) => eb.and(key))
+    .returning(['code as accountingCode', 'name as accountingName'])
+    .executeTakeFirst();
+
+/** A row with neither a code nor a name removes the stored one. */
+export const saveAccountingNames = async (sql: Sql, companyId: string, names: readonly Tables['accountingNames'][]) => {
+  await insertRows(sql, 'accountingNames', names, { key: ['companyId', 'kind', 'id'], update: ['code', 'name'] });
+  await sql
+    .deleteFrom('accountingNames')
+    .where((eb) => eb.and({ companyId, code: '', name: '' }))
+    .where('kind', 'in', ['customer', 'product'])
+    .execute();
+};
+
 export const setAccountingName = ({ db }: Backend, company: { id: string }, change: AccountingNameChange) =>
   db.write(company.id, async (sql) => {
     const { kind, accountingCode, accountingName, base } = change;
     const record = await ownRecords(sql, company.id, kind).where('code', '=', change.code).executeTakeFirst();
     if (!record) throw notFound({ code: 'no_such_coded_record', params: { kind, code: change.code } });
     const key = { companyId: company.id, kind, id: record.id };
-    const before = await sql
-      .deleteFrom('accountingNames')
-      .where((eb) => eb.and(key))
-      .returning(['code as accountingCode', 'name as accountingName'])
-      .executeTakeFirst();
+    const before = await removeAccountingName(sql, key);
     const stored = before ?? { accountingCode: '', accountingName: '' };
     const taken = takeEdit(stored, { accountingCode, accountingName }, base);
     const { accountingCode: code, accountingName: name } = { ...stored, ...taken };

@@ -7,6 +7,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { conflict, notFound } from '../../errors';
 import { importWithin } from '../imports';
+import { saveVisitRows } from '../visits/visitRows';
 
 const tasksOf = (sql: Sql, companyId: string, answered: boolean) =>
   sql
@@ -63,11 +64,8 @@ export const answerTask = (backend: Backend, company: OfficeCompany, request: Ta
       });
     }
 
-    await sql
-      .updateTable('visits')
-      .set({ answer, answeredAt: backend.now().toISOString(), answeredBy: by, writeNumber })
-      .where((eb) => eb.and(key))
-      .execute();
+    const answered = { answer, answeredAt: backend.now().toISOString(), answeredBy: by };
+    await saveVisitRows(sql, [{ ...row, ...answered, writeNumber }], ['answer', 'answeredAt', 'answeredBy']);
     if (!retire) return;
 
     const { code, name } = await sql

@@ -5,9 +5,9 @@ import { type Day, plainCode } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import { parseInput } from '../../parseInput';
 import {
+  addAccount,
   type Authority,
   type CompanyRef,
   type KnownSecrets,
@@ -63,7 +63,7 @@ export const addSeller = async (
   );
 
   await backend.db.writeShared(async (sql) => {
-    await insertRows(sql, 'accounts', [account]);
+    await addAccount(sql, account);
     for (const companyId of new Set(companies.map(({ id }) => id))) {
       await addToCompany(backend, sql, companyId, { ...seller, sellerId: account.id });
     }
@@ -80,10 +80,7 @@ export const enrolSeller = async (
 ): Promise<void> => {
   const { companyId, today, now } = write;
   const sellerId = randomUUID();
-  await sql
-    .insertInto('accounts')
-    .values({ id: sellerId, kind: 'seller', login: plainCode(randomCode()), createdAt: now })
-    .execute();
+  await addAccount(sql, { id: sellerId, kind: 'seller', login: plainCode(randomCode()), createdAt: now });
   await sql
     .insertInto('companySellers')
     .values({ companyId, sellerId, code, name, disabled: 0, addedAt: now })

@@ -1,8 +1,9 @@
-import { newSellerSchema } from '@sfr/contract';
+import { type NewSeller, newSellerSchema } from '@sfr/contract';
 import { type Base } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import { toFlag } from '../../db/columns';
+import type { Sql } from '../../db/database';
 import { parseInput } from '../../parseInput';
 import { takeEdit } from '../../takeEdit';
 import type { CompanyRef } from '../access';
@@ -38,3 +39,10 @@ export const changeSeller = (
       if (newCode !== code) await replaceSellerCode(sql, change, seller, newCode);
     });
   });
+
+export const renameSeller = (sql: Sql, companyId: string, { code, name }: NewSeller) =>
+  sql
+    .updateTable('companySellers')
+    .set({ name })
+    .where((eb) => eb.and({ companyId, code }))
+    .execute();

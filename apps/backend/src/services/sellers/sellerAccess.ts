@@ -1,5 +1,5 @@
 import type { Backend } from '../../backend';
-import { type Authority, type CompanyRef, dashedCode, endSessions, newOneTimeCode } from '../access';
+import { type Authority, type CompanyRef, dashedCode, endSessions, newOneTimeCode, saveOneTimeCode } from '../access';
 
 import type { SellerCodes } from './addSeller';
 import { getSellerUnder } from './getSeller';
@@ -14,12 +14,7 @@ export const issueSellerCode = async (
   const { oneTimeCode, codeColumns } = await newOneTimeCode(backend, authority);
   return backend.db.writeShared(async (sql) => {
     const { sellerId } = await getSellerUnder(sql, company.id, code, authority);
-    const { login } = await sql
-      .updateTable('accounts')
-      .set(codeColumns)
-      .where('id', '=', sellerId)
-      .returning('login')
-      .executeTakeFirstOrThrow();
+    const { login } = await saveOneTimeCode(sql, sellerId, codeColumns);
     return { accessCode: dashedCode(login), oneTimeCode };
   });
 };

@@ -1,12 +1,14 @@
 import { foldText, type Instant } from '@sfr/domain';
-import { sql as fragment } from 'kysely';
 
+import { cascadeKey } from '../../db/cascadeKey';
 import type { Sql } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import { tablesWithColumn } from '../../db/tableNames';
 import type { Tables } from '../../db/tables';
 import { conflict } from '../../errors';
 import { endSessions } from '../access';
+import { passAllowedProductsOn } from '../catalogue';
+import { passCustomersOn } from '../customers/customerRows';
+import { passStopsOn } from '../visits';
 
 export interface SellerWrite {
   companyId: string;
@@ -46,27 +48,11 @@ export const otherSpellings = async (sql: Sql, companyId: string, code: string):
   return [...spellings].filter((spelling) => !staff.includes(spelling));
 };
 
-/** Where both codes have the same stop or product, the row of `to` stands. */
 const moveRecords = async (sql: Sql, { companyId, writeNumber, now }: SellerWrite, from: string, to: string) => {
-  const ofFrom = { companyId, sellerCode: from };
-  await sql
-    .updateTable('customers')
-    .set({ sellerCode: to, writeNumber, updatedAt: now })
-    .where((eb) => eb.and(ofFrom))
-    .execute();
-  const stops = await sql
-    .deleteFrom('routeStops')
-    .where((eb) => eb.and(ofFrom))
-    .returningAll()
-    .execute();
-  const allowed = await sql
-    .deleteFrom('allowedProducts')
-    .where((eb) => eb.and(ofFrom))
-    .returningAll()
-    .execute();
-  const renamed = <Row>(rows: Row[]) => rows.map((row) => ({ ...row, sellerCode: to }));
-  await insertRows(sql, 'routeStops', renamed(stops), { key: ['companyId', 'sellerCode', 'slot', 'customerId'] });
-  await insertRows(sql, 'allowedProducts', renamed(allowed), { key: ['companyId', 'sellerCode', 'productCode'] });
+  const change = { companyId, from, to };
+  await passCustomersOn(sql, change, { updatedAt: now, writeNumber });
+  await passStopsOn(sql, change, 'sellerCode');
+  await passAllowedProductsOn(sql, change);
 };
 
 /** Gives the seller `v02` what files have loaded under `V02`. */
@@ -101,21 +87,11 @@ export const replaceSellerCode = async (
   await refuseFixedCode(sql, seller);
 
   await moveRecords(sql, write, seller.code, code);
+  const change = { companyId, from: seller.code, to: code };
   // The database is asked, so that no new table can be forgotten.
-  for (const table of await tablesWithColumn(sql, 'sellerCode')) {
-    await fragment`update ${fragment.table(table)} set "sellerCode" = ${code}
-      where "companyId" = ${companyId} and "sellerCode" = ${seller.code}`.execute(sql);
-  }
-  await sql
-    .updateTable('absences')
-    .set({ coveredBy: code })
-    .where((eb) => eb.and({ companyId, coveredBy: seller.code }))
-    .execute();
-  await sql
-    .updateTable('customers')
-    .set({ createdBy: code })
-    .where((eb) => eb.and({ companyId, createdBy: seller.code }))
-    .execute();
+  await cascadeKey(sql, change, 'sellerCode', await tablesWithColumn(sql, 'sellerCode'));
+  await cascadeKey(sql, change, 'coveredBy', ['absences']);
+  await cascadeKey(sql, change, 'createdBy', ['customers']);
   await sql
     .updateTable('companySellers')
     .set({ code })

@@ -16,10 +16,10 @@ import {
 import { type Message } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { sellingState, type SellingState } from '../catalogue';
-import { replaceWaitingEdits, type Stamp, writeSellersValues } from '../customers/sellersEdits';
+import { addCustomers, type Stamp } from '../customers/customerRows';
+import { replaceWaitingEdits, writeSellersValues } from '../customers/sellersEdits';
 import type { SellerDay } from '../visits';
 
 import { defineIntake, type VerdictOn } from './defineIntake';
@@ -79,7 +79,7 @@ const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUplo
     sellerCode,
   } as const;
   const origin = { createdBy: sellerCode, unexportedFields: null, awaitsAccounting: 1 } as const;
-  await insertRows(sql, 'customers', [{ companyId, id, code, ...details, ...terms, ...origin, ...stamp }]);
+  await addCustomers(sql, [{ companyId, id, code, ...details, ...terms, ...origin, ...stamp }]);
   await storeReceivedEdit(sql, scope, upload, { details, clashes: [] });
   return accepted(id);
 };

@@ -1,6 +1,8 @@
 import type { DisputeUpload } from '@sfr/contract';
 import { amountProblem, disputeProblem, toCents } from '@sfr/domain';
 
+import { addDispute } from '../payments';
+
 import { defineIntake } from './defineIntake';
 import { findCustomers } from './findCustomers';
 import { ACCEPTED, rejected, type Verdict } from './verdicts';
@@ -35,18 +37,15 @@ export const acceptDisputes = defineIntake({
 
       const columns = arrivalColumns(arrival, dispute, customer.id);
       const { invoiceId, number: invoiceNumber, dueDate, balance, cause, note } = dispute;
-      await sql
-        .insertInto('disputes')
-        .values({
-          ...columns,
-          invoiceId,
-          invoiceNumber,
-          dueDate,
-          balanceCents: toCents(balance),
-          cause,
-          note,
-        })
-        .execute();
+      await addDispute(sql, {
+        ...columns,
+        invoiceId,
+        invoiceNumber,
+        dueDate,
+        balanceCents: toCents(balance),
+        cause,
+        note,
+      });
       await markVisitMade(arrival, columns);
       return ACCEPTED;
     };

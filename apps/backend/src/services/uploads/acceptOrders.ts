@@ -1,6 +1,6 @@
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
-import { holdOnCredit } from '../credit/holdOnCredit';
+import { holdOnCredit } from '../orders/holdOnCredit';
 
 import { createOrderChecker } from './createOrderChecker';
 import { defineIntake } from './defineIntake';

@@ -13,13 +13,16 @@ import { type Coded, inEnglish, type Message } from '@sfr/messages';
 
 import { toFlag } from '../../db/columns';
 import { toInvoice } from '../../db/entities';
-import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
+import { setLastNumber } from '../companies';
 import {
+  addPayment,
+  changePayments,
   flagsOf,
   loadFallsOf,
   loadPaymentsOf,
+  type PaymentChanges,
   type PaymentRow,
   reviewPromises,
   settlePaymentsOf,
@@ -41,16 +44,8 @@ const accepted = (flags: Coded[]): VerdictOn<'payments'> => {
   return { ...ACCEPTED, reason: inEnglish(why), ...why, flags };
 };
 
-const changePayment = (
-  { sql, writeNumber }: Arrival,
-  { companyId, document }: PaymentRow,
-  changes: Partial<PaymentRow>,
-) =>
-  sql
-    .updateTable('payments')
-    .set({ ...changes, writeNumber })
-    .where((eb) => eb.and({ companyId, document }))
-    .execute();
+const changePayment = ({ sql, writeNumber }: Arrival, { companyId, document }: PaymentRow, changes: PaymentChanges) =>
+  changePayments(sql, { companyId, writeNumber }, [document], changes);
 
 const voidColumns = ({ backend, scope }: Arrival, stateReason: string) =>
   ({ state: 'voided', stateReason, stateAt: backend.now().toISOString(), stateBy: scope.sellerCode }) as const;
@@ -141,25 +136,22 @@ export const acceptPayments = defineIntake({
       }
 
       const document = (counters.lastPayment += 1);
-      await sql
-        .insertInto('payments')
-        .values({
-          ...columns,
-          document,
-          number: payment.number,
-          sequence: paymentSequenceOf(payment.number),
-          customerName: customer.name,
-          currency: company.currency,
-          method: payment.method,
-          reference: payment.reference,
-          amountCents: toCents(payment.amount),
-          ...(payment.voidReason === null ? { state: 'collected' } : voidColumns(arrival, payment.voidReason)),
-          flags: storedFlags(flags),
-          held: toFlag(held),
-          everExported: toFlag(held),
-          booksWriteNumber: takenAfter,
-        })
-        .execute();
+      const row = {
+        ...columns,
+        document,
+        number: payment.number,
+        sequence: paymentSequenceOf(payment.number),
+        customerName: customer.name,
+        currency: company.currency,
+        method: payment.method,
+        reference: payment.reference,
+        amountCents: toCents(payment.amount),
+        ...(payment.voidReason === null ? { state: 'collected' as const } : voidColumns(arrival, payment.voidReason)),
+        flags: storedFlags(flags),
+        held: toFlag(held),
+        everExported: toFlag(held),
+        booksWriteNumber: takenAfter,
+      };
       const parts = allocations.map(({ invoiceId, number: invoiceNumber, dueDate, amount }, index) => ({
         companyId,
         document,
@@ -169,7 +161,7 @@ export const acceptPayments = defineIntake({
         dueDate,
         amountCents: toCents(amount),
       }));
-      await insertRows(sql, 'allocations', parts);
+      await addPayment(sql, row, parts);
       await markVisitMade(arrival, columns);
       return accepted(flags);
     };
@@ -189,7 +181,7 @@ export const acceptPayments = defineIntake({
     };
 
     const store = async () => {
-      await sql.updateTable('companies').set(counters).where('id', '=', companyId).execute();
+      await setLastNumber(sql, companyId, 'lastPayment', counters.lastPayment);
       // The cashier may have entered the paper receipt, and the books been imported, before the phone found a signal.
       await settlePaymentsOf(sql, { ...scope, writeNumber }, customerIds, { at: books.at, creditsOf: new Map() });
       await reviewPromises(sql, { ...scope, writeNumber }, customerIds);

@@ -2,7 +2,7 @@ import type { PromiseUpload } from '@sfr/contract';
 import { promiseProblem, toCents } from '@sfr/domain';
 
 import { toFlag } from '../../db/columns';
-import { reviewPromises } from '../payments';
+import { addPromise, reviewPromises, withdrawPromise } from '../payments';
 
 import { defineIntake } from './defineIntake';
 import { findCustomers } from './findCustomers';
@@ -23,20 +23,14 @@ export const acceptPromises = defineIntake({
     );
 
     const take = async (promise: PromiseUpload): Promise<Verdict> => {
-      const key = { companyId: scope.companyId, id: promise.id };
       const stored = await sql
         .selectFrom('promises')
         .select('sellerCode')
-        .where((eb) => eb.and(key))
+        .where((eb) => eb.and({ companyId: scope.companyId, id: promise.id }))
         .executeTakeFirst();
       if (stored) {
         if (stored.sellerCode !== scope.sellerCode) return rejected({ code: 'record_of_another_seller' });
-        if (promise.withdrawn)
-          await sql
-            .updateTable('promises')
-            .set({ withdrawn: 1, writeNumber })
-            .where((eb) => eb.and(key))
-            .execute();
+        if (promise.withdrawn) await withdrawPromise(sql, { ...scope, writeNumber }, promise.id);
         return ACCEPTED;
       }
 
@@ -46,17 +40,14 @@ export const acceptPromises = defineIntake({
       if (problem) return rejected(problem);
 
       const columns = arrivalColumns(arrival, promise, customer.id);
-      await sql
-        .insertInto('promises')
-        .values({
-          ...columns,
-          dueOn: promise.dueOn,
-          amountCents: toCents(promise.amount),
-          paidCents: 0,
-          withdrawn: toFlag(promise.withdrawn),
-          booksWriteNumber: await booksWriteNumberAt(arrival, columns.createdAt),
-        })
-        .execute();
+      await addPromise(sql, {
+        ...columns,
+        dueOn: promise.dueOn,
+        amountCents: toCents(promise.amount),
+        paidCents: 0,
+        withdrawn: toFlag(promise.withdrawn),
+        booksWriteNumber: await booksWriteNumberAt(arrival, columns.createdAt),
+      });
       await markVisitMade(arrival, columns);
       return ACCEPTED;
     };

@@ -11,13 +11,10 @@ import { DOCUMENTS_PER_PAGE } from '../../exportCheck/freezeOrders';
 import { FIXED_PAYMENT_COLUMNS, freezePayments } from '../../exportCheck/freezePayments';
 import { loadCustomers } from '../../exportCheck/parties';
 import { type CentTotals, NO_ORDERS } from '../../orders/controlTotals';
+import { changePayments, claimPayments, IS_HELD_PAYMENT, IS_WAITING_PAYMENT } from '../../payments';
 import { type BatchKey } from '../batchRows';
 
 import type { BatchContents } from './BatchContents';
-
-/** Accounting has a posted payment already, and a voided or bounced one is no money. */
-const isUnexported = fragment<boolean>`batch is null and state = 'collected'`;
-const isWaiting = fragment<boolean>`${isUnexported} and held = 0`;
 
 const summedAmount = fragment<number>`coalesce(sum("amountCents"), 0)`;
 
@@ -38,8 +35,8 @@ export const paymentContents: BatchContents<FrozenPayment> = {
   table: 'payments',
   taken: 'batchPayments',
   carriesCustomers: false,
-  isWaiting,
-  isHeld: fragment<boolean>`${isUnexported} and held = 1`,
+  isWaiting: IS_WAITING_PAYMENT,
+  isHeld: IS_HELD_PAYMENT,
   summed: [
     fragment<number>`count(*)`.as('orders'),
     fragment<number>`0`.as('lines'),
@@ -60,22 +57,9 @@ export const paymentContents: BatchContents<FrozenPayment> = {
       return { document, number, customerId, findings, totals: onePaymentOf(amountCents) };
     }),
 
-  claim: (sql, { companyId, batch, writeNumber }, documents) =>
-    sql
-      .updateTable('payments')
-      .set({ batch, everExported: 1, writeNumber })
-      .where('companyId', '=', companyId)
-      .where(isWaiting)
-      .where(isAnyOf(sql, 'document', documents))
-      .execute(),
+  claim: claimPayments,
 
-  free: (sql, { companyId, writeNumber }, documents) =>
-    sql
-      .updateTable('payments')
-      .set({ batch: null, writeNumber })
-      .where('companyId', '=', companyId)
-      .where(isAnyOf(sql, 'document', documents))
-      .execute(),
+  free: (sql, write, documents) => changePayments(sql, write, documents, { batch: null }),
 
   readPage: async (sql, batch, after, context) => {
     const payments = await sql

@@ -1,7 +1,7 @@
 import { groupBy, indexBy } from '@sfr/domain';
 import { someOf } from '@sfr/exchange';
 
-import { insertRows } from '../../../db/insertRows';
+import { saveAccountingNames } from '../../profile/accountingNames';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { namedCustomers, namedProducts } from '../planning/references';
 import { KEY_GAP } from '../planning/replaceLists';
@@ -71,12 +71,7 @@ export const planAccountingCodes: Planner<'accounting_codes'> = async (planning,
       code,
       name,
     }));
-    await insertRows(sql, 'accountingNames', names, { key: ['companyId', 'kind', 'id'], update: ['code', 'name'] });
-    await sql
-      .deleteFrom('accountingNames')
-      .where((eb) => eb.and({ companyId: company.id, code: '', name: '' }))
-      .where('kind', 'in', ['customer', 'product'])
-      .execute();
+    await saveAccountingNames(sql, company.id, names);
   };
   return { write };
 };

@@ -1,5 +1,5 @@
-import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { replaceAllowedProducts } from '../../catalogue';
 import { matchSellers } from '../planning/knownSpellings';
 import { namedProducts } from '../planning/references';
 import { KEY_GAP, replaceLists, type Replacing } from '../planning/replaceLists';
@@ -25,17 +25,12 @@ export const planAllowed: Planner<'allowed'> = async (planning, table) => {
   const { lists, items } = await replaceLists(planning, [...rows.values()], stored, REPLACING);
 
   const write = async () => {
-    await sql
-      .deleteFrom('allowedProducts')
-      .where('companyId', '=', company.id)
-      .where(isAnyOf(sql, 'sellerCode', lists))
-      .execute();
     const allowed = items.map(({ seller, product }) => ({
       companyId: company.id,
       sellerCode: seller,
       productCode: product,
     }));
-    await insertRows(sql, 'allowedProducts', allowed);
+    await replaceAllowedProducts(sql, company.id, lists, allowed);
   };
   return { write };
 };

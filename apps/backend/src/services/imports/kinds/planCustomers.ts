@@ -4,8 +4,8 @@ import type { ImportRow } from '@sfr/contract';
 import { CUSTOMER_EDITABLE_FIELDS, type CustomerField, indexBy, toCents } from '@sfr/domain';
 import { someOf } from '@sfr/exchange';
 
-import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { saveCustomers } from '../../customers/customerRows';
 import { changePlans } from '../../visits';
 import { customersByEarlierCode } from '../planning/createCustomerFinder';
 import { matchOwnCodes, matchPriceLists, matchSellers } from '../planning/knownSpellings';
@@ -158,24 +158,9 @@ export const planCustomers: Planner<'customers'> = async (planning, table) => {
 
   const save = (writeNumber: number) =>
     writeInSteps((changed) =>
-      insertRows(
+      saveCustomers(
         sql,
-        'customers',
         changed.map(({ after }) => toCustomerRow(planning, writeNumber, after)),
-        {
-          key: ['companyId', 'id'],
-          update: [
-            ...CUSTOMER_EDITABLE_FIELDS,
-            'creditLimitCents',
-            'termsDays',
-            'branch',
-            'taxExempt',
-            'status',
-            'sellerCode',
-            'updatedAt',
-            'writeNumber',
-          ],
-        },
       ),
     );
   return {

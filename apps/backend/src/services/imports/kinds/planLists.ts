@@ -1,7 +1,7 @@
 import { foldText } from '@sfr/domain';
 import { someOf } from '@sfr/exchange';
 
-import { hasDefaultPrices } from '../../companies';
+import { hasDefaultPrices, setDefaultPriceList } from '../../companies';
 import { matchPriceLists } from '../planning/knownSpellings';
 import type { Planning } from '../types';
 
@@ -50,12 +50,7 @@ export const planLists = async (planning: Planning, rows: { price_list: string }
   if (isNewDefault) (isDefaultInUse ? doubts : notices).push({ code: 'import_new_default', params });
 
   const write = async () => {
-    if (isNewDefault)
-      await sql
-        .updateTable('companies')
-        .set({ defaultPriceListId: defaultList })
-        .where('id', '=', company.id)
-        .execute();
+    if (isNewDefault) await setDefaultPriceList(sql, company.id, defaultList);
   };
   return { named, defaultList, write };
 };

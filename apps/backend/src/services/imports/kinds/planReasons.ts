@@ -1,6 +1,6 @@
 import { foldText, indexBy } from '@sfr/domain';
 
-import { insertRows } from '../../../db/insertRows';
+import { saveReasons } from '../../companies';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { withoutRepeats } from '../planning/withoutRepeats';
 import { type RecordOf, selectReasons } from '../records/selectRecords';
@@ -73,21 +73,5 @@ export const planReasons: Planner<'reasons'> = async (planning, table) => {
     countsAsVisited: reason.visited,
     active: reason.active,
   }));
-  return {
-    write: () =>
-      insertRows(sql, 'reasons', reasons, {
-        key: ['companyId', 'code'],
-        update: [
-          'label',
-          'category',
-          'position',
-          'requiresNote',
-          'asksFollowUp',
-          'asksWhich',
-          'opensTask',
-          'countsAsVisited',
-          'active',
-        ],
-      }),
-  };
+  return { write: () => saveReasons(sql, reasons) };
 };

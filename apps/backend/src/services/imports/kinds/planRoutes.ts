@@ -2,9 +2,8 @@ import type { ImportRow } from '@sfr/contract';
 import { groupBy, indexBy, isDay, isDueOn, STOP_INTERVALS, weekdayOf } from '@sfr/domain';
 
 import { toFlag } from '../../../db/columns';
-import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { changePlans, type PlanChange } from '../../visits';
+import { changePlans, type PlanChange, replaceStops } from '../../visits';
 import { replacesWeekday } from '../../visits/planners';
 import { matchSellers } from '../planning/knownSpellings';
 import { namedCustomers } from '../planning/references';
@@ -114,23 +113,19 @@ export const planRoutes: Planner<'routes'> = async (planning, table) => {
   const { lists, items } = await replaceLists(planning, incoming, stored, REPLACING);
   countDisplaced(planning, incoming, storedDays);
 
-  const replaceStops = async () => {
-    for (const [sellerCode, stops] of groupBy(items, ({ seller }) => seller)) {
-      await sql
-        .deleteFrom('routeStops')
-        .where('companyId', '=', company.id)
-        .where('sellerCode', '=', sellerCode)
-        .where(isAnyOf(sql, 'slot', new Set(stops.map(({ slot }) => slot))))
-        .execute();
+  const writeStops = async () => {
+    const companyId = company.id;
+    for (const [sellerCode, ofSeller] of groupBy(items, ({ seller }) => seller)) {
+      const stops = ofSeller.map(({ slot, customerId, sequence, name, every_weeks, week, extra }) => {
+        const cycle = { everyWeeks: every_weeks, week, isExtra: extra };
+        return { companyId, sellerCode, slot, customerId, sequence, routeName: name, ...cycle };
+      });
+      const slots = new Set(stops.map(({ slot }) => slot));
+      await replaceStops(sql, { companyId, sellerCodes: [sellerCode], slots }, stops);
     }
-    const stops = items.map(({ seller, slot, customerId, sequence, name, every_weeks, week, extra }) => {
-      const cycle = { everyWeeks: every_weeks, week, isExtra: extra };
-      return { companyId: company.id, sellerCode: seller, slot, customerId, sequence, routeName: name, ...cycle };
-    });
-    await insertRows(sql, 'routeStops', stops);
   };
   const write = async (writeNumber: number) => {
-    if (lists.size > 0) await changePlans(sql, planChangeOf(planning, writeNumber), replaceStops);
+    if (lists.size > 0) await changePlans(sql, planChangeOf(planning, writeNumber), writeStops);
   };
   return { write };
 };

@@ -1,6 +1,6 @@
 import { indexBy } from '@sfr/domain';
 
-import { enrolSeller } from '../../sellers';
+import { enrolSeller, renameSeller } from '../../sellers';
 import { respell } from '../planning/knownSpellings';
 import { mergeRows, type Merging } from '../planning/mergeRows';
 import { withoutRepeats } from '../planning/withoutRepeats';
@@ -25,13 +25,8 @@ export const planSellers: Planner<'sellers'> = async (planning, table) => {
 
   const write = async (writeNumber: number) => {
     for (const { before, after: seller } of changed) {
-      if (!before) await enrolSeller(sql, { companyId: company.id, today, now, writeNumber }, seller);
-      else
-        await sql
-          .updateTable('companySellers')
-          .set({ name: seller.name })
-          .where((eb) => eb.and({ companyId: company.id, code: seller.code }))
-          .execute();
+      if (before) await renameSeller(sql, company.id, seller);
+      else await enrolSeller(sql, { companyId: company.id, today, now, writeNumber }, seller);
     }
   };
   return { write };

@@ -5,7 +5,7 @@ import { type Day, sumOf } from '@sfr/domain';
 import { someOf, type Table } from '@sfr/exchange';
 import type { Message } from '@sfr/messages';
 
-import { insertRows } from '../../../db/insertRows';
+import { addCustomers } from '../../customers/customerRows';
 import { settleByImport } from '../../payments';
 import { currentPortfolio } from '../../receivables/portfolios';
 import { toCustomerRow } from '../kinds/planCustomers';
@@ -114,7 +114,7 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
     const parkedJson = parked.length > 0 ? JSON.stringify(parked) : null;
     if (isSameBooks && parkedJson === current.parked && seenBatch === current.seenBatch && !billing.isChanged) return;
     const customers = [...created.values()].map((customer) => toCustomerRow(planning, writeNumber, customer));
-    await insertRows(sql, 'customers', customers);
+    await addCustomers(sql, customers);
     await writePortfolio(
       planning,
       { asOf, seenBatch, documents, current, reductions, parked: parkedJson },

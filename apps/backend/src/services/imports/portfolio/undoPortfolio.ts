@@ -6,8 +6,8 @@ import { conflict } from '../../../errors';
 import { companyToday } from '../../companies';
 import { undoSettlement } from '../../payments';
 import { currentPortfolio, type Portfolio } from '../../receivables/portfolios';
+import { dropPortfolio } from '../../receivables/storePortfolio';
 
-import { deletePortfolios } from './keptPortfolios';
 import { undoBilling } from './planBilling';
 
 /** The current portfolio, when the one that it replaced is still kept or there was none. */
@@ -33,13 +33,7 @@ export const undoPortfolio = (backend: Backend, company: OfficeCompany, writeNum
       throw conflict('cannot_undo', { code: 'undo_only_last' });
     }
 
-    await sql.updateTable('companies').set({ portfolioId: undone.previousId }).where('id', '=', companyId).execute();
-    await deletePortfolios(sql, companyId, [undone.id]);
-    await sql
-      .deleteFrom('reductions')
-      .where('companyId', '=', companyId)
-      .where('portfolioId', '=', undone.id)
-      .execute();
+    await dropPortfolio(sql, undone);
     await undoBilling(sql, companyId, undone.writeNumber);
     await undoSettlement(
       sql,

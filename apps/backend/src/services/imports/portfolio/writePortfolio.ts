@@ -1,10 +1,9 @@
 import { type Day, type Reduction, toCents } from '@sfr/domain';
 
-import { insertRows } from '../../../db/insertRows';
 import type { Portfolio } from '../../receivables/portfolios';
+import { storePortfolio } from '../../receivables/storePortfolio';
 import type { Planning } from '../types';
 
-import { prunePortfolios } from './keptPortfolios';
 import type { Document } from './placeDocuments';
 
 export interface Replacement {
@@ -17,7 +16,6 @@ export interface Replacement {
   parked: string | null;
 }
 
-/** Stores the documents beside the current ones and makes them current. */
 export const writePortfolio = async (
   planning: Planning,
   replacement: Replacement,
@@ -28,20 +26,7 @@ export const writePortfolio = async (
   const companyId = company.id;
   const portfolioId = String(writeNumber);
 
-  if (current) await prunePortfolios(sql, current, today);
-  await sql
-    .insertInto('portfolios')
-    .values({
-      companyId,
-      id: portfolioId,
-      asOf,
-      seenBatch,
-      parked,
-      previousId: current?.id,
-      importedAt: now,
-      writeNumber,
-    })
-    .execute();
+  const portfolio = { companyId, id: portfolioId, asOf, seenBatch, parked, importedAt: now, writeNumber };
   const invoices = documents.map((document, index) => ({
     companyId,
     portfolioId,
@@ -55,8 +40,6 @@ export const writePortfolio = async (
     balanceCents: toCents(document.balance),
     orderReference: document.order,
   }));
-  await insertRows(sql, 'invoices', invoices);
-
   const reductions = replacement.reductions.map((reduction, index) => ({
     companyId,
     portfolioId,
@@ -68,7 +51,5 @@ export const writePortfolio = async (
     balanceCents: toCents(reduction.balance),
     noticedOn: reduction.noticedOn,
   }));
-  await insertRows(sql, 'reductions', reductions);
-
-  await sql.updateTable('companies').set({ portfolioId }).where('id', '=', companyId).execute();
+  await storePortfolio(sql, { portfolio, invoices, reductions }, current, today);
 };

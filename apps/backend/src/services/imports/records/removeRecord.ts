@@ -4,8 +4,9 @@ import { readRecords, withCommas } from '@sfr/exchange';
 import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
 import { invalid, notFound } from '../../../errors';
+import { removeAllowedProduct } from '../../catalogue';
 import { companyToday } from '../../companies';
-import { changePlans, type PlanChange } from '../../visits';
+import { changePlans, type PlanChange, removeStop } from '../../visits';
 import { breakQtyOf } from '../kinds/planPrices';
 import { slotOf } from '../kinds/planRoutes';
 import { logImport } from '../logImport';
@@ -37,25 +38,14 @@ const REMOVERS = {
   },
   allowed: async ({ sql, companyId }, record) => {
     const { seller, product } = await readOne('allowed', record);
-    return sql
-      .deleteFrom('allowedProducts')
-      .where('companyId', '=', companyId)
-      .where('sellerCode', '=', seller)
-      .where('productCode', '=', product)
-      .executeTakeFirstOrThrow();
+    return removeAllowedProduct(sql, { companyId, sellerCode: seller, productCode: product });
   },
   routes: async ({ sql, ...write }, record) => {
     const stop = await readOne('routes', record);
     const customers = await customersByCode(sql, write.companyId, new Set([stop.customer]));
-    return changePlans(sql, write, () =>
-      sql
-        .deleteFrom('routeStops')
-        .where('companyId', '=', write.companyId)
-        .where('sellerCode', '=', stop.seller)
-        .where('slot', '=', slotOf(stop) ?? '')
-        .where('customerId', '=', customers.get(stop.customer)?.id ?? '')
-        .executeTakeFirstOrThrow(),
-    );
+    const customerId = customers.get(stop.customer)?.id ?? '';
+    const key = { companyId: write.companyId, sellerCode: stop.seller, slot: slotOf(stop) ?? '', customerId };
+    return changePlans(sql, write, () => removeStop(sql, key));
   },
 } satisfies Record<RemovableKind, (removing: Removing, record: MasterRecord) => Promise<{ numDeletedRows: bigint }>>;
 

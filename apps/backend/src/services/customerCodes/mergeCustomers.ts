@@ -1,9 +1,12 @@
 import type { Day } from '@sfr/domain';
 
+import { cascadeKey } from '../../db/cascadeKey';
 import type { Sql } from '../../db/database';
-import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
-import { fixPlans, mergeCustomerVisits } from '../visits';
+import { removeCustomer } from '../customers/customerRows';
+import { passOrdersOn } from '../orders/orderWrites';
+import { removeAccountingName } from '../profile/accountingNames';
+import { fixPlans, mergeCustomerVisits, passStopsOn } from '../visits';
 
 export interface CustomerMerge {
   companyId: string;
@@ -36,43 +39,16 @@ const AT_MERGE = {
 
 const PASSED_ON = (Object.keys(AT_MERGE) as NamingCustomer[]).filter((table) => AT_MERGE[table] === 'passes');
 
-/** Where a route calls on both, the kept customer's stop stands. */
-const mergeRouteStops = async (sql: Sql, { companyId, fromId, intoId }: CustomerMerge) => {
-  const stops = await sql
-    .deleteFrom('routeStops')
-    .where((eb) => eb.and({ companyId, customerId: fromId }))
-    .returningAll()
-    .execute();
-  const moved = stops.map((stop) => ({ ...stop, customerId: intoId }));
-  await insertRows(sql, 'routeStops', moved, { key: ['companyId', 'sellerCode', 'slot', 'customerId'] });
-};
-
 /** Gives all that one customer has to another, whose own details stay as they are, and removes the first. */
 export const mergeCustomers = async (sql: Sql, merge: CustomerMerge): Promise<void> => {
   const { companyId, fromId, intoId, writeNumber } = merge;
-  const absorbed = { companyId, customerId: fromId };
+  const change = { companyId, from: fromId, to: intoId };
 
   await fixPlans(sql, merge);
   await mergeCustomerVisits(sql, merge);
-  await mergeRouteStops(sql, merge);
-  for (const table of PASSED_ON) {
-    await sql
-      .updateTable(table)
-      .set({ customerId: intoId })
-      .where((eb) => eb.and(absorbed))
-      .execute();
-  }
-  await sql
-    .updateTable('orders')
-    .set({ customerId: intoId, writeNumber })
-    .where((eb) => eb.and(absorbed))
-    .execute();
-  await sql
-    .deleteFrom('accountingNames')
-    .where((eb) => eb.and({ companyId, kind: 'customer', id: fromId }))
-    .execute();
-  await sql
-    .deleteFrom('customers')
-    .where((eb) => eb.and({ companyId, id: fromId }))
-    .execute();
+  await passStopsOn(sql, change, 'customerId');
+  await cascadeKey(sql, change, 'customerId', PASSED_ON);
+  await passOrdersOn(sql, change, writeNumber);
+  await removeAccountingName(sql, { companyId, kind: 'customer', id: fromId });
+  await removeCustomer(sql, { companyId, id: fromId });
 };

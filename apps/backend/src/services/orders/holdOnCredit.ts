@@ -4,8 +4,7 @@ import { creditHoldReasons, type Day, fromCents, subtractAmounts } from '@sfr/do
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import { holdReasonsIn, storedHoldReasons } from '../../db/stateReasons';
-
-import { loadCreditAccounts } from './loadCreditAccounts';
+import { loadCreditAccounts } from '../credit/loadCreditAccounts';
 
 /** Applies the company's holds to orders that this write has just stored. Each answers only for those before it. */
 export const holdOnCredit = async (

@@ -6,6 +6,8 @@ import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
 import { conflict, notFound } from '../../errors';
 import { companyToday } from '../companies';
+import { setCustomerCode } from '../customers/customerRows';
+import { touchWaitingOrders } from '../orders/orderWrites';
 
 import { mergeCustomers } from './mergeCustomers';
 
@@ -37,12 +39,7 @@ const recode = async (sql: Sql, old: Omit<Alias, 'formerId'>, newCode: string, w
     .executeTakeFirst();
   await saveAlias(sql, { ...old, formerId: swapped?.formerId ?? null });
 
-  // An export that has checked these under the old code must not take them.
-  await sql
-    .updateTable('orders')
-    .set({ writeNumber })
-    .where((eb) => eb.and({ companyId, customerId, state: 'waiting' }))
-    .execute();
+  await touchWaitingOrders(sql, { companyId, customerId }, writeNumber);
 };
 
 /**
@@ -77,10 +74,7 @@ export const replaceCustomerCode = (backend: Backend, company: OfficeCompany, re
     }
 
     const keptCode = merged ? kept.code : newCode;
-    await sql
-      .updateTable('customers')
-      .set({ code: keptCode, updatedAt: backend.now().toISOString(), writeNumber })
-      .where((eb) => eb.and({ companyId, id: kept.id }))
-      .execute();
+    const stamp = { updatedAt: backend.now().toISOString(), writeNumber };
+    await setCustomerCode(sql, { companyId, id: kept.id }, keptCode, stamp);
     return { code: keptCode, merged };
   });

@@ -3,8 +3,10 @@ import { type Instant } from '@sfr/domain';
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { insertRows } from '../../db/insertRows';
-import { conflict, notFound } from '../../errors';
-import { type BatchKey, getBatchRow, holdersOf, toBatch } from '../batches/batchRows';
+import { conflict } from '../../errors';
+import { markFileDownloaded } from '../batchFiles/storedFiles';
+
+import { type BatchKey, getBatchRow, holdersOf, toBatch } from './batchRows';
 
 interface Receipt {
   by: string;
@@ -12,28 +14,11 @@ interface Receipt {
   writeNumber: number;
 }
 
-/** Answers whether that was the last file that nobody had. */
-const markFile = async (sql: Sql, { companyId, number: batch }: BatchKey, file: number): Promise<boolean> => {
-  const { numUpdatedRows } = await sql
-    .updateTable('batchFiles')
-    .set({ downloaded: 1 })
-    .where((eb) => eb.and({ companyId, batch, number: file }))
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw notFound({ code: 'no_such_batch_file', params: { batch, file } });
-  const missing = await sql
-    .selectFrom('batchFiles')
-    .select('number')
-    .where((eb) => eb.and({ companyId, batch, downloaded: 0 }))
-    .limit(1)
-    .executeTakeFirst();
-  return !missing;
-};
-
 /** A batch is delivered once each of its files has arrived. The first delivery is the one on record. */
 const recordReceipt = async (sql: Sql, key: BatchKey, { by, at, writeNumber }: Receipt, file?: number) => {
   const { companyId, number } = key;
   await insertRows(sql, 'batchHolders', [{ companyId, batch: number, by, at }], { key: ['companyId', 'batch', 'by'] });
-  if (file !== undefined && !(await markFile(sql, key, file))) return;
+  if (file !== undefined && !(await markFileDownloaded(sql, companyId, number, file))) return;
   await sql
     .updateTable('batches')
     .set({ deliveredAt: at, deliveredBy: by, deliveredWriteNumber: writeNumber })

@@ -15,11 +15,10 @@ import type { Sql } from '../../db/database';
 import { conflict, invalid } from '../../errors';
 import { parseInput } from '../../parseInput';
 import { takeEdit } from '../../takeEdit';
-import { companyToday } from '../companies';
-
-import { keptName } from './keptName';
-import { getProfile, saveProfile } from './profile';
-import { requireFormat } from './requireFormat';
+import { companyToday, setLastNumber } from '../companies';
+import { keepUncertainNames } from '../orders/orderWrites';
+import { getProfile, saveProfile } from '../profile/profile';
+import { requireFormat } from '../profile/requireFormat';
 
 export const getSavedProfile = async (sql: Sql, companyId: string): Promise<SavedProfile> => {
   const { lastDocument, taxRate } = await sql
@@ -77,21 +76,8 @@ const startDocumentsAt = async (sql: Sql, companyId: string, nextDocument: numbe
   const last = Math.max(lastLostDocument, lastUsed ?? 0);
   if (nextDocument <= last)
     throw conflict('document_used', { code: 'document_used', params: { last, first: last + 1 } });
-  await sql
-    .updateTable('companies')
-    .set({ lastDocument: nextDocument - 1 })
-    .where('id', '=', companyId)
-    .execute();
+  await setLastNumber(sql, companyId, 'lastDocument', nextDocument - 1);
 };
-
-/** After a restore, accounting may have orders that no batch names. It would have them under the old prefix. */
-const keepUncertainNames = (sql: Sql, companyId: string, prefix: string) =>
-  sql
-    .updateTable('orders')
-    .set({ exportedName: keptName(prefix) })
-    .where((eb) => eb.and({ companyId, everExported: 1 }))
-    .where('state', 'in', ['waiting', 'held'])
-    .execute();
 
 const withCodes = (company: OfficeCompany, profile: ExportProfile, codes: FormatCodes): ExportProfile => {
   const isForPayments = profile.layouts.some(({ name, kind }) => name === codes.format && kind === 'payments');

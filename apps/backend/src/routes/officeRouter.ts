@@ -2,7 +2,7 @@ import Router, { type RouterContext } from '@koa/router';
 import { type Endpoint, FILE, fullPathOf, isCompanyScoped, jobsApi, todayApi } from '@sfr/contract';
 
 import { OFFICE_HANDLERS } from '../controllers/office';
-import { type Download, handle, type Handler } from '../controllers/office/handle';
+import { answerOf, type Download, handleHere, type Handler } from '../controllers/office/handle';
 import { identifyOffice } from '../middleware/identifyOffice';
 import { BODY_LIMITS, readFile, readJson } from '../middleware/readBody';
 import { parseInput } from '../parseInput';
@@ -25,7 +25,7 @@ const sendAnswer = (ctx: RouterContext, endpoint: Endpoint, answer: unknown) => 
     sendDownload(ctx, answer as Download);
   } else {
     ctx.type = 'json';
-    ctx.body = JSON.stringify(answer);
+    ctx.body = answer;
   }
 };
 
@@ -43,19 +43,20 @@ const serve =
     };
     const task = { route: routeOf(endpoint), request };
     const ways = {
-      quick: () => handler.run({ ...request, backend, ctx } as never),
+      here: () => answerOf(handler, { ...request, backend, ctx }),
+      read: () => workers.read(task),
       long: () => workers.run(task),
-      job: () => {
+      job: async () => {
         ctx.status = 202;
-        return jobs.start(companyId, (onProgress) => workers.run(task, onProgress));
+        return JSON.stringify(await jobs.start(companyId, (onProgress) => workers.run(task, onProgress)));
       },
     };
     sendAnswer(ctx, endpoint, await ways[handler.kind]());
   };
 
 export const officeRouter = (serving: Serving): Router => {
-  const jobHandler = handle(jobsApi.get, ({ company, params }) => serving.jobs.get(company.id, params.jobId));
-  const mapHandler = handle(todayApi.map, async () => ({ mapboxToken: serving.settings.mapboxToken ?? null }));
+  const jobHandler = handleHere(jobsApi.get, ({ company, params }) => serving.jobs.get(company.id, params.jobId));
+  const mapHandler = handleHere(todayApi.map, async () => ({ mapboxToken: serving.settings.mapboxToken ?? null }));
   const router = new Router();
   for (const handler of [...OFFICE_HANDLERS, jobHandler, mapHandler]) {
     router.register(fullPathOf(handler.endpoint), [handler.endpoint.method], serve(serving, handler));

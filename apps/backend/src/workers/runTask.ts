@@ -2,6 +2,7 @@ import type { JobProgress } from '@sfr/contract';
 
 import { type Backend, openBackend } from '../backend';
 import { OFFICE_HANDLERS } from '../controllers/office';
+import { answerOf } from '../controllers/office/handle';
 import { makeDailyBackup } from '../services/maintenance';
 
 import { asSent, type Outcome, routeOf, type Task, toFailure, type ToWorker } from './messages';
@@ -13,16 +14,23 @@ export const performTask = async (backend: Backend, task: Task, onProgress: (pro
   if ('backups' in task) return makeDailyBackup(backend, task.backups);
   const { route, request } = task;
   const handler = OFFICE_HANDLERS.find(({ endpoint }) => routeOf(endpoint) === route);
-  return handler?.run({ ...request, body: asSent(request.body), backend, onProgress } as never);
+  return handler && answerOf(handler, { ...request, body: asSent(request.body), backend, onProgress });
 };
 
-let ownBackend: Backend | undefined;
+let opening: Promise<Backend> | undefined;
+
+/** Tasks that start together share one backend, and one that failed to open is tried again. */
+const ownBackend = (location: ToWorker['location']) =>
+  (opening ??= openBackend(location, undefined, PATIENCE_MS).catch((error: unknown) => {
+    opening = undefined;
+    throw error;
+  }));
 
 /** What the pool calls in a worker thread. The thread has connections of its own, like one more process. */
 export const runTask = async ({ location, task, progressPort }: ToWorker): Promise<Outcome> => {
   try {
-    ownBackend ??= await openBackend(location, undefined, PATIENCE_MS);
-    return { answer: await performTask(ownBackend, task, (progress) => progressPort.postMessage(progress)) };
+    const backend = await ownBackend(location);
+    return { answer: await performTask(backend, task, (progress) => progressPort.postMessage(progress)) };
   } catch (error) {
     return { failure: toFailure(error) };
   }

@@ -24,7 +24,7 @@ import {
   listSellers,
 } from '../../services/sellers';
 
-import { handle, type Handler } from './handle';
+import { handle, handleLong, type Handler } from './handle';
 
 export const adminHandlers: Handler[] = [
   handle(companyApi.get, async ({ company }) => company),
@@ -39,7 +39,9 @@ export const adminHandlers: Handler[] = [
   handle(sellersApi.add, ({ backend, company, actor, body }) =>
     addSeller(backend, [company], body, undefined, { userId: actor.id }),
   ),
-  handle(sellersApi.change, ({ backend, company, params, body }) => changeSeller(backend, company, params.code, body)),
+  handleLong(sellersApi.change, ({ backend, company, params, body }) =>
+    changeSeller(backend, company, params.code, body),
+  ),
   handle(sellersApi.link, ({ backend, company, actor, params, body }) =>
     linkSeller(backend, company, params.code, { id: body.companyId }, { userId: actor.id }),
   ),

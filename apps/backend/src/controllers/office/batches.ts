@@ -36,7 +36,7 @@ export const batchHandlers: Handler[] = [
   handle(batchesApi.downloadFile, ({ backend, company, params, query, actor }) =>
     downloadBatchFile(backend, keyOf(company, params), params.file, { by: actor.name, ...query }),
   ),
-  handle(batchesApi.void, ({ backend, company, params, body, actor }) =>
+  handleLong(batchesApi.void, ({ backend, company, params, body, actor }) =>
     voidBatch(backend, company, params.batch, body, actor.name),
   ),
 ];

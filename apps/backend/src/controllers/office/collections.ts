@@ -29,7 +29,7 @@ export const collectionHandlers: Handler[] = [
   handleLong(collectionsApi.payments, ({ backend, company, query }) =>
     backend.db.read((sql) => listPayments(sql, scopeOf(backend, company), query)),
   ),
-  handle(collectionsApi.act, async ({ backend, company, body, actor }) => ({
+  handleLong(collectionsApi.act, async ({ backend, company, body, actor }) => ({
     payments: await actOnPayments(backend, company, body, actor.name),
   })),
   handle(collectionsApi.promises, ({ backend, company, query }) =>

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import type { Endpoint, FILE, JobProgress, OfficeCompany } from '@sfr/contract';
+import { type Endpoint, FILE, isCompanyScoped, type JobProgress, type OfficeCompany } from '@sfr/contract';
 import type { Context } from 'koa';
 import type * as z from 'zod';
 
@@ -42,15 +42,27 @@ export type LongCall<Called extends Endpoint> = Omit<OfficeCall<Called>, 'ctx'> 
 
 export interface Handler {
   endpoint: Endpoint;
-  kind: 'quick' | 'long' | 'job';
+  kind: 'here' | 'read' | 'long' | 'job';
   run: (call: never) => Promise<unknown>;
 }
 
-/** Pairs an endpoint with its work. The router checks access and parses the request before `run` sees it. */
+/**
+ * Pairs an endpoint with its work. The router checks access and parses the request before `run` sees it. What only reads
+ * a company's data runs in a thread of its own. The rest runs on the phones' thread, so it must be a small write.
+ */
 export const handle = <Called extends Endpoint>(
   endpoint: Called,
+  run: (call: Omit<OfficeCall<Called>, 'ctx'>) => Promise<Answer<Called['answer']>>,
+): Handler => {
+  const onlyReads = isCompanyScoped(endpoint) && [endpoint.access].flat().includes('read');
+  return { endpoint, kind: onlyReads ? 'read' : 'here', run };
+};
+
+/** For work that needs the request itself, or the server's memory. */
+export const handleHere = <Called extends Endpoint>(
+  endpoint: Called,
   run: (call: OfficeCall<Called>) => Promise<Answer<Called['answer']>>,
-): Handler => ({ endpoint, kind: 'quick', run });
+): Handler => ({ endpoint, kind: 'here', run });
 
 /** For work that can take seconds. It runs in a worker thread, so that sellers can sync meanwhile. */
 export const handleLong = <Called extends Endpoint>(
@@ -63,3 +75,9 @@ export const handleAsJob = <Called extends Endpoint>(
   endpoint: Called,
   run: (call: LongCall<Called>) => Promise<unknown>,
 ): Handler => ({ endpoint, kind: 'job', run });
+
+/** JSON is written by the thread that did the work, since a long answer would hold up the one that sends it. */
+export const answerOf = async ({ endpoint, kind, run }: Handler, call: object): Promise<unknown> => {
+  const answer = await run(call as never);
+  return kind === 'job' || endpoint.answer === FILE ? answer : JSON.stringify(answer);
+};

@@ -92,11 +92,11 @@ export const importHandlers: Handler[] = [
     fileOf(kind, format, await downloadRecords(backend, company, kind, format)),
   ),
 
-  handle(masterDataApi.save, ({ backend, company, params, body, actor }) =>
+  handleLong(masterDataApi.save, ({ backend, company, params, body, actor }) =>
     saveRecord(backend, company, params.kind, { ...body, by: actor.name }),
   ),
 
-  handle(masterDataApi.remove, ({ backend, company, params, body, actor }) =>
+  handleLong(masterDataApi.remove, ({ backend, company, params, body, actor }) =>
     removeRecord(backend, company, params.kind, { ...body, by: actor.name }),
   ),
 ];

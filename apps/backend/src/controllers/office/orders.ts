@@ -7,7 +7,7 @@ import { listOrders } from '../../services/orders/listOrders';
 import { reconcile } from '../../services/reconciliation/reconcile';
 import { reconcilePayments } from '../../services/reconciliation/reconcilePayments';
 
-import { handle, type Handler } from './handle';
+import { handle, handleLong, type Handler } from './handle';
 
 export const orderHandlers: Handler[] = [
   handle(ordersApi.list, ({ backend, company, query }) =>
@@ -16,7 +16,7 @@ export const orderHandlers: Handler[] = [
   handle(ordersApi.get, ({ backend, company, params }) =>
     backend.db.read((sql) => getOrderDetail(sql, company, params.document, companyToday(backend, company))),
   ),
-  handle(ordersApi.act, async ({ backend, company, body, actor }) => ({
+  handleLong(ordersApi.act, async ({ backend, company, body, actor }) => ({
     orders: await actOnOrders(backend, company, body, actor.name),
   })),
   handle(ordersApi.reconcile, ({ backend, company, query }) =>

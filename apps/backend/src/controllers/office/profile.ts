@@ -4,11 +4,11 @@ import { replaceCustomerCode } from '../../services/customerCodes/replaceCustome
 import { changeCodes, changeProfile, getSavedProfile } from '../../services/exportSettings/savedProfile';
 import { listAccountingNames, setAccountingName } from '../../services/profile/accountingNames';
 
-import { handle, type Handler } from './handle';
+import { handle, handleLong, type Handler } from './handle';
 
 export const profileHandlers: Handler[] = [
   handle(profileApi.get, ({ backend, company }) => backend.db.read((sql) => getSavedProfile(sql, company.id))),
-  handle(profileApi.change, ({ backend, company, body }) => changeProfile(backend, company, body)),
+  handleLong(profileApi.change, ({ backend, company, body }) => changeProfile(backend, company, body)),
   handle(profileApi.changeCodes, ({ backend, company, params, body }) =>
     changeCodes(backend, company, params.format, body.codes, body.base),
   ),
@@ -16,5 +16,7 @@ export const profileHandlers: Handler[] = [
     backend.db.read((sql) => listAccountingNames(sql, company.id, query)),
   ),
   handle(profileApi.setName, ({ backend, company, body }) => setAccountingName(backend, company, body)),
-  handle(profileApi.replaceCustomerCode, ({ backend, company, body }) => replaceCustomerCode(backend, company, body)),
+  handleLong(profileApi.replaceCustomerCode, ({ backend, company, body }) =>
+    replaceCustomerCode(backend, company, body),
+  ),
 ];

@@ -6,7 +6,7 @@ import { deskSession, findDeskSession } from '../../middleware/identifyOffice';
 import { refuseCrossSite } from '../../middleware/refuseCrossSite';
 import { companiesOfUser, type Session, setPassword, signInDeskUser, signOut } from '../../services/access';
 
-import { handle, type Handler } from './handle';
+import { handleHere, type Handler } from './handle';
 
 const describeSession = async (
   sql: Sql,
@@ -18,26 +18,26 @@ const describeSession = async (
 });
 
 export const sessionHandlers: Handler[] = [
-  handle(sessionApi.signIn, async ({ backend, body, ctx }) => {
+  handleHere(sessionApi.signIn, async ({ backend, body, ctx }) => {
     refuseCrossSite(ctx);
     const session = await signInDeskUser(backend, body, ctx.ip);
     setDeskToken(ctx, session.token);
     return backend.db.read((sql) => describeSession(sql, session));
   }),
 
-  handle(sessionApi.current, ({ backend, ctx }) =>
+  handleHere(sessionApi.current, ({ backend, ctx }) =>
     backend.db.read(async (sql) => {
       const session = await findDeskSession(backend, sql, ctx);
       return { session: session ? await describeSession(sql, session) : null };
     }),
   ),
 
-  handle(sessionApi.setPassword, async ({ backend, body, ctx }) => {
+  handleHere(sessionApi.setPassword, async ({ backend, body, ctx }) => {
     const session = await backend.db.read((sql) => deskSession(backend, sql, ctx));
     await setPassword(backend, session, body, ctx.ip);
   }),
 
-  handle(sessionApi.signOut, async ({ backend, ctx }) => {
+  handleHere(sessionApi.signOut, async ({ backend, ctx }) => {
     await signOut(backend, await backend.db.read((sql) => deskSession(backend, sql, ctx)));
     setDeskToken(ctx, null);
   }),

@@ -35,5 +35,5 @@ export const visitHandlers: Handler[] = [
   ),
 
   handle(tasksApi.list, ({ backend, company, query }) => backend.db.read((sql) => listTasks(sql, company.id, query))),
-  handle(tasksApi.answer, ({ backend, company, body, actor }) => answerTask(backend, company, body, actor.name)),
+  handleLong(tasksApi.answer, ({ backend, company, body, actor }) => answerTask(backend, company, body, actor.name)),
 ];

@@ -3,6 +3,7 @@ import type { OfficeCompany } from '@sfr/contract';
 import type { Backend } from '../src/backend';
 import { insertRows } from '../src/db/insertRows';
 import type { Tables } from '../src/db/tables';
+import { noteCatalogueChange } from '../src/services/catalogue';
 
 type Given<Table extends keyof Tables> = Partial<Tables[Table]> & { code: string };
 
@@ -86,4 +87,5 @@ export const seed = (backend: Backend, company: OfficeCompany, given: Seed) =>
       ),
     );
     await insertRows(sql, 'historyLines', ofCompany(given.historyLines));
+    await noteCatalogueChange(sql, company.id);
   });

@@ -13,11 +13,6 @@ export interface Connections {
   writer: Sql;
 }
 
-export interface WriteOptions {
-  /** The write changes no product, no price and no order that is already stored, as with a seller's uploads. */
-  routine?: boolean;
-}
-
 /** Inside a callback, use the `sql` that it is given: asking the database for another can wait for ever. */
 export interface Database {
   location: DatabaseLocation;
@@ -25,11 +20,7 @@ export interface Database {
   /** Reads one snapshot. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One short transaction, in turn with the company's other writers. `writeNumber` is its place among them. */
-  write<Result>(
-    companyId: string,
-    work: (sql: Sql, writeNumber: number) => Promise<Result>,
-    options?: WriteOptions,
-  ): Promise<Result>;
+  write<Result>(companyId: string, work: (sql: Sql, writeNumber: number) => Promise<Result>): Promise<Result>;
   /** A transaction on what belongs to no single company, such as accounts. */
   writeShared<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** While a worker of ours runs, a lock is likely its own and soon over, so writes go on waiting for it. */

@@ -7,7 +7,7 @@ import { notFound } from '../errors';
 import { connectPostgres } from './connectPostgres';
 import { connectSqlite } from './connectSqlite';
 import { createQueues } from './createQueues';
-import type { Connections, Database, DatabaseLocation, Sql, WriteOptions } from './database';
+import type { Connections, Database, DatabaseLocation, Sql } from './database';
 import { dialectOf } from './dialectOf';
 import { migrate } from './migrate';
 import { troubleOf } from './troubleOf';
@@ -21,10 +21,10 @@ const LONG_PATIENCE_MS = 120_000;
 const DISK_FAILURE_COUNTS_MS = 60_000;
 const LEAST_FREE_BYTES = 16_000_000;
 
-const raiseCounter = async (sql: Sql, companyId: string, { routine }: WriteOptions = {}): Promise<number> => {
+const raiseCounter = async (sql: Sql, companyId: string): Promise<number> => {
   const raised = await sql
     .updateTable('companies')
-    .set((eb) => ({ counter: eb('counter', '+', 1), revision: eb('revision', '+', routine ? 0 : 1) }))
+    .set((eb) => ({ counter: eb('counter', '+', 1) }))
     .where('id', '=', companyId)
     .returning('counter')
     .executeTakeFirst();
@@ -101,7 +101,7 @@ const databaseOver = (location: DatabaseLocation, connections: Connections): Dat
     location,
     dialect,
     read,
-    write: (companyId, work, options) => transact(companyId, (sql) => raiseCounter(sql, companyId, options), work),
+    write: (companyId, work) => transact(companyId, (sql) => raiseCounter(sql, companyId), work),
     writeShared: (work) => transact(SHARED_QUEUE, lockShared, work),
     bePatientDuring: (work) => {
       ownLongWork += 1;

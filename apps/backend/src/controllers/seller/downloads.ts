@@ -6,6 +6,7 @@ import {
   downloadHistory,
   downloadMaster,
   downloadPortfolio,
+  readHistory,
   readMaster,
 } from '../../services/downloads';
 
@@ -36,8 +37,10 @@ export const downloadsController = {
     return answerWith(call, master, versions);
   },
 
-  history: async (call: SellerCall) =>
-    answerWith(call, await downloadHistory(call.backend, call.company, call.sellerCode)),
+  history: async (call: SellerCall) => {
+    const read = wantsChanges(call) ? readHistory : downloadHistory;
+    return answerWith(call, await read(call.backend, call.company, call.sellerCode));
+  },
 
   portfolio: async (call: SellerCall) =>
     answerWith(call, await downloadPortfolio(call.backend, call.company, call.sellerCode)),

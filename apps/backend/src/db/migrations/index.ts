@@ -25,6 +25,7 @@ import * as creditControl from './022-credit-control';
 import * as packageFiles from './023-package-files';
 import * as tasks from './024-tasks';
 import * as rowPrints from './025-row-prints';
+import * as anyAge from './026-any-age';
 
 /** A released migration never changes; a change is a new one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -53,4 +54,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '023-package-files': packageFiles,
   '024-tasks': tasks,
   '025-row-prints': rowPrints,
+  '026-any-age': anyAge,
 };

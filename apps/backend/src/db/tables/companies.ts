@@ -27,7 +27,7 @@ export interface CompanyTables {
     holdNewCustomers: Flag;
     /** Raised first by every write. It orders writers, and rows record it as their `writeNumber`. */
     counter: number;
-    /** Raised by every write that is not routine, so that what was worked out from the catalogue can be kept. */
+    /** Raised by every change to products or prices, but not to stock alone. */
     revision: number;
     /** Changes when the data is restored from a backup, on which phones upload again all that they hold. */
     epoch: string;

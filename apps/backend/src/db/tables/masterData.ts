@@ -71,6 +71,9 @@ export interface MasterDataTables {
     stockDay: Day | null;
   };
 
+  /** The quantity in live orders that the imported stock does not allow for. */
+  unseenStock: { companyId: string; productCode: string; qty: number };
+
   /** A price list exists while it has a price. */
   prices: { companyId: string; priceListId: string; productCode: string; price: UnitPrice };
 

@@ -28,9 +28,7 @@ export const createChunkWriter = (db: Database, rendering: Rendering) => {
 
   const store = async (number: number, content: Buffer) => {
     const row = { ...rendering, number, bytes: await pack(content) };
-    await db.write(rendering.companyId, (sql) => sql.insertInto('batchChunks').values(row).execute(), {
-      routine: true,
-    });
+    await db.write(rendering.companyId, (sql) => sql.insertInto('batchChunks').values(row).execute());
   };
 
   // One chunk is packed and stored while the next one fills. Its failure surfaces when it is awaited.

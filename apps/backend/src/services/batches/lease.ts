@@ -32,7 +32,7 @@ const updateLease = (backend: Backend, lease: Lease, columns: { leaseId?: null; 
       .set(columns)
       .where((eb) => eb.and({ ...lease }))
       .executeTakeFirstOrThrow();
-  return backend.db.write(lease.companyId, update, { routine: true });
+  return backend.db.write(lease.companyId, update);
 };
 
 /** Refuses when this export stalled for so long that another took the batch over, or the office voided it. */

@@ -13,6 +13,7 @@ import type { FormatContext } from '@sfr/exchange';
 import { inEnglish } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 import { createCheckList } from '../exportCheck/createCheckList';
 import { type Finding, isBlocking, toFinding } from '../exportCheck/Finding';
 import { DOCUMENTS_PER_PAGE } from '../exportCheck/freezeOrders';
@@ -48,9 +49,9 @@ export interface ExportPlan extends Parties {
 const waitingDocuments = async (sql: Sql, kind: BatchKind, companyId: string, { to, seller }: ExportRequest) => {
   const { table, isWaiting } = CONTENTS[kind];
   let query = sql.selectFrom(table).where('companyId', '=', companyId).where(isWaiting);
-  if (to !== undefined) query = query.where('date', '<=', to);
-  if (seller !== undefined) query = query.where('sellerCode', '=', seller);
-  return (await query.select('document').orderBy('document').execute()).map(({ document }) => document);
+  if (to !== undefined) query = query.where(unindexed(sql, 'date'), '<=', to);
+  if (seller !== undefined) query = query.where(unindexed(sql, 'sellerCode'), '=', seller);
+  return (await query.select('document').orderBy(unindexed(sql, 'document')).execute()).map(({ document }) => document);
 };
 
 /** Parts the documents that can go from those that must wait. One that waits lists only what blocks it. */

@@ -1,3 +1,5 @@
 export * from './allowedProductIds';
-export type { Catalogue } from './loadCatalogue';
-export * from './sellingState';
+export * from './loadCatalogue';
+export * from './loadStock';
+export * from './sharedCatalogue';
+export * from './unseenStock';

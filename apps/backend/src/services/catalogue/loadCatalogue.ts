@@ -1,77 +1,54 @@
-import { createPriceLookup, indexBy, type Price, type PriceBreak, type PriceLookup, type Product } from '@sfr/domain';
+import type { Price, PriceBreak, Product } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import { toPrice, toProduct } from '../../db/entities';
+import { isAnyOf } from '../../db/isAnyOf';
 
 export interface Catalogue {
-  /** By code, with the imported stock. */
-  products: ReadonlyMap<string, Product>;
-  /** Each product's place among them. */
-  places: ReadonlyMap<string, number>;
-  /** The last export batch that every product's stock allows for. */
-  batchSeenByAll: number;
+  /** In the order of their codes. Their stock is 0: `loadStock` has it. */
+  products: Product[];
   prices: Price[];
   priceBreaks: PriceBreak[];
-  priceListIds: ReadonlySet<string>;
-  priceOf: PriceLookup;
 }
 
-const batchSeenByAll = async (sql: Sql, companyId: string): Promise<number> => {
-  const oldest = await sql
-    .selectFrom('products')
-    .select(({ fn }) => [
-      fn.min<number | null>('stockSeenBatch').as('batch'),
-      fn.min<number | null>('stockWriteNumber').as('writeNumber'),
-    ])
-    .where('companyId', '=', companyId)
-    .executeTakeFirstOrThrow();
-  const firstMissed = await sql
-    .selectFrom('batches')
-    .select('number')
-    .where('companyId', '=', companyId)
-    .where('number', '<=', oldest.batch ?? 0)
-    .where((eb) => eb('deliveredWriteNumber', 'is', null).or('deliveredWriteNumber', '>', oldest.writeNumber ?? 0))
-    .where('kind', '=', 'orders')
-    .whereRef('voidedOrders', '<', 'orders')
-    .orderBy('number')
-    .limit(1)
-    .executeTakeFirst();
-  return firstMissed ? firstMissed.number - 1 : (oldest.batch ?? 0);
-};
+/** The part of the catalogue that some orders need. */
+interface Part {
+  codes: ReadonlySet<string>;
+  priceListIds: ReadonlySet<string>;
+}
 
-export const loadCatalogue = async (sql: Sql, companyId: string, defaultPriceListId: string): Promise<Catalogue> => {
-  const productRows = await sql
+export const loadCatalogue = async (sql: Sql, companyId: string, part?: Part): Promise<Catalogue> => {
+  const inPart = (column: string) => (part ? [isAnyOf(sql, column, part.codes)] : []);
+  const pricesIn = (table: 'prices' | 'priceBreaks') =>
+    sql
+      .selectFrom(table)
+      .where((eb) => eb.and([eb('companyId', '=', companyId), ...inPart('productCode')]))
+      .$if(part !== undefined, (query) => query.where(isAnyOf(sql, 'priceListId', part?.priceListIds ?? [])))
+      .orderBy('productCode')
+      .orderBy('priceListId');
+
+  const products = await sql
     .selectFrom('products')
-    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'stock'])
-    .select(['taxPct', 'category', 'caseQty'])
-    .where('companyId', '=', companyId)
+    .select(['code', 'name', 'barcode', 'supplier', 'packContent', 'unit', 'active', 'taxPct', 'category', 'caseQty'])
+    .select((eb) => eb.lit(0).as('stock'))
+    .where((eb) => eb.and([eb('companyId', '=', companyId), ...inPart('code')]))
     .orderBy('code')
     .execute();
-  const priceRows = await sql
-    .selectFrom('prices')
-    .select(['productCode', 'priceListId', 'price'])
-    .where('companyId', '=', companyId)
-    .orderBy('productCode')
-    .orderBy('priceListId')
-    .execute();
-  const priceBreaks = await sql
-    .selectFrom('priceBreaks')
+  const prices = await pricesIn('prices').select(['productCode', 'priceListId', 'price']).execute();
+  const priceBreaks = await pricesIn('priceBreaks')
     .select(['productCode as productId', 'priceListId', 'minQty', 'price'])
-    .where('companyId', '=', companyId)
-    .orderBy('productCode')
-    .orderBy('priceListId')
     .orderBy('minQty')
+    .$castTo<PriceBreak>()
     .execute();
+  return { products: products.map(toProduct), prices: prices.map(toPrice), priceBreaks };
+};
 
-  const prices = priceRows.map(toPrice);
-  const listsWithPrices = [...new Set([...prices, ...priceBreaks].map((price) => price.priceListId))].sort();
-  return {
-    products: indexBy(productRows.map(toProduct), (product) => product.code),
-    places: new Map(productRows.map(({ code }, place) => [code, place])),
-    batchSeenByAll: await batchSeenByAll(sql, companyId),
-    prices,
-    priceBreaks,
-    priceListIds: new Set([defaultPriceListId, ...listsWithPrices]),
-    priceOf: createPriceLookup(prices, defaultPriceListId, priceBreaks),
-  };
+/** A price list exists while it has a price. */
+export const hasPrices = async (sql: Sql, companyId: string, priceListId: string): Promise<boolean> => {
+  const listIn = (table: 'prices' | 'priceBreaks') =>
+    sql
+      .selectFrom(table)
+      .select('priceListId')
+      .where((eb) => eb.and({ companyId, priceListId }));
+  return (await listIn('prices').unionAll(listIn('priceBreaks')).limit(1).execute()).length > 0;
 };

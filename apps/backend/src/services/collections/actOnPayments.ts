@@ -19,47 +19,43 @@ export const actOnPayments = async (
   if (action === 'bounced' && !reason) throw invalid({ code: 'enter_reason' });
   const companyId = company.id;
 
-  return backend.db.write(
-    companyId,
-    async (sql, writeNumber) => {
-      const isMeant = isAnyOf(sql, 'document', documents);
-      const read = () =>
-        sql
-          .selectFrom('payments')
-          .selectAll()
-          .where('companyId', '=', companyId)
-          .where(isMeant)
-          .orderBy('document')
-          .execute();
-      const rows = await read();
-      const payments = await toOfficePayments(sql, companyId, rows);
-      for (const document of documents) {
-        const payment = payments.find((candidate) => candidate.document === document);
-        if (!payment) throw notFound({ code: 'no_such_payment_document', params: { document: String(document) } });
-        if (!payment.actions.includes(action)) {
-          throw conflict('wrong_state', {
-            code: 'payment_action_refused',
-            params: { number: payment.number, state: payment.state },
-          });
-        }
-      }
-
-      const marked = { stateAt: backend.now().toISOString(), stateBy: by, stateReason: reason || null };
-      await sql
-        .updateTable('payments')
-        .set({ state: paymentStateAfter(action), ...marked, writeNumber })
-        .$if(action === 'release', (update) => update.set({ held: 0 }))
+  return backend.db.write(companyId, async (sql, writeNumber) => {
+    const isMeant = isAnyOf(sql, 'document', documents);
+    const read = () =>
+      sql
+        .selectFrom('payments')
+        .selectAll()
         .where('companyId', '=', companyId)
         .where(isMeant)
+        .orderBy('document')
         .execute();
-      const write = { companyId, today: companyToday(backend, company), writeNumber };
-      await reviewPromises(
-        sql,
-        write,
-        rows.map(({ customerId }) => customerId),
-      );
-      return toOfficePayments(sql, companyId, await read());
-    },
-    { routine: true },
-  );
+    const rows = await read();
+    const payments = await toOfficePayments(sql, companyId, rows);
+    for (const document of documents) {
+      const payment = payments.find((candidate) => candidate.document === document);
+      if (!payment) throw notFound({ code: 'no_such_payment_document', params: { document: String(document) } });
+      if (!payment.actions.includes(action)) {
+        throw conflict('wrong_state', {
+          code: 'payment_action_refused',
+          params: { number: payment.number, state: payment.state },
+        });
+      }
+    }
+
+    const marked = { stateAt: backend.now().toISOString(), stateBy: by, stateReason: reason || null };
+    await sql
+      .updateTable('payments')
+      .set({ state: paymentStateAfter(action), ...marked, writeNumber })
+      .$if(action === 'release', (update) => update.set({ held: 0 }))
+      .where('companyId', '=', companyId)
+      .where(isMeant)
+      .execute();
+    const write = { companyId, today: companyToday(backend, company), writeNumber };
+    await reviewPromises(
+      sql,
+      write,
+      rows.map(({ customerId }) => customerId),
+    );
+    return toOfficePayments(sql, companyId, await read());
+  });
 };

@@ -56,22 +56,18 @@ export const answerDispute = (
   { base, ...changes }: { answer?: string; base?: Base },
   by: string,
 ): Promise<void> =>
-  backend.db.write(
-    companyId,
-    async (sql, writeNumber) => {
-      const stored = await sql
-        .selectFrom('disputes')
-        .select('answer')
-        .where((eb) => eb.and({ companyId, id }))
-        .executeTakeFirst();
-      if (!stored) throw notFound({ code: 'no_such_dispute' });
-      const { answer } = takeEdit({ answer: stored.answer ?? '' }, changes, base);
-      if (answer === undefined) return;
-      await sql
-        .updateTable('disputes')
-        .set({ answer, answeredAt: backend.now().toISOString(), answeredBy: by, writeNumber })
-        .where((eb) => eb.and({ companyId, id }))
-        .execute();
-    },
-    { routine: true },
-  );
+  backend.db.write(companyId, async (sql, writeNumber) => {
+    const stored = await sql
+      .selectFrom('disputes')
+      .select('answer')
+      .where((eb) => eb.and({ companyId, id }))
+      .executeTakeFirst();
+    if (!stored) throw notFound({ code: 'no_such_dispute' });
+    const { answer } = takeEdit({ answer: stored.answer ?? '' }, changes, base);
+    if (answer === undefined) return;
+    await sql
+      .updateTable('disputes')
+      .set({ answer, answeredAt: backend.now().toISOString(), answeredBy: by, writeNumber })
+      .where((eb) => eb.and({ companyId, id }))
+      .execute();
+  });

@@ -114,26 +114,22 @@ export const recordHandover = async (
   if (date > companyToday(backend, company)) throw invalid({ code: 'handover_in_future' });
   const companyId = company.id;
 
-  return backend.db.write(
-    companyId,
-    async (sql) => {
-      await getSeller(sql, companyId, sellerCode);
-      const [day] = await collectionDays(sql, companyId, { from: date, to: date, seller: sellerCode });
-      const last = day?.handovers.at(-1);
-      if ((day?.handovers.length ?? 0) !== earlier) {
-        throw conflict('handover_recorded', { code: 'handover_recorded', params: { by: last?.by ?? by } });
-      }
+  return backend.db.write(companyId, async (sql) => {
+    await getSeller(sql, companyId, sellerCode);
+    const [day] = await collectionDays(sql, companyId, { from: date, to: date, seller: sellerCode });
+    const last = day?.handovers.at(-1);
+    if ((day?.handovers.length ?? 0) !== earlier) {
+      throw conflict('handover_recorded', { code: 'handover_recorded', params: { by: last?.by ?? by } });
+    }
 
-      const entry = { companyId, date, sellerCode, entry: earlier + 1, note, at: backend.now().toISOString(), by };
-      const rows = PAYMENT_METHODS.map((method) => ({
-        ...entry,
-        method,
-        collectedCents: toCents(day?.byMethod[method] ?? 0),
-        handedOverCents: toCents(amounts[method] ?? 0),
-      }));
-      await insertRows(sql, 'handovers', rows);
-      return toHandover(rows);
-    },
-    { routine: true },
-  );
+    const entry = { companyId, date, sellerCode, entry: earlier + 1, note, at: backend.now().toISOString(), by };
+    const rows = PAYMENT_METHODS.map((method) => ({
+      ...entry,
+      method,
+      collectedCents: toCents(day?.byMethod[method] ?? 0),
+      handedOverCents: toCents(amounts[method] ?? 0),
+    }));
+    await insertRows(sql, 'handovers', rows);
+    return toHandover(rows);
+  });
 };

@@ -10,7 +10,9 @@ import {
 } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 import { flagsOf, type PaymentRow, selectUnshownPayments, withAllocations } from '../payments';
+import { wholeBatches } from '../wholeBatches';
 
 import { customersNamedIn } from './customersNamedIn';
 import { EXPORT_STANDING } from './exportStanding';
@@ -29,7 +31,7 @@ export const selectPayments = (sql: Sql, { companyId, today }: CompanyDay, view?
   const voidedLately = all.where('state', '=', 'voided').where('date', '>=', addDays(today, -DAYS_A_VOID_IS_FLAGGED));
   const views: Record<PaymentView, typeof all> = {
     unshown,
-    late: unshown.where('date', '<=', addDays(today, -DAYS_BEFORE_UNSHOWN_WARNING)),
+    late: unshown.where(unindexed(sql, 'date'), '<=', addDays(today, -DAYS_BEFORE_UNSHOWN_WARNING)),
     flagged: all
       .where('document', 'in', unshown.select('document').unionAll(voidedLately.select('document')))
       .where('flags', 'is not', null),
@@ -69,6 +71,28 @@ export const toOfficePayments = async (sql: Sql, companyId: string, rows: Paymen
   });
 };
 
+type Payments = ReturnType<typeof selectPayments>;
+
+const sumOfPayments = (payments: Payments, onlyLiveMoney = false) =>
+  payments
+    .select(({ fn, lit }) => {
+      const sum = fn.sum<number | null>('amountCents');
+      return [
+        fn.countAll<number>().as('count'),
+        fn.coalesce(onlyLiveMoney ? sum.filterWhere('state', 'in', LIVE_PAYMENT_STATES) : sum, lit(0)).as('cents'),
+      ];
+    })
+    .executeTakeFirstOrThrow();
+
+/** Counts every payment, and the money of the live ones. */
+const sumAll = async (sql: Sql, scope: CompanyDay) => {
+  const { totals, isRest } = await wholeBatches(sql, scope.companyId, 'payments');
+  const rest = await sumOfPayments(selectPayments(sql, scope).where(isRest));
+  const bounced = await sumOfPayments(selectPayments(sql, scope, 'bounced'));
+  const voided = await sumOfPayments(selectPayments(sql, scope, 'voided'));
+  return { count: totals.orders + rest.count, cents: totals.totalCents + rest.cents - bounced.cents - voided.cents };
+};
+
 export const listPayments = async (
   sql: Sql,
   scope: CompanyDay,
@@ -98,18 +122,16 @@ export const listPayments = async (
   if (from !== undefined) matching = matching.where('date', '>=', from);
   if (to !== undefined) matching = matching.where('date', '<=', to);
 
-  const { count } = await matching.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
-  const { cents } = await (
-    (show ?? standing ?? batch) !== undefined ? matching : matching.where('state', 'in', LIVE_PAYMENT_STATES)
-  )
-    .select(({ fn }) => fn.sum<number | null>('amountCents').as('cents'))
-    .executeTakeFirstOrThrow();
+  const isUnfiltered = [from, to, seller, method, show, batch, payment, standing].every((value) => value === undefined);
+  const { count, cents } = isUnfiltered
+    ? await sumAll(sql, scope)
+    : await sumOfPayments(matching, (show ?? standing ?? batch) === undefined);
   const rows = await matching
     .selectAll()
-    .orderBy('date', 'desc')
+    .orderBy((show ?? batch ?? payment) === undefined ? 'date' : unindexed(sql, 'date'), 'desc')
     .orderBy('document', 'desc')
     .limit(pageSize)
     .offset(page * pageSize)
     .execute();
-  return { rows: await toOfficePayments(sql, scope.companyId, rows), count, amount: fromCents(cents ?? 0) };
+  return { rows: await toOfficePayments(sql, scope.companyId, rows), count, amount: fromCents(cents) };
 };

@@ -52,8 +52,8 @@ export const loadCreditAccounts = async (
     portfolio ? (await selectInvoices(sql, portfolio).clearOrderBy().where(ofCustomers).execute()).map(toInvoice) : [],
   );
   const paymentsOf = byCustomer(await collectedFrom(sql, company.id, ids));
-  const { query: unseen } = await selectUnseenOrders(sql, company.id, today);
-  const ordersOf = byCustomer(await unseen.select(['customerId', 'totalCents']).where(ofCustomers).execute());
+  const { query: unseen } = await selectUnseenOrders(sql, company.id, today, ids);
+  const ordersOf = byCustomer(await unseen.select(['customerId', 'totalCents']).execute());
 
   return new Map(
     customers.map(({ id, creditLimitCents, termsDays }) => {

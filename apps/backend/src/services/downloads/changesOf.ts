@@ -11,6 +11,8 @@ import type { Tables } from '../../db/tables';
 import { daysFromNow } from '../daysFromNow';
 import { versionOf } from '../versionOf';
 
+import { GroupedList } from './GroupedList';
+
 /** 66 bits, so that two different rows of one list never share a print. */
 const PRINT_LENGTH = 11;
 const ROWS_BETWEEN_PAUSES = 10_000;
@@ -63,6 +65,45 @@ const worthSending = (earlier: string[], prints: string[], rows: readonly unknow
   return changes.rows.length + (isNumbers ? changes.runs.length : 0) < rows.length ? changes : null;
 };
 
+/** What `changesOf` needs of either kind of list. */
+interface Comparable {
+  length: number;
+  version: string;
+  prints: () => Promise<string[]>;
+  rows: () => Promise<readonly unknown[]>;
+  changesFrom: (earlier: string[], prints: string[]) => Promise<RowChanges<unknown> | null>;
+}
+
+const ofRows = (rows: readonly unknown[], version = versionOf(rows)): Comparable => ({
+  length: rows.length,
+  version,
+  prints: () => printsOf(rows),
+  rows: async () => rows,
+  changesFrom: async (earlier, prints) => worthSending(earlier, prints, rows),
+});
+
+/** A group's print starts with its size, by which the rows of an earlier version are counted. */
+const ofGroups = (list: GroupedList<unknown>): Comparable => {
+  const own = list.groups.map(({ size, identity }) => `${size} ${printOf(identity)}`);
+  return {
+    length: list.groups.reduce((length, { size }) => length + size, 0),
+    version: versionOf(own),
+    prints: async () => own,
+    rows: () => list.readAll(),
+    changesFrom: async (earlier) => {
+      const changes = changesBetween(earlier, own, [...own.keys()], false);
+      return changes.rows.length < own.length
+        ? list.inRows(
+            earlier.map((print) => parseInt(print)),
+            changes,
+          )
+        : null;
+    },
+  };
+};
+
+const isList = (value: unknown) => Array.isArray(value) || value instanceof GroupedList;
+
 /** Makes room for one more. */
 const dropOlderVersions = async (sql: Sql, seller: Seller, list: string) => {
   const own = await sql
@@ -98,7 +139,7 @@ const remember = async (backend: Backend, seller: Seller, inUse: Stored[], added
     for (const { list } of added) await dropOlderVersions(sql, seller, list);
     await insertRows(sql, 'rowPrints', added, { key: ['companyId', 'list', 'version'] });
   };
-  await backend.db.write(companyId, write, { routine: true });
+  await backend.db.write(companyId, write);
 };
 
 /**
@@ -114,8 +155,11 @@ export const changesOf = async (
 ): Promise<Changes> => {
   const entries = Object.entries(answer);
   const all = entries
-    .filter((entry): entry is [string, unknown[]] => Array.isArray(entry[1]))
-    .map(([list, rows]) => ({ list, rows, version: given[list] ?? versionOf(rows) }));
+    .filter(([, value]) => isList(value))
+    .map(([list, value]: [string, unknown]) => ({
+      list,
+      ...(value instanceof GroupedList ? ofGroups(value) : ofRows(value as unknown[], given[list])),
+    }));
   const inUse = await backend.db.read((sql) =>
     sql
       .selectFrom('rowPrints')
@@ -127,26 +171,22 @@ export const changesOf = async (
   const lists: Changes['lists'] = {};
   const runs: Record<string, number[]> = {};
   const added: Tables['rowPrints'][] = [];
-  for (const { list, rows, version } of all) {
-    const isHeld = known.get(list) === version;
-    if (!isHeld) lists[list] = rows;
-    if (rows.length < FEWEST_ROWS) continue;
-
-    const isStored = inUse.some((stored) => stored.list === list);
-    const fresh = isStored ? undefined : await printsOf(rows);
+  for (const { list, version, ...own } of all) {
+    const isLong = own.length >= FEWEST_ROWS;
+    const fresh = isLong && !inUse.some((stored) => stored.list === list) ? await own.prints() : undefined;
     if (fresh) added.push({ ...seller, list, version, usedAt: backend.now().toISOString(), prints: fresh.join(',') });
+    if (known.get(list) === version) continue;
 
-    const earlier = isHeld ? undefined : await storedPrints(backend, seller, list, known.get(list));
+    const earlier = isLong ? await storedPrints(backend, seller, list, known.get(list)) : undefined;
     const prints = earlier && (fresh ?? (await storedPrints(backend, seller, list, version)));
-    const changes = earlier && prints && worthSending(earlier, prints, rows);
-    if (!changes) continue;
-    lists[list] = changes.rows;
-    runs[list] = changes.runs;
+    const changes = earlier && prints && (await own.changesFrom(earlier, prints));
+    lists[list] = changes ? changes.rows : await own.rows();
+    if (changes) runs[list] = changes.runs;
   }
   await remember(backend, seller, inUse, added);
 
   const head = {
-    ...Object.fromEntries(entries.filter(([, value]) => !Array.isArray(value))),
+    ...Object.fromEntries(entries.filter(([, value]) => !isList(value))),
     ...Object.fromEntries(Object.keys(lists).map((list) => [list, []])),
     versions: Object.fromEntries(all.map(({ list, version }) => [list, version])),
     runs,

@@ -168,7 +168,7 @@ describe('stock', () => {
   });
 });
 
-test("stock that is kept in memory follows each of the office's actions", async () => {
+test("stock follows each of the office's actions", async () => {
   const { world, seller } = await setUp();
   const sfr = async (...args: string[]) => expect((await world.sfr(...args, '--company', 'acme')).exitCode).toBe(0);
   const invoice = (order: string) => [{ customer: 'OWN', balance: 11.9, due_date: '2027-02-01', order }];

@@ -6,6 +6,7 @@ import {
   lineTotalOf,
   orderTotalsOf,
   qtyProblem,
+  rateOfPercent,
   taxRateFor,
 } from '@sfr/domain';
 import { sql as fragment } from 'kysely';
@@ -13,14 +14,9 @@ import { sql as fragment } from 'kysely';
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
-import type { Catalogue } from '../catalogue';
 
-type Line = Omit<Tables['historyLines'], 'companyId'> & Pick<Tables['customers'], 'taxExempt'>;
-
-interface Selling {
-  company: OfficeCompany;
-  catalogue: Catalogue;
-}
+type Line = Omit<Tables['historyLines'], 'companyId'> &
+  Pick<Tables['customers'], 'taxExempt'> & { productName: string | null; taxPct: number | null };
 
 /** The longer number is the later one, so that 100 comes after 99. */
 const newestFirst = fragment<number>`dense_rank() over (partition by "customerId" order by date desc, length("orderNumber") desc, "orderNumber" desc)`;
@@ -30,11 +26,11 @@ const totalOf = ({ qty, unitPrice, discountPct }: Line, decimals: Decimals) =>
   unitPrice === null || qtyProblem(qty) ? null : lineTotalOf({ qty, unitPrice, discountPct }, decimals);
 
 /** A history file has no tax, so an order's total takes the rates that its lines would have today. */
-const toRows = (lines: Line[], { company, catalogue }: Selling): HistoryOrder[] => {
+const toRows = (lines: Line[], company: OfficeCompany): HistoryOrder[] => {
   const lineTotals = lines.map((line) => totalOf(line, company.decimals));
-  const totalled = lines.flatMap(({ productCode, taxExempt }, index) => {
+  const totalled = lines.flatMap(({ taxPct, taxExempt }, index) => {
     const lineTotal = lineTotals[index] ?? null;
-    const taxRate = taxRateFor(catalogue.products.get(productCode), { taxExempt: taxExempt === 1 }, company);
+    const taxRate = taxRateFor({ taxRate: rateOfPercent(taxPct) }, { taxExempt: taxExempt === 1 }, company);
     return lineTotal === null ? [] : [{ lineTotal, taxRate }];
   });
   const isPriced = totalled.length === lines.length;
@@ -48,15 +44,19 @@ const toRows = (lines: Line[], { company, catalogue }: Selling): HistoryOrder[] 
     qty: line.qty,
     orderId: line.orderNumber,
     number: line.orderNumber,
-    productName: catalogue.products.get(line.productCode)?.name ?? null,
+    productName: line.productName,
     lineTotal: lineTotals[index] ?? null,
     orderTotal,
   }));
 };
 
 /** Each customer's last `count` orders that came from history files, newest first. */
-export const importedHistory = async (sql: Sql, selling: Selling, customerIds: ReadonlySet<string>, count: number) => {
-  const { company } = selling;
+export const importedHistory = async (
+  sql: Sql,
+  company: OfficeCompany,
+  customerIds: ReadonlySet<string>,
+  count: number,
+) => {
   const ranked = sql
     .selectFrom('historyLines')
     .select(['orderNumber', 'line', 'customerId', 'date', 'productCode', 'qty', 'unitPrice', 'discountPct'])
@@ -68,8 +68,11 @@ export const importedHistory = async (sql: Sql, selling: Selling, customerIds: R
     .innerJoin('customers', (join) =>
       join.on('customers.companyId', '=', company.id).onRef('customers.id', '=', 'customerId'),
     )
+    .leftJoin('products', (join) =>
+      join.on('products.companyId', '=', company.id).onRef('products.code', '=', 'productCode'),
+    )
     .selectAll('ranked')
-    .select('taxExempt')
+    .select(['taxExempt', 'products.name as productName', 'taxPct'])
     .where('place', '<=', count)
     .orderBy('customerId')
     .orderBy('place')
@@ -81,7 +84,7 @@ export const importedHistory = async (sql: Sql, selling: Selling, customerIds: R
       number,
       customerId,
       date,
-      rows: toRows(ofOrder, selling),
+      rows: toRows(ofOrder, company),
     })),
   );
 };

@@ -1,35 +1,15 @@
 import type { OfficeCompany } from '@sfr/contract';
-import type { Product } from '@sfr/domain';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
-import { toCustomer, toReason } from '../../db/entities';
-import { allowedProductIds, type Catalogue, sellingState } from '../catalogue';
+import { toCompany, toCustomer, toReason } from '../../db/entities';
+import { allowedProductIds, loadStock, sharedCatalogue } from '../catalogue';
 import { companyToday } from '../companies';
 import { collectionsForDownload, lastPaymentSequenceOf } from '../payments';
 import { portfolioForDownload } from '../receivables/portfolioForDownload';
 import { markSynced } from '../sellers';
-import { versionOf } from '../versionOf';
 import { fixPlans, visitsForDownload } from '../visits';
 import { sellerCustomers, type SellerDay } from '../visits';
-
-interface SharedLists {
-  products: Product[];
-  versions: Record<'products' | 'prices' | 'priceBreaks', string>;
-}
-
-const sharedByCatalogue = new WeakMap<Catalogue, SharedLists>();
-
-/** The stock is a list of its own, since it changes with every order and the products hardly ever. */
-const sharedListsOf = (catalogue: Catalogue): SharedLists => {
-  const known = sharedByCatalogue.get(catalogue);
-  if (known) return known;
-  const { prices, priceBreaks } = catalogue;
-  const products = [...catalogue.products.values()].map((product) => ({ ...product, stock: 0 }));
-  const versions = { products: versionOf(products), prices: versionOf(prices), priceBreaks: versionOf(priceBreaks) };
-  sharedByCatalogue.set(catalogue, { products, versions });
-  return { products, versions };
-};
 
 const lastSequenceOf = async (sql: Sql, { companyId, sellerCode }: SellerDay): Promise<number> => {
   const { last } = await sql
@@ -83,23 +63,21 @@ export const readMaster = async (backend: Backend, company: OfficeCompany, selle
     await fixPlans(sql, { ...scope, writeNumber });
     await markSynced(sql, companyId, sellerCode, backend.now());
   };
-  await backend.db.write(companyId, noteDownload, { routine: true });
+  await backend.db.write(companyId, noteDownload);
 
   return backend.db.read(async (sql) => {
-    const { catalogue, ...state } = await sellingState(backend.db, sql, companyId);
-    const tally = await state.countStock();
-    const { products, versions } = sharedListsOf(catalogue);
+    const stored = await sql.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
+    const { listsWithPrices, versions, ...catalogue } = await sharedCatalogue(backend.db, sql, companyId);
     const master = {
-      company: { ...withoutHolds(state.company), lastMasterSync: backend.now().toISOString() },
-      epoch: state.epoch,
-      trackingEnabled: state.company.trackingEnabled,
+      company: { ...withoutHolds(toCompany(stored)), lastMasterSync: backend.now().toISOString() },
+      epoch: stored.epoch,
+      trackingEnabled: stored.trackingEnabled === 1,
       lastOrderSequence: await lastSequenceOf(sql, scope),
       lastPaymentSequence: await lastPaymentSequenceOf(sql, companyId, sellerCode),
-      priceLists: [...catalogue.priceListIds].map((id) => ({ id, name: id })),
-      products,
-      stock: [...catalogue.products.values()].map((product) => tally.stockOf(product)),
-      prices: catalogue.prices,
-      priceBreaks: catalogue.priceBreaks,
+      priceLists: [...new Set([stored.defaultPriceListId, ...listsWithPrices])].map((id) => ({ id, name: id })),
+      ...catalogue,
+      // A list of its own, since it changes with every order and the products hardly ever.
+      stock: [...(await loadStock(sql, companyId)).values()],
       ...(await readSellerLists(sql, company, scope)),
     };
     return { master, versions };

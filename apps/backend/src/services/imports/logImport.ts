@@ -6,6 +6,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { invalid, Refusal, tooLarge } from '../../errors';
+import { noteCatalogueChange } from '../catalogue';
 
 import type { ImportOptions } from './types';
 
@@ -14,12 +15,17 @@ type Entry = Omit<Tables['imports'], 'importedAt' | 'undoneAt' | 'source' | 'sou
 
 const NOTHING_IMPORTED = { rows: 0, added: 0, changed: 0, removed: 0, forced: 0 } as const;
 
+/** These come every day, and change no product or price. */
+const DAILY_KINDS: readonly string[] = ['stock', 'portfolio'] satisfies ImportKind[];
+
+/** Every change to master data ends here, by file or by hand. */
 export const logImport = async (backend: Backend, sql: Sql, { source, ...entry }: Entry): Promise<void> => {
   const from = typeof source === 'string' ? { source } : { source: inEnglish(source), sourceCode: source.code };
   await sql
     .insertInto('imports')
     .values({ ...entry, ...from, importedAt: backend.now().toISOString() })
     .execute();
+  if (!DAILY_KINDS.includes(entry.kind)) await noteCatalogueChange(sql, entry.companyId);
 };
 
 export const asRefusal = (error: unknown): unknown => {

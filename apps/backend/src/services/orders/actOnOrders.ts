@@ -6,6 +6,7 @@ import { insertRows } from '../../db/insertRows';
 import { isAnyOf } from '../../db/isAnyOf';
 import { conflict, invalid, notFound } from '../../errors';
 import { parseInput } from '../../parseInput';
+import { keepingStock } from '../catalogue';
 import { keptName } from '../profile/keptName';
 import { getProfile } from '../profile/profile';
 
@@ -47,7 +48,7 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
     }
 
     const { documentPrefix } = await getProfile(sql, company.id);
-    await sql
+    const update = sql
       .updateTable('orders')
       .set({
         state: stateAfterAction(action),
@@ -55,14 +56,14 @@ export const actOnOrders = async (backend: Backend, company: OfficeCompany, inpu
         holdReasons: null,
         writeNumber,
       })
-      .$if(action === 'billed', (update) => update.set({ exportedName: keptName(documentPrefix) }))
+      .$if(action === 'billed', (query) => query.set({ exportedName: keptName(documentPrefix) }))
       // With no batch to go by, the next imports of stock and balances are taken to allow for it.
-      .$if(action === 'billed', (update) =>
-        update.set((eb) => ({ invoicedWriteNumber: eb.fn.coalesce('invoicedWriteNumber', eb.val(writeNumber)) })),
+      .$if(action === 'billed', (query) =>
+        query.set((eb) => ({ invoicedWriteNumber: eb.fn.coalesce('invoicedWriteNumber', eb.val(writeNumber)) })),
       )
       .where('companyId', '=', company.id)
-      .where(isAnyOf(sql, 'document', documents))
-      .execute();
+      .where(isAnyOf(sql, 'document', documents));
+    await keepingStock(sql, company.id, documents, () => update.execute());
     const event = { companyId: company.id, writeNumber, action, at: backend.now().toISOString(), by, reason };
     await insertRows(
       sql,

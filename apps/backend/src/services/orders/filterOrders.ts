@@ -33,13 +33,14 @@ const matchingSearch = async (sql: Sql, companyId: string, text: string): Promis
   const found = isNumber ? customers.filter(({ code, taxId }) => [code, taxId].includes(text)) : search(text);
   const customerIds = found.map((customer) => customer.id);
 
-  return (eb) =>
-    eb.or([
-      isAnyOf(sql, 'orders.document', documents),
-      isAnyOf(sql, 'orders.customerId', customerIds),
-      eb(eb.fn('lower', ['orders.number']), '=', eb.fn('lower', [eb.val(text)])),
-      eb('orders.id', '=', text),
-    ]);
+  // Each part has an index of its own, which an `or` would not use.
+  const orders = sql.selectFrom('orders').select('document').where('companyId', '=', companyId);
+  const matching = orders
+    .where(isAnyOf(sql, 'document', documents))
+    .unionAll(orders.where(isAnyOf(sql, 'customerId', customerIds)))
+    .unionAll(orders.where((eb) => eb(eb.fn('lower', ['number']), '=', eb.fn('lower', [eb.val(text)]))))
+    .unionAll(orders.where('id', '=', text));
+  return (eb) => eb('orders.document', 'in', matching);
 };
 
 /** The condition that a filter puts on `orders`. */

@@ -3,6 +3,7 @@ import { addDays, type Day, type Fall, groupBy } from '@sfr/domain';
 import type { Sql } from '../../db/database';
 import { toReduction } from '../../db/entities';
 import { isAnyOf } from '../../db/isAnyOf';
+import { unindexed } from '../../db/unindexed';
 
 import { selectUnshownPayments, withAllocations } from './paymentRows';
 
@@ -11,16 +12,18 @@ const FOLLOWED_DAYS = 60;
 
 /** Each customer's payments, recent or still unshown, oldest first. */
 export const loadPaymentsOf = async (sql: Sql, companyId: string, customerIds: readonly string[], today: Day) => {
-  const ofCustomers = isAnyOf(sql, 'customerId', customerIds);
   const firstDay = addDays(today, -FOLLOWED_DAYS);
   const recent = await sql
     .selectFrom('payments')
     .selectAll()
     .where('companyId', '=', companyId)
-    .where(ofCustomers)
+    .where(isAnyOf(sql, 'customerId', customerIds))
     .where('date', '>=', firstDay)
     .execute();
-  const old = await selectUnshownPayments(sql, companyId).selectAll().where(ofCustomers).execute();
+  const old = await selectUnshownPayments(sql, companyId)
+    .selectAll()
+    .where(isAnyOf(sql, unindexed(sql, 'customerId'), customerIds))
+    .execute();
   const rows = [...old.filter(({ date }) => date < firstDay), ...recent].sort((a, b) => a.document - b.document);
   return groupBy(await withAllocations(sql, companyId, rows), ({ row }) => row.customerId);
 };

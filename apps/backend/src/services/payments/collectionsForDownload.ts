@@ -11,6 +11,7 @@ import {
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
+import { unindexed } from '../../db/unindexed';
 
 import { selectUnshownPayments, withAllocations } from './paymentRows';
 
@@ -26,7 +27,7 @@ export const collectedFrom = async (
 ): Promise<Collected[]> => {
   const rows = await selectUnshownPayments(sql, companyId)
     .selectAll()
-    .where(isAnyOf(sql, 'customerId', customerIds))
+    .where(isAnyOf(sql, unindexed(sql, 'customerId'), customerIds))
     .execute();
   rows.sort((a, b) => a.document - b.document);
   return (await withAllocations(sql, companyId, rows)).map((payment) => ({
@@ -100,13 +101,15 @@ export const collectionsForDownload = async (sql: Sql, scope: Scope): Promise<Co
     .orderBy('dueOn')
     .orderBy('id')
     .execute();
-  const disputes = await sql
+  const theirDisputes = sql
     .selectFrom('disputes')
     .select(['id', 'customerId', 'date', 'createdAt', 'invoiceId', 'invoiceNumber as number', 'dueDate'])
     .select(['balanceCents', 'cause', 'note', 'answer'])
     .where('companyId', '=', companyId)
-    .where((eb) => eb('answeredAt', 'is', null).or('answeredAt', '>=', firstDay as string))
-    .where(ofCustomers)
+    .where(ofCustomers);
+  const disputes = await theirDisputes
+    .where('answeredAt', 'is', null)
+    .unionAll(theirDisputes.where('answeredAt', '>=', firstDay as string))
     .execute();
 
   disputes.sort((a, b) => compareKeys(a.createdAt + a.id, b.createdAt + b.id));

@@ -76,19 +76,15 @@ export const portfolioForDownload = async (
         .execute()
     : [];
 
-  const { query: unseen } = await selectUnseenOrders(sql, companyId, scope.today);
-  const uninvoiced = await unseen
-    .select(['id', 'customerId', 'totalCents'])
-    .where(isAnyOf(sql, 'customerId', scope.customerIds))
-    .orderBy('document')
-    .execute();
+  const { query: unseen, isUnseen } = await selectUnseenOrders(sql, companyId, scope.today, scope.customerIds);
+  const uninvoiced = await unseen.select(['id', 'customerId', 'totalCents']).orderBy('document').execute();
   const recent = await sql
     .selectFrom('orders')
     .select(['document', 'id'])
     .where((eb) => eb.and({ companyId, sellerCode: scope.sellerCode }))
     .where('date', '>=', addDays(scope.today, -INVOICED_NOTICE_DAYS))
     .where('state', 'in', LIVE_ORDER_STATES)
-    .where('document', 'not in', unseen.select('document'))
+    .where(isUnseen, 'is not', true)
     .execute();
   const invoiced = recent.sort((a, b) => a.document - b.document);
 

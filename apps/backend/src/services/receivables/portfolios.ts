@@ -2,6 +2,7 @@ import type { Day } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { unindexed } from '../../db/unindexed';
 
 export type Portfolio = Tables['portfolios'];
 
@@ -43,4 +44,4 @@ export const selectInvoices = (sql: Sql, { companyId, id }: Portfolio) =>
     .select(['line', 'customerId', 'number', 'kind', 'issueDate', 'dueDate', 'amountCents', 'balanceCents'])
     .where('companyId', '=', companyId)
     .where('portfolioId', '=', id)
-    .orderBy('line');
+    .orderBy(unindexed(sql, 'line'));

@@ -1,7 +1,9 @@
 import { addDays, type Day, dayInZone, firstCountedDay, LIVE_ORDER_STATES } from '@sfr/domain';
+import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
+import { unindexed } from '../../db/unindexed';
 import { getCompany } from '../companies';
 
 import { currentPortfolio } from './portfolios';
@@ -22,8 +24,8 @@ export const deliveriesSince = async (sql: Sql, company: { id: string; timeZone:
   return new Map<number, Day>(days.filter(([, day]) => day >= firstDay));
 };
 
-/** The orders that use up credit because the portfolio does not reflect them, as a `query` to narrow. */
-export const selectUnseenOrders = async (sql: Sql, companyId: string, today: Day) => {
+/** The orders that use up credit because the portfolio does not reflect them: of these customers, or of all. */
+export const selectUnseenOrders = async (sql: Sql, companyId: string, today: Day, customerIds?: Iterable<string>) => {
   const company = await getCompany(sql, companyId);
   const portfolio = await currentPortfolio(sql, companyId);
   const delivered = await deliveriesSince(sql, company, firstCountedDay(today, company.unbilledDays));
@@ -33,17 +35,22 @@ export const selectUnseenOrders = async (sql: Sql, companyId: string, today: Day
     .where((eb) => eb.and({ companyId, deliveredAt: null }))
     .execute();
 
-  const documents = sql.selectFrom('orders').select('document').where('companyId', '=', companyId);
-  const inBatches = documents.where(
-    isAnyOf(sql, 'batch', [...delivered.keys(), ...undelivered.map(({ number }) => number)]),
-  );
-  const inNone = documents.where('batch', 'is', null).where('state', 'in', LIVE_ORDER_STATES);
+  const batches = [...delivered.keys(), ...undelivered.map(({ number }) => number)];
+  const inBatches = isAnyOf(sql, 'batch', batches);
+  const inNone = fragment<boolean>`batch is null and state in (${fragment.join(LIVE_ORDER_STATES)})`;
+  // One that the office marked as billed is in the next portfolio, not in this one.
+  const isUnbilled = fragment<boolean>`"postedWriteNumber" is null
+    and ("invoicedWriteNumber" is null or "invoicedWriteNumber" > ${portfolio?.writeNumber ?? 0})`;
+
+  const documents = sql
+    .selectFrom('orders')
+    .select('document')
+    .where('companyId', '=', companyId)
+    .$if(customerIds !== undefined, (all) => all.where(isAnyOf(sql, unindexed(sql, 'customerId'), customerIds ?? [])));
   const query = sql
     .selectFrom('orders')
     .where('orders.companyId', '=', companyId)
-    .where('orders.document', 'in', inBatches.unionAll(inNone))
-    .where('postedWriteNumber', 'is', null)
-    // One that the office marked as billed is in the next portfolio, not in this one.
-    .where((eb) => eb('invoicedWriteNumber', 'is', null).or('invoicedWriteNumber', '>', portfolio?.writeNumber ?? 0));
-  return { query };
+    .where('orders.document', 'in', documents.where(inBatches).unionAll(documents.where(inNone)))
+    .where(isUnbilled);
+  return { query, isUnseen: fragment<boolean>`((${inBatches} or ${inNone}) and ${isUnbilled})` };
 };

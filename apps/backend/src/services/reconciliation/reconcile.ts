@@ -12,6 +12,7 @@ import {
 import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 import { invalid } from '../../errors';
 import { NO_ORDERS, SUMMED_ORDERS, toControlTotals } from '../orders/controlTotals';
 import { filterOrders, BILLING_STANDING } from '../orders/filterOrders';
@@ -44,11 +45,13 @@ export const reconcile = async (
       .where(await filterOrders(sql, companyId, { from, to, ...filter }));
 
   const received = await sumOrders({});
-  const states = indexBy(await received.select('state').groupBy('state').execute(), (row) => row.state);
+  const states = indexBy(await received.select('state').groupBy(unindexed(sql, 'state')).execute(), (row) => row.state);
   const batches = await received
-    .innerJoin('batchOrders as taken', (join) =>
-      join.onRef('taken.companyId', '=', 'orders.companyId').onRef('taken.document', '=', 'orders.document'),
-    )
+
+    // In a cross join SQLite keeps this order, and so starts from the period's orders.
+    .crossJoin('batchOrders as taken')
+    .whereRef('taken.companyId', '=', 'orders.companyId')
+    .whereRef('taken.document', '=', 'orders.document')
     .select('taken.batch')
     .where('taken.voiding', 'is', null)
     .groupBy('taken.batch')

@@ -3,6 +3,7 @@ import { type Cents, EXPORT_STANDINGS, fromCents } from '@sfr/domain';
 import { sql as fragment } from 'kysely';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 import { EXPORT_STANDING } from '../collections';
 
 import { type Period, refuseBackwards } from './reconcile';
@@ -31,8 +32,8 @@ export const reconcilePayments = async (
   const batches = await exported
     .select('batch')
     .$narrowType<{ batch: number }>()
-    .groupBy('batch')
-    .orderBy('batch')
+    .groupBy(unindexed(sql, 'batch'))
+    .orderBy(unindexed(sql, 'batch'))
     .execute();
   const unshown = exported.where((eb) => eb.and({ state: 'collected', shownWriteNumber: null }));
 

@@ -12,6 +12,7 @@ import {
 import { collectionReportWords, paymentMethodWords, reportWords, type Translator } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 
 import type { ReportDefinition } from './definition';
 
@@ -53,7 +54,7 @@ export const collectionsReport: ReportDefinition<Grouping> = {
           fn.countAll<number>().as('count'),
           fn.sum<number>('amountCents').as('cents'),
         ])
-        .groupBy(COLUMNS[by])
+        .groupBy(unindexed(sql, COLUMNS[by]))
         .execute();
 
       const nameOf = await namerFor(sql, companyId, by, t);

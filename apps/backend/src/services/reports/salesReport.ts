@@ -11,6 +11,7 @@ import {
 import { reportWords } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 
 import type { ReportDefinition } from './definition';
 import { liveOrders } from './liveOrders';
@@ -48,7 +49,7 @@ const loadSales = async (sql: Sql, companyId: string, period: ReportQuery, by: S
       fn.sum<number>('orderLines.netCents').as('netCents'),
       fn.sum<number>('orderLines.taxCents').as('taxCents'),
     ])
-    .groupBy(GROUPED_BY[by])
+    .groupBy(unindexed(sql, GROUPED_BY[by]))
     .execute();
   const records = indexBy(await recordsOf(sql, companyId, by), (record) => record.id);
 

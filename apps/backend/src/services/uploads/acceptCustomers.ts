@@ -17,7 +17,7 @@ import { type Message } from '@sfr/messages';
 
 import type { Sql } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import { sellingState, type SellingState } from '../catalogue';
+import { hasPrices } from '../catalogue';
 import { addCustomers, type Stamp } from '../customers/customerRows';
 import { replaceWaitingEdits, writeSellersValues } from '../customers/sellersEdits';
 import type { SellerDay } from '../visits';
@@ -34,7 +34,9 @@ type Result = VerdictOn<'customers'>;
 interface Intake {
   sql: Sql;
   scope: SellerDay;
-  state: SellingState;
+  /** Those of the lists that the request names which exist. */
+  priceListIds: ReadonlySet<string>;
+  isRestored: boolean;
   stamp: Stamp;
 }
 
@@ -43,9 +45,13 @@ const sentIdOf = ({ id, serverId }: CustomerUpload) => serverId ?? id;
 const accepted = (serverId: string): Result => ({ ...ACCEPTED, serverId });
 
 /** Only the given fields are judged: a seller is not asked to fix what the office imported. */
-const refusalOf = (details: CustomerDetails, fields: readonly CustomerField[], { catalogue }: SellingState) => {
+const refusalOf = (
+  details: CustomerDetails,
+  fields: readonly CustomerField[],
+  priceListIds: Intake['priceListIds'],
+) => {
   const found = customerProblems(details);
-  if (details.priceListId !== null && !catalogue.priceListIds.has(details.priceListId)) {
+  if (details.priceListId !== null && !priceListIds.has(details.priceListId)) {
     found.priceListId = { code: 'price_list_gone' };
   }
   const problems = fields.flatMap((field): Message[] => {
@@ -62,9 +68,9 @@ const valuesIn = (upload: CustomerUpload, fields: readonly CustomerField[] = CUS
     fields.filter((field) => upload[field] !== undefined),
   );
 
-const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUpload): Promise<Result> => {
+const create = async ({ sql, scope, priceListIds, stamp }: Intake, upload: CustomerUpload): Promise<Result> => {
   const details = detailsOf(valuesIn(upload));
-  const refusal = refusalOf(details, CUSTOMER_EDITABLE_FIELDS, state);
+  const refusal = refusalOf(details, CUSTOMER_EDITABLE_FIELDS, priceListIds);
   if (refusal) return refusal;
 
   const { companyId, sellerCode } = scope;
@@ -85,7 +91,7 @@ const create = async ({ sql, scope, state, stamp }: Intake, upload: CustomerUplo
 };
 
 const edit = async (
-  { sql, scope, state, stamp }: Intake,
+  { sql, scope, priceListIds, stamp }: Intake,
   upload: CustomerUpload,
   stored: Tables['customers'],
 ): Promise<Result> => {
@@ -104,7 +110,7 @@ const edit = async (
   const merged = mergeEdit<CustomerDetails>(stored, changes, base);
   const clashes = withWholePosition(merged.clashes).filter((field) => field in changes);
   const takenFields = (Object.keys(merged.taken) as CustomerField[]).filter((field) => !clashes.includes(field));
-  const refusal = refusalOf({ ...stored, ...changes }, [...takenFields, ...clashes], state);
+  const refusal = refusalOf({ ...stored, ...changes }, [...takenFields, ...clashes], priceListIds);
   if (refusal) return refusal;
 
   const { companyId, sellerCode } = scope;
@@ -125,7 +131,7 @@ const take = async (intake: Intake, upload: CustomerUpload): Promise<Result> => 
 
   if (!stored) {
     // After a restore, the phone may hold the only copy of a customer that we once had.
-    if (isCreate || intake.state.restoredAt !== null) return create(intake, upload);
+    if (isCreate || intake.isRestored) return create(intake, upload);
     return rejected({ code: 'upload_customer_gone' });
   }
   // A repeated create must not undo what the office has done since: a merge, or giving the customer to someone else.
@@ -144,9 +150,23 @@ export const acceptCustomers = defineIntake({
   name: 'customers',
   extras: { serverId: null },
   revised: 'perUpload',
-  open: async ({ backend, sql, scope, writeNumber }, uploads) => {
-    const state = await sellingState(backend.db, sql, scope.companyId);
-    const intake: Intake = { sql, scope, state, stamp: { updatedAt: backend.now().toISOString(), writeNumber } };
+  open: async ({ backend, sql, company, scope, writeNumber }, uploads) => {
+    const priceListIds = new Set([company.defaultPriceListId]);
+    for (const id of new Set(uploads.flatMap(({ priceListId }) => priceListId ?? []))) {
+      if (!priceListIds.has(id) && (await hasPrices(sql, company.id, id))) priceListIds.add(id);
+    }
+    const { restoredAt } = await sql
+      .selectFrom('companies')
+      .select('restoredAt')
+      .where('id', '=', company.id)
+      .executeTakeFirstOrThrow();
+    const intake: Intake = {
+      sql,
+      scope,
+      priceListIds,
+      isRestored: restoredAt !== null,
+      stamp: { updatedAt: backend.now().toISOString(), writeNumber },
+    };
     const presentIds = await resolveCustomerIds(sql, scope.companyId, uploads.map(sentIdOf));
     return {
       keyOf: (upload) => presentIds.get(sentIdOf(upload)) ?? sentIdOf(upload),

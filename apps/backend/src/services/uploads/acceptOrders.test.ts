@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { plainText } from '@sfr/messages';
+
 import { createWorld, orderOf, type World } from '../../../test/createWorld';
 import { busy } from '../../errors';
 
@@ -246,10 +248,10 @@ test('a batch whose commit fails leaves stock as it was', async () => {
   const { world, seller, upload, stockOf } = await setUp({ blockOutOfStock: true });
   const { db } = world.backend;
   const { write } = db;
-  jest.spyOn(db, 'write').mockImplementationOnce((companyId, work, options) => {
+  jest.spyOn(db, 'write').mockImplementationOnce((companyId, work) => {
     const thenFail = (...given: Parameters<typeof work>) =>
-      work(...given).then(() => Promise.reject(busy('The disk is full')));
-    return write(companyId, thenFail, options);
+      work(...given).then(() => Promise.reject(busy(plainText('The disk is full'))));
+    return write(companyId, thenFail);
   });
 
   await seller.post('/orders', { orders: [orderOf({ customerId: 'C1', lines: [{ productId: 'LAST' }] })] }).expect(503);

@@ -21,12 +21,8 @@ export const acceptPings = async (
     .filter((ping) => Date.parse(ping.at) <= latest)
     .map((ping) => ({ ...ping, companyId: company.id, sellerCode, at: new Date(ping.at).toISOString() }));
 
-  await backend.db.write(
-    company.id,
-    (sql) => insertRows(sql, 'pings', rows, { key: ['companyId', 'sellerCode', 'id'] }),
-    {
-      routine: true,
-    },
+  await backend.db.write(company.id, (sql) =>
+    insertRows(sql, 'pings', rows, { key: ['companyId', 'sellerCode', 'id'] }),
   );
   return rows.length;
 };

@@ -1,10 +1,20 @@
 import type { OrderUpload } from '@sfr/contract';
-import { type Day, dayInZone, holdReasons, isDay, likelyDecimals, rejectionReason } from '@sfr/domain';
+import {
+  createPriceLookup,
+  type Day,
+  dayInZone,
+  holdReasons,
+  indexBy,
+  isDay,
+  likelyDecimals,
+  rejectionReason,
+} from '@sfr/domain';
 import type { Message } from '@sfr/messages';
 
+import { toCompany } from '../../db/entities';
 import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
-import { allowedProductIds, sellingState } from '../catalogue';
+import { allowedProductIds, loadCatalogue, loadStock, takeFromStock } from '../catalogue';
 
 import type { Arrival } from './defineIntake';
 import { findCustomers } from './findCustomers';
@@ -16,16 +26,26 @@ const isPlausible = (day: Day) => isDay(day) && day >= '1970-01-01' && day < '30
 /** Checks new orders one after another, each against the stock that those before it left, and then stores them together. */
 export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: Arrival, orders: OrderUpload[]) => {
   const { companyId, sellerCode, today } = scope;
-  const state = await sellingState(backend.db, sql, companyId);
-  const { company, catalogue, restoredAt } = state;
+  const state = await sql.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
+  const company = toCompany(state);
+  const { restoredAt } = state;
   const receivedAt = backend.now().toISOString();
 
   const customerIds = orders.map((order) => order.customerId);
   const { customerOf, isSellers } = await findCustomers(sql, scope, customerIds);
   const allowedIds = new Set(await allowedProductIds(sql, companyId, sellerCode));
-  const tally = company.blockOutOfStock ? await state.countStock() : undefined;
 
-  const takenHere = new Map<string, number>();
+  const codes = new Set(orders.flatMap(({ lines }) => lines.map((line) => line.productId)));
+  const priceListIds = new Set([
+    company.defaultPriceListId,
+    ...customerIds.flatMap((id) => customerOf(id)?.priceListId ?? []),
+  ]);
+  const { products, prices, priceBreaks } = await loadCatalogue(sql, companyId, { codes, priceListIds });
+  const catalogue = {
+    products: indexBy(products, ({ code }) => code),
+    priceOf: createPriceLookup(prices, company.defaultPriceListId, priceBreaks),
+  };
+  const stockLeft = company.blockOutOfStock ? await loadStock(sql, companyId, codes) : new Map<string, number>();
   const accepted: ReturnType<typeof orderRows>[] = [];
 
   const termsFor = ({ priceListId }: Tables['customers']) => ({
@@ -33,7 +53,7 @@ export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: A
     allowedIds,
     offerOf: (productId: string) => {
       const product = catalogue.products.get(productId);
-      const stock = product && tally ? tally.stockOf(product) - (takenHere.get(productId) ?? 0) : 0;
+      const stock = stockLeft.get(productId) ?? 0;
       return { product, name: product?.name ?? productId, ...catalogue.priceOf(productId, priceListId), stock };
     },
   });
@@ -53,8 +73,8 @@ export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: A
     const heldBecause = holdReasons(order, arrival);
 
     const receipt = { document, sellerCode, customer, heldBecause, mayPredateRestore, receivedAt, writeNumber };
-    accepted.push(orderRows(order, receipt, state));
-    for (const { productId, qty } of order.lines) takenHere.set(productId, (takenHere.get(productId) ?? 0) + qty);
+    accepted.push(orderRows(order, receipt, { company, ...catalogue }));
+    for (const { productId, qty } of order.lines) stockLeft.set(productId, (stockLeft.get(productId) ?? 0) - qty);
   };
 
   return {
@@ -81,12 +101,13 @@ export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: A
       const lines = accepted.flatMap((order) => order.lines);
       await insertRows(sql, 'orders', headers);
       await insertRows(sql, 'orderLines', lines);
+      await takeFromStock(
+        sql,
+        companyId,
+        headers.map(({ document }) => document),
+      );
       const lastDocument = state.lastDocument + accepted.length;
       await sql.updateTable('companies').set({ lastDocument }).where('id', '=', companyId).execute();
-    },
-
-    afterCommit: (): void => {
-      if (tally) state.keepTally(tally.plus(takenHere, state.lastDocument + accepted.length));
     },
   };
 };

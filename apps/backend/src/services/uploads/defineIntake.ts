@@ -40,7 +40,6 @@ export interface Judge<Name extends UploadName> {
   take: (upload: UploadOf<Name>) => VerdictOn<Name> | Promise<VerdictOn<Name>>;
   /** Writes what `take` has gathered. */
   store?: () => Promise<void>;
-  afterCommit?: () => void;
 }
 
 interface Intake<Name extends UploadName> {
@@ -110,10 +109,8 @@ export const defineIntake =
       await answers.store();
       await markSynced(sql, company.id, sellerCode, backend.now());
       if (name === 'orders' || name === 'visits') await markWorkSent(sql, company.id, sellerCode, backend.now());
-      return { results, judge };
+      return results;
     };
 
-    const { results, judge } = await backend.db.write(company.id, takeAll, { routine: true });
-    judge.afterCommit?.();
-    return results;
+    return backend.db.write(company.id, takeAll);
   };

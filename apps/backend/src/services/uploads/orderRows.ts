@@ -1,11 +1,20 @@
-import type { OrderUpload } from '@sfr/contract';
-import { type ArrivingOrder, type Instant, lineTaxesOf, priceAt, sequenceOf, soleRateOf, toCents } from '@sfr/domain';
+import type { OfficeCompany, OrderUpload } from '@sfr/contract';
+import {
+  type ArrivingOrder,
+  type Instant,
+  lineTaxesOf,
+  priceAt,
+  type PriceLookup,
+  type Product,
+  sequenceOf,
+  soleRateOf,
+  toCents,
+} from '@sfr/domain';
 import type { Message } from '@sfr/messages';
 
 import { toFlag } from '../../db/columns';
 import { storedHoldReasons } from '../../db/stateReasons';
 import type { Tables } from '../../db/tables';
-import type { SellingState } from '../catalogue';
 
 export type CompleteOrder = Omit<OrderUpload, keyof ArrivingOrder> &
   Omit<ArrivingOrder, 'lines'> & { lines: (OrderUpload['lines'][number] & { taxRate: number })[] };
@@ -20,13 +29,19 @@ export interface Receipt {
   writeNumber: number;
 }
 
+interface Selling {
+  company: OfficeCompany;
+  products: ReadonlyMap<string, Product>;
+  priceOf: PriceLookup;
+}
+
 /** An accepted order as it is stored: with its names, its lines' taxes and the list's prices as they are now. */
-export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, catalogue }: SellingState) => {
+export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, products, priceOf }: Selling) => {
   const { document, customer, heldBecause } = receipt;
   const taxes = lineTaxesOf(order);
 
   const lines = order.lines.map((line, index): Tables['orderLines'] => {
-    const product = catalogue.products.get(line.productId);
+    const product = products.get(line.productId);
     return {
       companyId: company.id,
       document,
@@ -38,7 +53,7 @@ export const orderRows = (order: CompleteOrder, receipt: Receipt, { company, cat
       unit: product?.unit ?? '',
       qty: line.qty,
       unitPrice: line.unitPrice,
-      listPrice: priceAt(catalogue.priceOf(line.productId, customer.priceListId), line.qty),
+      listPrice: priceAt(priceOf(line.productId, customer.priceListId), line.qty),
       discountPct: line.discountPct,
       taxRate: line.taxRate,
       netCents: toCents(line.lineTotal),

@@ -3,6 +3,7 @@ import { addDays, compareKeys, type DayRange, daysIn, type NoSaleGrouping, perio
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 import { standingNoSales, type VisitScope } from '../visits/loadVisits';
 
 import { type Directory, loadDirectory, type Named } from './directory';
@@ -32,7 +33,7 @@ const countBy = async (sql: Sql, scope: VisitScope, by: NoSaleGrouping, { groupO
     .select((eb) => [eb.ref(column).$notNull().as('value'), eb.fn.countAll<number>().as('count')])
     .where((eb) => eb.between('date', scope.from, scope.to))
     .where((eb) => eb.and({ sellerCode: scope.sellerCode }))
-    .groupBy(column)
+    .groupBy(unindexed(sql, column))
     .execute();
 
   const counts = new Map<string, Named & { count: number }>();

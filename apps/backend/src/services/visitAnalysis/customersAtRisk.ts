@@ -58,7 +58,7 @@ export const customersAtRisk = (
     );
     const customerIds = new Set(streaks.map(({ customerId }) => customerId));
 
-    const usualByCustomer = await usualOrders(backend, sql, company.id, customerIds);
+    const usualByCustomer = await usualOrders(sql, company, customerIds);
     const debts = await customerDebts(sql, company, today, ({ id }) => customerIds.has(id));
     const debtByCustomer = indexBy(debts.rows, (row) => row.customer.id);
     const overdueOf = (customerId: string): Amount | null =>

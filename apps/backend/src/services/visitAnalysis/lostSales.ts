@@ -33,7 +33,7 @@ export const lostSales = (backend: Backend, company: OfficeCompany, request: Per
       }
     }
 
-    const usualByCustomer = await usualOrders(backend, sql, company.id, all.shopIds());
+    const usualByCustomer = await usualOrders(sql, company, all.shopIds());
     const usualOrderOf = (customerId: string) => usualByCustomer.get(customerId)?.value ?? null;
     return {
       rows: [...groups.values()]

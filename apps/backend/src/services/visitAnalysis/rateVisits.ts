@@ -10,6 +10,7 @@ import {
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 import { loadVisits, type VisitScope } from '../visits/loadVisits';
 import { loadPlanners } from '../visits/planners';
 
@@ -29,7 +30,7 @@ const sumOrders = (sql: Sql, { companyId, sellerCode, from, to }: VisitScope, by
     .where((eb) => eb.and({ companyId, sellerCode }))
     .where((eb) => eb.between('date', from, to))
     .where('state', 'in', LIVE_ORDER_STATES)
-    .groupBy(column)
+    .groupBy(unindexed(sql, column))
     .execute();
 };
 

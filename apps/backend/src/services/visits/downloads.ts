@@ -74,8 +74,18 @@ const loadPastPlans = async (sql: Sql, { companyId, sellerCode, today }: SellerD
 };
 
 /** The tasks that wait, and those answered lately. */
-const loadTasks = async (sql: Sql, company: OfficeCompany, { today }: SellerDay): Promise<Task[]> => {
-  const tasks = sql.selectFrom('visits').selectAll().where('companyId', '=', company.id).where('task', 'is not', null);
+const loadTasks = async (
+  sql: Sql,
+  company: OfficeCompany,
+  { today }: SellerDay,
+  customerIds: ReadonlySet<string>,
+): Promise<Task[]> => {
+  const tasks = sql
+    .selectFrom('visits')
+    .selectAll()
+    .where('companyId', '=', company.id)
+    .where(isAnyOf(sql, 'customerId', customerIds))
+    .where('task', 'is not', null);
   const rows = await tasks
     .where('answeredAt', 'is', null)
     .unionAll(tasks.where('answeredAt', '>=', `${addDays(today, -RECENT_DAYS)}T00`))
@@ -116,7 +126,7 @@ export const visitsForDownload = async (
     routes: routesOf(sellerCode, coming),
     visits: [...ownOpen, ...coming].filter(isSeen).map(asSeen),
     followUps: open.map(({ visit, isSellers }): FollowUp => ({ ...asSeen(visit), isSellers })),
-    tasks: (await loadTasks(sql, company, scope)).filter(isSeen),
+    tasks: await loadTasks(sql, company, scope, customerIds),
     pastPlans: await loadPastPlans(sql, scope),
   };
 };

@@ -38,10 +38,10 @@ const loadOwnership = async (sql: Sql, scope: SellerDay, customerIds: string[]) 
   const own = await shops
     .where((eb) => eb('sellerCode', '=', sellerCode).or('id', 'in', onRouteIds(sql, scope)))
     .execute();
-  const nobodys = await shops
-    .where('sellerCode', 'is', null)
-    .where('id', 'not in', onRouteIds(sql, { companyId, today }))
-    .execute();
+  const unassigned = shops.where('sellerCode', 'is', null);
+  const nobodys = (await unassigned.executeTakeFirst())
+    ? await unassigned.where('id', 'not in', onRouteIds(sql, { companyId, today })).execute()
+    : [];
   const has = (found: { id: string }[], { customerId }: OfficeVisit) => found.some(({ id }) => id === customerId);
   return (visit: OfficeVisit) => has(own, visit) || (visit.sellerCode === sellerCode && has(nobodys, visit));
 };
@@ -49,13 +49,14 @@ const loadOwnership = async (sql: Sql, scope: SellerDay, customerIds: string[]) 
 /** These customers' follow-ups that were open this morning or have been set since, and which are the seller's to keep. */
 export const loadFollowUps = async (sql: Sql, scope: SellerDay, customerIds: ReadonlySet<string>) => {
   const { companyId, today } = scope;
-  const inReach = await sql
+  const asked = await sql
     .selectFrom('visits')
     .select(['customerId', 'date'])
     .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'customerId', customerIds))
     .where('followUpOn', '>=', oldestFollowUpOn(today))
     .execute();
-  const asked = inReach.filter(({ customerId }) => customerIds.has(customerId));
+
   const askedIds = [...new Set(asked.map(({ customerId }) => customerId))];
   const from = asked.reduce((first, { date }) => (date < first ? date : first), today);
 

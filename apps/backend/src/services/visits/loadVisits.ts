@@ -1,6 +1,7 @@
 import { asOrdered, type Day, type DayRange, indexBy, type Instant, LIVE_ORDER_STATES } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 
 import { loadPlanners, type Planner, unfixedStops } from './planners';
 import {
@@ -47,8 +48,8 @@ export const orderedVisits = (sql: Sql, companyId: string) =>
     .selectFrom('orders')
     .select(['sellerCode', 'date', 'customerId', (eb) => eb.fn.min('createdAt').as('orderedAt')])
     .where('companyId', '=', companyId)
-    .where('state', 'in', LIVE_ORDER_STATES)
-    .groupBy(['date', 'sellerCode', 'customerId']);
+    .where(unindexed(sql, 'state'), 'in', LIVE_ORDER_STATES)
+    .groupBy([unindexed(sql, 'date'), 'sellerCode', 'customerId']);
 
 /** Every visit of the range: planned, recorded or ordered. Stops are planned no further than `plannedThrough`. */
 export const loadVisits = async (

@@ -1,6 +1,7 @@
 import type { Day } from '@sfr/domain';
 
 import type { Sql } from '../../db/database';
+import { unindexed } from '../../db/unindexed';
 
 import { isWeekdaySlot, type PlannerScope } from './planners';
 
@@ -45,13 +46,15 @@ const calledOnIds = (sql: Sql, { companyId, sellerCode, today }: SellerDay) => {
 export const sellerCustomers = (sql: Sql, scope: SellerDay) =>
   sql
     .selectFrom('customers')
-    .where('customers.companyId', '=', scope.companyId)
+    .where(unindexed(sql, 'customers.companyId'), '=', scope.companyId)
     .where((eb) =>
-      eb.or([
-        eb('customers.sellerCode', '=', scope.sellerCode),
-        eb('customers.sellerCode', 'is', null),
-        eb('customers.id', 'in', calledOnIds(sql, scope)),
-      ]),
+      eb.or(
+        [
+          eb('customers.sellerCode', '=', scope.sellerCode),
+          eb('customers.sellerCode', 'is', null),
+          eb('customers.id', 'in', calledOnIds(sql, scope)),
+        ].map((way) => way.and('customers.companyId', '=', scope.companyId)),
+      ),
     );
 
 export const sellerCustomerIds = async (sql: Sql, scope: SellerDay): Promise<Set<string>> =>

@@ -3,6 +3,7 @@ import type { FrozenOrder } from '@sfr/exchange';
 import { sql as fragment } from 'kysely';
 
 import { isAnyOf } from '../../../db/isAnyOf';
+import { keepingStock } from '../../catalogue';
 import { checkOrders } from '../../exportCheck/checkOrders';
 import { DOCUMENTS_PER_PAGE, FIXED_ORDER_COLUMNS, freezeOrders } from '../../exportCheck/freezeOrders';
 import { loadParties } from '../../exportCheck/parties';
@@ -45,12 +46,14 @@ export const orderContents: BatchContents<FrozenOrder> = {
       .execute(),
 
   free: (sql, { companyId, writeNumber }, documents) =>
-    sql
-      .updateTable('orders')
-      .set({ state: 'waiting', batch: null, postedWriteNumber: null, writeNumber })
-      .where('companyId', '=', companyId)
-      .where(isAnyOf(sql, 'document', documents))
-      .execute(),
+    keepingStock(sql, companyId, documents, () =>
+      sql
+        .updateTable('orders')
+        .set({ state: 'waiting', batch: null, postedWriteNumber: null, writeNumber })
+        .where('companyId', '=', companyId)
+        .where(isAnyOf(sql, 'document', documents))
+        .execute(),
+    ),
 
   readPage: async (sql, batch, after, context) => {
     const orders = await sql

@@ -4,6 +4,7 @@ import type { Table } from '@sfr/exchange';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { recountStock } from '../../catalogue';
 import { matchOwnCodes } from '../planning/knownSpellings';
 import { type Merged, mergeInSteps, type Merging } from '../planning/mergeRows';
 import { stockBasisOf } from '../planning/seenBatchOf';
@@ -150,6 +151,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
   };
   const write = async (writeNumber: number) => {
     await writeInSteps((merged) => writeSome(merged, writeNumber));
+    await recountStock(sql, company.id, writeNumber, basis.stockSeenBatch);
     await lists?.write(writeNumber);
   };
   return { write, priceLists: lists?.priceLists };

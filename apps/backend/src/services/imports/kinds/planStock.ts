@@ -2,6 +2,7 @@ import { indexBy } from '@sfr/domain';
 
 import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { recountStock } from '../../catalogue';
 import { loadInSteps } from '../planning/loadInSteps';
 import { mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
@@ -36,8 +37,8 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
   const basis = await stockBasisOf(planning);
 
   return {
-    write: (stockWriteNumber) =>
-      insertRows(
+    write: async (stockWriteNumber) => {
+      await insertRows(
         sql,
         'products',
         counts.map(({ after }) => ({
@@ -49,6 +50,8 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
           ...UNUSED_COLUMNS,
         })),
         { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockDay', 'stockWriteNumber'] },
-      ),
+      );
+      await recountStock(sql, company.id, stockWriteNumber, basis.stockSeenBatch);
+    },
   };
 };

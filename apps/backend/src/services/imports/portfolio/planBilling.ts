@@ -15,6 +15,7 @@ import {
 import { toFlag } from '../../../db/columns';
 import type { Sql } from '../../../db/database';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { keepingStock } from '../../catalogue';
 import { getProfile } from '../../profile/profile';
 import { deliveriesSince, selectUnseenOrders } from '../../receivables';
 import { loadInSteps } from '../planning/loadInSteps';
@@ -146,7 +147,7 @@ export const planBilling = async (planning: Planning, books: Books) => {
     ),
   };
 
-  const write = async (writeNumber: number) => {
+  const markOrders = async (writeNumber: number) => {
     const update = sql.updateTable('orders').where('companyId', '=', company.id);
     for (const { order, invoiceNumber, amount, isShort, bookedOn } of bills) {
       await update
@@ -165,14 +166,30 @@ export const planBilling = async (planning: Planning, books: Books) => {
       .where(isAnyOf(sql, 'document', posted))
       .execute();
   };
+  const write = (writeNumber: number) =>
+    keepingStock(sql, company.id, new Set([...bills.map(({ order }) => order.document), ...posted]), () =>
+      markOrders(writeNumber),
+    );
   return { summary, write, postedBatches, isChanged: bills.length + posted.size > 0 };
 };
 
 export const undoBilling = async (sql: Sql, companyId: string, writeNumber: number): Promise<void> => {
-  const update = sql.updateTable('orders').where('companyId', '=', companyId);
-  await update
-    .set({ invoicedWriteNumber: null, invoiceNumber: null, billedCents: null, billedShort: 0 })
-    .where('invoicedWriteNumber', '=', writeNumber)
+  const marked = await sql
+    .selectFrom('orders')
+    .select('document')
+    .where('companyId', '=', companyId)
+    .where((eb) => eb.or({ invoicedWriteNumber: writeNumber, postedWriteNumber: writeNumber }))
     .execute();
-  await update.set({ postedWriteNumber: null }).where('postedWriteNumber', '=', writeNumber).execute();
+  const documents = marked.map(({ document }) => document);
+  const update = sql
+    .updateTable('orders')
+    .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'document', documents));
+  await keepingStock(sql, companyId, documents, async () => {
+    await update
+      .set({ invoicedWriteNumber: null, invoiceNumber: null, billedCents: null, billedShort: 0 })
+      .where('invoicedWriteNumber', '=', writeNumber)
+      .execute();
+    await update.set({ postedWriteNumber: null }).where('postedWriteNumber', '=', writeNumber).execute();
+  });
 };

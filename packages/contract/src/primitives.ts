@@ -16,7 +16,7 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
 
 /** The values of a message. */
-export const paramsSchema = z.record(z.string(), z.unknown()) as z.ZodType<Params, Params>;
+const paramsSchema = z.record(z.string(), z.unknown()) as z.ZodType<Params, Params>;
 
 /** A sentence as a code and its values, for the reader to word. */
 export const messageSchema = z.object({ code: z.string(), params: paramsSchema.optional() }) satisfies z.ZodType<Coded>;

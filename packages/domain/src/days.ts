@@ -20,7 +20,7 @@ const MS_PER_DAY = 86_400_000;
 /** Days since 1970-01-01. */
 export const dayNumber = (day: Day): number => Date.parse(day) / MS_PER_DAY;
 
-export const dayFromNumber = (number: number): Day => new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
+const dayFromNumber = (number: number): Day => new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 
 export const isDay = (text: string): boolean =>
   /^\d{4}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(dayNumber(text)) && dayFromNumber(dayNumber(text)) === text;

@@ -54,7 +54,7 @@ export const subtractAmounts = (from: Amount, ...amounts: Amount[]): Amount =>
   fromCents(toCents(from) - toCents(addAmounts(...amounts)));
 
 /** `a × b ÷ divisor` for whole numbers that are not negative, exact even when the product outgrows a double. */
-export const divideProduct = (a: number, b: number, divisor: number): { quotient: number; remainder: number } => {
+const divideProduct = (a: number, b: number, divisor: number): { quotient: number; remainder: number } => {
   const product = a * b;
   if (Number.isSafeInteger(product)) {
     const remainder = product % divisor;

@@ -7,7 +7,3 @@ export const foldText = (text: string): string =>
 
 /** Orders keys by code unit. `localeCompare` takes close to a minute on 10,000 names under Hermes. */
 export const compareKeys = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-
-/** "1 order", "3 orders". */
-export const countOf = (count: number, singular: string, plural = `${singular}s`): string =>
-  `${count} ${count === 1 ? singular : plural}`;

@@ -3,7 +3,7 @@ export * from './reading/readTypedNumber';
 export { type CodeToConfirm, codesToStore, confirmedCodes } from './writing/codes';
 export { fieldOf } from './writing/layouts/columns';
 export { builtInLayout } from './writing/layouts/builtInLayouts';
-export { codesToConfirm, formatLabel, type FormatSummary, listFormats, usualFormat } from './writing/listFormats';
+export { codesToConfirm, formatLabel, listFormats, usualFormat } from './writing/listFormats';
 export * from './writing/ordersCopyCsv';
 export * from './writing/reports/reportCsv';
 export * from './writing/reports/reportPage';

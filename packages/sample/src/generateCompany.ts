@@ -8,7 +8,7 @@ import { generatePortfolio } from './portfolio';
 import { createRandom, type Random } from './random';
 import type { SampleCompany, SamplePastOrder, SampleSize } from './types';
 
-export const SMALL: SampleSize = { products: 96, customers: 112, documents: 260, sellers: 2, pastOrders: 4 };
+const SMALL: SampleSize = { products: 96, customers: 112, documents: 260, sellers: 2, pastOrders: 4 };
 export const LARGE: SampleSize = { products: 20_000, customers: 5_000, documents: 50_000, sellers: 1, pastOrders: 3 };
 export const TENTH_OF_LARGE: SampleSize = { ...LARGE, products: 2_000, customers: 500, documents: 5_000 };
 

@@ -2,6 +2,8 @@ import { type Formats, isFigure, type ReportCell, type ReportTable, showReportCe
 
 const GAP = '  ';
 
+export const rowCount = (count: number): string => `${count} ${count === 1 ? 'row' : 'rows'}`;
+
 /** A report in aligned columns, for a terminal. Control characters in users' text are not passed on to it. */
 export const reportText = (table: ReportTable, formats: Formats): string => {
   const { title, subtitle, columns, rows, totals } = table;

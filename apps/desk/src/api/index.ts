@@ -1,2 +1,2 @@
 export * from './hooks';
-export { failureOf, type InputOf, type OfficeFailure } from './request';
+export { failureOf } from './request';

@@ -12,6 +12,7 @@ export * from './Loaded';
 export * from './NumberField';
 export * from './OfficeForm';
 export * from './Page';
+export * from './Pager';
 export * from './PeriodFilters';
 export * from './ReportExportButtons';
 export * from './SecretsDialog';

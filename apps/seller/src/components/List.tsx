@@ -1,9 +1,25 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
-
-import { ListCell } from './ListCell';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 export type ListHandle<Item> = FlashListRef<Item>;
+
+/**
+ * A size report can arrive after a search has removed or recycled its row, and FlashList throws on the old index. So a
+ * report goes to the row as it is now, or nowhere.
+ */
+const ListCell = ({ onLayout, ...props }: ViewProps & { ref?: Ref<View> }) => {
+  const report = useRef(onLayout);
+
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = undefined;
+    };
+  }, [onLayout]);
+
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+};
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'onLoad' | 'testID'> {
   items: readonly Item[];

@@ -7,13 +7,13 @@ import type { IconName } from './Icon';
 import { statusWords } from './words';
 
 export interface StatusLook {
-  label: string | Wording;
+  label: Wording;
   icon: IconName;
   tone: Tone;
 }
 
 /** A state has one word, one icon and one colour everywhere. */
-export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled' | 'held', StatusLook & { label: Wording }> = {
+export const STATUS_LOOKS: Record<OrderStatus | VisitStatus | 'cancelled' | 'held', StatusLook> = {
   draft: { label: statusWords.draft, icon: 'pencil', tone: 'mark' },
   ready: { label: statusWords.ready, icon: 'arrow-up-bold', tone: 'info' },
   sent: { label: statusWords.sent, icon: 'check-bold', tone: 'success' },

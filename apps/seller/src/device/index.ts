@@ -7,7 +7,6 @@ export { positionIfAllowed } from './location/positionIfAllowed';
 export { useDevicePosition } from './location/useDevicePosition';
 export { pause } from './pause';
 export { RouteMap } from './map/RouteMap';
-export type { MapStop } from './map/types';
 export { canChoosePrinter, choosePrinter, chosenPrinter, forgetPrinter, type Printer, printHtml } from './print';
 export { randomBytes } from './randomness';
 export { secrets } from './secrets';

@@ -218,8 +218,6 @@ export const fileColumnsOf = (kind: ImportKind): [name: string, column: ImportCo
 /** The columns of a stored record. */
 export const columnsOf = (kind: ImportKind) => fileColumnsOf(kind).filter(([, { isAside }]) => !isAside);
 
-export type ColumnName<Kind extends ImportKind> = keyof (typeof IMPORT_COLUMNS)[Kind];
-
 type ValueOf<Column> = Column extends { choices: readonly (infer Choice)[] }
   ? Choice
   : Column extends { type: keyof CellValues }

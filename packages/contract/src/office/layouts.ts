@@ -181,7 +181,6 @@ export const layoutsApi = {
   }),
 };
 
-export type Account = (typeof ACCOUNTS)[number];
 export type CodeName = (typeof CODE_NAMES)[number];
 export type FormatCodes = z.infer<typeof formatCodesSchema>;
 export type ExportProfile = z.infer<typeof exportProfileSchema>;

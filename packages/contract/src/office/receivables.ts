@@ -9,7 +9,7 @@ import { endpoint, pageOf, pageQuery, wholeNumberParam } from './endpoint';
 const NAMED_BANDS = z.enum(['notDue', 'credits']);
 
 /** `notDue`, `credits`, or an overdue bucket counted from 0. */
-export const bandParam = z.union([NAMED_BANDS, wholeNumberParam]);
+const bandParam = z.union([NAMED_BANDS, wholeNumberParam]);
 
 export const ageingQuerySchema = z.object({
   by: z.enum(AGEING_GROUPINGS).default('customer'),

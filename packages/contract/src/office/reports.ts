@@ -15,7 +15,7 @@ const plainTableSchema = z.object({
   totals: reportCellsSchema.nullable(),
 });
 
-export const reportTableSchema = plainTableSchema.extend({ sheets: z.array(plainTableSchema).optional() });
+const reportTableSchema = plainTableSchema.extend({ sheets: z.array(plainTableSchema).optional() });
 
 export const reportSummarySchema = z.object({
   name: z.string(),

@@ -23,7 +23,7 @@ export const phoneErrorSchema = z.object({
 });
 
 /** By names such as `orders`, `drafts` and `visits`. Those with no records are left out. */
-export const unsentCountsSchema = z
+const unsentCountsSchema = z
   .record(wordSchema.regex(/^[a-z_]+$/), z.int().nonnegative())
   .refine((counts) => Object.keys(counts).length <= LIMITS.codeLength);
 

@@ -28,7 +28,7 @@ const invoiceReference = {
 
 const madeAtVisit = { id: idSchema, customerId: idSchema, date: daySchema, createdAt: instantSchema };
 
-export const allocationSchema = z.object({ ...invoiceReference, amount: amountSchema }) satisfies z.ZodType<Allocation>;
+const allocationSchema = z.object({ ...invoiceReference, amount: amountSchema }) satisfies z.ZodType<Allocation>;
 
 export const paymentSchema = z.object({
   ...madeAtVisit,

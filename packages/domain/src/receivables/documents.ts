@@ -4,7 +4,7 @@ import { compareKeys, foldText } from '../text';
 
 import type { Invoice } from './types';
 
-export const DUE_SOON_DAYS = 7;
+const DUE_SOON_DAYS = 7;
 
 /** What documents are aged against. */
 export interface AgeingBasis {

@@ -1,8 +1,8 @@
 import { metresBetween } from './distance';
 import type { LocationPing, Position } from './types';
 
-export const PING_INTERVAL_MS = 120_000;
-export const PING_DISTANCE_METRES = 200;
+const PING_INTERVAL_MS = 120_000;
+const PING_DISTANCE_METRES = 200;
 
 /** One reading of the phone's GPS. */
 export type Fix = Omit<LocationPing, 'id' | 'at'>;

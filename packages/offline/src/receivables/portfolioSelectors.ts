@@ -22,7 +22,7 @@ import type { SellerState } from '../state';
 const NO_INVOICES: readonly Invoice[] = [];
 const NO_REDUCTIONS: readonly Reduction[] = [];
 
-export const selectHasPortfolio = (state: SellerState): boolean => selectPortfolioStamp(state)?.loaded ?? false;
+const selectHasPortfolio = (state: SellerState): boolean => selectPortfolioStamp(state)?.loaded ?? false;
 
 export const selectAgeingEdges = (state: SellerState) =>
   selectCompanyOrNull(state)?.ageingEdges ?? DEFAULT_AGEING_EDGES;

@@ -11,7 +11,7 @@ import {
   type ImportResult,
   type JobProgress,
 } from '@sfr/contract';
-import { billingMessages, countOf } from '@sfr/domain';
+import { billingMessages } from '@sfr/domain';
 import { refuseLargeFile } from '@sfr/exchange';
 import { inEnglish, plainText } from '@sfr/messages';
 import { Argument, Option } from 'commander';
@@ -21,6 +21,7 @@ import { parseInput } from '../../parseInput';
 import { describeProblems, importFile, loggingRefusal, undoPortfolio } from '../../services/imports';
 import type { Cli, CliCommand, CompanyOptions } from '../createCli';
 import { companyCommand, dayArgument, repeated, wholeNumberArgument } from '../options';
+import { rowCount } from '../reportText';
 
 interface ImportCommandOptions extends CompanyOptions, FileSettings {
   dryRun?: boolean;
@@ -74,7 +75,7 @@ const describeResult = (
   { rows, added, changed, removed, portfolio, layout }: ImportResult,
   isDryRun = false,
 ): string => {
-  const lines = [`${countOf(rows, 'row')}: ${added} added, ${changed} changed, ${removed} removed.`];
+  const lines = [`${rowCount(rows)}: ${added} added, ${changed} changed, ${removed} removed.`];
   if (layout?.recognised) lines.unshift(`Read as ${layout.recognised.package}'s ${layout.recognised.title}.`);
   if (portfolio) {
     const { asOf, total, totalRead, fileTotal, billing } = portfolio;

@@ -2,14 +2,14 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { REPORT_FILE_TYPES, type ReportFileType, type ReportQuery } from '@sfr/contract';
-import { countOf, createFormats } from '@sfr/domain';
+import { createFormats } from '@sfr/domain';
 import { InvalidArgumentError } from 'commander';
 
 import { reportFile } from '../../services/reports/reportFile';
 import { listReports, runReport } from '../../services/reports/runReport';
 import type { CliCommand, CompanyOptions } from '../createCli';
 import { companyCommand, dayArgument, wholeNumberArgument } from '../options';
-import { reportText } from '../reportText';
+import { reportText, rowCount } from '../reportText';
 
 interface OutFile {
   file: string;
@@ -49,11 +49,7 @@ export const reportCommand: CliCommand = (program, cli) => {
         await mkdir(path.dirname(written), { recursive: true });
         await writeFile(written, file.content);
         const { rows, totals, table } = result;
-        cli.print(
-          options,
-          { rows, totals },
-          `Wrote ${countOf(table.rows.length, 'row')} to ${written}. ${table.subtitle}.`,
-        );
+        cli.print(options, { rows, totals }, `Wrote ${rowCount(table.rows.length)} to ${written}. ${table.subtitle}.`);
       }),
     );
 };

@@ -15,7 +15,7 @@ const KNOWN_ADDRESS_DAYS = 90;
  * An office shares one address, so no limit on an address ever stops a right sign-in to another account. The wider limit
  * on an account is out of reach of a single address, and spares the addresses that its owner has signed in from.
  */
-export const ATTEMPT_LIMITS = {
+const ATTEMPT_LIMITS = {
   accountAtAddress: { keyPrefix: 'pair', points: 10, duration: QUARTER_HOUR },
   account: { keyPrefix: 'account', points: 50, duration: QUARTER_HOUR },
   unknownCodesAtAddress: { keyPrefix: 'address', points: 20, duration: QUARTER_HOUR },

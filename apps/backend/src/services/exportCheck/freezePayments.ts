@@ -1,9 +1,9 @@
-import { fromCents, groupBy, postingDateOf, subtractAmounts, sumOf } from '@sfr/domain';
+import { fromCents, postingDateOf, subtractAmounts, sumOf } from '@sfr/domain';
 import type { FrozenAllocation, FrozenPayment } from '@sfr/exchange';
 
 import type { Sql } from '../../db/database';
-import { isAnyOf } from '../../db/isAnyOf';
 import type { Tables } from '../../db/tables';
+import { loadAllocations } from '../payments';
 
 import type { FreezingContext } from './freezeOrders';
 
@@ -44,21 +44,7 @@ export const freezePayments = async (
   payments: readonly PaymentToFreeze[],
   { companyId, customers, profile }: FreezingContext,
 ): Promise<FrozenPayment[]> => {
-  const rows = await sql
-    .selectFrom('allocations')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where(
-      isAnyOf(
-        sql,
-        'document',
-        payments.map(({ document }) => document),
-      ),
-    )
-    .orderBy('document')
-    .orderBy('line')
-    .execute();
-  const allocations = groupBy(rows, (row) => row.document);
+  const allocations = await loadAllocations(sql, companyId, payments);
 
   return payments.map((payment) => {
     const { document, id, number, date, sellerCode, currency, method, reference, customerId } = payment;

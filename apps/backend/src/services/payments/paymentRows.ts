@@ -22,11 +22,8 @@ export const storedFlags = (flags: readonly Coded[]): string | null =>
 export const selectUnshownPayments = (sql: Sql, companyId: string) =>
   sql.selectFrom('payments').where((eb) => eb.and({ companyId, shownWriteNumber: null, state: 'collected' }));
 
-export const withAllocations = async (
-  sql: Sql,
-  companyId: string,
-  rows: readonly PaymentRow[],
-): Promise<LoadedPayment[]> => {
+/** By their payment's document number. */
+export const loadAllocations = async (sql: Sql, companyId: string, payments: readonly { document: number }[]) => {
   const allocations = await sql
     .selectFrom('allocations')
     .selectAll()
@@ -35,13 +32,21 @@ export const withAllocations = async (
       isAnyOf(
         sql,
         'document',
-        rows.map(({ document }) => document),
+        payments.map(({ document }) => document),
       ),
     )
     .orderBy('document')
     .orderBy('line')
     .execute();
-  const byPayment = groupBy(allocations, ({ document }) => document);
+  return groupBy(allocations, ({ document }) => document);
+};
+
+export const withAllocations = async (
+  sql: Sql,
+  companyId: string,
+  rows: readonly PaymentRow[],
+): Promise<LoadedPayment[]> => {
+  const byPayment = await loadAllocations(sql, companyId, rows);
 
   return rows.map((row) => ({
     row,

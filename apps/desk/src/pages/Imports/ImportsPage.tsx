@@ -1,12 +1,26 @@
-import { importsApi } from '@sfr/contract';
+import { type ImportKind, importsApi } from '@sfr/contract';
 
 import { Page } from '../../components';
 import { useCan, useCompany, useFilters, useT } from '../../hooks';
 
 import { Importer } from './components/Importer';
 import { ImportLog } from './components/ImportLog';
-import { KINDS } from './kinds';
 import { importWords } from './words';
+
+/** In the order in which a new company loads them. */
+const KINDS: ImportKind[] = [
+  'customers',
+  'products',
+  'prices',
+  'stock',
+  'sellers',
+  'allowed',
+  'routes',
+  'portfolio',
+  'history',
+  'reasons',
+  'accounting_codes',
+];
 
 export const ImportsPage = () => {
   const t = useT();

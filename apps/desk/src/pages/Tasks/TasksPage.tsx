@@ -1,9 +1,9 @@
-import { List, Tab, TablePagination, Tabs, Typography } from '@mui/material';
+import { List, Tab, Tabs, Typography } from '@mui/material';
 import { type ListedTask, tasksApi } from '@sfr/contract';
 import { useState } from 'react';
 
 import { useOfficeQuery } from '../../api';
-import { Loaded, Page, Section } from '../../components';
+import { Loaded, Page, Pager, Section } from '../../components';
 import { useCan, usePaging, useT } from '../../hooks';
 
 import { AnswerDialog } from './components/AnswerDialog';
@@ -44,14 +44,7 @@ export const TasksPage = () => {
               </List>
             )}
             {(count > paging.pageSize || paging.page > 0) && (
-              <TablePagination
-                component="div"
-                count={count}
-                page={paging.page}
-                rowsPerPage={paging.pageSize}
-                rowsPerPageOptions={[]}
-                onPageChange={(_, page) => setPaging({ ...paging, page })}
-              />
+              <Pager count={count} paging={paging} onPaging={setPaging} />
             )}
           </Section>
         )}

@@ -8,8 +8,23 @@ import { openSystemSettings } from '../openSystemSettings';
 import { cameraWords } from '../words';
 
 import { CameraFeed } from './camera';
-import { createSightings } from './createSightings';
 import { useCameraAccess } from './useCameraAccess';
+
+/** Long enough to ride out a few blurred frames. */
+const OUT_OF_VIEW_MS = 1_200;
+
+/** A camera reports a code on almost every frame. It counts again only once it has been out of view. */
+const createSightings = () => {
+  const lastSeen = new Map<string, number>();
+
+  return (code: string, nowMs: number): boolean => {
+    // One label can read as UPC-A on one frame and as EAN-13, with a leading zero, on the next.
+    const key = code.replace(/^0+/, '');
+    const previous = lastSeen.get(key);
+    lastSeen.set(key, nowMs);
+    return previous === undefined || nowMs - previous > OUT_OF_VIEW_MS;
+  };
+};
 
 interface Props {
   /** Called once each time that a code comes into view. */

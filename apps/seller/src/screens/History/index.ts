@@ -1,3 +1,2 @@
-export { NoSaleRow } from './components/NoSaleRow';
 export { PastOrderRow } from './components/PastOrderRow';
 export { HistoryScreen } from './HistoryScreen';

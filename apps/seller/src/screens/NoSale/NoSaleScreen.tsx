@@ -2,11 +2,11 @@ import { groupReasons, hasDetails, needsNote, type NonSaleReason, shopNameOf, ty
 import { selectCompetitors, selectCustomer, selectReasons, selectVisit } from '@sfr/offline';
 import { useState } from 'react';
 
-import { Button, Column, Notice, ProblemNotice, Screen } from '../../components';
-import { useAppNavigation, useAppSelector, useToday, useT } from '../../hooks';
+import { Button, Column, EmptyState, Notice, ProblemNotice, Screen } from '../../components';
+import { kitWords } from '../../components/words';
+import { useAppNavigation, useAppSelector, useT, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 
-import { NoReasons } from './components/NoReasons';
 import { NoteField } from './components/NoteField';
 import { ReasonDetails } from './components/ReasonDetails';
 import { ReasonList } from './components/ReasonList';
@@ -23,6 +23,20 @@ interface Chosen {
   reason: NonSaleReason;
   which?: Which | null;
 }
+
+const NoReasons = () => {
+  const t = useT();
+  const navigation = useAppNavigation();
+
+  return (
+    <EmptyState
+      icon="playlist-remove"
+      title={t(noSaleWords.noReasons)}
+      text={t(noSaleWords.noReasonsAdvice)}
+      action={{ label: t(kitWords.goToSync), onPress: () => navigation.popTo('Tabs', { screen: 'Sync' }) }}
+    />
+  );
+};
 
 export const NoSaleScreen = ({ route: { params } }: ScreenProps<'NoSale'>) => {
   const { customerId, editing, closingDay } = params;

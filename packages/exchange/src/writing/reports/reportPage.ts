@@ -15,7 +15,7 @@ import { printPage } from '../text/printPage';
 const classOf = (column: ReportColumn) => (isFigure(column) ? 'figure' : column.kind);
 
 /** The totals are a last row and not a footer, which would repeat on every sheet of paper. */
-export const reportTableHtml = (table: ReportTable, formats: Formats): Html => {
+const reportTableHtml = (table: ReportTable, formats: Formats): Html => {
   const { columns, rows, totals } = table;
   const cellsOf = (row: readonly ReportCell[], kinds: readonly ReportColumn[]) =>
     kinds.map(

@@ -1,3 +1,4 @@
+import { Box } from '@mui/material';
 import { type NoSaleTrend, visitsApi } from '@sfr/contract';
 import { isDay, type NoSaleGrouping } from '@sfr/domain';
 import { groupingWords, reportWords, visitWords } from '@sfr/messages';
@@ -8,12 +9,23 @@ import { useFormats, useT } from '../../../hooks';
 import { type ViewProps } from '../selection';
 import { analysisWords } from '../words';
 
-import { Change } from './Change';
 import { NoSaleCharts } from './NoSaleCharts';
 
 type Row = NoSaleTrend['rows'][number];
 
 const changeOf = ({ count, countBefore }: Pick<Row, 'count' | 'countBefore'>) => count - countBefore;
+
+/** More no-sales is the bad direction. */
+const Change = ({ change }: { change: number }) => {
+  const t = useT();
+  if (change === 0) return t(analysisWords.noChange);
+
+  return (
+    <Box component="span" sx={{ color: change > 0 ? 'error.main' : 'success.main' }}>
+      {t(change > 0 ? analysisWords.more : analysisWords.fewer, { count: Math.abs(change) })}
+    </Box>
+  );
+};
 
 export const NoSalesView = ({ period, by, onOpen }: ViewProps & { by: NoSaleGrouping }) => {
   const t = useT();

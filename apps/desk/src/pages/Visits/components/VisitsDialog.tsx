@@ -1,21 +1,11 @@
-import {
-  Box,
-  Table,
-  TableBody,
-  TableCell,
-  TableContainer,
-  TableHead,
-  TablePagination,
-  TableRow,
-  Typography,
-} from '@mui/material';
+import { Box, Table, TableBody, TableCell, TableContainer, TableHead, TableRow, Typography } from '@mui/material';
 import { visitsApi } from '@sfr/contract';
 import { periodLabel, VISIT_RESULTS } from '@sfr/domain';
 import { groupingWords } from '@sfr/messages';
 import { useState } from 'react';
 
 import { useOfficeQuery } from '../../../api';
-import { ChoiceFilter, DetailDialog, Loaded } from '../../../components';
+import { ChoiceFilter, DetailDialog, Loaded, Pager } from '../../../components';
 import { usePaging, useT } from '../../../hooks';
 import type { Selection } from '../selection';
 import { analysisWords, resultWords } from '../words';
@@ -74,14 +64,7 @@ export const VisitsDialog = ({ selection, onClose }: { selection: Selection; onC
                   ))}
                 </TableBody>
               </Table>
-              <TablePagination
-                component="div"
-                count={count}
-                page={paging.page}
-                rowsPerPage={paging.pageSize}
-                rowsPerPageOptions={[]}
-                onPageChange={(_, page) => setPaging({ ...paging, page })}
-              />
+              <Pager count={count} paging={paging} onPaging={setPaging} />
             </TableContainer>
           )
         }

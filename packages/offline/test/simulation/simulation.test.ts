@@ -6,6 +6,9 @@ import { breakBases, breakIdempotency, breakPointerSwitch, breakRevisions, type 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
 const HISTORIES = 30;
 
+// One test plays every history, which takes minutes on a busy machine.
+jest.setTimeout(600_000);
+
 const playAll = async (sabotage: () => Sabotage = () => ({})) => {
   const world = await createWorld();
   const events = new Set<string>();

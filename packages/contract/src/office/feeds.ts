@@ -10,8 +10,8 @@ import { endpoint, MAX_PAGE_SIZE, wholeNumberParam } from './endpoint';
 const feedQuery = z.object({
   cursor: z
     .string()
-    .max(LIMITS.nameLength)
-    .regex(/^\d{1,15}(\..+)?$/s, saying({ code: 'bad_cursor' }))
+    .max(2 * LIMITS.nameLength)
+    .regex(/^(\w+:)?\d{1,15}(\..+)?$/s, saying({ code: 'bad_cursor' }))
     .default('0'),
   limit: wholeNumberParam.min(1).max(MAX_PAGE_SIZE).default(200),
 });

@@ -49,6 +49,25 @@ test("the customers feed gives a seller's edit after the cursor", async () => {
   expect((await readFeed('customers', first.cursor)).rows).toMatchObject([{ code: 'C2', phone: '555-0100' }]);
 });
 
+test('a cursor from before a restore brings what the restore put back', async () => {
+  const { world, seller, readFeed } = await setUp();
+  await world.sfr('backup', `${world.folder}/backup.sqlite`);
+  await seller.post('/customers', { customers: [{ id: 'C2', serverId: 'C2', changed: ['phone'], phone: '555-0100' }] });
+  const before = await readFeed('customers');
+  expect(await world.sfr('restore', `${world.folder}/backup.sqlite`)).toMatchObject({ exitCode: 0 });
+
+  const after = await readFeed('customers', before.cursor);
+  expect(after.rows.find(({ code }) => code === 'C2')).toMatchObject({ phone: '' });
+  expect((await readFeed('customers', after.cursor)).rows).toEqual([]);
+});
+
+test("a cursor in the first release's form carries on", async () => {
+  const { seller, readFeed } = await setUp();
+  const { cursor } = await readFeed('customers');
+  await seller.post('/customers', { customers: [{ id: 'C2', serverId: 'C2', changed: ['phone'], phone: '555-0100' }] });
+  expect((await readFeed('customers', cursor.replace(/^\w+:/, ''))).rows).toMatchObject([{ code: 'C2' }]);
+});
+
 test('the visits feed follows a visit from ordered back to pending', async () => {
   const { seller, readFeed } = await setUp();
   const { id } = await seller.order({ customerId: 'C1', lines: [{ productId: 'P1' }] });

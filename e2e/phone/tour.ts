@@ -61,9 +61,18 @@ export const tourPhone = async (browser: Browser, url: string, context: BrowserC
   await visitAndReturn('History', 'history', 'History');
   await visitAndReturn('Edit customer', 'customer-form', 'Edit customer');
 
+  await tap(page, 'Collect');
+  await stopAt('collect', 'Collect');
+  await tap(page, /^Collect \$/);
+  await tap(page, 'Issue receipt');
+  await stopAt('receipt', /^Receipt /);
+  await tap(page, 'Done');
+
   await tap(page, 'New order');
   await stopAt('empty-order', /^Order /);
   await tap(page, 'Suggested');
+  await tap(page, 'Usual');
+  await stopAt('pad');
   await search(page, 'Search products', scarce.name.split(' ').slice(0, 2).join(' '));
   await row(page, scarce.name).waitFor();
   await stopAt('product-search');

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { expectText, startBrowser } from '../support/browser';
+import { type Browser, expectText } from '../support/browser';
 import { openDesk } from '../support/desk';
-import { startProduct } from '../support/product';
+import type { Product } from '../support/product';
 
 const FOLDER = path.resolve(__dirname, '../../docs/img');
 const CHART_ANIMATION_MS = 800;
@@ -12,24 +12,20 @@ const PAGES = {
   home: ['/', 'Needs attention'],
   imports: ['/imports?kind=portfolio', 'portfolio.csv'],
   export: ['/export?format=xero', 'default codes'],
+  routes: ['/routes', 'Every week'],
+  collections: ['/collections', 'Not handed over yet'],
   ageing: ['/ageing', 'By days overdue'],
   visits: ['/visits', 'Day by day'],
 } as const;
 
 /** The pictures of the office guide, taken in the demo as `docs/img/desk-NAME.png`. */
-export const takeDeskPictures = async () => {
-  const product = await startProduct('demo');
-  const browser = await startBrowser();
-  try {
-    const page = await openDesk(browser, product);
-    for (const [name, [address, loaded]] of Object.entries(PAGES)) {
-      await page.goto(`${product.url}/desk${address}`);
-      await expectText(page, loaded);
-      await page.waitForTimeout(CHART_ANIMATION_MS);
-      await page.screenshot({ path: path.join(FOLDER, `desk-${name}.png`) });
-    }
-  } finally {
-    await browser.stop();
-    await product.stop();
+export const takeDeskPictures = async (browser: Browser, product: Product) => {
+  const page = await openDesk(browser, product);
+  for (const [name, [address, loaded]] of Object.entries(PAGES)) {
+    await page.goto(`${product.url}/desk${address}`);
+    await expectText(page, loaded);
+    await page.waitForTimeout(CHART_ANIMATION_MS);
+    await page.screenshot({ path: path.join(FOLDER, `desk-${name}.png`) });
   }
+  await page.context().close();
 };

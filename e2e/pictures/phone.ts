@@ -1,8 +1,9 @@
 import path from 'node:path';
 
+import type { Page } from 'playwright-core';
+
 import { tourPhone } from '../phone/tour';
-import { PHONE, startBrowser } from '../support/browser';
-import { startProduct } from '../support/product';
+import { type Browser, PHONE } from '../support/browser';
 
 const FOLDER = path.resolve(__dirname, '../../docs/img');
 
@@ -11,28 +12,26 @@ const PICTURED = new Set([
   'synced',
   'route',
   'visit',
+  'pad',
   'order',
   'quantity',
   'no-sale',
   'portfolio',
   'debts',
+  'collect',
+  'receipt',
   'reports',
 ]);
 
-/** The pictures of the seller's guide, taken in the demo as `docs/img/phone-NAME.png`. */
-export const takePhonePictures = async () => {
-  const product = await startProduct('demo');
-  const browser = await startBrowser();
-  try {
-    await tourPhone(browser, product.url, PHONE, async (name, page) => {
-      if (!PICTURED.has(name)) return;
-      await page.mouse.move(0, 0);
-      await page.getByRole('status').waitFor({ state: 'hidden' });
-      await page.waitForTimeout(500);
-      await page.screenshot({ path: path.join(FOLDER, `phone-${name}.png`) });
-    });
-  } finally {
-    await browser.stop();
-    await product.stop();
-  }
+export const takePicture = async (page: Page, name: string) => {
+  await page.mouse.move(0, 0);
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: path.join(FOLDER, `${name}.png`) });
 };
+
+/** The pictures of the seller's guide, taken in the demo as `docs/img/phone-NAME.png`. */
+export const takePhonePictures = (browser: Browser, url: string) =>
+  tourPhone(browser, url, PHONE, async (name, page) => {
+    if (PICTURED.has(name)) await takePicture(page, `phone-${name}`);
+  });

@@ -6,11 +6,13 @@ import { createWorld, PASSWORD } from '../../../apps/backend/test/createWorld';
 import { loadPortfolio } from '../../../apps/backend/test/loadPortfolio';
 import {
   collectPayment,
+  discardCustomerChange,
   disputeInvoice,
   purgeSentOrders,
   recordPromise,
   refreshDebts,
   resetCompanyData,
+  saveCustomer,
   selectCollecting,
   selectCreditStanding,
   selectCustomerPromises,
@@ -23,6 +25,7 @@ import {
 } from '../src';
 
 import { ANSWER_LOST, createTestPhone, ONLINE } from './createTestPhone';
+import { failure, newCustomer } from './fakeSetUp';
 
 const TODAY = '2027-01-06';
 const invoice = (number: string, balance: number, due_date: string) => ({ customer: 'C1', number, balance, due_date });
@@ -192,4 +195,20 @@ test('a company can switch collecting off', async () => {
   await world.sfr('company', 'set', 'acme', '--collecting', 'off');
   await phone.run(syncAll());
   expect(await phone.attempt(paying(5))).toMatchObject({ error: { code: 'payment_while_off' } });
+});
+
+test('a refused new shop that has paid cannot be given up, and its money goes up once it is put right', async () => {
+  const { phone, stored } = await setUp();
+  const id = await phone.run(saveCustomer({ details: newCustomer() }));
+  await phone.run(collectPayment({ customerId: id, amount: 50, method: 'cash', reference: '', allocations: [] }));
+  const results = [{ id, status: 'rejected', reason: 'Not in your area' }];
+  phone.network = async (request, send) =>
+    request.url?.endsWith('/customers') ? { status: 200, headers: {}, data: { results } } : send();
+  await phone.run(uploadWork());
+
+  expect(await phone.attempt(discardCustomerChange(id))).toEqual(failure('customer_has_payments'));
+  phone.network = ONLINE;
+  await phone.run(saveCustomer({ id, details: newCustomer() }));
+  await phone.run(uploadWork());
+  expect(await stored()).toMatchObject([{ amountCents: 5_000 }]);
 });

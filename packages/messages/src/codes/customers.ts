@@ -31,6 +31,10 @@ export const customerCodes = defineWords({
     es: 'La oficina ya no tiene esta lista. Descargue los datos maestros y elija otra',
   },
   invalid_customer: { en: '{problem}', es: '{problem}' },
+  customer_has_payments: {
+    en: 'This customer has a payment or a promise that the office must receive. Correct the customer instead.',
+    es: 'Este cliente tiene un pago o una promesa que la oficina debe recibir. Corrija los datos del cliente.',
+  },
   customer_has_orders: {
     en: 'Delete the orders of this customer first.',
     es: 'Elimine primero los pedidos de este cliente.',

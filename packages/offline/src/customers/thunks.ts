@@ -139,6 +139,9 @@ export const discardCustomerChange = workspaceThunk(async (workspace, id: string
     if (!change?.rejectReason) return change;
     const state = workspace.getState();
     if (change.customer.serverId === null) {
+      // They cannot be deleted, and could never go up without their customer.
+      const money = [...state.owned.payments.values(), ...state.owned.promises.values()];
+      if (money.some(({ customerId }) => customerId === id)) throw new Refusal({ code: 'customer_has_payments' });
       if (selectCustomerOrders(state, id).length === 0) return undefined;
       throw new Refusal({ code: 'customer_has_orders' });
     }

@@ -22,7 +22,8 @@ const setUp = async () => {
     }
     return answered;
   };
-  const download = async (call: string, query = '') => read(call, await world.seller.get(`/${call}${query}`).expect(200));
+  const download = async (call: string, query = '') =>
+    read(call, await world.seller.get(`/${call}${query}`).expect(200));
   return { ...world, replay, download };
 };
 

@@ -28,7 +28,7 @@ const fromSeller = {
 };
 
 /** `late` ones have not been shown by the books after a week. `flagged` ones are still unshown, or lately voided. */
-export const PAYMENT_VIEWS = ['unshown', 'late', 'flagged', 'held', 'bounced', 'voided'] as const;
+export const PAYMENT_VIEWS = ['unshown', 'late', 'flagged', 'held', 'entered', 'bounced', 'voided'] as const;
 
 export const PAYMENT_STANDINGS = [...EXPORT_STANDINGS, 'unshown'] as const;
 

@@ -25,7 +25,7 @@ export const checkItemSchema = z.object({
   message: z.string(),
   why: messageSchema,
   /** Where it is put right. `key` is our own code of a customer or product. Without one, see the orders themselves. */
-  fix: z.object({ place: z.enum([...FIX_PLACES, 'books']), key: z.string() }).nullable(),
+  fix: z.object({ place: z.enum([...FIX_PLACES, 'books', 'entered_payments']), key: z.string() }).nullable(),
   orders: z.number(),
   /** The first few of those orders. */
   documents: z.array(z.number()),

@@ -9,14 +9,16 @@ interface Standing {
   /** An import has shown it. */
   isShown: boolean;
   isHeld: boolean;
+  isInBatch: boolean;
 }
 
 const ALLOWED: Record<PaymentAction, (payment: Standing) => boolean> = {
-  posted: ({ state, isShown }) => state === 'collected' && !isShown,
+  posted: ({ state, isShown, isInBatch }) => state === 'collected' && !(isShown && isInBatch),
   // A cheque can bounce after the books have taken it.
   bounced: ({ state }) => state === 'collected' || state === 'posted',
   reopen: ({ state }) => state === 'posted' || state === 'bounced',
-  release: ({ state, isHeld }) => state === 'collected' && isHeld,
+  // What the books seemed to show may have been other money.
+  release: ({ state, isHeld, isShown, isInBatch }) => state === 'collected' && (isHeld || (isShown && !isInBatch)),
 };
 
 /** What the office may do with a payment. Only its seller can void it, and nothing follows a void. */

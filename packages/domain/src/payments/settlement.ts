@@ -26,7 +26,9 @@ export interface Fall extends Reduction {
   at: number;
 }
 
-export interface Credit extends Pick<Invoice, 'number' | 'issueDate'> {
+export interface Credit extends Pick<Invoice, 'number'> {
+  /** The last day on which its money can have come. */
+  paidBy: Day;
   /** Above zero. */
   amount: Amount;
   /** Whether this import brought it. */
@@ -46,6 +48,9 @@ type Named = Pick<Allocation, 'number' | 'dueDate'>;
 const isSameInvoice = (a: Named, b: Named) => a.number === b.number && (a.number !== '' || a.dueDate === b.dueDate);
 
 const sizeOf = ({ previousBalance, balance }: Reduction) => subtractAmounts(previousBalance, balance);
+
+/** Books of an earlier day cannot have the money, however late they are imported. */
+const canShow = (fall: Fall, { takenAfter, date }: TrackedPayment) => fall.at > takenAfter && fall.noticedOn >= date;
 
 const onAccountPart = ({ amount, allocations }: TrackedPayment) =>
   subtractAmounts(
@@ -76,7 +81,7 @@ const combinationOf = (parts: readonly TrackedAllocation[], amount: Amount): Tra
 };
 
 const showAllocations = (payments: readonly TrackedPayment[], { at, falls }: AccountBooks) => {
-  const parts = payments.flatMap(({ takenAfter, allocations }) => allocations.map((part) => ({ takenAfter, part })));
+  const parts = payments.flatMap((payment) => payment.allocations.map((part) => ({ payment, part })));
   const waiting = () => parts.filter(({ part }) => part.shownAt === null);
   const shownOn = (invoice: Named, isCounted: (shownAt: number) => boolean) =>
     sumOf(parts, ({ part }) =>
@@ -85,8 +90,8 @@ const showAllocations = (payments: readonly TrackedPayment[], { at, falls }: Acc
 
   // Accounting enters payments in any order, so a fall of exactly some payments' size is those payments.
   for (const fall of falls.filter((each) => each.at === at)) {
-    const possible = waiting().flatMap(({ takenAfter, part }) =>
-      at > takenAfter && isSameInvoice(fall, part) ? part : [],
+    const possible = waiting().flatMap(({ payment, part }) =>
+      canShow(fall, payment) && isSameInvoice(fall, part) ? part : [],
     );
     const free = subtractAmounts(
       sizeOf(fall),
@@ -95,12 +100,13 @@ const showAllocations = (payments: readonly TrackedPayment[], { at, falls }: Acc
     for (const part of combinationOf(possible, free)) part.shownAt = at;
   }
 
-  for (const { takenAfter, part } of waiting()) {
-    const since = falls.filter((fall) => fall.at > takenAfter && isSameInvoice(fall, part));
+  for (const { payment, part } of waiting()) {
+    const since = falls.filter((fall) => canShow(fall, payment) && isSameInvoice(fall, part));
     const hasLeft = since.some(({ balance, dueDate }) => balance === 0 && dueDate === part.dueDate);
+    const first = Math.min(...since.map((fall) => fall.at));
     const free = subtractAmounts(
       sumOf(since, sizeOf),
-      shownOn(part, (shownAt) => shownAt > takenAfter),
+      shownOn(part, (shownAt) => shownAt >= first),
     );
     if (hasLeft || free >= part.amount) part.shownAt = at;
   }
@@ -113,7 +119,7 @@ const showCredits = (payments: readonly TrackedPayment[], { at, credits }: Accou
     return credit !== undefined && free.delete(credit);
   };
   const isNewFor = (date: Day, amount: Amount) => (credit: Credit) =>
-    credit.isNew && credit.amount === amount && (credit.issueDate ?? date) >= date;
+    credit.isNew && credit.amount === amount && credit.paidBy >= date;
   const open = () => payments.filter((payment) => unshownAmountOf(payment) > 0);
 
   // Also for payments that are shown, so that their credit is not taken for another's.
@@ -135,8 +141,8 @@ const showCredits = (payments: readonly TrackedPayment[], { at, credits }: Accou
 /** Accounting may set money on account against any invoice: then this import has a fall that nothing else explains. */
 const showMoneyOnAccount = (payments: readonly TrackedPayment[], { at, falls }: AccountBooks) => {
   const allocations = payments.flatMap((payment) => payment.allocations);
-  let unexplained = falls
-    .filter((fall) => fall.at === at)
+  const latest = falls.filter((fall) => fall.at === at);
+  let unexplained = latest
     .map((fall) =>
       subtractAmounts(
         sizeOf(fall),
@@ -147,7 +153,8 @@ const showMoneyOnAccount = (payments: readonly TrackedPayment[], { at, falls }: 
 
   for (const payment of payments) {
     const amount = onAccountPart(payment);
-    if (amount === 0 || at <= payment.takenAfter || (payment.shownAt ?? payment.onAccountShownAt) !== null) continue;
+    if (amount === 0 || (payment.shownAt ?? payment.onAccountShownAt) !== null) continue;
+    if (!latest.some((fall) => canShow(fall, payment))) continue;
     const index = unexplained.indexOf(amount);
     if (index === -1 && sumOf(unexplained, (size) => size) !== amount) continue;
     payment.onAccountShownAt = at;

@@ -94,8 +94,8 @@ export const exportCodes = defineWords({
     es: 'Los clientes {code} y {other} salen con el código "{shared}", así que contabilidad los lleva en una sola cuenta',
   },
   payment_already_shown: {
-    en: 'The imported books already show the payment. Exporting it may record it twice: mark it as posted instead.',
-    es: 'La cartera importada ya muestra el pago. Si lo exporta, puede registrarse dos veces: márquelo como contabilizado.',
+    en: 'The imported books already show the payment, so an export would enter it twice. Mark it as posted, or release it if accounting does not have it.',
+    es: 'La cartera importada ya muestra el pago, así que exportarlo lo registraría dos veces. Márquelo como contabilizado, o libérelo si contabilidad no lo tiene.',
   },
   payment_exported_before: {
     en: 'Accounting may have the payment from an earlier batch. {secondImport}',

@@ -30,13 +30,13 @@ const storedPayments = ({ world }: History, company: Company) =>
 
 /** The accountant enters some of the payments that have reached the office, and the books are imported. */
 export const importBooks = async (history: History, company: Company) => {
-  const arrived = new Set(
-    (await storedPayments(history, company)).flatMap((row) => (row.state === 'collected' ? row.amountCents / 100 : [])),
-  );
+  const stored = (await storedPayments(history, company)).filter(({ state }) => state === 'collected');
+  const arrived = new Map(stored.map((row) => [row.amountCents / 100, row]));
   const payments = paymentsOf(history, company);
   for (const payment of payments) {
     if (payment.isBooked || !arrived.has(payment.amount) || !history.random.chance(70)) continue;
     payment.isBooked = true;
+    payment.isBookedByHand = arrived.get(payment.amount)?.batch === null;
     note(history, 'office', 'payment booked');
   }
   const balance = DEBT - sumOf(payments, ({ isBooked, amount }) => (isBooked ? amount : 0));
@@ -136,13 +136,17 @@ export const checkStoredPayments = async (history: History, company: Company) =>
       .where('voiding', 'is', null)
       .execute(),
   );
-  for (const { amount, fates, isBooked } of paymentsOf(history, company)) {
+  for (const { amount, fates, isBooked, isBookedByHand } of paymentsOf(history, company)) {
     const rows = stored.filter(({ amountCents }) => amountCents === amount * 100);
     const states = { taken: 'collected', voided: 'voided', unsaved: '' }[fates[0]!];
     assert.equal(rows.map(({ state }) => state).join(), states, `The ${fates} payment of ${amount} is lost or doubled`);
     if (fates[0] !== 'taken') continue;
     const batches = batched.filter(({ document }) => document === rows[0]!.document);
-    assert.equal(batches.length, 1, `The payment of ${amount} is in ${batches.length} live batches`);
+    assert.equal(
+      batches.length,
+      isBookedByHand ? 0 : 1,
+      `The payment of ${amount} is in ${batches.length} live batches`,
+    );
     assert.equal(rows[0]!.shownWriteNumber !== null, isBooked, `The books' payment of ${amount} is mistaken`);
   }
 };

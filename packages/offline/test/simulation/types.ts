@@ -27,6 +27,8 @@ export interface ExpectedPayment {
   /** Two of them after a kill, until the phone is next looked at. */
   fates: ('taken' | 'voided' | 'unsaved')[];
   isBooked: boolean;
+  /** From its paper receipt, before any export. */
+  isBookedByHand?: boolean;
 }
 
 export interface Company extends OfficeCompany {

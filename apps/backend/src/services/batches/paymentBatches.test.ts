@@ -95,13 +95,53 @@ describe('sfr export payments', () => {
     expect(readFileSync(again.json.files[0])).toEqual(readFileSync(first.json.files[0]));
   });
 
-  test('warns of a payment that the books show already', async () => {
+  describe('a payment that the books show already', () => {
+    const setUp = async () => {
+      const world = await openExportWorld();
+      const [invoice] = await loadInvoices(world, 1000);
+      await world.pay({ amount: 400, allocations: [{ ...invoice, amount: 400 }] });
+      world.clock.set('2027-01-06T18:00:00.000Z');
+      await loadInvoices(world, 600);
+      const desk = await world.desk();
+      const act = (action) => desk.post('/payments/actions', { action, documents: [1] }).expect(200);
+      const collected = async () => (await world.seller.get('/portfolio')).body.collected.map(({ amount }) => amount);
+      return { world, desk, act, collected };
+    };
+
+    test('stays out, since accounting would enter it twice, and is done with once it is marked as posted', async () => {
+      const { world, desk, act } = await setUp();
+      expect(await world.exportPayments()).toMatchObject({
+        exitCode: 3,
+        json: { batch: null, blocked: [{ number: 'S1-R1' }] },
+      });
+      expect((await desk.get('/payments?show=entered')).body.rows).toMatchObject([{ number: 'S1-R1' }]);
+      await act('posted');
+      expect(await world.exportPayments()).toMatchObject({ exitCode: 0, json: { batch: null, blocked: [] } });
+      expect((await desk.get('/payments?show=entered')).body.rows).toEqual([]);
+    });
+
+    test('goes once it is released, and counts as collected until a later fall shows it', async () => {
+      const { world, act, collected } = await setUp();
+      await act('release');
+      await world.pay({ amount: 5 });
+      expect(await collected()).toEqual([400, 5]);
+      expect(receiptsIn(await world.exportPayments())).toEqual(['S1-R1', 'S1-R2']);
+      await loadInvoices(world, 200);
+      expect(await collected()).toEqual([5]);
+    });
+  });
+
+  test('a batch of payments is not taken for posted when a later batch of orders is', async () => {
     const world = await openExportWorld();
-    const [invoice] = await loadInvoices(world, 1000);
-    await world.pay({ amount: 400, allocations: [{ ...invoice, amount: 400 }] });
-    world.clock.set('2027-01-06T18:00:00.000Z');
-    await loadInvoices(world, 600);
-    expect((await world.sfr('export', 'payments', '--dry-run')).json.checkItems).toMatchObject([{ kind: 'invoiced' }]);
+    await world.pay({ amount: 400 });
+    await world.exportPayments();
+    const rows = [{ customer: 'C1', number: 'F1', due_date: '2026-12-20', balance: 1000 }];
+    await importRows(world.backend, world.company, 'portfolio', rows, {
+      by: 'test',
+      source: 'test',
+      throughBatch: 'last',
+    });
+    expect((await world.seller.get('/portfolio')).body.collected).toMatchObject([{ amount: 400 }]);
   });
 
   test('after a restore, holds what may have gone out since the backup', async () => {

@@ -5,7 +5,7 @@ import type { Backend } from '../../backend';
 import { isAnyOf } from '../../db/isAnyOf';
 import { conflict, invalid, notFound } from '../../errors';
 import { companyToday } from '../companies';
-import { reviewPromises } from '../payments';
+import { reviewPromises, takeBackShown } from '../payments';
 
 import { toOfficePayments } from './listPayments';
 
@@ -50,6 +50,7 @@ export const actOnPayments = async (
       .where('companyId', '=', companyId)
       .where(isMeant)
       .execute();
+    if (action === 'release') await takeBackShown(sql, companyId, documents);
     const write = { companyId, today: companyToday(backend, company), writeNumber };
     await reviewPromises(
       sql,

@@ -36,6 +36,7 @@ export const selectPayments = (sql: Sql, { companyId, today }: CompanyDay, view?
       .where('document', 'in', unshown.select('document').unionAll(voidedLately.select('document')))
       .where('flags', 'is not', null),
     held: unshown.where('held', '=', 1),
+    entered: all.where((eb) => eb.and({ batch: null, state: 'collected' })).where('shownWriteNumber', 'is not', null),
     bounced: all.where('state', '=', 'bounced'),
     voided: all.where('state', '=', 'voided'),
   };
@@ -66,7 +67,7 @@ export const toOfficePayments = async (sql: Sql, companyId: string, rows: Paymen
       flags: flagsOf(row),
       held: row.held === 1,
       batch: row.batch,
-      actions: actionsOn({ state, isShown, isHeld: row.held === 1 }),
+      actions: actionsOn({ state, isShown, isHeld: row.held === 1, isInBatch: row.batch !== null }),
     };
   });
 };

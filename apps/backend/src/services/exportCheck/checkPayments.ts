@@ -21,7 +21,8 @@ const officeFindings = (
   const flags: Coded[] = JSON.parse(row.flags ?? '[]');
   const findings = flags.map((why): Finding => ({ kind: 'flagged', level: 'warning', why, fix: null }));
   if (row.shownWriteNumber !== null) {
-    findings.push({ kind: 'invoiced', level: 'warning', why: { code: 'payment_already_shown' }, fix: null });
+    const fix = { place: 'entered_payments', key: '' } as const;
+    findings.push({ kind: 'invoiced', level: 'blocking', why: { code: 'payment_already_shown' }, fix });
   } else if (row.everExported) {
     const why = { code: 'payment_exported_before', params: { secondImport: format.secondImport } } as const;
     findings.push({ kind: 'exported_before', level: 'warning', why, fix: null });

@@ -12,11 +12,11 @@ const setUp = async (lines = [owing('A', 1000), owing('B', 1000)]) => {
   const world = await openExportWorld();
   let receipts = 0;
   const tick = () => world.clock.set(new Date(world.backend.now().getTime() + 60_000).toISOString());
-  const books = (rows: string[]) => {
+  const books = (rows: string[], options = {}) => {
     tick();
-    return importerOf(world).load('portfolio', [HEADINGS, ...rows], { force: true });
+    return importerOf(world).load('portfolio', [HEADINGS, ...rows], { force: true, ...options });
   };
-  await books(lines);
+  await books(lines, { asOf: '2027-01-04' });
 
   const atVisit = () => {
     tick();
@@ -174,6 +174,19 @@ describe('an import', () => {
     expect(await collected()).toEqual(left);
     await sfr('undo-portfolio');
     expect(await collected()).toEqual(payments.map(([amount]) => amount));
+  });
+
+  test.each([
+    ['an invoice that fell', [300, { A: 300 }], [owing('A', 600), owing('B', 1000)]],
+    ['an invoice that left', [300, { A: 300 }], [owing('B', 1000)]],
+    ['a fall of what is on account', [300], [owing('A', 700), owing('B', 1000)]],
+    ['an overpaid invoice', [300], [owing('A', -300), owing('B', 1000)]],
+  ])('of yesterday’s books shows none of today’s money by %s', async (_, given, lines) => {
+    const { collect, books, collected } = await setUp();
+    await collect(...given);
+    await books(lines, { asOf: '2027-01-05' });
+    await collect(1);
+    expect(await collected()).toEqual([300, 1]);
   });
 
   test('adds up falls over several days, and takes none from before the payment or of an earlier one', async () => {

@@ -4,7 +4,7 @@ import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 
 import { loadFallsOf, loadPaymentsOf } from './accountHistory';
-import { type LoadedPayment, selectUnshownPayments } from './paymentRows';
+import { type LoadedPayment } from './paymentRows';
 import { type PaymentsWrite, reviewPromises } from './reviewPromises';
 
 export interface ShownBooks {
@@ -90,31 +90,40 @@ export const settlePaymentsOf = async (
 interface ImportedBooks extends Pick<ShownBooks, 'creditsOf'> {
   /** The customers whose debts fell. */
   reducedIds: readonly string[];
-  /** The delivered batches that the office calls posted. */
-  postedBatches: readonly number[];
 }
 
 /** After a portfolio import has stored its reductions. */
-export const settleByImport = async (
-  sql: Sql,
-  write: PaymentsWrite,
-  { creditsOf, reducedIds, postedBatches }: ImportedBooks,
-) => {
-  const { companyId, writeNumber } = write;
+export const settleByImport = async (sql: Sql, write: PaymentsWrite, { creditsOf, reducedIds }: ImportedBooks) => {
   await settlePaymentsOf(sql, write, [...new Set([...reducedIds, ...creditsOf.keys()])], {
-    at: writeNumber,
+    at: write.writeNumber,
     creditsOf,
   });
-  const posted = selectUnshownPayments(sql, companyId)
-    .select('document')
-    .where(isAnyOf(sql, 'batch', postedBatches));
-  await sql
-    .updateTable('payments')
-    .set({ shownWriteNumber: writeNumber, writeNumber })
-    .where('companyId', '=', companyId)
-    .where('document', 'in', posted)
-    .execute();
   await reviewPromises(sql, write);
+};
+
+/** The office says that the books do not have these payments after all, so only a later import can show them. */
+export const takeBackShown = async (sql: Sql, companyId: string, documents: readonly number[]): Promise<void> => {
+  const shown = await sql
+    .updateTable('payments')
+    .set((eb) => ({ booksWriteNumber: eb.ref('shownWriteNumber').$notNull() }))
+    .set({ shownWriteNumber: null, onAccountShownWriteNumber: null })
+    .where('companyId', '=', companyId)
+    .where(isAnyOf(sql, 'document', documents))
+    .where('shownWriteNumber', 'is not', null)
+    .returning('document')
+    .execute();
+  await sql
+    .updateTable('allocations')
+    .set({ shownWriteNumber: null })
+    .where('companyId', '=', companyId)
+    .where(
+      isAnyOf(
+        sql,
+        'document',
+        shown.map(({ document }) => document),
+      ),
+    )
+    .execute();
 };
 
 /** After the import of the write `undone` and its reductions have been removed. */

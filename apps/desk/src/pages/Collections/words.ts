@@ -72,6 +72,7 @@ export const showWords = defineWords({
   late: { en: 'Not in the books after a week', es: 'Sin contabilizar tras una semana' },
   flagged: { en: 'Flagged', es: 'Con alerta' },
   held: { en: 'Held', es: 'Retenidos' },
+  entered: { en: 'In the books, never exported', es: 'Contabilizados sin exportar' },
   bounced: { en: 'Bounced', es: 'Devueltos' },
   voided: { en: 'Voided', es: 'Anulados' },
 });

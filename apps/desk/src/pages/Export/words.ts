@@ -100,5 +100,6 @@ export const fixWords = defineWords({
   codes: { en: 'Open the codes', es: 'Abrir los códigos' },
   numbering: { en: 'Open the numbering', es: 'Abrir la numeración' },
   books: { en: 'Open the closed books', es: 'Abrir el cierre contable' },
+  entered_payments: { en: 'Open the payments', es: 'Abrir los pagos' },
   layout: { en: 'Open the layout', es: 'Abrir la plantilla' },
 });

@@ -39,14 +39,14 @@ const listedOf = (document: Document): Row => ({
 });
 
 /** Each customer's credits. Where accounting keeps one running line of money on account, what it grew by is new. */
-const creditsIn = (rows: Row[], { added, changed }: Pairing<Row>, known: ReadonlySet<string>) => {
+const creditsIn = (rows: Row[], { added, changed }: Pairing<Row>, known: ReadonlySet<string>, asOf: Day) => {
   const appeared = new Set(added);
   // An overpaid invoice is dated when it was issued, not when the money came.
   const credits = rows
     .filter(({ balance }) => balance < 0)
     .map((row) => ({
       ...row,
-      issueDate: known.has(row.customerId + row.number) ? null : row.issueDate,
+      paidBy: known.has(row.customerId + row.number) ? asOf : (row.issueDate ?? asOf),
       amount: 0 - row.balance,
       isNew: appeared.has(row),
     }));
@@ -56,7 +56,7 @@ const creditsIn = (rows: Row[], { added, changed }: Pairing<Row>, known: Readonl
       sumOf(after, ({ balance }) => balance),
     );
     if (after[0] && after[0].balance < 0 && growth > 0)
-      credits.push({ ...after[0], issueDate: null, amount: growth, isNew: true });
+      credits.push({ ...after[0], paidBy: asOf, amount: growth, isNew: true });
   }
   return groupBy<Credit & { customerId: string }, string>(credits, ({ customerId }) => customerId);
 };
@@ -78,7 +78,7 @@ export const compareBooks = ({ asOf, documents, setAside, current, currentDocume
   const isLater = current !== undefined && asOf >= current.asOf;
   return {
     invoices: rows.filter(({ kind }) => kind === 'invoice'),
-    creditsOf: creditsIn(rows, pairing, known),
+    creditsOf: creditsIn(rows, pairing, known, asOf),
     reductions: isLater ? reductionsIn(pairing, asOf, setAside.map(listedOf)) : [],
   };
 };

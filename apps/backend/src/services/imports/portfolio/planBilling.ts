@@ -170,7 +170,7 @@ export const planBilling = async (planning: Planning, books: Books) => {
     keepingStock(sql, company.id, new Set([...bills.map(({ order }) => order.document), ...posted]), () =>
       markOrders(writeNumber),
     );
-  return { summary, write, postedBatches, isChanged: bills.length + posted.size > 0 };
+  return { summary, write, isChanged: bills.length + posted.size > 0 };
 };
 
 export const undoBilling = async (sql: Sql, companyId: string, writeNumber: number): Promise<void> => {

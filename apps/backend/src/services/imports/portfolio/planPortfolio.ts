@@ -124,7 +124,6 @@ export const planPortfolio: Planner<'portfolio'> = async (planning, table) => {
     const shown = {
       creditsOf,
       reducedIds: reductions.map(({ customerId }) => customerId),
-      postedBatches: billing.postedBatches,
     };
     await settleByImport(sql, { companyId: company.id, today: planning.today, writeNumber }, shown);
   };

@@ -1,6 +1,6 @@
 import FlagIcon from '@mui/icons-material/Flag';
 import { Button, Chip, Stack } from '@mui/material';
-import { collectionsApi, type OfficePayment, PAYMENT_STANDINGS, PAYMENT_VIEWS } from '@sfr/contract';
+import { collectionsApi, type OfficePayment, PAYMENT_STANDINGS, PAYMENT_VIEWS, type PaymentView } from '@sfr/contract';
 import { PAYMENT_METHODS, type PaymentAction } from '@sfr/domain';
 import { exportStandingWords, paymentMethodWords, paymentStateWords } from '@sfr/messages';
 import { useState } from 'react';
@@ -13,6 +13,12 @@ import { collectionsWords, paymentListWords, showWords, viewWords } from '../wor
 import { PaymentActionDialog } from './PaymentActionDialog';
 import { PaymentDialog } from './PaymentDialog';
 import { SellerFilter } from './SellerFilter';
+
+const ACTION_FOR_ALL: Partial<Record<PaymentView, PaymentAction>> = {
+  late: 'posted',
+  entered: 'posted',
+  held: 'release',
+};
 
 export const PaymentsView = () => {
   const t = useT();
@@ -37,7 +43,7 @@ export const PaymentsView = () => {
   const [openedId, setOpenedId] = useState<string | null>(null);
   const [acting, setActing] = useState<{ action: PaymentAction; payments: OfficePayment[] } | null>(null);
   const opened = query.data?.rows.find(({ id }) => id === openedId);
-  const forAll = mayAct && (show === 'late' || show === 'held') && (show === 'late' ? 'posted' : 'release');
+  const forAll = mayAct && show && ACTION_FOR_ALL[show];
 
   const columns = [
     column.code('number', t(paymentListWords.receipt), { width: 110 }),

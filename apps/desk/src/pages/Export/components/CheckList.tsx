@@ -21,6 +21,7 @@ const FIX_LINKS: Record<Fix['place'], (key: string) => string> = {
   codes: (key) => `/profile?tab=codes&format=${key}`,
   numbering: () => '/profile',
   books: () => '/profile',
+  entered_payments: () => '/collections?show=entered',
   layout: (key) => `/layouts?layout=${key}`,
 };
 

@@ -24,6 +24,9 @@ const IS_ALLOWED_FOR = fragment`(
 
 /** Adds these orders' share to the count, or with a sign of -1 takes it out. `countedBy` narrows it to one import's products. */
 const count = async (sql: Sql, companyId: string, documents: readonly number[], sign: 1 | -1, countedBy?: number) => {
+  // In the `where`, PostgreSQL would take a write number that it has never seen to leave one product, and start from there.
+  const ofImport =
+    countedBy === undefined ? fragment`` : fragment`having min(products."stockWriteNumber") = ${countedBy}`;
   for (const some of chunksOf(documents, ORDERS_BETWEEN_PAUSES)) {
     await fragment`
       insert into "unseenStock" ("companyId", "productCode", qty)
@@ -36,8 +39,7 @@ const count = async (sql: Sql, companyId: string, documents: readonly number[], 
         and lines."companyId" = orders."companyId" and lines.document = orders.document
         and products."companyId" = orders."companyId" and products.code = lines."productCode"
         and ${unindexed(sql, 'orders.state')} in (${fragment.join(LIVE_ORDER_STATES)}) and ${IS_ALLOWED_FOR} is not true
-        ${countedBy === undefined ? fragment`` : fragment`and products."stockWriteNumber" = ${countedBy}`}
-      group by orders."companyId", lines."productCode"
+        group by orders."companyId", lines."productCode" ${ofImport}
       on conflict ("companyId", "productCode") do update set qty = "unseenStock".qty + excluded.qty`.execute(sql);
     if (some.length === ORDERS_BETWEEN_PAUSES) await letOthersRun();
   }

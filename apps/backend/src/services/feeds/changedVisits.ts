@@ -39,8 +39,11 @@ export const changedVisits = async (sql: Sql, companyId: string, { cursor, limit
       .where('companyId', '=', companyId)
       .where('writeNumber', '>=', after.writeNumber)
       .where((eb) => eb.or([eb('writeNumber', '>', after.writeNumber), eb(KEY, '>', after.key)]));
-  const changes = await changedIn('visits')
-    .unionAll(changedIn('orders'))
+  // Each side is cut to a page first, or PostgreSQL sorts all that follows the cursor.
+  const firstIn = (table: 'visits' | 'orders') =>
+    sql.selectFrom(changedIn(table).orderBy('writeNumber').orderBy('key').limit(limit).as('page')).selectAll();
+  const changes = await firstIn('visits')
+    .unionAll(firstIn('orders'))
     .orderBy('writeNumber')
     .orderBy('key')
     .limit(limit)

@@ -1,7 +1,7 @@
 import type { ListedTask, OfficeCompany, TaskAnswer } from '@sfr/contract';
 import type { TaskKind } from '@sfr/domain';
 import { readRecords } from '@sfr/exchange';
-import type { NotNull } from 'kysely';
+import { type NotNull, sql as fragment } from 'kysely';
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
@@ -37,7 +37,8 @@ export const listTasks = async (
     .select(['answer', 'answeredAt', 'answeredBy', 'sellers.name as sellerName'])
     .select(['customers.code as customerCode', 'customers.name as customerName', 'customers.phone as customerPhone'])
     .$narrowType<{ kind: TaskKind; reasonLabel: NotNull }>()
-    .orderBy(answered ? 'answeredAt' : 'date', answered ? 'desc' : 'asc')
+    // By the bare date, PostgreSQL would look for the open tasks from the first visit on.
+    .orderBy(answered ? 'answeredAt' : fragment`date || ''`, answered ? 'desc' : 'asc')
     .orderBy('customers.code')
     .orderBy('visits.sellerCode')
     .limit(pageSize)

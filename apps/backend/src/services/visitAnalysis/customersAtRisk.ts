@@ -3,6 +3,7 @@ import { addDays, type Amount, compareKeys, countReasons, type Day, groupBy, ind
 
 import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
+import { isAnyOf } from '../../db/isAnyOf';
 import { companyToday } from '../companies/companyToday';
 import { usualOrders } from '../downloads/lastOrders';
 import { customerDebts } from '../receivables/customerDebts';
@@ -13,29 +14,32 @@ import { loadDirectory } from './directory';
 
 /** Each customer's no-sales in a row, within a year. The query only skips what lies before the last order. */
 const loadStreaks = async (sql: Sql, companyId: string, today: Day) => {
-  const shops = sql
+  const shops = await sql
     .selectFrom('customers')
     .select(['id', lastOrderDay('customers.id').as('lastOrderOn')])
-    .where('companyId', '=', companyId);
-  const yearAgo = addDays(today, -MAX_ANALYSIS_DAYS);
-  const rows = await sql
-    .selectFrom(shops.as('shops'))
-    // In a cross join SQLite keeps this order, and so reads only the end of each customer's visits.
-    .crossJoin('visits')
-    .selectAll('visits')
-    .select('lastOrderOn')
-    .where('visits.companyId', '=', companyId)
-    .whereRef('visits.customerId', '=', 'shops.id')
-    .where((eb) => eb('visits.date', '>=', eb.fn.coalesce('lastOrderOn', eb.val(yearAgo))))
-    .where('visits.reasonCode', 'is not', null)
+    .where('companyId', '=', companyId)
     .execute();
+  const firstDay = addDays(today, 1 - MAX_ANALYSIS_DAYS);
 
-  const recent = rows.filter(({ date }) => date > yearAgo && date <= today);
-  return [...groupBy(recent, (row) => row.customerId)].map(([customerId, noSales]) => {
-    const lastOrderOn = noSales[0]?.lastOrderOn;
-    const visits = [...noSales.map(toOfficeVisit), ...(lastOrderOn ? [orderedOn(customerId, lastOrderOn)] : [])];
-    return { customerId, streak: noSaleStreak(visits) };
-  });
+  const streaks = [];
+  // A query for each day of a last order, so that both databases read only the end of each customer's visits.
+  for (const [lastOrderOn, some] of groupBy(shops, (shop) => shop.lastOrderOn)) {
+    const ids = some.map(({ id }) => id);
+    const rows = await sql
+      .selectFrom('visits')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where(isAnyOf(sql, 'customerId', ids))
+      .where('date', '>=', lastOrderOn !== null && lastOrderOn > firstDay ? lastOrderOn : firstDay)
+      .where('reasonCode', 'is not', null)
+      .execute();
+    const recent = rows.filter(({ date }) => date <= today);
+    for (const [customerId, noSales] of groupBy(recent, (row) => row.customerId)) {
+      const visits = [...noSales.map(toOfficeVisit), ...(lastOrderOn ? [orderedOn(customerId, lastOrderOn)] : [])];
+      streaks.push({ customerId, streak: noSaleStreak(visits) });
+    }
+  }
+  return streaks;
 };
 
 const byUsualOrder = (a: CustomerAtRisk, b: CustomerAtRisk) =>

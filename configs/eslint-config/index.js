@@ -1,6 +1,3 @@
-import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import jest from 'eslint-plugin-jest';
@@ -9,6 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 import { BARE_STRINGS } from './bareStrings.js';
+import { roomRules } from './rooms.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
@@ -46,57 +44,6 @@ const layerRules = Object.entries(LAYERS).map(([workspace, below]) => ({
     'import/no-relative-packages': 'error',
   },
 }));
-
-/** The backend's rooms, lowest first. Each may import only those before it, and one that is not listed may import none. */
-const ROOMS = [
-  'companies',
-  'access',
-  'jobs',
-  'catalogue',
-  'customers',
-  'visits',
-  'sellers',
-  'payments',
-  'receivables',
-  'credit',
-  'collections',
-  'profile',
-  'exportCheck',
-  'orders',
-  'exportSettings',
-  'batchFiles',
-  'batches',
-  'delivery',
-  'reconciliation',
-  'customerCodes',
-  'cover',
-  'planner',
-  'downloads',
-  'uploads',
-  'imports',
-  'reasons',
-  'visitAnalysis',
-  'feeds',
-  'reports',
-  'home',
-  'maintenance',
-  'demo',
-];
-
-const SERVICES = fileURLToPath(new URL('../../apps/backend/src/services/', import.meta.url));
-
-const roomFolders = readdirSync(SERVICES).filter((name) => !name.includes('.'));
-
-const roomZones = roomFolders.flatMap((room) => {
-  const below = ROOMS.slice(0, Math.max(0, ROOMS.indexOf(room)));
-  return roomFolders
-    .filter((other) => other !== room && !below.includes(other))
-    .map((other) => ({
-      target: SERVICES + room,
-      from: SERVICES + other,
-      message: `${other} does not stand before ${room} in ROOMS, in configs/eslint-config.`,
-    }));
-});
 
 export default typescript.config(
   { ignores: ['**/dist/', '**/.expo/', 'apps/seller/{android,ios}/'] },
@@ -145,11 +92,7 @@ export default typescript.config(
     },
   },
   ...layerRules,
-  {
-    files: ['apps/backend/src/services/**'],
-    ignores: TESTS,
-    rules: { 'import/no-restricted-paths': ['error', { zones: roomZones }] },
-  },
+  ...roomRules(TESTS),
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -3,7 +3,7 @@ import type { OfficeCompany } from '@sfr/contract';
 import type { Backend } from '../src/backend';
 import { insertRows } from '../src/db/insertRows';
 import type { Tables } from '../src/db/tables';
-import { noteCatalogueChange } from '../src/services/catalogue';
+import { noteCatalogueChange } from '../src/services/companies';
 
 type Given<Table extends keyof Tables> = Partial<Tables[Table]> & { code: string };
 

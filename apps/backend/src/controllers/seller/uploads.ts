@@ -6,8 +6,9 @@ import { storable } from '../../db/storable';
 import { invalid, tooLarge } from '../../errors';
 import { BODY_LIMITS, readJson } from '../../middleware/readBody';
 import { parseInput } from '../../parseInput';
+import { withdrawOrder } from '../../services/orders/withdrawOrder';
 import { checkInPhone } from '../../services/sellers';
-import { acceptPings, INTAKES, withdrawOrder } from '../../services/uploads';
+import { acceptPings, INTAKES } from '../../services/uploads';
 
 import type { SellerCall } from './SellerCall';
 

@@ -37,6 +37,7 @@ const claimDocuments = async (sql: Sql, claim: BatchWrite, plan: ExportPlan) => 
   }
 
   const claimed = selectWritten(sql, plan.kind, companyId, writeNumber);
+  // eslint-disable-next-line no-restricted-syntax -- batchOrders or batchPayments, both this room's
   await sql
     .insertInto(contents.taken)
     .columns(['companyId', 'batch', 'document', 'customerId'])

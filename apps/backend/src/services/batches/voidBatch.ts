@@ -111,6 +111,7 @@ export const voidBatch = (
       .insertInto('batchVoids')
       .values({ ...ofBatch, number: voiding, ...record, orders: freed.orders, totalCents: freed.totalCents })
       .execute();
+    // eslint-disable-next-line no-restricted-syntax -- batchOrders or batchPayments, both this room's
     await sql
       .updateTable(CONTENTS[batch.kind].taken)
       .set({ voiding })

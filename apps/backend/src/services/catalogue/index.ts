@@ -1,4 +1,5 @@
-export * from './allowedProductIds';
+export * from './allowedProducts';
+export * from './catalogueWrites';
 export * from './loadCatalogue';
 export * from './loadStock';
 export * from './sharedCatalogue';

@@ -44,11 +44,3 @@ export const sharedCatalogue = async (db: Database, sql: Sql, companyId: string)
   if (kept.size > COMPANIES_KEPT) kept.delete(leastRecent);
   return catalogue;
 };
-
-export const noteCatalogueChange = async (sql: Sql, companyId: string): Promise<void> => {
-  await sql
-    .updateTable('companies')
-    .set((eb) => ({ revision: eb('revision', '+', 1) }))
-    .where('id', '=', companyId)
-    .execute();
-};

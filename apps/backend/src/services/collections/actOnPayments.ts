@@ -5,7 +5,7 @@ import type { Backend } from '../../backend';
 import { isAnyOf } from '../../db/isAnyOf';
 import { conflict, invalid, notFound } from '../../errors';
 import { companyToday } from '../companies';
-import { reviewPromises, takeBackShown } from '../payments';
+import { changePayments, reviewPromises, takeBackShown } from '../payments';
 
 import { toOfficePayments } from './listPayments';
 
@@ -43,13 +43,11 @@ export const actOnPayments = async (
     }
 
     const marked = { stateAt: backend.now().toISOString(), stateBy: by, stateReason: reason || null };
-    await sql
-      .updateTable('payments')
-      .set({ state: paymentStateAfter(action), ...marked, writeNumber })
-      .$if(action === 'release', (update) => update.set({ held: 0 }))
-      .where('companyId', '=', companyId)
-      .where(isMeant)
-      .execute();
+    await changePayments(sql, { companyId, writeNumber }, documents, {
+      state: paymentStateAfter(action),
+      ...marked,
+      ...(action === 'release' && { held: 0 }),
+    });
     if (action === 'release') await takeBackShown(sql, companyId, documents);
     const write = { companyId, today: companyToday(backend, company), writeNumber };
     await reviewPromises(

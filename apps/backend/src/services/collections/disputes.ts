@@ -5,6 +5,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import { notFound } from '../../errors';
 import { takeEdit } from '../../takeEdit';
+import { saveDisputeAnswer } from '../payments';
 
 import { customersNamedIn } from './customersNamedIn';
 import type { CompanyDay } from './listPayments';
@@ -65,9 +66,6 @@ export const answerDispute = (
     if (!stored) throw notFound({ code: 'no_such_dispute' });
     const { answer } = takeEdit({ answer: stored.answer ?? '' }, changes, base);
     if (answer === undefined) return;
-    await sql
-      .updateTable('disputes')
-      .set({ answer, answeredAt: backend.now().toISOString(), answeredBy: by, writeNumber })
-      .where((eb) => eb.and({ companyId, id }))
-      .execute();
+    const answered = { answer, answeredAt: backend.now().toISOString(), answeredBy: by };
+    await saveDisputeAnswer(sql, { companyId, writeNumber }, id, answered);
   });

@@ -10,3 +10,11 @@ export const setLastNumber = (
 
 export const setCurrentPortfolio = (sql: Sql, companyId: string, portfolioId: string | null) =>
   sql.updateTable('companies').set({ portfolioId }).where('id', '=', companyId).execute();
+
+export const noteCatalogueChange = async (sql: Sql, companyId: string): Promise<void> => {
+  await sql
+    .updateTable('companies')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', companyId)
+    .execute();
+};

@@ -6,7 +6,7 @@ import type { Backend } from '../../backend';
 import type { Sql } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { invalid, Refusal, tooLarge } from '../../errors';
-import { noteCatalogueChange } from '../catalogue';
+import { noteCatalogueChange } from '../companies';
 
 import type { ImportOptions } from './types';
 

@@ -7,9 +7,9 @@ import { isAnyOf } from '../../db/isAnyOf';
 import { conflict, invalid, notFound } from '../../errors';
 import { parseInput } from '../../parseInput';
 import { keepingStock } from '../catalogue';
-import { keptName } from '../profile/keptName';
 import { getProfile } from '../profile/profile';
 
+import { keptName } from './keptName';
 import { readOfficeOrders } from './officeOrders';
 
 const BEING = {

@@ -12,9 +12,9 @@ import {
 import type { Message } from '@sfr/messages';
 
 import { toCompany } from '../../db/entities';
-import { insertRows } from '../../db/insertRows';
 import type { Tables } from '../../db/tables';
-import { allowedProductIds, loadCatalogue, loadStock, takeFromStock } from '../catalogue';
+import { allowedProductIds, loadCatalogue, loadStock } from '../catalogue';
+import { addOrders } from '../orders/orderWrites';
 
 import type { Arrival } from './defineIntake';
 import { findCustomers } from './findCustomers';
@@ -96,18 +96,6 @@ export const createOrderChecker = async ({ backend, sql, scope, writeNumber }: A
       return reason;
     },
 
-    store: async (): Promise<void> => {
-      const headers = accepted.map((order) => order.header);
-      const lines = accepted.flatMap((order) => order.lines);
-      await insertRows(sql, 'orders', headers);
-      await insertRows(sql, 'orderLines', lines);
-      await takeFromStock(
-        sql,
-        companyId,
-        headers.map(({ document }) => document),
-      );
-      const lastDocument = state.lastDocument + accepted.length;
-      await sql.updateTable('companies').set({ lastDocument }).where('id', '=', companyId).execute();
-    },
+    store: () => addOrders(sql, companyId, accepted, state.lastDocument + accepted.length),
   };
 };

@@ -3,7 +3,6 @@ export * from './acceptOrders';
 export * from './acceptPings';
 export * from './acceptVisits';
 export * from './intakes';
-export * from './withdrawOrder';
 export * from './acceptDisputes';
 export * from './acceptPayments';
 export * from './acceptPromises';

@@ -2,24 +2,20 @@ import { sumOf, toCents } from '@sfr/domain';
 import type { FrozenOrder } from '@sfr/exchange';
 import { sql as fragment } from 'kysely';
 
-import { isAnyOf } from '../../../db/isAnyOf';
-import { keepingStock } from '../../catalogue';
 import { checkOrders } from '../../exportCheck/checkOrders';
 import { DOCUMENTS_PER_PAGE, FIXED_ORDER_COLUMNS, freezeOrders } from '../../exportCheck/freezeOrders';
 import { loadParties } from '../../exportCheck/parties';
 import { SUMMED_ORDERS } from '../../orders/controlTotals';
 import { readOfficeOrders } from '../../orders/officeOrders';
-import { keptName } from '../../profile/keptName';
+import { claimOrders, freeOrders, IS_WAITING_ORDER } from '../../orders/orderWrites';
 
 import type { BatchContents } from './BatchContents';
-
-const isWaiting = fragment<boolean>`state = 'waiting'`;
 
 export const orderContents: BatchContents<FrozenOrder> = {
   table: 'orders',
   taken: 'batchOrders',
   carriesCustomers: true,
-  isWaiting,
+  isWaiting: IS_WAITING_ORDER,
   isHeld: fragment<boolean>`state = 'held'`,
   summed: SUMMED_ORDERS,
   loadParties,
@@ -36,24 +32,9 @@ export const orderContents: BatchContents<FrozenOrder> = {
       };
     }),
 
-  claim: (sql, { companyId, batch, writeNumber }, documents, { profile }) =>
-    sql
-      .updateTable('orders')
-      .set({ state: 'exported', batch, everExported: 1, exportedName: keptName(profile.documentPrefix), writeNumber })
-      .where('companyId', '=', companyId)
-      .where(isWaiting)
-      .where(isAnyOf(sql, 'document', documents))
-      .execute(),
+  claim: (sql, write, documents, { profile }) => claimOrders(sql, write, documents, profile.documentPrefix),
 
-  free: (sql, { companyId, writeNumber }, documents) =>
-    keepingStock(sql, companyId, documents, () =>
-      sql
-        .updateTable('orders')
-        .set({ state: 'waiting', batch: null, postedWriteNumber: null, writeNumber })
-        .where('companyId', '=', companyId)
-        .where(isAnyOf(sql, 'document', documents))
-        .execute(),
-    ),
+  free: freeOrders,
 
   readPage: async (sql, batch, after, context) => {
     const orders = await sql

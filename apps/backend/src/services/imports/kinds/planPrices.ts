@@ -2,8 +2,8 @@ import type { ImportRow } from '@sfr/contract';
 import { indexBy, priceWithoutTax, rateOfPercent, type UnitPrice } from '@sfr/domain';
 import { someOf } from '@sfr/exchange';
 
-import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
+import { savePrices } from '../../catalogue';
 import { loadInSteps } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
@@ -39,11 +39,9 @@ export const writePrices = async ({ sql, company }: Planning, prices: Stored[]):
     priceListId: price_list,
     price,
   });
-  const key = ['companyId', 'productCode', 'priceListId'] as const;
   const ordinary = prices.filter((price) => price.min_qty === null).map(rowOf);
   const breaks = prices.flatMap((price) => (price.min_qty === null ? [] : { ...rowOf(price), minQty: price.min_qty }));
-  await insertRows(sql, 'prices', ordinary, { key: [...key], update: ['price'] });
-  await insertRows(sql, 'priceBreaks', breaks, { key: [...key, 'minQty'], update: ['price'] });
+  await savePrices(sql, ordinary, breaks);
 };
 
 interface Taxed {

@@ -2,9 +2,8 @@ import type { ImportRow } from '@sfr/contract';
 import { type Day, foldText, indexBy } from '@sfr/domain';
 import type { Table } from '@sfr/exchange';
 
-import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { recountStock } from '../../catalogue';
+import { recountStock, saveProducts } from '../../catalogue';
 import { matchOwnCodes } from '../planning/knownSpellings';
 import { type Merged, mergeInSteps, type Merging } from '../planning/mergeRows';
 import { stockBasisOf } from '../planning/seenBatchOf';
@@ -123,24 +122,7 @@ export const planProducts: Planner<'products'> = async (planning, table) => {
         stockWriteNumber: lastCount?.stockWriteNumber ?? writeNumber,
       };
     });
-    await insertRows(sql, 'products', products, {
-      key: ['companyId', 'code'],
-      update: [
-        'name',
-        'barcode',
-        'supplier',
-        'packContent',
-        'unit',
-        'taxPct',
-        'category',
-        'caseQty',
-        'active',
-        'stock',
-        'stockSeenBatch',
-        'stockDay',
-        'stockWriteNumber',
-      ],
-    });
+    await saveProducts(sql, products);
 
     const prices = merged.flatMap(({ before, after: { code, price } }) =>
       price === null || price === before?.price

@@ -1,8 +1,7 @@
 import { indexBy } from '@sfr/domain';
 
-import { insertRows } from '../../../db/insertRows';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { recountStock } from '../../catalogue';
+import { recountStock, saveStockCounts } from '../../catalogue';
 import { loadInSteps } from '../planning/loadInSteps';
 import { mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
@@ -20,9 +19,6 @@ const MERGING: Merging<RecordOf<typeof selectStock>> = {
   defaults: {},
 };
 
-/** An insert that meets its row is the quickest bulk update. Every product exists, so these are never stored. */
-const UNUSED_COLUMNS = { name: '', supplier: '', packContent: 1, unit: '', category: '', active: 1 } as const;
-
 export const planStock: Planner<'stock'> = async (planning, table) => {
   const { sql, company } = planning;
   const products = await namedProducts(planning, table);
@@ -38,18 +34,15 @@ export const planStock: Planner<'stock'> = async (planning, table) => {
 
   return {
     write: async (stockWriteNumber) => {
-      await insertRows(
+      await saveStockCounts(
         sql,
-        'products',
         counts.map(({ after }) => ({
           companyId: company.id,
           code: after.product,
           stock: after.stock,
           ...basis,
           stockWriteNumber,
-          ...UNUSED_COLUMNS,
         })),
-        { key: ['companyId', 'code'], update: ['stock', 'stockSeenBatch', 'stockDay', 'stockWriteNumber'] },
       );
       await recountStock(sql, company.id, stockWriteNumber, basis.stockSeenBatch);
     },

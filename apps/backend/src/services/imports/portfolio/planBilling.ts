@@ -9,13 +9,11 @@ import {
   fromCents,
   indexBy,
   LIVE_ORDER_STATES,
-  toCents,
 } from '@sfr/domain';
 
-import { toFlag } from '../../../db/columns';
 import type { Sql } from '../../../db/database';
 import { isAnyOf } from '../../../db/isAnyOf';
-import { keepingStock } from '../../catalogue';
+import { markBilled } from '../../orders/markBilled';
 import { getProfile } from '../../profile/profile';
 import { deliveriesSince, selectUnseenOrders } from '../../receivables';
 import { loadInSteps } from '../planning/loadInSteps';
@@ -147,49 +145,6 @@ export const planBilling = async (planning: Planning, books: Books) => {
     ),
   };
 
-  const markOrders = async (writeNumber: number) => {
-    const update = sql.updateTable('orders').where('companyId', '=', company.id);
-    for (const { order, invoiceNumber, amount, isShort, bookedOn } of bills) {
-      await update
-        .set({
-          invoicedWriteNumber: writeNumber,
-          invoiceNumber,
-          billedCents: toCents(amount),
-          billedShort: toFlag(isShort),
-        })
-        .$if(!order.isPosted, (query) => query.set({ bookedOn }))
-        .where('document', '=', order.document)
-        .execute();
-    }
-    await update
-      .set({ postedWriteNumber: writeNumber, bookedOn: asOf })
-      .where(isAnyOf(sql, 'document', posted))
-      .execute();
-  };
-  const write = (writeNumber: number) =>
-    keepingStock(sql, company.id, new Set([...bills.map(({ order }) => order.document), ...posted]), () =>
-      markOrders(writeNumber),
-    );
+  const write = (writeNumber: number) => markBilled(sql, company.id, { bills, posted, asOf }, writeNumber);
   return { summary, write, isChanged: bills.length + posted.size > 0 };
-};
-
-export const undoBilling = async (sql: Sql, companyId: string, writeNumber: number): Promise<void> => {
-  const marked = await sql
-    .selectFrom('orders')
-    .select('document')
-    .where('companyId', '=', companyId)
-    .where((eb) => eb.or({ invoicedWriteNumber: writeNumber, postedWriteNumber: writeNumber }))
-    .execute();
-  const documents = marked.map(({ document }) => document);
-  const update = sql
-    .updateTable('orders')
-    .where('companyId', '=', companyId)
-    .where(isAnyOf(sql, 'document', documents));
-  await keepingStock(sql, companyId, documents, async () => {
-    await update
-      .set({ invoicedWriteNumber: null, invoiceNumber: null, billedCents: null, billedShort: 0 })
-      .where('invoicedWriteNumber', '=', writeNumber)
-      .execute();
-    await update.set({ postedWriteNumber: null }).where('postedWriteNumber', '=', writeNumber).execute();
-  });
 };

@@ -4,11 +4,10 @@ import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
 import { conflict } from '../../../errors';
 import { companyToday } from '../../companies';
+import { undoBilling } from '../../orders/markBilled';
 import { undoSettlement } from '../../payments';
 import { currentPortfolio, type Portfolio } from '../../receivables/portfolios';
 import { dropPortfolio } from '../../receivables/storePortfolio';
-
-import { undoBilling } from './planBilling';
 
 /** The current portfolio, when the one that it replaced is still kept or there was none. */
 export const undoablePortfolio = async (sql: Sql, companyId: string): Promise<Portfolio | undefined> => {

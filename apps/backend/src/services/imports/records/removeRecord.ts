@@ -4,7 +4,7 @@ import { readRecords, withCommas } from '@sfr/exchange';
 import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
 import { invalid, notFound } from '../../../errors';
-import { removeAllowedProduct } from '../../catalogue';
+import { removeAllowedProduct, removePrice } from '../../catalogue';
 import { companyToday } from '../../companies';
 import { changePlans, type PlanChange, removeStop } from '../../visits';
 import { breakQtyOf } from '../kinds/planPrices';
@@ -27,14 +27,11 @@ interface Removing extends PlanChange {
 const REMOVERS = {
   prices: async ({ sql, companyId }, record) => {
     const price = await readOne('prices', { price: 0, ...record });
-    const minQty = breakQtyOf(price);
-    return sql
-      .deleteFrom(minQty === null ? 'prices' : 'priceBreaks')
-      .$if(minQty !== null, (breaks) => breaks.where('minQty', '=', minQty))
-      .where('companyId', '=', companyId)
-      .where('productCode', '=', price.product)
-      .where('priceListId', '=', price.price_list)
-      .executeTakeFirstOrThrow();
+    return removePrice(
+      sql,
+      { companyId, productCode: price.product, priceListId: price.price_list },
+      breakQtyOf(price),
+    );
   },
   allowed: async ({ sql, companyId }, record) => {
     const { seller, product } = await readOne('allowed', record);

@@ -14,6 +14,7 @@ import type { Backend } from '../../../backend';
 import type { Sql } from '../../../db/database';
 import { conflict, invalid, notFound } from '../../../errors';
 import { takeEdit } from '../../../takeEdit';
+import { removePrice } from '../../catalogue';
 import { importWithin } from '../runImport';
 
 import { queryRecords } from './queryRecords';
@@ -42,10 +43,7 @@ const carriedColumns = (kind: EditableKind) =>
   );
 
 const removeDefaultPrice = (sql: Sql, company: OfficeCompany, productCode: string) =>
-  sql
-    .deleteFrom('prices')
-    .where((eb) => eb.and({ companyId: company.id, priceListId: company.defaultPriceListId, productCode }))
-    .execute();
+  removePrice(sql, { companyId: company.id, priceListId: company.defaultPriceListId, productCode });
 
 /** Adds or corrects one record, as an import of one row. */
 export const saveRecord = (

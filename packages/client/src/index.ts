@@ -1,4 +1,4 @@
-export * from './ApiError';
-export * from './createSellerClient';
-export * from './parseServerAddress';
-export * from './types';
+export { ApiError, type ApiFailure } from './ApiError';
+export { type ClientOptions, createSellerClient } from './createSellerClient';
+export { parseServerAddress } from './parseServerAddress';
+export type * from './types';

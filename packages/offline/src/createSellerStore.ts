@@ -15,7 +15,8 @@ const HASH_ROUNDS = 10_000;
 /** Dispatch `start()` on it once. */
 export const createSellerStore = ({
   now = () => new Date(),
-  connect = createSellerClient,
+  // Named only when it is called, so that a cold start does not load the client and its libraries.
+  connect = (serverAddress) => createSellerClient(serverAddress),
   pause = () => new Promise((resolve) => setTimeout(resolve, 0)),
   hashRounds = HASH_ROUNDS,
   defaultServerAddress = '',

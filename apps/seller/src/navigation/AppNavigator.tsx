@@ -41,7 +41,7 @@ export const AppNavigator = () => (
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(STACKED).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name as StackName} component={screen as ComponentType} />
+        <Stack.Screen key={name} name={name as StackName} getComponent={screen as () => ComponentType} />
       ))}
     </Stack.Navigator>
   </NavigationContainer>

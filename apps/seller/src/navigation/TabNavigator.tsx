@@ -63,7 +63,7 @@ export const TabNavigator = () => {
         <Tabs.Screen
           key={name}
           name={name as keyof TabParams}
-          component={screen as ComponentType}
+          getComponent={screen as () => ComponentType}
           options={{
             title: t(tabWords[name as keyof TabParams]),
             tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,

@@ -27,35 +27,38 @@ import type { ScreenProps, StackParams, TabParams } from './params';
 
 export type StackName = Exclude<keyof StackParams, 'Tabs'>;
 
-export const TABS: { [Name in keyof TabParams]: { screen: ComponentType<ScreenProps<Name>>; icon: IconName } } = {
-  Route: { screen: RouteScreen, icon: 'map-marker-path' },
-  Customers: { screen: CustomersScreen, icon: 'storefront-outline' },
-  Products: { screen: ProductsScreen, icon: 'package-variant-closed' },
-  Reports: { screen: ReportsScreen, icon: 'chart-box-outline' },
-  Sync: { screen: SyncScreen, icon: 'sync' },
+/** A function, so that a screen's code is loaded when it is first opened. */
+type Lazy<Name extends keyof (StackParams & TabParams)> = () => ComponentType<ScreenProps<Name>>;
+
+export const TABS: { [Name in keyof TabParams]: { screen: Lazy<Name>; icon: IconName } } = {
+  Route: { screen: () => RouteScreen, icon: 'map-marker-path' },
+  Customers: { screen: () => CustomersScreen, icon: 'storefront-outline' },
+  Products: { screen: () => ProductsScreen, icon: 'package-variant-closed' },
+  Reports: { screen: () => ReportsScreen, icon: 'chart-box-outline' },
+  Sync: { screen: () => SyncScreen, icon: 'sync' },
 };
 
-export const STACKED: { [Name in StackName]: ComponentType<ScreenProps<Name>> } = {
-  CloseDay: CloseDayScreen,
-  Collect: CollectScreen,
-  CustomerForm: CustomerFormScreen,
-  Dispute: DisputeScreen,
-  Handover: HandoverScreen,
-  History: HistoryScreen,
-  NoSale: NoSaleScreen,
-  OrderDetails: OrderDetailsScreen,
-  OrderEditor: OrderEditorScreen,
-  OrderLine: OrderLineScreen,
-  Orders: OrdersScreen,
-  Password: ChangePasswordScreen,
-  Portfolio: PortfolioScreen,
-  ProductDetail: ProductDetailScreen,
-  Promise: PromiseScreen,
-  Purge: PurgeScreen,
-  Receipt: ReceiptScreen,
-  Scanner: ScannerScreen,
-  Settings: SettingsScreen,
-  SignInAgain: SignInAgainScreen,
-  Visit: VisitScreen,
-  VoidPayment: VoidPaymentScreen,
+export const STACKED: { [Name in StackName]: Lazy<Name> } = {
+  CloseDay: () => CloseDayScreen,
+  Collect: () => CollectScreen,
+  CustomerForm: () => CustomerFormScreen,
+  Dispute: () => DisputeScreen,
+  Handover: () => HandoverScreen,
+  History: () => HistoryScreen,
+  NoSale: () => NoSaleScreen,
+  OrderDetails: () => OrderDetailsScreen,
+  OrderEditor: () => OrderEditorScreen,
+  OrderLine: () => OrderLineScreen,
+  Orders: () => OrdersScreen,
+  Password: () => ChangePasswordScreen,
+  Portfolio: () => PortfolioScreen,
+  ProductDetail: () => ProductDetailScreen,
+  Promise: () => PromiseScreen,
+  Purge: () => PurgeScreen,
+  Receipt: () => ReceiptScreen,
+  Scanner: () => ScannerScreen,
+  Settings: () => SettingsScreen,
+  SignInAgain: () => SignInAgainScreen,
+  Visit: () => VisitScreen,
+  VoidPayment: () => VoidPaymentScreen,
 };

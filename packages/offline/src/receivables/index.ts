@@ -1,5 +1,18 @@
-export * from './creditSelectors';
-export * from './debtListSelectors';
-export * from './portfolioSelectors';
-export * from './selectOverdueOf';
-export * from './selectStatement';
+export { selectCreditStanding, selectCreditWarning } from './creditSelectors';
+export {
+  type DebtView,
+  selectDebtCounts,
+  selectDebtList,
+  selectDebtsCollected,
+  selectDebtTotals,
+} from './debtListSelectors';
+export {
+  selectAgeingEdges,
+  selectCustomerDebt,
+  selectCustomerInvoices,
+  selectCustomerReductions,
+  selectFreshness,
+  selectReductionsByCustomer,
+} from './portfolioSelectors';
+export { selectOverdueOf } from './selectOverdueOf';
+export { selectStatement, type Statement } from './selectStatement';

@@ -1,7 +1,17 @@
-export * from './noSaleThunks';
-export * from './selectCustomerTimeline';
+export {
+  closeDay,
+  everyStopOn,
+  type NoSaleInput,
+  recordNoSale,
+  removeNoSale,
+  restoreVisits,
+  saveNoteDraft,
+  stampVisitPosition,
+  type VisitChange,
+} from './noSaleThunks';
+export { selectCustomerTimeline, type TimelineEntry, type TimelineOrder } from './selectCustomerTimeline';
 export { selectCurrentTasks, selectCustomerVisits } from './selectCustomerVisits';
 export { selectDailySummaries } from './selectDailySummaries';
 export { selectNoteDraft, selectVisit, selectVisitRejection } from './selectors';
-export * from './selectRouteDay';
+export { pendingStopsOf, type RouteDay, type RouteStop, selectRouteDay } from './selectRouteDay';
 export type { NoteRef, VisitRef } from './types';

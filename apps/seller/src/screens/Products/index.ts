@@ -1,8 +1,8 @@
-export * from './components/BlockBadge';
-export * from './components/CatalogueFilters';
-export * from './components/NoProductFound';
-export * from './ProductDetailScreen';
-export * from './ProductsScreen';
-export * from './useProductTexts';
-export * from './useTypedBarcode';
+export { BlockBadge } from './components/BlockBadge';
+export { CatalogueFilters } from './components/CatalogueFilters';
+export { NoProductFound } from './components/NoProductFound';
+export { ProductDetailScreen } from './ProductDetailScreen';
+export { ProductsScreen } from './ProductsScreen';
+export { useProductTexts } from './useProductTexts';
+export { useTypedBarcode } from './useTypedBarcode';
 export { productWords } from './words';

@@ -1,4 +1,4 @@
-import type { Failure } from '@sfr/contract';
+import type { Failure } from '@sfr/contract/seller';
 
 export type ApiFailure =
   /** No connection, a deadline or an abort. The request may or may not have arrived. */

@@ -1,4 +1,4 @@
-import { failureSchema, type UploadName, type UploadResultOf, UPLOADS } from '@sfr/contract';
+import { failureSchema, type UploadName, type UploadResultOf, UPLOADS } from '@sfr/contract/seller';
 import { indexBy } from '@sfr/domain';
 import type { AxiosResponse } from 'axios';
 import * as z from 'zod';

@@ -6,7 +6,7 @@ import {
   masterAnswerSchema,
   pingsAnswerSchema,
   portfolioAnswerSchema,
-} from '@sfr/contract';
+} from '@sfr/contract/seller';
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod';
 

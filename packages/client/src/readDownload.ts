@@ -1,4 +1,4 @@
-import { CHANGES_TYPE, changesHeadSchema, ROWS_PER_SLICE, sliceSchema } from '@sfr/contract';
+import { CHANGES_TYPE, changesHeadSchema, ROWS_PER_SLICE, sliceSchema } from '@sfr/contract/seller';
 import { withChanges } from '@sfr/domain';
 import type { AxiosResponse } from 'axios';
 import type * as z from 'zod';

@@ -11,7 +11,7 @@ import type {
   UploadName,
   UploadOf,
   UploadResultOf,
-} from '@sfr/contract';
+} from '@sfr/contract/seller';
 
 export interface CompanyAccess {
   token: string;

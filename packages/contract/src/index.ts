@@ -1,4 +1,3 @@
 export * from './fieldProblems';
 export * from './office';
-export * from './primitives';
 export * from './seller';

@@ -1,5 +1,5 @@
 import { ApiError } from '@sfr/client';
-import { ERROR_FRAMES_KEPT, PHONE_ERRORS_KEPT, type PhoneError } from '@sfr/contract';
+import { ERROR_FRAMES_KEPT, PHONE_ERRORS_KEPT, type PhoneError } from '@sfr/contract/seller';
 import { LIMITS } from '@sfr/domain';
 import pLimit from 'p-limit';
 

@@ -1,3 +1,6 @@
+// The phone's entry, which leaves out the office's schemas: building those takes longer than a screen does to draw.
+export * from '../primitives';
+
 export * from './auth';
 export * from './changes';
 export * from './checkIn';

@@ -1,4 +1,4 @@
-import { companySchema, daySchema, historyAnswerSchema, masterAnswerSchema } from '@sfr/contract';
+import { companySchema, daySchema, historyAnswerSchema, masterAnswerSchema } from '@sfr/contract/seller';
 import * as z from 'zod';
 
 import type { SectionName, Stamps } from './types';

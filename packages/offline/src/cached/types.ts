@@ -1,4 +1,4 @@
-import type { CollectionSections, MasterSections, PastPlan } from '@sfr/contract';
+import type { CollectionSections, MasterSections, PastPlan } from '@sfr/contract/seller';
 import type {
   Company,
   Competitor,

@@ -1,4 +1,4 @@
-import { customerSchema, type CustomerUpload, messageSchema, type UploadResultOf } from '@sfr/contract';
+import { customerSchema, type CustomerUpload, messageSchema, type UploadResultOf } from '@sfr/contract/seller';
 import { CUSTOMER_EDITABLE_FIELDS, detailsOf, LIMITS, pickDetails } from '@sfr/domain';
 import { plainText } from '@sfr/messages';
 import * as z from 'zod';

@@ -1,4 +1,4 @@
-import type { HistoryAnswer } from '@sfr/contract';
+import type { HistoryAnswer } from '@sfr/contract/seller';
 import { isSameValue } from '@sfr/domain';
 import { isMessageCode } from '@sfr/messages';
 

@@ -1,4 +1,10 @@
-import { amountSchema, messageSchema, type OrderUpload, unitPriceSchema, type UploadResult } from '@sfr/contract';
+import {
+  amountSchema,
+  messageSchema,
+  type OrderUpload,
+  unitPriceSchema,
+  type UploadResult,
+} from '@sfr/contract/seller';
 import { isConfirmed, LIMITS } from '@sfr/domain';
 import { plainText } from '@sfr/messages';
 import * as z from 'zod';

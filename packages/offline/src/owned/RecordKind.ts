@@ -1,5 +1,5 @@
 import type { CompanyApi } from '@sfr/client';
-import type { Revised, UploadResult } from '@sfr/contract';
+import type { Revised, UploadResult } from '@sfr/contract/seller';
 import type { Day } from '@sfr/domain';
 import type { Coded, Message } from '@sfr/messages';
 import type { ZodType } from 'zod';

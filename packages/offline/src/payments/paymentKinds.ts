@@ -1,4 +1,4 @@
-import { disputeSchema, messageSchema, paymentSchema, promiseSchema, type UploadResultOf } from '@sfr/contract';
+import { disputeSchema, messageSchema, paymentSchema, promiseSchema, type UploadResultOf } from '@sfr/contract/seller';
 import { compareKeys, type Day, LIMITS } from '@sfr/domain';
 import { plainText } from '@sfr/messages';
 import * as z from 'zod';

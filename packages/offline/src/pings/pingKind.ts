@@ -1,4 +1,4 @@
-import { pingUploadSchema } from '@sfr/contract';
+import { pingUploadSchema } from '@sfr/contract/seller';
 import { compareKeys, LIMITS, type LocationPing } from '@sfr/domain';
 
 import type { RecordKind, Upload } from '../owned/RecordKind';

@@ -1,4 +1,4 @@
-import { pingUploadSchema } from '@sfr/contract';
+import { pingUploadSchema } from '@sfr/contract/seller';
 import { type LocationPing } from '@sfr/domain';
 
 import { Refusal } from '../problems';

@@ -1,5 +1,5 @@
 import { ApiError, type ApiFailure, parseServerAddress } from '@sfr/client';
-import type { LoginAnswer } from '@sfr/contract';
+import type { LoginAnswer } from '@sfr/contract/seller';
 import { plainCode } from '@sfr/domain';
 
 import { Refusal } from '../problems';

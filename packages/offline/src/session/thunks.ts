@@ -1,4 +1,4 @@
-import type { PasswordRequest } from '@sfr/contract';
+import type { PasswordRequest } from '@sfr/contract/seller';
 import { type Company, LIMITS } from '@sfr/domain';
 
 import { problemOf, Refusal } from '../problems';

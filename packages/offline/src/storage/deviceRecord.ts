@@ -1,4 +1,4 @@
-import { companySchema } from '@sfr/contract';
+import { companySchema } from '@sfr/contract/seller';
 import * as z from 'zod';
 
 import { Refusal } from '../problems';

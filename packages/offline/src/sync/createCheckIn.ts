@@ -1,5 +1,5 @@
 import { ApiError } from '@sfr/client';
-import type { CheckIn } from '@sfr/contract';
+import type { CheckIn } from '@sfr/contract/seller';
 
 import { PILES } from '../owned/kinds';
 import { countUnsent } from '../owned/unsent';

@@ -1,5 +1,5 @@
 import { ApiError, type Downloaded } from '@sfr/client';
-import { type MasterAnswer, masterAnswerSchema, portfolioAnswerSchema } from '@sfr/contract';
+import { type MasterAnswer, masterAnswerSchema, portfolioAnswerSchema } from '@sfr/contract/seller';
 import type { Message } from '@sfr/messages';
 
 import { buildIndexes } from '../cached/loadCache';

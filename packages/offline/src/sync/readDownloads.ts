@@ -1,5 +1,5 @@
 import type { Downloaded, HeldLists } from '@sfr/client';
-import type { MasterAnswer, MasterSections } from '@sfr/contract';
+import type { MasterAnswer, MasterSections } from '@sfr/contract/seller';
 import type { Route, Visit } from '@sfr/domain';
 
 import { EMPTY_SECTIONS } from '../cached/sections';

@@ -1,5 +1,5 @@
 import { ApiError } from '@sfr/client';
-import type { UploadResult } from '@sfr/contract';
+import type { UploadResult } from '@sfr/contract/seller';
 import { chunksOf } from '@sfr/domain';
 import { type Coded, isMessageCode, type Message, plainText } from '@sfr/messages';
 

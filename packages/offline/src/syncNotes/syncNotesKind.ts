@@ -1,4 +1,4 @@
-import { daySchema, instantSchema, messageSchema } from '@sfr/contract';
+import { daySchema, instantSchema, messageSchema } from '@sfr/contract/seller';
 import * as z from 'zod';
 
 import { phoneOnlyKind } from '../owned/RecordKind';

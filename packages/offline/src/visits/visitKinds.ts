@@ -1,4 +1,4 @@
-import { messageSchema, type VisitUpload, whichSchema } from '@sfr/contract';
+import { messageSchema, type VisitUpload, whichSchema } from '@sfr/contract/seller';
 import { LIMITS, noSaleDetailsOf } from '@sfr/domain';
 import * as z from 'zod';
 

@@ -37,6 +37,9 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraD
 /** Rows drawn beyond the edges are drawn again at every letter of a search, so they are few. */
 const DRAW_DISTANCE = 120;
 
+/** FlashList would fill a screen two rows at a time, and lay it out anew after each pair. */
+const FILL_AT_ONCE = { initialDrawBatchSize: 8 };
+
 const FOLLOW_DATA = { disabled: true };
 
 export const List = <Item,>({
@@ -69,6 +72,7 @@ export const List = <Item,>({
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={FOLLOW_DATA}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FILL_AT_ONCE}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...props}

@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { SellerStore } from '@sfr/offline';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
@@ -24,12 +24,12 @@ const gateOver = (store: SellerStore) => {
   return { store: { ...store, subscribe }, setOpen };
 };
 
-/** A tab hears of the store's changes only once it is chosen, so that a download does not draw all five at once. */
-export const QuietWhileHidden = ({ tabKey, children }: { tabKey: string; children: ReactNode }) => {
+/** A tab hears of the store's changes only once it is in view, so neither a download nor an edit draws it unseen. */
+export const QuietWhileHidden = ({ children }: { children: ReactNode }) => {
   const store = useAppStore();
   const [gate] = useState(() => gateOver(store));
-  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === tabKey);
-  useLayoutEffect(() => gate.setOpen(isChosen), [gate, isChosen]);
+  const isInView = useIsFocused();
+  useLayoutEffect(() => gate.setOpen(isInView), [gate, isInView]);
 
   return <StoreProvider store={gate.store}>{children}</StoreProvider>;
 };

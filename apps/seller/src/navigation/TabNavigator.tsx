@@ -43,7 +43,7 @@ export const TabNavigator = () => {
       initialRouteName={firstTab}
       tabBar={renderTabBar}
       screenLayout={({ route, children }) => (
-        <QuietWhileHidden tabKey={route.key}>
+        <QuietWhileHidden>
           <ScreenGuard route={route}>{children}</ScreenGuard>
         </QuietWhileHidden>
       )}
@@ -51,6 +51,7 @@ export const TabNavigator = () => {
         headerShown: false,
         freezeOnBlur: true,
         tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.mark,
         tabBarInactiveTintColor: colors.muted,

@@ -1,2 +1,2 @@
-export * from './CustomerFormScreen';
-export * from './CustomersScreen';
+export { CustomerFormScreen } from './CustomerFormScreen';
+export { CustomersScreen } from './CustomersScreen';

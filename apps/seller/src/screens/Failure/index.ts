@@ -1,2 +1,2 @@
-export * from './CrashScreen';
-export * from './StorageFailureScreen';
+export { CrashScreen } from './CrashScreen';
+export { StorageFailureScreen } from './StorageFailureScreen';

@@ -1,4 +1,4 @@
-export * from './OrderDetailsScreen';
-export * from './OrderEditorScreen';
-export * from './OrderLineScreen';
-export * from './OrdersScreen';
+export { OrderDetailsScreen } from './OrderDetailsScreen';
+export { OrderEditorScreen } from './OrderEditorScreen';
+export { OrderLineScreen } from './OrderLineScreen';
+export { OrdersScreen } from './OrdersScreen';

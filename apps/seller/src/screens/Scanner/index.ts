@@ -1,1 +1,1 @@
-export * from './ScannerScreen';
+export { ScannerScreen } from './ScannerScreen';

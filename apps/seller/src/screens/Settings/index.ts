@@ -1,2 +1,2 @@
-export * from './PurgeScreen';
-export * from './SettingsScreen';
+export { PurgeScreen } from './PurgeScreen';
+export { SettingsScreen } from './SettingsScreen';

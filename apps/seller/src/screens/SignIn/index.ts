@@ -1,6 +1,6 @@
-export * from './ChangePasswordScreen';
-export * from './CompanyPickScreen';
-export * from './FirstPasswordScreen';
-export * from './LockedScreen';
-export * from './SignInAgainScreen';
-export * from './SignInScreen';
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { CompanyPickScreen } from './CompanyPickScreen';
+export { FirstPasswordScreen } from './FirstPasswordScreen';
+export { LockedScreen } from './LockedScreen';
+export { SignInAgainScreen } from './SignInAgainScreen';
+export { SignInScreen } from './SignInScreen';

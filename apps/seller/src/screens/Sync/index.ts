@@ -1,1 +1,1 @@
-export * from './SyncScreen';
+export { SyncScreen } from './SyncScreen';

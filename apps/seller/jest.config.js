@@ -4,7 +4,10 @@ const onPlatform = (platform, ...otherTests) => ({
   rootDir: __dirname,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', ...otherTests],
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
   },
   // These ship as ES modules or with Flow types.
   transformIgnorePatterns: [

@@ -1,7 +1,7 @@
 import { ageingWords, type Message, type Translator } from '@sfr/messages';
 
 import { dayNumber } from '../days';
-import { type Amount, fromCents, sumOf, toCents } from '../money';
+import { type Amount, fromCents, toCents } from '../money';
 
 import { type AgeingBasis, type Band, bucketOf, dueDateOf, isCredit, isDueSoon } from './documents';
 import type { Invoice } from './types';
@@ -70,15 +70,27 @@ export const debtOf = (documents: readonly OpenDocument[], termsDays: number, ba
   };
 };
 
-export const addAgeings = (ageings: readonly Ageing[], edges: readonly number[]): Ageing => ({
-  notDue: sumOf(ageings, ({ notDue }) => notDue),
-  buckets: Array.from({ length: edges.length + 1 }, (_, bucket) =>
-    sumOf(ageings, ({ buckets }) => buckets[bucket] ?? 0),
-  ),
-  overdue: sumOf(ageings, ({ overdue }) => overdue),
-  credits: sumOf(ageings, ({ credits }) => credits),
-  total: sumOf(ageings, ({ total }) => total),
-});
+/** One pass, since a phone adds up thousands of debtors as Debts opens. */
+export const addAgeings = (ageings: readonly Ageing[], edges: readonly number[]): Ageing => {
+  const buckets = new Array<number>(edges.length + 1).fill(0);
+  let [notDue, credits] = [0, 0];
+  for (const ageing of ageings) {
+    notDue += toCents(ageing.notDue);
+    credits += toCents(ageing.credits);
+    if (ageing.overdue === 0) continue;
+    for (let bucket = 0; bucket < buckets.length; bucket += 1) {
+      buckets[bucket] = (buckets[bucket] ?? 0) + toCents(ageing.buckets[bucket] ?? 0);
+    }
+  }
+  const overdue = buckets.reduce((sum, cents) => sum + cents);
+  return {
+    notDue: fromCents(notDue),
+    buckets: buckets.map(fromCents),
+    overdue: fromCents(overdue),
+    credits: fromCents(credits),
+    total: fromCents(notDue + overdue + credits),
+  };
+};
 
 export const AGEING_GROUPINGS = ['customer', 'seller', 'area'] as const;
 

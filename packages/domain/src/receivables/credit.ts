@@ -1,7 +1,7 @@
 import type { Message } from '@sfr/messages';
 
 import { indexBy } from '../collections';
-import { addAmounts, type Amount, subtractAmounts } from '../money';
+import { addAmounts, type Amount, fromCents, subtractAmounts, toCents } from '../money';
 
 import type { UninvoicedOrder } from './types';
 
@@ -15,13 +15,18 @@ export interface CreditStanding {
   collected?: Amount;
 }
 
-const owedOf = ({ totalDue, collected = 0 }: CreditStanding) => subtractAmounts(totalDue, collected);
+const owedOf = ({ totalDue, collected = 0 }: CreditStanding) => fromCents(toCents(totalDue) - toCents(collected));
 
 /** Negative once the limit is passed; null when there is none. */
 export const creditLeftOf = (standing: CreditStanding, orderTotal: Amount = 0): Amount | null =>
   standing.creditLimit === null
     ? null
-    : subtractAmounts(standing.creditLimit, owedOf(standing), standing.unseenOrders, orderTotal);
+    : fromCents(
+        toCents(standing.creditLimit) -
+          toCents(owedOf(standing)) -
+          toCents(standing.unseenOrders) -
+          toCents(orderTotal),
+      );
 
 export interface CreditWarning {
   /** `withUnseenOrders` when the limit is passed only once those orders are counted. */

@@ -34,15 +34,17 @@ export const DEBTOR_TESTS: Record<DebtFilter, DebtorTest> = {
   inCredit: ({ debt }) => standingOf(debt) === 'inCredit',
 };
 
-const byAmount = (a: Debtor, b: Debtor) => Math.abs(b.debt.total) - Math.abs(a.debt.total);
+type Owing = Pick<Debtor, 'debt'>;
 
-const byAge = (a: Debtor, b: Debtor) =>
+const byAmount = (a: Owing, b: Owing) => Math.abs(b.debt.total) - Math.abs(a.debt.total);
+
+const byAge = (a: Owing, b: Owing) =>
   b.debt.worstDaysOverdue - a.debt.worstDaysOverdue ||
   (b.debt.oldestInvoiceDays ?? 0) - (a.debt.oldestInvoiceDays ?? 0) ||
   byAmount(a, b);
 
 /** The largest or the latest first. */
-export const sortDebtors = (debtors: readonly Debtor[], sort: DebtSort): Debtor[] =>
+export const sortDebtors = <Row extends Owing>(debtors: readonly Row[], sort: DebtSort): Row[] =>
   [...debtors].sort(sort === 'amount' ? byAmount : byAge);
 
 type Numbered = ReadonlyMap<string, readonly { number: string }[]>;

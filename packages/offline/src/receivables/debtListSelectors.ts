@@ -1,8 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
   addAgeings,
+  type AgeingBasis,
   createDebtorSearch,
   creditLeftOf,
+  type Customer,
   type Day,
   DEBT_FILTERS,
   type DebtFilter,
@@ -10,6 +12,7 @@ import {
   type Debtor,
   DEBTOR_TESTS,
   type DebtSort,
+  type Invoice,
   mapInSteps,
   sortDebtors,
   sumOf,
@@ -38,17 +41,18 @@ const dayOf = (_: SellerState, today: Day) => today;
 
 const CUSTOMERS_PER_STEP = 500;
 
+const ageDebts = function* (customers: Customer[], invoices: ReadonlyMap<string, Invoice[]>, basis: AgeingBasis) {
+  const debts = yield* mapInSteps(customers, CUSTOMERS_PER_STEP, (customer) => ({
+    customer,
+    debt: debtOf(invoices.get(customer.id) ?? [], customer.termsDays, basis),
+  }));
+  return sortDebtors(debts, 'amount');
+};
+
+/** The largest debt first, which is how Debts opens. */
 export const selectDebtAgeing = createSelector(
   [selectCustomersById, selectInvoicesByCustomer, selectAgeingEdges, dayOf],
-  (customers, invoices, edges, today) => {
-    const basis = { today, edges };
-    return stepwise(
-      mapInSteps([...customers.values()], CUSTOMERS_PER_STEP, (customer) => ({
-        customer,
-        debt: debtOf(invoices.get(customer.id) ?? [], customer.termsDays, basis),
-      })),
-    );
-  },
+  (customers, invoices, edges, today) => stepwise(ageDebts([...customers.values()], invoices, { today, edges })),
 );
 
 const selectDebts = (state: SellerState, today: Day) => selectDebtAgeing(state, today).value();
@@ -60,8 +64,10 @@ const selectDebtors = createSelector(
     debts
       .filter(({ customer, debt }) => debt.documentCount > 0 || unseen.has(customer.id) || reduced.has(customer.id))
       .map(({ customer, debt }) => {
-        const unseenOrders = sumOf(unseen.get(customer.id) ?? [], ({ total }) => total);
-        const collected = sumOf(payments.get(customer.id) ?? [], ({ amount }) => amount);
+        const orders = unseen.get(customer.id);
+        const paid = payments.get(customer.id);
+        const unseenOrders = orders ? sumOf(orders, ({ total }) => total) : 0;
+        const collected = paid ? sumOf(paid, ({ amount }) => amount) : 0;
         const creditLeft = creditLeftOf({
           creditLimit: customer.creditLimit,
           totalDue: debt.total,
@@ -74,7 +80,7 @@ const selectDebtors = createSelector(
 
 const selectSortedDebtors = createSelector(
   [selectDebtors, (_: SellerState, _today: Day, sort: DebtSort) => sort],
-  (debtors, sort) => sortDebtors(debtors, sort),
+  (debtors, sort) => (sort === 'amount' ? debtors : sortDebtors(debtors, sort)),
 );
 
 const selectRouteCustomerIds = createSelector([selectDownloadedVisits, dayOf], (visits, today) => {

@@ -1,4 +1,4 @@
 export { ApiError, type ApiFailure } from './ApiError';
-export { type ClientOptions, createSellerClient } from './createSellerClient';
+export { type ClientOptions, createSellerClient, DEADLINES } from './createSellerClient';
 export { parseServerAddress } from './parseServerAddress';
 export type * from './types';

@@ -34,7 +34,8 @@ const schemaOf = async (file: string) => {
 const loadIntoPostgres = async (file: string, url: string) => {
   const kept = openSqliteFile(file);
   const { writer } = connectPostgres(url, 0);
-  await createTable(writer, 'migrations', { columns: { name: 'text' }, key: ['name'] });
+  const columns = Object.fromEntries(kept.pragma('table_info(migrations)').map(({ name }) => [name, 'text']));
+  await createTable(writer, 'migrations', { columns, key: ['name'] });
   for (const name of kept.prepare('select name from migrations order by name').pluck().all())
     await MIGRATIONS[name].up(writer);
   for (const table of await tableNames(writer)) {
@@ -107,6 +108,23 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz')
     });
   },
 );
+
+test("the second release's payments, promise, dispute and handover are still there", async () => {
+  const world = await createWorld();
+  const file = path.join(world.folder, 'kept.sqlite');
+  writeFileSync(file, gunzipSync(readFileSync(path.join(FIXTURES, 'format-2.sqlite.gz'))));
+  await world.sfr('restore', file);
+
+  expect((await (await world.signIn('KEPT-2027')).get('/portfolio').expect(200)).body).toMatchObject({
+    collected: [{ amount: 100, allocations: [{ number: 'INV-1' }] }, { amount: 20 }],
+    promises: [{ dueOn: '2027-01-08', amount: 200 }],
+    disputes: [{ number: 'INV-1', cause: 'returned' }],
+  });
+  const { json } = await world.sfr('export', 'again', '2', '--company', 'acme', '--out', world.folder, '--json');
+  expect(readFileSync(json.files[0], 'utf8')).toContain('S1-R1');
+  const desk = await world.desk('other@example.com');
+  expect((await desk.get('/collections?from=2027-01-06&to=2027-01-06')).text).toContain('"difference":-5');
+});
 
 test("the first release's layouts lose their copies of codes, and its orders keep the prefix of their batch", async () => {
   const file = path.join((await createWorld()).folder, 'kept.sqlite');

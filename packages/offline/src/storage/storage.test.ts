@@ -11,6 +11,8 @@ import {
   removeLine,
   selectCacheProblem,
   selectCompany,
+  selectCreditStanding,
+  selectCustomerDraft,
   selectCustomerMatches,
   selectHasMasterData,
   selectInvoicesByCustomer,
@@ -187,15 +189,16 @@ describe('an owned record', () => {
 });
 
 describe('the stored format', () => {
-  /** Written by the first release. Never regenerate it: every later release has to open it. */
-  const firstFormat = () => {
-    const fixture = JSON.parse(readFileSync(path.join(__dirname, 'fixtures/format-1.json'), 'utf8'));
+  /** Each fixture was written by its release. Never regenerate one: every later release has to open it. */
+  const storedIn = (format: number) => {
+    const fixture = JSON.parse(readFileSync(path.join(__dirname, `fixtures/format-${format}.json`), 'utf8'));
     const entries = (stored: object) =>
       Object.entries(stored).map(([key, value]): [string, string] => [key, JSON.stringify(value)]);
     const device = createDeviceStorage(entries(fixture.storage));
     for (const [key, value] of entries(fixture.secrets)) device.secrets.set(key, value);
     return device;
   };
+  const firstFormat = () => storedIn(1);
   const open = (device: ReturnType<typeof firstFormat>) =>
     createTestPhone({ serverAddress: '', device, now: () => localNoon(TODAY) });
 
@@ -273,6 +276,29 @@ describe('the stored format', () => {
     const { accessCode, password: secret } = FAKE_SELLER;
     const signedIn = await phone.run(signIn({ serverAddress: 'https://sales.example.com', accessCode, secret }));
     expect(signedIn).toEqual({ offline: true });
+  });
+
+  test('version 2 opens with all of its work', async () => {
+    const phone = await open(storedIn(2));
+    await phone.settle();
+
+    expect(
+      selectOrders(phone.state).map(({ number, status, total, poNumber }) => [number, status, total, poNumber]),
+    ).toEqual([
+      ['S1-3', 'draft', 11.9, null],
+      ['S1-2', 'ready', 44.8, 'PO-7'],
+      ['S1-1', 'sent', 11.9, null],
+    ]);
+    const unsent = { customers: 1, payments: 1, promises: 1, disputes: 1, pings: 1 };
+    expect(selectPendingCounts(phone.state)).toMatchObject(unsent);
+    expect(selectCreditStanding(phone.state, 'C1')).toMatchObject({
+      totalDue: 300,
+      collected: 120,
+      unseenOrders: 56.7,
+    });
+    expect(selectCustomerDraft(phone.state)?.details.name).toBe('Half typ');
+    expect([...phone.state.owned.visits.values()]).toContainEqual(expect.objectContaining({ note: 'Back on Friday' }));
+    expect(stockOf(phone, 'P1')).toBe(997);
   });
 
   test('a newer version is refused untouched', async () => {

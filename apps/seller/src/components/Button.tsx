@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
@@ -5,6 +6,7 @@ import { CORNER, SPACE, TARGET, type Tone, useColors } from '../theme';
 
 import type { IconName } from './Icon';
 import { singleTap } from './TapShield';
+import { TextGrowth } from './textSize';
 
 export interface Action {
   label: string;
@@ -36,7 +38,7 @@ export const Button = ({ label, onPress, mode = 'contained', icon, tone = 'prima
       accessibilityLabel={label}
       buttonColor={filled ? colors[tone] : undefined}
       textColor={filled ? colors.onFill : colors[tone]}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={Math.min(use(TextGrowth), 1.4)}
       style={[styles.button, grow && styles.grow, !disabled && !busy && { borderColor: colors[tone] }]}
       contentStyle={styles.content}
       labelStyle={[styles.label, { marginHorizontal: icon || busy ? SPACE.xl : SPACE.lg }]}

@@ -13,9 +13,9 @@ interface Props {
   total?: boolean;
 }
 
-/** A label at the left and its value at the right. */
+/** A label at the left and its value at the right, or under it where both do not fit. */
 export const Fact = ({ label, value, tone, total }: Props) => (
-  <Row spread gap="lg" accessible role="group" aria-label={`${label}: ${value}`}>
+  <Row spread wrap gap="lg" style={styles.row} accessible role="group" aria-label={`${label}: ${value}`}>
     <Text variant={total ? 'name' : 'detail'} style={styles.label}>
       {label}
     </Text>
@@ -26,6 +26,7 @@ export const Fact = ({ label, value, tone, total }: Props) => (
 );
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '60%' },
-  value: { flex: 1 },
+  row: { rowGap: 0 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -29,6 +29,7 @@ export const Field = ({ label, error, hint, secureTextEntry, ...input }: FieldPr
         <TextInput
           mode="outlined"
           label={label}
+          maxFontSizeMultiplier={1.3}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}

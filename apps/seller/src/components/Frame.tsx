@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 
 import { Footer } from './Footer';
+import { MOST_GROWTH, TextGrowth } from './textSize';
 
 export interface FrameProps {
   header?: ReactNode;
@@ -35,8 +36,10 @@ export const Frame = ({ header, top, footer, scroll, overlay, aboveTabs, childre
             header ? [styles.head, { backgroundColor: colors.surface, borderColor: colors.line }] : null,
           ]}
         >
-          {header}
-          {top}
+          <TextGrowth value={MOST_GROWTH.pinned}>
+            {header}
+            {top}
+          </TextGrowth>
         </View>
         <View style={styles.fill}>
           {scroll ? (

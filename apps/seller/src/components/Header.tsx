@@ -49,11 +49,11 @@ export const Header = ({ title, subtitle, onBack, actions = [], search }: Header
     <View style={styles.bar}>
       {onBack && <IconButton icon="arrow-left" label={t(kitWords.back)} onPress={onBack} />}
       <View style={styles.titles}>
-        <Text role="heading" aria-level={1} variant="title" tone="primary" numberOfLines={1}>
+        <Text role="heading" aria-level={1} variant="title" tone="primary" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

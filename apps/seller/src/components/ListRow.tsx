@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { SPACE, TARGET, useColors } from '../theme';
@@ -7,13 +7,14 @@ import { Icon } from './Icon';
 import { type IconAction, IconButton } from './IconButton';
 import { Mark, type MarkLook } from './Mark';
 import { Text } from './Text';
+import { IsTextLarge } from './textSize';
 import { Touchable } from './Touchable';
 
 interface Props extends AccessibilityProps {
   title: string;
   detail?: string | null;
   mark?: MarkLook;
-  /** A status or figures, stacked and right-aligned. */
+  /** A status or figures, stacked and right-aligned. With large text they go under the rest. */
   right?: ReactNode;
   /** Further lines under the detail. */
   children?: ReactNode;
@@ -27,23 +28,26 @@ interface Props extends AccessibilityProps {
 
 const PlainRow = ({ title, detail, mark, right, children, chevron, onPress, disabled, action, ...props }: Props) => {
   const colors = useColors();
+  const isTextLarge = use(IsTextLarge);
+  const mostLines = isTextLarge ? undefined : 3;
   const style = [styles.row, { borderBottomColor: colors.line }, action && styles.besideAction];
 
   const content = (
     <>
       {mark && <Mark {...mark} />}
       <View style={styles.body}>
-        <Text variant="name" numberOfLines={3}>
+        <Text variant="name" numberOfLines={mostLines}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" numberOfLines={3}>
+          <Text variant="detail" numberOfLines={mostLines}>
             {detail}
           </Text>
         ) : null}
         {children}
+        {right && isTextLarge ? <View style={styles.under}>{right}</View> : null}
       </View>
-      {right ? <View style={styles.right}>{right}</View> : null}
+      {right && !isTextLarge ? <View style={styles.right}>{right}</View> : null}
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </>
   );
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   besideAction: { paddingRight: TARGET, gap: SPACE.sm },
   action: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   body: { flex: 1 },
+  under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   right: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
 });

@@ -1,8 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { type Colors, THEMES, type Tone, TYPE, useColors } from '../theme';
+
+import { TextGrowth } from './textSize';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -23,7 +25,7 @@ export const Text = ({ variant = 'body', tone, align, style, ...props }: Props) 
 
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={use(TextGrowth)}
       style={[styles.text, styles[variant], inks[tone ?? usualTone], align && styles[align], style]}
       {...props}
     />

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { ThemeContext, THEMES } from '../theme';
 
 import { Icon, type IconName } from './Icon';
+import { IsTextLarge } from './textSize';
+
+const LARGE_FONT_SCALE = 1.25;
 
 const PAPER_SETTINGS = {
   icon: ({ name, color, size }: { name: string; color?: string; size: number }) => (
@@ -14,11 +17,12 @@ const PAPER_SETTINGS = {
 
 export const ThemeProvider = ({ children }: { children: ReactNode }) => {
   const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const { fontScale } = useWindowDimensions();
 
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={theme.paper} settings={PAPER_SETTINGS}>
-        {children}
+        <IsTextLarge value={fontScale >= LARGE_FONT_SCALE}>{children}</IsTextLarge>
       </PaperProvider>
     </ThemeContext>
   );

@@ -38,6 +38,7 @@ export { SnackbarProvider, useSnackbar } from './Snackbar';
 export { orderLook, STATUS_LOOKS, type StatusLook } from './statusLooks';
 export { TapShield } from './TapShield';
 export { Text } from './Text';
+export { IsTextLarge } from './textSize';
 export { ThemeProvider } from './ThemeProvider';
 export { Touchable } from './Touchable';
 export { kitWords } from './words';

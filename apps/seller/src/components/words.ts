@@ -7,6 +7,7 @@ export const kitWords = defineWords({
   discardTitle: { en: 'Discard your changes?', es: '¿Descartar los cambios?' },
   back: { en: 'Back', es: 'Volver' },
   cancel: { en: 'Cancel', es: 'Cancelar' },
+  closeDialog: { en: 'Dismiss', es: 'Salir de la ventana' },
   close: { en: 'Close', es: 'Cerrar' },
   settings: { en: 'Settings', es: 'Ajustes' },
   closeSearch: { en: 'Close search', es: 'Cerrar la búsqueda' },

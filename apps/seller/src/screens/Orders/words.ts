@@ -55,7 +55,7 @@ export const orderWords = defineWords({
   beforeConfirming: { en: 'Before you confirm', es: 'Antes de confirmar' },
   confirmAnyway: { en: 'Confirm anyway', es: 'Confirmar igual' },
   review: { en: 'Review', es: 'Revisar' },
-  credit: { en: 'Credit', es: 'Cupo' },
+  credit: { en: 'Credit', es: 'Crédito' },
   aboveStock: { en: 'Quantity above stock', es: 'Cantidad mayor que las existencias' },
   shortage: {
     en: '{product}: {qty, number} ordered, {stock, number} in stock',

@@ -108,6 +108,7 @@ export const receivableWords = defineWords({
     en: '{count, plural, =0 {Due today} one {Due in # day} other {Due in # days}}',
     es: '{count, plural, =0 {Vence hoy} one {Vence en # día} other {Vence en # días}}',
   },
+  fellDueOn: { en: 'Due {day, date, day}', es: 'Venció el {day, date, day}' },
   dueOn: { en: 'Due {day, date, day}', es: 'Vence el {day, date, day}' },
   inFavour: { en: 'In the customer’s favour', es: 'A favor del cliente' },
   noDueDate: { en: 'No due date', es: 'Sin vencimiento' },

@@ -64,10 +64,10 @@ export const ReportsScreen = () => {
       top={<PeriodChoice period={period} today={today} onChange={setPeriod} />}
       footer={
         <Row spread wrap>
-          <Figure label={t(reportWords.quantity)} value={formats.number(totals.qty)} />
-          <Figure label={t(reportWords.net)} value={formats.money(totals.net)} align="right" />
-          <Figure label={t(reportWords.tax)} value={formats.money(totals.tax)} align="right" />
-          <Figure label={t(reportWords.amount)} value={formats.money(totals.amount)} align="right" total />
+          <Figure grow label={t(reportWords.quantity)} value={formats.number(totals.qty)} />
+          <Figure grow label={t(reportWords.net)} value={formats.money(totals.net)} align="right" />
+          <Figure grow label={t(reportWords.tax)} value={formats.money(totals.tax)} align="right" />
+          <Figure grow label={t(reportWords.amount)} value={formats.money(totals.amount)} align="right" total />
         </Row>
       }
     >

@@ -43,7 +43,7 @@ export const VisitScreen = ({ route: { params } }: ScreenProps<'Visit'>) => {
   const footer = (
     <>
       {visit.status === 'ordered' && <Text variant="caption">{t(visitScreenWords.hasOrder)}</Text>}
-      <Row>
+      <Row wrap>
         <Button
           grow
           mode="outlined"

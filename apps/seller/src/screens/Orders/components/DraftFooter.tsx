@@ -49,7 +49,7 @@ export const DraftFooter = ({ order }: { order: LocalOrder }) => {
     <>
       <OrderTotals order={order} />
       <CreditLeft customerId={order.customerId} orderId={order.id} />
-      <Row>
+      <Row wrap>
         <Button
           grow
           mode="outlined"

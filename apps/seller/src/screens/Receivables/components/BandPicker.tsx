@@ -9,8 +9,8 @@ import { receivableWords } from '../words';
 
 import { Swatch } from './Swatch';
 
-/** The characters of an amount that a third of a small phone's width holds. */
-const NARROW_TILE_LENGTH = 11;
+/** The characters of an amount that a third, and a half, of a small phone's width holds. */
+const TILE_LENGTH = { third: 11, half: 19 };
 
 interface Props {
   ageing: Ageing;
@@ -25,7 +25,7 @@ export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
   const { money } = useFormats();
   const { fontScale } = useWindowDimensions();
   const bands = bandsOf(ageing, useAppSelector(selectAgeingEdges));
-  const isWide = bands.some(({ amount }) => money(amount).length * fontScale > NARROW_TILE_LENGTH);
+  const length = Math.max(...bands.map(({ amount }) => money(amount).length)) * fontScale;
 
   return (
     <View role="group" aria-label={t(receivableWords.filterByAge)} style={styles.grid}>
@@ -41,7 +41,8 @@ export const BandPicker = ({ ageing, chosen, onChoose }: Props) => {
             onPress={() => onChoose(isChosen ? null : band)}
             style={[
               styles.tile,
-              isWide && styles.wide,
+              length > TILE_LENGTH.third && styles.half,
+              length > TILE_LENGTH.half && styles.whole,
               { borderColor: colors.line },
               isChosen && { borderColor: colors.primary, backgroundColor: tintOf(colors.primary) },
             ]}
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER,
   },
   label: { flexShrink: 1 },
-  wide: { flexBasis: '45%' },
+  half: { flexBasis: '45%' },
+  whole: { flexBasis: '100%' },
 });

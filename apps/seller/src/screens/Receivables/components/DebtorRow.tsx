@@ -1,9 +1,9 @@
 import { type Debtor, findByNumber, type Standing, standingOf } from '@sfr/domain';
 import { selectCustomerInvoices, selectReductionsByCustomer } from '@sfr/offline';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Mark, type MarkLook, Row, Text, Touchable } from '../../../components';
+import { Badge, IsTextLarge, Mark, type MarkLook, Row, Text, Touchable } from '../../../components';
 import { useAppNavigation, useAppSelector, useFormats, useT } from '../../../hooks';
 import { SPACE, useColors } from '../../../theme';
 import { overdueText, totalLook } from '../looks';
@@ -55,7 +55,7 @@ const DebtorRowView = ({
       <Mark {...MARKS[standing]} />
       <View style={styles.fill}>
         <Row wrap style={styles.heading}>
-          <Text variant="name" numberOfLines={2} style={styles.name}>
+          <Text variant="name" numberOfLines={3} style={[styles.name, use(IsTextLarge) && styles.nameAlone]}>
             {customer.name}
           </Text>
           <Text variant="name" tone={total.tone}>
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
   // A long amount takes a line of its own rather than run off the row.
   heading: { alignItems: 'flex-start', rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  nameAlone: { flexBasis: '100%' },
   lateness: { gap: SPACE.xs, paddingBottom: SPACE.xs },
 });

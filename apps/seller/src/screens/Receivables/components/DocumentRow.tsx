@@ -47,6 +47,7 @@ export const DocumentRow = ({ document, collecting, onPress }: Props) => {
   const dispute = collecting.disputeOn.get(document.id);
   const t = useT();
   const formats = useFormats();
+  const due = document.daysOverdue > 0 ? receivableWords.fellDueOn : receivableWords.dueOn;
   const undated = t(isCredit(document) ? receivableWords.inFavour : receivableWords.noDueDate);
 
   return (
@@ -56,7 +57,7 @@ export const DocumentRow = ({ document, collecting, onPress }: Props) => {
       number={document.number}
       amount={formats.money(document.balance)}
       amountTone={isCredit(document) ? 'success' : 'text'}
-      when={document.dueDate === null ? undated : t(receivableWords.dueOn, { day: document.dueDate })}
+      when={document.dueDate === null ? undated : t(due, { day: document.dueDate })}
       status={<Lateness document={document} />}
       story={storyOf(document, t)}
       onPress={onPress}

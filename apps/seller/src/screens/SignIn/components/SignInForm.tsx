@@ -89,7 +89,7 @@ export const SignInForm = ({ onSignedIn }: { onSignedIn?: () => void }) => {
         {failure && <Notice tone="danger" text={failure} />}
         <Button label={t(signInWords.signIn)} busy={form.isSubmitting} onPress={submit} />
         {!serverShown && (
-          <Row>
+          <Row wrap>
             <Text variant="caption" numberOfLines={2} style={styles.server}>
               {serverAddress}
             </Text>

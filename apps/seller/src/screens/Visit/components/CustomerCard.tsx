@@ -1,8 +1,9 @@
 import { type Customer, shopNameOf, type Visit } from '@sfr/domain';
 import { selectCustomerRejection, selectCustomerTimeline } from '@sfr/offline';
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Fact, Row, STATUS_LOOKS, Text } from '../../../components';
+import { Badge, Card, Fact, IsTextLarge, Row, STATUS_LOOKS, Text } from '../../../components';
 import { useAppSelector, useFormats, useT } from '../../../hooks';
 import { visitScreenWords } from '../words';
 
@@ -26,7 +27,7 @@ export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: V
 
   return (
     <Card tone={visit.status === 'pending' ? 'primary' : look.tone}>
-      <Row spread style={styles.head}>
+      <Row spread wrap={use(IsTextLarge)} style={styles.head}>
         <Text role="heading" aria-level={2} variant="title" style={styles.name}>
           {shopNameOf(customer)}
         </Text>
@@ -53,5 +54,5 @@ export const CustomerCard = ({ customer, visit }: { customer: Customer; visit: V
 
 const styles = StyleSheet.create({
   head: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

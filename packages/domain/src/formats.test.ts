@@ -24,3 +24,8 @@ test('whole pesos and yen show no cents, and whole dollars do', () => {
     '$5.00',
   ]);
 });
+
+test('a short day in Spanish has no “de”, and a long one keeps it', () => {
+  const { day, longDay } = createFormats('COP', 'es-CO');
+  expect([day('2027-01-06'), longDay('2027-01-06')]).toEqual(['6 ene 2027', 'miércoles, 6 de enero']);
+});

@@ -19,6 +19,9 @@ const onFirstUse = <Made>(make: () => Made): (() => Made) => {
   return () => (made ??= make());
 };
 
+/** Colombia's “6 de ene de 2027” is too long for a table or a phone, so it reads “6 ene 2027”, as in Mexico. */
+const terse = (date: string) => date.replaceAll(' de ', ' ');
+
 /** Formatters are slow to make, so keep the result. Without a locale or a time zone, they are the device's own. */
 export const createFormats = (currency: string, locale?: string, timeZone?: string): Formats => {
   const inCurrency = (minimumFractionDigits: number, maximumFractionDigits: number) =>
@@ -50,10 +53,10 @@ export const createFormats = (currency: string, locale?: string, timeZone?: stri
     price: (value) => (isWhole(value) ? wholeMoney : price)().format(value),
     number: (value) => number().format(value),
     percent: (value) => percent().format(value),
-    day: (value) => day().format(localNoon(value)),
+    day: (value) => terse(day().format(localNoon(value))),
     longDay: (value) => longDay().format(localNoon(value)),
     time: (value) => time().format(new Date(value)),
-    moment: (value) => moment().format(new Date(value)),
+    moment: (value) => terse(moment().format(new Date(value))),
   };
 };
 

@@ -4,10 +4,18 @@ import { type ReactNode, useMemo } from 'react';
 
 import { type Paging, useT } from '../hooks';
 
-import { widenFigures } from './widenFigures';
+import { fitColumn } from './fitColumn';
 import { kitWords } from './words';
 
 const PAGE_SIZES = [25, 50, 100];
+
+const fitRow = () => 'auto' as const;
+
+const WRAPPING = {
+  '& .MuiDataGrid-cell': { minHeight: 44, py: 0.25, alignContent: 'center' },
+  '& .MuiDataGrid-columnHeaderTitle': { whiteSpace: 'normal', lineHeight: 1.25 },
+  '& .MuiDataGrid-columnHeader--alignRight': { textAlign: 'right' },
+};
 
 interface Props<Row extends GridValidRowModel> {
   label: string;
@@ -29,7 +37,7 @@ interface Props<Row extends GridValidRowModel> {
 export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
   const t = useT();
   const { label, columns, rows, idOf, empty, loading = false, toolbar, totals, onOpen, server } = props;
-  const fitted = useMemo(() => columns.map((column) => widenFigures(column, rows)), [columns, rows]);
+  const fitted = useMemo(() => columns.map((column) => fitColumn(column, rows)), [columns, rows]);
   const paging = server
     ? ({
         paginationMode: 'server',
@@ -58,7 +66,7 @@ export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
             {...paging}
             pageSizeOptions={PAGE_SIZES}
             hideFooter={(server?.count ?? rows.length) <= Math.min(...PAGE_SIZES)}
-            rowHeight={44}
+            getRowHeight={fitRow}
             columnHeaderHeight={44}
             disableColumnMenu
             disableRowSelectionOnClick
@@ -68,7 +76,7 @@ export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
               if (event.key === 'Enter' && event.target === event.currentTarget) onOpen?.(row);
             }}
             slotProps={{ loadingOverlay: { variant: 'linear-progress', 'aria-hidden': true } }}
-            sx={{ borderWidth: '1px 0 0', borderRadius: 0, '& .MuiDataGrid-row': { cursor: onOpen && 'pointer' } }}
+            sx={{ ...WRAPPING, borderWidth: '1px 0 0', borderRadius: 0, '& .MuiDataGrid-row': { cursor: onOpen && 'pointer' } }}
           />
         </Box>
       )}

@@ -20,5 +20,5 @@ export * from './Section';
 export * from './Stat';
 export * from './useColumns';
 export * from './validateWith';
-export * from './widenFigures';
+export * from './fitColumn';
 export * from './words';

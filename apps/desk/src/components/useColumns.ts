@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 
 import { useFormats } from '../hooks';
 
-import { widthOfText } from './widenFigures';
+import { widthOfText } from './fitColumn';
 
-/** Days are a third longer in Spanish, so their columns are measured by one. */
+/** Days differ in length by language, so their columns are measured by one. */
 const LONG_DAY = '2026-09-28';
 
 /** Makers of table columns that read the same on every page. An empty cell shows a dash. */
@@ -26,7 +26,7 @@ export const useColumns = <Row extends GridValidRowModel>() => {
         }) as GridColDef<Row>;
 
     return {
-      text: column(String, { flex: 1, minWidth: 110 }),
+      text: column(String, { flex: 1, minWidth: 125 }),
       code: column(String, { width: 110 }),
       money: column(formats.money, { type: 'number', width: 130 }),
       price: column(formats.price, { type: 'number', width: 110 }),

@@ -2,6 +2,7 @@ import {
   asksWhichWords,
   type Language,
   startingCategoryWords,
+  startingReasonCodeWords,
   startingReasonWords,
   visitWords,
   type Wording,
@@ -35,10 +36,10 @@ export const REASON_POSITION_STEP = 10;
 
 /** What a new company starts with. */
 export const defaultReasons = (language: Language): NonSaleReason[] =>
-  STARTING_SET.map(([code, category, traits], index) => ({
-    id: code,
-    code,
-    label: startingReasonWords[code][language],
+  STARTING_SET.map(([reason, category, traits], index) => ({
+    id: startingReasonCodeWords[reason][language],
+    code: startingReasonCodeWords[reason][language],
+    label: startingReasonWords[reason][language],
     category: startingCategoryWords[category][language],
     position: (index + 1) * REASON_POSITION_STEP,
     requiresNote: false,

@@ -96,7 +96,7 @@ export const billingCodes = defineWords({
   },
   bills_orders: {
     en: 'Bills {billed, number} of {exported, plural, one {# exported order} other {# exported orders}}. {counting, plural, =0 {None still counts} one {# still counts} other {# still count}} against credit.',
-    es: 'Factura {billed, number} de {exported, plural, one {# pedido exportado} other {# pedidos exportados}}. {counting, plural, =0 {Ninguno sigue} one {# sigue} other {# siguen}} ocupando cupo.',
+    es: 'Trae facturas para {billed, number} de {exported, plural, one {# pedido exportado} other {# pedidos exportados}}. {counting, plural, =0 {Ninguno sigue} one {# sigue} other {# siguen}} ocupando cupo.',
   },
   bills_for_less: {
     en: '{count, plural, one {# is} other {# are}} billed for less.',

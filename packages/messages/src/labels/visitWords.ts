@@ -30,7 +30,22 @@ export const startingCategoryWords = defineWords({
   other: { en: 'Other', es: 'Otros' },
 });
 
-/** By the reason's code. */
+export const startingReasonCodeWords = defineWords({
+  STOCKED: { en: 'STOCKED', es: 'SURTIDO' },
+  NO_CASH: { en: 'NO_CASH', es: 'SIN_DINERO' },
+  BUYER_AWAY: { en: 'BUYER_AWAY', es: 'AUSENTE' },
+  CLOSED: { en: 'CLOSED', es: 'CERRADO' },
+  GONE: { en: 'GONE', es: 'CIERRE' },
+  PRICE: { en: 'PRICE', es: 'PRECIO' },
+  COMPETITOR: { en: 'COMPETITOR', es: 'COMPETENCIA' },
+  NO_PRODUCT: { en: 'NO_PRODUCT', es: 'SIN_PRODUCTO' },
+  COMPLAINT: { en: 'COMPLAINT', es: 'QUEJA' },
+  DEBT: { en: 'DEBT', es: 'CARTERA' },
+  NO_TIME: { en: 'NO_TIME', es: 'SIN_TIEMPO' },
+  NO_ACCESS: { en: 'NO_ACCESS', es: 'SIN_ACCESO' },
+  OTHER: { en: 'OTHER', es: 'OTRO' },
+});
+
 export const startingReasonWords = defineWords({
   STOCKED: { en: 'Has enough stock', es: 'Tiene existencias' },
   NO_CASH: { en: 'Short of cash', es: 'Sin dinero' },

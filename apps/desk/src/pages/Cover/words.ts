@@ -14,7 +14,7 @@ export const coverWords = defineWords({
   },
   dayOff: { en: 'Day off', es: 'Día libre' },
   dayOffTitle: { en: 'Give a day off', es: 'Dar un día libre' },
-  dayOffHint: { en: 'Its stops count against nobody.', es: 'Sus paradas no cuentan contra nadie.' },
+  dayOffHint: { en: 'Its stops count against nobody.', es: 'Sus paradas no cuentan como visitas no hechas.' },
   handOver: { en: 'Hand over', es: 'Traspasar' },
   handOverTitle: { en: 'Hand over routes for good', es: 'Traspasar rutas definitivamente' },
   handOverHint: {

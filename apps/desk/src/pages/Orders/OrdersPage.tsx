@@ -25,7 +25,7 @@ const useOrderColumns = () => {
     column.code('documentLabel', t(ordersWords.document), { width: 100 }),
     column.day('date', t(ordersWords.date)),
     column.text('customerName', t(ordersWords.customer)),
-    column.code('number', t(ordersWords.sellersNo), { width: 115 }),
+    column.code('number', t(ordersWords.sellersNo), { width: 90 }),
     column.code('state', t(ordersWords.state), {
       width: 130,
       renderCell: ({ row }) => <OrderStateChip state={row.state} isBlocked={row.blocked} />,
@@ -39,7 +39,7 @@ const useOrderColumns = () => {
     column.number('lineCount', t(ordersWords.lines), { width: 70 }),
     column.money('total', t(ordersWords.total), { width: 120 }),
     column.money('credit', t(creditWords.owes), {
-      width: 150,
+      minWidth: 145,
       valueGetter: (_, row) => row.credit?.totalDue,
       renderCell: ({ row, formattedValue }) => (row.credit ? <DebtCell credit={row.credit} /> : formattedValue),
     }),

@@ -34,15 +34,15 @@ export const ImportLog = () => {
     );
   };
   const columns = [
-    column.moment('importedAt', t(logWords.when), { width: 190 }),
-    column.code('kind', t(logWords.what), { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 150 }),
+    column.moment('importedAt', t(logWords.when)),
+    column.code('kind', t(logWords.what), { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 110 }),
     column.text('source', t(logWords.from), { valueGetter: (_source, { from }) => t(from), flex: 1.5 }),
-    column.text('importedBy', t(logWords.by)),
+    column.text('importedBy', t(logWords.by), { flex: 1.5 }),
     column.number('added', t(logWords.added), { width: 80 }),
     column.number('changed', t(logWords.changed)),
     column.number('removed', t(logWords.removed)),
     column.code('canUndo', t(logWords.note), {
-      width: 120,
+      width: 110,
       renderCell: ({ row }) => noteOn(row),
     }),
   ];

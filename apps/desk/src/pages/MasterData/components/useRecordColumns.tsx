@@ -16,7 +16,7 @@ interface Row {
   record: MasterRecord;
 }
 
-const LONGEST_AMOUNT = '$ 999.999.999,99'.length;
+const LONGEST = { amount: '$ 999.999.999,99'.length, day: '28 sept 2026'.length, other: 9 };
 
 const NAME_HEADINGS = new Map<string, Wording>([
   ['product_name', dataWords.product],
@@ -56,12 +56,14 @@ export const useRecordColumns = (kind: ViewKind, onRemove?: (record: MasterRecor
 
   const columns = VIEWS[kind].shown.map((field): GridColDef<Row> => {
     const column = declared.get(field);
-    const heading = NAME_HEADINGS.get(field) ?? column?.label;
+    const isCodeOfNamed = field === 'customer' && VIEWS[kind].shown.includes('customer_name');
+    const heading = isCodeOfNamed ? columnWords.code : (NAME_HEADINGS.get(field) ?? column?.label);
     const label = heading ? t(heading) : field;
     const align = column?.type === 'number' ? 'right' : 'left';
     const isName = field.endsWith('name');
     // A figure with its end cut off reads as another figure.
-    const longest = Math.max(label.length, column?.type === 'number' && column.isMoney ? LONGEST_AMOUNT : 0);
+    const isMoney = column?.type === 'number' && column.isMoney;
+    const longest = isMoney ? LONGEST.amount : column?.type === 'day' ? LONGEST.day : LONGEST.other;
     return {
       field,
       headerName: label,
@@ -70,7 +72,7 @@ export const useRecordColumns = (kind: ViewKind, onRemove?: (record: MasterRecor
       align,
       headerAlign: align,
       flex: isName ? 2 : 1,
-      minWidth: isName ? 200 : Math.max(80, widthOfText(longest)),
+      minWidth: isName ? 200 : widthOfText(Math.max(longest, label.length)),
     };
   });
 

@@ -15,9 +15,12 @@ interface Row {
 const LONGEST_UNCUT = 18;
 const ROWS_MEASURED = 50;
 
+/** Capitals are a third wider, and codes are all capitals. */
+const lengthOf = (text: string) => text.length + (text.match(/\p{Lu}/gu)?.length ?? 0) / 3;
+
 /** Each column is at least as wide as its texts, so that a wide report still fits. Names take the room that is left. */
 const sizeFor = (texts: string[]): Partial<GridColDef<Row>> => {
-  const longest = Math.max(...texts.map((text) => text.length));
+  const longest = Math.max(...texts.map(lengthOf));
   return { minWidth: widthOfText(Math.min(longest, LONGEST_UNCUT)), flex: longest };
 };
 

@@ -67,7 +67,7 @@ export const Phones = ({ isShown }: { isShown: (code: string, name: string) => b
                   }),
                   column.code('system', t(phoneWords.system)),
                   column.code('appVersion', t(phoneWords.version)),
-                  column.moment('lastSyncAt', t(phoneWords.lastSync), { minWidth: 190 }),
+                  column.moment('lastSyncAt', t(phoneWords.lastSync)),
                   column.text('unsent', t(phoneWords.unsent), { flex: 2, valueGetter: (_, row) => unsentText(row, t) }),
                 ]}
                 rows={phones}

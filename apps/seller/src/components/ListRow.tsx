@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { isValidElement, type ReactNode, use } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { SPACE, TARGET, useColors } from '../theme';
@@ -14,7 +14,7 @@ interface Props extends AccessibilityProps {
   title: string;
   detail?: string | null;
   mark?: MarkLook;
-  /** A status or figures, stacked and right-aligned. With large text they go under the rest. */
+  /** A status or figures, stacked and right-aligned. With large text all but an icon go under the rest. */
   right?: ReactNode;
   /** Further lines under the detail. */
   children?: ReactNode;
@@ -30,6 +30,7 @@ const PlainRow = ({ title, detail, mark, right, children, chevron, onPress, disa
   const colors = useColors();
   const isTextLarge = use(IsTextLarge);
   const mostLines = isTextLarge ? undefined : 3;
+  const isUnder = isTextLarge && !(isValidElement(right) && right.type === Icon);
   const style = [styles.row, { borderBottomColor: colors.line }, action && styles.besideAction];
 
   const content = (
@@ -45,9 +46,9 @@ const PlainRow = ({ title, detail, mark, right, children, chevron, onPress, disa
           </Text>
         ) : null}
         {children}
-        {right && isTextLarge ? <View style={styles.under}>{right}</View> : null}
+        {right && isUnder ? <View style={styles.under}>{right}</View> : null}
       </View>
-      {right && !isTextLarge ? <View style={styles.right}>{right}</View> : null}
+      {right && !isUnder ? <View style={styles.right}>{right}</View> : null}
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </>
   );

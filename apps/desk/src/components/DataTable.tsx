@@ -76,7 +76,12 @@ export const DataTable = <Row extends GridValidRowModel>(props: Props<Row>) => {
               if (event.key === 'Enter' && event.target === event.currentTarget) onOpen?.(row);
             }}
             slotProps={{ loadingOverlay: { variant: 'linear-progress', 'aria-hidden': true } }}
-            sx={{ ...WRAPPING, borderWidth: '1px 0 0', borderRadius: 0, '& .MuiDataGrid-row': { cursor: onOpen && 'pointer' } }}
+            sx={{
+              ...WRAPPING,
+              borderWidth: '1px 0 0',
+              borderRadius: 0,
+              '& .MuiDataGrid-row': { cursor: onOpen && 'pointer' },
+            }}
           />
         </Box>
       )}

@@ -55,7 +55,7 @@ export const AgeingCharts = ({ ageing: { rows, totals, edges }, by, onOpen }: Pr
           skipAnimation
           hideLegend
           grid={{ vertical: true }}
-          margin={{ left: 0, right: 16, bottom: 0, top: 8 }}
+          margin={{ left: 0, right: 28, bottom: 0, top: 8 }}
           xAxis={[amountAxis]}
           yAxis={[{ data: largest.map(({ key }) => key), valueFormatter: nameOf, width: 150 }]}
           series={bands.map(({ label }, index) => ({

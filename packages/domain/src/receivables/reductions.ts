@@ -17,12 +17,11 @@ const likenessOf = ({ number, issueDate, dueDate, balance }: Listed) =>
   JSON.stringify(number === '' ? [issueDate, dueDate, balance] : [number, issueDate ?? dueDate]);
 
 /**
- * The debts that really fell between two imports. A document that is now under another account has only moved, and
- * so has one among `setAside`, the file's rows of ignored accounts.
+ * The debts that really fell between two imports. A document that is now under another account has only moved.
  */
-export const reductionsIn = (pairing: Pairing<Listed>, noticedOn: Day, setAside: Listed[] = []): Reduction[] => {
+export const reductionsIn = (pairing: Pairing<Listed>, noticedOn: Day): Reduction[] => {
   const elsewhere = groupBy(
-    pairing.added.concat(setAside).filter(({ balance }) => balance > 0),
+    pairing.added.filter(({ balance }) => balance > 0),
     likenessOf,
   );
   const gone = pairing.gone.filter((row) => row.balance > 0 && !elsewhere.get(likenessOf(row))?.pop());

@@ -18,6 +18,8 @@ import { UnreadableFile } from './UnreadableFile';
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const SEPARATORS = { comma: ',', semicolon: ';', tab: '\t', bar: '|' } as const;
 const CHUNK_LENGTH = 512 * 1024;
+const TEXTS_REMEMBERED = 100_000;
+const SHORTEST_VIEW = 13;
 
 /** The detector takes a text that starts with "BM" or "MZ" for a picture or a program. Two spaces keep UTF-16 in step. */
 const MARGIN = Buffer.from('  ');
@@ -48,11 +50,28 @@ const separatorOf = (text: string, fitOf: FitOf): string => {
   return trials.sort((a, b) => b.fit - a.fit || b.parted - a.parted)[0]?.delimiter ?? SEPARATORS.comma;
 };
 
+/**
+ * The parser makes a new text for every cell, and a long one is a view that keeps the whole file in memory. So cells
+ * share the texts that repeat, and the long ones are copied.
+ */
+const createSharer = () => {
+  const texts = new Map<string, string>();
+  return (cell: string): string => {
+    const shared = texts.get(cell);
+    if (shared !== undefined) return shared;
+    if (texts.size === TEXTS_REMEMBERED) texts.clear();
+    const text = cell.length < SHORTEST_VIEW ? cell : Buffer.from(cell).toString();
+    texts.set(text, text);
+    return text;
+  };
+};
+
 /** Parses a chunk at a time, so that the server answers sellers in between. */
 export const readCsv = (bytes: Buffer, separator: FileSettings['separator'], fitOf: FitOf): Promise<Sheet> =>
   new Promise((resolve, reject) => {
     const text = decode(bytes).replace(/\r\n?/g, '\n');
     const sheet: Sheet = [];
+    const share = createSharer();
     let filledRows = 0;
     let cellCount = 0;
 
@@ -66,7 +85,7 @@ export const readCsv = (bytes: Buffer, separator: FileSettings['separator'], fit
       }
       for (const cells of data) {
         const isFilled = !isEmptyRow(cells);
-        sheet.push(isFilled ? cells : NO_CELLS);
+        sheet.push(isFilled ? cells.map(share) : NO_CELLS);
         if (!isFilled) continue;
         filledRows += 1;
         cellCount += weightOf(cells);

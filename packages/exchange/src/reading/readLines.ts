@@ -12,7 +12,7 @@ const EMPTY = new BadCell({ code: 'cell_empty' });
 /** A row of cells, under the number that the user knows it by. */
 export interface Line {
   row: number;
-  cells: readonly (Cell | undefined)[];
+  cells: (Cell | undefined)[];
   /** Where one row is several records, which of its price lists or weekdays this is, and the cell under it. */
   across?: { label: string; cell: Cell | undefined };
 }
@@ -44,6 +44,8 @@ export interface LineReading {
   /** In pesos, 480.988 is never four hundred and eighty. */
   hasLargeAmounts?: boolean;
   onProgress?: (done: number, total: number) => void;
+  /** Empties each line that has been read, so that a large file is not held as cells and as rows at once. */
+  isLastReading?: boolean;
 }
 
 export interface ReadLines {
@@ -56,7 +58,7 @@ export const cellIn = (line: Line, { derive, cellIndex }: Field): Cell | undefin
   derive ? derive(line) : line.cells[cellIndex];
 
 export const readLines = async (lines: readonly Line[], fields: Field[], reading: LineReading) => {
-  const { settings, problems, writtenIn, usualDateOrder, hasLargeAmounts, onProgress } = reading;
+  const { settings, problems, writtenIn, usualDateOrder, hasLargeAmounts, onProgress, isLastReading } = reading;
   const dates = new Evidence(DATE_ORDER, settings);
   const numbers = new Evidence(DECIMAL_MARK, settings);
   const readers = fields.map((field) => ({
@@ -107,9 +109,10 @@ export const readLines = async (lines: readonly Line[], fields: Field[], reading
     } else row[name] = value;
   };
 
-  await forEachPaced(lines, ({ row }) => {
+  await forEachPaced(lines, ({ row, cells }) => {
     const count = rows.push({ row });
     for (const reader of readers) readCell(count - 1, reader, false);
+    if (isLastReading && readers.every(({ waiting }) => waiting.at(-1) !== count - 1)) cells.length = 0;
     if (count % LINES_BETWEEN_REPORTS === 0) onProgress?.(count, lines.length);
   });
   for (const reader of readers) await forEachPaced(reader.waiting, (index) => readCell(index, reader, true));

@@ -112,7 +112,7 @@ const withBlanksLeftOpen = (kind: ImportKind, fields: Field[]): Field[] => {
   return [{ ...field, blank: '' }, ...fields.filter((other) => other !== field)];
 };
 
-export interface TableReading extends Pick<LineReading, 'hasLargeAmounts' | 'onProgress'> {
+export interface TableReading extends Pick<LineReading, 'hasLargeAmounts' | 'onProgress' | 'isLastReading'> {
   settings: FileSettings;
   /** Earlier heading choices, by the signature of the headings that they were made for. */
   remembered?: ReadonlyMap<string, HeadingChoices>;
@@ -151,11 +151,15 @@ export const readTable = async <Kind extends ImportKind>(
     return { ...table, ...rowsOf<Kind>(read), report, doubts };
   }
 
-  const read = rowsOf<Kind>(await readLines(lines, withBlanksLeftOpen(kind, fields), reading));
-  if (!spread.priceLines) return { ...table, ...read };
-
   const product = fields.flatMap((field) => (field.name === 'code' ? { ...field, name: 'product', blank: '' } : []));
-  const prices = await readLines(spread.priceLines, [...product, ...PRICE_FIELDS], reading);
+  // Lines that were spread from one row share its cells.
+  const sharing = { ...reading, isLastReading: false };
+  const prices =
+    spread.priceLines && (await readLines(spread.priceLines.splice(0), [...product, ...PRICE_FIELDS], sharing));
+  const read = rowsOf<Kind>(
+    await readLines(lines, withBlanksLeftOpen(kind, fields), lines === ownLines ? reading : sharing),
+  );
+  if (!prices) return { ...table, ...read };
   return { ...table, ...read, listPrices: rowsOf<'prices'>(prices).rows, mainList: recognised?.mainList };
 };
 
@@ -168,7 +172,7 @@ export const readFile = async <Kind extends ImportKind>(kind: Kind, bytes: Buffe
     settings,
     (top) => findHeadings(kind, top, chosen, remembered).score,
   );
-  const table = await readTable(kind, sheet, reading);
+  const table = await readTable(kind, sheet, { ...reading, isLastReading: true });
   table.notices.unshift(...notices);
   return table;
 };

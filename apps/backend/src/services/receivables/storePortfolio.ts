@@ -49,8 +49,9 @@ const prunePortfolios = async (sql: Sql, current: Portfolio, today: Day): Promis
 
 interface NewPortfolio {
   portfolio: Insertable<Portfolio>;
-  invoices: readonly Tables['invoices'][];
-  reductions: readonly Tables['reductions'][];
+  /** Both come a step at a time. */
+  invoices: Iterable<Tables['invoices'][]>;
+  reductions: Iterable<Tables['reductions'][]>;
 }
 
 /** Stores a portfolio beside the current one, and makes it current. */
@@ -65,8 +66,8 @@ export const storePortfolio = async (
     .insertInto('portfolios')
     .values({ ...portfolio, previousId: current?.id })
     .execute();
-  await insertRows(sql, 'invoices', invoices);
-  await insertRows(sql, 'reductions', reductions);
+  for (const rows of invoices) await insertRows(sql, 'invoices', rows);
+  for (const rows of reductions) await insertRows(sql, 'reductions', rows);
   await setCurrentPortfolio(sql, portfolio.companyId, portfolio.id);
 };
 

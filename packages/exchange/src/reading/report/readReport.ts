@@ -128,6 +128,7 @@ export const readReport = async (report: Report, reading: LineReading) => {
     return { row: line.row, cells: Object.assign([], { [balanceIndex]: isMissing ? 0 : balance }) };
   };
   const withFigures = reportLines.filter(({ role }) => role !== 'label').map(figuresOf);
+  const doubts = numberDoubts(report, documentLines);
   const { rows, faulty, dates } = await readLines(withFigures, fields, reading);
   for (const row of rows) if (statuses.has(row.row)) row.status = statuses.get(row.row);
 
@@ -169,5 +170,5 @@ export const readReport = async (report: Report, reading: LineReading) => {
     ? null
     : statedDayOf({ titles, footer, dates, usualDateOrder, earliestPrinting: earliestPrintingOf(debts), problems });
   const facts: ReportFacts = { ...totals, asOf };
-  return { rows: debts, faulty, report: facts, doubts: numberDoubts(report, documentLines) };
+  return { rows: debts, faulty, report: facts, doubts };
 };

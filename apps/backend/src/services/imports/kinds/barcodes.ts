@@ -1,5 +1,6 @@
 import { someOf } from '@sfr/exchange';
 
+import { forEachStored, ROWS_PER_STEP } from '../planning/loadInSteps';
 import type { Planning } from '../types';
 
 /** As it is printed under the bars, or as a program wrote the number. */
@@ -31,16 +32,23 @@ export const createBarcodeWatch = ({ sql, company, notices }: Planning) => {
 
   const noteShared = async (rowOf: FileRowOf) => {
     if (owners.size === 0) return;
-    const stored = await sql
-      .selectFrom('products')
-      .select(['code', 'barcode', 'active'])
-      .where('companyId', '=', company.id)
-      .where('barcode', 'is not', null)
-      .execute();
-    for (const product of stored.filter(({ barcode }) => owners.has(barcode ?? ''))) {
-      const { barcode = product.barcode, active } = rowOf(product.code) ?? {};
-      if (barcode === product.barcode) see({ ...product, active: active ?? product.active });
-    }
+    await forEachStored<Carrier>(
+      (last) =>
+        sql
+          .selectFrom('products')
+          .select(['code', 'barcode', 'active'])
+          .where('companyId', '=', company.id)
+          .where('barcode', 'is not', null)
+          .where('code', '>', last?.code ?? '')
+          .orderBy('code')
+          .limit(ROWS_PER_STEP)
+          .execute(),
+      (product) => {
+        if (!owners.has(product.barcode ?? '')) return;
+        const { barcode = product.barcode, active } = rowOf(product.code) ?? {};
+        if (barcode === product.barcode) see({ ...product, active: active ?? product.active });
+      },
+    );
     const barcodes = [...shared].map(([barcode, codes]) => `${barcode} (${codes.sort().join(', ')})`);
     if (shared.size > 0)
       notices.push({ code: 'import_shared_barcodes', params: { count: shared.size, barcodes: someOf(barcodes) } });

@@ -4,7 +4,7 @@ import { someOf } from '@sfr/exchange';
 
 import { isAnyOf } from '../../../db/isAnyOf';
 import { savePrices } from '../../catalogue';
-import { loadInSteps } from '../planning/loadInSteps';
+import { loadInSteps, stepsOf } from '../planning/loadInSteps';
 import { changedOf, mergeRows, type Merging } from '../planning/mergeRows';
 import { namedProducts } from '../planning/references';
 import { KEY_GAP } from '../planning/replaceLists';
@@ -68,17 +68,15 @@ export const createTaxRemover = async ({ sql, company, options }: Planning, rows
 };
 
 /** A break that is no cheaper than the ordinary price, or has none to fall from, is stored and never applies. */
-const noteIdleBreaks = ({ company, notices }: Planning, changed: Stored[], stored: Map<string, Stored>) => {
+const idleBreaksIn = ({ company }: Planning, changed: Stored[], stored: Map<string, Stored>): Stored[] => {
   const breaks = changed.filter((price) => price.min_qty !== null);
-  if (breaks.length === 0) return;
+  if (breaks.length === 0) return [];
   const prices = new Map([...stored, ...indexBy(changed, keyOf)]);
   const ordinaryIn = (list: string, price: Stored) => prices.get(keyOf({ ...price, price_list: list, min_qty: null }));
-  const idle = breaks.filter((price) => {
+  return breaks.filter((price) => {
     const ordinary = ordinaryIn(price.price_list, price) ?? ordinaryIn(company.defaultPriceListId, price);
     return !ordinary || price.price >= ordinary.price;
   });
-  const products = [...new Set(idle.map(({ product }) => product))];
-  if (products.length > 0) notices.push({ code: 'idle_price_breaks', params: { products: someOf(products) } });
 };
 
 /** Plans prices that are already without tax, from a prices file or from the list columns of a products file. */
@@ -90,26 +88,38 @@ export const planNetPrices = async (
   const { sql, company, notices } = planning;
   const { named, defaultList, write } = await planLists(planning, netRows, lists);
   for (const row of netRows) row.min_qty = breakQtyOf(row);
-  const rows = await withoutRepeats(planning, netRows as (Stored & { row: number })[], keyOf);
-  const products = new Set(netRows.map(({ product }) => product));
-  const stored: Stored[] = await loadInSteps(products, (codes) =>
-    selectPrices(sql, company)
-      .where(isAnyOf(sql, 'productCode', codes))
-      .execute(),
-  );
-  const byKey = indexBy(stored, keyOf);
-  const changed = changedOf(await mergeRows(planning, rows, byKey, MERGING));
-  noteIdleBreaks(planning, changed, byKey);
+  const changes: Stored[][] = [];
+  const idle = new Set<string>();
+  const unpriced = new Set<string>();
 
-  const unpriced = new Set(changed.map(({ product }) => product));
-  for (const price of stored.concat(changed)) if (price.price_list === defaultList) unpriced.delete(price.product);
+  for (const { keys, items } of stepsOf(netRows as (Stored & { row: number })[], ({ product }) => product)) {
+    const stored: Stored[] = await loadInSteps(keys, (codes) =>
+      selectPrices(sql, company)
+        .where(isAnyOf(sql, 'productCode', codes))
+        .execute(),
+    );
+    const byKey = indexBy(stored, keyOf);
+    const changed = changedOf(await mergeRows(planning, await withoutRepeats(planning, items, keyOf), byKey, MERGING));
+    changes.push(changed);
+    for (const { product } of idleBreaksIn(planning, changed, byKey)) idle.add(product);
+    for (const { product } of changed) unpriced.add(product);
+    for (const price of stored.concat(changed)) if (price.price_list === defaultList) unpriced.delete(price.product);
+  }
+
+  if (idle.size > 0) notices.push({ code: 'idle_price_breaks', params: { products: someOf([...idle]) } });
   if (unpriced.size > 0 && planning.problems.count === 0 && !lists?.hasDefaultPrices) {
     notices.push({
       code: 'import_no_default_price',
       params: { count: unpriced.size, products: someOf([...unpriced]) },
     });
   }
-  return { priceLists: named, write: () => writePrices(planning, changed).then(write) };
+  return {
+    priceLists: named,
+    write: async () => {
+      for (const changed of changes) await writePrices(planning, changed);
+      await write();
+    },
+  };
 };
 
 export const planPrices: Planner<'prices'> = async (planning, table) => {

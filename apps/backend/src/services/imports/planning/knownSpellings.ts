@@ -6,7 +6,7 @@ import type { Planning } from '../types';
 
 import { looseCodeOf, nameKeyOf } from './createCustomerFinder';
 import { loadInSteps } from './loadInSteps';
-import { createRespeller } from './references';
+import { createRespeller, unknownCodes } from './references';
 
 const keyOf = (code: string) => looseCodeOf(foldText(code));
 
@@ -69,7 +69,12 @@ export const matchOwnCodes = async (
   rows: { code: string; name: string }[],
 ) => {
   const { sql, company } = planning;
-  const storedCodeOf = await createRespeller(planning, table);
+  const unknown = await unknownCodes(
+    planning,
+    table,
+    rows.map(({ code }) => code),
+  );
+  const storedCodeOf = await createRespeller(planning, table, unknown);
   const respelled = rows.filter(({ code }) => (storedCodeOf(code) ?? code) !== code);
   if (respelled.length === 0) return;
 

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { chunksOf } from '@sfr/domain';
+import { chunksOf, groupBy } from '@sfr/domain';
 
 export const ROWS_PER_STEP = 10_000;
 
@@ -24,4 +24,40 @@ export const loadInSteps = async <Key, Item>(keys: Iterable<Key>, load: (some: K
     await letOthersRun();
   }
   return steps.flat();
+};
+
+/** Goes through a table of any size. `load` gives the next `ROWS_PER_STEP` rows after the last one that it gave. */
+export const forEachStored = async <Item>(load: (last?: Item) => Promise<Item[]>, see: (item: Item) => void) => {
+  let some: Item[] = [];
+  do {
+    some = await load(some.at(-1));
+    for (const item of some) see(item);
+    await letOthersRun();
+  } while (some.length === ROWS_PER_STEP);
+};
+
+/**
+ * Parts items into steps of about `ROWS_PER_STEP`, in which those with one key stay together. `stored` has the
+ * rows that each key brings to its step, whether or not an item has that key.
+ */
+export const stepsOf = <Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+  stored: Iterable<readonly [key: string, rows: readonly unknown[]]> = [],
+): { keys: string[]; items: Item[] }[] => {
+  const counts = new Map<string, number>();
+  for (const item of items) counts.set(keyOf(item), (counts.get(keyOf(item)) ?? 0) + 1);
+  for (const [key, rows] of stored) counts.set(key, (counts.get(key) ?? 0) + rows.length);
+
+  const stepOf = new Map<string, number>();
+  let total = 0;
+  for (const [key, count] of counts) {
+    stepOf.set(key, Math.floor(total / ROWS_PER_STEP));
+    total += count;
+  }
+  const itemsIn = groupBy(items, (item) => stepOf.get(keyOf(item)));
+  return [...groupBy(stepOf.keys(), (key) => stepOf.get(key))].map(([step, keys]) => ({
+    keys,
+    items: itemsIn.get(step) ?? [],
+  }));
 };

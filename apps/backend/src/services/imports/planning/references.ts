@@ -6,7 +6,7 @@ import { isAnyOf } from '../../../db/isAnyOf';
 import type { Planning } from '../types';
 
 import { createCustomerFinder, customersByEarlierCode, looseCodeOf } from './createCustomerFinder';
-import { loadInSteps } from './loadInSteps';
+import { forEachStored, loadInSteps, ROWS_PER_STEP } from './loadInSteps';
 
 interface Naming {
   row: number;
@@ -41,11 +41,42 @@ const codesIn = (rows: Naming[], column: 'customer' | 'product'): Set<string> =>
   return codes;
 };
 
-/** Finds the one stored code that a file's code is, or is another spelling of. */
-export const createRespeller = async ({ sql, company }: Planning, table: 'customers' | 'products') => {
-  const stored = await sql.selectFrom(table).select('code').where('companyId', '=', company.id).execute();
+type Coded = 'customers' | 'products';
+
+/** Those of the codes that are not stored as they are written. */
+export const unknownCodes = ({ sql, company }: Planning, table: Coded, codes: Iterable<string>) =>
+  loadInSteps(codes, async (some) => {
+    const stored = await sql
+      .selectFrom(table)
+      .select('code')
+      .where('companyId', '=', company.id)
+      .where(isAnyOf(sql, 'code', some))
+      .execute();
+    const known = new Set(stored.map(({ code }) => code));
+    return some.filter((code) => !known.has(code));
+  });
+
+/** Finds, for each of these codes, the one stored code that it is another spelling of. */
+export const createRespeller = async ({ sql, company }: Planning, table: Coded, codes: string[]) => {
+  const wanted = new Set(codes.map(looseCodeOf));
   const spellings = new Map<string, string | undefined>();
-  for (const { code } of stored) spellings.set(looseCodeOf(code), spellings.has(looseCodeOf(code)) ? undefined : code);
+  if (wanted.size > 0) {
+    await forEachStored<{ code: string }>(
+      (last) =>
+        sql
+          .selectFrom(table)
+          .select('code')
+          .where('companyId', '=', company.id)
+          .where('code', '>', last?.code ?? '')
+          .orderBy('code')
+          .limit(ROWS_PER_STEP)
+          .execute(),
+      ({ code }) => {
+        const key = looseCodeOf(code);
+        if (wanted.has(key)) spellings.set(key, spellings.has(key) ? undefined : code);
+      },
+    );
+  }
   return (code: string) => spellings.get(looseCodeOf(code));
 };
 
@@ -76,20 +107,15 @@ export const namedCustomers = async ({ sql, company, problems }: Planning, { row
 
 /** The codes of the products that the rows name, which each row is given as it is stored. One that names none is a problem. */
 export const namedProducts = async (planning: Planning, { rows, faultyRows }: Rows): Promise<Set<string>> => {
-  const { sql, company, problems } = planning;
+  const { problems } = planning;
   const all = faultyRows.concat(rows);
-  const products = await sql
-    .selectFrom('products')
-    .select('code')
-    .where('companyId', '=', company.id)
-    .where(isAnyOf(sql, 'code', codesIn(all, 'product')))
-    .execute();
-  const codes = new Set(products.map(({ code }) => code));
-  const unknown = all.filter(({ product }) => product && !codes.has(product));
+  const codes = codesIn(all, 'product');
+  const unknown = await unknownCodes(planning, 'products', codes);
   if (unknown.length === 0) return codes;
 
-  const storedCodeOf = await createRespeller(planning, 'products');
-  for (const row of unknown) {
+  for (const code of unknown) codes.delete(code);
+  const storedCodeOf = await createRespeller(planning, 'products', unknown);
+  for (const row of all.filter(({ product }) => product && !codes.has(product))) {
     const code = storedCodeOf(row.product ?? '');
     if (code) codes.add((row.product = code));
     else

@@ -2,6 +2,7 @@ import type { ImportRow } from '@sfr/contract';
 import { someOf, type Table } from '@sfr/exchange';
 import type { Message } from '@sfr/messages';
 
+import { stepsOf } from '../planning/loadInSteps';
 import { KEY_GAP } from '../planning/replaceLists';
 import type { Planning } from '../types';
 
@@ -25,13 +26,15 @@ const refuseOtherCurrencies = ({ company, problems }: Planning, rows: Row[]) => 
   }
 };
 
+const repeatsIn = (rows: Row[]): Row[] => {
+  const seen = new Set<string>();
+  return rows.filter((row) => row.number && row.balance !== 0 && seen.size === seen.add(keyOf(row)).size);
+};
+
 /** The rows that count as debts. A list with a row for each invoice line repeats the invoice's balance on every one. */
 export const countedRows = (planning: Planning, { rows }: Table<'portfolio'>) => {
   refuseOtherCurrencies(planning, rows);
-  const seen = new Set<string>();
-  const repeats = new Set(
-    rows.filter((row) => row.number && row.balance !== 0 && seen.size === seen.add(keyOf(row)).size),
-  );
+  const repeats = new Set(stepsOf(rows, ({ customer }) => customer).flatMap(({ items }) => repeatsIn(items)));
   const repeated = new Map([...repeats].map((row) => [keyOf(row), row]));
   const { repeats: counting } = planning.options;
 

@@ -3,16 +3,15 @@ import type { Day } from '@sfr/domain';
 import { type ReportFacts, someOf } from '@sfr/exchange';
 import type { Message } from '@sfr/messages';
 
+import type { StoredFacts } from './compareBooks';
 import type { Document } from './placeDocuments';
 
 interface Compared {
   summary: PortfolioImportSummary;
   report: ReportFacts | undefined;
   documents: Document[];
-  current: { asOf: Day; documents: Document[] } | undefined;
+  current: (StoredFacts & { asOf: Day }) | undefined;
 }
-
-const hasNumbers = (documents: Document[]) => documents.some(({ number }) => number !== '');
 
 /** Signs that this is the wrong file, only part of one, or read wrongly. */
 export const doubtsAbout = ({ summary, report, documents, current }: Compared): Message[] => {
@@ -31,10 +30,10 @@ export const doubtsAbout = ({ summary, report, documents, current }: Compared): 
 
   if (!current) return documents.length === 0 ? [...doubts, { code: 'portfolio_is_empty' }] : doubts;
   if (asOf < current.asOf) doubts.push({ code: 'portfolio_is_older', params: { asOf, current: current.asOf } });
-  if (documents.length * 2 < current.documents.length) {
-    doubts.push({ code: 'portfolio_is_short', params: { count: documents.length, current: current.documents.length } });
+  if (documents.length * 2 < current.count) {
+    doubts.push({ code: 'portfolio_is_short', params: { count: documents.length, current: current.count } });
   }
-  if (documents.length > 0 && !hasNumbers(documents) && hasNumbers(current.documents)) {
+  if (documents.length > 0 && current.hasNumbers && documents.every(({ number }) => number === '')) {
     doubts.push({ code: 'portfolio_loses_numbers' });
   }
   return doubts;

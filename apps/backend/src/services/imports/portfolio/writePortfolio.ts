@@ -2,6 +2,7 @@ import { type Day, type Reduction, toCents } from '@sfr/domain';
 
 import type { Portfolio } from '../../receivables/portfolios';
 import { storePortfolio } from '../../receivables/storePortfolio';
+import { ROWS_PER_STEP } from '../planning/loadInSteps';
 import type { Planning } from '../types';
 
 import type { Document } from './placeDocuments';
@@ -16,6 +17,12 @@ export interface Replacement {
   parked: string | null;
 }
 
+const mapInSteps = function* <Item, Row>(items: Item[], rowOf: (item: Item, index: number) => Row): Generator<Row[]> {
+  for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
+    yield items.slice(start, start + ROWS_PER_STEP).map((item, offset) => rowOf(item, start + offset));
+  }
+};
+
 export const writePortfolio = async (
   planning: Planning,
   replacement: Replacement,
@@ -27,7 +34,7 @@ export const writePortfolio = async (
   const portfolioId = String(writeNumber);
 
   const portfolio = { companyId, id: portfolioId, asOf, seenBatch, parked, importedAt: now, writeNumber };
-  const invoices = documents.map((document, index) => ({
+  const invoices = mapInSteps(documents, (document, index) => ({
     companyId,
     portfolioId,
     line: index + 1,
@@ -40,7 +47,7 @@ export const writePortfolio = async (
     balanceCents: toCents(document.balance),
     orderReference: document.order,
   }));
-  const reductions = replacement.reductions.map((reduction, index) => ({
+  const reductions = mapInSteps(replacement.reductions, (reduction, index) => ({
     companyId,
     portfolioId,
     line: index + 1,

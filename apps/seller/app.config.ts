@@ -27,8 +27,12 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     buildNumber,
     supportsTablet: true,
-    // Plain HTTP only on the local network, for development.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // Plain HTTP only on the local network, for development.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // To ask whether the device can call.
+      LSApplicationQueriesSchemes: ['tel'],
+    },
   },
   android: {
     package: appId,

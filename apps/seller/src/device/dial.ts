@@ -10,5 +10,11 @@ const firstNumberIn = (text: string): string => {
 
 /** Opens the dialler with the number in it. It rejects on a device that cannot call. */
 export const dial = async (phone: string): Promise<void> => {
-  await Linking.openURL(`tel:${firstNumberIn(phone)}`);
+  const url = `tel:${firstNumberIn(phone)}`;
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    // iOS asks before it calls, and reports a cancel as a failure.
+    if (!(await Linking.canOpenURL(url))) throw error;
+  }
 };

@@ -1,29 +1,25 @@
-import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+
+import { sheets } from '../../test/doubles/sheets';
 
 import { fileNameOf } from './fileNameOf';
-import { shareCsv, sharePdf } from './share';
+import { shareCsv, sharePdf, shareText } from './share';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const lastShared = async () => {
-  const [uri, options] = jest.mocked(shareAsync).mock.lastCall;
-  return { name: uri.split('/').at(-1), content: await new File(uri).text(), mimeType: options.mimeType };
+/** What the sheet offers, read before the seller closes it. */
+const sharedBy = async (sharing: Promise<unknown>) => {
+  await waitFor(() => expect(sheets.open).not.toBeNull(), { interval: 1 });
+  const { shared, mimeType } = sheets.open;
+  const content = await new File(shared).text();
+  sheets.close();
+  await sharing;
+  return { name: shared.split('/').at(-1), content, mimeType };
 };
 
 test('a PDF is shared under a readable name, and a second one replaces the first', async () => {
-  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => {
-    const file = new File(Paths.cache, '7f3a-random.pdf');
-    file.create();
-    file.write(`PDF of ${html}`);
-    return { uri: file.uri, numberOfPages: 1 };
-  });
+  await sharedBy(sharePdf('Statement Panadería Ñandú', 'Monday'));
 
-  await sharePdf('Statement Panadería Ñandú', 'Monday');
-  await sharePdf('Statement Panadería Ñandú', 'Tuesday');
-
-  expect(await lastShared()).toEqual({
+  expect(await sharedBy(sharePdf('Statement Panadería Ñandú', 'Tuesday'))).toEqual({
     name: 'statement-panaderia-nandu.pdf',
     content: 'PDF of Tuesday',
     mimeType: 'application/pdf',
@@ -31,9 +27,8 @@ test('a PDF is shared under a readable name, and a second one replaces the first
 });
 
 test('a CSV file can be shared twice', async () => {
-  await shareCsv('Sales', 'a,b,c');
-  await shareCsv('Sales', 'a');
-  expect(await lastShared()).toEqual({ name: 'sales.csv', content: 'a', mimeType: 'text/csv' });
+  await sharedBy(shareCsv('Sales', 'a,b,c'));
+  expect(await sharedBy(shareCsv('Sales', 'a'))).toEqual({ name: 'sales.csv', content: 'a', mimeType: 'text/csv' });
 });
 
 test.each([
@@ -45,6 +40,13 @@ test.each([
 });
 
 test('a second tap while the sheet is open does nothing', async () => {
-  await Promise.all([shareCsv('First', 'a'), shareCsv('Second', 'b')]);
-  expect(await lastShared()).toMatchObject({ name: 'first.csv' });
+  const both = Promise.all([shareCsv('First', 'a'), shareCsv('Second', 'b')]);
+  expect(await sharedBy(both)).toMatchObject({ name: 'first.csv' });
+  expect(sheets.open).toBeNull();
+});
+
+test('a text that is given up inside the chosen app does not block the next share', async () => {
+  void shareText('Order 1');
+  sheets.close({ isAnswered: false });
+  expect(await sharedBy(shareCsv('Sales', 'a'))).toMatchObject({ name: 'sales.csv' });
 });

@@ -28,7 +28,8 @@ export const shareCsv = async (title: string, text: string): Promise<void> => {
   });
 };
 
+/** It holds up no other sheet: iOS never answers when the seller picks an app and then cancels in it. */
 export const shareText = async (message: string): Promise<'shared' | 'copied'> => {
-  await oneSheetAtATime(() => Share.share({ message }));
+  await Share.share({ message });
   return 'shared';
 };

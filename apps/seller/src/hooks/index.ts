@@ -1,3 +1,4 @@
+export * from './atTypingPause';
 export * from './store';
 export * from './useAppNavigation';
 export * from './useLanguage';

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 const failure = (code: string) => Object.assign(new Error(code), { code });
@@ -30,4 +31,9 @@ export const selectPrinterAsync = async () => {
   return { name: 'Van printer', url: 'ipp://van.invalid/print' };
 };
 
-export const printToFileAsync = jest.fn();
+export const printToFileAsync = async ({ html }) => {
+  const file = new File(Paths.cache, '7f3a-random.pdf');
+  file.create();
+  file.write(`PDF of ${html}`);
+  return { uri: file.uri, numberOfPages: 1 };
+};

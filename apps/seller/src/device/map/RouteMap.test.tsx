@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import '../../../test/appState';
 import { gps } from '../../../test/doubles/location';
+import { isMarkerWhole } from '../../../test/doubles/maps';
 
 import { layOut } from './layOut';
 import { RouteMap } from './RouteMap';
@@ -45,6 +46,11 @@ test('pins the stops in order with the device, counts those with no position, an
 
   fireEvent.press(screen.getByLabelText('Stop 3, Bakery, No sale'));
   expect(onOpen).toHaveBeenLastCalledWith('c');
+});
+
+test('no pin is cut off', async () => {
+  await open({ hasGoogleMapsKey: true });
+  expect(screen.getAllByTestId('marker').map(isMarkerWhole)).toEqual([true, true, true]);
 });
 
 test('without a Google key, Android draws the diagram and iOS its own map', async () => {

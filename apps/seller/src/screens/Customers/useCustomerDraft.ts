@@ -2,9 +2,7 @@ import type { CustomerDetails } from '@sfr/domain';
 import { saveCustomerDraft } from '@sfr/offline';
 import { useEffect } from 'react';
 
-import { useAppDispatch } from '../../hooks';
-
-const TYPING_PAUSE_MS = 400;
+import { atTypingPause, useAppDispatch } from '../../hooks';
 
 interface Typing {
   id: string | undefined;
@@ -20,8 +18,7 @@ export const useCustomerDraft = ({ id, start, details, isClosing }: Typing) => {
 
   useEffect(() => {
     if (isClosing) return;
-    const timer = setTimeout(() => void dispatch(saveCustomerDraft({ id, start, details })), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
+    return atTypingPause(() => void dispatch(saveCustomerDraft({ id, start, details })));
   }, [dispatch, id, start, details, isClosing]);
 
   return () => void dispatch(saveCustomerDraft({ id, start, details: start }));

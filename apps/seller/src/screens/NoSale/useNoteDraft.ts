@@ -1,9 +1,7 @@
 import { saveNoteDraft, selectNoteDraft, type NoteRef } from '@sfr/offline';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useAppDispatch, useAppStore } from '../../hooks';
-
-const TYPING_PAUSE_MS = 400;
+import { atTypingPause, useAppDispatch, useAppStore } from '../../hooks';
 
 /** A note as it is being typed. It is stored at each pause and on leaving, so that none of it is lost. */
 export const useNoteDraft = ({ customerId, date, reasonId }: NoteRef, startingNote?: string | null) => {
@@ -19,10 +17,7 @@ export const useNoteDraft = ({ customerId, date, reasonId }: NoteRef, startingNo
     unstored.current = null;
   }, [dispatch, customerId, date, reasonId]);
 
-  useEffect(() => {
-    const timer = setTimeout(flush, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [note, flush]);
+  useEffect(() => atTypingPause(flush), [note, flush]);
   useEffect(() => flush, [flush]);
 
   const type = (text: string) => {

@@ -5,13 +5,13 @@ import { addDays, localDay, localNoon, weekdayOf } from '@sfr/domain';
 import { generateCompany } from '@sfr/sample';
 import { FAKE_SELLER, startFakeApi } from '@sfr/sample/fake-api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { open as openDatePicker } from '../../test/doubles/datePicker';
 import { printing } from '../../test/doubles/print';
 import { keychain } from '../../test/doubles/secureStore';
 import { sheets } from '../../test/doubles/sheets';
-import { hideKeyboard, typeKeys } from '../../test/keyboard';
+import { hideKeyboard, KEYBOARD_HEIGHT, roomUnder, showKeyboard, typeKeys } from '../../test/keyboard';
 import { killInBackground, labelled, launch, press, pressIcon, see, signInAndSync, type } from '../../test/phone';
 
 const today = localDay(new Date());
@@ -105,6 +105,29 @@ test('a search keeps its first letter, and the next search replaces it', async (
   expect(field.props.value).toBe('rice');
   await typeKeys(field, 'oil');
   expect(field.props.value).toBe('oil');
+});
+
+test('a note and Save stay above the keyboard, also on a page that opens under it', async () => {
+  await press(shop.name);
+  await press('No sale');
+  await press('Add a note');
+  await showKeyboard();
+  expect(await roomUnder(await labelled('Note'))).toBe(KEYBOARD_HEIGHT);
+
+  await press('Another reason');
+  expect(await roomUnder(await see('Save no-sale'))).toBe(KEYBOARD_HEIGHT);
+  await hideKeyboard();
+  expect(await roomUnder(await see('Save no-sale'))).toBe(0);
+});
+
+test('a dialog puts the keyboard away, since it cannot move for it', async () => {
+  await startOrder();
+  await see('Confirm');
+  await showKeyboard();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressIcon('Delete order');
+  await see('Delete');
+  await waitFor(() => expect(dismiss).toHaveBeenCalled());
 });
 
 test('a kill in the background loses neither a draft nor the last letters of a note', async () => {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog as PaperDialog, Modal as Backdrop } from 'react-native-paper';
 
 import { useT } from '../hooks/useLanguage';
@@ -36,6 +36,8 @@ export const Dialog = ({ title, message, confirm, dismissLabel, onDismiss, child
   // On iOS Paper wraps the dialog in shadow layers, which a percentage would be measured against.
   const { width, height } = useWindowDimensions();
   const size = { width: Math.min(width - 2 * SPACE.lg, MAX_WIDTH), maxHeight: height * MAX_HEIGHT_SHARE };
+  // A field behind would keep its keyboard over the buttons, and take the first tap on the content.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>

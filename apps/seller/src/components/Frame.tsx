@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useEarlierKeyboard } from '../hooks/useEarlierKeyboard';
 import { useColors } from '../theme';
 
 import { Footer } from './Footer';
@@ -26,10 +27,12 @@ export interface FrameProps {
 export const Frame = ({ header, top, footer, scroll, overlay, aboveTabs, children }: FrameProps) => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboard = useEarlierKeyboard();
+  const marginBottom = keyboard && keyboard + insets.bottom;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.page }]}>
-      <View style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>
+      <View style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right, marginBottom }]}>
         <View
           style={[
             { paddingTop: insets.top },

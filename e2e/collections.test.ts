@@ -25,6 +25,8 @@ describeInBrowser("the office's side of collecting", () => {
   const stat = (label: string) => desk.getByRole('group', { name: label, exact: true });
   const openView = async (name: string) => {
     await goToPage(desk, 'Collections');
+    // The page that is being left can have a tab of the same name.
+    await desk.getByRole('heading', { name: 'Collections', level: 1 }).waitFor();
     await desk.getByRole('tab', { name }).click();
   };
 

@@ -38,7 +38,7 @@ describeInBrowser('roles on the desk', () => {
       const title = await link.innerText();
       await link.click();
       await link.and(page.locator('[aria-current=page]')).waitFor();
-      await page.waitForFunction(() => !document.querySelector('main [role=progressbar]'));
+      await page.waitForFunction(() => !document.querySelector('main [role=progressbar]:not([aria-valuenow])'));
       if (/^(Routes|Today|Cover|Imports)/.test(title)) continue;
       const buttons = page.getByRole('main').getByRole('button', { name: WRITING_BUTTONS, disabled: false });
       offered.push(...(await buttons.allInnerTexts()).map((name) => `${title}: ${name}`));

@@ -85,12 +85,19 @@ describeInBrowser('non-sale reasons', () => {
     await button(desk, `Edit ${LABEL}`).waitFor();
     await sync(phone, 'Download master data');
 
+    // It is the last of the list, which draws only the rows near the screen.
+    const chooseNewReason = async () => {
+      await tap(phone, 'No sale');
+      await row(phone, 'Buyer not there').hover();
+      await phone.mouse.wheel(0, 2_000);
+      await tapRow(phone, LABEL);
+    };
+
     await phone.context().setOffline(true);
     await openTab(phone, 'Route');
     await choose(phone, 'Pending');
     await tapRow(phone, placed.name);
-    await tap(phone, 'No sale');
-    await tapRow(phone, LABEL);
+    await chooseNewReason();
     await field(phone, 'Note').fill('x'.repeat(501));
     await expectText(phone, '501/500');
     await field(phone, 'Note').fill(NOTE);
@@ -99,8 +106,7 @@ describeInBrowser('non-sale reasons', () => {
     // The half-typed note survives leaving the screen.
     await goBack(phone);
     await goBack(phone);
-    await tap(phone, 'No sale');
-    await tapRow(phone, LABEL);
+    await chooseNewReason();
     expect(await field(phone, 'Note').inputValue()).toBe(NOTE);
     await tap(phone, 'Save no-sale');
 

@@ -9,6 +9,7 @@ import {
   discardCustomerChange,
   disputeInvoice,
   purgeSentOrders,
+  pendingStopsOf,
   recordPromise,
   refreshDebts,
   resetCompanyData,
@@ -161,6 +162,7 @@ test('a promise puts the shop on that day’s route, and turns kept or broken by
   await phone.run(recordPromise({ customerId: 'C1', dueOn: '2027-01-07', amount: 900 }));
   await phone.run(recordPromise({ customerId: 'C1', dueOn: '2027-01-08', amount: 500 }));
   expect(['2027-01-07', '2027-01-08'].map((day) => selectRouteDay(phone.state, day).promises.length)).toEqual([0, 1]);
+  expect(pendingStopsOf(selectRouteDay(phone.state, '2027-01-08')).map(({ customer }) => customer.id)).toContain('C1');
 
   await phone.run(syncAll());
   expect([statusOn('2027-01-08'), statusOn('2027-01-09')]).toEqual([['open'], ['broken']]);

@@ -126,5 +126,5 @@ export const selectRouteDay = createSelector(
 );
 
 /** What closing the day has to deal with. */
-export const pendingStopsOf = ({ planned, followUps }: RouteDay): RouteStop[] =>
-  [...planned, ...followUps].filter(({ visit }) => isUntouched(visit));
+export const pendingStopsOf = ({ planned, promises, followUps }: RouteDay): RouteStop[] =>
+  [...planned, ...promises, ...followUps].filter(({ visit }) => isUntouched(visit));

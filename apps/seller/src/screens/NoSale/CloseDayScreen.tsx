@@ -48,6 +48,10 @@ export const CloseDayScreen = () => {
   const pending = pendingStopsOf(day);
   const markOf = (stop: RouteStop): MarkLook =>
     day.planned.includes(stop) ? { text: day.planned.indexOf(stop) + 1 } : { icon: 'calendar-refresh', tone: 'info' };
+  const detailOf = (stop: RouteStop) =>
+    day.planned.includes(stop)
+      ? stop.customer.area
+      : t(day.promises.includes(stop) ? closeDayWords.promise : noSaleWords.followUp);
   const notVisitedReasons = reasons.filter((reason) => reason.active && !reason.countsAsVisited).sort(compareReasons);
   const count = pending.length;
 
@@ -117,7 +121,7 @@ export const CloseDayScreen = () => {
           <ListRow
             mark={markOf(stop)}
             title={shopNameOf(stop.customer)}
-            detail={day.planned.includes(stop) ? stop.customer.area : t(noSaleWords.followUp)}
+            detail={detailOf(stop)}
             chevron
             onPress={() => open(stop)}
           />

@@ -63,6 +63,7 @@ export const followUpWords = defineWords({
 });
 
 export const closeDayWords = defineWords({
+  promise: { en: 'Promise to pay', es: 'Promesa de pago' },
   title: { en: 'Close the day', es: 'Cerrar el día' },
   closed: {
     en: '{count, plural, one {# stop} other {# stops}} closed: {reason}',

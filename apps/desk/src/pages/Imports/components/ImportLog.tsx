@@ -36,8 +36,8 @@ export const ImportLog = () => {
   const columns = [
     column.moment('importedAt', t(logWords.when)),
     column.code('kind', t(logWords.what), { valueGetter: (_kind, { kind }) => t(kindWords[kind]), width: 110 }),
-    column.text('source', t(logWords.from), { valueGetter: (_source, { from }) => t(from), flex: 1.5 }),
-    column.text('importedBy', t(logWords.by), { flex: 1.5 }),
+    column.text('source', t(logWords.from), { valueGetter: (_source, { from }) => t(from), minWidth: 140 }),
+    column.text('importedBy', t(logWords.by), { minWidth: 170 }),
     column.number('added', t(logWords.added), { width: 80 }),
     column.number('changed', t(logWords.changed)),
     column.number('removed', t(logWords.removed)),

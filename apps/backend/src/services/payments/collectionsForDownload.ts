@@ -13,7 +13,7 @@ import type { Sql } from '../../db/database';
 import { isAnyOf } from '../../db/isAnyOf';
 import { unindexed } from '../../db/unindexed';
 
-import { selectUnshownPayments, withAllocations } from './paymentRows';
+import { flagsOf, isNotSellers, selectUnshownPayments, withAllocations } from './paymentRows';
 
 /** How long a phone is told what became of a payment, a promise or a dispute. */
 const NOTICE_DAYS = 30;
@@ -71,7 +71,7 @@ const ownPayments = async (sql: Sql, { companyId, sellerCode, today }: Scope): P
       method,
       reference,
       amount,
-      allocations: parts,
+      allocations: flagsOf(row).some(isNotSellers) ? [] : parts,
       state,
       stateReason,
     };

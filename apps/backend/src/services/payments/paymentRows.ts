@@ -15,6 +15,9 @@ export interface LoadedPayment extends TrackedPayment {
 
 export const flagsOf = ({ flags }: Pick<PaymentRow, 'flags'>): Coded[] => JSON.parse(flags ?? '[]') as Coded[];
 
+/** Such a payment's other flags and its shares give away balances, so its sender is not shown them. */
+export const isNotSellers = ({ code }: Coded): boolean => code === 'payment_for_anothers_customer';
+
 export const storedFlags = (flags: readonly Coded[]): string | null =>
   flags.length === 0 ? null : JSON.stringify(flags);
 

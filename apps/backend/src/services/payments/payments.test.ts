@@ -104,6 +104,16 @@ describe('a payment that arrives', () => {
     expect(await send('payments', { ...mine, voidReason: 'Mine now' }, other)).toMatchObject({ status: 'rejected' });
   });
 
+  test('for another seller’s customer stands, and tells its sender nothing of that customer’s debts', async () => {
+    const world = await setUp();
+    const other = await world.addSeller('S2');
+    await importerOf(world).load('customers', ['code,name,seller', 'C1,Corner shop,S1']);
+    const answer = await world.send('payments', world.payment(1100, { A: 1100 }, { number: 'S2-R1' }), other);
+    expect(answer).toMatchObject({ status: 'accepted', flags: [{ code: 'payment_for_anothers_customer' }] });
+    expect(JSON.stringify([answer, (await other.get('/portfolio')).body])).not.toMatch(/\b1000\b/);
+    expect(await world.collected()).toEqual([1100]);
+  });
+
   test('stays voided, whichever copy comes last', async () => {
     const { payment, send, download } = await setUp();
     const [first, second] = [payment(10), payment(20)];

@@ -20,6 +20,7 @@ import {
   addPayment,
   changePayments,
   flagsOf,
+  isNotSellers,
   loadFallsOf,
   loadPaymentsOf,
   type PaymentChanges,
@@ -38,8 +39,9 @@ import { arrivalColumns, booksWriteNumberAt, markVisitMade } from './visitRecord
 /** An older date more likely comes from a wrong clock, which must not let earlier falls pass for this payment. */
 const TRUSTED_AGE_DAYS = 14;
 
-const accepted = (flags: Coded[]): VerdictOn<'payments'> => {
-  if (flags.length === 0) return ACCEPTED;
+const accepted = (all: Coded[]): VerdictOn<'payments'> => {
+  if (all.length === 0) return ACCEPTED;
+  const flags = all.some(isNotSellers) ? all.filter(isNotSellers) : all;
   const why: Message = { code: 'payment_flagged', params: { flags } };
   return { ...ACCEPTED, reason: inEnglish(why), ...why, flags };
 };

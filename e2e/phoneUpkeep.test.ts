@@ -196,6 +196,8 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
     await page.clock.install();
     await page.reload();
     await row(page, 'Corner Market').waitFor();
+    // An icon is drawn once its font has loaded, and the jump would time that load out.
+    await expectText(page.getByRole('tablist'), /[\udb80-\udbbf]/);
 
     await page.clock.fastForward('25:00:00');
 

@@ -11,7 +11,6 @@ const wordings = execFileSync('git', ['grep', '-l', '--untracked', '= defineWord
 })
   .trim()
   .split('\n')
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   .flatMap((file) => Object.values<Record<string, Wording>>(require(path.join(ROOT, file))))
   .flatMap((catalogue) => Object.values(catalogue));
 

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { plainText } from '@sfr/messages';
+
 import { createWorld } from '../../../test/createWorld';
 import { conflict } from '../../errors';
 import { createLog } from '../../log';
@@ -50,7 +52,7 @@ test('a job whose process has gone silent reads as failed', async () => {
 test("a refusal becomes the job's failure, with its details", async () => {
   const jobs = createJobs((await createWorld()).backend, createLog('silent'));
   const { jobId } = await jobs.start('acme', () =>
-    Promise.reject(conflict('needs_confirming', 'Older file', { rows: 1 })),
+    Promise.reject(conflict('needs_confirming', plainText('Older file'), { rows: 1 })),
   );
   await jobs.whenIdle();
   expect((await jobs.get('acme', jobId)).failure).toMatchObject({

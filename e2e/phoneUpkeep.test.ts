@@ -196,8 +196,9 @@ describeInBrowser('signing in, customers and settings on the phone', () => {
     await page.clock.install();
     await page.reload();
     await row(page, 'Corner Market').waitFor();
-    // An icon is drawn once its font has loaded, and the jump would time that load out.
-    await expectText(page.getByRole('tablist'), /[\udb80-\udbbf]/);
+    // The jump would time out an icon font that is still loading.
+    await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
+    await page.clock.runFor(1_000);
 
     await page.clock.fastForward('25:00:00');
 
